@@ -1,0 +1,104 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// A feature imports only from the lines above its own.
+const FEATURE_LINES = [
+  ['subscription', 'lock'],
+  ['profiles'],
+  ['documents'],
+  ['capture', 'plans', 'visits', 'chip', 'sharing', 'csv'],
+  ['reminders', 'verified-cards', 'trip-check', 'backup', 'companions'],
+  ['wallet', 'settings'],
+];
+
+const TESTS = ['**/*.test.ts', '**/*.test.tsx'];
+const NOT_IN_HERMES = 'Hermes lacks this: tests would pass and the phone would crash.';
+
+const everywhereInSource = [
+  { regex: '^@(dev|test)/|/(dev|test)/', message: 'Stand-ins are handed in by an entry point.' },
+  { regex: '^date-fns$', message: 'Import date-fns/<function>: Metro bundles whole modules.' },
+  { regex: '^@/features/[^/]+/(?!pure$)', message: "Import a feature's index.ts or pure.ts." },
+];
+
+function restrictImports(files, ...patterns) {
+  return {
+    files,
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [...everywhereInSource, ...patterns] }],
+    },
+  };
+}
+
+const featureOrder = FEATURE_LINES.flatMap((line, index) =>
+  line.map((feature) =>
+    restrictImports(
+      [`src/features/${feature}/**`],
+      {
+        regex: `^@/(root|app|lib/phone|features/(${FEATURE_LINES.slice(index).flat().join('|')}))(/|$)`,
+        message: 'A feature imports only from the lines above its own.',
+      },
+      {
+        regex: `^(\\.\\./)+(${FEATURE_LINES.flat().join('|')})/`,
+        message: 'Import another feature as @/features/<name>.',
+      },
+    ),
+  ),
+);
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
+  expo,
+  {
+    rules: {
+      'no-nested-ternary': 'error',
+      // The compiler checks these, and much faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: [...TESTS, 'test/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['Buffer', 'crypto', 'Temporal', 'WebAssembly', 'Iterator'].map((name) => ({
+          name,
+          message: NOT_IN_HERMES,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'toSorted',
+          'groupBy',
+          'fromBase64',
+          'DisplayNames',
+          'PluralRules',
+          'RelativeTimeFormat',
+          'ListFormat',
+          'Segmenter',
+        ].map((property) => ({ property, message: NOT_IN_HERMES })),
+      ],
+    },
+  },
+  restrictImports(['src/**', 'index.ts']),
+  restrictImports(['src/shared/**', 'src/lib/**'], {
+    regex: '^@/(features|root|app)/',
+    message: 'Shared code knows no feature.',
+  }),
+  ...featureOrder,
+]);

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { countrySchema, dateSchema } from '@/shared/schemas';
+
+export const DOCUMENT_TYPES = [
+  'passport',
+  'visa',
+  'id_card',
+  'driver_licence',
+  'residence_permit',
+  'other',
+] as const;
+export const SEXES = ['F', 'M', 'X'] as const;
+export const VISA_ENTRIES = ['single', 'double', 'multiple'] as const;
+
+export function textOfAtMost(length: number): z.ZodString {
+  return z.string().trim().max(length, `Use at most ${length} characters`);
+}
+
+/** What is printed on a document. Forms, CSV and smart fill all answer to these rules. */
+export const documentFieldsSchema = z
+  .object({
+    type: z.enum(DOCUMENT_TYPES),
+    number: textOfAtMost(40),
+    surname: textOfAtMost(100),
+    givenNames: textOfAtMost(100),
+    nationality: countrySchema.or(z.literal('')),
+    issuingCountry: countrySchema,
+    birthDate: dateSchema.nullable(),
+    sex: z.enum(SEXES).nullable(),
+    issueDate: dateSchema.nullable(),
+    expiryDate: dateSchema.nullable(),
+    visaCategory: textOfAtMost(40).nullable(),
+    entries: z.enum(VISA_ENTRIES).nullable(),
+    isSchengen: z.boolean(),
+  })
+  .refine(({ surname, givenNames }) => surname !== '' || givenNames !== '', {
+    path: ['surname'],
+    error: 'Enter the holder’s name',
+  })
+  .refine(({ issueDate, expiryDate }) => !issueDate || !expiryDate || issueDate <= expiryDate, {
+    path: ['expiryDate'],
+    error: 'The expiry date is before the issue date',
+  })
+  .refine(({ birthDate, issueDate }) => !birthDate || !issueDate || birthDate <= issueDate, {
+    path: ['issueDate'],
+    error: 'The issue date is before the date of birth',
+  });

@@ -1,0 +1,41 @@
+import type { z } from 'zod';
+
+import type { IsoDate, IsoInstant } from '@/shared/dates';
+
+import type { documentFieldsSchema } from './schema';
+
+export type DocumentFields = z.infer<typeof documentFieldsSchema>;
+export type DocumentField = keyof DocumentFields;
+export type DocumentType = DocumentFields['type'];
+export type DocumentSource = 'mrz' | 'photo' | 'smartfill' | 'manual' | 'csv';
+export type DocumentStatus = 'valid' | 'expiring' | 'expired' | 'no_expiry';
+
+/** `failed`: its check digit does not hold. `unsure`: it was guessed or repaired. */
+export type ReviewMark = 'failed' | 'unsure';
+export type ReviewMarks = Partial<Record<DocumentField, ReviewMark>>;
+
+/** What a form, a scan or an import decides about a document. */
+export interface DocumentInput extends DocumentFields {
+  profileId: string;
+  mrzRaw: string | null;
+  /** Names of sealed files. */
+  images: string[];
+  extra: Record<string, string>;
+  source: DocumentSource;
+  /** The fields that nobody has edited or confirmed yet. */
+  reviewMarks: ReviewMarks;
+}
+
+/** The spec's Document, named apart from the DOM's. */
+export interface TravelDocument extends DocumentInput {
+  id: string;
+  eesFirstDate: IsoDate | null;
+  needsReview: boolean;
+  nfcVerified: boolean;
+  nfcVerifiedAt: IsoInstant | null;
+  chipPhotoPath: string | null;
+  /** The document that took this one's place at renewal. */
+  replacedById: string | null;
+  createdAt: IsoInstant;
+  updatedAt: IsoInstant;
+}

@@ -1,0 +1,25 @@
+import { countryName, findCountryCode } from '.';
+
+it.each([
+  ['CAN', 'Canada'],
+  ['USA', 'United States'],
+  ['RKS', 'Kosovo'],
+  ['XXA', 'Stateless'],
+])('names %s "%s"', (code, name) => {
+  expect(countryName(code)).toBe(name);
+});
+
+it.each([
+  ['Canada', 'CAN'],
+  ['ca', 'CAN'],
+  ['U.K.', 'GBR'],
+  ["cote d'ivoire", 'CIV'],
+  ['D<<', 'DEU'],
+  ['XXK', 'RKS'],
+])('reads "%s" as %s', (text, code) => {
+  expect(findCountryCode(text)).toBe(code);
+});
+
+it('finds no country in other text', () => {
+  expect(findCountryCode('Atlantis')).toBeNull();
+});

@@ -1,0 +1,62 @@
+/** Where ISO 3166's name is not the one that travellers use. */
+export const EVERYDAY_NAMES: Record<string, string> = {
+  BRN: 'Brunei',
+  CHN: 'China',
+  CIV: 'Côte d’Ivoire',
+  CZE: 'Czechia',
+  FLK: 'Falkland Islands',
+  FSM: 'Micronesia',
+  GMB: 'Gambia',
+  IRN: 'Iran',
+  LAO: 'Laos',
+  MDA: 'Moldova',
+  MKD: 'North Macedonia',
+  PSE: 'Palestine',
+  RUS: 'Russia',
+  SYR: 'Syria',
+  TWN: 'Taiwan',
+  TZA: 'Tanzania',
+  USA: 'United States',
+  VAT: 'Vatican City',
+  VGB: 'British Virgin Islands',
+  VIR: 'US Virgin Islands',
+};
+
+/** Codes that travel documents carry beyond ISO 3166 (ICAO Doc 9303-3, section 5). */
+export const DOCUMENT_CODE_NAMES: Record<string, string> = {
+  EUE: 'European Union',
+  GBD: 'British Overseas Territories Citizen',
+  GBN: 'British National (Overseas)',
+  GBO: 'British Overseas Citizen',
+  GBP: 'British Protected Person',
+  GBS: 'British Subject',
+  RKS: 'Kosovo',
+  UNA: 'United Nations agency',
+  UNK: 'Kosovo (UN mission)',
+  UNO: 'United Nations',
+  UTO: 'Utopia (specimen)',
+  XBA: 'African Development Bank',
+  XCC: 'Caribbean Community',
+  XCE: 'Council of Europe',
+  XCO: 'Common Market for Eastern and Southern Africa',
+  XDC: 'Southern African Development Community',
+  XEC: 'Economic Community of West African States',
+  XES: 'Organisation of Eastern Caribbean States',
+  XIM: 'African Export-Import Bank',
+  XMP: 'Parliamentary Assembly of the Mediterranean',
+  XOM: 'Sovereign Military Order of Malta',
+  XPO: 'Interpol',
+  XXA: 'Stateless',
+  XXB: 'Refugee (1951 Convention)',
+  XXC: 'Refugee (other)',
+  XXX: 'Unspecified nationality',
+};
+
+/** Other codes for a country, and the one that records hold. */
+export const CODE_ALIASES: Record<string, string> = {
+  D: 'DEU',
+  XK: 'RKS',
+  XKK: 'RKS',
+  XKX: 'RKS',
+  XXK: 'RKS',
+};

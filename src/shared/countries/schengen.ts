@@ -1,0 +1,20 @@
+import type { IsoDate } from '../dates';
+
+/** The states that run the Entry/Exit System. Ireland and Cyprus do not. */
+// prettier-ignore
+export const SCHENGEN_STATES: ReadonlySet<string> = new Set([
+  'AUT', 'BEL', 'BGR', 'HRV', 'CZE', 'DNK', 'EST', 'FIN', 'FRA', 'DEU', 'GRC', 'HUN', 'ISL', 'ITA', 'LVA',
+  'LIE', 'LTU', 'LUX', 'MLT', 'NLD', 'NOR', 'POL', 'PRT', 'ROU', 'SVK', 'SVN', 'ESP', 'SWE', 'CHE',
+]);
+
+/** Nationals of these states are not registered, nor held to the rules for visitors. */
+export const EES_EXEMPT_STATES: ReadonlySet<string> = new Set([
+  ...SCHENGEN_STATES,
+  ...['IRL', 'CYP', 'AND', 'MCO', 'SMR', 'VAT'],
+]);
+
+/** From this day some crossings were recorded (Regulation 2025/1534). */
+export const EES_START_DATE: IsoDate = '2025-10-12';
+
+/** From this day every crossing is recorded, and passports are no longer stamped. */
+export const EES_FULL_DATE: IsoDate = '2026-04-10';

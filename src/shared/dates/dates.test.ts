@@ -1,0 +1,39 @@
+import { addDays, addMonths, daysBetween, formatDate, formatSpan, isIsoDate, toIsoDate } from '.';
+
+it('takes the local day of a moment late in the evening', () => {
+  expect(toIsoDate(new Date(2027, 0, 7, 23, 59))).toBe('2027-01-07');
+});
+
+it.each(['2031-02-30', '2031-13-01', '2031-2-3', '09/11/2031', ''])('refuses "%s"', (text) => {
+  expect(isIsoDate(text)).toBe(false);
+});
+
+it('accepts a leap day', () => {
+  expect(isIsoDate('2028-02-29')).toBe(true);
+});
+
+it('counts a leap day between two dates', () => {
+  expect(daysBetween('2028-02-01', '2028-03-01')).toBe(29);
+});
+
+it('subtracts days across a new year', () => {
+  expect(addDays('2027-01-07', -7)).toBe('2026-12-31');
+});
+
+it('stops at the end of a shorter month', () => {
+  expect(addMonths('2027-08-31', -6)).toBe('2027-02-28');
+});
+
+it('writes a date as people read it', () => {
+  expect(formatDate('2031-11-09')).toBe('9 Nov 2031');
+});
+
+it.each([
+  ['2027-01-08', '1 day'],
+  ['2027-07-06', '180 days'],
+  ['2027-07-07', '6 months'],
+  ['2028-01-07', '1 year'],
+  ['2031-11-09', '4 years 10 months'],
+])('words the time from 7 January 2027 to %s as "%s"', (to, words) => {
+  expect(formatSpan('2027-01-07', to)).toBe(words);
+});

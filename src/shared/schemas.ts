@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { isCountryCode } from './countries';
+import { isIsoDate } from './dates';
+
+export const EARLIEST_DATE = '1900-01-01';
+export const LATEST_DATE = '2199-12-31';
+
+/** A real day, in a year that is not a slip of the finger. */
+export const dateSchema = z
+  .string('Pick a date')
+  .refine(isIsoDate, { error: 'This is not a real date', abort: true })
+  .refine((date) => date >= EARLIEST_DATE && date <= LATEST_DATE, 'Check the year');
+
+export const countrySchema = z.string().refine(isCountryCode, 'Pick a country');
