@@ -13,3 +13,7 @@ export const dateSchema = z
   .refine((date) => date >= EARLIEST_DATE && date <= LATEST_DATE, 'Check the year');
 
 export const countrySchema = z.string().refine(isCountryCode, 'Pick a country');
+
+export function textOfAtMost(length: number): z.ZodString {
+  return z.string().trim().max(length, `Use at most ${length} characters`);
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countrySchema, dateSchema } from '@/shared/schemas';
+import { countrySchema, dateSchema, textOfAtMost } from '@/shared/schemas';
 
 export const DOCUMENT_TYPES = [
   'passport',
@@ -12,10 +12,6 @@ export const DOCUMENT_TYPES = [
 ] as const;
 export const SEXES = ['F', 'M', 'X'] as const;
 export const VISA_ENTRIES = ['single', 'double', 'multiple'] as const;
-
-export function textOfAtMost(length: number): z.ZodString {
-  return z.string().trim().max(length, `Use at most ${length} characters`);
-}
 
 /** What is printed on a document. Forms, CSV and smart fill all answer to these rules. */
 export const documentFieldsSchema = z
@@ -33,6 +29,10 @@ export const documentFieldsSchema = z
     visaCategory: textOfAtMost(40).nullable(),
     entries: z.enum(VISA_ENTRIES).nullable(),
     isSchengen: z.boolean(),
+  })
+  .refine(({ type, number }) => type === 'other' || number !== '', {
+    path: ['number'],
+    error: 'Enter the document number',
   })
   .refine(({ surname, givenNames }) => surname !== '' || givenNames !== '', {
     path: ['surname'],

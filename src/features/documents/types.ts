@@ -10,9 +10,15 @@ export type DocumentType = DocumentFields['type'];
 export type DocumentSource = 'mrz' | 'photo' | 'smartfill' | 'manual' | 'csv';
 export type DocumentStatus = 'valid' | 'expiring' | 'expired' | 'no_expiry';
 
-/** `failed`: its check digit does not hold. `unsure`: it was guessed or repaired. */
-export type ReviewMark = 'failed' | 'unsure';
-export type ReviewMarks = Partial<Record<DocumentField, ReviewMark>>;
+/**
+ * `failed`: its check digit does not hold. `unsure`: it was hard to read, or repaired.
+ * `suggested`: an optional field that was filled in from the printed page.
+ */
+export type ReviewMark = 'failed' | 'unsure' | 'suggested';
+
+/** A mark on `mrzRaw` stands for a failed check that points to no one field. */
+export type MarkedField = DocumentField | 'mrzRaw';
+export type ReviewMarks = Partial<Record<MarkedField, ReviewMark>>;
 
 /** What a form, a scan or an import decides about a document. */
 export interface DocumentInput extends DocumentFields {

@@ -1,0 +1,56 @@
+export const strings = {
+  reviewTitle: 'Review',
+  newTitle: 'New document',
+  editTitle: 'Edit document',
+  save: 'Save',
+  gone: 'This document is no longer in your wallet.',
+  notFoundTitle: 'Document not found',
+  readOnly: 'Without Pro, only your 10 oldest documents can be edited.',
+  fixFields: (first: string): string => `Not saved yet. ${first}.`,
+
+  sections: {
+    document: 'Document',
+    holder: 'Holder',
+    visa: 'Visa',
+    photos: 'Photos',
+    extra: 'Extra details',
+  },
+  visaCategoryHint: 'Such as C, D or B1/B2',
+  schengenNote: 'Its visits count towards 90 days in 180.',
+  schengenSuggestion: 'This looks like a short-stay Schengen visa. Turn this on if it is.',
+  birthInFuture: 'The date of birth is in the future',
+
+  marks: {
+    failed: 'This doesn’t match the document’s check digit.',
+    unsure: 'This was hard to read. Compare it with the document.',
+    suggested: 'Taken from the printed page. Compare it with the document.',
+  },
+  wholeScanFailed: 'The scan failed one of its checks. Compare every detail with the document.',
+  toCheck: (labels: string[]): string => `Check before you save: ${labels.join(', ')}.`,
+  confirm: 'It’s right',
+  confirmAll: 'It’s all right',
+  confirmField: (label: string): string => `${label} is right`,
+
+  photo: (position: number): string => `Photo ${position}`,
+  addPhoto: 'Add a photo',
+  removePhoto: (position: number): string => `Remove photo ${position}`,
+  viewPhoto: 'Compare with the photo',
+
+  extraName: 'Name of detail',
+  extraNameHint: 'Place of birth',
+  extraValue: 'Value',
+  addExtra: 'Add a detail',
+  removeExtra: (position: number): string => `Remove detail ${position}`,
+  extraNeedsName: 'Name this detail',
+  extraNameTaken: 'Another detail has this name',
+
+  duplicateTitle: 'Update existing?',
+  duplicateMessage: (noun: string, holder: string): string =>
+    `This ${noun} is already in your wallet, for ${holder}. Updating it keeps its photos, visits and plans.`,
+  duplicateConfirm: 'Update existing',
+  numberTaken: (holder: string): string => `A document of ${holder} already has this number`,
+  resetTitle: 'Remove chip verification?',
+  resetMessage:
+    'Changing the number, date of birth or expiry date removes the chip verification. You can read the chip again afterwards.',
+  resetConfirm: 'Save anyway',
+};

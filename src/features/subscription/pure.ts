@@ -1,0 +1,2 @@
+export * from './services/entitlementStorage';
+export * from './utils/caps';

@@ -1,0 +1,37 @@
+import { defineTable, type Sql } from '@/lib/database';
+import type { Services } from '@/lib/services';
+import type { BillingStatus } from '@/lib/services/billing';
+import type { IsoInstant } from '@/shared/dates';
+
+interface Entitlement {
+  id: string;
+  pro: boolean;
+  checkedAt: IsoInstant;
+}
+
+const ONLY_ROW = 'current';
+const entitlementTable = defineTable<Entitlement>('entitlement', { key: 'id', booleans: ['pro'] });
+
+export async function readIsPro(sql: Sql): Promise<boolean> {
+  return (await entitlementTable.find(sql, ONLY_ROW))?.pro ?? false;
+}
+
+export function saveEntitlement(
+  { database, clock }: Pick<Services, 'database' | 'clock'>,
+  { pro }: BillingStatus,
+): Promise<void> {
+  const checkedAt = clock.now().toISOString();
+  return entitlementTable.put(database, { id: ONLY_ROW, pro, checkedAt });
+}
+
+/** Asks the store, and says whether the tier changed. Out of reach, its last answer stands. */
+export async function refreshEntitlement(
+  services: Pick<Services, 'database' | 'clock' | 'billing'>,
+): Promise<boolean> {
+  const status = await services.billing.getEntitlement().catch(() => null);
+  if (!status) return false;
+
+  const wasPro = await readIsPro(services.database);
+  await saveEntitlement(services, status);
+  return status.pro !== wasPro;
+}

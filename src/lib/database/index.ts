@@ -1,0 +1,4 @@
+export * from './database';
+export * from './migrate';
+export * from './preferences';
+export * from './table';

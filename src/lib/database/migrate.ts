@@ -1,0 +1,25 @@
+import { inTransaction, type SqlConnection } from './database';
+import { MIGRATIONS } from './migrations';
+
+export class NewerDatabaseError extends Error {}
+
+/** Brings the database up to date, all or nothing, and leaves foreign keys on. */
+export async function migrate(
+  connection: SqlConnection,
+  migrations: string[] = MIGRATIONS,
+): Promise<void> {
+  const [{ user_version: version }] = await connection.all<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  if (version > migrations.length) throw new NewerDatabaseError();
+
+  if (version < migrations.length) {
+    // A migration that rebuilds a table would otherwise fire its delete cascades.
+    await connection.runScript('PRAGMA foreign_keys = OFF');
+    await inTransaction(connection, async () => {
+      for (const script of migrations.slice(version)) await connection.runScript(script);
+      await connection.runScript(`PRAGMA user_version = ${migrations.length}`);
+    });
+  }
+  await connection.runScript('PRAGMA foreign_keys = ON');
+}

@@ -1,0 +1,1 @@
+export type Cameras = object;

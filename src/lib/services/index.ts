@@ -1,0 +1,42 @@
+import type { ComponentType } from 'react';
+
+import type { Database } from '../database';
+import type { SealedFiles } from '../files/sealedFiles';
+import type { BillingService } from './billing';
+import type { Biometrics } from './biometrics';
+import type { Cameras } from './cameras';
+import type { ChipTransport } from './chipTransport';
+import type { Companions } from './companions';
+import type { DatePickerProps } from './datePicker';
+import type { Network } from './network';
+import type { NotificationScheduler } from './notifications';
+import type { Photos } from './photos';
+import type { ScreenPrivacy } from './screenPrivacy';
+import type { Cipher, Random, Secrets } from './security';
+import type { Clock, Lifecycle, System } from './system';
+import type { TempFiles } from './tempFiles';
+import type { TextRecognizer } from './textRecognizer';
+
+/** Everything outside the app's own code. Each entry point builds one and hands it to `start`. */
+export interface Services {
+  database: Database;
+  files: SealedFiles;
+  tempFiles: TempFiles;
+  secrets: Secrets;
+  cipher: Cipher;
+  random: Random;
+  clock: Clock;
+  lifecycle: Lifecycle;
+  system: System;
+  network: Network;
+  billing: BillingService;
+  notifications: NotificationScheduler;
+  photos: Photos;
+  cameras: Cameras;
+  textRecognizer: TextRecognizer;
+  chipTransport: ChipTransport;
+  biometrics: Biometrics;
+  screenPrivacy: ScreenPrivacy;
+  companions: Companions;
+  DatePicker: ComponentType<DatePickerProps>;
+}
