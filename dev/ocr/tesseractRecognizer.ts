@@ -1,0 +1,69 @@
+import { createWorker, OEM, PSM, type Worker, type WorkerOptions } from 'tesseract.js';
+
+import { findZoneBox, middleOf } from '@/features/capture/mrz/geometry';
+import type { Box } from '@/lib/services/photos';
+import type { TextLine, TextRecognizer } from '@/lib/services/textRecognizer';
+
+const ZONE_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789<';
+
+export interface TesseractRecognizer extends TextRecognizer {
+  /** Ends the workers, which would keep a Node process alive. */
+  close(): Promise<void>;
+}
+
+async function readLines(worker: Worker, uri: string, rectangle?: Box): Promise<TextLine[]> {
+  const { data } = await worker.recognize(uri, rectangle ? { rectangle } : {}, { blocks: true });
+  return (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
+      text: text.trim(),
+      box: { left: x0, top: y0, width: x1 - x0, height: y1 - y0 },
+    }));
+}
+
+/**
+ * Stands in for ML Kit in a browser and in Node. Tesseract's default engine reads print well but
+ * turns fillers into letters, so its legacy engine reads the zone again. `workerOptions.langPath`
+ * must therefore lead to the `4.0.0` data, which serves both.
+ */
+export function createTesseractRecognizer(
+  workerOptions: Partial<WorkerOptions>,
+): TesseractRecognizer {
+  let printWorker: Promise<Worker> | undefined;
+  let zoneWorker: Promise<Worker> | undefined;
+
+  async function startWorker(engine: OEM, whitelist: string): Promise<Worker> {
+    const worker = await createWorker('eng', engine, {
+      legacyCore: true,
+      legacyLang: true,
+      cacheMethod: 'none',
+      // Without a handler, a failed job is thrown out of reach as well as rejected.
+      errorHandler: () => {},
+      ...workerOptions,
+    });
+    await worker.setParameters({
+      tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
+      tessedit_char_whitelist: whitelist,
+      user_defined_dpi: '300',
+    });
+    return worker;
+  }
+
+  return {
+    async read(uri, kind) {
+      printWorker ??= startWorker(OEM.LSTM_ONLY, '');
+      const lines = await readLines(await printWorker, uri);
+      const zone = kind === 'mrz' ? findZoneBox(lines) : null;
+      if (!zone) return lines;
+
+      zoneWorker ??= startWorker(OEM.TESSERACT_ONLY, ZONE_CHARACTERS);
+      const printed = lines.filter(({ box }) => middleOf(box).y < zone.top);
+      return [...printed, ...(await readLines(await zoneWorker, uri, zone))];
+    },
+
+    async close() {
+      await Promise.all([printWorker, zoneWorker].map(async (one) => (await one)?.terminate()));
+    },
+  };
+}

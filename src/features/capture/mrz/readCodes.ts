@@ -1,0 +1,78 @@
+import type { DocumentType } from '@/features/documents/pure';
+import { COUNTRIES } from '@/shared/countries';
+
+import { fitToPattern, misreadCost } from './align';
+import { PATTERNS } from './layouts';
+import { COST } from './lookAlikes';
+import type { PrintedZone } from './printedZone';
+import type { Part, Sightings } from './types';
+import { leadOf, rank, SURE_LEAD, voteCost } from './vote';
+
+const COUNTRY_CODES = [...COUNTRIES.map(({ code }) => code), 'D<<', 'XXK'];
+const KNOWN_COUNTRY_CODES = new Set(COUNTRY_CODES);
+const PERMIT_CODES = ['IR', 'AR', 'CR', 'RP', 'RT', 'C1', 'C2'];
+const CARD_CODES = ['I<', 'ID', 'IP', ...PERMIT_CODES];
+const PASSPORT_CODES = ['P<', 'PP'];
+const VISA_CODES = ['V<', 'VC', 'VD', 'VN'];
+
+const UNLISTED_CODE = 5;
+const UNLISTED_COUNTRY = 14;
+const WRONG_SIZE_FOR_CODE = 8;
+const NOT_PRINTED = 4;
+
+/** Picks one of a closed list of values, none of which has a check digit. */
+function choose(
+  { seen, isClean }: Sightings,
+  candidates: string[],
+  priorCost: (text: string) => number,
+  meaningOf: (text: string) => string = (text) => text,
+): Part {
+  const ranking = rank(candidates, (text) => voteCost(text, seen) + priorCost(text));
+  const text = ranking[0].value;
+  if (isClean && text === seen[0]) return { text, verdict: 'sure' };
+  const wasSeen = seen.some((one) => misreadCost(text, one) < COST.loose);
+  return { text, verdict: wasSeen && leadOf(ranking, meaningOf) >= SURE_LEAD ? 'sure' : 'unsure' };
+}
+
+export function documentType(code: string): DocumentType {
+  if (code.startsWith('P')) return 'passport';
+  if (code.startsWith('V')) return 'visa';
+  return PERMIT_CODES.includes(code) ? 'residence_permit' : 'id_card';
+}
+
+/** The two characters that say what kind of document this is. The zone's width narrows them down. */
+export function readDocumentCode(sightings: Sightings, width: number): Part {
+  const listed = [...PASSPORT_CODES, ...CARD_CODES, ...VISA_CODES];
+  const asSeen = sightings.seen.map((one) => fitToPattern(PATTERNS.code, one));
+  const suitsWidth = (code: string): boolean => {
+    if (code.startsWith('V')) return width !== 30;
+    return code.startsWith('P') === (width === 44);
+  };
+  const priorCost = (code: string): number =>
+    (listed.includes(code) ? 0 : UNLISTED_CODE) + (suitsWidth(code) ? 0 : WRONG_SIZE_FOR_CODE);
+  const isPlain = sightings.isClean && /^[PV][A-Z<]$|^[IAC][ACDOP<]$/.test(sightings.seen[0]);
+  return choose(sightings, isPlain ? asSeen : [...listed, ...asSeen], priorCost, documentType);
+}
+
+export function readCountry(sightings: Sightings, printed: PrintedZone): Part {
+  if (sightings.seen.length === 0) return { text: '<<<', verdict: 'unsure' };
+  const asSeen = sightings.seen.map((one) => fitToPattern(PATTERNS.issuer, one));
+  const near = COUNTRY_CODES.filter((code) =>
+    asSeen.some((one) => one[0] === code[0] || one[1] === code[1] || one[2] === code[2]),
+  );
+  const part = choose(sightings, [...near, ...asSeen], (code) => {
+    if (!KNOWN_COUNTRY_CODES.has(code)) return sightings.isClean ? 9 : UNLISTED_COUNTRY;
+    return printed.words.has(code === 'D<<' ? 'DEU' : code) ? 0 : NOT_PRINTED;
+  });
+  return KNOWN_COUNTRY_CODES.has(part.text) ? part : { ...part, verdict: 'unsure' };
+}
+
+export function readSex(sightings: Sightings): Part {
+  const isUnspecified = (text: string): boolean => text === '<' || text === 'X';
+  return choose(
+    sightings,
+    ['F', 'M', '<', 'X'],
+    (text) => (isUnspecified(text) ? 1 : 0),
+    (text) => (isUnspecified(text) ? 'X' : text),
+  );
+}

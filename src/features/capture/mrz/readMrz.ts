@@ -1,0 +1,83 @@
+import type { DocumentField, DocumentFields } from '@/features/documents/pure';
+import type { IsoDate } from '@/shared/dates';
+
+import { findLines } from './findLines';
+import { timesPrinted } from './nameCost';
+import { readPrintedZone } from './printedZone';
+import { readFrenchCard } from './readFrenchCard';
+import { readZone } from './readZone';
+import { suggestIssueDate } from './suggestIssueDate';
+import { toFields } from './toFields';
+import type { MrzReading, Part, Verdict, Zone } from './types';
+
+export type { MrzFormat, MrzReading } from './types';
+
+/** Only this many of the latest frames are read. */
+export const MAX_FRAMES = 8;
+const MAX_ROWS = 80;
+const MAX_ROW_LENGTH = 160;
+
+function withinLimits(frames: string[][]): string[][] {
+  return frames
+    .slice(-MAX_FRAMES)
+    .map((rows) => rows.filter((row) => row.length <= MAX_ROW_LENGTH).slice(-MAX_ROWS));
+}
+
+function fieldsJudged(zone: Zone, verdict: Verdict): DocumentField[] {
+  const parts: [DocumentField, Part][] = [
+    ['type', zone.code],
+    ['number', zone.number],
+    ['surname', zone.surname],
+    ['givenNames', zone.givenNames],
+    ['nationality', zone.nationality],
+    ['issuingCountry', zone.issuer],
+    ['birthDate', zone.birth],
+    ['sex', zone.sex],
+    ['expiryDate', zone.expiry],
+  ];
+  return parts.filter(([, part]) => part.verdict === verdict).map(([field]) => field);
+}
+
+/** Any long run of digits fits a dates line somehow, and one check in ten holds by chance. */
+function isConvincing(zone: Zone, fields: DocumentFields): boolean {
+  const signs = [
+    fields.number !== '' && zone.number.verdict !== 'failed',
+    fields.birthDate !== null && zone.birth.verdict !== 'failed',
+    fields.expiryDate !== null && zone.expiry.verdict !== 'failed',
+    ...[zone.sex, zone.nationality, zone.issuer, zone.surname].map(
+      (part) => part.verdict === 'sure',
+    ),
+  ];
+  return signs.filter(Boolean).length >= 4;
+}
+
+/**
+ * Reads the machine-readable zone of one document from the OCR text of one or more frames, each a
+ * list of lines. Null if they show no zone. docs/scanning.md explains the steps.
+ */
+export function readMrz(allFrames: string[][], today: IsoDate): MrzReading | null {
+  const frames = withinLimits(allFrames);
+  const found = findLines(frames);
+  const printed = readPrintedZone(found?.printed ?? frames);
+  const zone = readFrenchCard(frames) ?? (found && readZone(found, printed, today));
+  if (!zone) return null;
+  const fields = toFields(zone, today);
+  if (!isConvincing(zone, fields)) return null;
+
+  const failedFields = fieldsJudged(zone, 'failed');
+  const unsureFields = fieldsJudged(zone, 'unsure');
+  const needsReview = failedFields.length + unsureFields.length > 0;
+  const names = `${fields.surname} ${fields.givenNames}`.trim().split(' ');
+  const hasSecondWitness =
+    zone.frameCount > 1 || names.every((name) => timesPrinted(name, printed) > 0);
+  return {
+    format: zone.format,
+    fields,
+    failedFields,
+    unsureFields,
+    needsReview,
+    isSettled: !needsReview && hasSecondWitness,
+    mrzRaw: zone.lines.join('\n'),
+    suggestedIssueDate: suggestIssueDate(printed, fields, today),
+  };
+}

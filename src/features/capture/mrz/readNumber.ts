@@ -1,0 +1,54 @@
+import { distance } from 'fastest-levenshtein';
+
+import { fitToPattern, misreadCost } from './align';
+import { checkHolds } from './checkDigit';
+import { PATTERNS } from './layouts';
+import type { PrintedZone } from './printedZone';
+import { type CheckedField, readChecked } from './readChecked';
+import type { Part, Sightings } from './types';
+import { costOverFrames } from './vote';
+
+const MAX_PRINT_EDITS = 3;
+const GARBLED_PRINT = 9;
+const LETTER_AFTER_DIGIT = 1.5;
+const INNER_FILLER = 4;
+
+/** Issuers differ on whether a long number's check digit counts the filler inside it. */
+function numberHolds(text: string): boolean {
+  const isLong = text.length > PATTERNS.number.length;
+  return checkHolds(text) || (isLong && checkHolds(text.replace('<', '')));
+}
+
+/** Most numbers are letters, then digits, then padding. */
+function shapeCost(value: string): number {
+  const lettersAfterDigits = value.match(/\d[A-Z]/g)?.length ?? 0;
+  return lettersAfterDigits * LETTER_AFTER_DIGIT + (/<[^<]/.test(value) ? INNER_FILLER : 0);
+}
+
+/** `overflow` counts the characters by which a long number runs on into the optional data. */
+export function readNumber(
+  sightings: Sightings,
+  overflow: number,
+  printed: PrintedZone,
+  isCrossChecked: CheckedField['isCrossChecked'],
+): Part {
+  const pattern = 'n'.repeat(overflow) + PATTERNS.number;
+  const values = sightings.seen.map((one) => fitToPattern(pattern, one).slice(0, -1));
+  const inPrint = printed.numbers.filter((word) =>
+    values.some((value) => distance(value.replace(/</g, ''), word) <= MAX_PRINT_EDITS),
+  );
+  const printCost = (value: string): number =>
+    costOverFrames(inPrint, (word) =>
+      Math.min(GARBLED_PRINT, misreadCost(value.replace(/</g, ''), word)),
+    );
+
+  return readChecked(sightings, {
+    pattern,
+    holds: numberHolds,
+    printed: inPrint
+      .filter((word) => overflow === 0 && word.length < pattern.length)
+      .map((word) => fitToPattern('n'.repeat(word.length), word).padEnd(pattern.length - 1, '<')),
+    priorCost: (value) => shapeCost(value) + printCost(value),
+    isCrossChecked,
+  });
+}

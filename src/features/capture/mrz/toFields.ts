@@ -1,0 +1,44 @@
+import type { DocumentFields } from '@/features/documents/pure';
+import { findCountryCode, SCHENGEN_STATES } from '@/shared/countries';
+import type { IsoDate } from '@/shared/dates';
+
+import { documentType } from './readCodes';
+import { toBirthDate, toExpiryDate } from './readDates';
+import type { Part, Zone } from './types';
+
+function toName({ text }: Part): string {
+  return text.replace(/<+/g, ' ').trim();
+}
+
+function toCountry({ text }: Part): string {
+  return findCountryCode(text) ?? text.replace(/</g, '');
+}
+
+function toSex({ sex, code, issuer, format }: Zone): DocumentFields['sex'] {
+  if (sex.text === 'F' || sex.text === 'M') return sex.text;
+  // German identity cards do not record sex, so their filler does not mean "unspecified".
+  const isGermanCard = format === 'TD1' && code.text === 'ID' && issuer.text === 'D<<';
+  return isGermanCard && sex.text === '<' ? null : 'X';
+}
+
+/** Turns the zone's own spellings into a document's fields. */
+export function toFields(zone: Zone, today: IsoDate): DocumentFields {
+  const type = documentType(zone.code.text);
+  const issuingCountry = toCountry(zone.issuer);
+  const isSchengen = type === 'visa' && SCHENGEN_STATES.has(issuingCountry);
+  return {
+    type,
+    number: zone.number.text.slice(0, -1).replace(/</g, ''),
+    surname: toName(zone.surname),
+    givenNames: toName(zone.givenNames),
+    nationality: toCountry(zone.nationality),
+    issuingCountry,
+    birthDate: toBirthDate(zone.birth.text, today),
+    sex: toSex(zone),
+    issueDate: null,
+    expiryDate: toExpiryDate(zone.expiry.text, today),
+    visaCategory: isSchengen && /^V[ACD]$/.test(zone.code.text) ? zone.code.text[1] : null,
+    entries: null,
+    isSchengen,
+  };
+}
