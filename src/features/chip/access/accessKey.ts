@@ -1,0 +1,54 @@
+import { asciiToBytes } from '@noble/curves/utils.js';
+
+import { checkDigit } from '@/shared/checkDigit';
+import type { IsoDate } from '@/shared/dates';
+
+import { HASHES } from '../crypto/hashes';
+import { statusText } from '../messaging/apdu';
+
+/** The three facts from the data page that open a chip. */
+export interface ChipAccess {
+  number: string;
+  birthDate: IsoDate;
+  expiryDate: IsoDate;
+}
+
+export class AccessDeniedError extends Error {
+  readonly status: number;
+
+  constructor(status: number) {
+    super(`The chip refused access (${statusText(status)}).`);
+    this.status = status;
+  }
+}
+
+export const NUMBER_FIELD_LENGTH = 9;
+
+/** YYMMDD */
+export function toMrzDate(date: IsoDate): string {
+  return date.slice(2).replace(/-/g, '');
+}
+
+/** A number's letters and digits alone. */
+export function compactNumber(number: string): string {
+  return number.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
+
+/** What the MRZ may hold for "AB-12345": most issuers drop the separator, and some write `<`. */
+function numberSpellings(number: string): string[] {
+  const withFillers = number
+    .trim()
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '<');
+  const spellings = [compactNumber(number), withFillers];
+  return [...new Set(spellings.map((spelling) => spelling.padEnd(NUMBER_FIELD_LENGTH, '<')))];
+}
+
+/** The hash of the "MRZ information" (ICAO 9303-11 §9.7.2 and §9.7.3), for each spelling. */
+export function accessKeys({ number, birthDate, expiryDate }: ChipAccess): Uint8Array[] {
+  return numberSpellings(number).map((spelling) => {
+    const fields = [spelling, toMrzDate(birthDate), toMrzDate(expiryDate)];
+    const information = fields.map((field) => field + checkDigit(field)).join('');
+    return HASHES.sha1.digest(asciiToBytes(information));
+  });
+}

@@ -1,0 +1,91 @@
+import { ChipLinkError } from '@/lib/services/chipTransport';
+
+import { ChipDataError, UnsupportedError } from '../ber/errors';
+import type { RandomBytes } from '../crypto/random';
+import { CHIP_FILES } from '../files/chipFiles';
+import { FileReader } from '../files/FileReader';
+import { type Send, STATUS, STATUS_FAMILY } from '../messaging/apdu';
+import {
+  SELECT_MASTER_FILE_FORMS,
+  SELECT_PASSPORT_APPLICATION,
+  selectFile,
+} from '../messaging/commands';
+import type { SecureChannel } from '../messaging/SecureChannel';
+import { AccessDeniedError, accessKeys, type ChipAccess } from './accessKey';
+import { performBac } from './bac';
+import { performPace } from './pace';
+import { type PaceOffer, readPaceOffers } from './paceOffers';
+
+export type AccessProtocol = 'pace' | 'bac';
+
+export interface OpenChip {
+  channel: SecureChannel;
+  protocol: AccessProtocol;
+}
+
+/** Null when the chip has no readable EF.CardAccess. */
+async function fetchPaceOffers(send: Send): Promise<PaceOffer[] | null> {
+  // iOS selects the passport application before it hands the chip over, and the file is outside.
+  for (const command of SELECT_MASTER_FILE_FORMS) {
+    if ((await send(command)).status === STATUS.ok) break;
+  }
+  if ((await send(selectFile(CHIP_FILES.cardAccess.id))).status !== STATUS.ok) return null;
+  try {
+    const cardAccess = await new FileReader(send).read(CHIP_FILES.cardAccess);
+    return cardAccess && readPaceOffers(cardAccess);
+  } catch (error) {
+    if (error instanceof ChipDataError) return null;
+    throw error;
+  }
+}
+
+async function selectPassport(send: Send): Promise<void> {
+  const { status } = await send(SELECT_PASSPORT_APPLICATION);
+  if (status === STATUS.notAllowed) throw new AccessDeniedError(status);
+  // What answered is some other card, such as a bank card in the passport's cover.
+  if (status !== STATUS.ok) throw new ChipLinkError('notFound');
+}
+
+function isWrongKey(error: unknown): boolean {
+  return (
+    error instanceof AccessDeniedError && error.status >> 8 === STATUS_FAMILY.authenticationFailed
+  );
+}
+
+/** The chip access procedure (ICAO 9303-11 §4.2): PACE where it is offered and works, else BAC. */
+export async function gainAccess(
+  send: Send,
+  access: ChipAccess,
+  randomBytes: RandomBytes,
+): Promise<OpenChip> {
+  const offers = await fetchPaceOffers(send);
+
+  async function open(protocol: AccessProtocol, key: Uint8Array): Promise<SecureChannel> {
+    if (protocol === 'bac') {
+      await selectPassport(send);
+      return performBac(send, key, randomBytes);
+    }
+    const channel = await performPace(send, offers ?? [], key, randomBytes);
+    await selectPassport((command) => channel.send(command));
+    return channel;
+  }
+
+  const protocols: AccessProtocol[] = offers?.length ? ['pace', 'bac'] : ['bac'];
+  const refusals: unknown[] = [];
+  for (const protocol of protocols) {
+    for (const key of accessKeys(access)) {
+      try {
+        return { protocol, channel: await open(protocol, key) };
+      } catch (error) {
+        if (error instanceof ChipLinkError && error.failure !== 'notFound') throw error;
+        refusals.push(error);
+      }
+    }
+  }
+
+  // Asking the holder to check the number would be wrong when no number could open this chip.
+  if (offers?.length === 0 && !refusals.some(isWrongKey)) {
+    throw new UnsupportedError('The chip opens only with a kind of PACE that is not supported.');
+  }
+  throw refusals[0];
+}

@@ -1,0 +1,70 @@
+import { ChipDataError, nullIfUnreadable } from '../ber/errors';
+import type { RandomBytes } from '../crypto/random';
+import { CHIP_FILES, type ChipFile, type ChipFiles, DATA_GROUP } from '../files/chipFiles';
+import { FileReader } from '../files/FileReader';
+import { readChipMrz } from '../files/readHolder';
+import { readSecurityObject } from '../files/securityObject';
+import { authenticateChip } from '../verify/activeAuthentication';
+import type { ChipSession } from './ChipSession';
+import type { ChipProgress, ChipRead, ChipStage } from './types';
+
+interface Step {
+  file: ChipFile;
+  stage: ChipStage;
+  from: number;
+  to: number;
+}
+
+/** Each file's share of the progress is about its share of a typical read's commands. */
+const STEPS = {
+  mrz: { file: CHIP_FILES.mrz, stage: 'details', from: 0.08, to: 0.1 },
+  sod: { file: CHIP_FILES.sod, stage: 'details', from: 0.1, to: 0.2 },
+  portrait: { file: CHIP_FILES.portrait, stage: 'portrait', from: 0.2, to: 0.95 },
+  chipKey: { file: CHIP_FILES.chipKey, stage: 'checking', from: 0.95, to: 0.98 },
+} satisfies Record<string, Step>;
+
+/** Opens the chip and reads its files, the small ones first, so that a bad chip fails early. */
+export async function readPassport(
+  session: ChipSession,
+  randomBytes: RandomBytes,
+  report: (progress: ChipProgress) => void,
+): Promise<ChipRead> {
+  const send = session.send.bind(session);
+  const reader = new FileReader(send);
+
+  function read({ file, stage, from, to }: Step): Promise<Uint8Array | null> {
+    report({ stage, fraction: from });
+    return reader.read(file, (done) => report({ stage, fraction: from + (to - from) * done }));
+  }
+
+  async function readRequired(step: Step): Promise<Uint8Array> {
+    const bytes = await read(step);
+    if (!bytes) throw new ChipDataError(`The chip did not give ${step.file.name}.`);
+    return bytes;
+  }
+
+  report({ stage: 'unlocking', fraction: 0 });
+  const protocol = await session.open();
+
+  const dg1 = await readRequired(STEPS.mrz);
+  // Throws here, so that callers can parse the DG1 of any read that succeeded.
+  readChipMrz(dg1);
+  const sod = await readRequired(STEPS.sod);
+  const files: ChipFiles = { sod, dataGroups: { [DATA_GROUP.mrz]: dg1 } };
+
+  const securityObject = nullIfUnreadable(() => readSecurityObject(sod));
+  // Nothing more could be verified, and `checkChipFiles` will say why.
+  if (!securityObject) return { files, protocol, activeAuthentication: 'notChecked' };
+
+  const dg2 = await read(STEPS.portrait);
+  if (dg2) files.dataGroups[DATA_GROUP.portrait] = dg2;
+
+  if (!securityObject.digests.has(DATA_GROUP.chipKey)) {
+    return { files, protocol, activeAuthentication: 'notOffered' };
+  }
+  const dg15 = await read(STEPS.chipKey);
+  if (!dg15) return { files, protocol, activeAuthentication: 'notChecked' };
+  files.dataGroups[DATA_GROUP.chipKey] = dg15;
+  const activeAuthentication = await authenticateChip(send, dg15, securityObject, randomBytes);
+  return { files, protocol, activeAuthentication };
+}
