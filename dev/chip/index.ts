@@ -1,0 +1,4 @@
+export { CHIP_SCENARIOS, type ChipScenario } from './scenarios';
+export { createSimulatedTransport, type SimulatedTransport } from './simulatedTransport';
+export { testIssuerCertificate, testMasterList } from './issuer/testIssuer';
+export type { ChipBehaviour, Holder, SimulatedPassport } from './types';

@@ -1,0 +1,46 @@
+import { hexToBytes } from '@noble/curves/utils.js';
+
+import { writeBer } from '../ber/writeBer';
+import { CHIP_FILES } from './chipFiles';
+import { FileReader } from './FileReader';
+
+function chipHolding(bytes) {
+  return jest.fn(async ({ header, expectedLength }) => {
+    const offset = (header[2] << 8) | header[3];
+    const data = bytes.subarray(offset, offset + expectedLength);
+    return { data, status: data.length > 0 ? 0x9000 : 0x6b00 };
+  });
+}
+
+const readDg2 = (send) => new FileReader(send).read(CHIP_FILES.portrait);
+
+it('asks for exactly the bytes that are left', async () => {
+  const send = chipHolding(writeBer(0x75, new Uint8Array(500)));
+
+  await readDg2(send);
+
+  expect(send.mock.calls.map(([command]) => command.expectedLength)).toEqual([4, 223, 223, 54]);
+});
+
+it('reads a file of indefinite length to its end', async () => {
+  const send = chipHolding(hexToBytes('75800403aabbcc0000ffff'));
+
+  expect(await readDg2(send)).toEqual(hexToBytes('75800403aabbcc0000'));
+});
+
+it('refuses a file that claims 16 MB as soon as it has read the length', async () => {
+  const send = chipHolding(hexToBytes('7583ffffff0000'));
+
+  await expect(readDg2(send)).rejects.toThrow('DG2 has 16777220 bytes; the limit is 262144.');
+  expect(send).toHaveBeenCalledTimes(2);
+});
+
+it('refuses a file that is shorter than it claims', async () => {
+  const send = chipHolding(hexToBytes('7510aabbccdd'));
+
+  await expect(readDg2(send)).rejects.toThrow('DG2 stops at byte 6 of 18 (6B00).');
+});
+
+it("refuses a file with another file's tag", async () => {
+  await expect(readDg2(chipHolding(hexToBytes('6102aabb')))).rejects.toThrow('wrong tag');
+});
