@@ -49,7 +49,7 @@ export const CHIP_SCENARIOS = {
   },
   noChipKey: { label: 'Reads: no original-chip check', behaviour: { chipKey: null } },
   copiedChip: { label: 'Copied chip', behaviour: { copied: true } },
-  alteredData: { label: 'Altered data', behaviour: { alteredGroup: 2 } },
+  alteredData: { label: 'Altered data', behaviour: { alteredGroup: 1 } },
   noChip: { label: 'Chip not found', behaviour: { link: 'absent' } },
   wrongKey: { label: 'Access denied', behaviour: { wrongKey: true } },
   linkLost: { label: 'Connection lost', behaviour: { link: 'dropsForGood' } },
