@@ -1,49 +1,78 @@
-import { COST, likeliestCharacter, swapCost } from './lookAlikes';
+import { COST, likeliestCharacter, swapCosts } from './lookAlikes';
+import { costOverFrames, remembered } from './ranking';
 
 /** No line of a zone comes near this length, even with noise around it. */
 export const MAX_LINE_LENGTH = 80;
 
 const DROPPED_CHARACTER = 6.5;
 const DROPPED_FILLER = 5;
-const EXTRA_CHARACTER = 5;
+const EXTRA_CHARACTER = 6;
+const EXTRA_LOWER_CASE = 3.5;
 const EXTRA_SPECK = 2;
-const FILLER = '<'.charCodeAt(0);
-const ANY_CHARACTER = 'n'.charCodeAt(0);
+// An OCR often reads one character as two that look alike: G6, 5S, and above all <K.
+const ECHO = 1;
+const FILLER_ECHOES: Record<string, number> = { K: 1.8, X: 1.8, '<': COST.close };
+const MAX_EXTRA_CHARACTERS = 8;
+// Past this cost a frame is garbled, and says nothing for one candidate over another.
+const GARBLED = 16;
 
-// Reused by every call, since a reading aligns hundreds of short strings.
+// Reused by every call, since one reading aligns hundreds of short texts.
 const STRIDE = MAX_LINE_LENGTH + 1;
-const table = new Float64Array(2 * STRIDE * STRIDE);
+const table = new Float64Array(STRIDE * STRIDE);
 const extraCosts = new Float64Array(STRIDE);
+const extraCostsAfterFiller = new Float64Array(STRIDE);
 
-/** The OCR makes characters of specks, and often reads one filler as two: `<K`. */
-function extraCost(seen: string, index: number): number {
-  const code = seen.charCodeAt(index);
-  if (swapCost(ANY_CHARACTER, code) > 0) return EXTRA_SPECK;
-  const touchesFiller = seen[index - 1] === '<' || seen[index + 1] === '<';
-  return touchesFiller && swapCost(FILLER, code) <= COST.close ? COST.close : EXTRA_CHARACTER;
+function strayCost(character: string): number {
+  if (/[A-Z0-9<]/.test(character)) return EXTRA_CHARACTER;
+  return /[a-z]/.test(character) ? EXTRA_LOWER_CASE : EXTRA_SPECK;
 }
 
-function dropCost(symbol: string): number {
-  return symbol === '<' ? DROPPED_FILLER : DROPPED_CHARACTER;
+/** By character code, the cost of an extra character beside `neighbour`. */
+const extraCostsBeside = remembered((neighbour) =>
+  swapCosts(neighbour).map((swapCost, code) => {
+    const character = String.fromCharCode(code);
+    if (neighbour === '<' && character in FILLER_ECHOES) return FILLER_ECHOES[character];
+    const echoCost = character === neighbour ? Infinity : Math.max(COST.close, ECHO + swapCost);
+    return Math.min(strayCost(character), echoCost);
+  }),
+);
+
+function fillExtraCosts(seen: string): void {
+  const besideFiller = extraCostsBeside('<');
+  let before = extraCostsBeside(' ');
+  let here = extraCostsBeside(seen[0] ?? ' ');
+  for (let index = 0; index < seen.length; index += 1) {
+    const code = seen.charCodeAt(index);
+    const after = extraCostsBeside(seen[index + 1] ?? ' ');
+    extraCosts[index] = Math.min(before[code], after[code]);
+    extraCostsAfterFiller[index] = Math.min(extraCosts[index], besideFiller[code]);
+    before = here;
+    here = after;
+  }
+}
+
+function extraCostsAfter(symbol: string): Float64Array {
+  return symbol === '<' ? extraCostsAfterFiller : extraCosts;
 }
 
 /** Edit distance: each cell is the cost of seeing that much of `seen` for that much of `pattern`. */
 function fillTable(pattern: string, seen: string): void {
+  fillExtraCosts(seen);
   for (let column = 0; column < seen.length; column += 1) {
-    extraCosts[column] = extraCost(seen, column);
     table[column + 1] = table[column] + extraCosts[column];
   }
   for (let row = 0; row < pattern.length; row += 1) {
-    const symbol = pattern.charCodeAt(row);
-    const drop = dropCost(pattern[row]);
+    const swaps = swapCosts(pattern[row]);
+    const extras = extraCostsAfter(pattern[row]);
+    const drop = pattern[row] === '<' ? DROPPED_FILLER : DROPPED_CHARACTER;
     const above = row * STRIDE;
     const here = above + STRIDE;
     table[here] = table[above] + drop;
     for (let column = 0; column < seen.length; column += 1) {
       table[here + column + 1] = Math.min(
-        table[above + column] + swapCost(symbol, seen.charCodeAt(column)),
+        table[above + column] + swaps[seen.charCodeAt(column)],
         table[above + column + 1] + drop,
-        table[here + column] + extraCosts[column],
+        table[here + column] + extras[column],
       );
     }
   }
@@ -55,17 +84,25 @@ export function misreadCost(pattern: string, seen: string): number {
   return table[pattern.length * STRIDE + seen.length];
 }
 
+/** The cost of believing that `text` was printed, given what each frame saw. */
+export function voteCost(text: string, seen: string[]): number {
+  return costOverFrames(seen, (one) =>
+    one === text ? 0 : Math.min(GARBLED, misreadCost(text, one)),
+  );
+}
+
 /** Where in `seen` the pattern best ends, if leaving the rest from `end` on costs `restCosts[end]`. */
 export function matchStart(
   pattern: string,
   seen: string,
   restCosts?: number[],
 ): { cost: number; end: number } {
-  fillTable(pattern, seen);
+  const reach = Math.min(seen.length, pattern.length + MAX_EXTRA_CHARACTERS);
+  fillTable(pattern, seen.slice(0, reach));
   const best = { cost: Infinity, end: 0 };
-  for (let end = 0; end <= seen.length; end += 1) {
+  for (let end = 0; end <= reach; end += 1) {
     const cost = table[pattern.length * STRIDE + end] + (restCosts?.[end] ?? 0);
-    if (cost > best.cost) continue;
+    if (cost >= best.cost) continue;
     best.cost = cost;
     best.end = end;
   }
@@ -80,12 +117,12 @@ export function align(pattern: string, seen: string): number[] {
   let column = seen.length;
   while (row > 0 && column > 0) {
     const here = row * STRIDE + column;
-    const swap = swapCost(pattern.charCodeAt(row - 1), seen.charCodeAt(column - 1));
-    if (table[here] === table[here - STRIDE - 1] + swap) {
+    const symbol = pattern[row - 1];
+    if (table[here] === table[here - STRIDE - 1] + swapCosts(symbol)[seen.charCodeAt(column - 1)]) {
       row -= 1;
       column -= 1;
       indexes[row] = column;
-    } else if (table[here] === table[here - 1] + extraCosts[column - 1]) {
+    } else if (table[here] === table[here - 1] + extraCostsAfter(symbol)[column - 1]) {
       column -= 1;
     } else {
       row -= 1;
@@ -97,6 +134,6 @@ export function align(pattern: string, seen: string): number[] {
 /** `seen` in the pattern's length, with look-alikes fixed by what each position may hold. */
 export function fitToPattern(pattern: string, seen: string): string {
   return align(pattern, seen)
-    .map((index, position) => likeliestCharacter(pattern[position], seen[index] ?? '<'))
+    .map((index, position) => likeliestCharacter(pattern[position], index < 0 ? '<' : seen[index]))
     .join('');
 }

@@ -1,11 +1,11 @@
 const WEIGHTS = [7, 3, 1];
+const VALUES = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** Digits count as themselves, A to Z as 10 to 35, and the filler as 0. */
 export function checkDigit(text: string): string {
   let sum = 0;
   for (let index = 0; index < text.length; index += 1) {
-    const value = text[index] === '<' ? 0 : parseInt(text[index], 36);
-    sum += value * WEIGHTS[index % WEIGHTS.length];
+    if (text[index] !== '<') sum += VALUES.indexOf(text[index]) * WEIGHTS[index % WEIGHTS.length];
   }
   return String(sum % 10);
 }

@@ -1,14 +1,42 @@
-import { align, matchStart } from './align';
+import { align, fitToPattern, matchStart } from './align';
 import { ZONE_WIDTHS } from './cleanLine';
-import { type FoundLines, patternOf } from './findLines';
-import { type FixedPart, type LineLayout, type OpenPart, PATTERNS } from './layouts';
+import type { FoundLines } from './findLines';
+import {
+  COUNTRY,
+  type FixedPart,
+  type LineLayout,
+  type OpenPart,
+  patternOf,
+  PATTERNS,
+} from './layouts';
+import { likeliestCharacter } from './lookAlikes';
+import { COUNTRY_CODES } from './readCodes';
 import type { Sightings } from './types';
+import { rank, sum } from './ranking';
+
+const NO_KNOWN_COUNTRY = 7;
 
 export type ZoneSightings = Record<FixedPart | OpenPart, Sightings>;
 
+/** Any three letters fit a country's place, so a real code near it anchors the line better: `P<KGBR`. */
+function withCountry(pattern: string, texts: string[]): string {
+  const place = pattern.indexOf(COUNTRY);
+  if (place < 0) return pattern;
+  const starts = [-2, -1, 0, 1, 2].map((shift) => place + shift);
+  const windows = new Set(
+    texts.flatMap((text) => starts.map((start) => text.slice(start, start + 3))),
+  );
+  const anchored = [...windows]
+    .map((window) => fitToPattern(COUNTRY, window))
+    .filter((code) => COUNTRY_CODES.has(code))
+    .map((code) => pattern.replace(COUNTRY, code));
+  return rank([pattern, ...anchored], (one) =>
+    sum(texts, (text) => matchStart(one, text).cost + (one === pattern ? NO_KNOWN_COUNTRY : 0)),
+  )[0].value;
+}
+
 /** The text of each fixed part, then the rest. An extra character between two parts goes to both. */
-function cutLine(line: LineLayout, text: string): string[] {
-  const pattern = patternOf(line);
+function cutLine(line: LineLayout, pattern: string, text: string): string[] {
   const { end } = matchStart(pattern, text);
   const indexes = align(pattern, text.slice(0, end));
   let position = 0;
@@ -20,15 +48,40 @@ function cutLine(line: LineLayout, text: string): string[] {
   return [...fixed, text.slice(end)];
 }
 
-function isWellFormed(text: string): boolean {
-  return ZONE_WIDTHS.includes(text.length) && /^[A-Z0-9<]+$/.test(text);
+function cutByPosition(line: LineLayout, text: string): string[] {
+  let end = 0;
+  const fixed = line.fixed.map((part) => {
+    end += PATTERNS[part].length;
+    return text.slice(end - PATTERNS[part].length, end);
+  });
+  return [...fixed, text.slice(end)];
+}
+
+function isWellFormed(text: string, pattern: string): boolean {
+  if (!ZONE_WIDTHS.includes(text.length) || !/^[A-Z0-9<]+$/.test(text)) return false;
+  return [...pattern].every(
+    (symbol, index) => likeliestCharacter(symbol, text[index]) === text[index],
+  );
 }
 
 /** Aligns each frame's lines with the layout, and gathers what the frames show of each part. */
 export function cutIntoParts({ layout, texts }: FoundLines): ZoneSightings {
-  const entries = layout.flatMap((line, index) => {
-    const isClean = new Set(texts[index]).size === 1 && isWellFormed(texts[index][0]);
-    const cuts = texts[index].map((text) => cutLine(line, text));
+  const lines = layout.map((line, index) => {
+    const seen = texts[index];
+    const pattern = withCountry(patternOf(line), seen);
+    return {
+      line,
+      seen,
+      pattern,
+      isAgreed: new Set(seen).size === 1 && isWellFormed(seen[0], pattern),
+    };
+  });
+  const isClean = lines.every(({ isAgreed }) => isAgreed);
+
+  const entries = lines.flatMap(({ line, seen, pattern }) => {
+    const cuts = seen.map((text) =>
+      isWellFormed(text, pattern) ? cutByPosition(line, text) : cutLine(line, pattern, text),
+    );
     return [...line.fixed, line.rest].map((part, place) => [
       part,
       { seen: cuts.map((cut) => cut[place]), isClean },

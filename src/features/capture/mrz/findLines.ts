@@ -1,15 +1,17 @@
 import { MAX_LINE_LENGTH, matchStart } from './align';
 import { cleanLine, looksLikeZone, ZONE_WIDTHS } from './cleanLine';
-import { DATES_LINE, type LineLayout, PATTERNS, THREE_LINES, TWO_LINES } from './layouts';
-import { rank, sum } from './vote';
+import { DATES_LINE, type LineLayout, patternOf, THREE_LINES, TWO_LINES } from './layouts';
+import { rank, sum } from './ranking';
 
 const MIN_LINE_LENGTH = 12;
 const MAX_PIECES = 8;
-const MIN_DATE_DIGITS = 6;
+const MIN_DATE_DIGITS = 8;
 const MAX_DATES_LINE_COST = 36;
+const MAX_COST_BEHIND_CLEAREST = 16;
 const MAX_OTHER_LINE_COST = 22;
-const COST_PER_JOIN = 1;
+const COST_PER_JOIN = 2;
 const COST_PER_MISSING_CHARACTER = 0.4;
+const COST_PER_FOREIGN_CHARACTER = 2;
 const COST_PER_ROW_AWAY = 1;
 const COST_OF_LOOKING_PRINTED = 14;
 
@@ -26,10 +28,6 @@ export interface FoundLines {
   texts: string[][];
   /** The rows of each frame that are no part of the zone. */
   printed: string[][];
-}
-
-export function patternOf(line: LineLayout): string {
-  return line.fixed.map((part) => PATTERNS[part]).join('');
 }
 
 function widthGap(text: string, widths: number[]): number {
@@ -55,13 +53,15 @@ function candidatesIn(frame: string[]): Candidate[] {
   const joined = [...runs, ...pairs]
     .map(join)
     .filter(({ text }) => widthGap(text, ZONE_WIDTHS) <= 1);
-  return [...rows, ...joined.filter(({ text }) => looksLikeZone(text))].filter(
-    ({ text }) => text.length >= MIN_LINE_LENGTH && text.length <= MAX_LINE_LENGTH,
-  );
+  return [
+    ...rows,
+    ...joined.filter(({ text }) => looksLikeZone(text) && !/[a-z]{3}/.test(text)),
+  ].filter(({ text }) => text.length >= MIN_LINE_LENGTH && text.length <= MAX_LINE_LENGTH);
 }
 
+/** Digits, and the letters most often read for them. */
 function countDigits(text: string): number {
-  return text.replace(/\D/g, '').length;
+  return text.replace(/[^\dOISBZ]/g, '').length;
 }
 
 function lineCost(candidate: Candidate, layout: LineLayout[], index: number): number {
@@ -76,8 +76,12 @@ function lineCost(candidate: Candidate, layout: LineLayout[], index: number): nu
   // These patterns are so loose that ordinary print fits them too.
   const opening = text.slice(0, MIN_LINE_LENGTH);
   const foreign = opening.replace(layout[index].rest === 'name' ? /[A-Z<]/g : /[A-Z0-9<]/g, '');
-  const isPadding = opening.startsWith('<<<');
-  return shapeCost + foreign.length * 2 + (isZoneLike && !isPadding ? 0 : COST_OF_LOOKING_PRINTED);
+  const isOtherLine = layout[index].rest === 'name' ? /^<<<|\d{4}/.test(opening) : !/\d/.test(text);
+  return (
+    shapeCost +
+    foreign.length * COST_PER_FOREIGN_CHARACTER +
+    (isZoneLike && !isOtherLine ? 0 : COST_OF_LOOKING_PRINTED)
+  );
 }
 
 /** The dates line is found first, as the surest; the others are looked for around it. */
@@ -85,7 +89,11 @@ function findInFrame(
   candidates: Candidate[],
   layout: LineLayout[],
 ): { lines: (Candidate | undefined)[]; cost: number } {
-  const withDigits = candidates.filter(({ text }) => countDigits(text) >= MIN_DATE_DIGITS);
+  const withDigits = candidates.filter(
+    ({ text }) =>
+      text.length >= patternOf(layout[DATES_LINE]).length - 2 &&
+      countDigits(text) >= MIN_DATE_DIGITS,
+  );
   const [dates] = rank(withDigits, (one) => lineCost(one, layout, DATES_LINE)).filter(
     ({ cost }) => cost < MAX_DATES_LINE_COST,
   );
@@ -116,7 +124,12 @@ export function findLines(frames: string[][]): FoundLines | null {
   }));
   const { layout, found } = rank(options, (one) => sum(one.found, ({ cost }) => cost))[0].value;
 
-  const texts = layout.map((_, index) => found.flatMap(({ lines }) => lines[index]?.text ?? []));
+  const clearest = Math.min(...found.map(({ cost }) => cost));
+  const texts = layout.map((_, index) =>
+    found
+      .filter(({ cost }) => index !== DATES_LINE || cost <= clearest + MAX_COST_BEHIND_CLEAREST)
+      .flatMap(({ lines }) => lines[index]?.text ?? []),
+  );
   if (texts[DATES_LINE].length === 0) return null;
   const printed = frames.map((frame, index) => {
     const taken = found[index].lines.flatMap((line) => line?.rows ?? []);

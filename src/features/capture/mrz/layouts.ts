@@ -1,11 +1,13 @@
 import type { MrzFormat } from './types';
 
+export const COUNTRY = 'laa';
+
 /** The parts with a fixed place, in the pattern symbols of lookAlikes.ts. */
 export const PATTERNS = {
   code: 'tn',
-  issuer: 'laa',
+  issuer: COUNTRY,
   number: 'nnnnnnnnnd',
-  nationality: 'laa',
+  nationality: COUNTRY,
   birth: 'ddmdddd',
   sex: 's',
   expiry: 'ddmdddd',
@@ -20,6 +22,10 @@ export interface LineLayout {
   fixed: FixedPart[];
   /** Takes the rest of the line. It is padded with fillers, which an OCR counts badly. */
   rest: OpenPart;
+}
+
+export function patternOf(line: LineLayout): string {
+  return line.fixed.map((part) => PATTERNS[part]).join('');
 }
 
 export const TWO_LINES: LineLayout[] = [

@@ -1,3 +1,5 @@
+import { rank, type Ranked, remembered } from './ranking';
+
 /**
  * What it costs to believe that the OCR made a given mistake. Every step of the reader counts in
  * this unit: roughly the negative logarithm of the mistake's chance, so costs add up.
@@ -24,22 +26,16 @@ const MISREADINGS: [cost: number, entries: string][] = [
   [COST.twin, 'O0 0O I1 1I 1l Il S$ Q@'],
   [
     COST.close,
-    '<KSCXcesxk 0DQ@ 1|]![ 2Z 5S$ 6G 7T/ 8B B8 DO0 G6 IT|]![ J5 MN OQD@ QO0 S5 T7 VY Z2',
+    '<KLSCXcesxk 0DQ@ 1|]![ 2Z 5S$ 6G 7T/ 8B B8 DO0 G6 IT|]![ J5 MN OQD@ QO0 S5 T7 VY Z2',
   ],
   [
     COST.loose,
-    '<ERL56&( 0CU689 1TL47 27 358S 4A6 536 65E48b 71Z2 83S06 9gS50 A4R B3ESR CGO( EFC FEP GC0 ' +
-      'HMNW IL JI1U4 KXR LI1E MHW NMH OCU PFR RPABK S839 TI1 UVJ0 VWU WHMNV XK YV Z7',
+    '<ER56&( 0CU689 1TL47 27? 358S 4A6SLahs 536 65EO48be 71Z2 83S06 9gS50OI A4R B3ESR CGO( EFC FEP ' +
+      'GC0 HMNW4 ILE JI1US4)/ KXR LI1E MHW NMH OCU PFR Qa RPABK S839 TI1 UVJ0 VWU WHMNV XK YV Z7',
   ],
 ];
 
-const ASCII = 128;
-const costs = new Float32Array(ASCII * ASCII);
-const likeliest: string[] = new Array(ASCII * ASCII).fill('<');
-
-function cell(symbol: string, seen: string): number {
-  return symbol.charCodeAt(0) * ASCII + seen.charCodeAt(0);
-}
+const ASCII = Array.from({ length: 128 }, (_, code) => String.fromCharCode(code));
 
 const listedCosts = new Map(
   MISREADINGS.flatMap(([cost, entries]) =>
@@ -61,31 +57,28 @@ function costOfSeeing(printed: string, seen: string): number {
 // Unknown dates are written as fillers, but rarely: a run of padding must not pass for a date.
 const FILLER_FOR_DIGIT = 2;
 
-for (const symbol of [...ALPHABET, ...Object.keys(PATTERN_SYMBOLS)]) {
-  const allowed = [...(PATTERN_SYMBOLS[symbol] ?? symbol)];
+/** What the position may hold, likeliest first, down to loose look-alikes of `seen`. */
+function explain(symbol: string, seen: string): Ranked<string>[] {
   const fillerCost = 'dm'.includes(symbol) ? FILLER_FOR_DIGIT : 0;
-  for (let code = 0; code < ASCII; code += 1) {
-    const seen = String.fromCharCode(code);
-    const each = allowed.map((one) => costOfSeeing(one, seen) + (one === '<' ? fillerCost : 0));
-    const least = Math.min(...each);
-    costs[cell(symbol, seen)] = least;
-    likeliest[cell(symbol, seen)] = allowed[each.indexOf(least)];
-  }
+  return rank(
+    [...(PATTERN_SYMBOLS[symbol] ?? symbol)],
+    (printed) => costOfSeeing(printed, seen) + (printed === '<' ? fillerCost : 0),
+  ).filter(({ cost }, place) => place === 0 || cost <= COST.loose);
 }
 
-/** The cost of seeing one ASCII character where a pattern has another, both given by their codes. */
-export function swapCost(symbolCode: number, seenCode: number): number {
-  return costs[symbolCode * ASCII + seenCode];
+const explanations = remembered((symbol) => ASCII.map((seen) => explain(symbol, seen)));
+
+/** By character code, the cost of seeing each ASCII character where a pattern has `symbol`. */
+export const swapCosts = remembered((symbol) =>
+  Float64Array.from(explanations(symbol), ([best]) => best.cost),
+);
+
+/** The characters that the position may hold and that could be taken for `seen`. */
+export function readingsOf(symbol: string, seen: string): string[] {
+  return explanations(symbol)[seen.charCodeAt(0)].map(({ value }) => value);
 }
 
 /** What was most likely printed, given what the position may hold: 0 for an O in a date. */
 export function likeliestCharacter(symbol: string, seen: string): string {
-  return likeliest[cell(symbol, seen)];
-}
-
-/** The other characters that the position may hold and that are often taken for `seen`. */
-export function lookAlikesOf(symbol: string, seen: string): string[] {
-  return [...(PATTERN_SYMBOLS[symbol] ?? symbol)].filter(
-    (printed) => printed !== seen && costs[cell(printed, seen)] <= COST.close,
-  );
+  return explanations(symbol)[seen.charCodeAt(0)][0].value;
 }

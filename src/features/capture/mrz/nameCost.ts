@@ -1,64 +1,91 @@
 import { distance } from 'fastest-levenshtein';
 
 import { matchStart } from './align';
-import type { PrintedZone } from './printedZone';
+import type { PaddedName } from './padding';
+import type { PrintedWords } from './printedZone';
+import { costOverFrames, rank, remembered, sum } from './ranking';
 
-/** What each letter of a word costs when nothing but the zone speaks for it. */
-export const UNPRINTED_LETTER = 2;
 const PRINTED_WORD = 2;
-const MISPRINTED_LETTER = 6;
+const UNPRINTED_WORD = 2;
+const CONSONANT_PAIR = 0.7;
+const UNPRINTED_LETTER = 1.5;
+const MISPRINTED_LETTER = 4;
+const TRANSLITERATION = 2;
+const ODD_SPELLING = 3;
+const NO_SEPARATOR = 6;
+const SHIFT = 2.5;
+// A frame that costs this much has half the say of a flawless one.
+const HALF_SAY = 15;
 
-/** One frame's name field. */
-export interface SeenName {
-  text: string;
-  /** For each index, the cost of taking everything from there on as padding. */
-  paddingCosts: number[];
+/** No vowel at all, or a filler's look-alike wedged against consonants: KZOE, KEESC, IANKTESS. */
+const UNPRONOUNCEABLE =
+  /^[^AEIOUY]+$|^[KXL][^AEIOUYHLRW]|[^AEIOUYNR][CX]$|[^AEIOUYC][KX][^AEIOUYHLRS]/;
+
+export function wordsOf(name: string): string[] {
+  return name.match(/[A-Z]+/g) ?? [];
 }
 
-/** Once an OCR has lost its way in a run of fillers, it writes almost anything. */
-function paddingCost(character: string): number {
-  if (character === '<') return 0;
-  if (character < 'A' || character > 'Z') return 0.3;
-  return 'KSCEX'.includes(character) ? 0.6 : 3;
-}
-
-export function toSeenName(text: string): SeenName {
-  const paddingCosts: number[] = new Array(text.length + 1).fill(0);
-  for (let index = text.length - 1; index >= 0; index -= 1) {
-    paddingCosts[index] = paddingCosts[index + 1] + paddingCost(text[index]);
-  }
-  return { text, paddingCosts };
-}
-
-/** The cost of believing that a frame shows `name`, padded to `length`. */
-export function costInFrame(name: string, length: number, seen: SeenName): number {
-  const pattern = `${name}<<<`.slice(0, length);
-  return matchStart(pattern, seen.text.slice(0, pattern.length + 6), seen.paddingCosts).cost;
+/** The cost of believing that a frame shows `name` and then only padding. */
+export function costInFrame(
+  name: string,
+  { text, paddingCosts, hasRightLength }: PaddedName,
+): number {
+  const { cost, end } = matchStart(name, text, paddingCosts);
+  // In a field of the right length, an insertion needs a drop to make up for it.
+  return cost + (hasRightLength && end !== name.length ? SHIFT : 0);
 }
 
 /** An OCR drops accents from the print, so the zone's MUELLER may stand there as MULLER. */
 function withoutTransliteration(word: string): string {
-  return word.replace(/([AOU])E(?=.)|(A)A/g, '$1$2');
+  return word.replace(/([AOU])E|(A)A/g, '$1$2');
 }
 
-/** How many frames show the word in their printed zone. */
-export function timesPrinted(word: string, { words }: PrintedZone): number {
-  return words.get(word) ?? words.get(withoutTransliteration(word)) ?? 0;
+export function isPrinted(word: string, printed: PrintedWords): boolean {
+  return printed.has(word) || printed.has(withoutTransliteration(word));
 }
 
-/** Least for a word that the print shows, and more the further it is from any that it does. */
-export function wordCost(word: string, printed: PrintedZone): number {
-  const times = timesPrinted(word, printed);
-  if (times > 0) return times > 1 ? 0 : PRINTED_WORD;
+/** Fillers are misread as consonants, so each consonant that follows another adds to the doubt. */
+function spellingCost(word: string): number {
+  const clusters = word.match(/[^AEIOUY](?=[^AEIOUY])/g)?.length ?? 0;
+  const oddCost = UNPRONOUNCEABLE.test(word) ? ODD_SPELLING : 0;
+  return UNPRINTED_WORD + word.length * UNPRINTED_LETTER + clusters * CONSONANT_PAIR + oddCost;
+}
+
+/** Least for a word that the print shows again and again, and more the further it is from any. */
+function wordCost(word: string, printed: PrintedWords): number {
   const plain = withoutTransliteration(word);
-  let cost = PRINTED_WORD + word.length * UNPRINTED_LETTER;
-  for (const other of printed.words.keys()) {
-    if (Math.abs(other.length - word.length) > 2) continue;
-    const edits = Math.min(
-      distance(word, other),
-      plain === word ? Infinity : distance(plain, other),
-    );
-    cost = Math.min(cost, PRINTED_WORD + edits * MISPRINTED_LETTER);
-  }
+  let cost = spellingCost(word);
+  printed.forEach((times, other) => {
+    if (Math.abs(other.length - plain.length) > 3) return;
+    const perEdit = MISPRINTED_LETTER * Math.sqrt(times);
+    const direct = distance(word, other) * perEdit;
+    const viaPlain = plain === word ? direct : TRANSLITERATION + distance(plain, other) * perEdit;
+    cost = Math.min(cost, PRINTED_WORD / times + Math.min(direct, viaPlain));
+  });
   return cost;
+}
+
+/** Makes the function that says how badly a name explains the frames and the printed zone. */
+export function nameCosts(
+  frames: PaddedName[],
+  guesses: string[],
+  printed: PrintedWords,
+): (name: string) => number {
+  const costOfWord = remembered((word) => wordCost(word, printed));
+  const priorCost = (name: string): number =>
+    sum(wordsOf(name), costOfWord) + (name.includes('<<') ? 0 : NO_SEPARATOR);
+
+  const [typical] = rank(
+    guesses,
+    (name) => priorCost(name) + costOverFrames(frames, (frame) => costInFrame(name, frame)),
+  );
+  const says = frames.map((frame) => 1 / (HALF_SAY + costInFrame(typical.value, frame)));
+  const averageSay = sum(says, (say) => say) / says.length;
+  const voters = frames.map((frame, index) => ({ frame, weight: says[index] / averageSay }));
+
+  return remembered(
+    (name) =>
+      priorCost(name) +
+      costOverFrames(voters, ({ frame, weight }) => weight * costInFrame(name, frame)),
+  );
 }

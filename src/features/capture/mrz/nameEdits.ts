@@ -1,9 +1,14 @@
 import { distance } from 'fastest-levenshtein';
 
 import { align } from './align';
-import { splice } from './vote';
+import { isPrinted } from './nameCost';
+import type { PrintedWords } from './printedZone';
 
 const FILLER_LOOK_ALIKE = /[KSCXERL]/g;
+
+function splice(text: string, start: number, end: number, insert: string): string {
+  return text.slice(0, start) + insert + text.slice(end);
+}
 
 /** `name` with one of its differences from `other` taken over, for each such difference. */
 export function editsFromFrame(name: string, other: string): string[] {
@@ -27,9 +32,9 @@ export function editsFromFrame(name: string, other: string): string[] {
 }
 
 /** `name` with a letter taken for a misread filler, or for a second reading of the one beside it. */
-export function fillerEdits(name: string, isPrinted: (word: string) => boolean): string[] {
+export function fillerEdits(name: string, printed: PrintedWords): string[] {
   return [...name.matchAll(/[A-Z]+/g)]
-    .filter(([word]) => !isPrinted(word))
+    .filter(([word]) => !isPrinted(word, printed))
     .flatMap(({ 0: word, index: start }) => [
       ...[...word.matchAll(FILLER_LOOK_ALIKE)].flatMap(({ index }) => {
         const isAtEdge = index === 0 || index === word.length - 1;
@@ -42,17 +47,18 @@ export function fillerEdits(name: string, isPrinted: (word: string) => boolean):
     ]);
 }
 
-/** `name` with the double filler, which ends the surname, at each gap between its words. */
-export function separatorEdits(name: string): string[] {
+/** `name` ended at a gap between its words, or with the double filler moved to that gap. */
+export function gapEdits(name: string): string[] {
   const single = name.replace('<<', '<');
-  return [...single.matchAll(/</g)].map(({ index }) => splice(single, index, index, '<'));
+  const moved = [...single.matchAll(/</g)].map(({ index }) => splice(single, index, index, '<'));
+  return [...moved, ...[...name.matchAll(/<+/g)].map(({ index }) => name.slice(0, index))];
 }
 
 /** `name` with a printed word in place of a stretch like it between fillers or their look-alikes. */
-export function editsFromPrint(name: string, printedWords: string[]): string[] {
+export function editsFromPrint(name: string, printed: PrintedWords): string[] {
   const gaps = [...name.matchAll(/[<KSCXERL]/g)].map(({ index }) => index);
   const present = name.split('<');
-  const missing = printedWords.filter((word) => !present.includes(word));
+  const missing = [...printed.keys()].filter((word) => !present.includes(word));
   const edits: string[] = [];
   for (const before of [-1, ...gaps]) {
     for (const after of [...gaps, name.length]) {

@@ -3,10 +3,12 @@ import { foldText } from '@/shared/text';
 
 import { cleanLine } from './cleanLine';
 
+/** Words as a zone would spell them, and how many frames show each. */
+export type PrintedWords = Map<string, number>;
+
 /** The page's ordinary print, as a second witness. Its labels and layout play no part. */
 export interface PrintedZone {
-  /** Words as a zone would spell them, and how many frames show each. */
-  words: Map<string, number>;
+  words: PrintedWords;
   /** Words that could be a document number, once for each frame that shows them. */
   numbers: string[];
   /** Every date that the print could mean. */
@@ -66,7 +68,7 @@ export function readPrintedZone(frames: string[][]): PrintedZone {
   }
   const numbers = texts
     .flatMap((text) => text.split(/\s+/))
-    .filter((word) => word.length >= 6 && !/[a-z]{3}/.test(word))
+    .filter((word) => word.length >= 6 && !/[a-z]{4}/.test(word))
     .map(cleanLine)
     .filter((word) => word.length <= 24);
   const dateMeanings = texts.flatMap(datesIn);

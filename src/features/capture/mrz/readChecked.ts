@@ -1,10 +1,15 @@
-import { fitToPattern, misreadCost } from './align';
-import { COST, lookAlikesOf } from './lookAlikes';
+import { fitToPattern, misreadCost, voteCost } from './align';
+import { blend, toColumns, wasSeen } from './blend';
+import { checkDigit } from './checkDigit';
+import { COST } from './lookAlikes';
 import type { Part, Sightings } from './types';
-import { leadOf, rank, splice, SURE_LEAD, voteCost } from './vote';
+import { leadOf, rank, sum, SURE_LEAD } from './ranking';
 
-const FAILED_CHECK = 10;
-const MAX_BLENDS = 24;
+const FAILED_CHECK = 8;
+const FAILED_COMPOSITE = 5;
+const LEAD_PER_CORRECTION = 1;
+const BLENDS = 80;
+const FAILING_CANDIDATES = 4;
 
 /** What is known of a field that ends in a check digit. A value is the field without that digit. */
 export interface CheckedField {
@@ -14,74 +19,70 @@ export interface CheckedField {
   printed: string[];
   /** What speaks against a value, apart from the zone's own text. */
   priorCost(value: string): number;
-  /** Whether a second check digit bears out `text`, and not the value as it was voted. */
-  isCrossChecked?(text: string, votedValue: string): boolean;
+  /** Whether the composite check digit, if there is one, holds with this text in the field. */
+  closes?(text: string): boolean;
 }
 
 function valueOf(text: string): string {
   return text.slice(0, -1);
 }
 
-/** The likeliest texts that take each character from one frame or another, best first. */
-export function blendFrames(pattern: string, seen: string[]): string[] {
-  const fitted = seen.map((one) => fitToPattern(pattern, one));
-  const costs = new Map<string, number>();
-  const best = (texts: string[]): string[] =>
-    rank(texts, (text) => costs.get(text) ?? voteCost(text, seen))
-      .slice(0, MAX_BLENDS)
-      .map(({ value, cost }) => {
-        costs.set(value, cost);
-        return value;
-      });
-
-  let blends = best(fitted);
-  for (let index = 0; index < pattern.length; index += 1) {
-    const characters = [...new Set(fitted.map((text) => text[index]))];
-    if (characters.length === 1) continue;
-    blends = best(
-      blends.flatMap((text) => characters.map((one) => splice(text, index, index + 1, one))),
-    );
-  }
-  return blends;
+/** Whether the composite check holds for this value, with its check digit as seen or put right. */
+function suitsComposite(text: string, { closes }: CheckedField): boolean {
+  return !closes || closes(text) || closes(valueOf(text) + checkDigit(valueOf(text)));
 }
 
-function lookAlikeSwaps(pattern: string, text: string): string[] {
-  return [...valueOf(text)].flatMap((character, index) =>
-    lookAlikesOf(pattern[index], character).map((other) => splice(text, index, index + 1, other)),
-  );
+/** One check in ten holds by chance, so a text needs the print, one clear frame or two fair ones. */
+function isWellSeen(text: string, seen: string[], printed: string[]): boolean {
+  const costs = seen.map((one) => misreadCost(text, one));
+  const support = sum(costs, (cost) => Number(cost < COST.close) + Number(cost < COST.loose));
+  if (printed.includes(valueOf(text))) return support >= 1;
+  return support >= 2 && seen.some((one) => one.replace(/O$/, '0').endsWith(text.slice(-1)));
 }
 
 /**
  * Reads the number or a date. One look-alike swap "mends" about a third of truly wrong check
- * digits, so a character that no frame saw is accepted only with a second witness.
+ * digits, so a guess stays failed unless the composite check bears it out and refutes the vote.
  */
 export function readChecked({ seen, isClean }: Sightings, field: CheckedField): Part {
   const { pattern, printed, holds } = field;
   if (seen.length === 0) return { text: '<'.repeat(pattern.length), verdict: 'unsure' };
-  const costOf = (text: string): number =>
-    voteCost(text, seen) + field.priorCost(valueOf(text)) + (holds(text) ? 0 : FAILED_CHECK);
-
-  const blends = blendFrames(pattern, seen);
+  const columns = toColumns(pattern, seen);
+  const blends = blend(pattern, columns, BLENDS);
   const [voted] = blends;
-  const fromPrint = printed.flatMap((value) => blends.map((blend) => value + blend.slice(-1)));
-  const crossChecked = lookAlikeSwaps(pattern, voted).filter(
-    (swap) => !holds(voted) && holds(swap) && field.isCrossChecked?.(swap, valueOf(voted)),
-  );
-  const isVotedInPrint = isClean && printed.includes(valueOf(voted));
-  const candidates = [...blends, ...(isVotedInPrint ? [] : fromPrint), ...crossChecked];
-  const ranking = rank(candidates, costOf);
-  const text = ranking[0].value;
-  if (!holds(text)) return { text, verdict: 'failed' };
+  const fitted = seen.map((one) => fitToPattern(pattern, one));
+  // The issue date may differ from the expiry date by just the digit that would mend its check.
+  const otherPrinted = isClean && printed.includes(valueOf(voted)) ? [] : printed;
+  const fromPrint = otherPrinted.flatMap((value) => fitted.map((one) => value + one.slice(-1)));
 
-  // G and 6, L and 1, S and 8, U and 0 weigh the same, so a check that holds is no proof.
-  const isAsSeen = isClean && text === voted;
-  const unseenRivals = isAsSeen ? [] : [text, voted].flatMap((one) => lookAlikeSwaps(pattern, one));
-  const lead = Math.min(
-    leadOf(ranking, valueOf),
-    leadOf([ranking[0], ...rank(unseenRivals.filter(holds), costOf)], valueOf),
+  const isGuess = (text: string): boolean =>
+    !fromPrint.includes(text) && !wasSeen(text, pattern, columns);
+  const isCrossChecked = (text: string): boolean =>
+    !holds(voted) && suitsComposite(text, field) && !suitsComposite(voted, field);
+  const candidates = [
+    ...blends.slice(0, FAILING_CANDIDATES),
+    ...blends.filter(holds),
+    ...fitted,
+    ...fromPrint,
+  ];
+  const ranking = rank(
+    candidates.filter((text) => !isClean || !isGuess(text) || isCrossChecked(text)),
+    (text) =>
+      voteCost(text, seen) +
+      field.priorCost(valueOf(text)) +
+      (holds(text) ? 0 : FAILED_CHECK) +
+      (suitsComposite(text, field) ? 0 : FAILED_COMPOSITE),
   );
-  const witnesses =
-    seen.filter((one) => misreadCost(text, one) < COST.loose).length +
-    (printed.includes(valueOf(text)) ? 2 : 0);
-  return { text, verdict: lead >= SURE_LEAD && (isAsSeen || witnesses >= 2) ? 'sure' : 'unsure' };
+
+  const text = ranking[0].value;
+  if (!holds(text) || (isGuess(text) && !holds(voted) && !isCrossChecked(text))) {
+    return { text: valueOf(text) + voted.slice(-1), verdict: 'failed' };
+  }
+  // G and 6, L and 1, S and 8, U and 0 weigh the same, so a rival may pass the check too.
+  // The more the frames had to be corrected, the further behind that rival must be.
+  const neededLead =
+    SURE_LEAD + Math.min(...seen.map((one) => misreadCost(text, one))) * LEAD_PER_CORRECTION;
+  const isSure =
+    !isGuess(text) && isWellSeen(text, seen, printed) && leadOf(ranking, valueOf) >= neededLead;
+  return { text, verdict: isSure ? 'sure' : 'unsure' };
 }

@@ -1,6 +1,6 @@
 import type { IsoDate } from '@/shared/dates';
 
-import { checkDigit, checkHolds } from './checkDigit';
+import { checkHolds } from './checkDigit';
 import type { ZoneSightings } from './cutIntoParts';
 import { FORMATS, type IcaoFormat } from './layouts';
 import type { PrintedZone } from './printedZone';
@@ -54,7 +54,7 @@ export function readCheckedParts(
     { ...sightings.number, seen },
     overflow,
     printed,
-    (text, voted) => closingChecks > 0 && closes(text) && !closes(voted + checkDigit(voted)),
+    closingChecks > 0 ? closes : undefined,
   );
 
   const ending = closingChecks > 0 ? endings.find((one) => closes(number.text, one)) : endings[0];

@@ -1,20 +1,22 @@
 import type { DocumentType } from '@/features/documents/pure';
 import { COUNTRIES } from '@/shared/countries';
 
-import { fitToPattern, misreadCost } from './align';
-import { PATTERNS } from './layouts';
+import { fitToPattern, misreadCost, voteCost } from './align';
+import { blend, toColumns } from './blend';
+import { COUNTRY, PATTERNS } from './layouts';
 import { COST } from './lookAlikes';
 import type { PrintedZone } from './printedZone';
 import type { Part, Sightings } from './types';
-import { leadOf, rank, SURE_LEAD, voteCost } from './vote';
+import { leadOf, rank, SURE_LEAD } from './ranking';
 
-const COUNTRY_CODES = [...COUNTRIES.map(({ code }) => code), 'D<<', 'XXK'];
-const KNOWN_COUNTRY_CODES = new Set(COUNTRY_CODES);
+/** As zones write them: Germany is D, and its permits have their own code for Kosovo. */
+export const COUNTRY_CODES = new Set([...COUNTRIES.map(({ code }) => code), 'D<<', 'XXK']);
 const PERMIT_CODES = ['IR', 'AR', 'CR', 'RP', 'RT', 'C1', 'C2'];
 const CARD_CODES = ['I<', 'ID', 'IP', ...PERMIT_CODES];
 const PASSPORT_CODES = ['P<', 'PP'];
 const VISA_CODES = ['V<', 'VC', 'VD', 'VN'];
 
+const COUNTRY_BLENDS = 30;
 const UNLISTED_CODE = 5;
 const UNLISTED_COUNTRY = 14;
 const WRONG_SIZE_FOR_CODE = 8;
@@ -56,15 +58,14 @@ export function readDocumentCode(sightings: Sightings, width: number): Part {
 
 export function readCountry(sightings: Sightings, printed: PrintedZone): Part {
   if (sightings.seen.length === 0) return { text: '<<<', verdict: 'unsure' };
-  const asSeen = sightings.seen.map((one) => fitToPattern(PATTERNS.issuer, one));
-  const near = COUNTRY_CODES.filter((code) =>
-    asSeen.some((one) => one[0] === code[0] || one[1] === code[1] || one[2] === code[2]),
-  );
-  const part = choose(sightings, [...near, ...asSeen], (code) => {
-    if (!KNOWN_COUNTRY_CODES.has(code)) return sightings.isClean ? 9 : UNLISTED_COUNTRY;
+  const asSeen = sightings.seen.map((one) => fitToPattern(COUNTRY, one));
+  const near = blend(COUNTRY, toColumns(COUNTRY, sightings.seen), COUNTRY_BLENDS);
+  const known = [...near, ...printed.words.keys()].filter((code) => COUNTRY_CODES.has(code));
+  const part = choose(sightings, [...known, ...asSeen], (code) => {
+    if (!COUNTRY_CODES.has(code)) return sightings.isClean ? 9 : UNLISTED_COUNTRY;
     return printed.words.has(code === 'D<<' ? 'DEU' : code) ? 0 : NOT_PRINTED;
   });
-  return KNOWN_COUNTRY_CODES.has(part.text) ? part : { ...part, verdict: 'unsure' };
+  return COUNTRY_CODES.has(part.text) ? part : { ...part, verdict: 'unsure' };
 }
 
 export function readSex(sightings: Sightings): Part {

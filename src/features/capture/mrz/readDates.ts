@@ -49,6 +49,7 @@ function readDate(
   const part = readChecked(sightings, {
     pattern: PATTERNS.birth,
     holds: checkHolds,
+
     printed,
     priorCost: (value) =>
       (printed.includes(value) ? 0 : NOT_PRINTED) + (isPlausible(value) ? 0 : IMPLAUSIBLE),

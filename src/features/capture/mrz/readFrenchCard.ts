@@ -1,7 +1,7 @@
 import { MAX_LINE_LENGTH, misreadCost } from './align';
 import { checkHolds } from './checkDigit';
 import { cleanLine, looksLikeZone } from './cleanLine';
-import { blendFrames } from './readChecked';
+import { blend, toColumns } from './blend';
 import type { Part, Verdict, Zone } from './types';
 
 // Surname and issuing office; then number, given names, birth date, sex and a check of both lines.
@@ -27,8 +27,8 @@ export function readFrenchCard(frames: string[][]): Zone | null {
   const lowers = uppers.length > 0 ? linesLike(LOWER_LINE, rows) : [];
   if (lowers.length === 0) return null;
 
-  const [upper] = blendFrames(UPPER_LINE, uppers);
-  const [lower] = blendFrames(LOWER_LINE, lowers);
+  const [upper] = blend(UPPER_LINE, toColumns(UPPER_LINE, uppers), 1);
+  const [lower] = blend(LOWER_LINE, toColumns(LOWER_LINE, lowers), 1);
   const allHolds = checkHolds(upper + lower);
   const [number, birth] = [lower.slice(0, 13), lower.slice(27, 34)];
   const isUnexplained = !allHolds && checkHolds(number) && checkHolds(birth);

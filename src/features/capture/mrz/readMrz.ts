@@ -2,7 +2,7 @@ import type { DocumentField, DocumentFields } from '@/features/documents/pure';
 import type { IsoDate } from '@/shared/dates';
 
 import { findLines } from './findLines';
-import { timesPrinted } from './nameCost';
+import { isPrinted } from './nameCost';
 import { readPrintedZone } from './printedZone';
 import { readFrenchCard } from './readFrenchCard';
 import { readZone } from './readZone';
@@ -69,7 +69,7 @@ export function readMrz(allFrames: string[][], today: IsoDate): MrzReading | nul
   const needsReview = failedFields.length + unsureFields.length > 0;
   const names = `${fields.surname} ${fields.givenNames}`.trim().split(' ');
   const hasSecondWitness =
-    zone.frameCount > 1 || names.every((name) => timesPrinted(name, printed) > 0);
+    zone.frameCount > 1 || names.every((name) => isPrinted(name, printed.words));
   return {
     format: zone.format,
     fields,

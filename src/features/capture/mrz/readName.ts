@@ -1,20 +1,15 @@
-import { misreadCost } from './align';
 import { likeliestCharacter } from './lookAlikes';
-import {
-  costInFrame,
-  type SeenName,
-  timesPrinted,
-  toSeenName,
-  UNPRINTED_LETTER,
-  wordCost,
-} from './nameCost';
-import { editsFromFrame, editsFromPrint, fillerEdits, separatorEdits } from './nameEdits';
-import type { PrintedZone } from './printedZone';
+import { costInFrame, isPrinted, nameCosts, wordsOf } from './nameCost';
+import { editsFromFrame, editsFromPrint, fillerEdits, gapEdits } from './nameEdits';
+import { findPadding, type PaddedName } from './padding';
+import type { PrintedWords } from './printedZone';
 import type { Part, Sightings } from './types';
-import { costOverFrames, leadOf, rank, type Ranked, remembered, sum, SURE_LEAD } from './vote';
+import { leadOf, rank, type Ranked, SURE_LEAD } from './ranking';
 
 const MAX_EDITS = 8;
-const NO_SEPARATOR = 6;
+const CLEAR_FRAME = 2;
+const FLAWLESS = /^([A-Z]+(<[A-Z]+)*)?(<(<[A-Z]+)+)?<*$/;
+const UNREAD: Part = { text: '', verdict: 'unsure' };
 
 /** Words parted by single fillers, with at most one double filler and no padding. */
 function tidy(name: string, length: number): string {
@@ -24,23 +19,22 @@ function tidy(name: string, length: number): string {
     .replace(/<+$/, '');
 }
 
-function asLetters(text: string): string {
-  return [...text].map((character) => likeliestCharacter('a', character)).join('');
+/** A frame's text in letters and fillers, cut where its padding may start and where it must. */
+function guessesFrom({ text, paddingStart, paddingCosts }: PaddedName): string[] {
+  const letters = [...text].map((character) => likeliestCharacter('a', character)).join('');
+  return [letters.slice(0, paddingStart), letters.slice(0, paddingCosts.indexOf(0))];
 }
 
-/** A frame's text up to where its padding most likely starts. */
-function withoutPadding({ text, paddingCosts }: SeenName): string {
-  const ends = paddingCosts.map((_, end) => end);
-  const [best] = rank(ends, (end) => {
-    const start = text.slice(end, end + 3);
-    const startCost = misreadCost('<'.repeat(start.length), start);
-    return end * UNPRINTED_LETTER * 0.75 + startCost + paddingCosts[end + start.length];
-  });
-  return text.slice(0, best.value);
-}
-
-function wordsOf(name: string): string[] {
-  return name.match(/[A-Z]+/g) ?? [];
+/** An OCR may run two printed words together; the zone shows where they part. */
+function withRunsParted(printed: PrintedWords, guesses: string[]): PrintedWords {
+  const parted = new Map(printed);
+  for (const words of guesses.map(wordsOf)) {
+    words.slice(1).forEach((second, index) => {
+      const times = printed.get(words[index] + second);
+      if (times) parted.set(words[index], times).set(second, times);
+    });
+  }
+  return parted;
 }
 
 /** Takes the best edit for as long as one helps. Gives every name that was tried, best first. */
@@ -62,38 +56,35 @@ function improve(
 export function readName(
   { seen, isClean }: Sightings,
   length: number,
-  printed: PrintedZone,
+  printedWords: PrintedWords,
 ): { surname: Part; givenNames: Part } {
-  const frames = seen.map(toSeenName);
-  const isPlain = isClean && /^([A-Z]+(<[A-Z]+)*)?(<(<[A-Z]+)+)?<*$/.test(seen[0]);
-  const texts = isPlain ? seen : frames.map(withoutPadding);
-  const guesses = [...new Set(texts.map((text) => tidy(asLetters(text), length)))];
-  const isPrinted = (word: string): boolean => timesPrinted(word, printed) > 0;
-  const costOfWord = remembered((word) => wordCost(word, printed));
+  if (seen.length === 0) return { surname: UNREAD, givenNames: UNREAD };
+  // Where the OCR has read every other filler right, a K is a K.
+  const isFlawless = isClean && FLAWLESS.test(seen[0]) && !/([A-Z])\1\1/.test(seen[0]);
+  const frames = seen.map((text) => findPadding(text, length, isFlawless));
+  const guesses = [...new Set(frames.flatMap(guessesFrom).map((guess) => tidy(guess, length)))];
+  const printed = withRunsParted(printedWords, guesses);
 
-  const ranking = improve(
-    guesses.length > 0 ? guesses : [''],
-    (name) =>
-      [
-        ...guesses.flatMap((guess) => editsFromFrame(name, guess)),
-        ...editsFromPrint(name, [...printed.words.keys()]),
-        ...(isPlain && name.includes('<<') ? [] : separatorEdits(name)),
-        ...(isPlain ? [] : fillerEdits(name, isPrinted)),
-      ].map((edit) => tidy(edit, length)),
-    remembered(
-      (name) =>
-        costOverFrames(frames, (frame) => costInFrame(name, length, frame)) +
-        sum(wordsOf(name), costOfWord) +
-        (name.includes('<<') || isPlain ? 0 : NO_SEPARATOR),
-    ),
-  );
+  const editsOf = (name: string): string[] =>
+    [
+      ...guesses.flatMap((guess) => editsFromFrame(name, guess)),
+      ...editsFromPrint(name, printed),
+      ...(isFlawless ? [] : [...gapEdits(name), ...fillerEdits(name, printed)]),
+    ].map((edit) => tidy(edit, length));
+  const ranking = improve(guesses, editsOf, nameCosts(frames, guesses, printed));
 
-  const hasWitness = (word: string): boolean =>
-    isPrinted(word) || seen.filter((text) => text.includes(word)).length >= 2;
+  const hasWitness = (word: string): boolean => {
+    const showing = frames.filter(({ text }) => text.includes(word));
+    const isClear = showing.some((frame) => costInFrame(ranking[0].value, frame) <= CLEAR_FRAME);
+    return (
+      isPrinted(word, printed) ||
+      (showing.length >= 2 && (isClear || showing.length === frames.length))
+    );
+  };
   const [surname, givenNames] = [0, 1].map((side): Part => {
     const sideOf = (name: string): string => name.split('<<')[side] ?? '';
     const text = sideOf(ranking[0].value);
-    const isWitnessed = isPlain || (text !== '' && wordsOf(text).every(hasWitness));
+    const isWitnessed = isFlawless || (text !== '' && wordsOf(text).every(hasWitness));
     return {
       text,
       verdict: isWitnessed && leadOf(ranking, sideOf) >= SURE_LEAD ? 'sure' : 'unsure',

@@ -6,11 +6,12 @@ import { PATTERNS } from './layouts';
 import type { PrintedZone } from './printedZone';
 import { type CheckedField, readChecked } from './readChecked';
 import type { Part, Sightings } from './types';
-import { costOverFrames } from './vote';
+import { costOverFrames } from './ranking';
 
 const MAX_PRINT_EDITS = 3;
 const GARBLED_PRINT = 9;
-const LETTER_AFTER_DIGIT = 1.5;
+const LETTER = 0.4;
+const LETTER_AFTER_DIGIT = 2.5;
 const INNER_FILLER = 4;
 
 /** Issuers differ on whether a long number's check digit counts the filler inside it. */
@@ -19,10 +20,12 @@ function numberHolds(text: string): boolean {
   return checkHolds(text) || (isLong && checkHolds(text.replace('<', '')));
 }
 
-/** Most numbers are letters, then digits, then padding. */
+/** Most numbers are a few letters, then digits, then padding. */
 function shapeCost(value: string): number {
+  const letters = value.match(/[A-Z]/g)?.length ?? 0;
   const lettersAfterDigits = value.match(/\d[A-Z]/g)?.length ?? 0;
-  return lettersAfterDigits * LETTER_AFTER_DIGIT + (/<[^<]/.test(value) ? INNER_FILLER : 0);
+  const fillerCost = /<[^<]/.test(value) ? INNER_FILLER : 0;
+  return letters * LETTER + Math.sqrt(lettersAfterDigits) * LETTER_AFTER_DIGIT + fillerCost;
 }
 
 /** `overflow` counts the characters by which a long number runs on into the optional data. */
@@ -30,7 +33,7 @@ export function readNumber(
   sightings: Sightings,
   overflow: number,
   printed: PrintedZone,
-  isCrossChecked: CheckedField['isCrossChecked'],
+  closes: CheckedField['closes'],
 ): Part {
   const pattern = 'n'.repeat(overflow) + PATTERNS.number;
   const values = sightings.seen.map((one) => fitToPattern(pattern, one).slice(0, -1));
@@ -49,6 +52,6 @@ export function readNumber(
       .filter((word) => overflow === 0 && word.length < pattern.length)
       .map((word) => fitToPattern('n'.repeat(word.length), word).padEnd(pattern.length - 1, '<')),
     priorCost: (value) => shapeCost(value) + printCost(value),
-    isCrossChecked,
+    closes,
   });
 }

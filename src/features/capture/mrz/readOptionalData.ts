@@ -1,8 +1,8 @@
 import { fitToPattern } from './align';
-import { blendFrames } from './readChecked';
+import { blend, toColumns, wasSeen } from './blend';
 import type { Sightings } from './types';
 
-const MAX_OPTIONS = 4;
+const MAX_OPTIONS = 6;
 
 /** Optional data is no field of the record. It is read for the composite check, which covers it. */
 export interface OptionalData {
@@ -29,8 +29,16 @@ export function readOptionalData(
   if (seen.length === 0) return { options: ['<'.repeat(length)], isLegible: false };
   const pattern = 'n'.repeat(length - checks) + 'd'.repeat(checks);
   const evened = seen.map((one) => withEvenPadding(one, length, checks));
-  const options = blendFrames(pattern, evened).slice(0, MAX_OPTIONS);
-  if (isClean) return { options: [fitToPattern(pattern, seen[0]), ...options], isLegible: true };
+  const columns = toColumns(pattern, evened);
+  const [voted, ...others] = blend(pattern, columns, MAX_OPTIONS);
+  // A character that no frame saw needs two checks behind it.
+  const options = [
+    voted,
+    ...others.filter((text) =>
+      checks > 1 ? text.endsWith(voted.slice(-checks)) : wasSeen(text, pattern, columns),
+    ),
+  ];
+  if (isClean) return { options: [fitToPattern(pattern, seen[0]), voted], isLegible: true };
 
   const agreeing = evened.filter((one) => one === options[0]);
   return { options, isLegible: agreeing.length > seen.length / 2 };

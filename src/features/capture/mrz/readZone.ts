@@ -36,7 +36,7 @@ export function readZone(found: FoundLines, printed: PrintedZone, today: IsoDate
     nationality: readCountry(sightings.nationality, printed),
     sex: readSex(sightings.sex),
     ...checked,
-    ...readName(sightings.name, nameLength, printed),
+    ...readName(sightings.name, nameLength, printed.words),
   };
 
   const name = `${parts.surname.text}<<${parts.givenNames.text}`;

@@ -34,7 +34,7 @@ export interface Part {
 export interface Sightings {
   /** The OCR's text, from each frame that shows it. */
   seen: string[];
-  /** All frames agree on the whole line, and it has the right length and no foreign character. */
+  /** All frames agree on the whole zone, and each line has its length and only what it may hold. */
   isClean: boolean;
 }
 

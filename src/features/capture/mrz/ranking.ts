@@ -1,13 +1,5 @@
-import { misreadCost } from './align';
-
 /** A reading is sure only if every different one costs this much more. */
 export const SURE_LEAD = 3;
-
-// An OCR repeats its mistakes, so many frames are not much better evidence than a few.
-const MAX_INDEPENDENT_FRAMES = 3;
-
-// Past this cost a frame is garbled, and says nothing for one candidate over another.
-const GARBLED = 16;
 
 export interface Ranked<Value> {
   value: Value;
@@ -28,14 +20,9 @@ export function rank<Value>(
     .sort((a, b) => a.cost - b.cost);
 }
 
-/** Adds up what each frame holds against a candidate. */
+/** What the frames hold against a candidate. An OCR repeats its mistakes, so four count as two. */
 export function costOverFrames<Frame>(frames: Frame[], costIn: (frame: Frame) => number): number {
-  return sum(frames, costIn) * Math.min(1, MAX_INDEPENDENT_FRAMES / frames.length);
-}
-
-/** The cost of believing that `text` was printed, given what the frames saw. */
-export function voteCost(text: string, seen: string[]): number {
-  return costOverFrames(seen, (one) => Math.min(GARBLED, misreadCost(text, one)));
+  return frames.length === 0 ? 0 : sum(frames, costIn) / Math.sqrt(frames.length);
 }
 
 /** How far the winner is ahead of the best candidate that means something else. */
@@ -45,16 +32,14 @@ export function leadOf(ranking: Ranked<string>[], meaningOf: (text: string) => s
   return rival ? rival.cost - ranking[0].cost : Infinity;
 }
 
-export function splice(text: string, start: number, end: number, insert: string): string {
-  return text.slice(0, start) + insert + text.slice(end);
-}
-
-/** `costOf`, worked out once for each text. */
-export function remembered(costOf: (text: string) => number): (text: string) => number {
-  const costs = new Map<string, number>();
+/** `compute`, worked out once for each text. */
+export function remembered<Result>(compute: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
   return (text) => {
-    const cost = costs.get(text) ?? costOf(text);
-    costs.set(text, cost);
-    return cost;
+    const known = results.get(text);
+    if (known !== undefined) return known;
+    const result = compute(text);
+    results.set(text, result);
+    return result;
   };
 }

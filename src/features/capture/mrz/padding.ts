@@ -1,0 +1,53 @@
+import { swapCosts } from './lookAlikes';
+
+const LETTER_IN_PADDING = 2.5;
+// How many characters like a filler one letter outweighs, and how many more if it is a vowel.
+const LETTER_WEIGHT = 3;
+const VOWEL_WEIGHT = 6;
+// Once an OCR has lost its way in a run of fillers, it writes almost anything but these.
+const UNLIKE_A_FILLER = 'ABDFGHIJMNOPQRTUVWYZ01imnoruvw';
+
+/** Three fillers or a letter three times; a filler with no vowel near; or letters that no name has in a row. */
+const PADDING_SIGN = /([<KLSCE])\1\1|<(?!.{0,4}E)|[^A-Z]{4}|(?<=[KLSCX]{2})[KLSCX<]{3}/;
+
+/** One frame's name field, and where its padding may start. */
+export interface PaddedName {
+  text: string;
+  hasRightLength: boolean;
+  /** From here on the text is padding, unless it holds letters unlike a filler. */
+  paddingStart: number;
+  /** For each index, the cost of taking everything from there on as padding. */
+  paddingCosts: number[];
+}
+
+/** The end of the last stretch that is rich in letters unlike a filler. A stray one does not count. */
+function endOfLetters(text: string): number {
+  let score = 0;
+  let best = { score: -Infinity, end: 0 };
+  [...text].forEach((character, index) => {
+    const isLetter = UNLIKE_A_FILLER.includes(character);
+    score += isLetter ? LETTER_WEIGHT : -1;
+    if ('AIOUY1'.includes(character)) score += VOWEL_WEIGHT;
+    if (isLetter && score >= best.score) best = { score, end: index + 1 };
+  });
+  return best.end;
+}
+
+function startOfNoisyPadding(text: string): number {
+  const lettersEnd = endOfLetters(text);
+  const sign = text.slice(lettersEnd).search(PADDING_SIGN);
+  return sign < 0 ? text.length : lettersEnd + sign;
+}
+
+/** In a flawless field only fillers are padding. */
+export function findPadding(text: string, length: number, isFlawless: boolean): PaddedName {
+  const paddingStart = isFlawless ? text.search(/<*$/) : startOfNoisyPadding(text);
+
+  const paddingCosts: number[] = new Array(text.length + 1).fill(0);
+  for (let index = text.length - 1; index >= 0; index -= 1) {
+    const inPadding = UNLIKE_A_FILLER.includes(text[index]) ? LETTER_IN_PADDING : 0;
+    const cost = index > paddingStart ? inPadding : swapCosts('<')[text.charCodeAt(index)];
+    paddingCosts[index] = paddingCosts[index + 1] + cost;
+  }
+  return { text, hasRightLength: text.length === length, paddingStart, paddingCosts };
+}
