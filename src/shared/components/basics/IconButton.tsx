@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '../../theme';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+
+interface IconButtonProps {
+  icon: string;
+  label: string;
+  onPress(): void;
+  tone?: Tone;
+  size?: number;
+  disabled?: boolean;
+}
+
+export function IconButton({ label, onPress, disabled, ...icon }: IconButtonProps): ReactNode {
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.button}
+    >
+      <Icon {...icon} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

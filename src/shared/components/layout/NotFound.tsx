@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { icons } from '../../icons';
+import { strings } from '../../strings';
+import { Button } from '../basics/Button';
+import { Seal } from '../seals/Seal';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+
+/** The screen for a link that leads nowhere. */
+export function NotFound({ title, message }: { title: string; message: string }): ReactNode {
+  return (
+    <Screen title="">
+      <EmptyState
+        art={
+          <Seal tone="textQuiet" size={132} top="Return to" bottom="sender" icon={icons.search} />
+        }
+        title={title}
+        message={message}
+      >
+        <Button label={strings.toWallet} onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}

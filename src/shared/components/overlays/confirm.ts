@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface OpenQuestion extends Question {
+  answer(isConfirmed: boolean): void;
+}
+
+export const useQuestion = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
+
+/** Asks in a sheet. Closing the sheet, or asking something else, answers no. */
+export function confirm(question: Question): Promise<boolean> {
+  useQuestion.getState().question?.answer(false);
+
+  return new Promise((resolve) => {
+    function answer(isConfirmed: boolean): void {
+      useQuestion.setState({ question: null });
+      resolve(isConfirmed);
+    }
+    useQuestion.setState({ question: { ...question, answer } });
+  });
+}

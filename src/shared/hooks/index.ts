@@ -1,0 +1,3 @@
+export * from './useCopy';
+export * from './useLeaveGuard';
+export * from './useToday';

@@ -1,0 +1,13 @@
+import { type StoredQuery, usePreloaded } from '@/lib/queries';
+
+import { type IsoDate, toIsoDate } from '../dates';
+
+export const todayQuery: StoredQuery<IsoDate> = {
+  key: ['today'],
+  load: async ({ clock }) => toIsoDate(clock.now()),
+};
+
+/** The local date. The root moves it on at midnight and on each return to the app. */
+export function useToday(): IsoDate {
+  return usePreloaded(todayQuery);
+}
