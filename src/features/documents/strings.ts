@@ -6,7 +6,7 @@ export const strings = {
   gone: 'This document is no longer in your wallet.',
   notFoundTitle: 'Document not found',
   readOnly: 'Without Pro, only your 10 oldest documents can be edited.',
-  fixFields: (first: string): string => `Not saved yet. ${first}.`,
+  fixFields: (labels: string[]): string => `Not saved yet. Fix the ${labels.join(', ')}.`,
 
   sections: {
     document: 'Document',
@@ -18,7 +18,7 @@ export const strings = {
   visaCategoryHint: 'Such as C, D or B1/B2',
   schengenNote: 'Its visits count towards 90 days in 180.',
   schengenSuggestion: 'This looks like a short-stay Schengen visa. Turn this on if it is.',
-  birthInFuture: 'The date of birth is in the future',
+  noExpiryHint: 'Reminders need an expiry date.',
 
   marks: {
     failed: 'This doesn’t match the document’s check digit.',
@@ -34,7 +34,6 @@ export const strings = {
   photo: (position: number): string => `Photo ${position}`,
   addPhoto: 'Add a photo',
   removePhoto: (position: number): string => `Remove photo ${position}`,
-  viewPhoto: 'Compare with the photo',
 
   extraName: 'Name of detail',
   extraNameHint: 'Place of birth',

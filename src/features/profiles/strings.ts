@@ -6,6 +6,7 @@ export const strings = {
   intro: 'A profile keeps one person’s documents, plans and visits together.',
   profile: 'Profile',
   all: 'All',
+  manage: 'Manage profiles',
   add: 'Add a profile',
   edit: 'Edit profile',
   name: 'Name',

@@ -2,6 +2,11 @@ import { defineTable, type Sql } from '@/lib/database';
 import type { Services } from '@/lib/services';
 import type { BillingStatus } from '@/lib/services/billing';
 import type { IsoInstant } from '@/shared/dates';
+import { UserError } from '@/shared/errors';
+
+import { strings } from '../strings';
+
+type Billing = Pick<Services, 'database' | 'clock' | 'billing'>;
 
 interface Entitlement {
   id: string;
@@ -9,6 +14,7 @@ interface Entitlement {
   checkedAt: IsoInstant;
 }
 
+const PRO_PRODUCT_ID = 'stampfold.pro';
 const ONLY_ROW = 'current';
 const entitlementTable = defineTable<Entitlement>('entitlement', { key: 'id', booleans: ['pro'] });
 
@@ -25,13 +31,21 @@ export function saveEntitlement(
 }
 
 /** Asks the store, and says whether the tier changed. Out of reach, its last answer stands. */
-export async function refreshEntitlement(
-  services: Pick<Services, 'database' | 'clock' | 'billing'>,
-): Promise<boolean> {
+export async function refreshEntitlement(services: Billing): Promise<boolean> {
   const status = await services.billing.getEntitlement().catch(() => null);
   if (!status) return false;
 
   const wasPro = await readIsPro(services.database);
   await saveEntitlement(services, status);
   return status.pro !== wasPro;
+}
+
+export async function unlockPro(services: Billing, how: 'purchase' | 'restore'): Promise<void> {
+  const { billing } = services;
+  const answer = how === 'purchase' ? billing.purchase(PRO_PRODUCT_ID) : billing.restore();
+  const status = await answer.catch(() => null);
+  if (!status) throw new UserError(strings.storeFailed);
+
+  await saveEntitlement(services, status);
+  if (!status.pro) throw new UserError(strings.notPro);
 }

@@ -7,8 +7,8 @@ import { Field, type FieldProps } from './Field';
 interface ChoiceFieldProps<Value extends string> extends FieldProps {
   /** Each value's label, in the order shown. */
   options: Record<Value, string>;
-  value: Value | null;
-  onChange(value: Value): void;
+  value: NoInfer<Value> | null;
+  onChange(value: NoInfer<Value>): void;
   /** Lets a second tap undo the choice. */
   onClear?(): void;
 }

@@ -5,8 +5,7 @@ import { ConfirmSheet } from './ConfirmSheet';
 import { useOverlays } from './overlayStore';
 import { ToastView } from './ToastView';
 
-/** Draws sheets, questions and toasts over its children. */
-export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+function Layers({ children }: { children: ReactNode }): ReactNode {
   const { overlays } = useOverlays();
   const topmost = overlays.at(-1);
 
@@ -29,9 +28,18 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           {overlay.content}
         </View>
       ))}
+    </View>
+  );
+}
+
+/** Draws sheets, questions and toasts over its children. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <>
+      <Layers>{children}</Layers>
       <ConfirmSheet />
       <ToastView />
-    </View>
+    </>
   );
 }
 

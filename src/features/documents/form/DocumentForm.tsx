@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { type FieldErrors, FormProvider, useForm } from 'react-hook-form';
+
+import { useWrite } from '@/lib/queries';
+import type { Services } from '@/lib/services';
+import { Button, Notice, Screen, Text } from '@/shared/components';
+import { useLeaveGuard } from '@/shared/hooks';
+
+import { strings } from '../strings';
+import type { DocumentInput, TravelDocument } from '../types';
+import { FIELD_LABELS } from '../utils/labels';
+import { DocumentSection } from './DocumentSection';
+import { ExtraSection } from './ExtraSection';
+import {
+  documentFormSchema,
+  type DocumentFormValues,
+  fromFormValues,
+  toFormValues,
+} from './formValues';
+import { HolderSection } from './HolderSection';
+import { MarksNotice } from './MarksNotice';
+import { PhotosSection } from './PhotosSection';
+import { VisaSection } from './VisaSection';
+
+interface DocumentFormProps {
+  title: string;
+  initial: DocumentInput;
+  notice?: string;
+  /** True where the initial values are worth keeping too, as a scan's are. */
+  startsUnsaved?: boolean;
+  /** Gives null when the user thought better of it. */
+  save(services: Services, input: DocumentInput): Promise<TravelDocument | null>;
+  onSaved(document: TravelDocument): void;
+}
+
+function labelsWithErrors(errors: FieldErrors<DocumentFormValues>): string[] {
+  return Object.entries({ ...FIELD_LABELS, extra: strings.sections.extra })
+    .filter(([field]) => field in errors)
+    .map(([, label]) => label.toLowerCase());
+}
+
+export function DocumentForm({
+  title,
+  initial,
+  notice,
+  startsUnsaved = false,
+  save,
+  onSaved,
+}: DocumentFormProps): ReactNode {
+  const form = useForm<DocumentFormValues>({
+    resolver: zodResolver(documentFormSchema),
+    defaultValues: toFormValues(initial),
+  });
+  const { isDirty, errors } = form.formState;
+  const markSaved = useLeaveGuard(isDirty || startsUnsaved);
+  const saving = useWrite(save, {
+    onSuccess(document) {
+      if (!document) return;
+      markSaved();
+      onSaved(document);
+    },
+  });
+  const toFix = labelsWithErrors(errors);
+
+  const footer = (
+    <>
+      {toFix.length > 0 && (
+        <Text role="alert" variant="caption" tone="expired" centered>
+          {strings.fixFields(toFix)}
+        </Text>
+      )}
+      <Button
+        label={strings.save}
+        isBusy={saving.isPending}
+        onPress={form.handleSubmit((values) => saving.mutate(fromFormValues(values)))}
+      />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={title} footer={footer}>
+        {notice !== undefined && <Notice message={notice} />}
+        <MarksNotice />
+        <PhotosSection />
+        <DocumentSection />
+        <VisaSection />
+        <HolderSection />
+        <ExtraSection />
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { ChoiceField, CountryField, DateField, Section, TextField } from '@/shared/components';
+
+import { strings } from '../strings';
+import { TYPE_LABELS } from '../utils/labels';
+import { useDocumentField } from './useDocumentField';
+
+export function DocumentSection(): ReactNode {
+  const type = useDocumentField('type');
+  const number = useDocumentField('number');
+  const issuingCountry = useDocumentField('issuingCountry');
+  const expiryDate = useDocumentField('expiryDate');
+  const issueDate = useDocumentField('issueDate');
+
+  return (
+    <Section label={strings.sections.document} spaced>
+      <ChoiceField {...type} options={TYPE_LABELS} />
+      <TextField {...number} mono autoCapitalize="characters" autoCorrect={false} />
+      <CountryField {...issuingCountry} />
+      <DateField
+        {...expiryDate}
+        hint={expiryDate.value ? undefined : strings.noExpiryHint}
+        onClear={() => expiryDate.onChange(null)}
+      />
+      <DateField {...issueDate} onClear={() => issueDate.onChange(null)} />
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { ProfileField } from '@/features/profiles';
+import { ChoiceField, CountryField, DateField, Section, TextField } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
+
+import { strings } from '../strings';
+import { SEX_LABELS } from '../utils/labels';
+import type { DocumentFormValues } from './formValues';
+import { useDocumentField } from './useDocumentField';
+
+export function HolderSection(): ReactNode {
+  const today = useToday();
+  const profile = useController<DocumentFormValues, 'profileId'>({ name: 'profileId' }).field;
+  const surname = useDocumentField('surname');
+  const givenNames = useDocumentField('givenNames');
+  const nationality = useDocumentField('nationality');
+  const birthDate = useDocumentField('birthDate');
+  const sex = useDocumentField('sex');
+
+  return (
+    <Section label={strings.sections.holder} spaced>
+      <ProfileField value={profile.value} onChange={profile.onChange} />
+      <TextField {...surname} autoCapitalize="words" autoCorrect={false} />
+      <TextField {...givenNames} autoCapitalize="words" autoCorrect={false} />
+      <CountryField {...nationality} onClear={() => nationality.onChange('')} />
+      <DateField {...birthDate} maxDate={today} onClear={() => birthDate.onChange(null)} />
+      <ChoiceField {...sex} options={SEX_LABELS} onClear={() => sex.onChange(null)} />
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { Notice, TextButton } from '@/shared/components';
+
+import { strings } from '../strings';
+import type { DocumentField } from '../types';
+import { FIELD_LABELS } from '../utils/labels';
+import { useReviewMarks } from './useDocumentField';
+
+const FIELDS = Object.keys(FIELD_LABELS) as DocumentField[];
+
+/** Names the marked fields at the top, since some are far down the form. */
+export function MarksNotice(): ReactNode {
+  const { marks, clearMark } = useReviewMarks();
+
+  if (marks.mrzRaw) {
+    return (
+      <Notice tone="expired" message={strings.wholeScanFailed}>
+        <TextButton label={strings.confirmAll} onPress={() => clearMark('mrzRaw')} />
+      </Notice>
+    );
+  }
+
+  const doubted = FIELDS.filter((field) => marks[field] === 'failed' || marks[field] === 'unsure');
+  if (doubted.length === 0) return null;
+  return (
+    <Notice
+      tone={doubted.some((field) => marks[field] === 'failed') ? 'expired' : 'expiring'}
+      message={strings.toCheck(doubted.map((field) => FIELD_LABELS[field].toLowerCase()))}
+    />
+  );
+}

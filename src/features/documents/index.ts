@@ -1,0 +1,9 @@
+export * from './components/DocumentReadOnlyNotice';
+export * from './components/PhotoStrip';
+export * from './components/RouteDocument';
+export * from './hooks/useDocuments';
+export { type Draft, startReview } from './hooks/useDraft';
+export * from './pure';
+export * from './screens/EditDocumentScreen';
+export * from './screens/ReviewScreen';
+export * from './utils/appearance';

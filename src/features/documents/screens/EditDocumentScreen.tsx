@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/shared/components';
+import { goBack } from '@/shared/navigation';
+
+import { DocumentReadOnlyNotice } from '../components/DocumentReadOnlyNotice';
+import { RouteDocument } from '../components/RouteDocument';
+import { DocumentForm } from '../form/DocumentForm';
+import { saveEdited } from '../form/saveWithQuestions';
+import { useDocuments, useIsDocumentReadOnly } from '../hooks/useDocuments';
+import { strings } from '../strings';
+import type { TravelDocument } from '../types';
+
+function EditDocument({ document }: { document: TravelDocument }): ReactNode {
+  const wallet = useDocuments();
+
+  if (useIsDocumentReadOnly(document.id)) {
+    return (
+      <Screen title={strings.editTitle}>
+        <DocumentReadOnlyNotice documentId={document.id} />
+      </Screen>
+    );
+  }
+  return (
+    <DocumentForm
+      title={strings.editTitle}
+      initial={document}
+      save={(services, input) => saveEdited(services, wallet, document, input)}
+      onSaved={goBack}
+    />
+  );
+}
+
+export function EditDocumentScreen(): ReactNode {
+  return <RouteDocument>{(document) => <EditDocument document={document} />}</RouteDocument>;
+}

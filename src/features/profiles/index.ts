@@ -1,0 +1,6 @@
+export * from './components/ProfileField';
+export * from './components/ProfileSettingsRows';
+export * from './components/ProfileSwitcher';
+export * from './hooks/useProfiles';
+export * from './pure';
+export * from './screens/ProfilesScreen';

@@ -1,0 +1,7 @@
+export * from './components/ProBadge';
+export * from './components/ReadOnlyNotice';
+export * from './components/SubscriptionRow';
+export * from './hooks/useIsPro';
+export * from './pure';
+export * from './screens/PaywallScreen';
+export * from './utils/openPaywall';
