@@ -9,6 +9,7 @@ const FEATURE_LINES = [
   ['documents'],
   ['capture', 'plans', 'visits', 'chip', 'sharing', 'csv'],
   ['reminders', 'verified-cards', 'trip-check', 'backup', 'companions'],
+  ['handover'],
   ['wallet', 'settings'],
 ];
 
@@ -48,7 +49,9 @@ const featureOrder = FEATURE_LINES.flatMap((line, index) =>
 );
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
+  {
+    ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/', 'dev/preview/public/'],
+  },
   expo,
   {
     rules: {
@@ -69,6 +72,8 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  // A jest.mock factory runs before the imports.
+  { files: [...TESTS, 'test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['src/**'],
     ignores: TESTS,

@@ -1,0 +1,72 @@
+import type { ExpoConfig } from 'expo/config';
+
+const PAPER = '#F6F0E3';
+const NIGHT_PAPER = '#141B1C';
+const INK = '#1F3D3F';
+
+const CAMERA_REASON = 'Stampfold uses the camera to read your documents.';
+const FACE_ID_REASON = 'Stampfold uses Face ID to unlock your wallet.';
+
+const config: ExpoConfig = {
+  name: 'Stampfold',
+  slug: 'stampfold',
+  version: '1.0.0',
+  scheme: 'stampfold',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: 'app.stampfold',
+    supportsTablet: true,
+  },
+  android: {
+    package: 'app.stampfold',
+    // A restored database would arrive without the key that opens it.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: INK,
+    },
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-sqlite', { useSQLCipher: true }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_REASON }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Stampfold reads the photos of documents that you choose.',
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: INK }],
+    [
+      'react-native-nfc-manager',
+      {
+        nfcPermission: 'Stampfold reads your passport’s chip to verify it.',
+        selectIdentifiers: ['A0000002471001'],
+        includeNdefEntitlement: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: PAPER,
+        dark: { image: './assets/splash-dark.png', backgroundColor: NIGHT_PAPER },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,4 @@
+import { openPhoneServices } from '@/lib/phone/openPhoneServices';
+import { start } from '@/root/start';
+
+start(openPhoneServices);

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import type { TravelDocument } from '@/features/documents';
+import type { CatchUpStep } from '@/lib/catchUpStep';
+
+export function DocumentRemindersSection(_: { document: TravelDocument }): ReactNode {
+  return null;
+}
+
+export function WalletReminderNotices(_: { onOpen(documentId: string): void }): ReactNode {
+  return null;
+}
+
+export function RemindersSettingsRow(): ReactNode {
+  return null;
+}
+
+export function useReminderTaps(): void {}
+
+export const remindersStep: CatchUpStep = { run: async () => undefined };

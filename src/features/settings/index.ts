@@ -1,0 +1,2 @@
+export * from './screens/PrivacyScreen';
+export * from './screens/SettingsScreen';

@@ -1,0 +1,60 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { BackupSettingsRows } from '@/features/backup';
+import { SmartFillSettingsRow } from '@/features/capture';
+import { IssuerCertificatesRow } from '@/features/chip';
+import { CompanionsSettingsRow } from '@/features/companions';
+import { CsvSettingsRows } from '@/features/csv';
+import { AppLockRow } from '@/features/lock';
+import { ProfileSettingsRows } from '@/features/profiles';
+import { RemindersSettingsRow } from '@/features/reminders';
+import { SubscriptionRow } from '@/features/subscription';
+import { Row, Section, TabScreen } from '@/shared/components';
+import { icons } from '@/shared/icons';
+import { size, space } from '@/shared/theme';
+
+import { strings } from '../strings';
+
+export function SettingsScreen(): ReactNode {
+  const version = Constants.expoConfig?.version;
+  return (
+    <TabScreen title={strings.title}>
+      <ScrollView contentContainerStyle={styles.sections}>
+        <Section label={strings.sections.wallet}>
+          <ProfileSettingsRows />
+          <RemindersSettingsRow />
+          <IssuerCertificatesRow />
+        </Section>
+        <Section label={strings.sections.privacy}>
+          <AppLockRow />
+          <SmartFillSettingsRow />
+          <CompanionsSettingsRow />
+          <Row
+            icon={icons.info}
+            title={strings.privacyTitle}
+            onPress={() => router.push('/privacy')}
+          />
+        </Section>
+        <Section label={strings.sections.data}>
+          <BackupSettingsRows />
+          <CsvSettingsRows />
+        </Section>
+        <Section label={strings.sections.app} note={version && strings.version(version)}>
+          <SubscriptionRow />
+        </Section>
+      </ScrollView>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: {
+    gap: space.lg,
+    paddingHorizontal: size.gutter,
+    paddingTop: space.md,
+    paddingBottom: space.xl,
+  },
+});

@@ -1,0 +1,48 @@
+export const strings = {
+  title: 'Settings',
+  sections: {
+    wallet: 'Wallet',
+    privacy: 'Privacy and security',
+    data: 'Your data',
+    app: 'Stampfold',
+  },
+  version: (version: string): string => `Version ${version}`,
+
+  privacyTitle: 'What stays on this phone',
+  privacyIntro: 'Stampfold has no account, no adverts and no tracking.',
+  staysLabel: 'Stays here',
+  stays: {
+    records: {
+      title: 'Documents, photos, plans and visits',
+      subtitle: 'Encrypted, under a key that this phone’s secure storage holds.',
+    },
+    reading: {
+      title: 'Scanning, chip reading and search',
+      subtitle: 'They run on the phone, and work in airplane mode.',
+    },
+    reminders: {
+      title: 'Reminders',
+      subtitle: 'They name a person, a kind of document, a country and a date. Never a number.',
+    },
+  },
+  leavesLabel: 'Leaves only when you choose',
+  leaves: {
+    links: {
+      title: 'Emergency links',
+      subtitle: 'The details you pick, never photos, until the link ends or you revoke it.',
+    },
+    smartFill: {
+      title: 'Private cloud smart fill',
+      subtitle: 'Off until you turn it on. The photos are read and not kept.',
+    },
+    companions: {
+      title: 'Voice assistant and watch',
+      subtitle: 'The same few details as a reminder.',
+    },
+    exports: {
+      title: 'Backups and exports',
+      subtitle: 'They go where you send them. A backup is encrypted, and a CSV file is not.',
+    },
+  },
+  lockNote: 'The app lock guards the screen. Your phone’s passcode guards the key.',
+};

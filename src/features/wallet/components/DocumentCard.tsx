@@ -1,0 +1,120 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  documentTitle,
+  holderName,
+  maskedNumber,
+  type TravelDocument,
+  TYPE_ICONS,
+} from '@/features/documents';
+import { Badge, Icon, Tappable, Text } from '@/shared/components';
+import { formatSpan, type IsoDate } from '@/shared/dates';
+import { radius, size, space, themedStyles, useColors } from '@/shared/theme';
+
+import { strings } from '../strings';
+import { standingOf } from '../utils/standing';
+
+interface DocumentCardProps {
+  document: TravelDocument;
+  today: IsoDate;
+  isSelected: boolean;
+  onOpen(id: string): void;
+}
+
+/** "4 years" over "10 months left". */
+function timeLeftLines(expiryDate: IsoDate, today: IsoDate): [string, string] {
+  if (expiryDate === today) return [strings.today, strings.lastDay];
+
+  const words =
+    expiryDate < today
+      ? `${formatSpan(expiryDate, today)} ${strings.ago}`
+      : `${formatSpan(today, expiryDate)} ${strings.left}`;
+  const [count, unit, ...rest] = words.split(' ');
+  return [`${count} ${unit}`, rest.join(' ')];
+}
+
+export const DocumentCard = memo(function DocumentCard({
+  document,
+  today,
+  isSelected,
+  onOpen,
+}: DocumentCardProps): ReactNode {
+  const styles = useStyles();
+  const { label, tone, figureTone } = standingOf(document, today);
+  const ring = { borderColor: useColors()[tone] };
+  const timeLeft = document.expiryDate && timeLeftLines(document.expiryDate, today);
+
+  return (
+    <Tappable
+      testID="document-card"
+      onPress={() => onOpen(document.id)}
+      style={[styles.card, isSelected && styles.selected]}
+    >
+      <View style={styles.content}>
+        <View style={[styles.outerRing, ring]}>
+          <View style={[styles.innerRing, ring]}>
+            <Icon icon={TYPE_ICONS[document.type]} tone={tone} size={22} />
+          </View>
+        </View>
+        <View style={styles.words}>
+          <View style={styles.top}>
+            <View style={styles.names}>
+              <Text strong numberOfLines={2}>
+                {holderName(document)}
+              </Text>
+              <Text variant="caption" tone="textSecondary">
+                {documentTitle(document)}
+              </Text>
+            </View>
+            {timeLeft ? (
+              <View style={styles.timeLeft}>
+                <Text strong tabular tone={figureTone} style={styles.figure}>
+                  {timeLeft[0]}
+                </Text>
+                <Text variant="caption" tone="textQuiet" style={styles.end}>
+                  {timeLeft[1]}
+                </Text>
+              </View>
+            ) : null}
+          </View>
+          <View style={styles.badges}>
+            <Text variant="caption" tone="textQuiet" mono style={styles.number}>
+              {maskedNumber(document.number)}
+            </Text>
+            {document.needsReview && <Badge label={strings.needsReview} tone="expiring" />}
+            <Badge label={label} tone={tone} />
+          </View>
+        </View>
+      </View>
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  card: { paddingHorizontal: size.gutter },
+  selected: { backgroundColor: colors.well },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: 14,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.divider,
+  },
+  outerRing: {
+    padding: 3,
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    transform: [{ rotate: '-6deg' }],
+  },
+  innerRing: { padding: 9, borderRadius: radius.round, borderWidth: 1, borderStyle: 'dashed' },
+  words: { flex: 1, gap: 6 },
+  top: { flexDirection: 'row', gap: space.sm },
+  names: { flex: 1, gap: 2 },
+  timeLeft: { maxWidth: '50%', gap: 2 },
+  figure: { fontSize: 19, letterSpacing: -0.3, textAlign: 'right' },
+  end: { textAlign: 'right' },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  number: { flexGrow: 1 },
+}));

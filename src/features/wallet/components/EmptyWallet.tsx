@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button, EmptyState } from '@/shared/components';
+import { icons } from '@/shared/icons';
+import { size } from '@/shared/theme';
+
+import { strings } from '../strings';
+import { OpenPassportArt } from './OpenPassportArt';
+
+export function EmptyWallet({ onAdd }: { onAdd(): void }): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={styles.page}>
+      <EmptyState
+        art={<OpenPassportArt />}
+        title={strings.emptyTitle}
+        message={strings.emptyMessage}
+      >
+        <Button label={strings.addDocument} icon={icons.plus} onPress={onAdd} />
+        <Button label={strings.restore} variant="quiet" onPress={() => router.push('/restore')} />
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, paddingHorizontal: size.gutter },
+});

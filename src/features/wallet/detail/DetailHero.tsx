@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  documentTitle,
+  holderName,
+  type TravelDocument,
+  TYPE_ICONS,
+  TYPE_LABELS,
+} from '@/features/documents';
+import { useIsPro } from '@/features/subscription';
+import { Badge, Seal, Text } from '@/shared/components';
+import { daysBetween, formatDate, formatSpan, type IsoDate } from '@/shared/dates';
+import { useToday } from '@/shared/hooks';
+import { icons } from '@/shared/icons';
+import { space } from '@/shared/theme';
+import { countOf } from '@/shared/text';
+
+import { strings } from '../strings';
+import { standingOf } from '../utils/standing';
+
+function describeTime(
+  expiryDate: IsoDate | null,
+  today: IsoDate,
+): { figure: string; note: string } {
+  if (expiryDate === null) return { figure: strings.noExpiry, note: strings.noExpiryNote };
+
+  const date = formatDate(expiryDate);
+  if (expiryDate < today) {
+    return {
+      figure: `${formatSpan(expiryDate, today)} ${strings.ago}`,
+      note: strings.expiredOn(date),
+    };
+  }
+  if (expiryDate === today) return { figure: strings.expiresToday, note: strings.expiresOn(date) };
+
+  const span = formatSpan(today, expiryDate);
+  const days = countOf(daysBetween(today, expiryDate), 'day');
+  if (span === days) return { figure: `${days} ${strings.left}`, note: strings.expiresOn(date) };
+  return { figure: span, note: `${days} ${strings.left} · ${strings.expiresOn(date)}` };
+}
+
+export function DetailHero({ document }: { document: TravelDocument }): ReactNode {
+  const today = useToday();
+  const isVerified = useIsPro() && document.nfcVerified;
+  const { label, tone, figureTone } = standingOf(document, today);
+  const { figure, note } = describeTime(document.expiryDate, today);
+
+  return (
+    <View style={styles.hero}>
+      <View style={styles.top}>
+        <View style={styles.names}>
+          <Text role="heading" variant="heading">
+            {holderName(document)}
+          </Text>
+          <Text variant="label" tone="textSecondary">
+            {documentTitle(document)}
+          </Text>
+          <View style={styles.badges}>
+            <Badge label={label} tone={tone} />
+            {isVerified && <Badge label={strings.verified} tone="verified" icon={icons.chip} />}
+          </View>
+        </View>
+        <Seal
+          tone={tone}
+          size={100}
+          top={TYPE_LABELS[document.type]}
+          bottom={label}
+          icon={TYPE_ICONS[document.type]}
+          tilt={7}
+        />
+      </View>
+      <View>
+        <Text variant="figure" tone={figureTone}>
+          {figure}
+        </Text>
+        <Text variant="label" tone="textSecondary">
+          {note}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: space.md },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  names: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+});

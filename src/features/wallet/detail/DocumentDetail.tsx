@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ChipRow } from '@/features/chip';
+import {
+  DocumentReadOnlyNotice,
+  PhotoStrip,
+  type TravelDocument,
+  TYPE_NOUNS,
+  useIsDocumentReadOnly,
+} from '@/features/documents';
+import { HandoverNotices } from '@/features/handover';
+import { DocumentPlansSection } from '@/features/plans';
+import { possessive, useProfile } from '@/features/profiles';
+import { DocumentRemindersSection } from '@/features/reminders';
+import { ShareRow } from '@/features/sharing';
+import { openPaywall } from '@/features/subscription';
+import { VerifiedCardRow } from '@/features/verified-cards';
+import { DocumentVisitsSection } from '@/features/visits';
+import { Notice, Screen, Section, TextButton } from '@/shared/components';
+
+import { strings } from '../strings';
+import { DeleteRow } from './DeleteRow';
+import { DetailFields } from './DetailFields';
+import { DetailHero } from './DetailHero';
+
+interface DocumentDetailProps {
+  document: TravelDocument;
+  /** Null beside the list, where there is nothing to go back to. */
+  onClose: (() => void) | null;
+}
+
+export function DocumentDetail({ document, onClose }: DocumentDetailProps): ReactNode {
+  const profile = useProfile(document.profileId);
+  const isReadOnly = useIsDocumentReadOnly(document.id);
+
+  function edit(): void {
+    if (isReadOnly) openPaywall('readOnly');
+    else router.push(`/document/${document.id}/edit`);
+  }
+
+  return (
+    <Screen
+      title={profile ? `${possessive(profile)} ${TYPE_NOUNS[document.type]}` : ''}
+      onBack={onClose}
+      action={<TextButton label={strings.edit} onPress={edit} />}
+    >
+      <DetailHero document={document} />
+      <DocumentReadOnlyNotice documentId={document.id} />
+      {document.needsReview && (
+        <Notice tone="expiring" title={strings.needsReview} message={strings.needsReviewMessage}>
+          <TextButton label={strings.reviewNow} onPress={edit} />
+        </Notice>
+      )}
+      <HandoverNotices document={document} />
+      <PhotoStrip names={document.images} />
+      <DocumentRemindersSection document={document} />
+      <DetailFields document={document} />
+      {document.type === 'visa' && <DocumentVisitsSection document={document} />}
+      <DocumentPlansSection document={document} />
+      <Section label={strings.actions}>
+        {document.type === 'passport' && <ChipRow document={document} />}
+        {document.type === 'passport' && <VerifiedCardRow document={document} />}
+        <ShareRow document={document} />
+        <DeleteRow document={document} onDeleted={() => onClose?.()} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './screens/DocumentScreen';
+export * from './screens/WalletScreen';

@@ -1,0 +1,3 @@
+import type { TextRecognizer } from '../services/textRecognizer';
+
+export const phoneTextRecognizer: TextRecognizer = { read: async () => [] };

@@ -1,0 +1,35 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useQuickActions } from '@/features/companions';
+import { LockGate } from '@/features/lock';
+import { useReminderTaps } from '@/features/reminders';
+import { OverlayHost } from '@/shared/components';
+import { darkColors, useColors } from '@/shared/theme';
+
+import { useFirstRoute } from './firstRoute';
+
+function Navigator(): ReactNode {
+  const colors = useColors();
+  const base = colors === darkColors ? DarkTheme : DefaultTheme;
+  useFirstRoute();
+  useReminderTaps();
+  useQuickActions();
+
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}
+
+/** The lock is above the navigator and the sheets, so that no link or tap gets past it. */
+export function RootLayout(): ReactNode {
+  return (
+    <LockGate>
+      <OverlayHost>
+        <Navigator />
+      </OverlayHost>
+    </LockGate>
+  );
+}

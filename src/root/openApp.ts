@@ -1,0 +1,50 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { companionsStep } from '@/features/companions';
+import { documentsQuery } from '@/features/documents';
+import { appLockQuery } from '@/features/lock';
+import { ensureFirstProfile, profilesQuery } from '@/features/profiles';
+import { remindersStep } from '@/features/reminders';
+import { revokeLinksStep } from '@/features/sharing';
+import { isProQuery, refreshEntitlement } from '@/features/subscription';
+import { sweepFiles } from '@/lib/files/sweepFiles';
+import { preload } from '@/lib/queries';
+import type { Services } from '@/lib/services';
+import { todayQuery } from '@/shared/hooks';
+
+import { type CatchUp, createCatchUp } from './catchUp';
+import { createQueryClient } from './queryClient';
+
+export interface OpenApp {
+  services: Services;
+  queryClient: QueryClient;
+  /** Takes in what may have changed outside the app: the date, the zone, permissions, the tier. */
+  wake: CatchUp;
+}
+
+const STEPS = [remindersStep, revokeLinksStep, { run: sweepFiles }, companionsStep];
+const PRELOADED = [appLockQuery, todayQuery, isProQuery, profilesQuery, documentsQuery];
+
+export async function openApp(services: Services): Promise<OpenApp> {
+  const queryClient = createQueryClient(() => catchUp('change'));
+  const catchUp = createCatchUp(STEPS, services, (queryKey) =>
+    queryClient.invalidateQueries({ queryKey }),
+  );
+
+  async function checkTier(): Promise<void> {
+    if (!(await refreshEntitlement(services))) return;
+    await Promise.all([queryClient.invalidateQueries(), catchUp('change')]);
+  }
+
+  await ensureFirstProfile(services);
+  await Promise.all(PRELOADED.map((query) => preload(queryClient, services, query)));
+
+  return {
+    services,
+    queryClient,
+    async wake(trigger) {
+      if (trigger === 'foreground') await queryClient.invalidateQueries();
+      await Promise.allSettled([catchUp(trigger), checkTier()]);
+    },
+  };
+}

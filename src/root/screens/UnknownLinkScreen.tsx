@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { NotFound } from '@/shared/components';
+
+import { strings } from '../strings';
+
+export function UnknownLinkScreen(): ReactNode {
+  return <NotFound title={strings.notFoundTitle} message={strings.notFoundMessage} />;
+}
