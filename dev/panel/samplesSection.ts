@@ -1,0 +1,17 @@
+import { addSampleFamily } from '../samples/family';
+import { addSamplePlans } from '../samples/plans';
+import { addSampleVisits } from '../samples/visits';
+import { switchTier } from './billingSection';
+import type { DevSection } from './devSection';
+
+export const samplesSection: DevSection = {
+  title: 'Sample data',
+  actions: {
+    async 'Add the sample family'(services) {
+      await switchTier(services, true);
+      const documents = await addSampleFamily(services);
+      await addSampleVisits(services, documents);
+      await addSamplePlans(services, documents);
+    },
+  },
+};

@@ -1,0 +1,35 @@
+import '@expo/metro-runtime';
+
+import type { ReactNode } from 'react';
+
+import { start } from '@/root/start';
+
+import { billingSection } from '../panel/billingSection';
+import { clockSection } from '../panel/clockSection';
+import { DevPanel } from '../panel/DevPanel';
+import { samplesSection } from '../panel/samplesSection';
+import { openPreviewServices } from './openPreviewServices';
+import { camerasSection } from './standIns/cameras';
+import { chipSection } from './standIns/chip';
+import { companionsSection } from './standIns/companions';
+import { lockSection } from './standIns/lock';
+import { networkSection } from './standIns/network';
+import { notificationsSection } from './standIns/notifications';
+
+const SECTIONS = [
+  billingSection,
+  samplesSection,
+  camerasSection,
+  chipSection,
+  notificationsSection,
+  clockSection,
+  networkSection,
+  lockSection,
+  companionsSection,
+];
+
+function Frame({ children }: { children: ReactNode }): ReactNode {
+  return <DevPanel sections={SECTIONS}>{children}</DevPanel>;
+}
+
+start(openPreviewServices, Frame);

@@ -1,0 +1,44 @@
+import { openStorage } from '@/lib/openStorage';
+import { phoneLifecycle } from '@/lib/phone/lifecycle';
+import { phonePhotos } from '@/lib/phone/photos';
+import { phoneCipher, phoneRandom } from '@/lib/phone/security';
+import type { Services } from '@/lib/services';
+
+import { openDevBilling } from '../panel/billingSection';
+import { devClock } from '../panel/clockSection';
+import { previewCameras } from './standIns/cameras';
+import { createPreviewChip } from './standIns/chip';
+import { previewCompanions } from './standIns/companions';
+import { previewDisk, previewSecrets } from './standIns/disk';
+import { previewBiometrics, previewScreenPrivacy } from './standIns/lock';
+import { previewNetwork } from './standIns/network';
+import { previewNotifications } from './standIns/notifications';
+import { PreviewDatePicker } from './standIns/PreviewDatePicker';
+import { previewSystem } from './standIns/system';
+import { previewTempFiles } from './standIns/tempFiles';
+import { previewTextRecognizer } from './standIns/textRecognizer';
+
+/** The phone's own adapters where Expo runs them in a browser, and stand-ins for the rest. */
+export async function openPreviewServices(): Promise<Services> {
+  const security = { secrets: previewSecrets, cipher: phoneCipher, random: phoneRandom };
+  const storage = await openStorage(previewDisk, security);
+  return {
+    ...security,
+    ...storage,
+    tempFiles: previewTempFiles,
+    clock: devClock,
+    lifecycle: phoneLifecycle,
+    system: previewSystem,
+    network: previewNetwork,
+    billing: await openDevBilling(storage.database),
+    notifications: previewNotifications,
+    photos: phonePhotos,
+    cameras: previewCameras,
+    textRecognizer: previewTextRecognizer,
+    chipTransport: createPreviewChip(storage.database),
+    biometrics: previewBiometrics,
+    screenPrivacy: previewScreenPrivacy,
+    companions: previewCompanions,
+    DatePicker: PreviewDatePicker,
+  };
+}

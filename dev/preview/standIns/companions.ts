@@ -1,0 +1,5 @@
+import type { DevSection } from '../../panel/devSection';
+
+export const previewCompanions = {};
+
+export const companionsSection: DevSection = { title: 'companions', actions: {} };

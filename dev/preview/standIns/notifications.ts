@@ -1,0 +1,5 @@
+import type { DevSection } from '../../panel/devSection';
+
+export const previewNotifications = {};
+
+export const notificationsSection: DevSection = { title: 'notifications', actions: {} };

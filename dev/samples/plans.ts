@@ -1,0 +1,7 @@
+import type { TravelDocument } from '@/features/documents/pure';
+import type { Services } from '@/lib/services';
+
+export async function addSamplePlans(
+  _services: Services,
+  _documents: TravelDocument[],
+): Promise<void> {}

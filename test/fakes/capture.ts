@@ -1,0 +1,3 @@
+export function createCaptureFakes(_tempFiles: unknown) {
+  return { cameras: {}, textRecognizer: { read: async () => [] } };
+}

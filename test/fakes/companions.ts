@@ -1,0 +1,3 @@
+export function createCompanionFakes() {
+  return { companions: {} };
+}

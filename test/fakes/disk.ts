@@ -1,0 +1,69 @@
+import initSqlJs, { type Database } from 'sql.js';
+
+import type { Folder } from '@/lib/files/sealedFiles';
+import type { Disk } from '@/lib/openStorage';
+import type { Clock } from '@/lib/services/system';
+import { sqlJsConnection } from '@dev/sqlJsConnection';
+
+/** Real SQLite and a folder, both in memory, on a disk that can fill up. */
+export class FakeDisk implements Disk {
+  sqlite: Database | null = null;
+  stored = new Map<string, { bytes: Uint8Array; writtenAt: Date }>();
+  /** How many more statements, commits and file writes succeed. */
+  writesLeft = Infinity;
+  folder: Folder;
+
+  constructor(clock: Clock) {
+    this.folder = {
+      write: async (name, bytes) => {
+        this.spendWrite();
+        this.stored.set(name, { bytes, writtenAt: clock.now() });
+      },
+      read: async (name) => this.fileNamed(name).bytes,
+      remove: async (name) => void this.stored.delete(name),
+      list: async () => [...this.stored.keys()],
+      writtenAt: async (name) => this.fileNamed(name).writtenAt,
+    };
+  }
+
+  async hasDatabase() {
+    return this.sqlite !== null;
+  }
+
+  /** Puts a database file on the disk, or an empty database. */
+  async load(bytes?: Uint8Array) {
+    this.sqlite = new (await initSqlJs()).Database(bytes);
+    return this.sqlite;
+  }
+
+  async connect(): ReturnType<Disk['connect']> {
+    const connection = sqlJsConnection(this.sqlite ?? (await this.load()));
+    return {
+      ...connection,
+      run: async (statement, parameters) => {
+        this.spendWrite();
+        await connection.run(statement, parameters);
+      },
+      runScript: async (script) => {
+        if (script === 'COMMIT') this.spendWrite();
+        await connection.runScript(script);
+      },
+    };
+  }
+
+  async setAside() {
+    this.sqlite = null;
+    this.stored = new Map();
+  }
+
+  private spendWrite() {
+    if (this.writesLeft <= 0) throw new Error('database or disk is full');
+    this.writesLeft -= 1;
+  }
+
+  private fileNamed(name: string) {
+    const file = this.stored.get(name);
+    if (!file) throw new Error(`There is no file ${name}`);
+    return file;
+  }
+}

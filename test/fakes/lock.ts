@@ -1,0 +1,3 @@
+export function createLockFakes() {
+  return { biometrics: {}, screenPrivacy: {} };
+}

@@ -1,0 +1,3 @@
+export function createNotificationFakes(_clock: unknown) {
+  return { notifications: {} };
+}
