@@ -42,13 +42,13 @@ it.each([
   ['2027-01-08T20:55:00Z', '23 hours'],
   ['2027-01-14T21:05:00Z', '7 days'],
 ])('says that a link until %s ends in %s', (expiresAt, left) => {
-  expect(pageOf({ number: 'AB123456' }, expiresAt)).toContain(`This link ends in ${left}<`);
+  expect(pageOf({ number: 'AB123456' }, expiresAt)).toContain(`This link ends in <span>${left}<`);
 });
 
 it('gives the end in UTC', () => {
   const page = pageOf({ number: 'AB123456' }, '2027-01-09T01:30:00+02:00');
 
-  expect(page).toContain('8 Jan 2027, 23:30&nbsp;UTC');
+  expect(page).toContain('8 Jan 2027, 23:30 UTC');
 });
 
 it('stays under 15 KB with 200 letters in every field', () => {

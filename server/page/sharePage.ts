@@ -61,9 +61,8 @@ function ending(expiresAt: Date, now: Date): string {
   return `<div class="ending">
 ${seal({ top: 'LINK OPEN', bottom: unit, middle })}
 <div>
-<h2 class="on-screen">This link ends in ${left}</h2>
-<p>Shared until <time datetime="${instant}">${formatDate(date)}, ${time.slice(0, 5)}&nbsp;UTC</time>.
-<span class="on-screen">Print this page to keep it.</span></p>
+<h2 class="on-screen">This link ends in <span>${left}</span></h2>
+<p>Shared until <time datetime="${instant}">${formatDate(date)}, ${time.slice(0, 5)} UTC</time></p>
 </div>
 </div>`;
 }
@@ -75,5 +74,6 @@ ${summary(values)}
 <dl>${[...values].map(row).join('\n')}</dl>
 ${ending(expiresAt, now)}
 </main>
-<footer><p class="quiet">These details come from the sender’s wallet. Stampfold has not checked them, and this page is not proof of identity.</p></footer>`);
+<footer><p class="quiet"><span class="on-screen">Print this page to keep it.</span>
+These details come from the sender’s wallet. Stampfold has not checked them, and this page is not proof of identity.</p></footer>`);
 }

@@ -16,25 +16,29 @@ html { background: var(--page); color: var(--text); -webkit-text-size-adjust: 10
 body {
   display: flex; flex-direction: column; max-width: 35rem; min-height: 100svh;
   margin: 0 auto; padding: 24px; overflow-wrap: anywhere;
-  font: 1rem/1.375 system-ui, -apple-system, 'Segoe UI', Roboto, sans-serif;
+  font: 1rem/1.375 -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
 }
 header { display: flex; align-items: center; gap: 8px; font-weight: 600; }
 h1 { font-size: 1.75rem; line-height: 1.29; letter-spacing: -0.01em; }
-h2 { font-size: 1rem; font-weight: 600; }
+h2 { font-size: 1.25rem; line-height: 1.3; font-weight: 600; }
 p { color: var(--textSecondary); font-size: 0.9375rem; line-height: 1.4; }
 .quiet { color: var(--textQuiet); font-size: 0.8125rem; }
 .summary { margin: 40px 0 24px; }
 .summary h1 { margin: 4px 0; }
-dl { border-top: 1px solid var(--divider); }
+dl { display: flex; flex-wrap: wrap; border-top: 1px solid var(--divider); }
 dl div {
-  display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline;
-  gap: 4px 16px; padding: 16px 0; border-bottom: 1px solid var(--divider); break-inside: avoid;
+  flex: auto; min-width: 50%; padding: 16px 16px 16px 0;
+  border-bottom: 1px solid var(--divider); break-inside: avoid;
 }
-dt { color: var(--textQuiet); font-size: 0.9375rem; }
-dd { font-weight: 600; font-variant-numeric: tabular-nums; -webkit-user-select: all; user-select: all; }
+dt { margin-bottom: 4px; color: var(--textQuiet); font-size: 0.8125rem; }
+dd {
+  width: fit-content; font-weight: 600; font-variant-numeric: tabular-nums;
+  -webkit-user-select: all; user-select: all;
+}
 dd.number { font: 600 1.25rem/1.1 ui-monospace, Menlo, Consolas, monospace; letter-spacing: 0.04em; }
 .ending { display: flex; align-items: center; gap: 16px; margin-top: 24px; break-inside: avoid; }
 .ending p { margin-top: 4px; }
+.ending span, .ending time { display: inline-block; }
 .seal { flex: none; width: 96px; height: 96px; color: var(--expiring); transform: rotate(-7deg); }
 .seal text { fill: currentColor; font-weight: 700; text-anchor: middle; }
 .notice { margin: auto 0; padding: 40px 0 104px; text-align: center; }
