@@ -1,0 +1,3 @@
+export { extractFields } from './extractFields';
+export * from './schema';
+export type { Card, CardSide, SmartFillResult } from './types';
