@@ -12,6 +12,7 @@ import { STYLE_SOURCE } from './page/style';
 import { Refusal } from './refusal';
 import { pageRoute } from './shares/pageRoute';
 import { shareRoutes } from './shares/routes';
+import { smartFillRoute } from './smartfill/route';
 
 const LARGEST_JSON_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -72,5 +73,6 @@ export async function buildApp(database: Pool, trustProxy?: string): Promise<Fas
   });
   await app.register(shareRoutes, { database });
   await app.register(pageRoute, { database });
+  await app.register(smartFillRoute);
   return app;
 }
