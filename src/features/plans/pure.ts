@@ -1,0 +1,2 @@
+export { listPlans, planTable } from './services/planStorage';
+export type { Plan } from './types';
