@@ -23,7 +23,7 @@ export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
 /** A fresh install on real SQLite and real AES-GCM, with fakes for the rest of the phone. */
 export async function createTestServices({ pro = false } = {}) {
   const clock = new FakeClock();
-  const disk = new FakeDisk(clock);
+  const disk = new FakeDisk();
   const tempFiles = new FakeTempFiles();
   const security = { secrets: new FakeSecrets(), cipher: nodeCipher, random: nodeRandom };
 

@@ -2,29 +2,24 @@ import initSqlJs, { type Database } from 'sql.js';
 
 import type { Folder } from '@/lib/files/sealedFiles';
 import type { Disk } from '@/lib/openStorage';
-import type { Clock } from '@/lib/services/system';
 import { sqlJsConnection } from '@dev/sqlJsConnection';
 
 /** Real SQLite and a folder, both in memory, on a disk that can fill up. */
 export class FakeDisk implements Disk {
   sqlite: Database | null = null;
-  stored = new Map<string, { bytes: Uint8Array; writtenAt: Date }>();
+  stored = new Map<string, { bytes: Uint8Array }>();
   /** How many more statements, commits and file writes succeed. */
   writesLeft = Infinity;
-  folder: Folder;
 
-  constructor(clock: Clock) {
-    this.folder = {
-      write: async (name, bytes) => {
-        this.spendWrite();
-        this.stored.set(name, { bytes, writtenAt: clock.now() });
-      },
-      read: async (name) => this.fileNamed(name).bytes,
-      remove: async (name) => void this.stored.delete(name),
-      list: async () => [...this.stored.keys()],
-      writtenAt: async (name) => this.fileNamed(name).writtenAt,
-    };
-  }
+  folder: Folder = {
+    write: async (name, bytes) => {
+      this.spendWrite();
+      this.stored.set(name, { bytes });
+    },
+    read: async (name) => this.fileNamed(name).bytes,
+    remove: async (name) => void this.stored.delete(name),
+    list: async () => [...this.stored.keys()],
+  };
 
   async hasDatabase() {
     return this.sqlite !== null;

@@ -33,7 +33,6 @@ function browserFolder(folderName: string): Folder {
       for await (const name of (await opened).keys()) names.push(name);
       return names;
     },
-    writtenAt: async (name) => new Date((await fileNamed(name)).lastModified),
   };
 }
 

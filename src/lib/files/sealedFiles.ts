@@ -9,7 +9,6 @@ export interface Folder {
   read(name: string): Promise<Uint8Array>;
   remove(name: string): Promise<void>;
   list(): Promise<string[]>;
-  writtenAt(name: string): Promise<Date>;
 }
 
 /**
@@ -20,6 +19,8 @@ export interface SealedFiles extends Folder {
   /** Writes under a new name, and gives that name. */
   save(bytes: Uint8Array): Promise<string>;
   readBase64(name: string): Promise<string>;
+  /** Written since launch, and not yet seen in a record by the sweep. */
+  awaitingRecord: Set<string>;
 }
 
 const FORMAT_VERSION = 1;
@@ -33,8 +34,11 @@ export function createSealedFiles(
   key: Uint8Array,
   { folder, cipher, random }: { folder: Folder; cipher: Cipher; random: Random },
 ): SealedFiles {
+  const awaitingRecord = new Set<string>();
+
   // Sealing the name in too means that one file cannot pass for another.
   async function write(name: string, bytes: Uint8Array): Promise<void> {
+    awaitingRecord.add(name);
     const sealed = await cipher.seal(key, bytes, utf8ToBytes(name));
     await folder.write(checked(name), concatBytes(Uint8Array.of(FORMAT_VERSION), sealed));
   }
@@ -47,6 +51,7 @@ export function createSealedFiles(
 
   return {
     ...folder,
+    awaitingRecord,
     write,
     async save(bytes) {
       const name = random.id();

@@ -1,5 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import type { Sql } from '../database';
 import type { Services } from '../services';
 
@@ -14,17 +12,18 @@ export async function listReferencedFiles(sql: Sql): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
-/** Removes the files that no record names. A recent one may belong to a form that is still open. */
+/**
+ * Removes the files that no record names. One written since launch that no record has named yet may
+ * belong to a form that is still open, however long ago that was, so it waits for the next launch.
+ */
 export async function sweepFiles({
   database,
   files,
-  clock,
-}: Pick<Services, 'database' | 'files' | 'clock'>): Promise<void> {
-  const names = await files.list();
+}: Pick<Services, 'database' | 'files'>): Promise<void> {
   const referenced = new Set(await listReferencedFiles(database));
 
-  for (const name of names.filter((candidate) => !referenced.has(candidate))) {
-    const age = clock.now().getTime() - (await files.writtenAt(name)).getTime();
-    if (age > millisecondsInDay) await files.remove(name);
+  for (const name of await files.list()) {
+    if (referenced.has(name)) files.awaitingRecord.delete(name);
+    else if (!files.awaitingRecord.has(name)) await files.remove(name);
   }
 }

@@ -20,7 +20,8 @@ function sealedDirectory(): Directory {
 
 const folder: Folder = {
   async write(name, bytes) {
-    const draft = new File(sealedDirectory(), `${name}.partial`);
+    // In the cache, where the sweep cannot meet it and the system clears what a crash leaves.
+    const draft = new File(Paths.cache, `${name}.partial`);
     draft.create({ overwrite: true });
     draft.write(bytes);
     await draft.move(new File(sealedDirectory(), name), { overwrite: true });
@@ -34,7 +35,6 @@ const folder: Folder = {
     sealedDirectory()
       .list()
       .map(({ name }) => name),
-  writtenAt: async (name) => new Date(new File(sealedDirectory(), name).lastModified ?? Date.now()),
 };
 
 async function connect(key: string): Promise<SqlConnection> {
