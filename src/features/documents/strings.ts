@@ -1,3 +1,5 @@
+import { listOf } from '@/shared/text';
+
 export const strings = {
   reviewTitle: 'Review',
   newTitle: 'New document',
@@ -6,7 +8,7 @@ export const strings = {
   gone: 'This document is no longer in your wallet.',
   notFoundTitle: 'Document not found',
   readOnly: 'Without Pro, only your 10 oldest documents can be edited.',
-  fixFields: (labels: string[]): string => `Not saved yet. Fix the ${labels.join(', ')}.`,
+  fixFields: (labels: string[]): string => `Not saved yet. Fix the ${listOf(labels)}.`,
 
   sections: {
     document: 'Document',
@@ -26,7 +28,7 @@ export const strings = {
     suggested: 'Taken from the printed page. Compare it with the document.',
   },
   wholeScanFailed: 'The scan failed one of its checks. Compare every detail with the document.',
-  toCheck: (labels: string[]): string => `Check before you save: ${labels.join(', ')}.`,
+  toCheck: (labels: string[]): string => `Check the ${listOf(labels)} before you save.`,
   confirm: 'It’s right',
   confirmAll: 'It’s all right',
   confirmField: (label: string): string => `${label} is right`,

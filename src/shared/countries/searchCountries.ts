@@ -9,6 +9,8 @@ export function searchCountries(text: string): Country[] {
   function sortKey({ code, name }: Country): string {
     if (code === namedCode) return '0';
     const folded = foldText(name);
+    // ISO keeps the codes in X for organisations and people without a country.
+    if (code.startsWith('X')) return `3${folded}`;
     return `${folded.startsWith(query) ? 1 : 2}${folded}`;
   }
 

@@ -22,16 +22,16 @@ interface DocumentCardProps {
   onOpen(id: string): void;
 }
 
-/** "4 years" over "10 months left". */
+/** "4 years" over "and 10 months", or "100 days" over "left". */
 function timeLeftLines(expiryDate: IsoDate, today: IsoDate): [string, string] {
   if (expiryDate === today) return [strings.today, strings.lastDay];
 
-  const words =
-    expiryDate < today
-      ? `${formatSpan(expiryDate, today)} ${strings.ago}`
-      : `${formatSpan(today, expiryDate)} ${strings.left}`;
-  const [count, unit, ...rest] = words.split(' ');
-  return [`${count} ${unit}`, rest.join(' ')];
+  const hasExpired = expiryDate < today;
+  const span = hasExpired ? formatSpan(expiryDate, today) : formatSpan(today, expiryDate);
+  const [count, unit, ...months] = span.split(' ');
+  const figure = `${count} ${unit}`;
+  if (hasExpired) return [figure, strings.ago];
+  return [figure, months.length > 0 ? `${strings.and} ${months.join(' ')}` : strings.left];
 }
 
 export const DocumentCard = memo(function DocumentCard({

@@ -1,0 +1,144 @@
+import { act, screen } from '@testing-library/react-native';
+import { useWindowDimensions } from 'react-native';
+
+import { listDocuments } from '@/features/documents';
+import { launchApp, settle, tap, typeInto } from '@test/app';
+import { storeDocument, storeDocuments, storeProfile } from '@test/builders';
+import { createTestServices } from '@test/services';
+
+describe('the list', () => {
+  it('invites a first document', async () => {
+    await launchApp(await createTestServices());
+
+    expect(screen.getByText('Add your first document')).toBeOnTheScreen();
+  });
+
+  it('shows holder, country, the last four digits and the status on a card', async () => {
+    const services = await createTestServices();
+    await storeDocument(services, { number: 'HK583920' });
+
+    await launchApp(services);
+
+    expect(screen.getByTestId('document-card')).toHaveTextContent(
+      /^Maya RamanPassport · Canada.*•••• 3920Valid$/,
+    );
+  });
+
+  it('shows one profile’s documents', async () => {
+    const services = await createTestServices({ pro: true });
+    const theo = await storeProfile(services, { name: 'Theo' });
+    await storeDocument(services);
+    await storeDocument(services, { profileId: theo.id, givenNames: 'THEO' });
+    await launchApp(services);
+
+    await tap('Theo', 'radio');
+
+    expect(screen.getByTestId('document-card')).toHaveTextContent(/Theo Raman/);
+  });
+
+  it('narrows by a chip', async () => {
+    const services = await createTestServices();
+    await storeDocument(services);
+    await storeDocument(services, { type: 'visa' });
+    await launchApp(services);
+
+    await tap('Visa', 'checkbox');
+
+    expect(screen.getByTestId('document-card')).toHaveTextContent(/Visa · Canada/);
+  });
+
+  it('offers a way out of a search that finds nothing', async () => {
+    const services = await createTestServices();
+    await storeDocument(services);
+    await launchApp(services);
+    await typeInto('Search name, number or country', 'zzz');
+
+    await tap('Clear search and filters');
+
+    expect(screen.getByText('Maya Raman')).toBeOnTheScreen();
+  });
+
+  it('decrypts no image', async () => {
+    const services = await createTestServices();
+    await storeDocument(services, { images: [await services.files.save(Uint8Array.of(1))] });
+    const read = jest.spyOn(services.disk.folder, 'read');
+
+    await launchApp(services);
+
+    expect(read).not.toHaveBeenCalled();
+  });
+});
+
+describe('Document Detail', () => {
+  it('follows the date past midnight', async () => {
+    const services = await createTestServices();
+    const { id } = await storeDocument(services, { expiryDate: '2027-01-07' });
+    await launchApp(services, `/document/${id}`);
+
+    services.clock.set(new Date(2027, 0, 8, 0, 0, 1));
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+    await settle();
+
+    expect(screen.getByText('Expired on 7 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('deletes a document once confirmed, and returns to the Wallet', async () => {
+    const services = await createTestServices();
+    const { id } = await storeDocument(services);
+    await launchApp(services, `/document/${id}`);
+
+    await tap('Delete');
+    await tap('Delete');
+
+    expect(screen.getByText('Add your first document')).toBeOnTheScreen();
+  });
+
+  it('keeps a document when the deletion is cancelled', async () => {
+    const services = await createTestServices();
+    const { id } = await storeDocument(services);
+    await launchApp(services, `/document/${id}`);
+
+    await tap('Delete');
+    await tap('Cancel');
+
+    expect(await listDocuments(services.database)).toHaveLength(1);
+  });
+
+  it('shows the details beside an image that is missing', async () => {
+    const services = await createTestServices();
+    const { id } = await storeDocument(services, { number: 'HK583920', images: ['gone'] });
+
+    await launchApp(services, `/document/${id}`);
+
+    expect(screen.getByText('This photo can’t be opened')).toBeOnTheScreen();
+    expect(screen.getByText('HK583920')).toBeOnTheScreen();
+  });
+
+  it('leads Edit to the Paywall for a document past the Free cap', async () => {
+    const services = await createTestServices();
+    const documents = await storeDocuments(services, 11);
+    const app = await launchApp(services, `/document/${documents[10].id}`);
+
+    await tap('Edit');
+
+    expect(app.getPathname()).toBe('/paywall');
+  });
+});
+
+describe('on a tablet', () => {
+  const phone = useWindowDimensions.getMockImplementation();
+  beforeEach(() => useWindowDimensions.mockImplementation(() => ({ width: 1024, height: 768 })));
+  afterEach(() => useWindowDimensions.mockImplementation(phone));
+
+  it('shows the chosen document beside the list', async () => {
+    const services = await createTestServices();
+    await storeDocument(services);
+    await storeDocument(services, { givenNames: 'THEO', number: 'HK583920' });
+    await launchApp(services);
+
+    await tap(/Theo Raman/);
+
+    expect(screen.getAllByTestId('document-card')).toHaveLength(2);
+    expect(screen.getByText('HK583920')).toBeOnTheScreen();
+  });
+});
