@@ -1,6 +1,24 @@
+import type { BiometricKind, Biometrics } from '@/lib/services/biometrics';
+import type { ScreenPrivacy } from '@/lib/services/screenPrivacy';
+
 import type { DevSection } from '../../panel/devSection';
 
-export const previewBiometrics = {};
-export const previewScreenPrivacy = {};
+let enrolled: BiometricKind | null = 'faceId';
 
-export const lockSection: DevSection = { title: 'lock', actions: {} };
+/** The browser's own dialog stands in for the system's prompt. */
+export const previewBiometrics: Biometrics = {
+  kind: async () => enrolled,
+  authenticate: async ({ reason }) => window.confirm(`${reason}\n\nOK stands for a match.`),
+};
+
+/** A browser has no app switcher to hide from. */
+export const previewScreenPrivacy: ScreenPrivacy = { setPrivate: async () => undefined };
+
+export const lockSection: DevSection = {
+  title: 'Biometrics',
+  actions: {
+    'Phone has Face ID': () => void (enrolled = 'faceId'),
+    'Phone has a fingerprint': () => void (enrolled = 'fingerprint'),
+    'Phone has no biometrics': () => void (enrolled = null),
+  },
+};

@@ -1,13 +1,8 @@
-import type { ReactNode } from 'react';
-
-import type { StoredQuery } from '@/lib/queries';
-
-export function AppLockRow(): ReactNode {
-  return null;
-}
-
-export function LockGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
-}
-
-export const appLockQuery: StoredQuery<null> = { key: ['appLock'], load: async () => null };
+export * from './components/AfterUnlock';
+export * from './components/AppLockRow';
+export * from './components/LockGate';
+export { appLockQuery } from './hooks/useAppLock';
+export { useIsLocked } from './hooks/useIsLocked';
+export * from './pure';
+export * from './screens/AppLockScreen';
+export * from './screens/PinScreen';

@@ -1,1 +1,4 @@
-export type ScreenPrivacy = object;
+export interface ScreenPrivacy {
+  /** Has the system keep the app's screens out of the app switcher, or stop doing so. */
+  setPrivate(isPrivate: boolean): Promise<void>;
+}

@@ -1,0 +1,1 @@
+export { type AppLock, readAppLock } from './services/lockStorage';

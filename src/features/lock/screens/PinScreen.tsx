@@ -1,0 +1,95 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { useWrite } from '@/lib/queries';
+import type { Services } from '@/lib/services';
+import { confirm, showToast } from '@/shared/components';
+import { goBack } from '@/shared/navigation';
+
+import { AskPin } from '../components/AskPin';
+import { ChoosePin } from '../components/ChoosePin';
+import { PinPage } from '../components/PinPage';
+import { useAppLock } from '../hooks/useAppLock';
+import { changePin, setBiometric, turnOffLock, turnOnLock } from '../services/lockStorage';
+import { strings } from '../strings';
+
+async function offerBiometrics(services: Services): Promise<void> {
+  const kind = await services.biometrics.kind();
+  if (!kind) return;
+
+  const isWanted = await confirm({
+    title: `${strings.unlockWith(kind)}?`,
+    message: strings.offerMessage,
+    confirmLabel: strings.accept,
+    cancelLabel: strings.decline,
+  });
+  if (isWanted) await setBiometric(services, true);
+}
+
+function TurnOn(): ReactNode {
+  const offer = useWrite(offerBiometrics);
+  const turnOn = useWrite(turnOnLock, {
+    onSuccess() {
+      goBack();
+      offer.mutate();
+    },
+  });
+  return (
+    <ChoosePin
+      pageTitle={strings.turnOn}
+      title={strings.choosePin}
+      isSaving={turnOn.isPending}
+      onChosen={turnOn.mutate}
+    />
+  );
+}
+
+function Change({ pinLength }: { pinLength: number }): ReactNode {
+  const [currentPin, setCurrentPin] = useState<string | null>(null);
+  const change = useWrite(changePin, {
+    onSuccess() {
+      showToast(strings.pinChanged);
+      goBack();
+    },
+  });
+
+  if (currentPin === null) {
+    return (
+      <PinPage title={strings.changePin}>
+        <AskPin title={strings.enterCurrentPin} pinLength={pinLength} onAccepted={setCurrentPin} />
+      </PinPage>
+    );
+  }
+  return (
+    <ChoosePin
+      pageTitle={strings.changePin}
+      title={strings.chooseNewPin}
+      isSaving={change.isPending}
+      onChosen={(newPin) => change.mutate({ currentPin, newPin })}
+    />
+  );
+}
+
+function TurnOff({ pinLength }: { pinLength: number }): ReactNode {
+  const turnOff = useWrite(turnOffLock, { onSuccess: () => showToast(strings.turnedOff) });
+  return (
+    <PinPage title={strings.turnOff}>
+      <AskPin
+        title={strings.enterPin}
+        pinLength={pinLength}
+        onAccepted={(pin) => turnOff.mutate(pin, { onSettled: goBack })}
+      />
+    </PinPage>
+  );
+}
+
+/** Sets the first PIN. With the lock on it changes the PIN, or with `?task=off` turns the lock off. */
+export function PinScreen(): ReactNode {
+  const { task } = useLocalSearchParams<{ task?: string }>();
+  // As it was on arrival, so that the screen does not turn into the next task as it slides away.
+  const [lock] = useState(useAppLock());
+
+  if (!lock) return <TurnOn />;
+  if (task === 'off') return <TurnOff pinLength={lock.pinLength} />;
+  return <Change pinLength={lock.pinLength} />;
+}
