@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { CHROMIUM, PHONE } from './test/browser/support/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  testDir: 'test',
   testMatch: '*.spec.ts',
   globalSetup: './test/browser/support/globalSetup.ts',
   timeout: 120_000,

@@ -3,8 +3,8 @@ import { expect, type Page } from '@playwright/test';
 type Role = Parameters<Page['getByRole']>[0];
 
 /** Opens the preview at noon on 7 January 2027, with the clock running. */
-export async function openApp(page: Page, url = '/') {
-  await page.clock.install({ time: new Date(2027, 0, 7, 12) });
+export async function openApp(page: Page, url = '/', time = new Date(2027, 0, 7, 12)) {
+  await page.clock.install({ time });
   await page.goto(url);
   await page.getByRole('button', { name: 'Dev panel' }).waitFor();
 }

@@ -7,6 +7,15 @@ export const sharing = `
     fields TEXT NOT NULL,
     expiresAt TEXT NOT NULL,
     revoked INTEGER NOT NULL,
-    serverId TEXT NOT NULL
+    revokePending INTEGER NOT NULL,
+    serverId TEXT NOT NULL,
+    deviceToken TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX shareLinksByDocument ON shareLinks (documentId);
+
+  -- Links that were asked for with no answer yet, and so may be live.
+  CREATE TABLE unansweredShares (
+    serverId TEXT PRIMARY KEY,
+    deviceToken TEXT NOT NULL
   ) STRICT;
 `;

@@ -1,0 +1,224 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { launchApp, leaveAppFor, settle, tap } from '@test/app';
+import { storeDocument } from '@test/builders';
+import { fakeShareServer } from '@test/fakes/shareServer';
+import { createTestServices, setTier } from '@test/services';
+
+import { createLink } from '../services/createLink';
+import { linkTable } from '../services/linkStorage';
+
+async function aWallet({ pro = true, ...changes } = {}) {
+  const services = await createTestServices({ pro });
+  const document = await storeDocument(services, { number: 'HK583920', ...changes });
+  return { services, document, server: fakeShareServer(services) };
+}
+
+async function openShare({ services, document }) {
+  return launchApp(services, `/document/${document.id}/share`);
+}
+
+async function aWalletWithLink() {
+  const wallet = await aWallet();
+  await createLink(wallet.services, { document: wallet.document, fields: ['number'], hours: 72 });
+  return wallet;
+}
+
+async function waitSeconds(seconds) {
+  await act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+  await settle();
+}
+
+describe('creating a link', () => {
+  it('uploads the chosen fields and nothing else', async () => {
+    const wallet = await aWallet({ images: ['photo'] });
+    await openShare(wallet);
+
+    await tap('Given names', 'checkbox');
+    await tap('Expiry date', 'checkbox');
+    await tap('Create link');
+
+    expect(wallet.server.calls[0].json.fields).toEqual({
+      type: 'passport',
+      number: 'HK583920',
+      surname: 'RAMAN',
+      issuingCountry: 'CAN',
+      expiryDate: '2031-11-09',
+    });
+  });
+
+  it('ends it after the chosen time', async () => {
+    const wallet = await aWallet();
+    await openShare(wallet);
+
+    await tap('7 days', 'radio');
+    await tap('Create link');
+
+    expect(wallet.server.calls[0].json.expiresAt).toBe(new Date(2027, 0, 14, 12).toISOString());
+  });
+
+  it('sends the device token from secure storage as the bearer', async () => {
+    const { services, server } = await aWalletWithLink();
+
+    expect(server.calls[0].headers.Authorization).toBe(
+      `Bearer ${await services.secrets.get('deviceToken')}`,
+    );
+  });
+
+  it('shows its QR code, and copies its address', async () => {
+    const wallet = await aWallet();
+    await openShare(wallet);
+
+    await tap('Create link');
+    await tap('Copy link');
+
+    expect(screen.getByLabelText('QR code of the link')).toBeOnTheScreen();
+    expect(wallet.services.system.clipboard).toMatch(/^https:\/\/share\.test\/s\/[0-9a-f]{64}$/);
+  });
+
+  it('makes no call while offline', async () => {
+    const wallet = await aWallet();
+    wallet.services.network.goOffline();
+    await openShare(wallet);
+
+    await tap('Create link');
+
+    expect(screen.getByText('Connect to create a link')).toBeOnTheScreen();
+    expect(wallet.server.calls).toEqual([]);
+  });
+
+  it('keeps no link when the server refuses', async () => {
+    const wallet = await aWallet();
+    wallet.server.behaviour = 400;
+    await openShare(wallet);
+
+    await tap('Create link');
+
+    expect(screen.getByText(/server refused/)).toBeOnTheScreen();
+    expect(await linkTable.all(wallet.services.database)).toEqual([]);
+  });
+
+  it('gives up after 10 seconds, and works on a retry', async () => {
+    const wallet = await aWallet();
+    wallet.server.behaviour = 'hangs';
+    await openShare(wallet);
+    await tap('Create link');
+    await waitSeconds(10);
+
+    wallet.server.behaviour = 'works';
+    await tap('Try again');
+
+    expect(await linkTable.all(wallet.services.database)).toHaveLength(1);
+  });
+
+  it('revokes a link that the server made without answering', async () => {
+    const wallet = await aWallet();
+    wallet.server.behaviour = 'hangs';
+    await openShare(wallet);
+    await tap('Create link');
+
+    wallet.server.behaviour = 'works';
+    await waitSeconds(10);
+
+    expect(wallet.server.calls.map(({ method }) => method)).toEqual(['POST', 'DELETE']);
+    expect(wallet.server.liveIds.size).toBe(0);
+  });
+
+  it('does not revoke a link that is still being made', async () => {
+    const wallet = await aWallet();
+    wallet.server.behaviour = 'hangs';
+    await openShare(wallet);
+    await tap('Create link');
+
+    await leaveAppFor(wallet.services, 1000);
+
+    expect(wallet.server.calls).toHaveLength(1);
+  });
+
+  it('opens the Paywall on Free', async () => {
+    const wallet = await aWallet({ pro: false });
+    const app = await openShare(wallet);
+
+    await tap('Create link');
+
+    expect(app.getPathname()).toBe('/paywall');
+    expect(wallet.server.calls).toEqual([]);
+  });
+
+  it.each(['2027-01-06', null])('is not offered with an expiry of %s', async (expiryDate) => {
+    await openShare(await aWallet({ expiryDate }));
+
+    expect(screen.getByText(/^Only a document with an expiry date/)).toBeOnTheScreen();
+    expect(screen.queryByText('Create link')).toBeNull();
+  });
+});
+
+describe('a live link', () => {
+  it('shows its time left', async () => {
+    const wallet = await aWalletWithLink();
+    wallet.services.clock.set(new Date(2027, 0, 10, 7));
+
+    await openShare(wallet);
+
+    expect(screen.getByText('5 hours left')).toBeOnTheScreen();
+  });
+
+  it('can be revoked after Pro is lost', async () => {
+    const { services, document, server } = await aWalletWithLink();
+    await setTier(services, { pro: false });
+    await launchApp(services, `/document/${document.id}`);
+
+    await tap(/^Share/);
+    await tap('Revoke');
+
+    expect(server.liveIds.size).toBe(0);
+  });
+
+  it('is revoked on reconnecting when its document was deleted offline', async () => {
+    const { services, document, server } = await aWalletWithLink();
+    services.network.goOffline();
+    await launchApp(services, `/document/${document.id}`);
+    await tap('Delete');
+    await tap('Delete');
+
+    services.network.goOnline();
+    await settle();
+
+    expect(server.liveIds.size).toBe(0);
+  });
+});
+
+describe('a revoke that fails', () => {
+  async function failToRevoke() {
+    const wallet = await aWalletWithLink();
+    wallet.server.behaviour = 503;
+    const app = await openShare(wallet);
+    await tap('Revoke');
+    wallet.server.behaviour = 'works';
+    return { ...wallet, app };
+  }
+
+  it('shows as pending', async () => {
+    await failToRevoke();
+
+    expect(screen.getByText('Revoke pending')).toBeOnTheScreen();
+  });
+
+  it('is retried on returning to the app', async () => {
+    const { services, server } = await failToRevoke();
+
+    await leaveAppFor(services, 1000);
+
+    expect(server.liveIds.size).toBe(0);
+    expect(screen.queryByText('Revoke pending')).toBeNull();
+  });
+
+  it('is retried at the next launch', async () => {
+    const { services, server, app } = await failToRevoke();
+    app.unmount();
+
+    await launchApp(services);
+
+    expect(server.liveIds.size).toBe(0);
+  });
+});

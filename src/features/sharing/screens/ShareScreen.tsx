@@ -1,0 +1,85 @@
+import { type ReactNode, useState } from 'react';
+
+import { documentStatus, isActive, RouteDocument, type TravelDocument } from '@/features/documents';
+import { useWrite } from '@/lib/queries';
+import { Button, ChoiceField, Loaded, Notice, Screen, Section, Text } from '@/shared/components';
+import { describeError } from '@/shared/errors';
+import { useToday } from '@/shared/hooks';
+import { NeedsProError } from '@/features/subscription';
+
+import { FieldChips } from '../components/FieldChips';
+import { LinkSheet } from '../components/LinkSheet';
+import { LiveLinkRow } from '../components/LiveLinkRow';
+import { RecipientPreview } from '../components/RecipientPreview';
+import type { ShareDurationHours } from '../contract';
+import { useLiveLinks } from '../hooks/useLiveLinks';
+import { createLink } from '../services/createLink';
+import { strings } from '../strings';
+import type { ShareLink } from '../types';
+import { DEFAULT_FIELDS, filledFields } from '../utils/sharedFields';
+
+function Share({ document }: { document: TravelDocument }): ReactNode {
+  const links = useLiveLinks(document.id);
+  const canBeShared = isActive(documentStatus(document.expiryDate, useToday()));
+  const [fields, setFields] = useState(filledFields(document, DEFAULT_FIELDS));
+  const [hours, setHours] = useState<ShareDurationHours>(24);
+  const [openLink, setOpenLink] = useState<ShareLink | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const creating = useWrite(createLink, {
+    onSuccess: setOpenLink,
+    onError: (error) => setFailure(error instanceof NeedsProError ? null : describeError(error)),
+  });
+
+  function create(): void {
+    setFailure(null);
+    creating.mutate({ document, fields, hours });
+  }
+
+  const footer = canBeShared && (
+    <>
+      {failure !== null && <Notice tone="expired" message={failure} />}
+      <Button
+        label={failure === null ? strings.create : strings.tryAgain}
+        isBusy={creating.isPending}
+        disabled={fields.length === 0}
+        onPress={create}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={strings.title} footer={footer}>
+      <Text tone="textSecondary">{strings.intro}</Text>
+      <Loaded query={links}>
+        {(live) =>
+          live.length > 0 && (
+            <Section label={strings.links}>
+              {live.map((link) => (
+                <LiveLinkRow key={link.id} link={link} onOpen={() => setOpenLink(link)} />
+              ))}
+            </Section>
+          )
+        }
+      </Loaded>
+      {canBeShared ? (
+        <>
+          <FieldChips offered={filledFields(document)} chosen={fields} onChange={setFields} />
+          <ChoiceField<`${ShareDurationHours}`>
+            label={strings.duration}
+            options={strings.durations}
+            value={`${hours}`}
+            onChange={(chosen) => setHours(Number(chosen) as ShareDurationHours)}
+          />
+          {fields.length > 0 && <RecipientPreview document={document} fields={fields} />}
+        </>
+      ) : (
+        <Notice message={strings.notActive} />
+      )}
+      {openLink && <LinkSheet link={openLink} onClose={() => setOpenLink(null)} />}
+    </Screen>
+  );
+}
+
+export function ShareScreen(): ReactNode {
+  return <RouteDocument>{(document) => <Share document={document} />}</RouteDocument>;
+}
