@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import type { TravelDocument } from '@/features/documents';
-import type { CatchUpStep } from '@/lib/catchUpStep';
 
 export function DocumentRemindersSection(_: { document: TravelDocument }): ReactNode {
   return null;
@@ -17,4 +16,5 @@ export function RemindersSettingsRow(): ReactNode {
 
 export function useReminderTaps(): void {}
 
-export const remindersStep: CatchUpStep = { run: async () => undefined };
+export * from './pure';
+export { remindersStep } from './services/remindersStep';

@@ -1,0 +1,2 @@
+export { syncReminders } from './services/syncReminders';
+export { changeOffsets, copyReminderOverride } from './services/timingStorage';

@@ -1,0 +1,63 @@
+import type { TravelDocument } from '@/features/documents/pure';
+import type { Plan } from '@/features/plans/pure';
+import type { Profile } from '@/features/profiles/pure';
+import type { IsoDate, IsoInstant } from '@/shared/dates';
+
+export interface ReminderSetting {
+  id: string;
+  scope: 'global' | 'document';
+  documentId: string | null;
+  offsetsDays: number[];
+}
+
+/** The offsets in force, in days before expiry. */
+export interface Timing {
+  /** Null where the standard schedule holds. */
+  global: number[] | null;
+  /** By document id. An empty list mutes the document. */
+  overrides: Partial<Record<string, number[]>>;
+}
+
+/** Everything that decides which reminders there are. */
+export interface ReminderSources {
+  documents: TravelDocument[];
+  plans: Plan[];
+  profiles: Profile[];
+  timing: Timing;
+}
+
+/** A document that gets reminders, with no more of it than may be shown outside the lock. */
+export interface Expiry {
+  documentId: string;
+  /** "Maya’s passport (Canada)" */
+  name: string;
+  expiryDate: IsoDate;
+  offsetsDays: number[];
+  addedAt: Date;
+}
+
+export interface Reminder {
+  /** The same from one pass to the next, and in any zone. */
+  id: string;
+  documentId: string | null;
+  planId: string | null;
+  at: Date;
+  title: string;
+  body: string;
+  link: string;
+}
+
+/** A reminder that was handed to the system. */
+export interface ScheduledReminder {
+  id: string;
+  documentId: string | null;
+  planId: string | null;
+  fireAt: IsoInstant;
+  osNotificationId: string;
+  /** The words that the system is known to hold. Null while that is in doubt. */
+  armedWith: string | null;
+}
+
+export interface CallOut extends Expiry {
+  reason: 'fellDue' | 'addedTooLate';
+}

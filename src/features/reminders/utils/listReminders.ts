@@ -1,0 +1,50 @@
+import type { Plan } from '@/features/plans/pure';
+import { addDays, formatDate, formatSpan, toIsoDate } from '@/shared/dates';
+
+import { strings } from '../strings';
+import type { Expiry, Reminder, ReminderSources } from '../types';
+import { documentName, listExpiries, whose } from './expiries';
+import { reminderTime } from './reminderTimes';
+
+function expiryReminders({ documentId, name, expiryDate, offsetsDays }: Expiry): Reminder[] {
+  const date = formatDate(expiryDate);
+  return offsetsDays.map((days) => ({
+    id: `${documentId}/${expiryDate}/${days}`,
+    documentId,
+    planId: null,
+    at: reminderTime(expiryDate, days),
+    title: name,
+    body: strings.expiryBody(formatSpan(addDays(expiryDate, -days), expiryDate), date),
+    link: `/document/${documentId}`,
+  }));
+}
+
+// A plan's own title is free text that may hold a number, and a notification bypasses the lock.
+function planReminders(plan: Plan, { documents, profiles }: ReminderSources): Reminder[] {
+  if (plan.status !== 'open' || plan.remindAt === null) return [];
+
+  const document = documents.find(({ id }) => id === plan.documentId);
+  const target = plan.targetDate ? strings.planTarget(formatDate(plan.targetDate)) : '';
+  return [
+    {
+      id: `${plan.id}/${plan.remindAt}`,
+      documentId: null,
+      planId: plan.id,
+      // The instant was 09:00 where it was chosen, which may be the middle of the night here.
+      at: reminderTime(toIsoDate(new Date(plan.remindAt)), 0),
+      title: document
+        ? documentName(document, profiles)
+        : strings.planName(whose(plan.profileId, profiles)),
+      body: `${strings.planBody[plan.kind]} ${target}`.trim(),
+      link: `/plan/${plan.id}`,
+    },
+  ];
+}
+
+/** Every reminder of every document and open plan, past ones too, earliest first. */
+export function listReminders(sources: ReminderSources): Reminder[] {
+  return [
+    ...listExpiries(sources).flatMap(expiryReminders),
+    ...sources.plans.flatMap((plan) => planReminders(plan, sources)),
+  ].sort((a, b) => a.at.getTime() - b.at.getTime());
+}
