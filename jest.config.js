@@ -4,7 +4,7 @@ const moduleNameMapper = {
   '^@dev/(.*)$': '<rootDir>/dev/$1',
 };
 const modulePathIgnorePatterns = ['<rootDir>/(ios|android|dist)/'];
-const esmPackages = '@noble|@exodus';
+const esmPackages = '@noble|@scure|@exodus';
 const nativePackages =
   'react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation';
 

@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-
-export function BackupSettingsRows(): ReactNode {
-  return null;
-}
+export * from './components/BackupSettingsRows';
+export * from './screens/BackupScreen';
+export * from './screens/RestoreScreen';

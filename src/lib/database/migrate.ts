@@ -1,6 +1,8 @@
 import { inTransaction, type SqlConnection } from './database';
 import { MIGRATIONS } from './migrations';
 
+export const DATABASE_VERSION = MIGRATIONS.length;
+
 export class NewerDatabaseError extends Error {}
 
 /** Brings the database up to date, all or nothing, and leaves foreign keys on. */

@@ -1,4 +1,5 @@
 import type { Sql, SqlValue } from './database';
+import { insertRows, quoted } from './insertRows';
 
 type Column<Row> = keyof Row & string;
 
@@ -20,9 +21,6 @@ export interface Table<Row> {
   update(sql: Sql, key: string, changes: Partial<Row>): Promise<void>;
   remove(sql: Sql, key: string): Promise<void>;
 }
-
-// Well under SQLite's limit of 32,766 parameters a statement.
-const ROWS_PER_STATEMENT = 100;
 
 /** Reads and writes a table whose columns are named after the fields of `Row`. */
 export function defineTable<Row extends object>(
@@ -52,33 +50,29 @@ export function defineTable<Row extends object>(
     return (await sql.all<Record<string, unknown>>(statement, parameters)).map(decode);
   }
 
-  async function putBatch(sql: Sql, rows: Row[]): Promise<void> {
+  async function putAll(sql: Sql, rows: Row[]): Promise<void> {
+    if (rows.length === 0) return;
     const columns = columnsOf(rows[0]);
-    const names = columns.map((column) => `"${column}"`);
-    const placeholders = `(${columns.map(() => '?').join()})`;
-    // Not INSERT OR REPLACE, which deletes the old row first and so fires its cascades.
-    await sql.run(
-      `INSERT INTO ${name} (${names.join()}) VALUES ${rows.map(() => placeholders).join()}
-       ON CONFLICT ("${key}") DO UPDATE SET ${names.map((column) => `${column} = excluded.${column}`).join()}`,
-      rows.flatMap((row) => encode(row, columns)),
-    );
+    const overwrites = columns.map(quoted).map((column) => `${column} = excluded.${column}`);
+    await insertRows(sql, {
+      table: name,
+      columns,
+      rows: rows.map((row) => encode(row, columns)),
+      onConflict: `ON CONFLICT (${key}) DO UPDATE SET ${overwrites.join()}`,
+    });
   }
 
   return {
     all,
-    find: async (sql, id) => (await all(sql, `WHERE "${key}" = ?`, [id]))[0] ?? null,
-    put: (sql, row) => putBatch(sql, [row]),
-    async putAll(sql, rows) {
-      for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-        await putBatch(sql, rows.slice(start, start + ROWS_PER_STATEMENT));
-      }
-    },
+    find: async (sql, id) => (await all(sql, `WHERE ${key} = ?`, [id]))[0] ?? null,
+    put: (sql, row) => putAll(sql, [row]),
+    putAll,
     update(sql, id, changes) {
       const columns = columnsOf(changes);
-      const assignments = columns.map((column) => `"${column}" = ?`).join();
+      const assignments = columns.map((column) => `${quoted(column)} = ?`).join();
       const parameters = [...encode(changes, columns), id];
-      return sql.run(`UPDATE ${name} SET ${assignments} WHERE "${key}" = ?`, parameters);
+      return sql.run(`UPDATE ${name} SET ${assignments} WHERE ${key} = ?`, parameters);
     },
-    remove: (sql, id) => sql.run(`DELETE FROM ${name} WHERE "${key}" = ?`, [id]),
+    remove: (sql, id) => sql.run(`DELETE FROM ${name} WHERE ${key} = ?`, [id]),
   };
 }

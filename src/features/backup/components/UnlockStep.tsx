@@ -1,0 +1,56 @@
+import { type ReactNode, useState } from 'react';
+
+import { useWrite } from '@/lib/queries';
+import { Button, Row, Screen, TextField } from '@/shared/components';
+import { describeError } from '@/shared/errors';
+import { icons } from '@/shared/icons';
+
+import { type LockedBackup, unlockBackup, type UnlockedBackup } from '../services/openBackup';
+import { strings } from '../strings';
+
+interface UnlockStepProps {
+  backup: LockedBackup;
+  onUnlocked(backup: UnlockedBackup): void;
+  onChooseAnother(): void;
+}
+
+export function UnlockStep({ backup, onUnlocked, onChooseAnother }: UnlockStepProps): ReactNode {
+  const [key, setKey] = useState('');
+  const [error, setError] = useState<string>();
+  const unlocking = useWrite((services) => unlockBackup(services, backup, key), {
+    onSuccess: (unlocked) => onUnlocked(unlocked),
+    onError: (failure) => setError(describeError(failure)),
+  });
+
+  function type(text: string): void {
+    setKey(text);
+    setError(undefined);
+  }
+
+  return (
+    <Screen
+      title={strings.restoreTitle}
+      footer={
+        <Button label={strings.open} isBusy={unlocking.isPending} onPress={unlocking.mutate} />
+      }
+    >
+      <Row
+        icon={icons.page}
+        title={backup.file.name}
+        subtitle={strings.chooseAnother}
+        onPress={onChooseAnother}
+      />
+      <TextField
+        label={strings.recoveryKey}
+        hint={strings.keyHint}
+        error={error}
+        value={key}
+        onChange={type}
+        mono
+        multiline
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './services/backupSettings';
+export * from './services/makeBackup';
+export * from './services/openBackup';
+export * from './services/restoreBackup';

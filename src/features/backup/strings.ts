@@ -1,0 +1,53 @@
+import { countOf } from '@/shared/text';
+
+export const strings = {
+  backUp: 'Back up',
+  never: 'No backup yet',
+  lastBackup: (moment: string): string => `Last made on ${moment}`,
+  headline: 'Your whole wallet in one encrypted file',
+  intro: 'Documents, photos, visits and plans. Keep the file somewhere other than this phone.',
+  recoveryKey: 'Recovery key',
+  keyNote:
+    'Write it down, or keep it in a password manager. It opens every backup of this wallet, and nothing else can.',
+  copyKey: 'Copy key',
+  keptKey: 'I’ve kept this key',
+  make: 'Make a backup',
+  making: 'Making the backup',
+  made: 'Backup made',
+  leftOut: (count: number): string =>
+    `The backup was made without ${countOf(count, 'file')} that this phone can’t open.`,
+
+  restoreTitle: 'Restore a backup',
+  chooseTitle: 'Bring your wallet back',
+  chooseMessage: 'You need a Stampfold backup file and its recovery key.',
+  choose: 'Choose the file',
+  chooseAnother: 'Choose another file',
+  keyHint: '32 letters and digits. Spaces don’t matter.',
+  open: 'Open the backup',
+  madeOn: (moment: string): string => `Backup of ${moment}`,
+  holds: 'It holds',
+  counts: {
+    profiles: 'Profiles',
+    documents: 'Documents',
+    visits: 'Visits',
+    plans: 'Plans',
+    files: 'Photos and files',
+  },
+  notCarried:
+    'Pro and the app lock aren’t part of a backup. Without Pro, anything past the Free limits is read-only.',
+  restore: 'Restore',
+  restoring: 'Restoring',
+  restored: 'Wallet restored',
+  replaceTitle: 'Replace this phone’s wallet?',
+  replaceMessage: (documents: number): string =>
+    documents === 0
+      ? 'The backup takes the place of the profiles, plans and settings on this phone.'
+      : `The backup takes the place of everything here, including ${countOf(documents, 'document')}. Links that it doesn’t hold are revoked.`,
+  replace: 'Replace',
+
+  notABackup: 'This file isn’t a Stampfold backup.',
+  newer: 'A newer version of Stampfold made this backup. Update the app to restore it.',
+  badKey: 'A recovery key has 32 letters and digits. Check what you typed.',
+  wrongKey: 'This key doesn’t open this backup.',
+  damaged: 'This backup is cut short or damaged. Nothing was changed.',
+};
