@@ -1,15 +1,9 @@
-import type { ReactNode } from 'react';
-
-import type { TravelDocument } from '@/features/documents';
-
-export function VisitsScreen(): ReactNode {
-  return null;
-}
-
-export function DocumentVisitsSection(_: { document: TravelDocument }): ReactNode {
-  return null;
-}
-
-export function useCountedDaysWarning(_: TravelDocument): string | null {
-  return null;
-}
+export * from './components/DocumentVisitsSection';
+export * from './hooks/useCountedDaysWarning';
+export { openVisits } from './hooks/useVisaChoice';
+export { useTravelLog } from './hooks/useTravelLog';
+export * from './pure';
+export * from './screens/StayRuleScreen';
+export * from './screens/VisaFreeScreen';
+export * from './screens/VisitEditorScreens';
+export * from './screens/VisitsScreen';

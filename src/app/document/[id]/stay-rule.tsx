@@ -1,0 +1,1 @@
+export { StayRuleScreen as default } from '@/features/visits';

@@ -1,0 +1,1 @@
+export { VisaFreeScreen as default } from '@/features/visits';

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/shared/components';
+import { space, type Tone } from '@/shared/theme';
+
+interface HeadlineProps {
+  figure: string;
+  detail: string;
+  tone?: Tone;
+  /** The line above the figure. */
+  children: ReactNode;
+}
+
+export function Headline({ figure, detail, tone, children }: HeadlineProps): ReactNode {
+  return (
+    <View style={styles.headline}>
+      {children}
+      <Text role="heading" variant="figure" tone={tone}>
+        {figure}
+      </Text>
+      <Text variant="label" tone="textSecondary" style={styles.detail}>
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The line above is a touch target, which brings its own room.
+  headline: { marginTop: -space.sm },
+  detail: { marginTop: 2 },
+});

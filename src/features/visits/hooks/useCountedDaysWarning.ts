@@ -1,0 +1,14 @@
+import type { TravelDocument } from '@/features/documents';
+import { useToday } from '@/shared/hooks';
+
+import { strings } from '../strings';
+import { countedDays } from '../utils/visas';
+import { useTravelLog } from './useTravelLog';
+
+/** What the confirmation adds when deleting a document would take days out of a stay count. */
+export function useCountedDaysWarning(document: TravelDocument): string | null {
+  const today = useToday();
+  const { data: log } = useTravelLog();
+  const days = log ? countedDays(document, log, today) : 0;
+  return days > 0 ? strings.countedDaysLost(days) : null;
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { ProfileSwitcher, useCurrentProfile } from '@/features/profiles';
+import { Loaded, TabScreen } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
+
+import { NoVisas } from '../components/NoVisas';
+import { VisaStrip } from '../components/VisaStrip';
+import { VisaVisits } from '../components/VisaVisits';
+import { useTravelLog } from '../hooks/useTravelLog';
+import { useChosenVisaId } from '../hooks/useVisaChoice';
+import { strings } from '../strings';
+import type { TravelLog } from '../types';
+import { likeliestVisa } from '../utils/likeliestVisa';
+
+function ProfileVisits({ profileId, log }: { profileId: string; log: TravelLog }): ReactNode {
+  const today = useToday();
+  const chosenId = useChosenVisaId(profileId);
+  const visas = log.documents.filter(
+    (document) => document.type === 'visa' && document.profileId === profileId,
+  );
+  const visa = visas.find(({ id }) => id === chosenId) ?? likeliestVisa(visas, log, today);
+  if (!visa) return <NoVisas />;
+
+  return (
+    <>
+      <VisaStrip visas={visas} shown={visa} />
+      <VisaVisits key={visa.id} visa={visa} log={log} />
+    </>
+  );
+}
+
+export function VisitsScreen(): ReactNode {
+  const { id } = useCurrentProfile();
+  return (
+    <TabScreen title={strings.title}>
+      <ProfileSwitcher onePerson />
+      <Loaded query={useTravelLog()}>
+        {(log) => <ProfileVisits key={id} profileId={id} log={log} />}
+      </Loaded>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { TravelDocument } from '@/features/documents/pure';
+import { defineTable, type Sql } from '@/lib/database';
+import type { Services } from '@/lib/services';
+import { countryName } from '@/shared/countries';
+import { type IsoDate, toIsoDate } from '@/shared/dates';
+import { UserError } from '@/shared/errors';
+
+import { type VisitFields, visitSchema } from '../schema';
+import { strings } from '../strings';
+import type { Visit, VisitInput } from '../types';
+import { formatVisitDates } from '../utils/labels';
+import { byDates, visitsOverlap } from '../utils/visitDates';
+import { findEditableVisa, parseOrRefuse } from './guards';
+import { listHoldersVisas } from './holdersVisas';
+
+type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
+
+export const visitTable = defineTable<Visit>('visits', { key: 'id' });
+
+/** Earliest first. */
+export async function listVisits(sql: Sql): Promise<Visit[]> {
+  return (await visitTable.all(sql)).sort(byDates);
+}
+
+function overlapMessage(other: Visit, visa: TravelDocument): string {
+  const country = countryName(visa.issuingCountry);
+  if (other.exitDate === null) return strings.overlapsOpen(country, other.entryDate);
+  return strings.overlaps(country, formatVisitDates(other));
+}
+
+async function putVisit(sql: Sql, input: Visit, today: IsoDate): Promise<Visit> {
+  const visa = await findEditableVisa(sql, input.documentId);
+  const visit = { id: input.id, documentId: visa.id, ...parseOrRefuse(visitSchema(today), input) };
+
+  for (const held of await listHoldersVisas(sql, visa)) {
+    const others = await visitTable.all(sql, 'WHERE documentId = ? AND id <> ?', [
+      held.id,
+      visit.id,
+    ]);
+    const overlapped = others.find((other) => visitsOverlap(visit, other, today));
+    if (overlapped) throw new UserError(overlapMessage(overlapped, held));
+  }
+
+  await visitTable.put(sql, visit);
+  return visit;
+}
+
+/** Adds all of them, or none if one is refused. */
+export function addVisits(
+  { database, clock, random }: Storage,
+  inputs: VisitInput[],
+): Promise<Visit[]> {
+  const today = toIsoDate(clock.now());
+  return database.transaction(async (sql) => {
+    const added: Visit[] = [];
+    for (const input of inputs)
+      added.push(await putVisit(sql, { ...input, id: random.id() }, today));
+    return added;
+  });
+}
+
+export async function addVisit(services: Storage, input: VisitInput): Promise<Visit> {
+  const [visit] = await addVisits(services, [input]);
+  return visit;
+}
+
+export function editVisit(
+  { database, clock }: Storage,
+  id: string,
+  changes: Partial<VisitFields>,
+): Promise<Visit> {
+  return database.transaction(async (sql) => {
+    const stored = await visitTable.find(sql, id);
+    if (!stored) throw new UserError(strings.visitGone);
+    return putVisit(sql, { ...stored, ...changes }, toIsoDate(clock.now()));
+  });
+}
+
+export function leaveToday(services: Storage, id: string): Promise<Visit> {
+  return editVisit(services, id, { exitDate: toIsoDate(services.clock.now()) });
+}
+
+export function deleteVisit({ database }: Storage, id: string): Promise<void> {
+  return visitTable.remove(database, id);
+}

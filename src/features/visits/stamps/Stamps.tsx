@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TravelDocument } from '@/features/documents';
+import { Tappable, Text } from '@/shared/components';
+import { formatDate, type IsoDate } from '@/shared/dates';
+import { useToday } from '@/shared/hooks';
+import { countOf } from '@/shared/text';
+
+import { CrossingMarks } from '../ees/EraMark';
+import { eesStrings, strings } from '../strings';
+import type { Visit } from '../types';
+import { crossingsOf } from '../utils/ees';
+import { formatVisitDates, shortVisitDates } from '../utils/labels';
+import { isShortStaySchengen } from '../utils/visas';
+import { visitLength, visitState } from '../utils/visitDates';
+import { DatedSeal } from './DatedSeal';
+import { EES_STAMP_ID, FreshInk } from './FreshInk';
+import { FINGERPRINT } from './scenes';
+import { isNoteOnSeal, VisitSeal } from './VisitSeal';
+
+interface VisitStampProps {
+  visit: Visit;
+  visa: TravelDocument;
+  size: number;
+  isOverLimit: boolean;
+}
+
+export function VisitStamp(props: VisitStampProps): ReactNode {
+  const { visit, visa, isOverLimit } = props;
+  const today = useToday();
+  const state = visitState(visit, today);
+  const length = countOf(visitLength(visit, today), 'day');
+  const crossings = isShortStaySchengen(visa) ? crossingsOf(visit, today) : [];
+  const spoken = [
+    strings.states[state],
+    formatVisitDates(visit),
+    length,
+    visit.note,
+    isOverLimit && strings.overLimit,
+    ...crossings.map(
+      ({ direction, era }) => `${eesStrings.directions[direction]}: ${eesStrings.eras[era]}`,
+    ),
+  ];
+
+  return (
+    <Tappable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => router.push(`/visit/${visit.id}`)}
+      style={styles.stamp}
+    >
+      <FreshInk id={visit.id}>
+        <VisitSeal {...props} />
+      </FreshInk>
+      <View style={styles.caption}>
+        <Text variant="caption" tone="textSecondary" centered>
+          {shortVisitDates(visit)}
+        </Text>
+        {state === 'planned' && (
+          <Text variant="caption" tone="textQuiet" centered>
+            {length}
+          </Text>
+        )}
+        {visit.note !== '' && !isNoteOnSeal(visit.note) && (
+          <Text variant="caption" tone="textQuiet" centered numberOfLines={2}>
+            {visit.note}
+          </Text>
+        )}
+        {crossings.length > 0 && <CrossingMarks crossings={crossings} />}
+      </View>
+    </Tappable>
+  );
+}
+
+export function EesStamp({ date, size }: { date: IsoDate; size: number }): ReactNode {
+  const { top, bottom, caption } = eesStrings.seal;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${eesStrings.date}, ${formatDate(date)}`}
+      style={styles.stamp}
+    >
+      <FreshInk id={EES_STAMP_ID}>
+        <DatedSeal
+          date={date}
+          drawing={FINGERPRINT}
+          tone="verified"
+          size={size}
+          top={top}
+          bottom={bottom}
+          isTinted
+        />
+      </FreshInk>
+      <Text variant="caption" tone="verified" centered>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stamp: { alignItems: 'center', gap: 6 },
+  caption: { alignSelf: 'stretch', paddingHorizontal: 2 },
+});

@@ -1,0 +1,3 @@
+export * from './ees';
+export * from './stays';
+export * from './visits';

@@ -1,0 +1,96 @@
+import { formatDate, type IsoDate } from '@/shared/dates';
+import { countOf } from '@/shared/text';
+
+export const strings = {
+  title: 'Visits',
+  schengenArea: 'Schengen area',
+  schengen: 'Schengen',
+  states: { past: 'Past visit', current: 'Current visit', planned: 'Planned visit' },
+  planned: 'Planned',
+  hereNow: 'Here now',
+  overLimit: 'Over limit',
+  since: (date: string): string => `Since ${date}`,
+  dayOfVisit: (day: number): string => `Day ${day}`,
+  enteredOn: (date: IsoDate): string => `Entered on ${formatDate(date)}.`,
+  leftToday: 'I left today',
+  exitLogged: 'Exit logged for today',
+  showEarlier: 'Show earlier visits',
+  noVisitsTitle: 'A blank page',
+  noVisitsMessage: 'Add a past, current or planned visit, and it is stamped here.',
+  firstStamp: { top: 'Your first', bottom: 'stamp' },
+  openInVisits: 'Open in Visits',
+  allVisits: (count: number): string => `See all ${count} visits`,
+  expiredVisa: 'expired',
+
+  art: {
+    past: { top: 'Been', bottom: 'there' },
+    current: { top: 'Here', bottom: 'now' },
+    planned: { top: 'Going', bottom: 'next' },
+    passport: { top: 'Passport', bottom: 'please' },
+  },
+  noVisaTitle: 'Every trip gets a stamp',
+  noVisaMessage: 'Visits are logged against a visa. If you don’t need one, add a visa-free stay.',
+  addVisa: 'Add a visa',
+  addVisaFree: 'Add a visa-free stay',
+  addVisaOrStay: 'Add a visa or a visa-free stay',
+  addPlaceTitle: 'Somewhere new',
+  visaFreeTitle: 'Visa-free stay',
+  visaFreeNote: 'It is kept in the Wallet as a visa with no expiry, and counts as one document.',
+  destination: 'Destination',
+  destinationHint: 'For the Schengen area, pick any of its countries.',
+  passport: 'Passport',
+  noPassportTitle: 'Add a passport first',
+  noPassportMessage: 'A visa-free stay is made from the details of a passport.',
+  addPassport: 'Add a passport',
+  passportGone: 'This passport is no longer in the Wallet.',
+
+  addVisit: 'Add visit',
+  newVisit: 'New visit',
+  editVisit: 'Edit visit',
+  entryDate: 'Entry date',
+  exitDate: 'Exit date',
+  stillThere: 'Still there',
+  note: 'Note',
+  noteHint: 'A short one, such as a city, goes on the stamp.',
+  save: 'Save',
+  notSaved: 'Not saved',
+  delete: 'Delete',
+  deleteVisit: 'Delete visit',
+  deleteTitle: 'Delete this visit?',
+  deleteMessage: (dates: string): string => `${dates}. Its days will no longer be counted.`,
+  deleted: 'Visit deleted',
+
+  exitBeforeEntry: 'The exit is before the entry',
+  plannedNeedsExit: 'A planned visit needs an exit date',
+  overlaps: (place: string, dates: string): string =>
+    `This overlaps another visit: ${place}, ${dates}.`,
+  overlapsOpen: (place: string, entryDate: IsoDate): string =>
+    `This overlaps an open visit: ${place}, since ${formatDate(entryDate)}. Give that one an exit date first.`,
+  visitGoneTitle: 'Visit not found',
+  visitGone: 'This visit has been deleted.',
+  notAVisaTitle: 'Not a visa',
+  notAVisa: 'Visits and stay rules belong to a visa or a visa-free stay.',
+  visaGone: 'This visa is no longer in the Wallet.',
+
+  problems: {
+    missingExit: {
+      title: 'An exit is missing',
+      reason: 'A later visit has begun, so add the day this one ended.',
+    },
+    beforeValidity: {
+      title: 'Outside the visa’s validity',
+      reason: 'It begins before the visa does.',
+    },
+    afterValidity: {
+      title: 'Outside the visa’s validity',
+      reason: 'It runs past the visa’s last day.',
+    },
+    beyondEntries: {
+      title: 'Beyond the visa’s entries',
+      reason: 'There are more visits than the visa has entries.',
+    },
+  },
+  alsoApplies: (count: number): string => `The same goes for ${countOf(count, 'other visit')}.`,
+  countedDaysLost: (days: number): string =>
+    `${countOf(days, 'day')} that still ${days === 1 ? 'counts' : 'count'} towards the stay limit will go with it.`,
+};

@@ -1,0 +1,56 @@
+import { format } from 'date-fns/format';
+
+import { documentStatus, maskedNumber, type TravelDocument } from '@/features/documents/pure';
+import { countryName } from '@/shared/countries';
+import { formatDate, fromIsoDate, type IsoDate } from '@/shared/dates';
+
+import { strings } from '../strings';
+import type { VisitDates } from '../types';
+import { isVisaFree, VISA_FREE_CATEGORY } from './visaFree';
+import { isShortStaySchengen } from './visas';
+
+export function formatAs(date: IsoDate, pattern: string): string {
+  return format(fromIsoDate(date), pattern);
+}
+
+/** "3–14 Mar", "27 Feb – 3 Mar" or "Since 27 Dec", for where the year is shown beside it. */
+export function shortVisitDates({ entryDate, exitDate }: VisitDates): string {
+  const entry = formatAs(entryDate, 'd MMM');
+  if (exitDate === null) return strings.since(entry);
+  if (exitDate === entryDate) return entry;
+
+  const exit = formatAs(exitDate, 'd MMM');
+  const isOneMonth = formatAs(entryDate, 'yyyy-MM') === formatAs(exitDate, 'yyyy-MM');
+  return isOneMonth ? `${formatAs(entryDate, 'd')}–${exit}` : `${entry} – ${exit}`;
+}
+
+/** "3–14 Mar 2026" or "27 Dec 2026 – 3 Jan 2027" */
+export function formatVisitDates(visit: VisitDates): string {
+  const { entryDate, exitDate } = visit;
+  const year = formatAs(entryDate, 'yyyy');
+  if (exitDate === null || exitDate.startsWith(year)) return `${shortVisitDates(visit)} ${year}`;
+  return `${formatDate(entryDate)} – ${formatDate(exitDate)}`;
+}
+
+/** Where a visa lets one go. */
+export function placeOf(visa: TravelDocument): string {
+  return isShortStaySchengen(visa) ? strings.schengenArea : countryName(visa.issuingCountry);
+}
+
+/** Its country, with as much more as tells it from the rest of `visas`. */
+export function visaLabel(visa: TravelDocument, visas: TravelDocument[], today: IsoDate): string {
+  const hasTwin = visas.some(
+    (other) =>
+      other.id !== visa.id &&
+      other.issuingCountry === visa.issuingCountry &&
+      isVisaFree(other) === isVisaFree(visa),
+  );
+  return [
+    countryName(visa.issuingCountry),
+    isVisaFree(visa) && VISA_FREE_CATEGORY,
+    hasTwin && maskedNumber(visa.number),
+    documentStatus(visa.expiryDate, today) === 'expired' && strings.expiredVisa,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

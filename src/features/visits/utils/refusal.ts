@@ -1,0 +1,7 @@
+import { NeedsProError } from '@/features/subscription/pure';
+import { describeError } from '@/shared/errors';
+
+/** Why a write failed, for a screen to show in place. The Paywall speaks for itself. */
+export function refusalOf(error: Error | null): string | undefined {
+  return error === null || error instanceof NeedsProError ? undefined : describeError(error);
+}
