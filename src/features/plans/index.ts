@@ -1,11 +1,7 @@
-import type { ReactNode } from 'react';
-
-import type { TravelDocument } from '@/features/documents';
-
-export function PlansScreen(): ReactNode {
-  return null;
-}
-
-export function DocumentPlansSection(_: { document: TravelDocument }): ReactNode {
-  return null;
-}
+export * from './components/DocumentPlansSection';
+export * from './hooks/usePlanRenewal';
+export * from './pure';
+export * from './screens/EditPlanScreen';
+export * from './screens/NewPlanScreen';
+export * from './screens/PlanScreen';
+export * from './screens/PlansScreen';

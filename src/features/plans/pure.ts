@@ -1,2 +1,9 @@
-export { listPlans, planTable } from './services/planStorage';
-export type { Plan } from './types';
+export {
+  addPlan,
+  listFullPlans,
+  listPlans,
+  planTable,
+  setPlanStatus,
+} from './services/planStorage';
+export type { FullPlan, Plan, PlanInput } from './types';
+export { blankPlan, findOpenRenewal, renewalDraft } from './utils/drafts';

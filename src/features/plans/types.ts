@@ -1,18 +1,26 @@
-import type { IsoDate, IsoInstant } from '@/shared/dates';
+import type { z } from 'zod';
 
-export type PlanKind = 'renewal' | 'standalone';
+import type { IsoInstant } from '@/shared/dates';
+
+import type { attachmentSchema, planInputSchema, stepSchema } from './schema';
+
+export type Step = z.infer<typeof stepSchema>;
+export type Attachment = z.infer<typeof attachmentSchema>;
+
+/** What the editor decides about a plan. */
+export type PlanInput = z.infer<typeof planInputSchema>;
+export type PlanContents = Pick<PlanInput, 'steps' | 'attachments'>;
+export type PlanKind = PlanInput['kind'];
 export type PlanStatus = 'open' | 'done' | 'archived';
 
-export interface Plan {
+export interface Plan extends Omit<PlanInput, keyof PlanContents> {
   id: string;
-  profileId: string;
-  kind: PlanKind;
-  documentId: string | null;
-  title: string;
-  targetDate: IsoDate | null;
-  notes: string;
-  /** 09:00 local time on the chosen day. It fires only while the plan is open. */
-  remindAt: IsoInstant | null;
   status: PlanStatus;
   createdAt: IsoInstant;
+  /** When a renewal lost its document. The database sets it. */
+  unlinkedAt?: IsoInstant | null;
+}
+
+export interface FullPlan extends Plan, PlanContents {
+  isReadOnly: boolean;
 }

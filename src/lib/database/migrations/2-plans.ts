@@ -9,14 +9,22 @@ export const plans = `
     notes TEXT NOT NULL,
     remindAt TEXT,
     status TEXT NOT NULL,
-    createdAt TEXT NOT NULL
+    createdAt TEXT NOT NULL,
+    unlinkedAt TEXT
   ) STRICT;
   CREATE INDEX plansByDocument ON plans (documentId);
 
   CREATE TRIGGER planWithoutDocumentIsStandalone AFTER UPDATE OF documentId ON plans
-  WHEN NEW.documentId IS NULL
+  WHEN NEW.documentId IS NULL AND OLD.documentId IS NOT NULL
   BEGIN
-    UPDATE plans SET kind = 'standalone' WHERE id = NEW.id;
+    UPDATE plans SET kind = 'standalone', unlinkedAt = strftime('%Y-%m-%dT%H:%M:%fZ', 'now')
+    WHERE id = NEW.id;
+  END;
+
+  CREATE TRIGGER planFollowsItsDocument AFTER UPDATE OF profileId ON documents
+  WHEN NEW.profileId <> OLD.profileId
+  BEGIN
+    UPDATE plans SET profileId = NEW.profileId WHERE documentId = NEW.id;
   END;
 
   CREATE TABLE planSteps (

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Tappable, Text } from '@/shared/components';
+import { formatDate } from '@/shared/dates';
+import { useToday } from '@/shared/hooks';
+import { space, themedStyles } from '@/shared/theme';
+
+import { usePlanSubject } from '../hooks/usePlanSubject';
+import { strings } from '../strings';
+import type { FullPlan } from '../types';
+import { isOverdue, progressOf, standingOf } from '../utils/standing';
+import { ProgressRing } from './ProgressRing';
+
+export function PlanCard({ plan }: { plan: FullPlan }): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  const subject = usePlanSubject(plan);
+  const standing = standingOf(plan, today);
+  const progress = progressOf(plan.steps);
+  const isLate = isOverdue(plan, today);
+
+  return (
+    <Tappable
+      testID="plan-card"
+      onPress={() => router.push(`/plan/${plan.id}`)}
+      style={styles.card}
+    >
+      <ProgressRing
+        fraction={plan.status === 'done' ? 1 : progress.fraction}
+        icon={subject.icon}
+        tone={standing.tone}
+      />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text strong numberOfLines={2} style={styles.title}>
+            {plan.title}
+          </Text>
+          {(isLate || plan.status !== 'open') && <Badge {...standing} />}
+        </View>
+        <Text variant="caption" tone="textSecondary">
+          {plan.isReadOnly ? `${subject.label} · ${strings.readOnly}` : subject.label}
+        </Text>
+        <View style={[styles.line, styles.figures]}>
+          <Text variant="label" tabular>
+            {progress.label}
+          </Text>
+          {plan.targetDate !== null && (
+            <Text variant="label" tabular tone={isLate ? 'expired' : 'textQuiet'}>
+              {strings.by(formatDate(plan.targetDate))}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: 14,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.divider,
+  },
+  words: { flex: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  title: { flex: 1 },
+  figures: { flexWrap: 'wrap', marginTop: space.xs },
+}));

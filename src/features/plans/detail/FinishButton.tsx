@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { useWrite } from '@/lib/queries';
+import { Button } from '@/shared/components';
+import { icons } from '@/shared/icons';
+
+import { setPlanStatus } from '../services/planStorage';
+import { strings } from '../strings';
+import type { FullPlan } from '../types';
+
+interface FinishButtonProps {
+  plan: FullPlan;
+  onFinished(): void;
+}
+
+/** Quiet until every step is ticked. */
+export function FinishButton({ plan, onFinished }: FinishButtonProps): ReactNode {
+  const finish = useWrite((services) => setPlanStatus(services, plan.id, 'done'), {
+    onSuccess: onFinished,
+  });
+  return (
+    <Button
+      label={strings.finish}
+      icon={icons.check}
+      variant={plan.steps.every((step) => step.done) ? 'primary' : 'outline'}
+      isBusy={finish.isPending}
+      onPress={finish.mutate}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { useServices } from '@/lib/ServicesContext';
+import { DateField } from '@/shared/components';
+import { toIsoDate } from '@/shared/dates';
+
+import { strings } from '../strings';
+import { firstReminderDate, reminderOn } from '../utils/reminderDates';
+import { usePlanField } from './usePlanField';
+
+export function DateFields(): ReactNode {
+  const target = usePlanField('targetDate');
+  const reminder = usePlanField('remindAt');
+  const firstDate = firstReminderDate(useServices().clock.now());
+
+  return (
+    <>
+      <DateField
+        label={strings.fields.targetDate}
+        {...target}
+        onClear={() => target.onChange(null)}
+      />
+      <DateField
+        label={strings.fields.reminder}
+        hint={strings.reminderHint}
+        value={reminder.value && toIsoDate(new Date(reminder.value))}
+        minDate={firstDate}
+        startAt={firstDate}
+        onChange={(date) => reminder.onChange(reminderOn(date))}
+        onClear={() => reminder.onChange(null)}
+      />
+    </>
+  );
+}

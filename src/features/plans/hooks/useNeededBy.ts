@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import type { IsoDate } from '@/shared/dates';
+import { dateSchema } from '@/shared/schemas';
+
+/** The date that `usePlanRenewal` put in the route, if it is one. */
+export function useNeededBy(): IsoDate | undefined {
+  return dateSchema.safeParse(useLocalSearchParams().neededBy).data;
+}

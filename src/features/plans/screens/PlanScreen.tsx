@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { TYPE_NOUNS, useDocument } from '@/features/documents';
+import { ReadOnlyNotice } from '@/features/subscription';
+import { Button, Row, Screen, Section, Text, TextButton } from '@/shared/components';
+
+import { RoutePlan } from '../components/RoutePlan';
+import { Checklist } from '../detail/Checklist';
+import { FinishButton } from '../detail/FinishButton';
+import { NeededSoonerNotice } from '../detail/NeededSoonerNotice';
+import { PlanActions } from '../detail/PlanActions';
+import { PlanAttachments } from '../detail/PlanAttachments';
+import { PlanHero } from '../detail/PlanHero';
+import { strings } from '../strings';
+import type { FullPlan } from '../types';
+import { documentRow } from '../utils/documentRow';
+
+function PlanDetail({ plan }: { plan: FullPlan }): ReactNode {
+  const document = useDocument(plan.documentId);
+  const toReplace = document?.replacedById ? null : document;
+
+  function offerHandover(): void {
+    if (toReplace) router.push(`/document/${toReplace.id}/renewed`);
+  }
+
+  function footer(): ReactNode {
+    if (plan.isReadOnly) return null;
+    if (plan.status === 'open') return <FinishButton plan={plan} onFinished={offerHandover} />;
+    if (plan.status === 'archived' || !toReplace) return null;
+    return <Button label={strings.addNew(TYPE_NOUNS[toReplace.type])} onPress={offerHandover} />;
+  }
+
+  const edit = (
+    <TextButton label={strings.edit} onPress={() => router.push(`/plan/${plan.id}/edit`)} />
+  );
+
+  return (
+    <Screen
+      title={strings.kindTitles[plan.kind]}
+      action={!plan.isReadOnly && edit}
+      footer={footer()}
+    >
+      <PlanHero plan={plan} />
+      {plan.isReadOnly && <ReadOnlyNotice message={strings.readOnlyMessage} />}
+      <NeededSoonerNotice plan={plan} />
+      <Checklist plan={plan} />
+      {plan.notes !== '' && (
+        <Section label={strings.fields.notes} spaced>
+          <Text selectable>{plan.notes}</Text>
+        </Section>
+      )}
+      <PlanAttachments plan={plan} />
+      {document && (
+        <Section label={strings.fields.document}>
+          <Row {...documentRow(document)} onPress={() => router.push(`/document/${document.id}`)} />
+        </Section>
+      )}
+      <PlanActions plan={plan} />
+    </Screen>
+  );
+}
+
+export function PlanScreen(): ReactNode {
+  return <RoutePlan>{(plan) => <PlanDetail plan={plan} />}</RoutePlan>;
+}

@@ -1,0 +1,14 @@
+import { setHours } from 'date-fns/setHours';
+
+import { addDays, fromIsoDate, type IsoDate, type IsoInstant, toIsoDate } from '@/shared/dates';
+
+const REMINDER_HOUR = 9;
+
+export function reminderOn(date: IsoDate): IsoInstant {
+  return setHours(fromIsoDate(date), REMINDER_HOUR).toISOString();
+}
+
+/** Today until its reminder hour, then tomorrow. */
+export function firstReminderDate(now: Date): IsoDate {
+  return addDays(toIsoDate(now), now.getHours() < REMINDER_HOUR ? 0 : 1);
+}
