@@ -19,7 +19,11 @@ export interface CardReader {
  */
 export function createCardReader(): CardReader {
   let child: ChildProcess | undefined;
-  const close = (): void => void child?.kill('SIGKILL');
+
+  function close(): void {
+    child?.kill('SIGKILL');
+    child = undefined;
+  }
 
   async function read(sides: GreyImage[]): Promise<SmartFillResult> {
     const reader = child?.connected
@@ -34,6 +38,9 @@ export function createCardReader(): CardReader {
         reader.on('exit', (code, signal) => reject(new Error(`OCR ended with ${signal ?? code}.`)));
         reader.send(sides, (error) => error && reject(error));
       });
+    } catch (error) {
+      close();
+      throw error;
     } finally {
       clearTimeout(timeout);
       for (const event of ['message', 'error', 'exit']) reader.removeAllListeners(event);

@@ -13,9 +13,12 @@ import { receiveUploads } from './receiveUploads';
 const CARDS_PER_MINUTE = 60;
 // A longer queue would only hold cards that their phones have stopped waiting for.
 const QUEUE_CAPACITY = 4;
+// Each holds up to two whole images in memory.
+const UPLOADS_AT_ONCE = 16;
 
 export async function smartFillRoute(app: FastifyInstance): Promise<void> {
   await app.register(multipart);
+  const admit = createBoundedQueue(UPLOADS_AT_ONCE, UPLOADS_AT_ONCE);
   const enqueue = createBoundedQueue(QUEUE_CAPACITY);
   const reader = createCardReader();
   app.addHook('onClose', async () => reader.close());
@@ -23,7 +26,7 @@ export async function smartFillRoute(app: FastifyInstance): Promise<void> {
   const limited = { config: { rateLimit: { max: CARDS_PER_MINUTE } } };
   app.post('/smartfill', limited, async (request): Promise<SmartFillResult> => {
     requireDeviceToken(request);
-    const uploads = await receiveUploads(request);
+    const uploads = await admit(() => receiveUploads(request));
 
     return enqueue(async () => {
       if (request.socket.destroyed) throw new Refusal(408, 'The device stopped waiting.');

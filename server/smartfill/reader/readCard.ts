@@ -2,7 +2,12 @@ import sharp from 'sharp';
 import { PSM } from 'tesseract.js';
 
 import { findZoneBox, toRows, withMargin } from '@/features/capture/mrz/geometry';
-import { extractFields, type CardSide, type SmartFillResult } from '@/features/capture/smartfill';
+import {
+  combineResults,
+  extractFields,
+  type CardSide,
+  type SmartFillResult,
+} from '@/features/capture/smartfill';
 import type { IsoDate } from '@/shared/dates';
 
 import type { GreyImage } from '../images';
@@ -59,23 +64,18 @@ async function readSide(photo: GreyImage): Promise<CardSide & Page> {
 export async function readCard(photos: GreyImage[], today: IsoDate): Promise<SmartFillResult> {
   const front = await readSide(photos[0]);
   const back = photos[1] && (await readSide(photos[1]));
-  let best = extractFields({ front, back }, today);
+  const first = extractFields({ front, back }, today);
 
-  const language = best.mrzRaw ? 'eng' : languageOf(best.fields.issuingCountry);
+  const language = first.mrzRaw ? 'eng' : languageOf(first.fields.issuingCountry);
   const rereadFront = async (layout: PSM): Promise<SmartFillResult> => {
     const { lines } = await readPrint(front.png, layout, language);
     return extractFields({ front: { ...front, lines }, back }, today);
   };
 
+  const results = [first];
   // The English model reads Müller as Muller.
-  if (language !== 'eng') {
-    const accented = await rereadFront(PSM.SPARSE_TEXT);
-    if (accented.confidence >= best.confidence) best = accented;
-  }
+  if (language !== 'eng') results.unshift(await rereadFront(PSM.SPARSE_TEXT));
   // Looking for scattered text misses small print that stands alone, such as a field's number.
-  if (best.confidence < 1) {
-    const byRows = await rereadFront(PSM.SINGLE_BLOCK);
-    if (byRows.confidence > best.confidence) best = byRows;
-  }
-  return best;
+  if (first.confidence < 1) results.push(await rereadFront(PSM.SINGLE_BLOCK));
+  return combineResults(results, today);
 }

@@ -1,7 +1,7 @@
-import type { DocumentField, ReviewMark } from '@/features/documents/pure';
 import type { IsoDate } from '@/shared/dates';
 
-import { datesOutOfOrder, mergeExtra, mergeFields } from './mergeReadings';
+import { mergeExtra, mergeFields } from './mergeReadings';
+import { summarise } from './results';
 import { readAamva } from './sources/aamva';
 import { readHeading } from './sources/heading';
 import { readMachineZone } from './sources/machineZone';
@@ -10,39 +10,11 @@ import { readPrintedLabels } from './sources/printedLabels';
 import { guessUnlabelled } from './sources/unlabelled';
 import { tidyLines } from './text/layout';
 import { dateContextOf } from './text/readDate';
-import type { Card, Findings, Reading, SmartFillResult } from './types';
-
-const MAIN_FIELDS: DocumentField[] = [
-  'type',
-  'number',
-  'surname',
-  'givenNames',
-  'issuingCountry',
-  'birthDate',
-  'expiryDate',
-];
+import type { Card, Reading, SmartFillResult } from './types';
 
 /** Many permits have the MRZ code of an ID card. Only their title tells them apart. */
 function permitByTitle({ fields: { type } }: Reading): Reading {
   return { fields: type?.value === 'residence_permit' && !type.mark ? { type } : {} };
-}
-
-function summarise(findings: Findings, today: IsoDate): Omit<SmartFillResult, 'extra' | 'mrzRaw'> {
-  const names = Object.keys(findings) as DocumentField[];
-  const disordered: DocumentField[] = datesOutOfOrder(findings, today);
-  const markOf = (field: DocumentField): ReviewMark | undefined =>
-    findings[field]?.mark ?? (disordered.includes(field) ? 'unsure' : undefined);
-
-  const score = MAIN_FIELDS.filter((field) => findings[field] && markOf(field) !== 'failed').reduce(
-    (sum, field) => sum + (markOf(field) ? 0.5 : 1),
-    0,
-  );
-  return {
-    fields: Object.fromEntries(names.map((field) => [field, findings[field]?.value])),
-    confidence: Number((score / MAIN_FIELDS.length).toFixed(2)),
-    unsureFields: names.filter((field) => markOf(field) === 'unsure'),
-    failedFields: names.filter((field) => markOf(field) === 'failed'),
-  };
 }
 
 /** A card's fields, from the text and barcodes of its sides. docs/smart-fill.md has the rules. */

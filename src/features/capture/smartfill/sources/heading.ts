@@ -4,7 +4,7 @@ import { findCountryCode } from '@/shared/countries';
 import { found, guessed } from '../finding';
 import { findLabels } from '../text/findLabels';
 import { findDates } from '../text/printedDates';
-import { findPhrase, indexPhrases } from '../text/words';
+import { findMisreadPhrase, findPhrase, indexPhrases } from '../text/words';
 import type { Finding, Reading } from '../types';
 import { NAME_KINDS } from '../vocabulary/labels';
 import { ISSUERS } from '../vocabulary/places';
@@ -30,7 +30,8 @@ function isHolderDetail({ text }: TextLine): boolean {
 }
 
 function firstPhrase<Key>(lines: TextLine[], phrases: Map<string, Key>): Key | undefined {
-  return findPhrase(lines.map(({ text }) => text).join(' '), phrases);
+  const words = lines.map(({ text }) => text).join(' ');
+  return findPhrase(words, phrases) ?? findMisreadPhrase(words, phrases);
 }
 
 function countryOfSign(heading: TextLine[]): string | null {

@@ -4,6 +4,9 @@ import type { TextLine } from '@/lib/services/textRecognizer';
 // No card holds more. Past these, a photo of a book would only cost time.
 const MOST_LINES = 200;
 const LONGEST_LINE = 200;
+// In line heights.
+const TALLEST_LETTERS = 2.5;
+const WIDEST_GAP = 2;
 
 const right = (box: Box): number => box.left + box.width;
 const middle = (box: Box): number => box.top + box.height / 2;
@@ -13,13 +16,21 @@ function isSameRow(a: Box, b: Box): boolean {
   return Math.abs(middle(a) - middle(b)) < taller(a, b) / 2;
 }
 
-/** From the top down, without the specks that OCR reads as punctuation. */
+/** From the top down, without the specks and the pieces of a portrait that OCR reads as text. */
 export function tidyLines(lines: TextLine[]): TextLine[] {
-  return lines
+  const tidy = lines
     .map(({ text, box }) => ({ text: text.slice(0, LONGEST_LINE).normalize().trim(), box }))
     .filter(({ text }) => /[\p{L}\d]/u.test(text))
     .sort((a, b) => a.box.top - b.box.top)
     .slice(0, MOST_LINES);
+
+  const hasWord = ({ text }: TextLine): boolean => /\S{4}/.test(text);
+  const heights = tidy
+    .filter(hasWord)
+    .map(({ box }) => box.height)
+    .sort((a, b) => a - b);
+  const usualHeight = heights[Math.floor(heights.length / 2)] ?? Infinity;
+  return tidy.filter((line) => hasWord(line) || line.box.height < usualHeight * TALLEST_LETTERS);
 }
 
 export function lineBeside({ box }: TextLine, lines: TextLine[]): TextLine | undefined {
@@ -32,8 +43,6 @@ export function lineBeside({ box }: TextLine, lines: TextLine[]): TextLine | und
 export function gapBetween({ box: upper }: TextLine, { box: lower }: TextLine): number {
   return (lower.top - upper.top - upper.height) / taller(upper, lower);
 }
-
-const WIDEST_GAP = 2;
 
 /** The nearest row of lines under this one, from left to right. */
 export function rowUnder(line: TextLine, lines: TextLine[]): TextLine[] {

@@ -1,3 +1,5 @@
+import { distance } from 'fastest-levenshtein';
+
 import { foldText } from '@/shared/text';
 
 /** Like `foldText`, but a position in the result is the same position in `text`. */
@@ -24,16 +26,31 @@ export function indexPhrases<Key extends string>(
 
 export const LONGEST_PHRASE_WORDS = 7;
 
-/** The key of the first phrase in `text`, longest first: "New Mexico" is not Mexico. */
-export function findPhrase<Key>(text: string, phrases: Map<string, Key>): Key | undefined {
+/** Each run of words, unspaced: from left to right, and the longest first. */
+function wordRuns(text: string): string[] {
   const words = plainWords(text).split(' ');
-  for (let start = 0; start < words.length; start += 1) {
-    for (let end = Math.min(start + LONGEST_PHRASE_WORDS, words.length); end > start; end -= 1) {
-      const key = phrases.get(words.slice(start, end).join(''));
-      if (key) return key;
-    }
-  }
-  return undefined;
+  return words.flatMap((_, start) => {
+    const run = words.slice(start, start + LONGEST_PHRASE_WORDS);
+    return run.map((_word, dropped) => run.slice(0, run.length - dropped).join(''));
+  });
+}
+
+/** The key of the first phrase in `text`. "New Mexico" is not Mexico. */
+export function findPhrase<Key>(text: string, phrases: Map<string, Key>): Key | undefined {
+  const phrase = wordRuns(text).find((run) => phrases.has(run));
+  return phrase ? phrases.get(phrase) : undefined;
+}
+
+// In anything shorter, one wrong letter can make another word: Iceland, Ireland.
+const SHORTEST_MISREAD_PHRASE = 12;
+
+/** The key of a long phrase that `text` has with one letter wrong. */
+export function findMisreadPhrase<Key>(text: string, phrases: Map<string, Key>): Key | undefined {
+  const runs = wordRuns(text);
+  const isMisread = (phrase: string): boolean =>
+    phrase.length >= SHORTEST_MISREAD_PHRASE &&
+    runs.some((run) => Math.abs(run.length - phrase.length) <= 1 && distance(run, phrase) <= 1);
+  return [...phrases].find(([phrase]) => isMisread(phrase))?.[1];
 }
 
 const DIGITS_BY_LOOKALIKE: Record<string, string> = {

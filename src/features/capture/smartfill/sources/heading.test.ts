@@ -1,0 +1,24 @@
+import { readTypedCard } from '@test/cases/smartfill/typedCard';
+
+it.each([
+  ['EUROPEAN UNION\nREPUBBLICA ITALIANA\nCARTA DI IDENTITÀ', 'id_card', 'ITA'],
+  ['Ontario Driver’s Licence', 'driver_licence', 'CAN'],
+  ['ESTADOS UNIDOS MEXICANOS\nTARJETA DE RESIDENTE', 'residence_permit', 'MEX'],
+  ['REPUBLIQUE FRANGAISE\nTITRE DE SEJOUF', 'residence_permit', 'FRA'],
+])('is sure of the type and issuer of %j', (heading, type, issuingCountry) => {
+  expect(readTypedCard(heading)).toMatchObject({
+    fields: { type, issuingCountry },
+    unsureFields: [],
+  });
+});
+
+it.each([
+  ['PRAWO JAZDY', 'POL'],
+  ['A   FÜHRERSCHEIN', 'AUT'],
+  ['GEORGIA DRIVING LICENCE', 'GEO'],
+])('guesses the issuer of "%s"', (heading, issuingCountry) => {
+  expect(readTypedCard(heading)).toMatchObject({
+    fields: { issuingCountry },
+    unsureFields: ['issuingCountry'],
+  });
+});
