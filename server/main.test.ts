@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
 import {
   aShare,
   createTestDatabase,
@@ -28,6 +31,15 @@ it('answers its health check, then exits with 0 when asked to stop', async () =>
   const server = await start();
 
   expect(await (await fetch(`${server.url}/health`)).json()).toEqual({ status: 'ok' });
+  expect(await server.stop()).toBe(0);
+});
+
+it('stops although a client holds a connection open', async () => {
+  const server = await start();
+  const { port, hostname } = new URL(server.url);
+  await once(connect(Number(port), hostname), 'connect');
+  await fetch(`${server.url}/health`);
+
   expect(await server.stop()).toBe(0);
 });
 

@@ -1,6 +1,17 @@
+import type { FastifyInstance } from 'fastify';
+
 import { buildApp } from './app';
 import { readConfig } from './config';
 import { openDatabase } from './database';
+
+const SHUTDOWN_GRACE_MS = 5000;
+
+/** Lets requests in hand finish, but does not wait on a client that keeps its connection open. */
+async function shutDown(app: FastifyInstance): Promise<void> {
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearTimeout(deadline);
+}
 
 async function main(): Promise<void> {
   const config = readConfig(process.env);
@@ -14,7 +25,7 @@ async function main(): Promise<void> {
   await app.listen({ host: config.HOST, port: config.PORT });
 
   await stopRequested;
-  await app.close();
+  await shutDown(app);
   await database.end();
 }
 

@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Pool } from 'mysql2/promise';
 import { z } from 'zod';
 
@@ -18,6 +18,11 @@ const WRITES_PER_MINUTE = 120;
 const SWEEP_INTERVAL_MS = 60_000;
 
 const revokeParamsSchema = z.object({ serverId: tokenSchema });
+
+/** Many clients call every request JSON, and Fastify would refuse such a revoke for its empty body. */
+async function ignoreContentType(request: FastifyRequest): Promise<void> {
+  delete request.headers['content-type'];
+}
 
 export async function shareRoutes(
   app: FastifyInstance,
@@ -39,15 +44,19 @@ export async function shareRoutes(
     return { serverId: serverIdOf(body.token) };
   });
 
-  app.delete('/shares/:serverId', limited, async (request, reply) => {
-    const deviceToken = requireDeviceToken(request);
-    const { serverId } = parseOrRefuse(revokeParamsSchema, request.params);
+  app.delete(
+    '/shares/:serverId',
+    { ...limited, preParsing: ignoreContentType },
+    async (request, reply) => {
+      const deviceToken = requireDeviceToken(request);
+      const { serverId } = parseOrRefuse(revokeParamsSchema, request.params);
 
-    if ((await revokeShare(database, serverId, deviceToken)) === 'not_yours') {
-      throw new Refusal(403, 'Only the device that made a link can revoke it.');
-    }
-    return reply.code(204).send();
-  });
+      if ((await revokeShare(database, serverId, deviceToken)) === 'not_yours') {
+        throw new Refusal(403, 'Only the device that made a link can revoke it.');
+      }
+      return reply.code(204).send();
+    },
+  );
 
   const sweep = (): Promise<void> =>
     eraseExpiredShares(database, new Date()).catch((error: unknown) => app.log.error(error));

@@ -166,6 +166,13 @@ describe('revoking a link', () => {
     expect((await revokeLink(server, token)).status).toBe(204);
   });
 
+  it('works from a client that calls its empty body JSON', async () => {
+    const { token } = await createLink();
+    const headers = { ...asDevice(DEVICE_TOKEN), 'content-type': 'application/json' };
+
+    expect((await revokeLink(server, token, headers)).status).toBe(204);
+  });
+
   it('is left to the device that made the link', async () => {
     const { token } = await createLink();
 

@@ -57,7 +57,12 @@ it('takes the order of printed dates from one that the barcode holds too', () =>
 
 it('marks all that it guesses from values without labels', () => {
   expect(readTypedCard('ZX4471902\n14.03.1988\n01.02.2022\n31.01.2032')).toMatchObject({
-    fields: { number: 'ZX4471902', birthDate: '1988-03-14', issueDate: '2022-02-01', expiryDate: '2032-01-31' },
+    fields: {
+      number: 'ZX4471902',
+      birthDate: '1988-03-14',
+      issueDate: '2022-02-01',
+      expiryDate: '2032-01-31',
+    },
     unsureFields: ['number', 'birthDate', 'issueDate', 'expiryDate'],
   });
 });
