@@ -7,7 +7,7 @@ import { findDates } from '../text/printedDates';
 import { findMisreadPhrase, findPhrase, indexPhrases } from '../text/words';
 import type { Finding, Reading } from '../types';
 import { NAME_KINDS } from '../vocabulary/labels';
-import { ISSUERS } from '../vocabulary/places';
+import { places } from '../vocabulary/places';
 import { NATIONAL_LICENCE_TITLES, TITLES } from '../vocabulary/titles';
 
 const COUNTRIES_BY_TITLE = indexPhrases(NATIONAL_LICENCE_TITLES);
@@ -47,11 +47,13 @@ function headingOf(lines: TextLine[]): TextLine[] {
 }
 
 function readIssuer([front, back = []]: TextLine[][]): Finding | undefined {
-  const named = firstPhrase(front, ISSUERS);
+  const named = firstPhrase(front, places().issuers);
   // Georgia is a US state too.
   if (named) return found(named, { unsure: named === 'GEO' });
   return guessed(
-    firstPhrase(front, COUNTRIES_BY_TITLE) ?? countryOfSign(front) ?? firstPhrase(back, ISSUERS),
+    firstPhrase(front, COUNTRIES_BY_TITLE) ??
+      countryOfSign(front) ??
+      firstPhrase(back, places().issuers),
   );
 }
 

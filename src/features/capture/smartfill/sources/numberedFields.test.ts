@@ -107,6 +107,10 @@ it('knows field numbers that OCR has read as letters', () => {
   expect(fields).toMatchObject({ surname: 'NOVAK', givenNames: 'JAN', number: 'EA123456' });
 });
 
+it('does not take the surname HOLDER for a label', () => {
+  expect(readTypedCard('1. HOLDER\n2. JAN\n4b. 01.02.2030').fields.surname).toBe('HOLDER');
+});
+
 it('repairs a UK number by its pattern, and marks it', () => {
   const { fields, unsureFields } = readTypedCard('4b. 04.01.2033\n5. HARTL7O31160J9AB 35');
 

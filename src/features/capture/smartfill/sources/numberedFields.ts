@@ -8,7 +8,7 @@ import { readDate, type DateContext } from '../text/readDate';
 import { readName, readNumber } from '../text/values';
 import { asDigits, asLetters, findPhrase } from '../text/words';
 import type { Finding, Reading } from '../types';
-import { ISSUERS } from '../vocabulary/places';
+import { places } from '../vocabulary/places';
 
 // Each field's number as OCR gives it: rightly, or as a lookalike with its full stop.
 // A bare digit counts only at the start of a line, since an address holds digits too.
@@ -94,9 +94,11 @@ function readBritishNumber(text: string): Finding | undefined {
 export function readNumberedFields(lines: TextLine[], context: DateContext): Reading | null {
   const entries = readEntries(lines);
   // Other cards number their fields differently, and say what each is: "5 DD", "3. Sex".
+  const isLabelled = (text: string): boolean => findLabels(text)[0]?.start === 0;
+  const hasLabels = !entries['4b'] || isLabelled(entries['4b']);
   const entry = (number: FieldNumber): string => {
     const text = entries[number] ?? '';
-    return findLabels(text)[0]?.start === 0 ? '' : text;
+    return hasLabels && isLabelled(text) ? '' : text;
   };
   const dated = [entry('3'), entries['4a'], entries['4b']];
   if (!dated.some((text = '') => findDates(text).length > 0)) return null;
@@ -106,7 +108,7 @@ export function readNumberedFields(lines: TextLine[], context: DateContext): Rea
   return {
     fields: {
       type: guessed((entry('4a') || entry('4b')) && 'driver_licence'),
-      issuingCountry: guessed(britishNumber ? 'GBR' : findPhrase(entry('4c'), ISSUERS)),
+      issuingCountry: guessed(britishNumber ? 'GBR' : findPhrase(entry('4c'), places().issuers)),
       // If OCR lost the 2, the given names have been read as a second line of the surname.
       surname: entry('2') ? readName(entry('1')) : guessed(readName(entry('1'))?.value),
       givenNames: readName(entry('2')),

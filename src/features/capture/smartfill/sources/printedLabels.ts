@@ -9,7 +9,7 @@ import { readFullName, readName, readNumber, readSex } from '../text/values';
 import { findPhrase } from '../text/words';
 import type { DateField, Finding, Findings, Reading } from '../types';
 import type { LabelKind } from '../vocabulary/labels';
-import { ISSUERS, NATIONALITIES } from '../vocabulary/places';
+import { places } from '../vocabulary/places';
 
 type Reader = (text: string) => Finding | undefined;
 
@@ -85,10 +85,10 @@ export function readPrintedLabels(sides: TextLine[][], context: DateContext): Re
       ...readNames(texts),
       ...readDates(texts, context),
       sex: valueOf(texts, 'sex', readSex),
-      nationality: valueOf(texts, 'nationality', countryAmong(NATIONALITIES)),
+      nationality: valueOf(texts, 'nationality', countryAmong(places().nationalities)),
       issuingCountry:
-        valueOf(texts, 'issuingCountry', countryAmong(ISSUERS)) ??
-        guessed(findPhrase(detail('authority') ?? '', ISSUERS)),
+        valueOf(texts, 'issuingCountry', countryAmong(places().issuers)) ??
+        guessed(findPhrase(detail('authority') ?? '', places().issuers)),
     },
     extra: {
       'Place of birth': detail('birthPlace'),

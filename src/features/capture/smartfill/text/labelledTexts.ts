@@ -98,23 +98,29 @@ function textsOf(line: TextLine, index: number, page: Page): LabelledText[] {
   return isStacked ? [after, ...under, ...beside] : [after, ...beside, ...under];
 }
 
-/** HOLDER and BORN are surnames too: one word in capitals under "Surname" is its value. */
-function isLoneName(line: TextLine, lines: TextLine[]): boolean {
-  if (!/^\p{Lu}+$/u.test(line.text)) return false;
-  return lines.some(
-    (above) =>
-      /\p{Ll}$/u.test(above.text) &&
-      rowUnder(above, lines).includes(line) &&
-      findLabels(above.text).some(
-        ({ kind, end }) => NAME_KINDS.includes(kind) && end === above.text.length,
-      ),
-  );
+function endsInNameLabel(text: string): boolean {
+  const label = findLabels(text).at(-1);
+  if (!label || !NAME_KINDS.includes(label.kind)) return false;
+  return /^\p{Ll}[ :]*$/u.test(text.slice(label.end - 1));
+}
+
+/** HOLDER and BORN are surnames too: one word in capitals that follows "Surname" is its value. */
+function labelsBesidesNames(line: TextLine, lines: TextLine[]): Label[] {
+  const before = line.text.replace(/\p{Lu}+$/u, '');
+  if (before !== '') return findLabels(endsInNameLabel(before) ? before : line.text);
+
+  const followsNameLabel = lines
+    .filter((other) => lineBeside(other, lines) === line || rowUnder(other, lines).includes(line))
+    .some((other) => endsInNameLabel(other.text));
+  return followsNameLabel ? [] : findLabels(line.text);
 }
 
 /** For each label on a side, the texts after, beside and under it, the likeliest first. */
 export function labelledTexts(lines: TextLine[]): LabelledText[] {
   const labels = new Map(
-    lines.map((line) => [line, isLoneName(line, lines) ? [] : findLabels(line.text)]),
+    lines
+      .filter(({ text }) => findLabels(text).length > 0)
+      .map((line) => [line, labelsBesidesNames(line, lines)]),
   );
   const page: Page = { lines, labelsOf: (line) => labels.get(line) ?? [] };
   return lines

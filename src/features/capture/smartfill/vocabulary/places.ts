@@ -94,18 +94,32 @@ function phraseTable(rows: [string, string | string[]][]): Record<string, string
   );
 }
 
-const NAME_TABLES = [
-  ...[german, spanish, french].map(({ countries }) => phraseTable(Object.entries(countries))),
-  phraseTable(
-    // Member states print "European Union" above their own name.
-    COUNTRIES.filter(({ code }) => code !== 'EUE').map(
-      ({ code, name, otherNames: [, ...longNames] }) => [code, [name, ...longNames]],
+interface Places {
+  issuers: Map<string, string>;
+  nationalities: Map<string, string>;
+}
+
+function indexPlaces(): Places {
+  const names = indexPhrases<string>(
+    ...[german, spanish, french].map(({ countries }) => phraseTable(Object.entries(countries))),
+    phraseTable(
+      // Member states print "European Union" above their own name.
+      COUNTRIES.filter(({ code }) => code !== 'EUE').map(
+        ({ code, name, otherNames: [, ...longNames] }) => [code, [name, ...longNames]],
+      ),
     ),
-  ),
-  OWN_NAMES,
-];
+    OWN_NAMES,
+  );
+  return {
+    issuers: new Map([...names, ...indexPhrases<string>(REGIONS)]),
+    nationalities: new Map([...names, ...indexPhrases<string>(ADJECTIVES)]),
+  };
+}
 
-const COUNTRY_NAMES = indexPhrases<string>(...NAME_TABLES);
+let indexed: Places | undefined;
 
-export const ISSUERS = new Map([...COUNTRY_NAMES, ...indexPhrases<string>(REGIONS)]);
-export const NATIONALITIES = new Map([...COUNTRY_NAMES, ...indexPhrases<string>(ADJECTIVES)]);
+/** Country codes by name. Over a thousand names are indexed on first use, not at the app's launch. */
+export function places(): Places {
+  indexed ??= indexPlaces();
+  return indexed;
+}
