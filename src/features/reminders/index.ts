@@ -1,20 +1,8 @@
-import type { ReactNode } from 'react';
-
-import type { TravelDocument } from '@/features/documents';
-
-export function DocumentRemindersSection(_: { document: TravelDocument }): ReactNode {
-  return null;
-}
-
-export function WalletReminderNotices(_: { onOpen(documentId: string): void }): ReactNode {
-  return null;
-}
-
-export function RemindersSettingsRow(): ReactNode {
-  return null;
-}
-
-export function useReminderTaps(): void {}
-
+export * from './components/DocumentRemindersSection';
+export * from './components/RemindersSettingsRow';
+export * from './components/WalletReminderNotices';
+export * from './hooks/useReminderTaps';
 export * from './pure';
+export * from './screens/DocumentRemindersScreen';
+export * from './screens/RemindersScreen';
 export { remindersStep } from './services/remindersStep';

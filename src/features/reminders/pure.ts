@@ -1,2 +1,1 @@
-export { syncReminders } from './services/syncReminders';
-export { changeOffsets, copyReminderOverride } from './services/timingStorage';
+export { copyReminderOverride } from './services/timingStorage';

@@ -60,39 +60,63 @@ export const strings = {
   openSettings: 'Open Settings',
   gotIt: 'Got it',
 
-  next: 'Next reminder',
-  nextDetail: (days: number): string => `At 09:00, ${countOf(days, 'day')} before it expires`,
+  nextSummary: (date: string, days: number): string =>
+    `Next on ${date}, ${countOf(days, 'day')} before`,
+  nextDetail: (days: number): string => `Next reminder, ${countOf(days, 'day')} before it expires`,
   silences: {
-    replaced: { title: 'No reminders', message: 'A newer document has taken its place.' },
-    noExpiry: { title: 'No reminders', message: 'Reminders need an expiry date.' },
-    expired: { title: 'No reminders', message: 'Its expiry date has passed.' },
-    muted: { title: 'Reminders are off', message: 'You won’t be told before it expires.' },
-    allPast: { title: 'No reminders left', message: 'The last reminder day has passed.' },
+    replaced: {
+      summary: 'None, as it has been replaced',
+      title: 'No reminders',
+      message: 'A newer document has taken its place.',
+    },
+    noExpiry: {
+      summary: 'None without an expiry date',
+      title: 'No reminders',
+      message: 'Reminders need an expiry date. Edit the document to add one.',
+    },
+    expired: {
+      summary: 'None left',
+      title: 'No reminders left',
+      message: 'Its expiry date has passed.',
+    },
+    muted: {
+      summary: 'Off for this document',
+      title: 'Reminders are off',
+      message: 'You won’t be told before it expires.',
+    },
+    allPast: {
+      summary: 'None left before it expires',
+      title: 'No reminders left',
+      message: 'The last reminder day has passed.',
+    },
   },
-  underSixMonthsFrom: (date: string): string => `Under six months’ validity from ${date}`,
-  underSixMonthsSince: (date: string): string => `Under six months’ validity since ${date}`,
+  underSixMonthsOn: (date: string, isPast: boolean): string =>
+    `Under six months ${isPast ? 'since' : 'from'} ${date}`,
 
   today: 'Today',
   expires: 'Expires',
   daysBefore: (days: number): string => `${countOf(days, 'day')} before`,
   underSixMonths: 'Under six months',
-  sixMonthsNote: 'Many countries ask for six months left on a passport.',
+  sixMonthsNote: 'Many countries ask for six months’ validity',
   stop: (label: string, date: string, isPast: boolean): string =>
     `${label}, ${date}${isPast ? ', passed' : ''}`,
 
   timing: 'Timing',
-  schedule: (offsetsDays: number[]): string => `${listDays(offsetsDays)} before expiry, at 09:00`,
+  schedule: (offsetsDays: number[]): string => `${listDays(offsetsDays)} before expiry, at 09:00.`,
   chooseTiming: 'Choose your own timing',
-  globalNote: 'For every document that has no timing of its own.',
-  inheritedNote: 'This is your default timing. Changes here are for this document only.',
-  overriddenNote: 'This document has its own timing.',
+  scopes: {
+    global: 'The default for every document.',
+    inherited: 'This document uses the default.',
+    own: 'This document has its own timing.',
+  },
+  chooseUpTo: (count: number): string => `Choose up to ${count}.`,
+  other: 'Other',
+  newReminder: 'New reminder',
   typedDays: 'Days before expiry',
-  typedDaysExample: 'Another number, such as 45',
-  add: 'Add',
+  typedDaysHint: (most: number): string => `From 1 to ${most}`,
   addReminder: 'Add reminder',
   useDefault: 'Use the default',
   mute: 'Turn off',
-  muteDocument: 'Turn off reminders for this document',
 
   addToCalendar: 'Add to calendar',
   calendarNote: 'A copy that outlives this phone',
@@ -106,6 +130,6 @@ export const strings = {
   expiredAgo: (span: string): string => `expired ${span} ago`,
   callOuts: (count: number): string => `${count} documents need a look`,
   andMore: (name: string, count: number): string => `${name} and ${count} more`,
-  dismiss: (name: string): string => `Dismiss reminder: ${name}`,
+  dismiss: 'Dismiss reminder',
   dismissAll: 'Dismiss all',
 };

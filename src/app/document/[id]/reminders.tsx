@@ -1,0 +1,1 @@
+export { DocumentRemindersScreen as default } from '@/features/reminders';

@@ -1,0 +1,82 @@
+import { format } from 'date-fns/format';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Icon, Section, Tappable, Text } from '@/shared/components';
+import { icons } from '@/shared/icons';
+import { size, themedStyles } from '@/shared/theme';
+
+import { strings } from '../strings';
+import type { Reminder } from '../types';
+
+const PAGE_SIZE = 20;
+
+function byMonth(reminders: Reminder[]): [string, Reminder[]][] {
+  const months = new Map<string, Reminder[]>();
+  for (const reminder of reminders) {
+    const month = format(reminder.at, 'MMMM yyyy');
+    months.set(month, [...(months.get(month) ?? []), reminder]);
+  }
+  return [...months];
+}
+
+function ReminderRow({ reminder: { at, title, body, link } }: { reminder: Reminder }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable onPress={() => router.push(link)} style={styles.row}>
+      <View style={styles.day}>
+        <Text variant="heading" tabular>
+          {at.getDate()}
+        </Text>
+        <Text variant="caption" tone="textQuiet">
+          {format(at, 'EEE')}
+        </Text>
+      </View>
+      <View style={styles.words}>
+        <Text>{title}</Text>
+        <Text variant="caption" tone="textQuiet">
+          {body}
+        </Text>
+      </View>
+      <Icon icon={icons.forward} tone="outline" size={16} />
+    </Tappable>
+  );
+}
+
+/** The notifications to come, by month, in the words that they will have. */
+export function ComingReminders({ reminders }: { reminders: Reminder[] }): ReactNode {
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  return (
+    <>
+      {byMonth(reminders.slice(0, shownCount)).map(([month, inMonth]) => (
+        <Section key={month} label={month}>
+          {inMonth.map((reminder) => (
+            <ReminderRow key={reminder.id} reminder={reminder} />
+          ))}
+        </Section>
+      ))}
+      {reminders.length > shownCount && (
+        <Button
+          label={strings.showMore}
+          variant="outline"
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 10,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.divider,
+  },
+  day: { minWidth: 34, alignItems: 'center' },
+  words: { flex: 1, gap: 2 },
+}));

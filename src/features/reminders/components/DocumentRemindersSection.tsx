@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TravelDocument } from '@/features/documents';
+import { useStored } from '@/lib/queries';
+import { Loaded, Row } from '@/shared/components';
+import { formatDate } from '@/shared/dates';
+import { icons } from '@/shared/icons';
+import { space } from '@/shared/theme';
+
+import { timingQuery } from '../hooks/queries';
+import { useObstacle } from '../hooks/useObstacle';
+import { useSeenOnOpen } from '../hooks/useSeenOnOpen';
+import { strings } from '../strings';
+import { offsetsFor } from '../utils/expiries';
+import { type NextReminder, type Outlook, outlookFor } from '../utils/outlook';
+import { ObstacleNotice } from './ObstacleNotice';
+
+function describeNext(next: NextReminder): string {
+  if ('silence' in next) return strings.silences[next.silence].summary;
+  return strings.nextSummary(formatDate(next.date), next.daysBefore);
+}
+
+function Rows({ documentId, outlook }: { documentId: string; outlook: Outlook }): ReactNode {
+  const sixMonths = outlook.stops.find(({ kind }) => kind === 'sixMonths');
+  return (
+    <View>
+      <Row
+        icon={icons.bell}
+        title={strings.title}
+        subtitle={describeNext(outlook.next)}
+        onPress={() => router.push(`/document/${documentId}/reminders`)}
+      />
+      {sixMonths && (
+        <Row
+          icon={icons.globe}
+          title={strings.underSixMonthsOn(formatDate(sixMonths.date), sixMonths.isPast)}
+          subtitle={strings.sixMonthsNote}
+        />
+      )}
+    </View>
+  );
+}
+
+export function DocumentRemindersSection({ document }: { document: TravelDocument }): ReactNode {
+  const query = useStored(timingQuery);
+  const obstacle = useObstacle();
+  useSeenOnOpen(document.id);
+
+  return (
+    <View style={styles.section}>
+      {obstacle && <ObstacleNotice obstacle={obstacle} />}
+      <Loaded query={query}>
+        {({ timing, now }) => (
+          <Rows
+            documentId={document.id}
+            outlook={outlookFor(document, offsetsFor(timing, document.id), now)}
+          />
+        )}
+      </Loaded>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { definePreference } from '@/lib/database';
+import { type StoredQuery, useStored, useWrite } from '@/lib/queries';
+import { useServices } from '@/lib/ServicesContext';
+import { Notice, Row, TextButton } from '@/shared/components';
+import { icons } from '@/shared/icons';
+
+import { REMINDERS_KEY } from '../hooks/queries';
+import { strings } from '../strings';
+
+const pauseExplained = definePreference('pauseExplained', false);
+
+const needsExplainingQuery: StoredQuery<boolean> = {
+  key: [REMINDERS_KEY, 'pause'],
+  load: async ({ database, notifications }) =>
+    notifications.pausesUnusedApps && !(await pauseExplained.read(database)),
+};
+
+export function useNeedsPauseNotice(): boolean {
+  return useStored(needsExplainingQuery).data ?? false;
+}
+
+/** Explains, once, that the system stops the reminders of an app that is seldom opened. */
+export function PauseNotice(): ReactNode {
+  const open = useWrite(({ system }) => system.openSettings());
+  const dismiss = useWrite(({ database }) => pauseExplained.write(database, true));
+
+  return (
+    <Notice title={strings.pauseTitle} message={strings.pauseMessage}>
+      <TextButton label={strings.openSettings} onPress={open.mutate} />
+      <TextButton label={strings.gotIt} tone="textSecondary" onPress={dismiss.mutate} />
+    </Notice>
+  );
+}
+
+/** Keeps the setting within reach after the notice is gone. */
+export function PauseRow(): ReactNode {
+  const { notifications } = useServices();
+  const open = useWrite(({ system }) => system.openSettings());
+  if (!notifications.pausesUnusedApps) return null;
+
+  return (
+    <Row
+      icon={icons.info}
+      title={strings.pauseTitle}
+      subtitle={strings.pauseMessage}
+      onPress={open.mutate}
+    />
+  );
+}

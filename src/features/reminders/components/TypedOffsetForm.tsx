@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { useWrite } from '@/lib/queries';
+import { Button, TextField } from '@/shared/components';
+import { describeError } from '@/shared/errors';
+
+import { MAX_OFFSET_DAYS, typedOffsetSchema } from '../schema';
+import { changeOffsets } from '../services/timingStorage';
+import { strings } from '../strings';
+
+interface TypedOffsetFormProps {
+  /** Null for the global timing. */
+  documentId: string | null;
+  onAdded(): void;
+}
+
+export function TypedOffsetForm({ documentId, onAdded }: TypedOffsetFormProps): ReactNode {
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(typedOffsetSchema),
+    defaultValues: { days: '' },
+  });
+  const add = useWrite(
+    (services, days: number) =>
+      changeOffsets(services, documentId, (offsets) => [...offsets, days]),
+    { onSuccess: onAdded, onError: (error) => setError('days', { message: describeError(error) }) },
+  );
+  const submit = handleSubmit(({ days }) => add.mutate(days));
+
+  return (
+    <>
+      <Controller
+        control={control}
+        name="days"
+        render={({ field, fieldState }) => (
+          <TextField
+            label={strings.typedDays}
+            hint={strings.typedDaysHint(MAX_OFFSET_DAYS)}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+            inputMode="numeric"
+            autoFocus
+            onSubmitEditing={() => submit()}
+          />
+        )}
+      />
+      <Button label={strings.addReminder} isBusy={add.isPending} onPress={submit} />
+    </>
+  );
+}

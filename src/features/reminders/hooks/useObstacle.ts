@@ -1,0 +1,15 @@
+import { useStored } from '@/lib/queries';
+
+import { useLastPass } from '../services/remindersStep';
+import { permissionQuery } from './queries';
+
+export type Obstacle = 'undecided' | 'denied' | 'muted' | 'failed';
+
+/** What keeps reminders from arriving, if anything does. */
+export function useObstacle(): Obstacle | null {
+  const { data: permission } = useStored(permissionQuery);
+  const hasFailed = useLastPass((pass) => pass.hasFailed);
+
+  if (permission !== undefined && permission !== 'granted') return permission;
+  return hasFailed ? 'failed' : null;
+}

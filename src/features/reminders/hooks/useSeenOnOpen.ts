@@ -1,0 +1,22 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useStored, useWrite } from '@/lib/queries';
+
+import { markSeen } from '../services/callOutStorage';
+import { callOutsQuery } from './queries';
+
+/**
+ * Opening a document answers a reminder that fell due. It does not end the call-out of one added
+ * too late, since every document is opened as it is saved.
+ */
+export function useSeenOnOpen(documentId: string): void {
+  const isFocused = useIsFocused();
+  const { data: callOuts } = useStored(callOutsQuery);
+  const { mutate: mark } = useWrite(markSeen);
+  const reason = callOuts?.find((callOut) => callOut.documentId === documentId)?.reason;
+
+  useEffect(() => {
+    if (isFocused && reason === 'fellDue') mark([documentId]);
+  }, [isFocused, reason, mark, documentId]);
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RouteDocument, type TravelDocument } from '@/features/documents';
+import { useProfiles } from '@/features/profiles';
+import { useStored } from '@/lib/queries';
+import { Loaded, Screen, Text } from '@/shared/components';
+import { formatDate } from '@/shared/dates';
+
+import { CalendarRow } from '../components/CalendarRow';
+import { ObstacleNotice } from '../components/ObstacleNotice';
+import { Timeline } from '../components/Timeline';
+import { TimingSection } from '../components/TimingSection';
+import { timingQuery } from '../hooks/queries';
+import { useObstacle } from '../hooks/useObstacle';
+import { strings } from '../strings';
+import type { Timing } from '../types';
+import { documentName, offsetsFor } from '../utils/expiries';
+import { type NextReminder, outlookFor } from '../utils/outlook';
+
+function headline(next: NextReminder): { title: string; message: string } {
+  if ('silence' in next) return strings.silences[next.silence];
+  return { title: formatDate(next.date), message: strings.nextDetail(next.daysBefore) };
+}
+
+interface DocumentRemindersProps {
+  document: TravelDocument;
+  timing: Timing;
+  now: Date;
+}
+
+function DocumentReminders({ document, timing, now }: DocumentRemindersProps): ReactNode {
+  const profiles = useProfiles();
+  const obstacle = useObstacle();
+  const { next, stops } = outlookFor(document, offsetsFor(timing, document.id), now);
+  const { title, message } = headline(next);
+
+  return (
+    <>
+      <View>
+        <Text strong>{documentName(document, profiles)}</Text>
+        <Text role="heading" variant={'silence' in next ? 'title' : 'figure'}>
+          {title}
+        </Text>
+        <Text variant="label" tone="textSecondary">
+          {message}
+        </Text>
+      </View>
+      {stops.length > 0 && (
+        <>
+          {obstacle && <ObstacleNotice obstacle={obstacle} />}
+          <Timeline stops={stops} />
+          <View>
+            <TimingSection timing={timing} documentId={document.id} />
+            <CalendarRow documentId={document.id} />
+          </View>
+        </>
+      )}
+    </>
+  );
+}
+
+export function DocumentRemindersScreen(): ReactNode {
+  const query = useStored(timingQuery);
+  return (
+    <RouteDocument>
+      {(document) => (
+        <Screen title={strings.title}>
+          <Loaded query={query}>
+            {(loaded) => <DocumentReminders document={document} {...loaded} />}
+          </Loaded>
+        </Screen>
+      )}
+    </RouteDocument>
+  );
+}
