@@ -8,18 +8,34 @@ export const OFFLINE_EXPO = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** Has the preview serve SQLite and Tesseract itself. Tesseract would otherwise ask a CDN. */
+const CASES = path.join(__dirname, '../../test/cases');
+
+function filesIn(folder: string, ending: string): string[] {
+  return readdirSync(folder)
+    .filter((name) => name.endsWith(ending))
+    .map((name) => path.join(folder, name));
+}
+
+function publish(folder: string, files: string[]): void {
+  for (const file of files) {
+    cpSync(file, path.join(__dirname, 'public', folder, path.basename(file)));
+  }
+}
+
+/**
+ * Has the preview serve SQLite, Tesseract and zxing itself, as the last two would otherwise ask a
+ * CDN, and the specimens that its camera shows.
+ */
 export function copyVendorFiles(): void {
-  const core = path.dirname(require.resolve('tesseract.js-core'));
-  const files = [
+  publish('vendor', [
     require.resolve('sql.js/dist/sql-wasm-browser.wasm'),
+    require.resolve('zxing-wasm/reader/zxing_reader.wasm'),
     require.resolve('tesseract.js/dist/worker.min.js'),
     require.resolve('@tesseract.js-data/eng/4.0.0/eng.traineddata.gz'),
-    ...readdirSync(core)
-      .filter((name) => name.endsWith('.wasm.js'))
-      .map((name) => path.join(core, name)),
-  ];
-  for (const file of files) {
-    cpSync(file, path.join(__dirname, 'public/vendor', path.basename(file)));
-  }
+    ...filesIn(path.dirname(require.resolve('tesseract.js-core')), '.wasm.js'),
+  ]);
+  publish('specimens', [
+    ...filesIn(path.join(CASES, 'mrz/specimens'), '.jpg'),
+    ...filesIn(path.join(CASES, 'smartfill'), '.jpg'),
+  ]);
 }

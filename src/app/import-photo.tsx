@@ -1,0 +1,1 @@
+export { ImportPhotoScreen as default } from '@/features/capture';

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { startReview } from '@/features/documents';
+import { Button, EmptyState, Screen, Seal, SealedImage } from '@/shared/components';
+import { describeError } from '@/shared/errors';
+import { icons } from '@/shared/icons';
+import { radius, themedStyles, useColors } from '@/shared/theme';
+
+import type { CaptureStage } from '../hooks/useMrzCapture';
+import { strings } from '../strings';
+import { CardArt } from './CardArt';
+
+const WAITING = {
+  choosing: { title: strings.choosingPhoto, message: strings.choosingAdvice },
+  reading: { title: strings.readingPhoto, message: strings.staysHere },
+};
+
+interface CaptureProgressProps {
+  title: string;
+  stage: CaptureStage;
+  retryLabel: string;
+  onRetry(): void;
+}
+
+/** The wait for a photo and its reading, and the ways on when that came to nothing. */
+export function CaptureProgress({
+  title,
+  stage,
+  retryLabel,
+  onRetry,
+}: CaptureProgressProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+
+  if (stage.name === 'choosing' || stage.name === 'reading') {
+    return (
+      <Screen title={title}>
+        <EmptyState {...WAITING[stage.name]} art={<CardArt face="page" width={200} />}>
+          <ActivityIndicator aria-hidden color={colors.outline} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const images = stage.name === 'nothingFound' ? [stage.image] : [];
+  const footer = (
+    <>
+      <Button label={retryLabel} onPress={onRetry} />
+      <Button
+        label={strings.manualEntry}
+        variant="quiet"
+        onPress={() => startReview({ values: { images } }, 'replace')}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={title} footer={footer}>
+      {stage.name === 'nothingFound' ? (
+        <EmptyState
+          art={
+            <SealedImage
+              name={stage.image}
+              label={strings.yourPhoto}
+              contentFit="contain"
+              style={styles.photo}
+            />
+          }
+          title={strings.nothingFoundTitle}
+          message={strings.nothingFoundMessage}
+        />
+      ) : (
+        <EmptyState
+          art={<Seal tone="expired" size={112} {...strings.photoSeal} icon={icons.photo} />}
+          title={strings.photoFailedTitle}
+          message={describeError(stage.error)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  photo: {
+    width: '100%',
+    maxWidth: 400,
+    aspectRatio: 1.6,
+    borderRadius: radius.md,
+    backgroundColor: colors.well,
+  },
+}));

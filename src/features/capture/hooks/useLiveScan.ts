@@ -1,0 +1,50 @@
+import { useRef, useState } from 'react';
+
+import type { TextFrame } from '@/lib/services/cameras';
+import { useServices } from '@/lib/ServicesContext';
+import { useToday } from '@/shared/hooks';
+
+import type { MrzReading } from '../mrz/readMrz';
+import { createScanSession, type ScanHint } from '../mrz/scanSession';
+
+// Frames come faster than anyone reads.
+const SHORTEST_HINT_MS = 700;
+
+interface LiveScan {
+  hint: ScanHint;
+  /** The best reading, once it has been slow to settle. */
+  offer: MrzReading | null;
+  addFrame(frame: TextFrame): void;
+  /** Ends the scan with this reading, or with none. Only the first call counts. */
+  capture(reading: MrzReading | null): void;
+}
+
+/** Follows the camera's frames, and captures by itself when the reading has settled. */
+export function useLiveScan(onCapture: (reading: MrzReading | null) => void): LiveScan {
+  const { clock } = useServices();
+  const today = useToday();
+  const [session] = useState(() => createScanSession(today));
+  const [shown, setShown] = useState({ hint: 'searching' as ScanHint, since: 0 });
+  const [offer, setOffer] = useState<MrzReading | null>(null);
+  // A ref, as the next frame can arrive before the next render.
+  const isOver = useRef(false);
+
+  function capture(reading: MrzReading | null): void {
+    if (isOver.current) return;
+    isOver.current = true;
+    onCapture(reading);
+  }
+
+  function addFrame(frame: TextFrame): void {
+    if (isOver.current) return;
+    const time = clock.now().getTime();
+    const { hint, reading, isSettled, canOffer } = session.addFrame(frame, time);
+
+    const mayChangeHint = time - shown.since >= SHORTEST_HINT_MS;
+    if (hint !== shown.hint && mayChangeHint) setShown({ hint, since: time });
+    setOffer(canOffer ? reading : null);
+    if (isSettled) capture(reading);
+  }
+
+  return { hint: shown.hint, offer, addFrame, capture };
+}

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+
+import { listDocuments } from '@/features/documents';
+import { launchApp, settle, tap } from '@test/app';
+import { specimenRows } from '@test/camera';
+import { linesOf, photoOf } from '@test/fakes/capture';
+import { createTestServices, type TestServices } from '@test/services';
+
+const PASSPORT = specimenRows('td3.jpg');
+const RECEIPT = ['CAFE CENTRAL', '2 x Espresso 5.80', 'Thank you'];
+
+let services: TestServices;
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function importPhoto(photo?: Uint8Array) {
+  if (photo) services.photos.willPick(photo);
+  await launchApp(services);
+  await tap('Add a document');
+  await tap(/Import photo/);
+}
+
+it('saves what it read, with the photo', async () => {
+  await importPhoto(photoOf({ rows: PASSPORT }));
+  await tap('Save');
+
+  expect(await listDocuments(services.database)).toMatchObject([
+    { number: '09HG29079', source: 'photo', images: [expect.any(String)] },
+  ]);
+});
+
+it('goes back when the picker is cancelled', async () => {
+  await importPhoto();
+
+  expect(screen).toHavePathname('/');
+});
+
+it('keeps a photo with no zone for manual entry', async () => {
+  await importPhoto(photoOf({ rows: RECEIPT }));
+
+  await tap('Enter manually');
+
+  expect(screen.getByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Document number')).toHaveDisplayValue('');
+});
+
+it('reads another photo after one with no zone', async () => {
+  await importPhoto(photoOf({ rows: RECEIPT }));
+  services.photos.willPick(photoOf({ rows: PASSPORT }));
+
+  await tap('Choose another photo');
+
+  expect(screen.getByLabelText('Document number')).toHaveDisplayValue('09HG29079');
+});
+
+it('keeps the first photo when choosing another is cancelled', async () => {
+  await importPhoto(photoOf({ rows: RECEIPT }));
+
+  await tap('Choose another photo');
+
+  expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
+});
+
+it('says that a damaged file could not be read, and removes its copies', async () => {
+  await importPhoto(Uint8Array.of(0xff, 0xd8));
+
+  expect(screen.getByText('That photo couldn’t be read')).toBeOnTheScreen();
+  expect(services.tempFiles.stored.size).toBe(0);
+});
+
+it('opens no Review for someone who left while the photo was being read', async () => {
+  let finishReading = () => {};
+  jest
+    .spyOn(services.textRecognizer, 'read')
+    .mockReturnValue(new Promise((resolve) => (finishReading = () => resolve(linesOf(PASSPORT)))));
+  await importPhoto(photoOf({ rows: PASSPORT }));
+
+  await tap('Back');
+  finishReading();
+  await settle();
+
+  expect(screen).toHavePathname('/');
+});

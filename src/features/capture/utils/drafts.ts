@@ -1,0 +1,25 @@
+import type { DocumentField, DocumentInput, ReviewMarks } from '@/features/documents/pure';
+
+import type { MrzReading } from '../mrz/readMrz';
+
+interface Doubts {
+  failedFields: DocumentField[];
+  unsureFields: DocumentField[];
+}
+
+function marksFor({ failedFields, unsureFields }: Doubts): ReviewMarks {
+  return Object.fromEntries([
+    ...unsureFields.map((field) => [field, 'unsure']),
+    ...failedFields.map((field) => [field, 'failed']),
+  ]);
+}
+
+/** What Review starts from after a machine-readable zone was read. */
+export function valuesFromMrz(reading: MrzReading): Partial<DocumentInput> {
+  const values = { ...reading.fields, mrzRaw: reading.mrzRaw, reviewMarks: marksFor(reading) };
+  if (reading.suggestedIssueDate && !values.issueDate) {
+    values.issueDate = reading.suggestedIssueDate;
+    values.reviewMarks.issueDate = 'suggested';
+  }
+  return values;
+}
