@@ -1,5 +1,7 @@
 import { createWorker, OEM, PSM, type Worker, type WorkerOptions } from 'tesseract.js';
 
+import { align, MAX_LINE_LENGTH } from '@/features/capture/mrz/align';
+import { cleanLine, ZONE_WIDTHS } from '@/features/capture/mrz/cleanLine';
 import { findZoneBox, middleOf } from '@/features/capture/mrz/geometry';
 import type { Box } from '@/lib/services/photos';
 import type { TextLine, TextRecognizer } from '@/lib/services/textRecognizer';
@@ -22,10 +24,26 @@ async function readLines(worker: Worker, uri: string, rectangle?: Box): Promise<
     }));
 }
 
+/** `line` with the fillers of the legacy engine's line at the same height, if that has a zone's width. */
+function withFillersFrom(legacyLines: TextLine[], line: TextLine): TextLine {
+  const isLevel = ({ box }: TextLine): boolean =>
+    Math.abs(middleOf(box).y - middleOf(line.box).y) < box.height / 3;
+  const legacy = cleanLine(legacyLines.find(isLevel)?.text ?? '');
+  if (!ZONE_WIDTHS.includes(legacy.length)) return line;
+
+  const seen = cleanLine(line.text).slice(0, MAX_LINE_LENGTH);
+  const characters = align(legacy, seen).map((index, position) =>
+    legacy[position] !== '<' && /[A-Z0-9]/.test(seen.charAt(index))
+      ? seen[index]
+      : legacy[position],
+  );
+  return { ...line, text: characters.join('') };
+}
+
 /**
- * Stands in for ML Kit in a browser and in Node. Tesseract's default engine reads print well but
- * turns fillers into letters, so its legacy engine reads the zone again. `workerOptions.langPath`
- * must therefore lead to the `4.0.0` data, which serves both.
+ * Stands in for ML Kit in a browser and in Node. Tesseract's default engine turns fillers into K
+ * and L, and its legacy engine turns W into H, so a zone takes its letters from one and its fillers
+ * from the other. `workerOptions.langPath` must lead to the `4.0.0` data, which serves both.
  */
 export function createTesseractRecognizer(
   workerOptions: Partial<WorkerOptions>,
@@ -58,8 +76,8 @@ export function createTesseractRecognizer(
       if (!zone) return lines;
 
       zoneWorker ??= startWorker(OEM.TESSERACT_ONLY, ZONE_CHARACTERS);
-      const printed = lines.filter(({ box }) => middleOf(box).y < zone.top);
-      return [...printed, ...(await readLines(await zoneWorker, uri, zone))];
+      const legacyLines = await readLines(await zoneWorker, uri, zone);
+      return lines.map((line) => withFillersFrom(legacyLines, line));
     },
 
     async close() {

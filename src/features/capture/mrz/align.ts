@@ -69,26 +69,25 @@ function fillTable(pattern: string, seen: string): void {
     const here = above + STRIDE;
     table[here] = table[above] + drop;
     for (let column = 0; column < seen.length; column += 1) {
-      table[here + column + 1] = Math.min(
-        table[above + column] + swaps[seen.charCodeAt(column)],
-        table[above + column + 1] + drop,
-        table[here + column] + extras[column],
-      );
+      const swapped = table[above + column] + swaps[seen.charCodeAt(column)];
+      const dropped = table[above + column + 1] + drop;
+      const inserted = table[here + column] + extras[column];
+      const lesser = swapped < dropped ? swapped : dropped;
+      table[here + column + 1] = lesser < inserted ? lesser : inserted;
     }
   }
 }
 
 /** The cost of the swaps, drops and insertions that turn `pattern` into all of `seen`. */
 export function misreadCost(pattern: string, seen: string): number {
+  if (pattern === seen) return 0;
   fillTable(pattern, seen);
   return table[pattern.length * STRIDE + seen.length];
 }
 
 /** The cost of believing that `text` was printed, given what each frame saw. */
 export function voteCost(text: string, seen: string[]): number {
-  return costOverFrames(seen, (one) =>
-    one === text ? 0 : Math.min(GARBLED, misreadCost(text, one)),
-  );
+  return costOverFrames(seen, (one) => Math.min(GARBLED, misreadCost(text, one)));
 }
 
 /** Where in `seen` the pattern best ends, if leaving the rest from `end` on costs `restCosts[end]`. */

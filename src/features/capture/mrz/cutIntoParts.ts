@@ -15,6 +15,7 @@ import type { Sightings } from './types';
 import { rank, sum } from './ranking';
 
 const NO_KNOWN_COUNTRY = 7;
+const ZONE_CHARACTERS = /^[A-Z0-9<]+$/;
 
 export type ZoneSightings = Record<FixedPart | OpenPart, Sightings>;
 
@@ -58,7 +59,7 @@ function cutByPosition(line: LineLayout, text: string): string[] {
 }
 
 function isWellFormed(text: string, pattern: string): boolean {
-  if (!ZONE_WIDTHS.includes(text.length) || !/^[A-Z0-9<]+$/.test(text)) return false;
+  if (!ZONE_WIDTHS.includes(text.length) || !ZONE_CHARACTERS.test(text)) return false;
   return [...pattern].every(
     (symbol, index) => likeliestCharacter(symbol, text[index]) === text[index],
   );
@@ -78,13 +79,17 @@ export function cutIntoParts({ layout, texts }: FoundLines): ZoneSightings {
   });
   const isClean = lines.every(({ isAgreed }) => isAgreed);
 
-  const entries = lines.flatMap(({ line, seen, pattern }) => {
+  const hasNoForeignCharacter = texts.flat().every((text) => ZONE_CHARACTERS.test(text));
+
+  const entries = lines.flatMap(({ line, seen, pattern, isAgreed }) => {
+    // A miscounted filler in another line casts no doubt on a name that has all of its own.
+    const isNameClean = isAgreed && hasNoForeignCharacter && /[A-Z]{2}<<[A-Z]/.test(seen[0]);
     const cuts = seen.map((text) =>
       isWellFormed(text, pattern) ? cutByPosition(line, text) : cutLine(line, pattern, text),
     );
     return [...line.fixed, line.rest].map((part, place) => [
       part,
-      { seen: cuts.map((cut) => cut[place]), isClean },
+      { seen: cuts.map((cut) => cut[place]), isClean: isClean || (part === 'name' && isNameClean) },
     ]);
   });
   return { optional: { seen: [''], isClean: true }, ...Object.fromEntries(entries) };

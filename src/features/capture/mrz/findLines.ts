@@ -1,13 +1,14 @@
 import { MAX_LINE_LENGTH, matchStart } from './align';
 import { cleanLine, looksLikeZone, ZONE_WIDTHS } from './cleanLine';
 import { DATES_LINE, type LineLayout, patternOf, THREE_LINES, TWO_LINES } from './layouts';
-import { rank, sum } from './ranking';
+import { rank, type Ranked, sum } from './ranking';
 
 const MIN_LINE_LENGTH = 12;
 const MAX_PIECES = 8;
+const MAX_ROWS_AWAY = 3;
 const MIN_DATE_DIGITS = 8;
 const MAX_DATES_LINE_COST = 36;
-const MAX_COST_BEHIND_CLEAREST = 16;
+const MAX_COST_BEHIND_CLEAREST = 12;
 const MAX_OTHER_LINE_COST = 22;
 const COST_PER_JOIN = 2;
 const COST_PER_MISSING_CHARACTER = 0.4;
@@ -21,6 +22,9 @@ interface Candidate {
   rows: number[];
   isZoneLike: boolean;
 }
+
+/** A frame's best candidate for a line, if it has one. */
+type Match = Ranked<Candidate> | undefined;
 
 export interface FoundLines {
   layout: LineLayout[];
@@ -84,56 +88,63 @@ function lineCost(candidate: Candidate, layout: LineLayout[], index: number): nu
   );
 }
 
-/** The dates line is found first, as the surest; the others are looked for around it. */
-function findInFrame(
-  candidates: Candidate[],
-  layout: LineLayout[],
-): { lines: (Candidate | undefined)[]; cost: number } {
-  const withDigits = candidates.filter(
-    ({ text }) =>
-      text.length >= patternOf(layout[DATES_LINE]).length - 2 &&
-      countDigits(text) >= MIN_DATE_DIGITS,
+/** The date, sex, date run makes this line the surest to find. */
+function findDatesLine(candidates: Candidate[], layout: LineLayout[]): Match {
+  const shortest = patternOf(layout[DATES_LINE]).length - 2;
+  const possible = candidates.filter(
+    ({ text }) => text.length >= shortest && countDigits(text) >= MIN_DATE_DIGITS,
   );
-  const [dates] = rank(withDigits, (one) => lineCost(one, layout, DATES_LINE)).filter(
+  return rank(possible, (one) => lineCost(one, layout, DATES_LINE)).find(
     ({ cost }) => cost < MAX_DATES_LINE_COST,
   );
-  const taken = new Set(dates?.value.rows);
+}
 
-  const lines = layout.map((_, index) => {
-    if (index === DATES_LINE) return dates?.value;
+/** Each line of the layout, if the frame shows it. A row in the expected place is preferred. */
+function linesAround(dates: Match, candidates: Candidate[], layout: LineLayout[]): Match[] {
+  const taken = new Set(dates?.value.rows);
+  return layout.map((_, index) => {
+    if (index === DATES_LINE) return dates;
+    const rowsAway = ({ rows }: Candidate): number =>
+      dates
+        ? Math.min(Math.abs(rows[0] - dates.value.rows[0] - index + DATES_LINE), MAX_ROWS_AWAY)
+        : MAX_ROWS_AWAY;
     const free = candidates.filter(
-      ({ rows, isZoneLike }) => (dates || isZoneLike) && !rows.some((row) => taken.has(row)),
+      (one) => (one.isZoneLike || rowsAway(one) <= 1) && !one.rows.some((row) => taken.has(row)),
     );
-    const [best] = rank(free, (one) => {
-      const rowsAway = dates ? one.rows[0] - dates.value.rows[0] - index + DATES_LINE : 0;
-      return lineCost(one, layout, index) + Math.min(Math.abs(rowsAway), 4) * COST_PER_ROW_AWAY;
-    });
-    if (!best || best.cost > MAX_OTHER_LINE_COST) return undefined;
-    best.value.rows.forEach((row) => taken.add(row));
-    return best.value;
+    const best = rank(
+      free,
+      (one) => lineCost(one, layout, index) + rowsAway(one) * COST_PER_ROW_AWAY,
+    ).find(({ cost }) => cost <= MAX_OTHER_LINE_COST);
+    best?.value.rows.forEach((row) => taken.add(row));
+    return best;
   });
-  return { lines, cost: dates?.cost ?? MAX_DATES_LINE_COST };
+}
+
+/** One line's text in each frame, leaving out those that fit far worse than the clearest. */
+function legibleTexts(matches: Match[]): string[] {
+  const found = matches.filter((match) => match !== undefined);
+  const clearest = Math.min(...found.map(({ cost }) => cost));
+  return found
+    .filter(({ cost }) => cost <= clearest + MAX_COST_BEHIND_CLEAREST)
+    .map(({ value }) => value.text);
 }
 
 /** Picks the zone's lines out of each frame's text. Null if no frame has a dates line. */
 export function findLines(frames: string[][]): FoundLines | null {
   const candidates = frames.map(candidatesIn);
+  const costOf = (line: Match): number => line?.cost ?? MAX_DATES_LINE_COST;
   const options = [TWO_LINES, THREE_LINES].map((layout) => ({
     layout,
-    found: candidates.map((inFrame) => findInFrame(inFrame, layout)),
+    datesLines: candidates.map((inFrame) => findDatesLine(inFrame, layout)),
   }));
-  const { layout, found } = rank(options, (one) => sum(one.found, ({ cost }) => cost))[0].value;
+  const { layout, datesLines } = rank(options, (option) => sum(option.datesLines, costOf))[0].value;
+  if (!datesLines.some(Boolean)) return null;
 
-  const clearest = Math.min(...found.map(({ cost }) => cost));
-  const texts = layout.map((_, index) =>
-    found
-      .filter(({ cost }) => index !== DATES_LINE || cost <= clearest + MAX_COST_BEHIND_CLEAREST)
-      .flatMap(({ lines }) => lines[index]?.text ?? []),
-  );
-  if (texts[DATES_LINE].length === 0) return null;
-  const printed = frames.map((frame, index) => {
-    const taken = found[index].lines.flatMap((line) => line?.rows ?? []);
-    return frame.filter((_, row) => !taken.includes(row));
+  const found = datesLines.map((dates, frame) => linesAround(dates, candidates[frame], layout));
+  const texts = layout.map((_, index) => legibleTexts(found.map((lines) => lines[index])));
+  const printed = frames.map((rows, frame) => {
+    const taken = found[frame].flatMap((line) => line?.value.rows ?? []);
+    return rows.filter((_, row) => !taken.includes(row));
   });
   return { layout, texts, printed };
 }

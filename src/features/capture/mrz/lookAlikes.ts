@@ -23,15 +23,15 @@ const PATTERN_SYMBOLS: Record<string, string> = {
 
 /** Each entry is a printed character, then what an OCR takes it for. */
 const MISREADINGS: [cost: number, entries: string][] = [
-  [COST.twin, 'O0 0O I1 1I 1l Il S$ Q@'],
+  [COST.twin, 'O0 0O I1 1I 1l S$ Q@'],
   [
     COST.close,
-    '<KLSCXcesxk 0DQ@ 1|]![ 2Z 5S$ 6G 7T/ 8B B8 DO0 G6 IT|]![ J5 MN OQD@ QO0 S5 T7 VY Z2',
+    '<KLSCXcesxk 0DQ@ 1|]![ 2Z 5S$ 7T/ 8B 9O B8 Ce DO0 G6 ITl|]![ J5) L1 MN OQD@ QO0 S5 T7 VY Z2',
   ],
   [
     COST.loose,
-    '<ER56&( 0CU689 1TL47 27? 358S 4A6SLahs 536 65EO48be 71Z2 83S06 9gS50OI A4R B3ESR CGO( EFC FEP ' +
-      'GC0 HMNW4 ILE JI1US4)/ KXR LI1E MHW NMH OCU PFR Qa RPABK S839 TI1 UVJ0 VWU WHMNV XK YV Z7',
+    '<ER56&( 0CU689 1TL47 27? 358S 4A6SLahs 536 6G5EOB48be 71Z2 83S06 9gS50I A4R B3ESR CGO( EFC FEP ' +
+      'GC0 HMNW4 ILE JI1US49/ KXR LIE MHW NMH OCU PFR Qa RPABK S839 TI1 UVJ0 VWU WHMNV XK YV Z7',
   ],
 ];
 

@@ -13,7 +13,7 @@ const MISPRINTED_LETTER = 4;
 const TRANSLITERATION = 2;
 const ODD_SPELLING = 3;
 const NO_SEPARATOR = 6;
-const SHIFT = 2.5;
+const SHIFT = 3.5;
 // A frame that costs this much has half the say of a flawless one.
 const HALF_SAY = 15;
 

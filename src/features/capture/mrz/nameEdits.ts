@@ -4,7 +4,7 @@ import { align } from './align';
 import { isPrinted } from './nameCost';
 import type { PrintedWords } from './printedZone';
 
-const FILLER_LOOK_ALIKE = /[KSCXERL]/g;
+const FILLER_LOOK_ALIKE = /[KSCX]|^[ERL]|[ERL]$/g;
 
 function splice(text: string, start: number, end: number, insert: string): string {
   return text.slice(0, start) + insert + text.slice(end);

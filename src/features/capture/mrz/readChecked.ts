@@ -3,17 +3,20 @@ import { blend, toColumns, wasSeen } from './blend';
 import { checkDigit } from './checkDigit';
 import { COST } from './lookAlikes';
 import type { Part, Sightings } from './types';
-import { leadOf, rank, sum, SURE_LEAD } from './ranking';
+import { leadOf, rank, type Ranked, sum, SURE_LEAD } from './ranking';
 
-const FAILED_CHECK = 8;
+const FAILED_CHECK = 10;
 const FAILED_COMPOSITE = 5;
-const LEAD_PER_CORRECTION = 1;
-const BLENDS = 80;
+const LEAD_PER_CORRECTION = 0.5;
+const GUESS = 1;
+const CLEAR_LEAD = 6;
 const FAILING_CANDIDATES = 4;
 
 /** What is known of a field that ends in a check digit. A value is the field without that digit. */
 export interface CheckedField {
   pattern: string;
+  /** How many blends of the frames to try the check digit on. */
+  blendCount: number;
   holds(text: string): boolean;
   /** The values in the printed zone that could be this field. */
   printed: string[];
@@ -32,23 +35,42 @@ function suitsComposite(text: string, { closes }: CheckedField): boolean {
   return !closes || closes(text) || closes(valueOf(text) + checkDigit(valueOf(text)));
 }
 
-/** One check in ten holds by chance, so a text needs the print, one clear frame or two fair ones. */
+/** One check in ten holds by chance, so a text needs one clear frame, or a fair one and another witness. */
 function isWellSeen(text: string, seen: string[], printed: string[]): boolean {
   const costs = seen.map((one) => misreadCost(text, one));
-  const support = sum(costs, (cost) => Number(cost < COST.close) + Number(cost < COST.loose));
-  if (printed.includes(valueOf(text))) return support >= 1;
-  return support >= 2 && seen.some((one) => one.replace(/O$/, '0').endsWith(text.slice(-1)));
+  const fairFrames = costs.filter((cost) => cost < COST.loose).length;
+  if (printed.includes(valueOf(text))) return fairFrames > 0;
+  const showsCheckDigit = seen.some((one) => one.replace(/O$/, '0').endsWith(text.slice(-1)));
+  return showsCheckDigit && (fairFrames > 1 || costs.some((cost) => cost < COST.close));
 }
 
 /**
- * Reads the number or a date. One look-alike swap "mends" about a third of truly wrong check
- * digits, so a guess stays failed unless the composite check bears it out and refutes the vote.
+ * G and 6, L and 1, S and 8, U and 0 weigh the same, so a rival may pass the check too. It must be
+ * further behind the more the frames had to be corrected, and far behind if one of them shows it.
+ */
+function isUnrivalled(
+  ranking: Ranked<string>[],
+  seen: string[],
+  isSeriousRival: (text: string) => boolean,
+): boolean {
+  const corrections = sum(seen, (one) => misreadCost(ranking[0].value, one)) / seen.length;
+  const serious = ranking.filter(({ value }, place) => place === 0 || isSeriousRival(value));
+  return (
+    leadOf(ranking, valueOf) >= SURE_LEAD + corrections * LEAD_PER_CORRECTION &&
+    leadOf(serious, valueOf) >= CLEAR_LEAD
+  );
+}
+
+/**
+ * Reads the number or a date. A guess is a text that neither a frame nor the print shows. One
+ * look-alike swap "mends" about a third of truly wrong check digits, so a guess stays failed unless
+ * the composite check bears it out and refutes the vote. In a clean zone no other guess is made.
  */
 export function readChecked({ seen, isClean }: Sightings, field: CheckedField): Part {
   const { pattern, printed, holds } = field;
   if (seen.length === 0) return { text: '<'.repeat(pattern.length), verdict: 'unsure' };
   const columns = toColumns(pattern, seen);
-  const blends = blend(pattern, columns, BLENDS);
+  const blends = blend(pattern, columns, field.blendCount);
   const [voted] = blends;
   const fitted = seen.map((one) => fitToPattern(pattern, one));
   // The issue date may differ from the expiry date by just the digit that would mend its check.
@@ -57,8 +79,9 @@ export function readChecked({ seen, isClean }: Sightings, field: CheckedField): 
 
   const isGuess = (text: string): boolean =>
     !fromPrint.includes(text) && !wasSeen(text, pattern, columns);
-  const isCrossChecked = (text: string): boolean =>
-    !holds(voted) && suitsComposite(text, field) && !suitsComposite(voted, field);
+  const isVoteRefuted = !holds(voted) && !suitsComposite(voted, field);
+  const isSupported = (text: string): boolean =>
+    !isGuess(text) || (isVoteRefuted && suitsComposite(text, field));
   const candidates = [
     ...blends.slice(0, FAILING_CANDIDATES),
     ...blends.filter(holds),
@@ -66,23 +89,22 @@ export function readChecked({ seen, isClean }: Sightings, field: CheckedField): 
     ...fromPrint,
   ];
   const ranking = rank(
-    candidates.filter((text) => !isClean || !isGuess(text) || isCrossChecked(text)),
+    isClean ? candidates.filter(isSupported) : candidates,
     (text) =>
       voteCost(text, seen) +
       field.priorCost(valueOf(text)) +
+      (isGuess(text) ? GUESS : 0) +
       (holds(text) ? 0 : FAILED_CHECK) +
       (suitsComposite(text, field) ? 0 : FAILED_COMPOSITE),
   );
 
   const text = ranking[0].value;
-  if (!holds(text) || (isGuess(text) && !holds(voted) && !isCrossChecked(text))) {
+  if (!holds(text) || (!isSupported(text) && !holds(voted))) {
     return { text: valueOf(text) + voted.slice(-1), verdict: 'failed' };
   }
-  // G and 6, L and 1, S and 8, U and 0 weigh the same, so a rival may pass the check too.
-  // The more the frames had to be corrected, the further behind that rival must be.
-  const neededLead =
-    SURE_LEAD + Math.min(...seen.map((one) => misreadCost(text, one))) * LEAD_PER_CORRECTION;
   const isSure =
-    !isGuess(text) && isWellSeen(text, seen, printed) && leadOf(ranking, valueOf) >= neededLead;
+    isSupported(text) &&
+    isWellSeen(text, seen, printed) &&
+    isUnrivalled(ranking, seen, (rival) => isGuess(text) || (holds(rival) && !isGuess(rival)));
   return { text, verdict: isSure ? 'sure' : 'unsure' };
 }

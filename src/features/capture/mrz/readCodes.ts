@@ -16,7 +16,7 @@ const CARD_CODES = ['I<', 'ID', 'IP', ...PERMIT_CODES];
 const PASSPORT_CODES = ['P<', 'PP'];
 const VISA_CODES = ['V<', 'VC', 'VD', 'VN'];
 
-const COUNTRY_BLENDS = 30;
+const COUNTRY_BLENDS = 16;
 const UNLISTED_CODE = 5;
 const UNLISTED_COUNTRY = 14;
 const WRONG_SIZE_FOR_CODE = 8;

@@ -9,6 +9,7 @@ import type { Part, Sightings } from './types';
 
 const EXPIRY_YEARS_BACK = 10;
 const EXPIRY_YEARS_AHEAD = 20;
+const BLENDS = 16;
 const NOT_PRINTED = 5;
 const IMPLAUSIBLE = 8;
 const MAX_COST_FROM_PRINT = 14;
@@ -48,6 +49,7 @@ function readDate(
     );
   const part = readChecked(sightings, {
     pattern: PATTERNS.birth,
+    blendCount: BLENDS,
     holds: checkHolds,
 
     printed,

@@ -1,6 +1,7 @@
 import type { DocumentField, DocumentFields } from '@/features/documents/pure';
 import type { IsoDate } from '@/shared/dates';
 
+import { checkHolds } from './checkDigit';
 import { findLines } from './findLines';
 import { isPrinted } from './nameCost';
 import { readPrintedZone } from './printedZone';
@@ -16,6 +17,8 @@ export type { MrzFormat, MrzReading } from './types';
 export const MAX_FRAMES = 8;
 const MAX_ROWS = 80;
 const MAX_ROW_LENGTH = 160;
+const MIN_SURE_PARTS = 2;
+const MIN_SIGNS = 5;
 
 function withinLimits(frames: string[][]): string[][] {
   return frames
@@ -39,16 +42,13 @@ function fieldsJudged(zone: Zone, verdict: Verdict): DocumentField[] {
 }
 
 /** Any long run of digits fits a dates line somehow, and one check in ten holds by chance. */
-function isConvincing(zone: Zone, fields: DocumentFields): boolean {
-  const signs = [
-    fields.number !== '' && zone.number.verdict !== 'failed',
-    fields.birthDate !== null && zone.birth.verdict !== 'failed',
-    fields.expiryDate !== null && zone.expiry.verdict !== 'failed',
-    ...[zone.sex, zone.nationality, zone.issuer, zone.surname].map(
-      (part) => part.verdict === 'sure',
-    ),
-  ];
-  return signs.filter(Boolean).length >= 4;
+function isConvincing(zone: Zone): boolean {
+  const checked = [zone.number, zone.birth, zone.expiry];
+  const sureParts = [...checked, zone.sex, zone.nationality, zone.issuer, zone.surname].filter(
+    ({ verdict }) => verdict === 'sure',
+  );
+  const holdingChecks = checked.filter(({ text }) => /[^0<]/.test(text) && checkHolds(text));
+  return sureParts.length >= MIN_SURE_PARTS && sureParts.length + holdingChecks.length >= MIN_SIGNS;
 }
 
 /**
@@ -60,9 +60,9 @@ export function readMrz(allFrames: string[][], today: IsoDate): MrzReading | nul
   const found = findLines(frames);
   const printed = readPrintedZone(found?.printed ?? frames);
   const zone = readFrenchCard(frames) ?? (found && readZone(found, printed, today));
-  if (!zone) return null;
+  if (!zone || !isConvincing(zone)) return null;
+
   const fields = toFields(zone, today);
-  if (!isConvincing(zone, fields)) return null;
 
   const failedFields = fieldsJudged(zone, 'failed');
   const unsureFields = fieldsJudged(zone, 'unsure');

@@ -4,11 +4,15 @@ import { editsFromFrame, editsFromPrint, fillerEdits, gapEdits } from './nameEdi
 import { findPadding, type PaddedName } from './padding';
 import type { PrintedWords } from './printedZone';
 import type { Part, Sightings } from './types';
-import { leadOf, rank, type Ranked, SURE_LEAD } from './ranking';
+import { leadOf, rank, type Ranked } from './ranking';
 
 const MAX_EDITS = 8;
-const CLEAR_FRAME = 2;
+const CLEAR_FRAME = 3;
 const FLAWLESS = /^([A-Z]+(<[A-Z]+)*)?(<(<[A-Z]+)+)?<*$/;
+const ENDS_LIKE_PADDING = /[KLSC]{4}$|[A-Z]<K{2,}<*$/;
+const SURE_LEAD_IF_UNPRINTED = 2;
+// The print is a witness of its own, so a name that it shows need not lead by as much.
+const SURE_LEAD_IF_PRINTED = 1.5;
 const UNREAD: Part = { text: '', verdict: 'unsure' };
 
 /** Words parted by single fillers, with at most one double filler and no padding. */
@@ -52,6 +56,16 @@ function improve(
   return ranking;
 }
 
+/** Two frames show the word, and either one of them is clear throughout or no frame differs. */
+function isSeenTwice(word: string, name: string, frames: PaddedName[]): boolean {
+  const showing = frames.filter(({ text }) => text.includes(word));
+  if (showing.length < 2) return false;
+  return (
+    showing.length === frames.length ||
+    showing.some((frame) => costInFrame(name, frame) <= CLEAR_FRAME)
+  );
+}
+
 /** Names have no check digit, so this looks for the one that best explains the frames and the print. */
 export function readName(
   { seen, isClean }: Sightings,
@@ -60,7 +74,7 @@ export function readName(
 ): { surname: Part; givenNames: Part } {
   if (seen.length === 0) return { surname: UNREAD, givenNames: UNREAD };
   // Where the OCR has read every other filler right, a K is a K.
-  const isFlawless = isClean && FLAWLESS.test(seen[0]) && !/([A-Z])\1\1/.test(seen[0]);
+  const isFlawless = isClean && FLAWLESS.test(seen[0]) && !ENDS_LIKE_PADDING.test(seen[0]);
   const frames = seen.map((text) => findPadding(text, length, isFlawless));
   const guesses = [...new Set(frames.flatMap(guessesFrom).map((guess) => tidy(guess, length)))];
   const printed = withRunsParted(printedWords, guesses);
@@ -73,22 +87,21 @@ export function readName(
     ].map((edit) => tidy(edit, length));
   const ranking = improve(guesses, editsOf, nameCosts(frames, guesses, printed));
 
-  const hasWitness = (word: string): boolean => {
-    const showing = frames.filter(({ text }) => text.includes(word));
-    const isClear = showing.some((frame) => costInFrame(ranking[0].value, frame) <= CLEAR_FRAME);
-    return (
-      isPrinted(word, printed) ||
-      (showing.length >= 2 && (isClear || showing.length === frames.length))
-    );
-  };
-  const [surname, givenNames] = [0, 1].map((side): Part => {
-    const sideOf = (name: string): string => name.split('<<')[side] ?? '';
-    const text = sideOf(ranking[0].value);
-    const isWitnessed = isFlawless || (text !== '' && wordsOf(text).every(hasWitness));
+  const name = ranking[0].value;
+  const judge = (side: number, isWhole: boolean): Part => {
+    const sideOf = (one: string): string => one.split('<<')[side] ?? '';
+    const words = wordsOf(sideOf(name));
+    const unprinted = words.filter((word) => !isPrinted(word, printed));
+    const isWitnessed =
+      words.length > 0 && unprinted.every((word) => isSeenTwice(word, name, frames));
+    const leads =
+      leadOf(ranking, sideOf) >=
+      (unprinted.length > 0 ? SURE_LEAD_IF_UNPRINTED : SURE_LEAD_IF_PRINTED);
     return {
-      text,
-      verdict: isWitnessed && leadOf(ranking, sideOf) >= SURE_LEAD ? 'sure' : 'unsure',
+      text: sideOf(name),
+      verdict: isWhole && leads && (isFlawless || isWitnessed) ? 'sure' : 'unsure',
     };
-  });
-  return { surname, givenNames };
+  };
+  const showsEnd = seen.some((text) => text.length >= Math.min(length, name.length + 2));
+  return { surname: judge(0, true), givenNames: judge(1, showsEnd) };
 }

@@ -8,8 +8,11 @@ import { type CheckedField, readChecked } from './readChecked';
 import type { Part, Sightings } from './types';
 import { costOverFrames } from './ranking';
 
+const BLENDS = 80;
 const MAX_PRINT_EDITS = 3;
 const GARBLED_PRINT = 9;
+// The same OCR tends to make the same mistake in both zones.
+const PRINT_WEIGHT = 0.6;
 const LETTER = 0.4;
 const LETTER_AFTER_DIGIT = 2.5;
 const INNER_FILLER = 4;
@@ -47,11 +50,12 @@ export function readNumber(
 
   return readChecked(sightings, {
     pattern,
+    blendCount: BLENDS,
     holds: numberHolds,
     printed: inPrint
       .filter((word) => overflow === 0 && word.length < pattern.length)
       .map((word) => fitToPattern('n'.repeat(word.length), word).padEnd(pattern.length - 1, '<')),
-    priorCost: (value) => shapeCost(value) + printCost(value),
+    priorCost: (value) => shapeCost(value) + printCost(value) * PRINT_WEIGHT,
     closes,
   });
 }

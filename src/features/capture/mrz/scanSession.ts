@@ -9,6 +9,7 @@ import { MAX_FRAMES, type MrzReading, readMrz } from './readMrz';
 
 /** A reading that has not settled after this long is offered as it is. */
 export const OFFER_AFTER_MS = 3000;
+const FORGET_AFTER_MS = 3000;
 
 // A zone narrower than this share of the frame's shorter side has too few pixels a character.
 const MIN_ZONE_SHARE = 0.55;
@@ -71,16 +72,19 @@ export function createScanSession(today: IsoDate): ScanSession {
   let frames: string[][] = [];
   let reading: MrzReading | null = null;
   let firstReadAt = 0;
+  let lastInViewAt = 0;
   let hint: ScanHint = 'searching';
   let lastZone: Box | null = null;
   let lastLines = '';
 
+  function startAfresh(): void {
+    frames = [];
+    reading = null;
+  }
+
   function gather(rows: string[], time: number): void {
     const alone = readMrz([rows], today);
-    if (reading && alone && areDifferentDocuments(reading, alone)) {
-      frames = [];
-      reading = null;
-    }
+    if (reading && alone && areDifferentDocuments(reading, alone)) startAfresh();
     if (!reading) firstReadAt = time;
     frames = [...frames, rows].slice(-MAX_FRAMES);
     reading = (frames.length === 1 ? alone : readMrz(frames, today)) ?? reading;
@@ -104,6 +108,8 @@ export function createScanSession(today: IsoDate): ScanSession {
       const lines = JSON.stringify(frame.lines);
       if (lines !== lastLines) look(frame, time);
       lastLines = lines;
+      if (lastZone) lastInViewAt = time;
+      if (time - lastInViewAt >= FORGET_AFTER_MS) startAfresh();
 
       const isSettled = reading?.isSettled ?? false;
       const canOffer = reading !== null && !isSettled && time - firstReadAt >= OFFER_AFTER_MS;

@@ -6,6 +6,12 @@ import { documentType } from './readCodes';
 import { toBirthDate, toExpiryDate } from './readDates';
 import type { Part, Zone } from './types';
 
+const ENTRIES: Record<string, DocumentFields['entries']> = {
+  1: 'single',
+  2: 'double',
+  M: 'multiple',
+};
+
 function toName({ text }: Part): string {
   return text.replace(/<+/g, ' ').trim();
 }
@@ -19,6 +25,12 @@ function toSex({ sex, code, issuer, format }: Zone): DocumentFields['sex'] {
   // German identity cards do not record sex, so their filler does not mean "unspecified".
   const isGermanCard = format === 'TD1' && code.text === 'ID' && issuer.text === 'D<<';
   return isGermanCard && sex.text === '<' ? null : 'X';
+}
+
+/** A Schengen visa's zone ends in its territory, entries, days of stay and first day. */
+function toEntries({ format, lines }: Zone): DocumentFields['entries'] {
+  const match = format === 'MRV-B' && /[T<]([12M])[\d<]{2}\d{4}$/.exec(lines[1]);
+  return match ? ENTRIES[match[1]] : null;
 }
 
 /** Turns the zone's own spellings into a document's fields. */
@@ -38,7 +50,7 @@ export function toFields(zone: Zone, today: IsoDate): DocumentFields {
     issueDate: null,
     expiryDate: toExpiryDate(zone.expiry.text, today),
     visaCategory: isSchengen && /^V[ACD]$/.test(zone.code.text) ? zone.code.text[1] : null,
-    entries: null,
+    entries: isSchengen ? toEntries(zone) : null,
     isSchengen,
   };
 }
