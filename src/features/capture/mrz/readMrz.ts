@@ -1,4 +1,4 @@
-import type { DocumentField, DocumentFields } from '@/features/documents/pure';
+import type { DocumentField } from '@/features/documents/pure';
 import type { IsoDate } from '@/shared/dates';
 
 import { checkHolds } from './checkDigit';
