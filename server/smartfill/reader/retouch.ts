@@ -8,6 +8,8 @@ const TILT_SIDE = 600;
 const PAPER_SIDE = 400;
 const PAPER_WINDOW = 21;
 const WHITE = 255;
+// Or Tesseract's threshold, set by the bold values, would wipe out the faint labels over them.
+const INK_GAIN = 2;
 
 export function open({ pixels, width, height }: GreyImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 1 } });
@@ -33,6 +35,8 @@ export async function straighten(image: GreyImage): Promise<GreyImage> {
 export async function liftInk(image: GreyImage): Promise<GreyImage> {
   const small = await toGreyImage(scale(open(image), PAPER_SIDE).median(PAPER_WINDOW));
   const paper = await toGreyImage(open(small).resize(image.width, image.height, { fit: 'fill' }));
-  const pixels = image.pixels.map((pixel, at) => WHITE - Math.abs(pixel - paper.pixels[at]));
+  const pixels = image.pixels.map((pixel, at) =>
+    Math.max(0, WHITE - INK_GAIN * Math.abs(pixel - paper.pixels[at])),
+  );
   return { ...image, pixels };
 }

@@ -8,6 +8,7 @@ import { resolveDate, type DateContext } from '../text/readDate';
 import { readName } from '../text/values';
 import { findPhrase } from '../text/words';
 import type { Findings, Reading } from '../types';
+import { places } from '../vocabulary/places';
 import { TITLES } from '../vocabulary/titles';
 
 // Few cards are valid for longer, so an older date is likely the holder's birth.
@@ -22,6 +23,7 @@ function guessLicenceNames(front: TextLine[]): Findings {
     .slice(0, front.indexOf(birth))
     .filter(({ box }) => Math.abs(box.left - birth.box.left) < birth.box.height)
     .filter(({ text }) => !/\d/.test(text) && !findPhrase(text, TITLES) && !findLabels(text)[0])
+    .filter(({ text }) => !findPhrase(text, places().issuers))
     .slice(-2);
   if (!givenNames) return {};
   return {

@@ -52,11 +52,10 @@ export function rowUnder(line: TextLine, lines: TextLine[]): TextLine[] {
       middle(other.box) > middle(box) &&
       !isSameRow(box, other.box) &&
       other.box.left < right(box) &&
-      right(other.box) > box.left &&
-      gapBetween(line, other) < WIDEST_GAP,
+      right(other.box) > box.left,
   );
   return below
-    .filter((other) => isSameRow(below[0].box, other.box))
+    .filter((other) => isSameRow(below[0].box, other.box) && gapBetween(line, other) < WIDEST_GAP)
     .sort((a, b) => a.box.left - b.box.left);
 }
 
