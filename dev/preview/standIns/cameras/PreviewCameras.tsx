@@ -90,5 +90,5 @@ export function BarcodeCamera({ onBarcode, ...camera }: BarcodeCameraProps): Rea
 }
 
 const styles = StyleSheet.create({
-  unlit: { opacity: 0.85 },
+  unlit: { opacity: 0.92 },
 });

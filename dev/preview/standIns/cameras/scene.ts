@@ -19,7 +19,8 @@ export const SPECIMENS = {
   'a health card': card('health-card'),
 };
 
-const TABLE = '#CDBFA6';
+// As light as paper: Tesseract takes one threshold for the whole image, which a dark table skews.
+const TABLE = '#EFE9DC';
 const WINDOW_PIXELS = 1300;
 
 /** The images of what lies before the camera. The first is face up. */
