@@ -22,7 +22,7 @@ const VISITS_BY_COUNTRY: Record<string, SampleVisit[]> = {
   ],
   USA: [[-402, 5, 'New York'], [-250, 4, 'Chicago'], [-45, 6, 'Seattle']],
   GBR: [[-196, 7, 'London']],
-  IND: [[-372, 21, 'Chennai'], [290, 18, 'Diwali']],
+  IND: [[-530, 21, 'Chennai'], [290, 18, 'Diwali']],
   CHN: [[-60, 9, 'Shenzhen']],
 };
 

@@ -2,20 +2,20 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { TravelDocument } from '@/features/documents';
-import { Badge, CopyRow, Loaded, Row, Section } from '@/shared/components';
+import { Badge, CopyRow, Row, Section } from '@/shared/components';
 import { formatDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { countOf } from '@/shared/text';
 
 import { useAddVisit } from '../hooks/useAddVisit';
-import { useTravelLog } from '../hooks/useTravelLog';
 import { openVisits } from '../hooks/useVisaChoice';
 import { eesStrings, strings } from '../strings';
 import type { Visit } from '../types';
 import { formatVisitDates } from '../utils/labels';
 import { visitsOn } from '../utils/visas';
 import { visitLength, visitState } from '../utils/visitDates';
+import { LoadedLog } from './LoadedLog';
 
 const MOST_LISTED = 6;
 
@@ -63,9 +63,9 @@ export function DocumentVisitsSection({ document }: { document: TravelDocument }
       {document.isSchengen && document.eesFirstDate !== null && (
         <CopyRow label={eesStrings.date} value={formatDate(document.eesFirstDate)} />
       )}
-      <Loaded query={useTravelLog()}>
+      <LoadedLog>
         {(log) => <VisitRows visa={document} visits={visitsOn([document], log)} />}
-      </Loaded>
+      </LoadedLog>
     </Section>
   );
 }

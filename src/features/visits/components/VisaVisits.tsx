@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DocumentReadOnlyNotice, type TravelDocument } from '@/features/documents';
@@ -10,7 +10,6 @@ import { size, space } from '@/shared/theme';
 
 import { EesSection } from '../ees/EesSection';
 import { useAddVisit } from '../hooks/useAddVisit';
-import { chooseVisa } from '../hooks/useVisaChoice';
 import { StampPages } from '../stamps/StampPages';
 import { StayAnswer } from '../stay/StayAnswer';
 import { StayFigures } from '../stay/StayFigures';
@@ -33,9 +32,6 @@ export function VisaVisits({ visa, log }: { visa: TravelDocument; log: TravelLog
   const addVisit = useAddVisit(visa);
   const [pickedEntry, setPickedEntry] = useState<IsoDate | null>(null);
 
-  // A visa that has been shown stays chosen, though an edit may make another the likelier one.
-  useEffect(() => chooseVisa(visa), [visa]);
-
   const visits = pooledVisits(visa, log);
   const current = currentVisit(visits, today);
   const panel = isPro ? stayPanel(visa, log, today, pickedEntry) : null;
@@ -46,7 +42,6 @@ export function VisaVisits({ visa, log }: { visa: TravelDocument; log: TravelLog
         <View style={styles.top}>
           {panel && <StayAnswer panel={panel} current={current} onPickEntry={setPickedEntry} />}
           {panel && <StayFigures panel={panel} />}
-          {panel && <StayWarnings panel={panel} />}
           {!panel && current && (
             <Headline
               figure={strings.dayOfVisit(daysBetween(current.entryDate, today) + 1)}
@@ -56,11 +51,14 @@ export function VisaVisits({ visa, log }: { visa: TravelDocument; log: TravelLog
             </Headline>
           )}
           <VisitWarnings visa={visa} log={log} />
+          {panel && <StayWarnings panel={panel} />}
           <DocumentReadOnlyNotice documentId={visa.id} />
           <StampPages visa={visa} visits={visits} overages={panel?.overages ?? []} />
         </View>
-        {panel ? <StaySection visa={visa} panel={panel} /> : <StayOffer visa={visa} />}
+        {panel && <StaySection visa={visa} panel={panel} />}
+        {isPro && !panel && <StayOffer visa={visa} />}
         {visa.isSchengen && <EesSection visa={visa} log={log} />}
+        {!isPro && <StayOffer visa={visa} />}
       </ScrollView>
       <FloatingButton label={strings.addVisit} onPress={addVisit} />
     </>

@@ -25,7 +25,7 @@ import { markFreshStamp } from '../stamps/FreshInk';
 import { strings } from '../strings';
 import type { TravelLog, Visit } from '../types';
 import { formatVisitDates } from '../utils/labels';
-import { refusalOf } from '../utils/refusal';
+import { refusalOf, showInPlace } from '../utils/refusal';
 import { DraftEffect } from './DraftEffect';
 import { DraftStamp } from './DraftStamp';
 
@@ -61,8 +61,7 @@ export function VisitForm({ visa, visit, log }: VisitFormProps): ReactNode {
         markFreshStamp(id);
         leave();
       },
-      // It is shown beside Save, where it stays for as long as the dates do.
-      onError: () => undefined,
+      onError: showInPlace,
     },
   );
   const isRefusedDraft =

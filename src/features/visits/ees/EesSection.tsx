@@ -9,10 +9,10 @@ import { useToday } from '@/shared/hooks';
 
 import { setEesDate } from '../services/eesStorage';
 import { EES_STAMP_ID, markFreshStamp } from '../stamps/FreshInk';
-import { eesStrings } from '../strings';
+import { eesStrings, strings } from '../strings';
 import type { TravelLog } from '../types';
 import { eesSummary } from '../utils/ees';
-import { refusalOf } from '../utils/refusal';
+import { refusalOf, showInPlace } from '../utils/refusal';
 import { AboutEesSheet, CrossingsSheet } from './EesSheets';
 
 export function EesSection({ visa, log }: { visa: TravelDocument; log: TravelLog }): ReactNode {
@@ -25,14 +25,16 @@ export function EesSection({ visa, log }: { visa: TravelDocument; log: TravelLog
   );
   const save = useWrite((services, date: IsoDate | null) => setEesDate(services, visa.id, date), {
     onSuccess: () => markFreshStamp(EES_STAMP_ID),
+    onError: showInPlace,
   });
+  const refusal = refusalOf(save.error);
 
   return (
     <Section label={eesStrings.section} spaced>
       <DateField
         label={eesStrings.date}
         hint={eesStrings.dateHint}
-        error={refusalOf(save.error)}
+        error={refusal && `${strings.notSaved}. ${refusal}`}
         caution={
           earlierRecordedDate
             ? { text: eesStrings.earlierCrossing(earlierRecordedDate), tone: 'expiring' }

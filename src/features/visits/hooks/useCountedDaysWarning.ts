@@ -8,7 +8,7 @@ import { useTravelLog } from './useTravelLog';
 /** What the confirmation adds when deleting a document would take days out of a stay count. */
 export function useCountedDaysWarning(document: TravelDocument): string | null {
   const today = useToday();
-  const { data: log } = useTravelLog();
+  const log = useTravelLog();
   const days = log ? countedDays(document, log, today) : 0;
   return days > 0 ? strings.countedDaysLost(days) : null;
 }

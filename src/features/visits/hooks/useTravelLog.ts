@@ -1,5 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-
 import { useDocuments } from '@/features/documents';
 import { type StoredQuery, useStored } from '@/lib/queries';
 
@@ -7,7 +5,8 @@ import { listStayRules } from '../services/stayRuleStorage';
 import { listVisits } from '../services/visitStorage';
 import type { TravelLog } from '../types';
 
-const visitsQuery: StoredQuery<Omit<TravelLog, 'documents'>> = {
+/** The documents are in memory already, so only visits and rules are read. */
+export const visitsQuery: StoredQuery<Omit<TravelLog, 'documents'>> = {
   key: ['visits'],
   load: async ({ database }) => ({
     visits: await listVisits(database),
@@ -15,10 +14,9 @@ const visitsQuery: StoredQuery<Omit<TravelLog, 'documents'>> = {
   }),
 };
 
-/** The documents are in memory already, so only visits and rules are read. */
-export function useTravelLog(): UseQueryResult<TravelLog> {
+/** Null until it has loaded. */
+export function useTravelLog(): TravelLog | null {
   const documents = useDocuments();
-  const query = useStored(visitsQuery);
-  const data = query.data && { ...query.data, documents };
-  return { ...query, data } as UseQueryResult<TravelLog>;
+  const { data } = useStored(visitsQuery);
+  return data ? { ...data, documents } : null;
 }

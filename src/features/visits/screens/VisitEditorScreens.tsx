@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 
 import { NotFound } from '@/shared/components';
 
-import { RouteVisa, ScreenWithLog } from '../components/RouteVisa';
+import { ScreenWithLog } from '../components/LoadedLog';
+import { RouteVisa } from '../components/RouteVisa';
 import { VisitForm } from '../editor/VisitForm';
 import { strings } from '../strings';
 

@@ -1,14 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { ProfileSwitcher, useCurrentProfile } from '@/features/profiles';
-import { Loaded, TabScreen } from '@/shared/components';
+import { TabScreen } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 
+import { LoadedLog } from '../components/LoadedLog';
 import { NoVisas } from '../components/NoVisas';
 import { VisaStrip } from '../components/VisaStrip';
 import { VisaVisits } from '../components/VisaVisits';
-import { useTravelLog } from '../hooks/useTravelLog';
-import { useChosenVisaId } from '../hooks/useVisaChoice';
+import { chooseVisa, useChosenVisaId } from '../hooks/useVisaChoice';
 import { strings } from '../strings';
 import type { TravelLog } from '../types';
 import { likeliestVisa } from '../utils/likeliestVisa';
@@ -20,8 +20,13 @@ function ProfileVisits({ profileId, log }: { profileId: string; log: TravelLog }
     (document) => document.type === 'visa' && document.profileId === profileId,
   );
   const visa = visas.find(({ id }) => id === chosenId) ?? likeliestVisa(visas, log, today);
-  if (!visa) return <NoVisas />;
 
+  // The first visa shown stays chosen, though an edit may make another the likelier one.
+  useEffect(() => {
+    if (visa && !chosenId) chooseVisa(visa);
+  }, [visa, chosenId]);
+
+  if (!visa) return <NoVisas />;
   return (
     <>
       <VisaStrip visas={visas} shown={visa} />
@@ -35,9 +40,7 @@ export function VisitsScreen(): ReactNode {
   return (
     <TabScreen title={strings.title}>
       <ProfileSwitcher onePerson />
-      <Loaded query={useTravelLog()}>
-        {(log) => <ProfileVisits key={id} profileId={id} log={log} />}
-      </Loaded>
+      <LoadedLog>{(log) => <ProfileVisits key={id} profileId={id} log={log} />}</LoadedLog>
     </TabScreen>
   );
 }

@@ -4,10 +4,8 @@ import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
 import { radius, space, themedStyles, useColors } from '@/shared/theme';
 
-/** How far the page's content reaches into the screen's margin, on each side. */
-export const PAGE_OVERHANG = space.xs;
+export const PAGE_PADDING = 6;
 
-const PADDING = 6;
 const TILE = { width: 96, height: 24 };
 const BRAID = [22, 12, -12, -22].map((swing) => `M0 12q24 ${swing} 48 0t48 0`).join('');
 
@@ -41,8 +39,7 @@ export function PassportPage({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   page: {
-    marginHorizontal: -(PAGE_OVERHANG + PADDING),
-    paddingHorizontal: PADDING,
+    paddingHorizontal: PAGE_PADDING,
     paddingVertical: space.md,
     overflow: 'hidden',
     borderRadius: radius.lg,

@@ -14,8 +14,8 @@ import { clipSpans, type DaySpan, spanOf } from '../utils/daySpans';
 import { isShortStaySchengen } from '../utils/visas';
 import { BlankPage } from './BlankPage';
 import { EES_STAMP_ID } from './FreshInk';
-import { PAGE_OVERHANG, PassportPage } from './PassportPage';
-import { EesStamp, VisitStamp } from './Stamps';
+import { PAGE_PADDING, PassportPage } from './PassportPage';
+import { EesStamp, EmptyPlace, VisitStamp } from './Stamps';
 
 interface StampPagesProps {
   visa: TravelDocument;
@@ -28,6 +28,7 @@ interface StampPagesProps {
 const STAMPS_A_PAGE = 12;
 const NARROWEST_CELL = 100;
 const LARGEST_SEAL = 124;
+const SEAL_GAP = 12;
 
 /** The visits as stamps, latest first, with the EES seal in its place among them. */
 export function StampPages({ visa, visits, overages }: StampPagesProps): ReactNode {
@@ -36,9 +37,9 @@ export function StampPages({ visa, visits, overages }: StampPagesProps): ReactNo
   const [width, onLayout] = useMeasuredWidth();
   const [pagesOpen, setPagesOpen] = useState(1);
 
-  const room = width + 2 * PAGE_OVERHANG;
+  const room = width - 2 * PAGE_PADDING;
   const columns = Math.max(2, Math.min(4, Math.floor(room / (NARROWEST_CELL * fontScale))));
-  const size = Math.min(LARGEST_SEAL, room / columns - space.md);
+  const size = Math.min(LARGEST_SEAL, room / columns - SEAL_GAP);
 
   const stamps = visits.map((visit) => {
     const { first, last } = spanOf(visit, today);
@@ -55,6 +56,7 @@ export function StampPages({ visa, visits, overages }: StampPagesProps): ReactNo
   if (stamps.length === 0) return <BlankPage />;
 
   stamps.reverse();
+  while (stamps.length % columns !== 0) stamps.push(<EmptyPlace key={stamps.length} size={size} />);
   const pageCount = Math.ceil(stamps.length / STAMPS_A_PAGE);
   const hasCrossings =
     isShortStaySchengen(visa) && visits.some(({ entryDate }) => entryDate <= today);

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TravelDocument } from '@/features/documents';
-import { Tappable, Text } from '@/shared/components';
+import { Seal, Tappable, Text } from '@/shared/components';
 import { formatDate, type IsoDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
+import { icons } from '@/shared/icons';
 import { countOf } from '@/shared/text';
+import { useColors } from '@/shared/theme';
 
 import { CrossingMarks } from '../ees/EraMark';
 import { eesStrings, strings } from '../strings';
@@ -96,6 +98,16 @@ export function EesStamp({ date, size }: { date: IsoDate; size: number }): React
       <Text variant="caption" tone="verified" centered>
         {caption}
       </Text>
+    </View>
+  );
+}
+
+/** Fills out the last row of a page. */
+export function EmptyPlace({ size }: { size: number }): ReactNode {
+  const { divider } = useColors();
+  return (
+    <View style={styles.stamp}>
+      <Seal tone="outline" color={divider} size={size} icon={icons.suitcase} />
     </View>
   );
 }

@@ -6,21 +6,21 @@ import { stayStrings } from '../strings';
 import type { StayPanel } from '../utils/stayPanel';
 
 export function StayWarnings({ panel }: { panel: StayPanel }): ReactNode {
-  const { used, projected, rule, isNearLimit, pastOverageDate, comingOverageDate } = panel;
+  const { used, rule, isNearLimit, pastOverageDate, comingOverageDate } = panel;
   return (
     <>
-      {comingOverageDate !== null && (
-        <Notice
-          tone="expired"
-          title={stayStrings.comingOverage(comingOverageDate)}
-          message={stayStrings.comingOverageMessage(projected, rule.maxDays)}
-        />
-      )}
       {pastOverageDate !== null && (
         <Notice
           tone="expired"
           title={stayStrings.pastOverage(pastOverageDate)}
           message={stayStrings.pastOverageMessage}
+        />
+      )}
+      {comingOverageDate !== null && (
+        <Notice
+          tone="expired"
+          title={stayStrings.comingOverage(comingOverageDate)}
+          message={stayStrings.comingOverageMessage(rule.maxDays)}
         />
       )}
       {isNearLimit && used <= rule.maxDays && (

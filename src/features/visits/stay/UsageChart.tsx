@@ -87,7 +87,7 @@ function Overage({
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${id})`}>
-        <Path d={areaPath(scale, chart.points)} fill={expired} fillOpacity={0.6} />
+        <Path d={areaPath(scale, chart.points)} fill={expired} fillOpacity={0.45} />
         <Path
           d={linePath(scale, chart.points)}
           fill="none"

@@ -31,7 +31,11 @@ export const stayStrings = {
   enterOn: 'Enter on',
   leaveBy: (day: string): string => `Leave by ${day}`,
   leaveToday: 'Leave today',
-  overdue: 'Past the last day',
+  overLimit: 'Over the limit',
+  overLimitReason: (rule: RollingLimit): string =>
+    `This visit has run past the ${ruleName(rule)}. If it has ended, add its exit date.`,
+  outsideVisa: 'Outside the visa',
+  outsideVisaReason: 'The visa is not valid today. If this visit has ended, add its exit date.',
   stayUpTo: (days: number): string => `Stay up to ${countOf(days, 'day')}`,
   returnFrom: (day: string): string => `Return from ${day}`,
   enterFrom: (day: string): string => `Enter from ${day}`,
@@ -56,13 +60,12 @@ export const stayStrings = {
   nearLimit: 'Close to the limit',
   usedOf: (used: number, maxDays: number): string => `${used} of ${maxDays} days are used.`,
   comingOverage: (date: IsoDate): string => `Over the limit from ${formatDate(date)}`,
-  comingOverageMessage: (projected: number, maxDays: number): string =>
-    `Your plans reach ${projected} of ${maxDays} days. Shorten or move a trip.`,
+  comingOverageMessage: (maxDays: number): string =>
+    `Your plans take the count past ${maxDays} days. Shorten or move a trip.`,
   pastOverage: (date: IsoDate): string => `Overstay from ${formatDate(date)}`,
   pastOverageMessage: 'The logged visits went over the limit. Check their dates.',
   withinLimit: 'Within the limit',
-  peak: (peak: number, maxDays: number): string =>
-    `With this visit, the count reaches ${peak} of ${maxDays} days.`,
+  peak: (peak: number, maxDays: number): string => `The count peaks at ${peak} of ${maxDays} days.`,
 
   chartTitle: 'Days used over time',
   chartLimit: (maxDays: number): string => `Limit ${maxDays}`,

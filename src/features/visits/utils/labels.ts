@@ -1,13 +1,18 @@
 import { format } from 'date-fns/format';
 
-import { documentStatus, maskedNumber, type TravelDocument } from '@/features/documents/pure';
+import {
+  documentStatus,
+  holderName,
+  maskedNumber,
+  type TravelDocument,
+} from '@/features/documents/pure';
 import { countryName } from '@/shared/countries';
 import { formatDate, fromIsoDate, type IsoDate } from '@/shared/dates';
 
 import { strings } from '../strings';
 import type { VisitDates } from '../types';
 import { isVisaFree, VISA_FREE_CATEGORY } from './visaFree';
-import { isShortStaySchengen } from './visas';
+import { isSamePerson, isShortStaySchengen } from './visas';
 
 export function formatAs(date: IsoDate, pattern: string): string {
   return format(fromIsoDate(date), pattern);
@@ -39,7 +44,7 @@ export function placeOf(visa: TravelDocument): string {
 
 /** Its country, with as much more as tells it from the rest of `visas`. */
 export function visaLabel(visa: TravelDocument, visas: TravelDocument[], today: IsoDate): string {
-  const hasTwin = visas.some(
+  const twins = visas.filter(
     (other) =>
       other.id !== visa.id &&
       other.issuingCountry === visa.issuingCountry &&
@@ -48,7 +53,8 @@ export function visaLabel(visa: TravelDocument, visas: TravelDocument[], today: 
   return [
     countryName(visa.issuingCountry),
     isVisaFree(visa) && VISA_FREE_CATEGORY,
-    hasTwin && maskedNumber(visa.number),
+    twins.some((twin) => !isSamePerson(visa, twin)) && holderName(visa).split(' ')[0],
+    twins.some((twin) => isSamePerson(visa, twin)) && maskedNumber(visa.number),
     documentStatus(visa.expiryDate, today) === 'expired' && strings.expiredVisa,
   ]
     .filter(Boolean)

@@ -5,3 +5,6 @@ import { describeError } from '@/shared/errors';
 export function refusalOf(error: Error | null): string | undefined {
   return error === null || error instanceof NeedsProError ? undefined : describeError(error);
 }
+
+/** As a write's `onError`, it holds back the toast for a screen that shows `refusalOf`. */
+export function showInPlace(): void {}

@@ -1,7 +1,7 @@
 import type { TravelDocument } from '@/features/documents/pure';
-import { fromDayNumber, type IsoDate, toDayNumber } from '@/shared/dates';
+import { addDays, fromDayNumber, type IsoDate, toDayNumber } from '@/shared/dates';
 
-import type { StayRule, TravelLog } from '../types';
+import type { StayRule, TravelLog, Visit } from '../types';
 import { type DaySpan, daysPresent, findOverages } from './daySpans';
 import { type StayAllowance, stayAllowance } from './stayAllowance';
 import { type StayChart, stayChart } from './stayChart';
@@ -41,6 +41,12 @@ const NO_ENTRY_LEFT: StayAllowance = {
   returnDate: null,
 };
 
+function likeliestEntry(visits: Visit[], today: IsoDate): IsoDate {
+  const planned = visits.find(({ entryDate }) => entryDate > today);
+  if (planned) return planned.entryDate;
+  return visits.some(({ exitDate }) => exitDate === today) ? addDays(today, 1) : today;
+}
+
 function stayAnswer(
   visa: TravelDocument,
   rule: StayRule,
@@ -63,8 +69,8 @@ function stayAnswer(
     return { ...allowance, days, fromDate: today, isDuringVisit: true };
   }
 
-  const nextEntry = visits.find(({ entryDate }) => entryDate > today)?.entryDate;
-  const fromDate = pickedDate !== null && pickedDate >= today ? pickedDate : (nextEntry ?? today);
+  const fromDate =
+    pickedDate !== null && pickedDate >= today ? pickedDate : likeliestEntry(visits, today);
   const otherEntries = visitsOn([visa], log).filter(
     (visit) => !isUnderWayOn(visit, fromDate, today),
   );
@@ -79,7 +85,7 @@ function firstDateOf(span: DaySpan | undefined): IsoDate | null {
 
 /**
  * All that the stay panel shows, or null for a visa without a rule. Between visits it answers for
- * `pickedDate`, or else for the next planned entry, or else for today.
+ * `pickedDate`, or else for the likeliest next entry.
  */
 export function stayPanel(
   visa: TravelDocument,

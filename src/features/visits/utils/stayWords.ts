@@ -17,8 +17,13 @@ function headlineDay(date: IsoDate, today: IsoDate): string {
   return daysBetween(today, date) > DAYS_WITHOUT_YEAR ? formatDate(date) : formatAs(date, 'd MMMM');
 }
 
+function overdueWords({ answer, rule }: StayPanel): AnswerWords {
+  return answer.limit === 'rule'
+    ? { headline: stayStrings.overLimit, reason: stayStrings.overLimitReason(rule) }
+    : { headline: stayStrings.outsideVisa, reason: stayStrings.outsideVisaReason };
+}
+
 function noDaysHeadline({ answer }: StayPanel, today: IsoDate): string {
-  if (answer.isDuringVisit) return stayStrings.overdue;
   if (answer.limit === 'entries') return stayStrings.noEntriesLeft;
   if (!answer.returnDate) return stayStrings.noDaysLeft;
 
@@ -37,6 +42,7 @@ function limitClause({ answer, rule }: StayPanel): string {
 
 export function answerWords(panel: StayPanel, today: IsoDate): AnswerWords {
   const { days, fromDate, isDuringVisit } = panel.answer;
+  if (days === 0 && isDuringVisit) return overdueWords(panel);
   if (days === 0) return { headline: noDaysHeadline(panel, today), reason: noDaysReason(panel) };
 
   const lastDate = addDays(fromDate, days - 1);
@@ -54,7 +60,7 @@ export function chartWords(panel: StayPanel): string {
   const { used, rule, projected, projectedDate, comingOverageDate, clearDate } = panel;
   return [
     stayStrings.chartNow(used, rule),
-    comingOverageDate && stayStrings.chartOver(comingOverageDate),
+    used <= rule.maxDays && comingOverageDate && stayStrings.chartOver(comingOverageDate),
     projected > used && stayStrings.chartPeak(projected, projectedDate),
     clearDate && stayStrings.chartClear(clearDate),
   ]
