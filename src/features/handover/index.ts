@@ -1,7 +1,2 @@
-import type { ReactNode } from 'react';
-
-import type { TravelDocument } from '@/features/documents';
-
-export function HandoverNotices(_: { document: TravelDocument }): ReactNode {
-  return null;
-}
+export * from './components/HandoverNotices';
+export * from './screens/RenewedScreen';

@@ -1,4 +1,5 @@
 import { ATTACHMENT_MEGABYTES, FREE_CAPS } from '@/features/subscription/pure';
+import { listOf } from '@/shared/text';
 
 export const strings = {
   title: 'Plans',
@@ -42,10 +43,10 @@ export const strings = {
 
   fields: {
     kind: 'Kind',
-    document: 'Document',
+    documentId: 'Document',
     title: 'Title',
     targetDate: 'Target date',
-    reminder: 'Reminder date',
+    remindAt: 'Reminder date',
     notes: 'Notes',
   },
   titleExample: 'Such as “Visa for Japan”',
@@ -54,7 +55,7 @@ export const strings = {
   expiry: (date: string): string => `Expiry ${date}`,
   reminderHint: 'At 09:00 that day, while the plan is open.',
   reminderPast: '09:00 on the reminder date has passed. Pick a later day.',
-  fixFields: 'Check the fields marked in red.',
+  fixFields: (labels: string[]): string => `Check the ${listOf(labels)}.`,
   save: 'Save',
   edit: 'Edit',
 

@@ -81,8 +81,7 @@ function NewStepRow({ plan }: { plan: FullPlan }): ReactNode {
 export function Checklist({ plan }: { plan: FullPlan }): ReactNode {
   const limit = limitOf('planSteps', useIsPro());
   const { steps, isReadOnly } = plan;
-  const canAdd = plan.status === 'open' && !isReadOnly;
-  if (steps.length === 0 && !canAdd) return null;
+  if (steps.length === 0 && isReadOnly) return null;
 
   return (
     <Section
@@ -97,7 +96,7 @@ export function Checklist({ plan }: { plan: FullPlan }): ReactNode {
           isReadOnly={isReadOnly || index >= limit}
         />
       ))}
-      {canAdd && <NewStepRow plan={plan} />}
+      {!isReadOnly && <NewStepRow plan={plan} />}
     </Section>
   );
 }

@@ -21,7 +21,7 @@ export function DateFields(): ReactNode {
         onClear={() => target.onChange(null)}
       />
       <DateField
-        label={strings.fields.reminder}
+        label={strings.fields.remindAt}
         hint={strings.reminderHint}
         value={reminder.value && toIsoDate(new Date(reminder.value))}
         minDate={firstDate}

@@ -9,6 +9,7 @@ import {
   useDocument,
   useDocuments,
 } from '@/features/documents';
+import { useSelectedProfile } from '@/features/profiles';
 import { OptionRow, PickerField, Sheet, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
@@ -25,9 +26,14 @@ interface DocumentFieldProps {
 export function DocumentField({ value, error, onChange }: DocumentFieldProps): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
   const chosen = useDocument(value);
-  const choices = useDocuments()
+  const profile = useSelectedProfile();
+  const renewable = useDocuments()
     .filter((document) => !document.replacedById || document === chosen)
     .sort((one, other) => soonestFirst(one.expiryDate, other.expiryDate));
+  const choices = [
+    ...renewable.filter(({ profileId }) => profileId === profile?.id),
+    ...renewable.filter(({ profileId }) => profileId !== profile?.id),
+  ];
 
   function pick(document: TravelDocument): void {
     setIsPicking(false);
@@ -37,7 +43,7 @@ export function DocumentField({ value, error, onChange }: DocumentFieldProps): R
   return (
     <>
       <PickerField
-        label={strings.fields.document}
+        label={strings.fields.documentId}
         placeholder={strings.pickDocument}
         text={chosen && `${holderName(chosen)} · ${documentTitle(chosen)}`}
         icon={chosen ? TYPE_ICONS[chosen.type] : icons.wallet}

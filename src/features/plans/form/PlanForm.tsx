@@ -63,11 +63,15 @@ export function PlanForm({ planId, initial, onSaved }: PlanFormProps): ReactNode
     },
   });
 
+  const toFix = Object.entries(strings.fields)
+    .filter(([name]) => name in errors)
+    .map(([, label]) => label.toLowerCase());
+
   const footer = (
     <>
-      {Object.keys(errors).length > 0 && (
+      {toFix.length > 0 && (
         <Text variant="caption" tone="expired" centered>
-          {strings.fixFields}
+          {strings.fixFields(toFix)}
         </Text>
       )}
       <Button

@@ -52,7 +52,7 @@ function PlanDetail({ plan }: { plan: FullPlan }): ReactNode {
       )}
       <PlanAttachments plan={plan} />
       {document && (
-        <Section label={strings.fields.document}>
+        <Section label={strings.fields.documentId}>
           <Row {...documentRow(document)} onPress={() => router.push(`/document/${document.id}`)} />
         </Section>
       )}

@@ -12,7 +12,7 @@ export const RENEWAL_TEMPLATES: Record<DocumentType, RenewalTemplate> = {
     // Many countries turn away a passport with under six months left.
     monthsEarly: 6,
     steps: [
-      'Check the fee and the waiting time',
+      'Check the waiting time',
       'Get new passport photos',
       'Fill in the application',
       'Hand it in and pay',
@@ -23,8 +23,8 @@ export const RENEWAL_TEMPLATES: Record<DocumentType, RenewalTemplate> = {
     monthsEarly: 1,
     steps: [
       'Check the requirements',
-      'Gather the supporting papers',
-      'Fill in the application and pay',
+      'Gather the papers',
+      'Apply and pay',
       'Go to the appointment',
       'Check the new visa’s dates',
     ],
@@ -36,7 +36,7 @@ export const RENEWAL_TEMPLATES: Record<DocumentType, RenewalTemplate> = {
   driver_licence: {
     monthsEarly: 1,
     steps: [
-      'Check if an eye or medical test is due',
+      'See if an eye test is due',
       'Get a new photo',
       'Apply and pay',
       'Collect the new licence',
@@ -45,10 +45,10 @@ export const RENEWAL_TEMPLATES: Record<DocumentType, RenewalTemplate> = {
   residence_permit: {
     monthsEarly: 2,
     steps: [
-      'Check when applications open',
-      'Gather proof of address and income',
+      'Check when to apply',
+      'Gather the papers',
       'Apply and keep the receipt',
-      'Give fingerprints and a photo',
+      'Give fingerprints',
       'Collect the new permit',
     ],
   },

@@ -1,0 +1,1 @@
+export { RenewedScreen as default } from '@/features/handover';

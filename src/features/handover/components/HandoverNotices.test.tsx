@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import type { TravelDocument } from '@/features/documents';
+import { listPlans } from '@/features/plans';
+import { launchApp, tap } from '@test/app';
+import { storeDocument } from '@test/builders';
+import { storeFullPlan } from '@test/planBuilders';
+import { createTestServices, type TestServices } from '@test/services';
+
+let services: TestServices;
+let older: TravelDocument;
+let newer: TravelDocument;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  older = await storeDocument(services, { number: 'AT204817', expiryDate: '2027-04-17' });
+  newer = await storeDocument(services, { number: 'ZK770412', expiryDate: '2037-01-04' });
+});
+
+function open({ id }: TravelDocument) {
+  return launchApp(services, `/document/${id}`);
+}
+
+it('sinks the replaced passport to the end of the Wallet', async () => {
+  const app = await open(newer);
+  await tap('Replace it');
+  app.unmount();
+
+  await launchApp(services);
+
+  expect(screen.getAllByTestId('document-card')[1]).toHaveTextContent(/4817.*Replaced/);
+});
+
+it('links the new passport to the old one', async () => {
+  const app = await open(newer);
+  await tap('Replace it');
+
+  await tap(/^Replaces an older passport/);
+
+  expect(app.getPathname()).toBe(`/document/${older.id}`);
+});
+
+it('links the old passport to the new one', async () => {
+  const app = await open(older);
+  await tap('Mark as replaced');
+
+  await tap('Open the new one');
+
+  expect(app.getPathname()).toBe(`/document/${newer.id}`);
+});
+
+it('asks again after Undo', async () => {
+  await open(newer);
+  await tap('Replace it');
+
+  await tap('Undo');
+
+  expect(screen.getByText('Replace the old passport?')).toBeOnTheScreen();
+});
+
+it('remembers "Keep both" at the next launch', async () => {
+  const app = await open(newer);
+  await tap('Keep both');
+  app.unmount();
+
+  await open(newer);
+
+  expect(screen.getByText('ZK770412')).toBeOnTheScreen();
+  expect(screen.queryByText('Replace the old passport?')).toBeNull();
+});
+
+it('mentions the valid visas that may be in the old passport', async () => {
+  await storeDocument(services, { type: 'visa', issuingCountry: 'IND' });
+  await storeDocument(services, { type: 'visa', issuingCountry: 'JPN' });
+  await open(newer);
+
+  await tap('Replace it');
+
+  expect(screen.getByText(/2 valid visas may be in it: India and Japan/)).toBeOnTheScreen();
+});
+
+it('offers to finish a renewal plan that is still open', async () => {
+  await storeFullPlan(services, { documentId: older.id });
+  await open(newer);
+  await tap('Replace it');
+
+  await tap('Mark its plan as done');
+
+  expect(await listPlans(services.database)).toMatchObject([{ status: 'done' }]);
+});

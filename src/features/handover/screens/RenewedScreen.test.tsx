@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { listDocuments, type TravelDocument } from '@/features/documents';
+import { launchApp, pickDate, tap, typeInto } from '@test/app';
+import { storeDocument, storeDocuments, storeProfile } from '@test/builders';
+import { storeFullPlan } from '@test/planBuilders';
+import { createTestServices, type TestServices } from '@test/services';
+
+let services: TestServices;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function finishRenewalOf(changes: Partial<TravelDocument> = {}) {
+  const older = await storeDocument(services, { expiryDate: '2027-04-17', ...changes });
+  const plan = await storeFullPlan(services, { documentId: older.id });
+  const app = await launchApp(services, `/plan/${plan.id}`);
+  await tap('Mark as done');
+  return app;
+}
+
+async function typeInTheNewOne() {
+  await tap('Type it in');
+  await typeInto('Document number', 'ZK770412');
+  await pickDate('Expiry date', '2037-01-04');
+  await tap('Save');
+}
+
+it.each([
+  ['passport', 'Scan the new passport', '/scan'],
+  ['driver_licence', 'Scan the new driver’s licence', '/smart-fill'],
+] as const)('offers to scan the new %s when its plan is finished', async (type, button, path) => {
+  const app = await finishRenewalOf({ type });
+
+  await tap(button);
+
+  expect(app.getPathname()).toBe(path);
+});
+
+it('starts a typed document from the old one’s holder and profile', async () => {
+  const theo = await storeProfile(services, { name: 'Theo' });
+  await finishRenewalOf({ profileId: theo.id, givenNames: 'THEO' });
+
+  await typeInTheNewOne();
+
+  const [, added] = await listDocuments(services.database);
+  expect(added).toMatchObject({ number: 'ZK770412', givenNames: 'THEO', profileId: theo.id });
+});
+
+it('offers the handover once the new card is saved', async () => {
+  await finishRenewalOf({ type: 'id_card' });
+
+  await typeInTheNewOne();
+
+  expect(screen.getByText('Replace the old ID card?')).toBeOnTheScreen();
+});
+
+it('leads to the new passport when that was added first', async () => {
+  await storeDocument(services, { expiryDate: '2037-01-04' });
+  await finishRenewalOf();
+
+  await tap('Open the new one');
+
+  expect(screen.getByText('Replace the old passport?')).toBeOnTheScreen();
+});
+
+it('keeps the offer on the finished plan after "Not now"', async () => {
+  await finishRenewalOf();
+
+  await tap('Not now');
+
+  expect(screen.getByRole('button', { name: 'Add the new passport' })).toBeOnTheScreen();
+});
+
+it('opens the Paywall before the scan when the free wallet is full', async () => {
+  await storeDocuments(services, 9);
+  await finishRenewalOf({ type: 'visa' });
+
+  await tap('Scan the new visa');
+
+  expect(screen.getByText(/the 10 documents that Free holds/)).toBeOnTheScreen();
+});
