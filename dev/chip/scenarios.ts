@@ -48,6 +48,12 @@ export const CHIP_SCENARIOS = {
     behaviour: { portrait: JPEG_2000_PORTRAIT.subarray(0, 150) },
   },
   noChipKey: { label: 'Reads: no original-chip check', behaviour: { chipKey: null } },
+  otherNames: {
+    label: 'Reads: other given names',
+    behaviour: { details: { givenNames: 'ROBIN' } },
+  },
+  otherNumber: { label: 'Another passport’s data', behaviour: { details: { number: 'X0000001' } } },
+  noDetails: { label: 'Unreadable data', behaviour: { missingGroups: [1] } },
   copiedChip: { label: 'Copied chip', behaviour: { copied: true } },
   alteredData: { label: 'Altered data', behaviour: { alteredGroup: 1 } },
   noChip: { label: 'Chip not found', behaviour: { link: 'absent' } },

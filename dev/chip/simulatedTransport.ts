@@ -1,11 +1,17 @@
-import { ChipLinkError, type ChipTransport } from '@/lib/services/chipTransport';
+import {
+  ChipLinkError,
+  type ChipTransport,
+  type NfcAvailability,
+} from '@/lib/services/chipTransport';
 
-import { SimulatedChip } from './card/SimulatedChip';
+import type { SimulatedChip } from './card/SimulatedChip';
 import type { ChipBehaviour, SimulatedPassport } from './types';
 
 export interface SimulatedTransport extends ChipTransport {
   /** Every command APDU since the last `connect`. */
   commands: Uint8Array[];
+  /** NFC that is off is switched on by a visit to its settings. */
+  setAvailability(availability: NfcAvailability): void;
 }
 
 const DROP_AT_PORTRAIT_BYTE = 5_000;
@@ -17,12 +23,13 @@ const SEARCH_IN_COMMANDS = 40;
  * can serve any document. A delay of about 30 ms a command looks like a real read.
  */
 export function createSimulatedTransport(
-  presentPassport: () => SimulatedPassport | Promise<SimulatedPassport>,
+  presentPassport: () => SimulatedPassport | null | Promise<SimulatedPassport | null>,
   commandDelayMs: number = 0,
 ): SimulatedTransport {
   const commands: Uint8Array[] = [];
   let chip: SimulatedChip | undefined;
   let link: ChipBehaviour['link'];
+  let availability: NfcAvailability = 'ready';
   let isInField = false;
   let isClosed = true;
 
@@ -37,18 +44,27 @@ export function createSimulatedTransport(
 
   return {
     commands,
-    availability: async () => 'ready',
-    openSettings: async () => {},
+    availability: async () => availability,
     showMessage: () => {},
+
+    setAvailability(next) {
+      availability = next;
+    },
+
+    async openSettings() {
+      availability = 'ready';
+    },
 
     async connect() {
       isClosed = false;
       commands.length = 0;
       const passport = await presentPassport();
-      link = passport.behaviour.link;
+      link = passport?.behaviour.link;
       await search();
-      if (link === 'absent') throw new ChipLinkError('notFound');
-      chip = new SimulatedChip(passport);
+      if (!passport || link === 'absent') throw new ChipLinkError('notFound');
+      // Loaded late, so that a transport that is never used costs nothing.
+      const card = await import('./card/SimulatedChip');
+      chip = new card.SimulatedChip(passport);
       isInField = true;
     },
 

@@ -36,6 +36,8 @@ export interface ChipBehaviour extends Envelope {
   warnsAtEndOfFile?: boolean;
   link?: 'absent' | 'dropsOnce' | 'dropsForGood';
 
+  /** What DG1 says in place of the holder's details, which still open the chip. */
+  details?: Partial<Holder>;
   portrait?: Uint8Array;
   portraitWrapper?: '19794' | '39794';
   /** Data groups that the security object covers and the chip does not have. */

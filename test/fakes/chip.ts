@@ -1,5 +1,18 @@
-import type { ChipTransport } from '@/lib/services/chipTransport';
+import type { TravelDocument } from '@/features/documents/pure';
+import { createSimulatedTransport } from '@dev/chip/simulatedTransport';
+import { passportOf } from '@dev/chip/passportOf';
+import type { ChipBehaviour } from '@dev/chip/types';
 
 export function createChipFakes() {
-  return { chipTransport: {} as ChipTransport };
+  let passport = passportOf(null, {});
+  const chipTransport = Object.assign(
+    createSimulatedTransport(() => passport),
+    {
+      /** Holds this record's passport to the phone. Until then no chip is found. */
+      present(document: TravelDocument, behaviour: ChipBehaviour = {}) {
+        passport = passportOf(document, behaviour);
+      },
+    },
+  );
+  return { chipTransport };
 }

@@ -43,7 +43,7 @@ function writeSod(
 export function writePassportFiles(passport: SimulatedPassport): ChipFiles {
   const { portrait = JPEG_PORTRAIT, portraitWrapper, chipKey = CHIP_KEY } = passport.behaviour;
   const dataGroups: ChipFiles['dataGroups'] = {
-    [DATA_GROUP.mrz]: writeDg1(writeMrz(passport.holder)),
+    [DATA_GROUP.mrz]: writeDg1(writeMrz({ ...passport.holder, ...passport.behaviour.details })),
     [DATA_GROUP.portrait]: writeDg2(portrait, portraitWrapper),
   };
   if (chipKey) {

@@ -1,11 +1,8 @@
-import type { ReactNode } from 'react';
-
-import type { TravelDocument } from '@/features/documents';
-
-export function ChipRow(_: { document: TravelDocument }): ReactNode {
-  return null;
-}
-
-export function IssuerCertificatesRow(): ReactNode {
-  return null;
-}
+export * from './components/ChecksSection';
+export * from './components/ChipRow';
+export * from './components/IssuerCertificatesRow';
+export * from './hooks/useMasterList';
+export * from './hooks/useNfcAvailability';
+export * from './pure';
+export * from './screens/ChipScreen';
+export * from './screens/IssuerCertificatesScreen';

@@ -1,7 +1,3 @@
-import type { ReactNode } from 'react';
-
-import type { TravelDocument } from '@/features/documents';
-
-export function VerifiedCardRow(_: { document: TravelDocument }): ReactNode {
-  return null;
-}
+export * from './components/VerifiedCardRow';
+export * from './screens/CardScreen';
+export * from './screens/ExportCardScreen';

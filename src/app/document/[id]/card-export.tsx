@@ -1,0 +1,1 @@
+export { ExportCardScreen as default } from '@/features/verified-cards';

@@ -1,0 +1,1 @@
+export { ChipScreen as default } from '@/features/chip';

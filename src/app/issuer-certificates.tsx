@@ -1,0 +1,1 @@
+export { IssuerCertificatesScreen as default } from '@/features/chip';

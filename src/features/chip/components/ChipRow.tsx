@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { TravelDocument } from '@/features/documents';
+import { Row, SealedImage } from '@/shared/components';
+import { formatInstant } from '@/shared/dates';
+import { icons } from '@/shared/icons';
+import { space } from '@/shared/theme';
+
+import { useNfcAvailability } from '../hooks/useNfcAvailability';
+import { useVerifiedAt } from '../hooks/useVerifiedAt';
+import { strings } from '../strings';
+
+export function ChipRow({ document }: { document: TravelDocument }): ReactNode {
+  const { data: nfc = 'missing' } = useNfcAvailability();
+  const verifiedAt = useVerifiedAt(document);
+  const { id, chipPhotoPath } = document;
+  const row = { icon: icons.chip, onPress: () => router.push(`/document/${id}/chip`) };
+
+  if (verifiedAt === null) {
+    return (
+      nfc !== 'missing' && <Row {...row} title={strings.verify} subtitle={strings.verifyNote} />
+    );
+  }
+  return (
+    <Row
+      {...row}
+      tone="verified"
+      title={strings.verified}
+      subtitle={formatInstant(verifiedAt)}
+      trailing={
+        chipPhotoPath === null ? undefined : (
+          <SealedImage name={chipPhotoPath} label={strings.chipPhoto} style={styles.photo} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 35, height: 45, borderRadius: space.xs, overflow: 'hidden' },
+});

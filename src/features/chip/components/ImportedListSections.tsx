@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+
+import { useWrite } from '@/lib/queries';
+import { confirm, Row, Section, Sheet } from '@/shared/components';
+import { countryName } from '@/shared/countries';
+import { icons } from '@/shared/icons';
+
+import { type ImportedList, removeMasterList } from '../services/issuerCertificates';
+import { strings } from '../strings';
+import { MasterListFacts } from './MasterListFacts';
+
+const words = strings.certificates;
+
+function CountryRows({ counts }: { counts: ImportedList['certificateCounts'] }): ReactNode {
+  const { compare } = new Intl.Collator('en');
+  const codes = Object.keys(counts).sort((a, b) => compare(countryName(a), countryName(b)));
+  return (
+    <Section>
+      {codes.map((code) => (
+        <Row key={code} title={countryName(code)} value={words.certificateCount(counts[code])} />
+      ))}
+    </Section>
+  );
+}
+
+export function ImportedListSections({ list }: { list: ImportedList }): ReactNode {
+  const [showsCountries, setShowsCountries] = useState(false);
+  const remove = useWrite(removeMasterList);
+
+  async function askAndRemove(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: words.removeTitle,
+      message: words.removeMessage,
+      confirmLabel: words.removeConfirm,
+      isDestructive: true,
+    });
+    if (isConfirmed) remove.mutate();
+  }
+
+  return (
+    <>
+      <Section label={words.list} spaced>
+        <MasterListFacts list={list} />
+      </Section>
+      <Section>
+        <Row icon={icons.globe} title={words.countries} onPress={() => setShowsCountries(true)} />
+        <Row
+          icon={icons.trash}
+          title={words.remove}
+          tone="expired"
+          trailing={null}
+          onPress={askAndRemove}
+        />
+      </Section>
+      {showsCountries && (
+        <Sheet title={words.countries} onClose={() => setShowsCountries(false)}>
+          <CountryRows counts={list.certificateCounts} />
+        </Sheet>
+      )}
+    </>
+  );
+}

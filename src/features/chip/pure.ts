@@ -1,0 +1,4 @@
+export { checkKeptRead, readKeptFiles } from './services/keptReads';
+export type { ChipFacts } from './types';
+export * from './utils/describeChecks';
+export * from './utils/formatFingerprint';

@@ -1,0 +1,230 @@
+import '@test/chip/nodeTextDecoder';
+
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+
+import type { TravelDocument } from '@/features/documents';
+import { type ChipBehaviour, createSimulatedTransport } from '@dev/chip';
+import { passportOf } from '@dev/chip/passportOf';
+import { launchApp, leaveAppFor, pickDate, settle, tap } from '@test/app';
+import { storeDocument } from '@test/builders';
+import { storedDocument, storeVerifiedPassport } from '@test/chip/wallet';
+import { createTestServices, setTier, type TestServices } from '@test/services';
+
+let services: TestServices;
+
+beforeEach(async () => {
+  services = await createTestServices({ pro: true });
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+async function openChipScreen(
+  changes: Partial<TravelDocument> = {},
+  behaviour: ChipBehaviour = {},
+) {
+  const passport = await storeDocument(services, changes);
+  services.chipTransport.present(passport, behaviour);
+  await launchApp(services, `/document/${passport.id}/chip`);
+  return passport;
+}
+
+async function readTheChip() {
+  await tap('Continue');
+  await tap('Start reading');
+}
+
+describe('before the read', () => {
+  it('hides the action on a phone without NFC', async () => {
+    services.chipTransport.setAvailability('missing');
+    await launchApp(services, `/document/${(await storeDocument(services)).id}`);
+
+    expect(screen.getByText('Verified card')).toBeOnTheScreen();
+    expect(screen.queryByText('Verify with NFC')).toBeNull();
+  });
+
+  it('goes on once NFC has been switched on in the settings', async () => {
+    services.chipTransport.setAvailability('off');
+    await openChipScreen();
+
+    await tap('Open NFC settings');
+    await leaveAppFor(services, 5_000);
+
+    expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+  });
+
+  it('does not go on while a date is missing', async () => {
+    await openChipScreen({ birthDate: null });
+
+    await tap('Save and continue');
+
+    expect(screen.getByText('Pick a date')).toBeOnTheScreen();
+  });
+
+  it('adds a missing date to the record', async () => {
+    const passport = await openChipScreen({ birthDate: null });
+
+    await pickDate('Date of birth', '1990-04-23');
+    await tap('Save and continue');
+
+    expect((await storedDocument(services, passport.id)).birthDate).toBe('1990-04-23');
+    expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['ios', /top edge of your iPhone/],
+    ['android', /middle of your phone’s back/],
+  ] as const)('says where to hold the phone on %s', async (system, words) => {
+    await openChipScreen();
+    jest.replaceProperty(Platform, 'OS', system);
+
+    await tap('Continue');
+
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  });
+
+  it('reads no document but a passport', async () => {
+    await openChipScreen({ type: 'visa' });
+
+    expect(screen.getByText('Only for passports')).toBeOnTheScreen();
+  });
+});
+
+describe('during the read', () => {
+  async function stopHalfwayThroughARead() {
+    const passport = await storeDocument(services);
+    const chipTransport = createSimulatedTransport(() => passportOf(passport, {}), 100);
+    await launchApp({ ...services, chipTransport }, `/document/${passport.id}`);
+    await tap(/^Verify with NFC/);
+    await readTheChip();
+    await wait(10_000);
+    return passport;
+  }
+
+  async function wait(milliseconds: number) {
+    await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+    await settle();
+  }
+
+  it('shows how far it is', async () => {
+    await stopHalfwayThroughARead();
+
+    expect(screen.getByText('Reading the photo')).toBeOnTheScreen();
+    expect(screen.getByText(/^5\d%$/)).toBeOnTheScreen();
+  });
+
+  it('returns to the guide on Cancel', async () => {
+    await stopHalfwayThroughARead();
+
+    await tap('Cancel');
+    await wait(100);
+
+    expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('stops when the screen is left', async () => {
+    const passport = await stopHalfwayThroughARead();
+
+    act(() => router.back());
+    await wait(10_000);
+
+    expect((await storedDocument(services, passport.id)).nfcVerified).toBe(false);
+  });
+});
+
+describe('the result', () => {
+  it('is verified, with the chip’s photo', async () => {
+    await openChipScreen();
+
+    await readTheChip();
+
+    expect(screen.getByRole('heading', { name: 'Chip verified' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Photo from the chip')).toBeOnTheScreen();
+  });
+
+  it('is kept on Pro', async () => {
+    const passport = await openChipScreen();
+
+    await readTheChip();
+
+    expect((await storedDocument(services, passport.id)).nfcVerified).toBe(true);
+  });
+
+  it('can still be kept after a save that failed', async () => {
+    const passport = await openChipScreen();
+    jest.spyOn(services.files, 'save').mockRejectedValueOnce(new Error('ENOSPC'));
+    await readTheChip();
+
+    await tap('Keep this read');
+
+    expect((await storedDocument(services, passport.id)).nfcVerified).toBe(true);
+  });
+
+  it.each<[string, ChipBehaviour]>([
+    ['Chip not found', { link: 'absent' }],
+    ['Access denied – check number/dates', { wrongKey: true }],
+    ['Connection lost – hold still', { link: 'dropsForGood' }],
+    ['The chip’s data didn’t pass its checks', { copied: true }],
+  ])('can be “%s”', async (message, behaviour) => {
+    await openChipScreen({}, behaviour);
+
+    await readTheChip();
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('can be tried for again after a failure', async () => {
+    const passport = await openChipScreen({}, { link: 'absent' });
+    await readTheChip();
+    services.chipTransport.present(passport);
+
+    await tap('Try again');
+
+    expect(screen.getByRole('heading', { name: 'Chip verified' })).toBeOnTheScreen();
+  });
+
+  it('takes the chip’s name when asked to', async () => {
+    const passport = await openChipScreen({ surname: 'RAMAH' }, { details: { surname: 'RAMAN' } });
+    await readTheChip();
+
+    await tap('Use the chip’s details');
+
+    expect(await storedDocument(services, passport.id)).toMatchObject({
+      surname: 'RAMAN',
+      nfcVerified: true,
+    });
+  });
+});
+
+describe('without Pro', () => {
+  it('says before the read that nothing is saved', async () => {
+    await setTier(services, { pro: false });
+
+    await openChipScreen();
+
+    expect(screen.getByText(/they aren’t saved/)).toBeOnTheScreen();
+  });
+
+  it('shows the photo and leaves the record as it was', async () => {
+    await setTier(services, { pro: false });
+    const passport = await openChipScreen();
+
+    await readTheChip();
+
+    expect(screen.getByLabelText('Photo from the chip')).toBeOnTheScreen();
+    expect(await storedDocument(services, passport.id)).toEqual(passport);
+  });
+
+  it('hides a kept read until Pro returns', async () => {
+    const passport = await storeVerifiedPassport(services);
+    await setTier(services, { pro: false });
+    await launchApp(services, `/document/${passport.id}`);
+    expect(screen.queryByText('7 Jan 2027, 12:00')).toBeNull();
+
+    await setTier(services, { pro: true });
+    await leaveAppFor(services, 1_000);
+
+    expect(screen.getByText('7 Jan 2027, 12:00')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,22 @@
+import type { Sql } from '@/lib/database';
+import { toIsoDate } from '@/shared/dates';
+
+import type { ChipFiles } from '../files/chipFiles';
+import type { ChipFacts } from '../types';
+import { listCertificates } from './issuerCertificates';
+
+/** Checks the signer against the certificates held now. Gives null for files that are not intact. */
+export async function readFacts(
+  sql: Sql,
+  files: ChipFiles,
+  { readAt, originalChip }: Pick<ChipFacts, 'readAt' | 'originalChip'>,
+): Promise<ChipFacts | null> {
+  const { checkIssuer, DATA_GROUP, nullIfUnreadable, readHolder } = await import('../reader');
+  const readOn = toIsoDate(new Date(readAt));
+  const holder = nullIfUnreadable(() => readHolder(files.dataGroups[DATA_GROUP.mrz], readOn));
+  if (!holder) return null;
+
+  const check = checkIssuer(files, await listCertificates(sql, holder.issuingCountry));
+  const issuer = check.status === 'signed' ? check.status : check.reason;
+  return issuer === 'notIntact' ? null : { holder, readAt, issuer, originalChip };
+}

@@ -1,0 +1,97 @@
+import { CHIP_SCENARIOS, type ChipBehaviour } from '@dev/chip';
+import { JPEG_PORTRAIT } from '@dev/chip/portrait/portraits';
+import { aDocument } from '@test/builders';
+import { goodReadOf, importTestIssuers, readPassportOf } from '@test/chip/wallet';
+import { createTestServices, type TestServices } from '@test/services';
+
+let services: TestServices;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+describe('a good read', () => {
+  it('gives the chip’s photo', async () => {
+    const read = await goodReadOf(services, aDocument());
+
+    expect(read.portrait).toEqual(JPEG_PORTRAIT);
+  });
+
+  it('stands without a photo that can be shown', async () => {
+    const read = await goodReadOf(services, aDocument(), CHIP_SCENARIOS.brokenPortrait.behaviour);
+
+    expect(read.portrait).toBeNull();
+  });
+
+  it('stands without the issuer’s certificates', async () => {
+    const read = await goodReadOf(services, aDocument());
+
+    expect(read.facts.issuer).toBe('noCertificates');
+  });
+
+  it('stands without a test for copies', async () => {
+    const read = await goodReadOf(services, aDocument(), { chipKey: null });
+
+    expect(read.facts.originalChip).toBe('notOffered');
+  });
+
+  it('is signed by a country whose certificates were imported', async () => {
+    await importTestIssuers(services, ['CAN']);
+
+    const read = await goodReadOf(services, aDocument({ issuingCountry: 'CAN' }));
+
+    expect(read.facts.issuer).toBe('signed');
+  });
+});
+
+describe('a read that verifies nothing', () => {
+  it.each<[string, string, ChipBehaviour]>([
+    ['no chip', 'notFound', { link: 'absent' }],
+    ['a chip that the details do not open', 'accessDenied', { wrongKey: true }],
+    ['a chip that leaves for good', 'connectionLost', { link: 'dropsForGood' }],
+    ['altered details', 'checksFailed', { alteredGroup: 1 }],
+    ['an altered photo', 'checksFailed', { alteredGroup: 2 }],
+    ['a copied chip', 'checksFailed', { copied: true }],
+    ['a chip without details', 'malformed', { missingGroups: [1] }],
+    ['a chip with another number', 'otherPassport', { details: { number: 'X0000001' } }],
+    ['a chip with another expiry', 'otherPassport', { details: { expiryDate: '2040-01-01' } }],
+  ])('reports %s as %s', async (_, failure, behaviour) => {
+    const outcome = await readPassportOf(services, aDocument(), behaviour);
+
+    expect(outcome).toEqual({ status: 'failed', failure });
+  });
+});
+
+describe('corrections', () => {
+  it('offers the chip’s names where the record has others', async () => {
+    const record = aDocument({ surname: 'RAMAH', givenNames: 'MAYA' });
+
+    const read = await goodReadOf(services, record, { details: { surname: 'RAMAN' } });
+
+    expect(read.corrections).toEqual({ surname: 'RAMAN', givenNames: 'MAYA' });
+  });
+
+  it('leaves Müller alone, which a chip can only write as MUELLER', async () => {
+    const record = aDocument({ surname: 'Müller' });
+
+    const read = await goodReadOf(services, record, { details: { surname: 'MUELLER' } });
+
+    expect(read.corrections).toEqual({});
+  });
+
+  it('offers the chip’s nationality and sex too', async () => {
+    const record = aDocument({ nationality: 'CHN', sex: 'M' });
+
+    const read = await goodReadOf(services, record, { details: { nationality: 'CAN', sex: 'F' } });
+
+    expect(read.corrections).toEqual({ nationality: 'CAN', sex: 'F' });
+  });
+
+  it('offers neither a blank nor an unknown code', async () => {
+    const record = aDocument({ nationality: 'CAN', sex: 'X' });
+
+    const read = await goodReadOf(services, record, { details: { nationality: 'QQQ', sex: null } });
+
+    expect(read.corrections).toEqual({});
+  });
+});

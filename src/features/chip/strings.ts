@@ -1,0 +1,168 @@
+import { countOf } from '@/shared/text';
+
+import type { MasterListProblem } from './pki/readMasterList';
+import type { ChipStage } from './reader/types';
+import type { ReadFailure } from './types';
+
+const stages: Record<ChipStage, string> = {
+  searching: 'Looking for the chip',
+  unlocking: 'Opening the chip',
+  details: 'Reading the details',
+  portrait: 'Reading the photo',
+  checking: 'Checking the chip',
+  reconnecting: 'Put the phone back on the passport',
+  done: 'Chip read',
+};
+
+const failures: Record<ReadFailure, { title: string; message: string }> = {
+  notFound: {
+    title: 'Chip not found',
+    message: 'Take off any case, and try the photo page, then the front and back covers.',
+  },
+  accessDenied: {
+    title: 'Access denied – check number/dates',
+    message: 'The chip opens only with the number and dates exactly as they are printed.',
+  },
+  connectionLost: {
+    title: 'Connection lost – hold still',
+    message: 'Lay the passport on a table and rest the phone on it until the read ends.',
+  },
+  malformed: {
+    title: 'This chip can’t be read',
+    message: 'Stampfold doesn’t understand its data. That says nothing against the passport.',
+  },
+  checksFailed: {
+    title: 'The chip’s data didn’t pass its checks',
+    message: 'This read verified nothing. If it happens again, the issuer can test the chip.',
+  },
+  otherPassport: {
+    title: 'The chip doesn’t match this record',
+    message: 'It holds another number or other dates, so this read verified nothing.',
+  },
+};
+
+const listProblems: Record<MasterListProblem, string> = {
+  tooLarge: 'This file is over 8 MB, which is too large for a master list.',
+  notMasterList: 'This isn’t a master list. Pick a .ml file, and unzip it first if it came zipped.',
+  altered: 'This list’s signature doesn’t hold. Download it again from its publisher.',
+  unsupported: 'This list is signed in a way that Stampfold can’t check.',
+};
+
+export const strings = {
+  title: 'Passport chip',
+  verify: 'Verify with NFC',
+  verifyNote: 'Read the passport’s chip',
+  verified: 'Chip verified',
+  chipPhoto: 'Photo from the chip',
+  step: (step: number, count: number): string => `Step ${step} of ${count}`,
+  seal: { chip: 'Passport chip', verified: 'Verified', notRead: 'Not read', nfc: 'NFC' },
+
+  passportsOnlyTitle: 'Only for passports',
+  passportsOnly: 'Stampfold reads the chips of passports, and of no other documents.',
+  nfc: {
+    off: {
+      title: 'NFC is switched off',
+      message: 'Switch it on to read the chip, then come back.',
+    },
+    missing: {
+      title: 'This device has no NFC',
+      message: 'It takes a phone with NFC to read a chip.',
+    },
+  },
+  openNfcSettings: 'Open NFC settings',
+
+  detailsTitle: 'Check the details',
+  detailsMessage: 'These three open the chip. They must match the passport’s photo page.',
+  missingMessage: 'These three open the chip. Add what is missing from the passport’s photo page.',
+  editDetails: 'Edit details',
+  continue: 'Continue',
+  saveAndContinue: 'Save and continue',
+  freeSavesNothing: 'On Free you’ll see the result and the chip’s photo, but they aren’t saved.',
+  seePro: 'See Pro',
+
+  guideTitle: 'Place your phone',
+  placement: {
+    top: 'Rest the top edge of your iPhone on it',
+    middle: 'Rest the middle of your phone’s back on it',
+  },
+  beforePlacing: 'Open the passport at the photo page',
+  afterPlacing: 'Keep both still until the read ends',
+  start: 'Start reading',
+
+  readingTitle: 'Keep still',
+  progress: 'Reading the chip',
+  stages,
+  cancel: 'Cancel',
+
+  failures,
+  tryAgain: 'Try again',
+  checkDetails: 'Check the details',
+  showGuide: 'Show where to hold it',
+  stillVerified: (time: string): string => `The verification of ${time} still stands.`,
+
+  checks: 'Checks',
+  intact: { title: 'Chip read, data unaltered', note: 'The data matches its digital signature.' },
+  signedBy: (country: string): string => `Signed by ${country}`,
+  issuerNotChecked: 'Issuer not checked',
+  issuerNotes: {
+    signed: 'The signature traces to a certificate that you imported.',
+    noCertificates: 'Import this country’s certificates to check.',
+    unknownSigner: 'Your list doesn’t have this signer. A newer one may.',
+  },
+  originalChip: {
+    passed: { title: 'Original chip', note: 'It answered a challenge that a copy can’t.' },
+    notOffered: {
+      title: 'Copy check not offered by this passport',
+      note: 'Many genuine passports don’t offer it.',
+    },
+    notChecked: { title: 'Copy check not made', note: 'The chip gave no answer to check.' },
+  },
+  noPhoto: 'The chip’s photo can’t be shown',
+  done: 'Done',
+  toCard: 'Go to verified card',
+  readAgain: 'Read again',
+  notKeptTitle: 'Not saved',
+  notKeptOnFree: 'Pro keeps the verified state, its time and the chip’s photo.',
+  notKept: 'This read is gone once you leave, unless you keep it.',
+  keep: 'Keep this read',
+  recordChanged: 'The passport’s details changed since this read. Read the chip again.',
+  keptReadDamaged: 'The saved chip data can’t be opened. Read the chip again.',
+
+  correctionsTitle: 'The chip differs from your record',
+  correction: (field: string, onChip: string, recorded: string): string =>
+    recorded === '' ? `${field}: ${onChip}` : `${field}: ${onChip || 'none'}, not ${recorded}`,
+  takeCorrections: 'Use the chip’s details',
+  corrected: 'Details updated from the chip',
+
+  certificates: {
+    title: 'Issuer certificates',
+    rowNote: 'Check who signed a passport’s chip',
+    none: 'None',
+    seal: { top: 'Signed by', bottom: 'the issuer' },
+    emptyTitle: 'Know who signed a chip',
+    emptyMessage:
+      'A master list holds the certificates that countries sign passports with. Download one from a publisher you trust, such as ICAO or Germany’s BSI, and import its .ml file.',
+    pick: 'Import a master list',
+    pickAnother: 'Import another list',
+    problems: listProblems,
+    askTitle: 'Trust this list?',
+    replaces: 'It takes the place of the list you have now.',
+    trust: 'Trust and import',
+    imported: 'Certificates imported',
+    list: 'Master list',
+    signedBy: 'Signed by',
+    signedOn: 'Signed on',
+    holds: 'Holds',
+    notStated: 'Not stated',
+    fingerprint: 'Publisher’s fingerprint (SHA-256)',
+    fingerprintNote:
+      'Anyone can sign a list under any name. Compare the fingerprint with the one its publisher gives.',
+    countries: 'Countries',
+    countryCount: (count: number): string => countOf(count, 'country', 'countries'),
+    certificateCount: (count: number): string => countOf(count, 'certificate'),
+    remove: 'Remove list',
+    removeTitle: 'Remove this list?',
+    removeMessage: 'New reads and cards will say “Issuer not checked”. Cards you have stay valid.',
+    removeConfirm: 'Remove',
+  },
+};

@@ -1,0 +1,139 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
+import { type ChipFacts, checkKeptRead, readKeptFiles } from '@/features/chip/pure';
+import {
+  documentStatus,
+  documentTable,
+  isActive,
+  type TravelDocument,
+} from '@/features/documents/pure';
+import { NeedsProError, readIsPro } from '@/features/subscription/pure';
+import { defineTable } from '@/lib/database';
+import type { Services } from '@/lib/services';
+import { toIsoDate } from '@/shared/dates';
+import { UserError } from '@/shared/errors';
+
+import { strings } from '../strings';
+import type { OpenCard, VerifiedCard, VoidReason } from '../types';
+import { missingRequirements } from '../utils/requirements';
+
+type Storage = Pick<Services, 'database' | 'files' | 'clock' | 'random'>;
+
+// A document has one card at most, so that is what a card is found by.
+const cardTable = defineTable<VerifiedCard>('verifiedCards', {
+  key: 'documentId',
+  booleans: ['wasReset'],
+  json: ['facts'],
+});
+
+/** Hashes the card with the files that are kept now. Gives null when one of them cannot be read. */
+async function computeHash(
+  services: Storage,
+  { id, chipPhotoPath }: TravelDocument,
+  card: Pick<VerifiedCard, 'issuedAt' | 'facts'>,
+): Promise<string | null> {
+  const { hashPayload } = await import('../utils/payload');
+  try {
+    const files = await readKeptFiles(services, id);
+    if (chipPhotoPath !== null) files.portrait = await services.files.read(chipPhotoPath);
+    return hashPayload(card, files);
+  } catch {
+    return null;
+  }
+}
+
+/** By the chip's date, since a record can name the same day in another century. */
+function hasExpired({ clock }: Storage, { holder }: ChipFacts): boolean {
+  return !isActive(documentStatus(holder.expiryDate, toIsoDate(clock.now())));
+}
+
+async function findEligiblePassport(
+  { database, clock }: Storage,
+  documentId: string,
+): Promise<TravelDocument> {
+  const document = await documentTable.find(database, documentId);
+  if (document?.type !== 'passport') throw new UserError(strings.passportsOnly);
+
+  const [missing] = missingRequirements(
+    document,
+    await readIsPro(database),
+    toIsoDate(clock.now()),
+  );
+  if (missing === 'pro') throw new NeedsProError('verifiedCard');
+  if (missing) throw new UserError(strings.requirements[missing].missing);
+  return document;
+}
+
+/** Makes a card from the kept chip files, checked afresh. It replaces the last one, on its paper. */
+export async function issueCard(services: Storage, documentId: string): Promise<VerifiedCard> {
+  const { database, clock, random } = services;
+  const document = await findEligiblePassport(services, documentId);
+  const issuedAt = clock.now().toISOString();
+  const facts = await checkKeptRead(services, document);
+  const payloadHash = facts && (await computeHash(services, document, { issuedAt, facts }));
+  if (!facts || !payloadHash) throw new UserError(strings.keptReadDamaged);
+  if (hasExpired(services, facts)) throw new UserError(strings.requirements.unexpired.missing);
+
+  const paper = (await cardTable.find(database, documentId))?.paper ?? 'ivory';
+  const card = {
+    id: random.id(),
+    documentId,
+    issuedAt,
+    payloadHash,
+    facts,
+    paper,
+    wasReset: false,
+  };
+  await cardTable.put(database, card);
+  return card;
+}
+
+async function findVoidReason(
+  services: Storage,
+  document: TravelDocument,
+  card: VerifiedCard,
+): Promise<VoidReason | null> {
+  if (card.wasReset) return 'reset';
+  if (hasExpired(services, card.facts)) return 'expired';
+  return (await computeHash(services, document, card)) === card.payloadHash ? null : 'hashDiffers';
+}
+
+/** Checks a document's card, hash and all. Gives null when it has none, or Pro has lapsed. */
+export async function openCard(services: Storage, documentId: string): Promise<OpenCard | null> {
+  const { database } = services;
+  const card = await cardTable.find(database, documentId);
+  const document = card && (await documentTable.find(database, documentId));
+  if (!card || !document || !(await readIsPro(database))) return null;
+
+  const voidReason = await findVoidReason(services, document, card);
+  return { ...card, voidReason, photoPath: voidReason ? null : document.chipPhotoPath };
+}
+
+export function choosePaper(
+  { database }: Storage,
+  { documentId, paper }: Pick<VerifiedCard, 'documentId' | 'paper'>,
+): Promise<void> {
+  return cardTable.update(database, documentId, { paper });
+}
+
+export function deleteCard({ database }: Storage, documentId: string): Promise<void> {
+  return cardTable.remove(database, documentId);
+}
+
+interface CardExport {
+  documentId: string;
+  /** Gives the card as a PNG, in base64. */
+  capture(): Promise<string>;
+}
+
+/** Checks the card once more, and hands its image to the share sheet. */
+export async function exportCard(
+  services: Storage & Pick<Services, 'tempFiles' | 'system'>,
+  { documentId, capture }: CardExport,
+): Promise<void> {
+  const card = await openCard(services, documentId);
+  if (!card || card.voidReason) throw new UserError(strings.nothingToExport);
+
+  const uri = await services.tempFiles.write(strings.fileName, fromBase64(await capture()));
+  await services.system.shareFile(uri, 'image/png');
+}

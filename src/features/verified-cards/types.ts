@@ -1,0 +1,34 @@
+import type { ChipFacts } from '@/features/chip/pure';
+import type { IsoInstant } from '@/shared/dates';
+
+export type PaperName = 'ivory' | 'sage' | 'midnight';
+
+export interface VerifiedCard {
+  id: string;
+  documentId: string;
+  issuedAt: IsoInstant;
+  payloadHash: string;
+  /** What the chip's files said when the card was issued. */
+  facts: ChipFacts;
+  paper: PaperName;
+  /** Set by the database when the verification is reset. Only issuing again clears it. */
+  wasReset: boolean;
+}
+
+export type VoidReason = 'expired' | 'reset' | 'hashDiffers';
+
+/** A card that has just been checked. */
+export interface OpenCard extends VerifiedCard {
+  voidReason: VoidReason | null;
+  /** The sealed portrait. A void card has none, since nothing ties the kept one to it. */
+  photoPath: string | null;
+}
+
+export type Requirement = 'unexpired' | 'pro' | 'verified';
+
+/** The parts of a card that its holder may show or keep back. */
+export interface Disclosure {
+  photo: boolean;
+  birthDate: boolean;
+  fullNumber: boolean;
+}

@@ -1,0 +1,43 @@
+import { expect, type Page, test } from '@playwright/test';
+import sharp from 'sharp';
+
+import { devAction, openApp, shown, tap } from './support/app';
+
+async function readPassport(page: Page, scenario: string) {
+  await openApp(page);
+  await devAction(page, 'Add the sample family');
+  await devAction(page, scenario);
+  await page.getByRole('searchbox').fill('AT204817');
+  await tap(page, /Maya Raman.*4817/);
+  await tap(page, /^Verify with NFC/);
+  await tap(page, 'Continue');
+  await tap(page, 'Start reading');
+}
+
+test('a JPEG 2000 portrait is decoded and shown', async ({ page }) => {
+  await readPassport(page, 'Reads: JPEG 2000 portrait');
+  await shown(page, 'Go to verified card').waitFor();
+
+  const photo = page.getByRole('img', { name: 'Photo from the chip' });
+  await expect(photo).toHaveJSProperty('naturalWidth', 420);
+});
+
+test('a chip that the details do not open is refused in the spec’s words', async ({ page }) => {
+  await readPassport(page, 'Access denied');
+
+  await expect(shown(page, 'Access denied – check number/dates')).toBeVisible();
+});
+
+test('a card is exported as an image on the chosen paper', async ({ page }) => {
+  await readPassport(page, 'Reads: PACE, AES-128');
+  await tap(page, 'Go to verified card');
+  await tap(page, 'Create card');
+  await tap(page, 'Midnight', 'radio');
+  await tap(page, 'Export as image');
+
+  const download = page.waitForEvent('download');
+  await tap(page, 'Share image');
+
+  const { dominant } = await sharp(await (await download).path()).stats();
+  expect(dominant).toEqual({ r: 24, g: 24, b: 56 });
+});

@@ -1,0 +1,55 @@
+import { importMasterList, pickMasterList } from '@/features/chip/services/issuerCertificates';
+import { keepRead } from '@/features/chip/services/keptReads';
+import { verifyPassport } from '@/features/chip/services/verifyPassport';
+import type { ReadablePassport } from '@/features/chip/types';
+import { documentTable, type TravelDocument } from '@/features/documents/pure';
+import { type ChipBehaviour, testMasterList } from '@dev/chip';
+
+import { storeDocument } from '../builders';
+import type { TestServices } from '../services';
+
+export async function storedDocument(services: TestServices, id: string) {
+  return (await documentTable.find(services.database, id))!;
+}
+
+/** Holds a record's passport to the phone and reads it. */
+export function readPassportOf(
+  services: TestServices,
+  document: TravelDocument,
+  behaviour: ChipBehaviour = {},
+) {
+  services.chipTransport.present(document, behaviour);
+  return verifyPassport(services, document as ReadablePassport);
+}
+
+export async function goodReadOf(
+  services: TestServices,
+  document: TravelDocument,
+  behaviour: ChipBehaviour = {},
+) {
+  const outcome = await readPassportOf(services, document, behaviour);
+  if (outcome.status !== 'verified') throw new Error(`The read gave ${JSON.stringify(outcome)}`);
+  return outcome.read;
+}
+
+/** Stores a passport and keeps a real read of its simulated chip. Needs Pro. */
+export async function storeVerifiedPassport(
+  services: TestServices,
+  changes: Partial<TravelDocument> = {},
+  behaviour: ChipBehaviour = {},
+) {
+  const passport = await storeDocument(services, changes);
+  await keepRead(services, await goodReadOf(services, passport, behaviour));
+  return storedDocument(services, passport.id);
+}
+
+export async function importTestIssuers(services: TestServices, countries: string[]) {
+  await services.tempFiles.willPick('list.ml', testMasterList(countries));
+  await importMasterList(services, (await pickMasterList(services))!);
+}
+
+export async function keptFilePath(services: TestServices, name: string) {
+  const query = 'SELECT path FROM chipFiles WHERE name = ?';
+  const [{ path }] = await services.database.all<{ path: string }>(query, [name]);
+  return path;
+}
