@@ -18,6 +18,7 @@ export class FakeNotifications implements NotificationScheduler {
   pendingLimit = 64;
   losesAlarmsWhenStopped = false;
   pausesUnusedApps = false;
+  installTime = Date.UTC(2027, 0, 1);
 
   permission: NotificationPermission = 'granted';
   /** What the user says when the system asks. */
@@ -81,6 +82,10 @@ export class FakeNotifications implements NotificationScheduler {
 
   async listPending() {
     return this.listed().map(({ id }) => id);
+  }
+
+  async getInstallTime() {
+    return this.installTime;
   }
 
   async getPermission() {

@@ -41,6 +41,7 @@ export const previewNotifications: NotificationScheduler = {
   pendingLimit: 64,
   losesAlarmsWhenStopped: false,
   pausesUnusedApps: false,
+  getInstallTime: async () => 0,
   async schedule(at, title, body, { link, replaces } = {}) {
     const id = replaces ?? crypto.randomUUID();
     replacePending(id, [{ id, at: at.toISOString(), title, body, link }]);

@@ -13,10 +13,10 @@ export const strings = {
   expiryBody: (span: string, date: string): string => `It expires in ${span}, on ${date}.`,
   planName: (whose: string): string => `${whose} document plan`,
   planBody: {
-    renewal: 'Time to work on its renewal.',
+    renewal: 'Time to renew it.',
     standalone: 'Time for the next step.',
   },
-  planTarget: (date: string): string => `The target date is ${date}.`,
+  planTarget: (date: string): string => `Target: ${date}.`,
   noteTitle: 'Open Stampfold to keep your reminders coming',
   noteBody: 'Your phone holds only so many at a time. Opening the app sets the next ones.',
 
@@ -41,14 +41,14 @@ export const strings = {
     },
     failed: {
       title: 'Some reminders aren’t set',
-      message: 'Your phone didn’t accept them all.',
+      message: 'They couldn’t all be scheduled.',
       action: 'Try again',
       status: 'Not all set',
     },
   },
   on: 'On',
   allSet: 'All set',
-  nextOn: (date: string): string => `Your next reminder is on ${date}.`,
+  nextOn: (date: string): string => `Next on ${date}`,
   nothingComing: 'No reminders to come',
   nothingComingMessage: 'Add a document with an expiry date, and its reminders appear here.',
   overLimit:
@@ -62,7 +62,7 @@ export const strings = {
 
   nextSummary: (date: string, days: number): string =>
     `Next on ${date}, ${countOf(days, 'day')} before`,
-  nextDetail: (days: number): string => `Next reminder, ${countOf(days, 'day')} before it expires`,
+  nextDetail: (days: number): string => `At 09:00, ${countOf(days, 'day')} before it expires`,
   silences: {
     replaced: {
       summary: 'None, as it has been replaced',
@@ -90,14 +90,15 @@ export const strings = {
       message: 'The last reminder day has passed.',
     },
   },
-  underSixMonthsOn: (date: string, isPast: boolean): string =>
-    `Under six months ${isPast ? 'since' : 'from'} ${date}`,
+  sixMonthsTitle: (isPast: boolean): string =>
+    isPast ? 'Under six months’ validity' : 'Drops under six months',
+  sixMonthsNote: (date: string, isPast: boolean): string =>
+    `${isPast ? 'Since' : 'On'} ${date}. Many countries ask for six.`,
 
   today: 'Today',
   expires: 'Expires',
   daysBefore: (days: number): string => `${countOf(days, 'day')} before`,
   underSixMonths: 'Under six months',
-  sixMonthsNote: 'Many countries ask for six months’ validity',
   stop: (label: string, date: string, isPast: boolean): string =>
     `${label}, ${date}${isPast ? ', passed' : ''}`,
 
@@ -105,9 +106,9 @@ export const strings = {
   schedule: (offsetsDays: number[]): string => `${listDays(offsetsDays)} before expiry, at 09:00.`,
   chooseTiming: 'Choose your own timing',
   scopes: {
-    global: 'The default for every document.',
-    inherited: 'This document uses the default.',
-    own: 'This document has its own timing.',
+    global: 'Your default timing.',
+    inherited: 'Using your default.',
+    own: 'This document only.',
   },
   chooseUpTo: (count: number): string => `Choose up to ${count}.`,
   other: 'Other',

@@ -1,4 +1,4 @@
-import { applicationId } from 'expo-application';
+import { applicationId, getInstallationTimeAsync } from 'expo-application';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -67,6 +67,7 @@ export function createPhoneNotifications(): NotificationScheduler {
     pendingLimit: isAndroid ? ANDROID_PENDING_LIMIT : IOS_PENDING_LIMIT,
     losesAlarmsWhenStopped: isAndroid,
     pausesUnusedApps: isAndroid && Number(Platform.Version) >= ANDROID_12,
+    getInstallTime: async () => (await getInstallationTimeAsync()).getTime(),
 
     schedule: (at, title, body, { link, replaces } = {}) =>
       Notifications.scheduleNotificationAsync({

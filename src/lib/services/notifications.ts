@@ -16,6 +16,8 @@ export interface NotificationScheduler {
   losesAlarmsWhenStopped: boolean;
   /** Whether the system silences an app that goes unopened for some months. */
   pausesUnusedApps: boolean;
+  /** When the app was installed on this phone, which is when its system settings began. */
+  getInstallTime(): Promise<number>;
 
   /** Gives the notification's id. */
   schedule(at: Date, title: string, body: string, options?: ScheduleOptions): Promise<string>;

@@ -10,33 +10,35 @@ import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
 
 import { timingQuery } from '../hooks/queries';
-import { useObstacle } from '../hooks/useObstacle';
+import { type Obstacle, useObstacle } from '../hooks/useObstacle';
 import { useSeenOnOpen } from '../hooks/useSeenOnOpen';
 import { strings } from '../strings';
 import { offsetsFor } from '../utils/expiries';
 import { type NextReminder, type Outlook, outlookFor } from '../utils/outlook';
 import { ObstacleNotice } from './ObstacleNotice';
 
-function describeNext(next: NextReminder): string {
+function describeNext(next: NextReminder, obstacle: Obstacle | null): string {
   if ('silence' in next) return strings.silences[next.silence].summary;
+  if (obstacle && obstacle !== 'undecided') return strings.obstacles[obstacle].title;
   return strings.nextSummary(formatDate(next.date), next.daysBefore);
 }
 
 function Rows({ documentId, outlook }: { documentId: string; outlook: Outlook }): ReactNode {
+  const obstacle = useObstacle();
   const sixMonths = outlook.stops.find(({ kind }) => kind === 'sixMonths');
   return (
     <View>
       <Row
         icon={icons.bell}
         title={strings.title}
-        subtitle={describeNext(outlook.next)}
+        subtitle={describeNext(outlook.next, obstacle)}
         onPress={() => router.push(`/document/${documentId}/reminders`)}
       />
       {sixMonths && (
         <Row
           icon={icons.globe}
-          title={strings.underSixMonthsOn(formatDate(sixMonths.date), sixMonths.isPast)}
-          subtitle={strings.sixMonthsNote}
+          title={strings.sixMonthsTitle(sixMonths.isPast)}
+          subtitle={strings.sixMonthsNote(formatDate(sixMonths.date), sixMonths.isPast)}
         />
       )}
     </View>
@@ -50,7 +52,7 @@ export function DocumentRemindersSection({ document }: { document: TravelDocumen
 
   return (
     <View style={styles.section}>
-      {obstacle && <ObstacleNotice obstacle={obstacle} />}
+      {obstacle === 'undecided' && <ObstacleNotice obstacle={obstacle} />}
       <Loaded query={query}>
         {({ timing, now }) => (
           <Rows

@@ -9,12 +9,14 @@ import { icons } from '@/shared/icons';
 import { REMINDERS_KEY } from '../hooks/queries';
 import { strings } from '../strings';
 
-const pauseExplained = definePreference('pauseExplained', false);
+// An install time and not a flag, which a backup would carry to a phone that still pauses the app.
+const explainedInstall = definePreference<number | null>('pauseExplainedInstall', null);
 
 const needsExplainingQuery: StoredQuery<boolean> = {
   key: [REMINDERS_KEY, 'pause'],
   load: async ({ database, notifications }) =>
-    notifications.pausesUnusedApps && !(await pauseExplained.read(database)),
+    notifications.pausesUnusedApps &&
+    (await explainedInstall.read(database)) !== (await notifications.getInstallTime()),
 };
 
 export function useNeedsPauseNotice(): boolean {
@@ -24,7 +26,9 @@ export function useNeedsPauseNotice(): boolean {
 /** Explains, once, that the system stops the reminders of an app that is seldom opened. */
 export function PauseNotice(): ReactNode {
   const open = useWrite(({ system }) => system.openSettings());
-  const dismiss = useWrite(({ database }) => pauseExplained.write(database, true));
+  const dismiss = useWrite(async ({ database, notifications }) =>
+    explainedInstall.write(database, await notifications.getInstallTime()),
+  );
 
   return (
     <Notice title={strings.pauseTitle} message={strings.pauseMessage}>

@@ -118,6 +118,17 @@ describe('Android’s pause of unused apps', () => {
 
     expect(screen.queryByText('Android pauses unused apps')).toBeNull();
   });
+
+  it('is explained again when the wallet has moved to another phone', async () => {
+    const { app } = await launchWithPassport({ pausesUnusedApps: true });
+    await tap('Got it');
+    app.unmount();
+    services.notifications.installTime = Date.UTC(2027, 0, 7);
+
+    await launchApp(services);
+
+    expect(screen.getByText('Android pauses unused apps')).toBeOnTheScreen();
+  });
 });
 
 describe('call-outs', () => {

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useIsLocked } from '@/features/lock';
 import { useStored, useWrite } from '@/lib/queries';
 
 import { markSeen } from '../services/callOutStorage';
@@ -12,11 +13,12 @@ import { callOutsQuery } from './queries';
  */
 export function useSeenOnOpen(documentId: string): void {
   const isFocused = useIsFocused();
+  const isLocked = useIsLocked();
   const { data: callOuts } = useStored(callOutsQuery);
   const { mutate: mark } = useWrite(markSeen);
   const reason = callOuts?.find((callOut) => callOut.documentId === documentId)?.reason;
 
   useEffect(() => {
-    if (isFocused && reason === 'fellDue') mark([documentId]);
-  }, [isFocused, reason, mark, documentId]);
+    if (isFocused && !isLocked && reason === 'fellDue') mark([documentId]);
+  }, [isFocused, isLocked, reason, mark, documentId]);
 }

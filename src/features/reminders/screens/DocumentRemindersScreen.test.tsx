@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { toIsoDate } from '@/shared/dates';
 import { launchApp, leaveAppFor, tap, typeInto } from '@test/app';
@@ -34,7 +35,17 @@ describe('Document Detail', () => {
   it('shows the day on which a passport drops under six months', async () => {
     await open({ url: '/document/passport' });
 
-    expect(screen.getByText('Under six months since 18 Oct 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Under six months’ validity')).toBeOnTheScreen();
+    expect(screen.getByText(/^Since 18 Oct 2026/)).toBeOnTheScreen();
+  });
+
+  it('promises no next reminder while notifications are off', async () => {
+    await open({ url: '/document/passport' });
+
+    services.notifications.permission = 'denied';
+    await leaveAppFor(services, 5000);
+
+    expect(screen.getByRole('button', { name: /^Reminders/ })).toHaveTextContent(/are off$/);
   });
 });
 
@@ -50,6 +61,14 @@ it('draws every reminder on a line to expiry, with past ones marked', async () =
     '7 days before, 10 Apr 2027',
     'Expires, 17 Apr 2027',
   ]);
+});
+
+it('says why there is no line once the document has expired', async () => {
+  await open();
+
+  await leaveAppFor(services, 101 * millisecondsInDay);
+
+  expect(screen.getByText('Its expiry date has passed.')).toBeOnTheScreen();
 });
 
 it('says so when a link names a document that is gone', async () => {

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { RouteDocument, type TravelDocument } from '@/features/documents';
 import { useProfiles } from '@/features/profiles';
 import { useStored } from '@/lib/queries';
-import { Loaded, Screen, Text } from '@/shared/components';
+import { EmptyState, Loaded, Screen, Seal, Text } from '@/shared/components';
 import { formatDate } from '@/shared/dates';
+import { icons } from '@/shared/icons';
 
 import { CalendarRow } from '../components/CalendarRow';
 import { ObstacleNotice } from '../components/ObstacleNotice';
@@ -20,7 +21,10 @@ import { type NextReminder, outlookFor } from '../utils/outlook';
 
 function headline(next: NextReminder): { title: string; message: string } {
   if ('silence' in next) return strings.silences[next.silence];
-  return { title: formatDate(next.date), message: strings.nextDetail(next.daysBefore) };
+  return {
+    title: strings.nextOn(formatDate(next.date)),
+    message: strings.nextDetail(next.daysBefore),
+  };
 }
 
 interface DocumentRemindersProps {
@@ -35,27 +39,27 @@ function DocumentReminders({ document, timing, now }: DocumentRemindersProps): R
   const { next, stops } = outlookFor(document, offsetsFor(timing, document.id), now);
   const { title, message } = headline(next);
 
+  if (stops.length === 0) {
+    const art = <Seal tone="outline" size={96} icon={icons.bell} />;
+    return <EmptyState art={art} title={title} message={message} />;
+  }
+
   return (
     <>
       <View>
         <Text strong>{documentName(document, profiles)}</Text>
-        <Text role="heading" variant={'silence' in next ? 'title' : 'figure'}>
+        <Text role="heading" variant="title">
           {title}
         </Text>
         <Text variant="label" tone="textSecondary">
           {message}
         </Text>
       </View>
-      {stops.length > 0 && (
-        <>
-          {obstacle && <ObstacleNotice obstacle={obstacle} />}
-          <Timeline stops={stops} />
-          <View>
-            <TimingSection timing={timing} documentId={document.id} />
-            <CalendarRow documentId={document.id} />
-          </View>
-        </>
-      )}
+      {obstacle && <ObstacleNotice obstacle={obstacle} />}
+      {/* Above the line, whose changing length would move the chips from under a finger. */}
+      <TimingSection timing={timing} documentId={document.id} />
+      <Timeline stops={stops} />
+      <CalendarRow documentId={document.id} />
     </>
   );
 }

@@ -159,6 +159,19 @@ describe('after a mishap', () => {
     expect(pendingDays()).toEqual(ITS_REMINDER_DAYS);
   });
 
+  it('undoes a rewording that took effect but was never recorded', async () => {
+    await sync();
+    await editDocument(services, passport.id, { type: 'visa' });
+    phone.failAfter(0, { takesEffect: true });
+    await expect(sync()).rejects.toThrow();
+    phone.recover();
+    await editDocument(services, passport.id, { type: 'passport' });
+
+    await sync();
+
+    expect(phone.pending[0].title).toBe('Your passport (Canada)');
+  });
+
   it('sets the others when the system refuses one', async () => {
     jest.spyOn(phone, 'schedule').mockRejectedValueOnce(new Error('Refused'));
 

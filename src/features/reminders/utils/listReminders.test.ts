@@ -84,7 +84,7 @@ describe('a plan’s reminder', () => {
 
     expect(reminder).toMatchObject({
       title: 'Maya’s passport (Canada)',
-      body: 'Time to work on its renewal. The target date is 1 Mar 2027.',
+      body: 'Time to renew it. Target: 1 Mar 2027.',
     });
   });
 
