@@ -1,0 +1,62 @@
+import { documentTable } from '@/features/documents/pure';
+import {
+  loadRecoveryKey,
+  makeBackup,
+  pickBackup,
+  restoreBackup,
+  unlockBackup,
+} from '@/features/backup/pure';
+import { listReferencedFiles } from '@/lib/files/sweepFiles';
+import type { Services } from '@/lib/services';
+import { addSampleFamily } from '@dev/samples/family';
+import { addSamplePlans } from '@dev/samples/plans';
+import { addSampleVisits } from '@dev/samples/visits';
+
+import { createTestServices, type TestServices } from './services';
+
+/** The sample family on Pro, with visits, plans, an attachment and a photo. */
+export async function aFullWallet() {
+  const services = await createTestServices({ pro: true });
+  const documents = await addSampleFamily(services);
+  await addSampleVisits(services, documents);
+  await addSamplePlans(services, documents);
+
+  const images = [await services.files.save(await services.random.bytes(300))];
+  await documentTable.update(services.database, documents[0].id, { images });
+  return services;
+}
+
+/** Every table's rows, and under `files` the plain bytes of each file that a row names. */
+export async function contentsOf({ database, files }: Pick<Services, 'database' | 'files'>) {
+  const contents: Record<string, unknown[]> = {};
+  const tables = await database.all<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+  );
+  for (const { name } of tables)
+    contents[name] = await database.all(`SELECT * FROM ${name} ORDER BY rowid`);
+
+  const names = await listReferencedFiles(database);
+  contents.files = await Promise.all(
+    names.map(async (name) => [name, await files.readBase64(name)]),
+  );
+  return contents;
+}
+
+export async function backUp(services: TestServices) {
+  const { unreadableFiles } = await makeBackup(services, () => undefined);
+  const [{ uri }] = services.system.sharedFiles.slice(-1);
+  return {
+    bytes: await services.tempFiles.read(uri),
+    key: await loadRecoveryKey(services),
+    unreadableFiles,
+  };
+}
+
+export async function restore(
+  services: TestServices,
+  { bytes, key }: { bytes: Uint8Array; key: string },
+) {
+  await services.tempFiles.willPick('wallet.stampfold', bytes);
+  const backup = await unlockBackup(services, (await pickBackup(services))!, key);
+  await restoreBackup(services, backup, () => undefined);
+}
