@@ -8,6 +8,7 @@ export * from './basics/ProgressBar';
 export * from './basics/Tappable';
 export * from './basics/Text';
 export * from './basics/TextButton';
+export * from './fields/ChecksField';
 export * from './fields/ChoiceField';
 export * from './fields/CountryField';
 export * from './fields/DateField';

@@ -1,3 +1,4 @@
 export * from './useCopy';
+export * from './useFormField';
 export * from './useLeaveGuard';
 export * from './useToday';

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { useWrite } from '@/lib/queries';
 import { Button, ChoiceField, TextField } from '@/shared/components';
 import { describeError } from '@/shared/errors';
+import { useFormField } from '@/shared/hooks';
 
 import { profileInputSchema } from '../schema';
 import { addProfile, editProfile } from '../services/profileStorage';
@@ -22,6 +23,8 @@ export function ProfileForm({ profile, onSaved }: ProfileFormProps): ReactNode {
     resolver: zodResolver(profileInputSchema),
     defaultValues: profile ?? { name: '', relation: 'partner' },
   });
+  const name = useFormField(control, 'name');
+  const relation = useFormField(control, 'relation');
   const save = useWrite<unknown, ProfileInput>(
     (services, input) =>
       profile ? editProfile(services, profile.id, input) : addProfile(services, input),
@@ -30,31 +33,8 @@ export function ProfileForm({ profile, onSaved }: ProfileFormProps): ReactNode {
 
   return (
     <>
-      <Controller
-        control={control}
-        name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            label={strings.name}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-            autoCapitalize="words"
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="relation"
-        render={({ field }) => (
-          <ChoiceField
-            label={strings.relation}
-            options={strings.relations}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <TextField {...name} label={strings.name} autoCapitalize="words" />
+      <ChoiceField {...relation} label={strings.relation} options={strings.relations} />
       <Button
         label={strings.save}
         isBusy={save.isPending}

@@ -1,17 +1,31 @@
 import { type ReactNode, useState } from 'react';
 
-import { documentStatus, isActive, RouteDocument, type TravelDocument } from '@/features/documents';
+import {
+  documentStatus,
+  FIELD_LABELS,
+  isActive,
+  RouteDocument,
+  type TravelDocument,
+} from '@/features/documents';
 import { useWrite } from '@/lib/queries';
-import { Button, ChoiceField, Loaded, Notice, Screen, Section, Text } from '@/shared/components';
+import {
+  Button,
+  ChecksField,
+  ChoiceField,
+  Loaded,
+  Notice,
+  Screen,
+  Section,
+  Text,
+} from '@/shared/components';
 import { describeError } from '@/shared/errors';
 import { useToday } from '@/shared/hooks';
 import { NeedsProError } from '@/features/subscription';
 
-import { FieldChips } from '../components/FieldChips';
 import { LinkSheet } from '../components/LinkSheet';
 import { LiveLinkRow } from '../components/LiveLinkRow';
 import { RecipientPreview } from '../components/RecipientPreview';
-import type { ShareDurationHours } from '../contract';
+import type { ShareableField, ShareDurationHours } from '../contract';
 import { useLiveLinks } from '../hooks/useLiveLinks';
 import { createLink } from '../services/createLink';
 import { strings } from '../strings';
@@ -63,7 +77,15 @@ function Share({ document }: { document: TravelDocument }): ReactNode {
       </Loaded>
       {canBeShared ? (
         <>
-          <FieldChips offered={filledFields(document)} chosen={fields} onChange={setFields} />
+          <ChecksField<ShareableField>
+            label={strings.fields}
+            options={Object.fromEntries(
+              filledFields(document).map((field) => [field, FIELD_LABELS[field]]),
+            )}
+            value={fields}
+            onChange={setFields}
+            error={fields.length === 0 ? strings.pickOne : undefined}
+          />
           <ChoiceField<`${ShareDurationHours}`>
             label={strings.duration}
             options={strings.durations}

@@ -60,8 +60,6 @@ const useStyles = themedStyles((colors) => ({
     minWidth: 0,
     minHeight: size.touch,
     paddingHorizontal: space.sm,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontSize: textVariants.body.fontSize,
     color: colors.text,
   },

@@ -1,0 +1,8 @@
+/* A browser's own looks for two controls, brought closer to a phone's. */
+input[role='searchbox'] {
+  outline: none;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fffbf2 !important;
+}
