@@ -1,0 +1,72 @@
+import type { TravelDocument } from '@/features/documents/pure';
+import { EES_EXEMPT_STATES, SCHENGEN_STATES } from '@/shared/countries';
+import { addMonths, addYears, type IsoDate } from '@/shared/dates';
+
+import { reasons } from '../strings';
+import type { Finding, Trip } from '../types';
+import { nameOf, needsRenewal } from './findings';
+
+const SCHENGEN_MONTHS_AFTER_LEAVING = 3;
+const SCHENGEN_OLDEST_YEARS = 10;
+const USUAL_MONTHS_LEFT = 6;
+
+/** A national of the destination, or a European who moves freely in Europe. */
+export function isCitizenOn(document: TravelDocument, destination: string): boolean {
+  const nationality = document.nationality || document.issuingCountry;
+  return (
+    nationality === destination ||
+    (EES_EXEMPT_STATES.has(nationality) && EES_EXEMPT_STATES.has(destination))
+  );
+}
+
+/** A national ID card, which within Europe is a travel document. */
+export function isEuropeanIdCard(document: TravelDocument, destination: string): boolean {
+  return (
+    document.type === 'id_card' &&
+    EES_EXEMPT_STATES.has(document.issuingCountry) &&
+    EES_EXEMPT_STATES.has(destination) &&
+    isCitizenOn(document, destination)
+  );
+}
+
+function needsDate(document: TravelDocument, reason: string): Finding {
+  return { verdict: 'look', reason, nextStep: { kind: 'edit', document } };
+}
+
+function schengenProblems(passport: TravelDocument, expiryDate: IsoDate, trip: Trip): Finding[] {
+  const name = nameOf(passport);
+  const problems: Finding[] = [];
+
+  const neededUntil = addMonths(trip.exitDate, SCHENGEN_MONTHS_AFTER_LEAVING);
+  if (expiryDate < neededUntil) {
+    problems.push(needsRenewal('stop', passport, reasons.threeMonths(name, neededUntil)));
+  }
+
+  if (passport.issueDate === null) {
+    problems.push(needsDate(passport, reasons.issueDateUnknown(name)));
+  } else if (addYears(passport.issueDate, SCHENGEN_OLDEST_YEARS) <= trip.entryDate) {
+    problems.push(needsRenewal('stop', passport, reasons.tenYears(name)));
+  }
+  return problems;
+}
+
+function visitorProblems(passport: TravelDocument, expiryDate: IsoDate, trip: Trip): Finding[] {
+  if (isCitizenOn(passport, trip.destination)) return [];
+  if (SCHENGEN_STATES.has(trip.destination)) return schengenProblems(passport, expiryDate, trip);
+  if (expiryDate >= addMonths(trip.exitDate, USUAL_MONTHS_LEFT)) return [];
+  return [needsRenewal('look', passport, reasons.sixMonths(nameOf(passport)))];
+}
+
+export function checkPassport(passport: TravelDocument, trip: Trip): Finding[] {
+  const { expiryDate } = passport;
+  const name = nameOf(passport);
+  if (expiryDate === null) return [needsDate(passport, reasons.noExpiry(name))];
+  if (expiryDate < trip.exitDate) {
+    return [needsRenewal('stop', passport, reasons.endsTooSoon(name, expiryDate))];
+  }
+
+  const problems = visitorProblems(passport, expiryDate, trip);
+  return problems.length > 0
+    ? problems
+    : [{ verdict: 'fine', reason: reasons.serves(name, expiryDate) }];
+}
