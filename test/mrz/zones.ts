@@ -27,7 +27,8 @@ function digitFor(text: string) {
 }
 
 const checked = (text: string) => text + digitFor(text);
-const pad = (text: string, length: number) => text.replace(/ /g, '<').padEnd(length, '<');
+const pad = (text: string, length: number) =>
+  text.replace(/ /g, '<').padEnd(length, '<').slice(0, length);
 const sixDigits = (date: string) => date.slice(2).replace(/-/g, '');
 
 /** The lines of a valid zone, laid out as in ICAO Doc 9303. */

@@ -4,20 +4,21 @@ import { costOverFrames, remembered } from './ranking';
 /** No line of a zone comes near this length, even with noise around it. */
 export const MAX_LINE_LENGTH = 80;
 
-const DROPPED_CHARACTER = 6.5;
-const DROPPED_FILLER = 5;
+const DROPPED_CHARACTER = 4.5;
 const EXTRA_CHARACTER = 6;
 const EXTRA_LOWER_CASE = 3.5;
 const EXTRA_SPECK = 2;
 // An OCR often reads one character as two that look alike: G6, 5S, and above all <K.
 const ECHO = 1;
 const FILLER_ECHOES: Record<string, number> = { K: 1.8, X: 1.8, '<': COST.close };
-const MAX_EXTRA_CHARACTERS = 8;
+// How far insertions and drops may move a character from its place in a line.
+const MAX_SHIFT = 6;
+const OUT_OF_REACH = Infinity;
 // Past this cost a frame is garbled, and says nothing for one candidate over another.
 const GARBLED = 16;
 
 // Reused by every call, since one reading aligns hundreds of short texts.
-const STRIDE = MAX_LINE_LENGTH + 1;
+const STRIDE = MAX_LINE_LENGTH + 2;
 const table = new Float64Array(STRIDE * STRIDE);
 const extraCosts = new Float64Array(STRIDE);
 const extraCostsAfterFiller = new Float64Array(STRIDE);
@@ -55,8 +56,11 @@ function extraCostsAfter(symbol: string): Float64Array {
   return symbol === '<' ? extraCostsAfterFiller : extraCosts;
 }
 
-/** Edit distance: each cell is the cost of seeing that much of `seen` for that much of `pattern`. */
-function fillTable(pattern: string, seen: string): void {
+/**
+ * Edit distance: each cell is the cost of seeing that much of `seen` for that much of `pattern`.
+ * Cells more than `maxShift` off the diagonal are skipped.
+ */
+function fillTable(pattern: string, seen: string, maxShift: number = MAX_LINE_LENGTH): void {
   fillExtraCosts(seen);
   for (let column = 0; column < seen.length; column += 1) {
     table[column + 1] = table[column] + extraCosts[column];
@@ -64,13 +68,15 @@ function fillTable(pattern: string, seen: string): void {
   for (let row = 0; row < pattern.length; row += 1) {
     const swaps = swapCosts(pattern[row]);
     const extras = extraCostsAfter(pattern[row]);
-    const drop = pattern[row] === '<' ? DROPPED_FILLER : DROPPED_CHARACTER;
     const above = row * STRIDE;
     const here = above + STRIDE;
-    table[here] = table[above] + drop;
-    for (let column = 0; column < seen.length; column += 1) {
+    const first = Math.max(0, Math.min(row + 1, seen.length) - maxShift - 1);
+    const last = Math.min(row + 1 + maxShift, seen.length);
+    table[here + first] = first === 0 ? table[above] + DROPPED_CHARACTER : OUT_OF_REACH;
+    table[here + last + 1] = OUT_OF_REACH;
+    for (let column = first; column < last; column += 1) {
       const swapped = table[above + column] + swaps[seen.charCodeAt(column)];
-      const dropped = table[above + column + 1] + drop;
+      const dropped = table[above + column + 1] + DROPPED_CHARACTER;
       const inserted = table[here + column] + extras[column];
       const lesser = swapped < dropped ? swapped : dropped;
       table[here + column + 1] = lesser < inserted ? lesser : inserted;
@@ -90,17 +96,18 @@ export function voteCost(text: string, seen: string[]): number {
   return costOverFrames(seen, (one) => Math.min(GARBLED, misreadCost(text, one)));
 }
 
-/** Where in `seen` the pattern best ends, if leaving the rest from `end` on costs `restCosts[end]`. */
+/** Where in `seen` the pattern best ends, if leaving the rest from `end` on costs `restCost(end)`. */
 export function matchStart(
   pattern: string,
   seen: string,
-  restCosts?: number[],
+  restCost?: (end: number) => number,
 ): { cost: number; end: number } {
-  const reach = Math.min(seen.length, pattern.length + MAX_EXTRA_CHARACTERS);
-  fillTable(pattern, seen.slice(0, reach));
+  const reach = Math.min(seen.length, pattern.length + MAX_SHIFT);
+  fillTable(pattern, seen.slice(0, reach), MAX_SHIFT);
   const best = { cost: Infinity, end: 0 };
-  for (let end = 0; end <= reach; end += 1) {
-    const cost = table[pattern.length * STRIDE + end] + (restCosts?.[end] ?? 0);
+  const earliest = Math.max(0, Math.min(pattern.length, reach) - MAX_SHIFT);
+  for (let end = earliest; end <= reach; end += 1) {
+    const cost = table[pattern.length * STRIDE + end] + (restCost?.(end) ?? 0);
     if (cost >= best.cost) continue;
     best.cost = cost;
     best.end = end;

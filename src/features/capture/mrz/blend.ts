@@ -13,7 +13,7 @@ export function toColumns(pattern: string, texts: string[]): string[][] {
 
 function optionsAt(symbol: string, column: string[]): Ranked<string>[] {
   if (column.length === 0) return [{ value: likeliestCharacter(symbol, '<'), cost: 0 }];
-  const readings = column.flatMap((seen) => readingsOf(symbol, seen));
+  const readings = [...new Set(column)].flatMap((seen) => readingsOf(symbol, seen));
   return rank(readings, (character) =>
     costOverFrames(column, (seen) => swapCosts(character)[seen.charCodeAt(0)]),
   );

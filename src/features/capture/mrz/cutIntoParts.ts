@@ -10,9 +10,9 @@ import {
   PATTERNS,
 } from './layouts';
 import { likeliestCharacter } from './lookAlikes';
+import { rank, sum } from './ranking';
 import { COUNTRY_CODES } from './readCodes';
 import type { Sightings } from './types';
-import { rank, sum } from './ranking';
 
 const NO_KNOWN_COUNTRY = 7;
 const ZONE_CHARACTERS = /^[A-Z0-9<]+$/;

@@ -1,10 +1,10 @@
-import { MAX_LINE_LENGTH, matchStart } from './align';
-import { cleanLine, looksLikeZone, ZONE_WIDTHS } from './cleanLine';
+import { matchStart } from './align';
 import { DATES_LINE, type LineLayout, patternOf, THREE_LINES, TWO_LINES } from './layouts';
+import { type Candidate, candidatesIn, widthGap } from './lineCandidates';
 import { rank, type Ranked, sum } from './ranking';
 
-const MIN_LINE_LENGTH = 12;
-const MAX_PIECES = 8;
+const OPENING_LENGTH = 12;
+const MAX_WIDTH_GAP = 4;
 const MAX_ROWS_AWAY = 3;
 const MIN_DATE_DIGITS = 8;
 const MAX_DATES_LINE_COST = 36;
@@ -15,13 +15,6 @@ const COST_PER_MISSING_CHARACTER = 0.4;
 const COST_PER_FOREIGN_CHARACTER = 2;
 const COST_PER_ROW_AWAY = 1;
 const COST_OF_LOOKING_PRINTED = 14;
-
-/** One row of the frame, or several that the OCR may have split a line into. */
-interface Candidate {
-  text: string;
-  rows: number[];
-  isZoneLike: boolean;
-}
 
 /** A frame's best candidate for a line, if it has one. */
 type Match = Ranked<Candidate> | undefined;
@@ -34,38 +27,13 @@ export interface FoundLines {
   printed: string[][];
 }
 
-function widthGap(text: string, widths: number[]): number {
-  return Math.min(...widths.map((width) => Math.abs(text.length - width)));
-}
-
-function join(pieces: Candidate[]): Candidate {
-  const text = pieces.map((piece) => piece.text).join('');
-  return { text, rows: pieces.flatMap((piece) => piece.rows), isZoneLike: true };
-}
-
-function candidatesIn(frame: string[]): Candidate[] {
-  const rows = frame
-    .map((row, index) => ({ text: cleanLine(row), rows: [index], isZoneLike: looksLikeZone(row) }))
-    .filter(({ text }) => text !== '');
-  const pieces = rows.filter((row) => row.isZoneLike).slice(-MAX_PIECES);
-  const pairs = pieces.flatMap((first) =>
-    pieces.filter((second) => second !== first).map((second) => [first, second]),
+/** A quick test before aligning. It counts the letters most often read for digits too. */
+function mayHoldDates({ text, isZoneLike }: Candidate): boolean {
+  return (
+    (isZoneLike || widthGap(text) <= MAX_WIDTH_GAP) &&
+    /\d/.test(text) &&
+    text.replace(/[^\dOISBZ]/g, '').length >= MIN_DATE_DIGITS
   );
-  const runs = rows
-    .flatMap((_, index) => [rows.slice(index, index + 2), rows.slice(index, index + 3)])
-    .filter((run) => run.every((row) => row.isZoneLike || !frame[row.rows[0]].includes(' ')));
-  const joined = [...runs, ...pairs]
-    .map(join)
-    .filter(({ text }) => widthGap(text, ZONE_WIDTHS) <= 1);
-  return [
-    ...rows,
-    ...joined.filter(({ text }) => looksLikeZone(text) && !/[a-z]{3}/.test(text)),
-  ].filter(({ text }) => text.length >= MIN_LINE_LENGTH && text.length <= MAX_LINE_LENGTH);
-}
-
-/** Digits, and the letters most often read for them. */
-function countDigits(text: string): number {
-  return text.replace(/[^\dOISBZ]/g, '').length;
 }
 
 function lineCost(candidate: Candidate, layout: LineLayout[], index: number): number {
@@ -78,7 +46,7 @@ function lineCost(candidate: Candidate, layout: LineLayout[], index: number): nu
   if (index === DATES_LINE) return shapeCost;
 
   // These patterns are so loose that ordinary print fits them too.
-  const opening = text.slice(0, MIN_LINE_LENGTH);
+  const opening = text.slice(0, OPENING_LENGTH);
   const foreign = opening.replace(layout[index].rest === 'name' ? /[A-Z<]/g : /[A-Z0-9<]/g, '');
   const isOtherLine = layout[index].rest === 'name' ? /^<<<|\d{4}/.test(opening) : !/\d/.test(text);
   return (
@@ -91,9 +59,7 @@ function lineCost(candidate: Candidate, layout: LineLayout[], index: number): nu
 /** The date, sex, date run makes this line the surest to find. */
 function findDatesLine(candidates: Candidate[], layout: LineLayout[]): Match {
   const shortest = patternOf(layout[DATES_LINE]).length - 2;
-  const possible = candidates.filter(
-    ({ text }) => text.length >= shortest && countDigits(text) >= MIN_DATE_DIGITS,
-  );
+  const possible = candidates.filter((one) => one.text.length >= shortest && mayHoldDates(one));
   return rank(possible, (one) => lineCost(one, layout, DATES_LINE)).find(
     ({ cost }) => cost < MAX_DATES_LINE_COST,
   );

@@ -4,6 +4,7 @@ import type { TextLine } from '@/lib/services/textRecognizer';
 import { looksLikeZone } from './cleanLine';
 
 const MIN_ZONE_ROW_LENGTH = 20;
+const MAX_NARROW_PIECE_LENGTH = 3;
 
 export function middleOf({ left, top, width, height }: Box): { x: number; y: number } {
   return { x: left + width / 2, y: top + height / 2 };
@@ -30,7 +31,14 @@ export function withMargin(
   return { left, top, width: right - left, height: bottom - top };
 }
 
-function continues(first: Box, second: Box): boolean {
+/** ML Kit also reads text that runs up or down the image. */
+export function isSideways({ text, box }: TextLine): boolean {
+  return text.length > MAX_NARROW_PIECE_LENGTH && box.height > box.width;
+}
+
+function continues(before: TextLine, after: TextLine): boolean {
+  if (isSideways(before) || isSideways(after)) return false;
+  const [first, second] = [before.box, after.box];
   const height = Math.min(first.height, second.height);
   const isLevel = Math.abs(middleOf(first).y - middleOf(second).y) < height / 2;
   return isLevel && second.left > first.left + first.width - height;
@@ -40,7 +48,7 @@ function continues(first: Box, second: Box): boolean {
 export function toRows(lines: TextLine[]): TextLine[] {
   const rows: TextLine[][] = [];
   for (const line of [...lines].sort((a, b) => a.box.left - b.box.left)) {
-    const row = rows.find((pieces) => continues(pieces[pieces.length - 1].box, line.box));
+    const row = rows.find((pieces) => continues(pieces[pieces.length - 1], line));
     if (row) row.push(line);
     else rows.push([line]);
   }
@@ -52,10 +60,12 @@ export function toRows(lines: TextLine[]): TextLine[] {
     .sort((a, b) => middleOf(a.box).y - middleOf(b.box).y);
 }
 
-/** The box around the rows that look like a zone's, whether or not they can be read. */
+/** Whether the row looks like a zone's, whether or not it can be read. */
+export function isZoneRow({ text }: TextLine): boolean {
+  return text.length >= MIN_ZONE_ROW_LENGTH && looksLikeZone(text);
+}
+
 export function findZoneBox(rows: TextLine[]): Box | null {
-  const zoneRows = rows.filter(
-    ({ text }) => text.length >= MIN_ZONE_ROW_LENGTH && looksLikeZone(text),
-  );
+  const zoneRows = rows.filter(isZoneRow);
   return zoneRows.length > 0 ? boxAround(zoneRows.map(({ box }) => box)) : null;
 }

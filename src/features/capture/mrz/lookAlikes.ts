@@ -21,34 +21,55 @@ const PATTERN_SYMBOLS: Record<string, string> = {
   t: 'PVIACR',
 };
 
-/** Each entry is a printed character, then what an OCR takes it for. */
-const MISREADINGS: [cost: number, entries: string][] = [
-  [COST.twin, 'O0 0O I1 1I 1l S$ Q@'],
-  [
-    COST.close,
-    '<KLSCXcesxk 0DQ@ 1|]![ 2Z 5S$ 7T/ 8B 9O B8 Ce DO0 G6 ITl|]![ J5) L1 MN OQD@ QO0 S5 T7 VY Z2',
-  ],
-  [
-    COST.loose,
-    '<ER56&( 0CU689 1TL47 27? 358S 4A6SLahs 536 6G5EOB48be 71Z2 83S06 9gS50I A4R B3ESR CGO( EFC FEP ' +
-      'GC0 HMNW4 ILE JI1US49/ KXR LIE MHW NMH OCU PFR Qa RPABK S839 TI1 UVJ0 VWU WHMNV XK YV Z7',
-  ],
-];
+const LIKENESSES = ['twin', 'close', 'loose'] as const;
+
+/** What an OCR takes each printed character for. */
+const MISREADINGS: Record<string, { twin?: string; close?: string; loose?: string }> = {
+  '<': { close: 'KLSCXcesxk', loose: 'ER56&(' },
+  0: { twin: 'O', close: 'DQ@', loose: 'CU689' },
+  1: { twin: 'l', close: '|]![', loose: 'TL47' },
+  2: { close: 'Z', loose: '7?' },
+  3: { loose: '58S' },
+  4: { loose: 'A6SLahs' },
+  5: { close: 'S$', loose: '36' },
+  6: { loose: 'G5EOB48be' },
+  7: { close: 'T/', loose: '1Z2' },
+  8: { close: 'B', loose: '3S06' },
+  9: { close: 'O', loose: 'gS50I' },
+  A: { loose: '4R' },
+  B: { close: '8', loose: '3ESR' },
+  C: { close: 'e', loose: 'GO(' },
+  D: { close: 'O0' },
+  E: { loose: 'FC' },
+  F: { loose: 'EP' },
+  G: { close: '6', loose: 'C0' },
+  H: { loose: 'MNW4' },
+  I: { twin: '1', close: 'TLl|]![', loose: 'E' },
+  J: { close: '5)', loose: 'I1US49/' },
+  K: { loose: 'XR' },
+  L: { close: '1', loose: 'IE' },
+  M: { close: 'N', loose: 'HWR' },
+  N: { loose: 'MH' },
+  O: { twin: '0', close: 'QD@', loose: 'CU' },
+  P: { loose: 'FR' },
+  Q: { twin: '@', close: 'O0', loose: 'a' },
+  R: { loose: 'PABK' },
+  S: { twin: '$', close: '5', loose: '839' },
+  T: { close: '7', loose: 'I1' },
+  U: { loose: 'VJ0' },
+  V: { close: 'Y', loose: 'WU' },
+  W: { loose: 'HMNV' },
+  X: { loose: 'K' },
+  Y: { loose: 'V' },
+  Z: { close: '2', loose: '7' },
+};
 
 const ASCII = Array.from({ length: 128 }, (_, code) => String.fromCharCode(code));
 
-const listedCosts = new Map(
-  MISREADINGS.flatMap(([cost, entries]) =>
-    entries
-      .split(' ')
-      .flatMap(([printed, ...misread]) => misread.map((seen) => [printed + seen, cost] as const)),
-  ),
-);
-
 function costOfSeeing(printed: string, seen: string): number {
   if (printed === seen) return 0;
-  const listed = listedCosts.get(printed + seen);
-  if (listed !== undefined) return listed;
+  const likeness = LIKENESSES.find((one) => MISREADINGS[printed]?.[one]?.includes(seen));
+  if (likeness) return COST[likeness];
   if (ALPHABET.includes(seen)) return COST.unrelated;
   if (seen === seen.toUpperCase()) return COST.smudge;
   return Math.min(COST.smudge, COST.lowerCase + costOfSeeing(printed, seen.toUpperCase()));

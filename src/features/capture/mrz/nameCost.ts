@@ -3,11 +3,11 @@ import { distance } from 'fastest-levenshtein';
 import { matchStart } from './align';
 import type { PaddedName } from './padding';
 import type { PrintedWords } from './printedZone';
-import { costOverFrames, rank, remembered, sum } from './ranking';
+import { costOverFrames, frameWeight, rank, remembered, sum, SURE_LEAD } from './ranking';
 
 const PRINTED_WORD = 2;
 const UNPRINTED_WORD = 2;
-const CONSONANT_PAIR = 0.7;
+const CONSONANT_PAIR = 1.2;
 const UNPRINTED_LETTER = 1.5;
 const MISPRINTED_LETTER = 4;
 const TRANSLITERATION = 2;
@@ -30,9 +30,10 @@ export function costInFrame(
   name: string,
   { text, paddingCosts, hasRightLength }: PaddedName,
 ): number {
-  const { cost, end } = matchStart(name, text, paddingCosts);
   // In a field of the right length, an insertion needs a drop to make up for it.
-  return cost + (hasRightLength && end !== name.length ? SHIFT : 0);
+  const shiftCost = hasRightLength ? SHIFT : 0;
+  return matchStart(name, text, (end) => paddingCosts[end] + (end === name.length ? 0 : shiftCost))
+    .cost;
 }
 
 /** An OCR drops accents from the print, so the zone's MUELLER may stand there as MULLER. */
@@ -72,8 +73,10 @@ export function nameCosts(
   printed: PrintedWords,
 ): (name: string) => number {
   const costOfWord = remembered((word) => wordCost(word, printed));
+  // Some holders have no given names, but it takes frames that agree to believe it.
+  const noSeparatorCost = frames.length > 1 && guesses.length === 1 ? 0 : NO_SEPARATOR;
   const priorCost = (name: string): number =>
-    sum(wordsOf(name), costOfWord) + (name.includes('<<') ? 0 : NO_SEPARATOR);
+    sum(wordsOf(name), costOfWord) + (name.includes('<<') ? 0 : noSeparatorCost);
 
   const [typical] = rank(
     guesses,
@@ -81,11 +84,20 @@ export function nameCosts(
   );
   const says = frames.map((frame) => 1 / (HALF_SAY + costInFrame(typical.value, frame)));
   const averageSay = sum(says, (say) => say) / says.length;
-  const voters = frames.map((frame, index) => ({ frame, weight: says[index] / averageSay }));
+  const voters = frames.map((frame, index) => ({
+    frame,
+    weight: (says[index] / averageSay) * frameWeight(frames.length),
+  }));
 
-  return remembered(
-    (name) =>
-      priorCost(name) +
-      costOverFrames(voters, ({ frame, weight }) => weight * costInFrame(name, frame)),
-  );
+  let leastCost = Infinity;
+  return remembered((name) => {
+    let cost = priorCost(name);
+    for (const { frame, weight } of voters) {
+      // Most edits are hopeless, which the first frame is enough to show.
+      if (cost > leastCost + SURE_LEAD) return Infinity;
+      cost += weight * costInFrame(name, frame);
+    }
+    leastCost = Math.min(leastCost, cost);
+    return cost;
+  });
 }

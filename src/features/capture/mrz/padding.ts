@@ -7,8 +7,13 @@ const VOWEL_WEIGHT = 6;
 // Once an OCR has lost its way in a run of fillers, it writes almost anything but these.
 const UNLIKE_A_FILLER = 'ABDFGHIJMNOPQRTUVWYZ01imnoruvw';
 
-/** Three fillers or a letter three times; a filler with no vowel near; or letters that no name has in a row. */
-const PADDING_SIGN = /([<KLSCE])\1\1|<(?!.{0,4}E)|[^A-Z]{4}|(?<=[KLSCX]{2})[KLSCX<]{3}/;
+const PADDING_SIGNS = [
+  /([<KLSCE])\1\1/, // one character three times
+  /<(?!.{0,4}E)/, // a filler with no vowel after it
+  /[^A-Z]{4}/, // no capital for a while
+  /(?<=[KLSCX]{2})[KLSCX<]{3}/, // more consonants in a row than a name has
+  /(?<=^.)[^<]{6,}$/, // nothing but look-alikes to the end
+];
 
 /** One frame's name field, and where its padding may start. */
 export interface PaddedName {
@@ -35,8 +40,9 @@ function endOfLetters(text: string): number {
 
 function startOfNoisyPadding(text: string): number {
   const lettersEnd = endOfLetters(text);
-  const sign = text.slice(lettersEnd).search(PADDING_SIGN);
-  return sign < 0 ? text.length : lettersEnd + sign;
+  const rest = text.slice(lettersEnd);
+  const starts = PADDING_SIGNS.map((sign) => rest.search(sign)).filter((start) => start >= 0);
+  return lettersEnd + Math.min(rest.length, ...starts);
 }
 
 /** In a flawless field only fillers are padding. */

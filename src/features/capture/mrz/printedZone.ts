@@ -61,7 +61,9 @@ function datesIn(text: string): IsoDate[][] {
 
 export function readPrintedZone(frames: string[][]): PrintedZone {
   // A stray piece of the zone must not bear witness to itself.
-  const texts = frames.map((rows) => rows.filter((row) => !/[<«‹]/.test(row)).join('\n'));
+  const texts = frames.map((rows) =>
+    rows.filter((row) => !/[A-Z0-9<«][<«‹]|[<«‹][A-Z]/.test(row)).join('\n'),
+  );
   const words = new Map<string, number>();
   for (const word of texts.flatMap((text) => [...new Set(wordsIn(text))])) {
     words.set(word, (words.get(word) ?? 0) + 1);

@@ -20,9 +20,14 @@ export function rank<Value>(
     .sort((a, b) => a.cost - b.cost);
 }
 
-/** What the frames hold against a candidate. An OCR repeats its mistakes, so four count as two. */
+/** An OCR repeats its mistakes, so four frames count only as much as two independent ones. */
+export function frameWeight(frameCount: number): number {
+  return 1 / Math.sqrt(frameCount);
+}
+
+/** What the frames together hold against a candidate. */
 export function costOverFrames<Frame>(frames: Frame[], costIn: (frame: Frame) => number): number {
-  return frames.length === 0 ? 0 : sum(frames, costIn) / Math.sqrt(frames.length);
+  return frames.length === 0 ? 0 : sum(frames, costIn) * frameWeight(frames.length);
 }
 
 /** How far the winner is ahead of the best candidate that means something else. */

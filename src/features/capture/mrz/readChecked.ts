@@ -2,11 +2,11 @@ import { fitToPattern, misreadCost, voteCost } from './align';
 import { blend, toColumns, wasSeen } from './blend';
 import { checkDigit } from './checkDigit';
 import { COST } from './lookAlikes';
-import type { Part, Sightings } from './types';
 import { leadOf, rank, type Ranked, sum, SURE_LEAD } from './ranking';
+import type { Part, Sightings } from './types';
 
 const FAILED_CHECK = 10;
-const FAILED_COMPOSITE = 5;
+const FAILED_COMPOSITE = 7;
 const LEAD_PER_CORRECTION = 0.5;
 const GUESS = 1;
 const CLEAR_LEAD = 6;
@@ -61,12 +61,20 @@ function isUnrivalled(
   );
 }
 
+/** The more witnesses agree on the vote, the less an unsupported guess may differ from it. */
+function maxGuessCost(voted: string, { seen, isClean }: Sightings, printed: string[]): number {
+  if (isClean) return 0;
+  if (seen.some((one) => one !== voted)) return Infinity;
+  return printed.includes(valueOf(voted)) ? 3 * COST.twin : COST.close;
+}
+
 /**
  * Reads the number or a date. A guess is a text that neither a frame nor the print shows. One
  * look-alike swap "mends" about a third of truly wrong check digits, so a guess stays failed unless
- * the composite check bears it out and refutes the vote. In a clean zone no other guess is made.
+ * the composite check bears it out and refutes the vote.
  */
-export function readChecked({ seen, isClean }: Sightings, field: CheckedField): Part {
+export function readChecked(sightings: Sightings, field: CheckedField): Part {
+  const { seen, isClean } = sightings;
   const { pattern, printed, holds } = field;
   if (seen.length === 0) return { text: '<'.repeat(pattern.length), verdict: 'unsure' };
   const columns = toColumns(pattern, seen);
@@ -88,8 +96,9 @@ export function readChecked({ seen, isClean }: Sightings, field: CheckedField): 
     ...fitted,
     ...fromPrint,
   ];
+  const guessLimit = maxGuessCost(voted, sightings, printed);
   const ranking = rank(
-    isClean ? candidates.filter(isSupported) : candidates,
+    candidates.filter((text) => isSupported(text) || misreadCost(text, voted) <= guessLimit),
     (text) =>
       voteCost(text, seen) +
       field.priorCost(valueOf(text)) +
@@ -102,7 +111,9 @@ export function readChecked({ seen, isClean }: Sightings, field: CheckedField): 
   if (!holds(text) || (!isSupported(text) && !holds(voted))) {
     return { text: valueOf(text) + voted.slice(-1), verdict: 'failed' };
   }
+  const overrulesSoundVote = holds(voted) && valueOf(text) !== valueOf(voted);
   const isSure =
+    !overrulesSoundVote &&
     isSupported(text) &&
     isWellSeen(text, seen, printed) &&
     isUnrivalled(ranking, seen, (rival) => isGuess(text) || (holds(rival) && !isGuess(rival)));

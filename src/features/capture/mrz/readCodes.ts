@@ -6,8 +6,8 @@ import { blend, toColumns } from './blend';
 import { COUNTRY, PATTERNS } from './layouts';
 import { COST } from './lookAlikes';
 import type { PrintedZone } from './printedZone';
-import type { Part, Sightings } from './types';
 import { leadOf, rank, SURE_LEAD } from './ranking';
+import type { Part, Sightings } from './types';
 
 /** As zones write them: Germany is D, and its permits have their own code for Kosovo. */
 export const COUNTRY_CODES = new Set([...COUNTRIES.map(({ code }) => code), 'D<<', 'XXK']);
@@ -19,6 +19,7 @@ const VISA_CODES = ['V<', 'VC', 'VD', 'VN'];
 const COUNTRY_BLENDS = 16;
 const UNLISTED_CODE = 5;
 const UNLISTED_COUNTRY = 14;
+const UNLISTED_COUNTRY_READ_CLEANLY = 9;
 const WRONG_SIZE_FOR_CODE = 8;
 const NOT_PRINTED = 4;
 
@@ -52,6 +53,7 @@ export function readDocumentCode(sightings: Sightings, width: number): Part {
   };
   const priorCost = (code: string): number =>
     (listed.includes(code) ? 0 : UNLISTED_CODE) + (suitsWidth(code) ? 0 : WRONG_SIZE_FOR_CODE);
+  // Issuers choose the second character freely, so a clean one is not bent towards a listed code.
   const isPlain = sightings.isClean && /^[PV][A-Z<]$|^[IAC][ACDOP<]$/.test(sightings.seen[0]);
   return choose(sightings, isPlain ? asSeen : [...listed, ...asSeen], priorCost, documentType);
 }
@@ -62,7 +64,8 @@ export function readCountry(sightings: Sightings, printed: PrintedZone): Part {
   const near = blend(COUNTRY, toColumns(COUNTRY, sightings.seen), COUNTRY_BLENDS);
   const known = [...near, ...printed.words.keys()].filter((code) => COUNTRY_CODES.has(code));
   const part = choose(sightings, [...known, ...asSeen], (code) => {
-    if (!COUNTRY_CODES.has(code)) return sightings.isClean ? 9 : UNLISTED_COUNTRY;
+    if (!COUNTRY_CODES.has(code))
+      return sightings.isClean ? UNLISTED_COUNTRY_READ_CLEANLY : UNLISTED_COUNTRY;
     return printed.words.has(code === 'D<<' ? 'DEU' : code) ? 0 : NOT_PRINTED;
   });
   return COUNTRY_CODES.has(part.text) ? part : { ...part, verdict: 'unsure' };

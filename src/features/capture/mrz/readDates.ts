@@ -42,6 +42,15 @@ function readDate(
   printedDates: IsoDate[],
   isPlausible: (value: string) => boolean,
 ): Part {
+  // No two digits weigh the same, so a date that all frames show and that checks out has no rival.
+  const [first = ''] = sightings.seen;
+  const isUnanimous =
+    (sightings.isClean || sightings.seen.length > 1) &&
+    sightings.seen.every((one) => one === first);
+  if (isUnanimous && /^\d{7}$/.test(first) && checkHolds(first) && isPlausible(first)) {
+    return { text: first, verdict: 'sure' };
+  }
+
   const printed = printedDates
     .map((date) => date.slice(2).replace(/-/g, ''))
     .filter((value) =>

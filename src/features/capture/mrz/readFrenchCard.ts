@@ -1,7 +1,7 @@
 import { MAX_LINE_LENGTH, misreadCost } from './align';
+import { blend, toColumns } from './blend';
 import { checkHolds } from './checkDigit';
 import { cleanLine, looksLikeZone } from './cleanLine';
-import { blend, toColumns } from './blend';
 import type { Part, Verdict, Zone } from './types';
 
 // Surname and issuing office; then number, given names, birth date, sex and a check of both lines.

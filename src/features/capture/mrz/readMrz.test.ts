@@ -97,6 +97,12 @@ describe('names', () => {
     expect(read(frame)).toMatchObject({ fields: { surname: 'MUELLER' }, isSettled: true });
   });
 
+  it('are not split when every frame shows a surname alone', () => {
+    const frame = [linesOf('name-no-separator')[0], DATA_LINE.replace('<<<<', '<<c<')];
+
+    expect(read(frame, frame).fields.givenNames).toBe('');
+  });
+
   it('are unsure when two frames disagree', () => {
     expect(read([NAME_LINE, DATA_LINE], misread('IONA', 'IOMA')).unsureFields).toEqual([
       'givenNames',
@@ -129,6 +135,14 @@ describe('the number', () => {
     const frame = ['No. AB2733338', ...misread('MRV-B', 'AB2733338', 'A82733338')];
 
     expect(read(frame)).toMatchObject({ fields: { number: 'AB2733338' }, failedFields: [] });
+  });
+
+  it('is unsure when a noisy frame starts it with 00, which weighs the same as OO', () => {
+    const frame = misread('TD3', 'OO7042831', '007042831').map((line) =>
+      line.replace('Y<<<<', 'Y<<<c'),
+    );
+
+    expect(read(frame, frame).unsureFields).toContain('number');
   });
 
   it('is unsure when frames differ by G and 6, which the check digit cannot tell apart', () => {

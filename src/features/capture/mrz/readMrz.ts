@@ -17,7 +17,6 @@ export type { MrzFormat, MrzReading } from './types';
 export const MAX_FRAMES = 8;
 const MAX_ROWS = 80;
 const MAX_ROW_LENGTH = 160;
-const MIN_SURE_PARTS = 2;
 const MIN_SIGNS = 5;
 
 function withinLimits(frames: string[][]): string[][] {
@@ -48,7 +47,10 @@ function isConvincing(zone: Zone): boolean {
     ({ verdict }) => verdict === 'sure',
   );
   const holdingChecks = checked.filter(({ text }) => /[^0<]/.test(text) && checkHolds(text));
-  return sureParts.length >= MIN_SURE_PARTS && sureParts.length + holdingChecks.length >= MIN_SIGNS;
+  const datesHold = [zone.birth, zone.expiry].every((date) => holdingChecks.includes(date));
+  const hasDate = datesHold || sureParts.includes(zone.birth) || sureParts.includes(zone.expiry);
+  const hasCountry = sureParts.includes(zone.nationality) || sureParts.includes(zone.issuer);
+  return hasDate && hasCountry && sureParts.length + holdingChecks.length >= MIN_SIGNS;
 }
 
 /**

@@ -3,16 +3,15 @@ import { costInFrame, isPrinted, nameCosts, wordsOf } from './nameCost';
 import { editsFromFrame, editsFromPrint, fillerEdits, gapEdits } from './nameEdits';
 import { findPadding, type PaddedName } from './padding';
 import type { PrintedWords } from './printedZone';
-import type { Part, Sightings } from './types';
 import { leadOf, rank, type Ranked } from './ranking';
+import type { Part, Sightings } from './types';
 
 const MAX_EDITS = 8;
 const CLEAR_FRAME = 3;
-const FLAWLESS = /^([A-Z]+(<[A-Z]+)*)?(<(<[A-Z]+)+)?<*$/;
+const WELL_FORMED = /^([A-Z]+(<[A-Z]+)*)?(<(<[A-Z]+)+)?<*$/;
 const ENDS_LIKE_PADDING = /[KLSC]{4}$|[A-Z]<K{2,}<*$/;
-const SURE_LEAD_IF_UNPRINTED = 2;
-// The print is a witness of its own, so a name that it shows need not lead by as much.
-const SURE_LEAD_IF_PRINTED = 1.5;
+// Less than other fields need, since each word must have a second witness as well.
+const SURE_NAME_LEAD = 2;
 const UNREAD: Part = { text: '', verdict: 'unsure' };
 
 /** Words parted by single fillers, with at most one double filler and no padding. */
@@ -21,6 +20,13 @@ function tidy(name: string, length: number): string {
   return `${surname.replace(/^</, '')}<<${givenNames.join('<')}`
     .slice(0, length)
     .replace(/<+$/, '');
+}
+
+/** Where the OCR has read every other filler right, a K is a K, unless the print lacks just that word. */
+function looksFlawless(text: string, printed: PrintedWords): boolean {
+  const wholeWords = text.match(/[A-Z]{2,}(?=<)/g) ?? [];
+  const isPartlyPrinted = new Set(wholeWords.map((word) => isPrinted(word, printed))).size > 1;
+  return WELL_FORMED.test(text) && !ENDS_LIKE_PADDING.test(text) && !isPartlyPrinted;
 }
 
 /** A frame's text in letters and fillers, cut where its padding may start and where it must. */
@@ -32,12 +38,13 @@ function guessesFrom({ text, paddingStart, paddingCosts }: PaddedName): string[]
 /** An OCR may run two printed words together; the zone shows where they part. */
 function withRunsParted(printed: PrintedWords, guesses: string[]): PrintedWords {
   const parted = new Map(printed);
-  for (const words of guesses.map(wordsOf)) {
-    words.slice(1).forEach((second, index) => {
-      const times = printed.get(words[index] + second);
-      if (times) parted.set(words[index], times).set(second, times);
-    });
-  }
+  const pairs = guesses.flatMap((guess) => [...guess.matchAll(/([A-Z]{2,})<(?=([A-Z]+))/g)]);
+  printed.forEach((times, run) => {
+    for (const [, first, next] of pairs) {
+      const second = run.startsWith(first) ? run.slice(first.length) : '';
+      if (second.length > 1 && next.includes(second)) parted.set(first, times).set(second, times);
+    }
+  });
   return parted;
 }
 
@@ -73,8 +80,7 @@ export function readName(
   printedWords: PrintedWords,
 ): { surname: Part; givenNames: Part } {
   if (seen.length === 0) return { surname: UNREAD, givenNames: UNREAD };
-  // Where the OCR has read every other filler right, a K is a K.
-  const isFlawless = isClean && FLAWLESS.test(seen[0]) && !ENDS_LIKE_PADDING.test(seen[0]);
+  const isFlawless = isClean && looksFlawless(seen[0], printedWords);
   const frames = seen.map((text) => findPadding(text, length, isFlawless));
   const guesses = [...new Set(frames.flatMap(guessesFrom).map((guess) => tidy(guess, length)))];
   const printed = withRunsParted(printedWords, guesses);
@@ -91,12 +97,10 @@ export function readName(
   const judge = (side: number, isWhole: boolean): Part => {
     const sideOf = (one: string): string => one.split('<<')[side] ?? '';
     const words = wordsOf(sideOf(name));
-    const unprinted = words.filter((word) => !isPrinted(word, printed));
     const isWitnessed =
-      words.length > 0 && unprinted.every((word) => isSeenTwice(word, name, frames));
-    const leads =
-      leadOf(ranking, sideOf) >=
-      (unprinted.length > 0 ? SURE_LEAD_IF_UNPRINTED : SURE_LEAD_IF_PRINTED);
+      words.length > 0 &&
+      words.every((word) => isPrinted(word, printed) || isSeenTwice(word, name, frames));
+    const leads = leadOf(ranking, sideOf) >= SURE_NAME_LEAD;
     return {
       text: sideOf(name),
       verdict: isWhole && leads && (isFlawless || isWitnessed) ? 'sure' : 'unsure',

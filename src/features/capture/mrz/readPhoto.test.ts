@@ -39,6 +39,13 @@ it.each([90, 180, 270])('finds that a photo needs turning by %i degrees', async 
   });
 });
 
+it('turns a photo that the recogniser can read upside down', async () => {
+  const views = { 0: [...PAGE].reverse(), 180: PAGE };
+  const services = servicesSeeing(({ rotate }) => views[rotate] ?? []);
+
+  expect((await readPhoto(services, 'photo.jpg', TODAY)).rotation).toBe(180);
+});
+
 it('outvotes a misread page with closer looks at the zone', async () => {
   const misread = ZONE.map((line) => line.replace('IONA', 'TONA'));
   const services = servicesSeeing(({ crop }) => (crop ? ZONE : misread));

@@ -1,15 +1,18 @@
-import type { Box, Photo, PhotoEdits, Photos } from '@/lib/services/photos';
-import type { TextRecognizer } from '@/lib/services/textRecognizer';
+import { closest } from 'fastest-levenshtein';
+
+import type { Photo, PhotoEdits, Photos } from '@/lib/services/photos';
+import type { TextLine, TextRecognizer } from '@/lib/services/textRecognizer';
 import type { IsoDate } from '@/shared/dates';
 
-import { findZoneBox, toRows, withMargin } from './geometry';
+import { cleanLine } from './cleanLine';
+import { findZoneBox, isSideways, isZoneRow, toRows, withMargin } from './geometry';
 import { type MrzReading, readMrz } from './readMrz';
 
 const ROTATIONS = [0, 90, 270, 180];
 const MAX_PAGE_SIDE = 2000;
 const ZONE_MARGIN = 0.08;
 // An OCR makes other mistakes at another scale, which is what a vote needs.
-const ZONE_WIDTHS = [1100, 800, 1500];
+const CROP_WIDTHS = [1100, 800, 1500];
 const PAGE_WIDTHS = [1700, 1200];
 
 export interface PhotoServices {
@@ -26,26 +29,44 @@ export interface PhotoReading {
 
 interface View {
   photo: Photo;
-  rows: string[];
-  zone: Box | null;
+  rows: TextLine[];
 }
 
 type Look = (uri: string, edits: PhotoEdits) => Promise<View>;
 
-function closerLooks({ photo, zone }: View): PhotoEdits[] {
-  const pages = PAGE_WIDTHS.map((width) => ({ width }));
-  if (!zone) return pages;
-  const crop = withMargin(zone, zone.width * ZONE_MARGIN, photo);
-  return [...ZONE_WIDTHS.map((width) => ({ crop, width })), ...pages];
+function textOf({ rows }: View): string[] {
+  return rows.map(({ text }) => text);
 }
 
+/** ML Kit may read a page that is upside down. The zone's last line then stands on top. */
+function isUpsideDown(zoneRows: TextLine[], { mrzRaw }: MrzReading): boolean {
+  const lines = mrzRaw.split('\n');
+  const order = zoneRows.map(({ text }) => lines.indexOf(closest(cleanLine(text), lines)));
+  return (
+    order.length === lines.length && order.every((line, row) => line === lines.length - 1 - row)
+  );
+}
+
+function closerLooks({ photo, rows }: View): PhotoEdits[] {
+  const pages = PAGE_WIDTHS.map((width) => ({ width }));
+  const zone = findZoneBox(rows);
+  if (!zone) return pages;
+  const crop = withMargin(zone, zone.width * ZONE_MARGIN, photo);
+  return [...CROP_WIDTHS.map((width) => ({ crop, width })), ...pages];
+}
+
+/** Null if the page, turned this way, shows no upright zone. */
 async function readPage(page: View, look: Look, today: IsoDate): Promise<MrzReading | null> {
-  const frames = [page.rows];
+  const frames = [textOf(page)];
+  const zoneRows = page.rows.filter(isZoneRow);
   let reading = readMrz(frames, today);
-  if (!reading && !page.zone) return null;
+  if (!reading && zoneRows.length === 0) return null;
+  if (zoneRows.length > 0 && zoneRows.every(isSideways)) return null;
+  if (reading && isUpsideDown(zoneRows, reading)) return null;
+
   for (const edits of closerLooks(page)) {
     if (reading?.isSettled) break;
-    frames.push((await look(page.photo.uri, edits)).rows);
+    frames.push(textOf(await look(page.photo.uri, edits)));
     reading = readMrz(frames, today) ?? reading;
   }
   return reading;
@@ -61,8 +82,7 @@ export async function readPhoto(
   const look: Look = async (source, edits) => {
     const photo = await photos.edit(source, edits);
     copies.push(photo.uri);
-    const rows = toRows(await textRecognizer.read(photo.uri, 'mrz'));
-    return { photo, rows: rows.map(({ text }) => text), zone: findZoneBox(rows) };
+    return { photo, rows: toRows(await textRecognizer.read(photo.uri, 'mrz')) };
   };
 
   try {

@@ -59,6 +59,18 @@ it('puts split lines together by where they stand', () => {
   expect(scan({ lines, width: 1080, height: 1920 }).reading.fields).toMatchObject(HOLDER);
 });
 
+it('reads a zone that runs down the frame', () => {
+  const lines = PASSPORT.map((text, row) => ({
+    text,
+    box: { left: 200 - row * 50, top: 100, width: 30, height: 880 },
+  }));
+
+  expect(scan({ lines, width: 1080, height: 1920 })).toMatchObject({
+    hint: 'reading',
+    reading: { fields: HOLDER },
+  });
+});
+
 it('holds back a reading with a failed check at first', () => {
   expect(scan(...steady(BAD_CHECK, 3))).toMatchObject({ isSettled: false, canOffer: false });
 });

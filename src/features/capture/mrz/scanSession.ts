@@ -50,11 +50,12 @@ export const INITIAL_SCAN_STATE: ScanState = {
 
 function hintFor(zone: Box | null, previous: Box | null, frame: ScanFrame): ScanHint {
   if (!zone) return 'searching';
-  if (zone.width < Math.min(frame.width, frame.height) * MIN_ZONE_SHARE) return 'moveCloser';
+  const span = Math.max(zone.width, zone.height);
+  if (span < Math.min(frame.width, frame.height) * MIN_ZONE_SHARE) return 'moveCloser';
   if (!previous) return 'reading';
   const [from, to] = [middleOf(previous), middleOf(zone)];
   const shift = Math.hypot(to.x - from.x, to.y - from.y);
-  return shift > zone.width * MAX_STEADY_SHIFT ? 'holdStill' : 'reading';
+  return shift > span * MAX_STEADY_SHIFT ? 'holdStill' : 'reading';
 }
 
 /** Two readings differ, by more than a look-alike, in a field whose check digit holds in both. */
