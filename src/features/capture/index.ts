@@ -1,8 +1,4 @@
-import type { ReactNode } from 'react';
-
+export * from './components/SmartFillSettingsRow';
 export * from './screens/ImportPhotoScreen';
 export * from './screens/ScanScreen';
-
-export function SmartFillSettingsRow(): ReactNode {
-  return null;
-}
+export * from './screens/SmartFillScreen';

@@ -23,7 +23,7 @@ const WIDEST_WINDOW = 520;
 const SHARE_OF_WIDTH = 0.9;
 const SHARE_OF_HEIGHT = 0.4;
 // In window widths. Nobody lines a document up exactly.
-const LEEWAY = 0.18;
+const LEEWAY = 0.12;
 
 export function framingFor(view: Size, shape: Shape): Framing {
   const ratio = ASPECT_RATIOS[shape];

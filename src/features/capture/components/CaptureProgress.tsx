@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -69,7 +70,13 @@ export function CaptureProgress({
           }
           title={strings.nothingFoundTitle}
           message={strings.nothingFoundMessage}
-        />
+        >
+          <Button
+            label={strings.useSmartFill}
+            variant="quiet"
+            onPress={() => router.replace('/smart-fill')}
+          />
+        </EmptyState>
       ) : (
         <EmptyState
           art={<Seal tone="expired" size={112} {...strings.photoSeal} icon={icons.photo} />}

@@ -21,7 +21,7 @@ export function MrzCamera({ onShot, onFail, ...exits }: MrzCameraProps): ReactNo
   const { TextCamera } = useServices().cameras;
   const framing = framingFor(useWindowDimensions(), 'page');
   const { cameraRef, isBusy, takePhoto } = useShutter();
-  const { hint, offer, addFrame, capture } = useLiveScan((reading) =>
+  const { hint, offer, isSlow, addFrame, capture } = useLiveScan((reading) =>
     onShot({ takePhoto, framing, reading }),
   );
   const isZoneInView = hint !== 'searching';
@@ -39,7 +39,7 @@ export function MrzCamera({ onShot, onFail, ...exits }: MrzCameraProps): ReactNo
       )}
       window={{ ...framing.window, isFound: isZoneInView, showsZone: !isZoneInView }}
       hint={strings.hints[isBusy ? 'holdStill' : hint]}
-      advice={offer ? strings.offerNote : strings.scanAdvice}
+      advice={offer ? strings.advice.offer : strings.advice[isSlow ? 'slow' : 'start']}
       action={offer && { label: strings.useReading, onPress: () => capture(offer) }}
       isBusy={isBusy}
       onShutter={() => capture(isZoneInView ? offer : null)}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { TextFrame } from '@/lib/services/cameras';
 import { useServices } from '@/lib/ServicesContext';
@@ -9,11 +9,14 @@ import { createScanSession, type ScanHint } from '../mrz/scanSession';
 
 // Frames come faster than anyone reads.
 const SHORTEST_HINT_MS = 700;
+const SLOW_AFTER_MS = 10_000;
 
 interface LiveScan {
   hint: ScanHint;
   /** The best reading, once it has been slow to settle. */
   offer: MrzReading | null;
+  /** It has gone on long enough to suggest the shutter. */
+  isSlow: boolean;
   addFrame(frame: TextFrame): void;
   /** Ends the scan with this reading, or with none. Only the first call counts. */
   capture(reading: MrzReading | null): void;
@@ -26,8 +29,14 @@ export function useLiveScan(onCapture: (reading: MrzReading | null) => void): Li
   const [session] = useState(() => createScanSession(today));
   const [shown, setShown] = useState({ hint: 'searching' as ScanHint, since: 0 });
   const [offer, setOffer] = useState<MrzReading | null>(null);
+  const [isSlow, setIsSlow] = useState(false);
   // A ref, as the next frame can arrive before the next render.
   const isOver = useRef(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function capture(reading: MrzReading | null): void {
     if (isOver.current) return;
@@ -46,5 +55,5 @@ export function useLiveScan(onCapture: (reading: MrzReading | null) => void): Li
     if (isSettled) capture(reading);
   }
 
-  return { hint: shown.hint, offer, addFrame, capture };
+  return { hint: shown.hint, offer, isSlow, addFrame, capture };
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
+import { AfterUnlock } from '@/features/lock';
 import { goBack } from '@/shared/navigation';
 
 import { CaptureProgress } from '../components/CaptureProgress';
@@ -28,7 +29,9 @@ function ImportPhoto(): ReactNode {
 export function ImportPhotoScreen(): ReactNode {
   return (
     <NeedsRoom>
-      <ImportPhoto />
+      <AfterUnlock>
+        <ImportPhoto />
+      </AfterUnlock>
     </NeedsRoom>
   );
 }

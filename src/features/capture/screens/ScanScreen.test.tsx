@@ -72,6 +72,12 @@ describe('scanning', () => {
     expect(screen.queryByText('Use this reading')).toBeNull();
   });
 
+  it('suggests the shutter after 10 seconds without a reading', () => {
+    act(() => jest.advanceTimersByTime(10_000));
+
+    expect(screen.getByText('Not reading? Take the photo yourself')).toBeOnTheScreen();
+  });
+
   it('reads the photo when the shutter is pressed', async () => {
     services.cameras.scene = { rows: PASSPORT };
 
@@ -194,7 +200,7 @@ describe('without permission', () => {
   });
 });
 
-it.each(['/scan', '/import-photo'])(
+it.each(['/scan', '/import-photo', '/smart-fill'])(
   'leads from a link to %s to the Paywall with 10 documents on Free',
   async (url) => {
     await storeDocuments(services, 10);

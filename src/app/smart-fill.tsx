@@ -1,0 +1,1 @@
+export { SmartFillScreen as default } from '@/features/capture';

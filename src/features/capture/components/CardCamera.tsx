@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useServices } from '@/lib/ServicesContext';
+import { showError } from '@/shared/components';
+
+import { framingFor } from '../camera/framing';
+import { useShutter } from '../camera/useShutter';
+import { Viewfinder } from '../camera/Viewfinder';
+import type { CardShot } from '../hooks/useCardSides';
+import type { SideName } from '../services/readSide';
+import { strings } from '../strings';
+
+interface CardCameraProps {
+  side: SideName;
+  onShot(shot: CardShot): void;
+  onImport(): void;
+  onClose(): void;
+  onFail(): void;
+}
+
+export function CardCamera({ side, onShot, onFail, ...exits }: CardCameraProps): ReactNode {
+  const { BarcodeCamera } = useServices().cameras;
+  const framing = framingFor(useWindowDimensions(), 'card');
+  const { cameraRef, isBusy, takePhoto } = useShutter();
+  const [barcode, setBarcode] = useState<string | null>(null);
+  const { hint, advice } = strings.smartFill[barcode === null ? side : 'barcodeRead'];
+  const canSkip = side === 'back' && barcode === null;
+
+  async function shoot(): Promise<void> {
+    onShot({ uri: await takePhoto(), framing, barcode });
+    setBarcode(null);
+  }
+
+  return (
+    <Viewfinder
+      {...exits}
+      renderCamera={(camera) => (
+        <BarcodeCamera {...camera} ref={cameraRef} onFail={onFail} onBarcode={setBarcode} />
+      )}
+      window={{ ...framing.window, isFound: barcode !== null }}
+      hint={isBusy ? strings.hints.holdStill : hint}
+      advice={advice}
+      action={canSkip ? { label: strings.smartFill.skip, onPress: exits.onClose } : null}
+      isBusy={isBusy}
+      onShutter={() => shoot().catch(showError)}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { photoOf, type Scene } from '@test/fakes/capture';
+import { LICENCE_BACK, LICENCE_BARCODE, LICENCE_FRONT } from '@test/licence';
+import { createTestServices, type TestServices } from '@test/services';
+
+import { readSide } from './readSide';
+
+let services: TestServices;
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function read(scene: Scene, liveBarcode?: string) {
+  const uri = await services.tempFiles.write('side.jpg', photoOf(scene));
+  return readSide(services, uri, liveBarcode);
+}
+
+it('reads the barcode in the photo', async () => {
+  const { barcodes } = await read(LICENCE_BACK);
+
+  expect(barcodes).toEqual([LICENCE_BARCODE]);
+});
+
+it('keeps a barcode that only the live view read', async () => {
+  const { barcodes } = await read({ rows: [] }, LICENCE_BARCODE);
+
+  expect(barcodes).toEqual([LICENCE_BARCODE]);
+});
+
+it('stores a photo turned by 90° when its print reads only that way', async () => {
+  jest.spyOn(services.textRecognizer, 'read').mockResolvedValueOnce([]);
+
+  await read(LICENCE_FRONT);
+
+  expect(services.photos.edits.at(-1)).toMatchObject({ rotate: 90 });
+});
+
+it('stores a side with no fields as it was taken', async () => {
+  await read({ rows: ['If found, please return'] });
+
+  expect(services.photos.edits.at(-1)).toMatchObject({ rotate: 0 });
+});
+
+it('reads a machine-readable zone twice more', async () => {
+  const rows = [
+    'IDESPX3325085<3IF486550J<<<<<<',
+    '8603119F3406290ESP<<<<<<<<<<<6',
+    'LINDQVELL<<PRIYANKA<<<<<<<<<<<',
+  ];
+
+  const { mrzFrames } = await read({ rows });
+
+  expect(mrzFrames).toEqual([rows, rows]);
+});
+
+it('leaves no plain photo behind', async () => {
+  await read(LICENCE_BACK);
+
+  expect(services.tempFiles.stored.size).toBe(0);
+});
+
+it('leaves no plain photo behind when reading fails', async () => {
+  jest.spyOn(services.textRecognizer, 'read').mockRejectedValue(new Error('Out of memory'));
+
+  await expect(read(LICENCE_FRONT)).rejects.toThrow('Out of memory');
+
+  expect(services.tempFiles.stored.size).toBe(0);
+});
