@@ -34,8 +34,10 @@ function unaccented(text: string): string {
 }
 
 function wordsIn(text: string): string[] {
+  // A zone leaves out apostrophes, and an OCR reads Ø as @ or 0.
+  const unbroken = text.replace(/['’]/g, '').replace(/([A-Z])[@0](?=[A-Z])/g, '$1O');
   // Names are printed with a capital, and specks are mostly read as lower case.
-  const words = (text.replace(/['’]/g, '').match(/[A-Za-zÀ-žḀ-ỹ]{2,39}/g) ?? [])
+  const words = (unbroken.match(/[A-Za-zÀ-žḀ-ỹ]{2,39}/g) ?? [])
     .filter((word) => word !== word.toLowerCase())
     .join(' ')
     .toUpperCase();
@@ -73,6 +75,9 @@ export function readPrintedZone(frames: string[][]): PrintedZone {
     .filter((word) => word.length >= 6 && !/[a-z]{4}/.test(word))
     .map(cleanLine)
     .filter((word) => word.length <= 24);
-  const dateMeanings = texts.flatMap(datesIn);
+  const rowsWithDigits = new Set(
+    texts.flatMap((text) => text.split('\n')).filter((row) => /\d\d/.test(row)),
+  );
+  const dateMeanings = datesIn([...rowsWithDigits].join('\n'));
   return { words, numbers, dates: [...new Set(dateMeanings.flat())], dateMeanings };
 }

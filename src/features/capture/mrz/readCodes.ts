@@ -60,6 +60,10 @@ export function readDocumentCode(sightings: Sightings, width: number): Part {
 
 export function readCountry(sightings: Sightings, printed: PrintedZone): Part {
   if (sightings.seen.length === 0) return { text: '<<<', verdict: 'unsure' };
+  const [first] = sightings.seen;
+  const isUndisputed = printed.words.has(first) && sightings.seen.every((one) => one === first);
+  if (isUndisputed && COUNTRY_CODES.has(first)) return { text: first, verdict: 'sure' };
+
   const asSeen = sightings.seen.map((one) => fitToPattern(COUNTRY, one));
   const near = blend(COUNTRY, toColumns(COUNTRY, sightings.seen), COUNTRY_BLENDS);
   const known = [...near, ...printed.words.keys()].filter((code) => COUNTRY_CODES.has(code));
@@ -68,7 +72,10 @@ export function readCountry(sightings: Sightings, printed: PrintedZone): Part {
       return sightings.isClean ? UNLISTED_COUNTRY_READ_CLEANLY : UNLISTED_COUNTRY;
     return printed.words.has(code === 'D<<' ? 'DEU' : code) ? 0 : NOT_PRINTED;
   });
-  return COUNTRY_CODES.has(part.text) ? part : { ...part, verdict: 'unsure' };
+  const isDisputed =
+    !printed.words.has(part.text) &&
+    sightings.seen.some((one) => one !== part.text && COUNTRY_CODES.has(one));
+  return COUNTRY_CODES.has(part.text) && !isDisputed ? part : { ...part, verdict: 'unsure' };
 }
 
 export function readSex(sightings: Sightings): Part {

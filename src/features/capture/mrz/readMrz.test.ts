@@ -152,6 +152,12 @@ describe('the number', () => {
   });
 });
 
+it('is unsure of a nationality that one frame in three reads as another country', () => {
+  const [misread, right] = ['PRI', 'PRT'].map((nationality) => zoneLines('TD3', { nationality }));
+
+  expect(read(misread, right, misread).unsureFields).toEqual(['nationality']);
+});
+
 it('marks all that the composite check covers when only that fails', () => {
   expect(read(linesOf('bad-composite-check')).failedFields).toEqual([
     'number',

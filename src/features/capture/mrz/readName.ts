@@ -3,7 +3,7 @@ import { costInFrame, isPrinted, nameCosts, wordsOf } from './nameCost';
 import { editsFromFrame, editsFromPrint, fillerEdits, gapEdits } from './nameEdits';
 import { findPadding, type PaddedName } from './padding';
 import type { PrintedWords } from './printedZone';
-import { leadOf, rank, type Ranked } from './ranking';
+import { leadOf, rank, type Ranked, remembered } from './ranking';
 import type { Part, Sightings } from './types';
 
 const MAX_EDITS = 8;
@@ -82,7 +82,8 @@ export function readName(
   if (seen.length === 0) return { surname: UNREAD, givenNames: UNREAD };
   const isFlawless = isClean && looksFlawless(seen[0], printedWords);
   const frames = seen.map((text) => findPadding(text, length, isFlawless));
-  const guesses = [...new Set(frames.flatMap(guessesFrom).map((guess) => tidy(guess, length)))];
+  const tidied = remembered((text) => tidy(text, length));
+  const guesses = [...new Set(frames.flatMap(guessesFrom).map(tidied))];
   const printed = withRunsParted(printedWords, guesses);
 
   const editsOf = (name: string): string[] =>
@@ -90,7 +91,7 @@ export function readName(
       ...guesses.flatMap((guess) => editsFromFrame(name, guess)),
       ...editsFromPrint(name, printed),
       ...(isFlawless ? [] : [...gapEdits(name), ...fillerEdits(name, printed)]),
-    ].map((edit) => tidy(edit, length));
+    ].map(tidied);
   const ranking = improve(guesses, editsOf, nameCosts(frames, guesses, printed));
 
   const name = ranking[0].value;
