@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listDocuments, type TravelDocument } from '@/features/documents';
 import { launchApp, pickDate, tap, typeInto } from '@test/app';
 import { storeDocument, storeDocuments, storeProfile } from '@test/builders';
+import { showCamera, specimenRows } from '@test/camera';
 import { storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
 
@@ -36,6 +37,18 @@ it.each([
   await tap(button);
 
   expect(app.getPathname()).toBe(path);
+});
+
+it('saves a scanned passport in the old one’s profile', async () => {
+  const theo = await storeProfile(services, { name: 'Theo' });
+  await finishRenewalOf({ profileId: theo.id });
+
+  await tap('Scan the new passport');
+  await showCamera(services, specimenRows('td3.jpg'));
+  await tap('Save');
+
+  const [, added] = await listDocuments(services.database);
+  expect(added).toMatchObject({ number: '09HG29079', profileId: theo.id });
 });
 
 it('starts a typed document from the old one’s holder and profile', async () => {

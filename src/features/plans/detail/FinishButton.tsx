@@ -7,6 +7,7 @@ import { icons } from '@/shared/icons';
 import { setPlanStatus } from '../services/planStorage';
 import { strings } from '../strings';
 import type { FullPlan } from '../types';
+import { progressOf } from '../utils/standing';
 
 interface FinishButtonProps {
   plan: FullPlan;
@@ -22,7 +23,7 @@ export function FinishButton({ plan, onFinished }: FinishButtonProps): ReactNode
     <Button
       label={strings.finish}
       icon={icons.check}
-      variant={plan.steps.every((step) => step.done) ? 'primary' : 'outline'}
+      variant={progressOf(plan.steps).fraction === 1 ? 'primary' : 'outline'}
       isBusy={finish.isPending}
       onPress={finish.mutate}
     />

@@ -11,6 +11,7 @@ import { usePlanSubject } from '../hooks/usePlanSubject';
 import { strings } from '../strings';
 import type { Plan } from '../types';
 import { describeTimeLeft, isOverdue, standingOf } from '../utils/standing';
+import { NotificationsOffNotice } from './NotificationsOffNotice';
 
 function PlanSeal({ plan, icon }: { plan: Plan; icon: string }): ReactNode {
   const { label, tone } = standingOf(plan, useToday());
@@ -50,9 +51,12 @@ function PlanDates({ plan }: { plan: Plan }): ReactNode {
         </Text>
       )}
       {reminds && (
-        <Text variant="label" tone="textSecondary">
-          {strings.reminder(formatInstant(remindAt))}
-        </Text>
+        <View style={styles.reminder}>
+          <Text variant="label" tone="textSecondary">
+            {strings.reminder(formatInstant(remindAt))}
+          </Text>
+          <NotificationsOffNotice />
+        </View>
       )}
     </View>
   );
@@ -81,5 +85,6 @@ export function PlanHero({ plan }: { plan: Plan }): ReactNode {
 const styles = StyleSheet.create({
   hero: { gap: space.sm },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  reminder: { gap: space.md },
   words: { flex: 1, gap: 2 },
 });

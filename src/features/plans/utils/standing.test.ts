@@ -12,7 +12,7 @@ it.each(['done', 'archived'] as const)('never calls a plan overdue once it is %s
 });
 
 it.each([
-  ['2027-02-04', '28 days to go'],
+  ['2027-02-04', '28 days to\u00a0go'],
   ['2027-01-07', 'Due today'],
   ['2027-01-06', '1 day overdue'],
 ])('describes a target of %s as "%s"', (targetDate, words) => {
