@@ -48,23 +48,26 @@ export function LinkToOlder({ handover }: { handover: Handover }): ReactNode {
   const { older } = handover;
   return (
     <View>
-      <View style={styles.line}>
-        <View style={styles.link}>
-          <Row
-            icon={icons.renew}
-            title={strings.replacesTitle(TYPE_NOUNS[older.type])}
-            subtitle={identify(older)}
-            onPress={() => router.push(`/document/${older.id}`)}
-          />
-        </View>
+      <Row
+        icon={icons.renew}
+        title={strings.replacesTitle(TYPE_NOUNS[older.type])}
+        subtitle={identify(older)}
+        onPress={() => router.push(`/document/${older.id}`)}
+      />
+      <View style={styles.buttons}>
+        <FinishPlanButton documentId={older.id} />
         <UndoButton handover={handover} />
       </View>
-      <FinishPlanButton documentId={older.id} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.md },
-  link: { flex: 1 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.lg,
+    marginBottom: -space.md,
+  },
 });

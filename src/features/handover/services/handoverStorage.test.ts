@@ -1,5 +1,6 @@
 import { deleteDocument, documentTable, type TravelDocument } from '@/features/documents/pure';
-import { changeOffsets, syncReminders } from '@/features/reminders/pure';
+import { syncReminders } from '@/features/reminders/services/syncReminders';
+import { changeOffsets } from '@/features/reminders/services/timingStorage';
 import { toIsoDate } from '@/shared/dates';
 import { storeDocument, storeDocuments } from '@test/builders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
