@@ -48,6 +48,12 @@ describe('at launch', () => {
     expect(screen.queryByText('ZE000509', { includeHiddenElements: true })).toBeNull();
   });
 
+  it('asks for the PIN even for a link that leads nowhere', async () => {
+    await launchApp(await lockedWallet(), '/nowhere');
+
+    expect(heading('Enter your PIN')).toBeOnTheScreen();
+  });
+
   it('follows the link once the PIN is right', async () => {
     await openedAt('/profiles');
 

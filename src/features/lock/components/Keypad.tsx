@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Icon, Tappable, Text } from '@/shared/components';
 import { radius, space, themedStyles } from '@/shared/theme';
@@ -23,12 +23,17 @@ interface KeypadProps {
 }
 
 const UPPER_ROWS = ['123', '456', '789'];
-const KEY_SIZE = 72;
+const HEIGHT_FOR_LARGE_KEYS = 700;
+
+function useKeyStyle(): ViewStyle {
+  const side = useWindowDimensions().height >= HEIGHT_FOR_LARGE_KEYS ? 72 : 56;
+  return { width: side, height: side, alignItems: 'center', justifyContent: 'center' };
+}
 
 function IconKey({ icon, label, onPress, disabled }: IconKeyProps): ReactNode {
-  const styles = useStyles();
+  const keyStyle = useKeyStyle();
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.key}>
+    <Tappable aria-label={label} onPress={() => onPress()} disabled={disabled} style={keyStyle}>
       <Icon icon={icon} size={30} />
     </Tappable>
   );
@@ -36,6 +41,7 @@ function IconKey({ icon, label, onPress, disabled }: IconKeyProps): ReactNode {
 
 export function Keypad({ onDigit, onDelete, disabled, cornerKey }: KeypadProps): ReactNode {
   const styles = useStyles();
+  const keyStyle = useKeyStyle();
 
   function digitKey(digit: string): ReactNode {
     return (
@@ -43,7 +49,7 @@ export function Keypad({ onDigit, onDelete, disabled, cornerKey }: KeypadProps):
         key={digit}
         onPress={() => onDigit(digit)}
         disabled={disabled}
-        style={[styles.key, styles.digitKey]}
+        style={[keyStyle, styles.digitKey]}
       >
         <Text variant="title" tabular style={styles.digit}>
           {digit}
@@ -60,7 +66,7 @@ export function Keypad({ onDigit, onDelete, disabled, cornerKey }: KeypadProps):
         </View>
       ))}
       <View style={styles.row}>
-        {cornerKey ? <IconKey {...cornerKey} /> : <View style={styles.key} />}
+        {cornerKey ? <IconKey {...cornerKey} /> : <View style={keyStyle} />}
         {digitKey('0')}
         <IconKey
           icon={BACKSPACE_ICON}
@@ -76,7 +82,6 @@ export function Keypad({ onDigit, onDelete, disabled, cornerKey }: KeypadProps):
 const useStyles = themedStyles((colors) => ({
   keypad: { gap: 12 },
   row: { flexDirection: 'row', gap: space.lg },
-  key: { width: KEY_SIZE, height: KEY_SIZE, alignItems: 'center', justifyContent: 'center' },
   digitKey: {
     borderRadius: radius.round,
     borderWidth: 1,
