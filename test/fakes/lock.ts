@@ -1,3 +1,5 @@
+import '../cases/csv/loadDecoder';
+
 import type { BiometricKind, Biometrics } from '@/lib/services/biometrics';
 import type { ScreenPrivacy } from '@/lib/services/screenPrivacy';
 

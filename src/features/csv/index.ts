@@ -1,5 +1,2 @@
-import type { ReactNode } from 'react';
-
-export function CsvSettingsRows(): ReactNode {
-  return null;
-}
+export * from './components/CsvSettingsRows';
+export * from './screens/ImportCsvScreen';

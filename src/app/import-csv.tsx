@@ -1,0 +1,1 @@
+export { ImportCsvScreen as default } from '@/features/csv';

@@ -1,0 +1,118 @@
+import { readFileSync } from 'node:fs';
+
+import { readDocumentsCsv } from './readDocumentsCsv';
+
+const HEADER =
+  'type,number,surname,givenNames,nationality,issuingCountry,birthDate,issueDate,expiryDate,profile';
+const ROW = 'passport,ZE000509,Müller,Zoë,CAN,CAN,1990-04-23,2021-11-10,2031-11-09,Maya';
+const CLEAN = `${HEADER}\n${ROW}\n`;
+const PASSPORT = {
+  type: 'passport',
+  number: 'ZE000509',
+  surname: 'Müller',
+  givenNames: 'Zoë',
+  nationality: 'CAN',
+  issuingCountry: 'CAN',
+  birthDate: '1990-04-23',
+  issueDate: '2021-11-10',
+  expiryDate: '2031-11-09',
+  profile: 'Maya',
+};
+
+const read = (file: string | Buffer) => readDocumentsCsv(new Uint8Array(Buffer.from(file)));
+const reversed = (line: string) => line.split(',').reverse().join();
+
+describe('a file reads like a clean one with', () => {
+  it.each([
+    ['nothing changed', CLEAN],
+    ['semicolons', CLEAN.replaceAll(',', ';')],
+    ['tabs', CLEAN.replaceAll(',', '\t')],
+    ['a byte-order mark', `\ufeff${CLEAN}`],
+    ['little-endian UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le')],
+    ['big-endian UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le').swap16()],
+    ['mixed line ends', `${HEADER}\r${ROW}\r\n`],
+    ['no last line end', CLEAN.trim()],
+    ['headings in capitals', `${HEADER.toUpperCase()}\n${ROW}`],
+    ['headings as words', `${HEADER.replace(/[A-Z]/g, ' $&')}\n${ROW}`],
+    ['a hint in a heading', CLEAN.replace('expiryDate', '"Expiry\ndate (YYYY-MM-DD)"')],
+    ['columns in another order', `${reversed(HEADER)}\n${reversed(ROW)}`],
+    ['an extra column', `Notes,${HEADER}\nIn the safe,${ROW}`],
+    ['a looser heading beside the exact one', `Country,${HEADER}\nFrance,${ROW}`],
+    ['a title', `"Our" documents, 2027\n\n${CLEAN}`],
+    ['a sep= line', `sep=;\n${CLEAN.replaceAll(',', ';')}`],
+    ['a code fence', `\`\`\`csv\n${CLEAN}\`\`\``],
+    ['empty rows', `${HEADER}\n\n,,,\n${ROW}\n  \n`],
+    ['the header twice', `${CLEAN}${HEADER}`],
+    ['a separator after each row', `${HEADER}\n${ROW},`],
+    ['padded cells', CLEAN.replaceAll(',', ' ,\u00a0')],
+    ['padded cells in quotes', CLEAN.replace(/[^,\n]+/g, ' "$&" ')],
+    ['accents as separate characters', CLEAN.normalize('NFD')],
+  ])('%s', (_, file) => {
+    expect(read(file)).toMatchObject({ rows: [PASSPORT], skipped: [] });
+  });
+});
+
+it('reads a family’s own spreadsheet', () => {
+  expect(read(readFileSync('test/cases/csv/family-spreadsheet.csv'))).toMatchObject({
+    rows: [
+      { line: 4, type: 'passport', issuingCountry: 'CAN', expiryDate: '2031-11-09' },
+      { line: 6, type: 'id_card', issuingCountry: 'DEU', expiryDate: '2032-06-14' },
+      { line: 8, type: 'driver_licence', issuingCountry: 'IRL', expiryDate: '2031-04-03' },
+    ],
+    skipped: [{ line: 9 }],
+    unusedColumns: ['Notes'],
+  });
+});
+
+describe('a row is skipped', () => {
+  it('alone when its quote mark is never closed', () => {
+    const file = [HEADER, ROW.replace('Zoë', '"Zoë'), ROW.replace('Zoë', '"Zoë"'), ROW].join('\n');
+
+    expect(read(file)).toMatchObject({
+      rows: [{ line: 3 }, { line: 4 }],
+      skipped: [{ line: 2, reason: expect.stringContaining('quote mark') }],
+    });
+  });
+
+  it('when a comma outside quotes shifts its cells', () => {
+    const { skipped } = read(CLEAN.replace('Müller', 'Müller, Jr'));
+
+    expect(skipped[0].reason).toContain('more cells than the header');
+  });
+
+  it('when it ends before its expiry date', () => {
+    const { skipped } = read(CLEAN.replace(',2031-11-09,Maya', ''));
+
+    expect(skipped[0].reason).toBe('The row ends before its “Expiry date” cell.');
+  });
+
+  it('with the cure when its accents were saved as Windows text', () => {
+    expect(read(Buffer.from(CLEAN, 'latin1'))).toMatchObject({
+      rows: [],
+      skipped: [{ line: 2, reason: expect.stringMatching(/didn’t decode.*CSV UTF-8/) }],
+    });
+  });
+});
+
+describe('a file is refused', () => {
+  it.each([
+    ['when empty', ' \n', 'The file is empty.'],
+    ['without a header', ROW, 'no header row'],
+    ['when it is a workbook', 'PK\u0003\u0004\u0014\0\0\0', 'isn’t CSV text'],
+    ['without a number column', 'type,surname,issuingCountry', 'no “number” column'],
+    [
+      'when an unknown heading may hide the expiry',
+      CLEAN.replace('expiryDate', 'Good through'),
+      'no “expiryDate” column',
+    ],
+    ['with a column twice', `${HEADER},Expiry date`, 'Two columns are named “Expiry date”'],
+    ['over 5 MB', Buffer.alloc(5 * 2 ** 20 + 1), 'over 5 MB'],
+    ['over 10,000 rows', `${HEADER}${`\n${ROW}`.repeat(10_001)}`, 'over 10,000 rows'],
+  ])('%s', (_, file, message) => {
+    expect(() => read(file)).toThrow(message);
+  });
+});
+
+it('takes exactly 10,000 rows, not counting empty ones', () => {
+  expect(read(`${HEADER}${`\n\n${ROW}`.repeat(10_000)}`).rows).toHaveLength(10_000);
+});

@@ -1,0 +1,78 @@
+import { BLANK_FIELDS, type DocumentFields, documentFieldsSchema } from '@/features/documents/pure';
+import { profileInputSchema } from '@/features/profiles/pure';
+import { findCountryCode } from '@/shared/countries';
+import type { IsoDate } from '@/shared/dates';
+
+import { strings } from '../strings';
+import type { CsvRow, SkippedRow } from '../types';
+import { type Column, COLUMN_LABELS, COLUMNS } from './columns';
+import { type DateOrder, readDate } from './readDate';
+import { findDocumentType } from './spellings';
+
+/** A row's text under each column. A column that the file lacks is empty. */
+export type RowTexts = Record<Column, string> & { line: number };
+
+// Bytes that were not UTF-8; UTF-8 that was once opened as Windows text ("MÃ¼ller"); and the
+// question marks that a spreadsheet saves for letters that its encoding lacks ("?ukasz").
+const GARBLED = /\ufffd|[ÂÃÄÅÐÑ][\u0080-\u009f¡-¿€‚ƒ„†‡ˆ‰œŸ™]|\?[?a-zA-Z]/;
+const SPREADSHEET_ERROR = /^#(#+|N\/A|NAME\?|(REF|VALUE|NUM|NULL|ERROR|DIV\/0)!)$/;
+// 1.23E+08, or 123456789.00.
+const NUMBER_AS_FIGURE = /^\d([.,]\d+E[+-]?|E\+)\d+$|^\d{5,}[.,]00?$/i;
+const NO_VALUE = /^([-–—]*|n\/a|n\.a\.|none|null|never|no expiry|indefinite|permanent)$/i;
+
+/** What a document's own rules hold against these fields, or null. */
+export function brokenRule(fields: DocumentFields): string | null {
+  const [issue] = documentFieldsSchema.safeParse(fields).error?.issues ?? [];
+  return issue ? `${COLUMN_LABELS[issue.path[0] as Column]}: ${issue.message}.` : null;
+}
+
+function brokenProfileRule(name: string): string | null {
+  if (name === '') return null;
+  const [issue] = profileInputSchema.shape.name.safeParse(name).error?.issues ?? [];
+  return issue ? `${COLUMN_LABELS.profile}: ${issue.message}.` : null;
+}
+
+/** The document that a row describes, or the first reason why it describes none. */
+export function readRow(texts: RowTexts, order: DateOrder | null): CsvRow | SkippedRow {
+  const problems: string[] = [];
+
+  function refuse(column: Column, problem: string): null {
+    const label = COLUMN_LABELS[column];
+    const text = texts[column];
+    problems.push(text ? strings.row.badCell(label, text, problem) : strings.row.emptyCell(label));
+    return null;
+  }
+
+  function country(column: Column): string {
+    const code = findCountryCode(texts[column]);
+    if (!code) refuse(column, strings.cell.unknownCountry);
+    return code ?? '';
+  }
+
+  function date(column: Column): IsoDate | null {
+    if (NO_VALUE.test(texts[column])) return null;
+    const result = readDate(texts[column], order);
+    return 'date' in result ? result.date : refuse(column, result.problem);
+  }
+
+  for (const column of COLUMNS) {
+    if (SPREADSHEET_ERROR.test(texts[column])) refuse(column, strings.cell.spreadsheetError);
+    if (GARBLED.test(texts[column])) refuse(column, strings.cell.garbled);
+  }
+  const type = findDocumentType(texts.type);
+  if (!type) refuse('type', strings.cell.unknownType);
+  if (NUMBER_AS_FIGURE.test(texts.number)) refuse('number', strings.cell.mangledNumber);
+
+  const row: CsvRow = {
+    ...texts,
+    type: type ?? 'other',
+    nationality: NO_VALUE.test(texts.nationality) ? '' : country('nationality'),
+    issuingCountry: country('issuingCountry'),
+    birthDate: date('birthDate'),
+    issueDate: date('issueDate'),
+    expiryDate: date('expiryDate'),
+  };
+  const reason =
+    problems[0] ?? brokenRule({ ...BLANK_FIELDS, ...row }) ?? brokenProfileRule(row.profile);
+  return reason ? { line: row.line, reason } : row;
+}

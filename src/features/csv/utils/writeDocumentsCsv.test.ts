@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+
+import { DOCUMENT_TYPES } from '@/features/documents/pure';
+import { COUNTRIES } from '@/shared/countries';
+import { aDocument, aProfile } from '@test/builders';
+
+import { readDocumentsCsv } from './readDocumentsCsv';
+import { writeDocumentsCsv } from './writeDocumentsCsv';
+
+function exported(fields = {}, profileName = 'Maya') {
+  const profile = aProfile({ name: profileName });
+  return writeDocumentsCsv([aDocument({ ...fields, profileId: profile.id })], [profile]);
+}
+
+it('writes the ten columns after the byte-order mark that Excel needs', () => {
+  expect(Buffer.from(exported({ number: 'ZE000509', surname: 'Müller' })).toString()).toBe(
+    '\ufefftype,number,surname,givenNames,nationality,issuingCountry,birthDate,issueDate,expiryDate,profile\r\n' +
+      'passport,ZE000509,Müller,MAYA,CAN,CAN,1990-04-23,,2031-11-09,Maya\r\n',
+  );
+});
+
+it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1'])(
+  'keeps %j from running as a formula',
+  (surname) => {
+    expect(Buffer.from(exported({ surname })).toString()).toContain(`,"'${surname}",`);
+  },
+);
+
+it('gives the same values back on import', () => {
+  const text = fc
+    .string({ unit: fc.constantFrom(...`aZé胡 ,;|"'=+-@`), minLength: 1 })
+    .filter((value) => value === value.trim());
+  const country = fc.constantFrom(...COUNTRIES.map(({ code }) => code));
+  const anyFields = fc.record({
+    type: fc.constantFrom(...DOCUMENT_TYPES),
+    number: text,
+    surname: text,
+    givenNames: fc.oneof(text, fc.constant('')),
+    nationality: fc.oneof(country, fc.constant('')),
+    issuingCountry: country,
+    birthDate: fc.constantFrom(null, '1990-04-03'),
+    expiryDate: fc.constantFrom(null, '2031-03-04'),
+  });
+
+  fc.assert(
+    fc.property(anyFields, text, (fields, profile) => {
+      expect(readDocumentsCsv(exported(fields, profile)).rows).toMatchObject([
+        { ...fields, profile },
+      ]);
+    }),
+    { numRuns: 1000 },
+  );
+});

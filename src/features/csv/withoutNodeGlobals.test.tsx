@@ -1,0 +1,18 @@
+const FILE = '\ufefftype,number,surname,issuingCountry\npassport,ZE000509,Müller,DEU';
+const NodeBuffer = globalThis.Buffer;
+
+afterEach(() => {
+  globalThis.Buffer = NodeBuffer;
+});
+
+it.each(['utf8', 'utf16le'])(
+  'reads %s as a phone must, with Expo’s decoder and no Buffer',
+  (encoding) => {
+    const bytes = new Uint8Array(NodeBuffer.from(FILE, encoding));
+    delete globalThis.Buffer;
+
+    const { readDocumentsCsv } = require('./utils/readDocumentsCsv');
+
+    expect(readDocumentsCsv(bytes).rows).toMatchObject([{ surname: 'Müller' }]);
+  },
+);
