@@ -4,7 +4,7 @@ import { devAction, openApp, pickFile, shown, tap } from './support/app';
 
 test('a family’s spreadsheet is imported, and its mangled number reported', async ({ page }) => {
   await openApp(page);
-  await tap(page, 'Add');
+  await tap(page, 'Add a document');
   await tap(page, /^Import CSV/);
 
   await pickFile(page, 'Choose a file', 'test/cases/csv/family-spreadsheet.csv');

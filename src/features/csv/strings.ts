@@ -76,6 +76,8 @@ export const strings = {
       `The file is over ${megabytes} MB. Split it into smaller files.`,
     tooManyRows: (rows: number): string =>
       `The file has over ${rows.toLocaleString('en-GB')} rows. Split it into smaller files.`,
+    lineTooLong: (line: number): string =>
+      `Line ${line} is far too long for one document. Check that this is a CSV file.`,
     empty: 'The file is empty.',
     notText: `The file isn’t CSV text. It may be a workbook, or in another encoding. ${SAVE_AS_UTF8}`,
     noHeader: (columns: readonly string[]): string =>

@@ -106,6 +106,11 @@ describe('a file is refused', () => {
       'no “expiryDate” column',
     ],
     ['with a column twice', `${HEADER},Expiry date`, 'Two columns are named “Expiry date”'],
+    [
+      'with a line of over 100,000 characters',
+      CLEAN + 'x'.repeat(100_001),
+      'Line 3 is far too long',
+    ],
     ['over 5 MB', Buffer.alloc(5 * 2 ** 20 + 1), 'over 5 MB'],
     ['over 10,000 rows', `${HEADER}${`\n${ROW}`.repeat(10_001)}`, 'over 10,000 rows'],
   ])('%s', (_, file, message) => {

@@ -19,6 +19,7 @@ import { splitRecords } from './splitRecords';
 
 const MOST_MEGABYTES = 5;
 const MOST_ROWS = 10_000;
+const LONGEST_LINE = 100_000;
 
 export function checkFileSize(sizeBytes: number): void {
   if (sizeBytes > MOST_MEGABYTES * 2 ** 20)
@@ -72,6 +73,8 @@ export function readDocumentsCsv(bytes: Uint8Array): CsvContents {
   checkFileSize(bytes.length);
   const text = legacyHookDecode(bytes);
   const lines = text.split(/\r\n|\r|\n/);
+  const overlong = lines.findIndex((line) => line.length > LONGEST_LINE);
+  if (overlong !== -1) throw new UserError(strings.file.lineTooLong(overlong + 1));
 
   const header = findHeader(lines);
   if (!header) throw new UserError(whyNoHeader(text));
