@@ -42,6 +42,7 @@ describe('a file reads like a clean one with', () => {
     ['a sep= line', `sep=;\n${CLEAN.replaceAll(',', ';')}`],
     ['a code fence', `\`\`\`csv\n${CLEAN}\`\`\``],
     ['empty rows', `${HEADER}\n\n,,,\n${ROW}\n  \n`],
+    ['numbered rows that were never filled in', `Row,${HEADER}\n1,${ROW}\n2,,,,,,,,,,`],
     ['the header twice', `${CLEAN}${HEADER}`],
     ['a separator after each row', `${HEADER}\n${ROW},`],
     ['padded cells', CLEAN.replaceAll(',', ' ,\u00a0')],

@@ -89,6 +89,9 @@ export function readDocumentsCsv(bytes: Uint8Array): CsvContents {
 
   const contents: CsvContents = { rows: [], skipped: [], unusedColumns: unusedHeadings(header) };
   for (const record of records) {
+    // A row with only a note, or only its place in a numbered list, is no document.
+    if (!isSkipped(record) && COLUMNS.every((column) => record[column] === '')) continue;
+
     const result = isSkipped(record) ? record : readRow(record, order);
     if (isSkipped(result)) contents.skipped.push(result);
     else contents.rows.push(result);
