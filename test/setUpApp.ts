@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './loadDecoder';
 
 import { cleanup } from '@testing-library/react-native';
 

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useQuickActions } from '@/features/companions';
-import { LockGate } from '@/features/lock';
+import { AfterUnlock, LockGate } from '@/features/lock';
 import { useReminderTaps } from '@/features/reminders';
 import { OverlayHost } from '@/shared/components';
 import { darkColors, useColors } from '@/shared/theme';
@@ -18,7 +18,10 @@ function Navigator(): ReactNode {
 
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <AfterUnlock>{children}</AfterUnlock>}
+      />
     </ThemeProvider>
   );
 }

@@ -1,5 +1,3 @@
-import '../cases/csv/loadDecoder';
-
 import type { BiometricKind, Biometrics } from '@/lib/services/biometrics';
 import type { ScreenPrivacy } from '@/lib/services/screenPrivacy';
 

@@ -8,7 +8,7 @@ import { formatDate } from '@/shared/dates';
 import { strings } from '../strings';
 import type { Traveller, TripContext } from '../types';
 import { checkTraveller } from '../utils/checkTraveller';
-import { verdictOf } from '../utils/findings';
+import { gravestFirst, verdictOf } from '../utils/findings';
 import { TravellerResult } from './TravellerResult';
 
 interface TripResultProps {

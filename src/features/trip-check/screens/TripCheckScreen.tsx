@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useDocuments } from '@/features/documents';
 import { useProfiles } from '@/features/profiles';
 import { useIsPro } from '@/features/subscription';
-import { useTravelLog } from '@/features/visits';
-import { Button, Loaded, Screen } from '@/shared/components';
+import { LoadedLog } from '@/features/visits';
+import { Button, Screen } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 
 import { TripForm } from '../components/TripForm';
@@ -15,7 +15,6 @@ import { listTravellers } from '../utils/travellers';
 
 export function TripCheckScreen(): ReactNode {
   const travellers = listTravellers(useProfiles(), useDocuments());
-  const travelLog = useTravelLog();
   const today = useToday();
   const isPro = useIsPro();
   const [isEditing, setIsEditing] = useState(true);
@@ -41,9 +40,9 @@ export function TripCheckScreen(): ReactNode {
         <Button label={strings.change} variant="outline" onPress={() => setIsEditing(true)} />
       }
     >
-      <Loaded query={travelLog}>
+      <LoadedLog>
         {(log) => <TripResult travellers={going} context={{ trip, log, today, isPro }} />}
-      </Loaded>
+      </LoadedLog>
     </Screen>
   );
 }
