@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { listDocuments } from '@/features/documents';
+import { turnOnLock } from '@/features/lock/services/lockStorage';
 import { lightColors } from '@/shared/theme';
 import { launchApp, leaveAppFor, settle, tap } from '@test/app';
 import { storeDocuments } from '@test/builders';
@@ -150,6 +151,17 @@ describe('the camera', () => {
     await leaveAppFor(services, 5000);
 
     expect(camera()).toHaveProp('isTorchOn', false);
+  });
+
+  it('stays off behind the lock screen', async () => {
+    await turnOnLock(services, '2468');
+    await launchApp(services, '/scan');
+    for (const key of '2468') await tap(key);
+    expect(camera()).toBeOnTheScreen();
+
+    await leaveAppFor(services, 90_000);
+
+    expect(camera()).toBeNull();
   });
 
   it('can be started again after it fails', async () => {

@@ -1,17 +1,19 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Camera, scanFromURLAsync } from 'expo-camera';
+import { scanFromURLAsync } from 'expo-camera';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
-import { getDefaultCameraDevice } from 'react-native-vision-camera';
+import { getDefaultCameraDevice, VisionCamera } from 'react-native-vision-camera';
 
 import { phoneCameras } from '.';
 
 jest.mock('./TextCamera', () => ({}));
-jest.mock('react-native-vision-camera', () => ({ getDefaultCameraDevice: jest.fn() }));
+jest.mock('react-native-vision-camera', () => ({
+  getDefaultCameraDevice: jest.fn(),
+  VisionCamera: { requestCameraPermission: jest.fn() },
+}));
 jest.mock('expo-camera', () => {
   const { createElement, useImperativeHandle } = require('react');
   return {
-    Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
     scanFromURLAsync: jest.fn(),
     CameraView({ ref, ...props }) {
       useImperativeHandle(ref, () => ({
@@ -25,6 +27,7 @@ jest.mock('expo-camera', () => {
 beforeEach(() => {
   jest.restoreAllMocks();
   jest.clearAllMocks();
+  VisionCamera.cameraPermissionStatus = 'not-determined';
   jest.mocked(getDefaultCameraDevice).mockResolvedValue({ hasTorch: false });
 });
 
@@ -33,23 +36,28 @@ describe('access', () => {
     [true, 'granted'],
     [false, 'denied'],
   ])('with the answer %s is %s', async (granted, access) => {
-    jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue({ granted });
+    jest.mocked(VisionCamera.requestCameraPermission).mockResolvedValue(granted);
 
     expect(await phoneCameras.requestAccess()).toBe(access);
   });
 
   it('is checked without asking', async () => {
-    jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue({ granted: true });
+    expect(await phoneCameras.checkAccess()).toBe('denied');
+    expect(VisionCamera.requestCameraPermission).not.toHaveBeenCalled();
+  });
 
-    expect(await phoneCameras.checkAccess()).toBe('granted');
-    expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+  it('is not asked for again once granted', async () => {
+    VisionCamera.cameraPermissionStatus = 'authorized';
+
+    expect(await phoneCameras.requestAccess()).toBe('granted');
+    expect(VisionCamera.requestCameraPermission).not.toHaveBeenCalled();
   });
 
   it('is not asked for on a device with no back camera', async () => {
     jest.mocked(getDefaultCameraDevice).mockResolvedValue(undefined);
 
     expect(await phoneCameras.requestAccess()).toBe('noCamera');
-    expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+    expect(VisionCamera.requestCameraPermission).not.toHaveBeenCalled();
   });
 
   it('finds no camera when the system cannot list them', async () => {

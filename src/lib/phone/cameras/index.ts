@@ -1,4 +1,4 @@
-import { Camera, type PermissionResponse } from 'expo-camera';
+import { VisionCamera } from 'react-native-vision-camera';
 
 import type { CameraAccess, Cameras } from '../../services/cameras';
 import { findBackCamera } from './backCamera';
@@ -6,15 +6,22 @@ import { BarcodeCamera } from './BarcodeCamera';
 import { readBarcodes } from './barcodes';
 import { TextCamera } from './TextCamera';
 
-async function accessBy(permission: () => Promise<PermissionResponse>): Promise<CameraAccess> {
+async function checkAccess(): Promise<CameraAccess> {
   if (!(await findBackCamera())) return 'noCamera';
-  return (await permission()).granted ? 'granted' : 'denied';
+  return VisionCamera.cameraPermissionStatus === 'authorized' ? 'granted' : 'denied';
+}
+
+async function requestAccess(): Promise<CameraAccess> {
+  // Android can pause the app for a request, even for one that it granted before.
+  const access = await checkAccess();
+  if (access !== 'denied') return access;
+  return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
 }
 
 /** VisionCamera reads text live and expo-camera reads barcodes. One permission covers both. */
 export const phoneCameras: Cameras = {
-  requestAccess: () => accessBy(Camera.requestCameraPermissionsAsync),
-  checkAccess: () => accessBy(Camera.getCameraPermissionsAsync),
+  requestAccess,
+  checkAccess,
   TextCamera,
   BarcodeCamera,
   readBarcodes,
