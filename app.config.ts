@@ -1,3 +1,6 @@
+// Lets Expo load the TypeScript in plugins/.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
 const PAPER = '#F6F0E3';
@@ -18,6 +21,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.stampfold',
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
   },
   android: {
@@ -30,7 +34,22 @@ const config: ExpoConfig = {
       backgroundColor: INK,
     },
   },
+  // Siri finds App Shortcuts only in the app's own target, which is where this compiles them.
+  experiments: { inlineModules: { watchedDirectories: ['intents'] } },
   plugins: [
+    // Changes are applied from the last plugin to the first, so this one has the last word.
+    './plugins/withLeastAccess.ts',
+    './plugins/withAndroidShortcuts.ts',
+    [
+      'expo-quick-actions',
+      {
+        iosActions: [
+          { id: 'scan', title: 'Scan a document', icon: 'symbol:doc.viewfinder' },
+          { id: 'next', title: 'Next to expire', icon: 'symbol:clock' },
+        ],
+      },
+    ],
+    '@bacons/apple-targets',
     ['expo-router', { sitemap: false }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['expo-sqlite', { useSQLCipher: true }],

@@ -1,11 +1,5 @@
-import type { ReactNode } from 'react';
-
-import type { CatchUpStep } from '@/lib/catchUpStep';
-
-export function CompanionsSettingsRow(): ReactNode {
-  return null;
-}
-
-export function useQuickActions(): void {}
-
-export const companionsStep: CatchUpStep = { run: async () => undefined };
+export * from './components/CompanionsSettingsRow';
+export * from './hooks/useQuickActions';
+export * from './screens/ExpiryScreen';
+export { companionsStep } from './services/summary';
+export * from './utils/routeForLink';

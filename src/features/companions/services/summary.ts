@@ -1,0 +1,52 @@
+import { listDocuments } from '@/features/documents/pure';
+import { readAppLock } from '@/features/lock/pure';
+import { listProfiles } from '@/features/profiles/pure';
+import type { CatchUpStep } from '@/lib/catchUpStep';
+import type { Sql } from '@/lib/database';
+import type { Services } from '@/lib/services';
+import type { DocumentSummary, SummaryChoice } from '@/lib/services/companions';
+import { countryName } from '@/shared/countries';
+
+import { heldDocuments } from '../utils/heldDocuments';
+
+type Keeping = Pick<Services, 'companions' | 'secrets'>;
+
+// The watch takes the summary as one message, and iOS refuses a large one whole.
+const MOST_DOCUMENTS = 200;
+const FIRST_CHOICE: SummaryChoice = { isOn: true, lockId: null };
+
+export async function setSummaryOn({ companions, secrets }: Keeping, isOn: boolean): Promise<void> {
+  const lock = await readAppLock(secrets);
+  await companions.saveChoice({ isOn, lockId: lock?.id ?? null });
+}
+
+/** A lock that is newer than the choice turns it off, and it stays off if that lock goes. */
+export async function settleSummaryChoice(services: Keeping): Promise<boolean> {
+  const choice = (await services.companions.readChoice()) ?? FIRST_CHOICE;
+  const lock = await readAppLock(services.secrets);
+  if (lock === null || lock.id === choice.lockId) return choice.isOn;
+
+  await setSummaryOn(services, false);
+  return false;
+}
+
+async function summarise(sql: Sql): Promise<DocumentSummary[]> {
+  return heldDocuments(await listDocuments(sql), await listProfiles(sql))
+    .slice(0, MOST_DOCUMENTS)
+    .map(({ document, profile }) => ({
+      id: document.id,
+      person: profile.name,
+      type: document.type,
+      country: countryName(document.issuingCountry),
+      expiryDate: document.expiryDate,
+    }));
+}
+
+export const companionsStep: CatchUpStep = {
+  async run(services) {
+    const { companions, database } = services;
+    if (!companions.needsSummary) return;
+    const isOn = await settleSummaryChoice(services);
+    await companions.publish(isOn ? await summarise(database) : []);
+  },
+};

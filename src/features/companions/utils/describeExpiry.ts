@@ -1,0 +1,21 @@
+import { formatDate, formatSpan, type IsoDate } from '@/shared/dates';
+
+import { strings } from '../strings';
+
+interface ExpiryWords {
+  /** "100 days left" */
+  timeLeft: string;
+  /** "Expires on 17 Apr 2027" */
+  when: string;
+}
+
+export function describeExpiry(expiryDate: IsoDate | null, today: IsoDate): ExpiryWords {
+  if (expiryDate === null) return { timeLeft: strings.noExpiry, when: strings.noExpiryNote };
+
+  const date = formatDate(expiryDate);
+  if (expiryDate < today) {
+    return { timeLeft: strings.ago(formatSpan(expiryDate, today)), when: strings.expiredOn(date) };
+  }
+  if (expiryDate === today) return { timeLeft: strings.lastDay, when: strings.expiresOn(date) };
+  return { timeLeft: strings.left(formatSpan(today, expiryDate)), when: strings.expiresOn(date) };
+}
