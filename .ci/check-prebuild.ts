@@ -142,12 +142,16 @@ describe('expo prebuild', () => {
 
     assert.ok(features.every(({ $ }) => $['android:required'] === 'false'));
     for (const implied of ['camera', 'camera.autofocus', 'nfc']) {
-      assert.ok(names.includes(`android.hardware.${implied}`), `${implied} is not marked optional.`);
+      assert.ok(
+        names.includes(`android.hardware.${implied}`),
+        `${implied} is not marked optional.`,
+      );
     }
   });
 
   it('requires no camera or NFC of an iOS device', () => {
-    const onlyArm64 = /UIRequiredDeviceCapabilities<\/key>\s*<array>\s*<string>arm64\S+\s*<\/array>/;
+    const onlyArm64 =
+      /UIRequiredDeviceCapabilities<\/key>\s*<array>\s*<string>arm64\S+\s*<\/array>/;
     assert.match(read('ios/Stampfold/Info.plist'), onlyArm64);
   });
 

@@ -1,5 +1,1 @@
-import { routeForLink } from '@/features/companions';
-
-export function redirectSystemPath({ path }: { path: string }): string {
-  return routeForLink(path);
-}
+export { receiveLink as redirectSystemPath } from '@/features/companions';

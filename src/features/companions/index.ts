@@ -1,5 +1,5 @@
 export * from './components/CompanionsSettingsRow';
 export * from './hooks/useQuickActions';
 export * from './screens/ExpiryScreen';
+export * from './services/receiveLink';
 export { companionsStep } from './services/summary';
-export * from './utils/routeForLink';

@@ -3,7 +3,7 @@ const NO_SUCH_ROUTE = '/not-found';
 const DEV_CLIENT_PATH = 'expo-development-client';
 
 // An optional scheme, a path of plain words, and an optional query and fragment.
-const LINK = /^(?:[a-z][a-z\d+.-]*:)?([\w/-]*)(?:\?([^#]*))?(?:#.*)?$/i;
+const LINK = /^(?:[a-z][a-z\d+.-]*:)?([a-z\d/-]*)(?:\?([^#]*))?(?:#.*)?$/i;
 
 // The navigator takes these as its own instructions, and trusts their shape.
 const NAVIGATOR_PARAMETER = /^(screen|params|state|initial|path|pop|merge|__.*)$/;
