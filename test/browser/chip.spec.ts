@@ -39,5 +39,6 @@ test('a card is exported as an image on the chosen paper', async ({ page }) => {
   await tap(page, 'Share image');
 
   const { dominant } = await sharp(await (await download).path()).stats();
+  // Midnight's navy, to the nearest of the 16 steps that sharp counts in.
   expect(dominant).toEqual({ r: 24, g: 24, b: 56 });
 });

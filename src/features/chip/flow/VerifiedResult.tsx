@@ -5,11 +5,13 @@ import { type ReactNode, useMemo } from 'react';
 
 import { documentStatus, isActive, type TravelDocument } from '@/features/documents';
 import { useIsPro } from '@/features/subscription';
+import { useStored } from '@/lib/queries';
 import { Button, Notice, PrivateImage, Screen, TextButton } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { goBack } from '@/shared/navigation';
 
 import { ChecksSection } from '../components/ChecksSection';
+import { recheckIssuer } from '../services/readFacts';
 import { strings } from '../strings';
 import type { VerifiedRead } from '../types';
 import { CorrectionsOffer } from './CorrectionsOffer';
@@ -26,6 +28,10 @@ export function VerifiedResult({ document, read, keep }: VerifiedResultProps): R
   const isPro = useIsPro();
   const today = useToday();
   const photo = useMemo(() => read.portrait && toBase64(read.portrait), [read]);
+  const rechecked = useStored({
+    key: ['recheckedRead', document.id, read.facts.readAt],
+    load: ({ database }) => recheckIssuer(database, read),
+  });
   const mayHaveCard = keep.isSuccess && isActive(documentStatus(document.expiryDate, today));
 
   return (
@@ -60,7 +66,7 @@ export function VerifiedResult({ document, read, keep }: VerifiedResultProps): R
         </Notice>
       )}
       <CorrectionsOffer document={document} corrections={read.corrections} />
-      <ChecksSection facts={read.facts} />
+      <ChecksSection facts={rechecked.data ?? read.facts} />
     </Screen>
   );
 }

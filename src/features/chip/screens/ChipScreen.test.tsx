@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import type { TravelDocument } from '@/features/documents';
-import { type ChipBehaviour, createSimulatedTransport } from '@dev/chip';
+import { type ChipBehaviour, createSimulatedTransport, testMasterList } from '@dev/chip';
 import { passportOf } from '@dev/chip/passportOf';
 import { launchApp, leaveAppFor, pickDate, settle, tap } from '@test/app';
 import { storeDocument } from '@test/builders';
@@ -182,6 +182,20 @@ describe('the result', () => {
     await tap('Try again');
 
     expect(screen.getByRole('heading', { name: 'Chip verified' })).toBeOnTheScreen();
+  });
+
+  it('names the issuer after a detour to import certificates', async () => {
+    await services.tempFiles.willPick('list.ml', testMasterList(['CAN']));
+    await openChipScreen({ issuingCountry: 'CAN' });
+    await readTheChip();
+    services.clock.advance(60_000);
+
+    await tap(/^Issuer not checked/);
+    await tap('Import a master list');
+    await tap('Trust and import');
+    await tap('Back');
+
+    expect(screen.getByText('Signed by Canada')).toBeOnTheScreen();
   });
 
   it('takes the chip’s name when asked to', async () => {

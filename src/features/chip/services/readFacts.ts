@@ -2,8 +2,8 @@ import type { Sql } from '@/lib/database';
 import { toIsoDate } from '@/shared/dates';
 
 import type { ChipFiles } from '../files/chipFiles';
-import type { ChipFacts } from '../types';
-import { listCertificates } from './issuerCertificates';
+import type { ChipFacts, VerifiedRead } from '../types';
+import { findMasterList, listCertificates } from './issuerCertificates';
 
 /** Checks the signer against the certificates held now. Gives null for files that are not intact. */
 export async function readFacts(
@@ -19,4 +19,13 @@ export async function readFacts(
   const check = checkIssuer(files, await listCertificates(sql, holder.issuingCountry));
   const issuer = check.status === 'signed' ? check.status : check.reason;
   return issuer === 'notIntact' ? null : { holder, readAt, issuer, originalChip };
+}
+
+/** Gives null unless certificates were imported after the read, since the check is slow on a phone. */
+export async function recheckIssuer(
+  sql: Sql,
+  { files, facts }: VerifiedRead,
+): Promise<ChipFacts | null> {
+  const list = await findMasterList(sql);
+  return list && list.importedAt > facts.readAt ? readFacts(sql, files, facts) : null;
 }

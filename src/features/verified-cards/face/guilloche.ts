@@ -83,7 +83,8 @@ export function drawGuilloche(fingerprint: string, ribbonWidth: number): Guilloc
   const frame = ring(57, lobes, 0);
   const collarEdge = ring(choose(68, 72), lobes * choose(1, 2), choose(-3, 2));
   const petalTip = ring(choose(94, 98), lobes, choose(4, 9));
-  const laceEdge = ring(choose(128, 138), lobes, choose(-9, 9));
+  const withOrAgainstPetals = [1, -1][choose(0, 1)];
+  const laceEdge = ring(choose(128, 138), lobes, withOrAgainstPetals * choose(5, 9));
   const haloEdge = ring(choose(205, 230), lobes, choose(6, 18));
   const knots = choose(3, 7);
   const pinch = choose(2, 4);
