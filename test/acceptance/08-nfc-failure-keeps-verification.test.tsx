@@ -1,5 +1,3 @@
-import '@test/chip/nodeTextDecoder';
-
 import { screen } from '@testing-library/react-native';
 
 import { launchApp, tap } from '@test/app';

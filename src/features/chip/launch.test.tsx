@@ -1,5 +1,3 @@
-import '@test/chip/nodeTextDecoder';
-
 import { launchApp, tap } from '@test/app';
 import { storeDocument } from '@test/builders';
 import { createTestServices } from '@test/services';

@@ -1,5 +1,3 @@
-import '@test/chip/nodeTextDecoder';
-
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';

@@ -1,5 +1,3 @@
-import '@test/chip/nodeTextDecoder';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 import { captureRef } from 'react-native-view-shot';
 
