@@ -31,6 +31,7 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
       mode: 'date',
       onValueChange: (_, date) => props.onPick(toIsoDate(date)),
       onDismiss: props.onCancel,
+      onError: props.onCancel,
     }),
   );
 

@@ -6,6 +6,7 @@ import { UserError } from '@/shared/errors';
 import type { SqlConnection } from '../database';
 import type { Folder } from '../files/sealedFiles';
 import type { Disk } from '../openStorage';
+import { appendBytes } from './appendBytes';
 
 const DATABASE_NAME = 'wallet.db';
 
@@ -23,8 +24,13 @@ const folder: Folder = {
     // In the cache, where the sweep cannot meet it and the system clears what a crash leaves.
     const draft = new File(Paths.cache, `${name}.partial`);
     draft.create({ overwrite: true });
-    draft.write(bytes);
-    await draft.move(new File(sealedDirectory(), name), { overwrite: true });
+    try {
+      appendBytes(draft, bytes);
+      await draft.move(new File(sealedDirectory(), name), { overwrite: true });
+    } catch (error) {
+      if (draft.exists) draft.delete();
+      throw error;
+    }
   },
   read: (name) => new File(sealedDirectory(), name).bytes(),
   async remove(name) {

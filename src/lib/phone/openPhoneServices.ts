@@ -11,17 +11,20 @@ import { createPhoneNetwork, httpsOnly } from './network';
 import { phoneNotifications } from './notifications';
 import { PhoneDatePicker } from './PhoneDatePicker';
 import { phonePhotos } from './photos';
+import { sweepPlainCopies } from './plainCopies';
 import { phoneScreenPrivacy } from './screenPrivacy';
 import { phoneSecrets } from './secrets';
 import { phoneCipher, phoneRandom } from './security';
 import { phoneSystem } from './system';
-import { phoneTempFiles, sweepTempFiles } from './tempFiles';
+import { phoneTempFiles } from './tempFiles';
 import { phoneTextRecognizer } from './textRecognizer';
 
-export async function openPhoneServices(): Promise<Services> {
+let opening: Promise<Services> | null = null;
+
+async function open(): Promise<Services> {
   // iOS can start the app while the phone, and so the keychain, is locked.
   await untilInForeground();
-  sweepTempFiles();
+  sweepPlainCopies();
 
   const security = { secrets: phoneSecrets, cipher: phoneCipher, random: phoneRandom };
   return {
@@ -43,4 +46,16 @@ export async function openPhoneServices(): Promise<Services> {
     companions: phoneCompanions,
     DatePicker: PhoneDatePicker,
   };
+}
+
+/**
+ * Opens once a process. Android mounts the app anew whenever it rebuilds its activity, as on a
+ * change of text size, and a second connection would bypass the first one's queue.
+ */
+export function openPhoneServices(): Promise<Services> {
+  opening ??= open().catch((error: unknown) => {
+    opening = null;
+    throw error;
+  });
+  return opening;
 }

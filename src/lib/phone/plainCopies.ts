@@ -1,0 +1,35 @@
+import { Directory, Paths } from 'expo-file-system';
+
+export const EXPORTS = 'Exports';
+
+// Where the app and Expo's modules put plain copies, inside the cache.
+const PLAIN_FOLDERS = [EXPORTS, 'Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
+// A copy that will not go must keep neither the others, nor the user from their wallet.
+function attempt(removal: () => void): void {
+  try {
+    removal();
+  } catch (error) {
+    console.warn('A temporary copy could not be removed.', error);
+  }
+}
+
+/** The iOS file picker makes a copy of its own, in tmp/<bundle id>-Inbox. Android has no tmp. */
+export function emptyPickerInbox(): void {
+  attempt(() => {
+    const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
+    if (!temporary.exists) return;
+
+    const inbox = temporary.list().find(({ name }) => name.endsWith('-Inbox'));
+    if (inbox instanceof Directory) inbox.list().forEach((copy) => copy.delete());
+  });
+}
+
+/** Another app may still be reading an export when the share sheet closes, so this waits for a launch. */
+export function sweepPlainCopies(): void {
+  emptyPickerInbox();
+  for (const name of PLAIN_FOLDERS) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) attempt(() => directory.delete());
+  }
+}
