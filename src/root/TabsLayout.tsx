@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, Tappable, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
@@ -15,11 +15,14 @@ const TABS = [
   { name: 'settings', label: strings.tabs.settings, icon: icons.sliders },
 ];
 
+// iOS has no trait for a tab or a list of tabs: VoiceOver knows a tab by the bar around it.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={BAR_ROLE} collapsable={false} style={styles.tabs}>
         {TABS.map(({ name, label, icon }) => {
           const isActive = state.routes[state.index].name === name;
           const tone = isActive ? 'text' : 'textQuiet';

@@ -1,3 +1,4 @@
+export * from './useAnnouncement';
 export * from './useCopy';
 export * from './useFormField';
 export * from './useLeaveGuard';

@@ -16,7 +16,7 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, { borderColor: colors[tone] }]}>
       {icon !== undefined && <Icon icon={icon} tone={tone} size={14} />}
-      <Text variant="caption" strong tone={tone}>
+      <Text variant="caption" strong tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -33,4 +33,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: 1,
   },
+  label: { flexShrink: 1 },
 });

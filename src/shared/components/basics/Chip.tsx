@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { radius, size, space, themedStyles } from '../../theme';
 import { Icon } from './Icon';
@@ -25,6 +25,7 @@ export function Chip({
   disabled,
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const lines = useWindowDimensions().fontScale > 1 ? 2 : 1;
   const tone = isSelected ? 'page' : 'textSecondary';
   return (
     <Tappable
@@ -36,7 +37,7 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon !== undefined && <Icon icon={icon} tone={tone} size={16} />}
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text variant="label" tone={tone} numberOfLines={lines} style={styles.label}>
           {label}
         </Text>
       </View>

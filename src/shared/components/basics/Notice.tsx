@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { icons } from '../../icons';
 import { radius, space, themedStyles, type Tone } from '../../theme';
 import { Icon } from './Icon';
@@ -19,6 +20,8 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'text', icon, children }: NoticeProps): ReactNode {
   const styles = useStyles();
   const isWarning = tone === 'expiring' || tone === 'expired';
+  useAnnouncement(tone === 'expired' ? message : undefined);
+
   return (
     <View role={tone === 'expired' ? 'alert' : undefined} style={styles.notice}>
       <Icon icon={icon ?? (isWarning ? icons.warning : icons.info)} tone={tone} size={20} />

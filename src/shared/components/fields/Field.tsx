@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, type Tone, useColors } from '../../theme';
 import { Text } from '../basics/Text';
 
@@ -39,6 +40,8 @@ export function Field({ children, ...field }: FieldProps & { children: ReactNode
   const { label, hint, error, caution } = field;
   const tone = alertTone(field);
   const note = error ?? caution?.text ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
+
   return (
     <View style={styles.field}>
       <Text variant="label" tone={tone ?? 'textSecondary'}>
@@ -64,6 +67,7 @@ export function Field({ children, ...field }: FieldProps & { children: ReactNode
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
-  note: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  noteText: { flex: 1 },
+  note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  // With large text the action takes a line of its own, rather than squeeze the note.
+  noteText: { flexGrow: 1, flexBasis: '50%' },
 });

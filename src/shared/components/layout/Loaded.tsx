@@ -25,7 +25,12 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
     );
   }
   return (
-    <ActivityIndicator aria-label={strings.loading} color={colors.outline} style={styles.spinner} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={strings.loading}
+      color={colors.outline}
+      style={styles.spinner}
+    />
   );
 }
 

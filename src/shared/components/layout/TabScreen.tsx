@@ -16,7 +16,7 @@ export function TabScreen({ title, action, children }: TabScreenProps): ReactNod
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>
       <View style={styles.header}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
         {action}
@@ -37,4 +37,5 @@ const styles = StyleSheet.create({
     marginTop: space.sm,
     paddingHorizontal: size.gutter,
   },
+  title: { flexShrink: 1 },
 });

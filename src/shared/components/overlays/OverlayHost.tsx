@@ -24,7 +24,13 @@ function Layers({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {overlays.map((overlay) => (
-        <View key={overlay.id} aria-hidden={overlay !== topmost} style={StyleSheet.absoluteFill}>
+        <View
+          key={overlay.id}
+          aria-hidden={overlay !== topmost}
+          collapsable={false}
+          onAccessibilityEscape={() => overlay.close()}
+          style={StyleSheet.absoluteFill}
+        >
           {overlay.content}
         </View>
       ))}

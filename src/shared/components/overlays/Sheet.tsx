@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { icons } from '../../icons';
 import { strings } from '../../strings';
 import { radius, size, space, themedStyles } from '../../theme';
@@ -29,6 +30,7 @@ function SheetPanel({ title, onClose, holdsList, children }: SheetProps): ReactN
   const shown = useSharedValue(0);
   const dragged = useSharedValue(0);
 
+  useAnnouncement(title);
   useEffect(() => shown.set(withTiming(1, { duration: 180 })), [shown]);
 
   const drag = Gesture.Pan()
@@ -48,6 +50,7 @@ function SheetPanel({ title, onClose, holdsList, children }: SheetProps): ReactN
     <Animated.View style={[styles.scrim, { paddingTop: insets.top + space.lg }, fade]}>
       <Pressable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         onPress={() => onClose()}
         style={StyleSheet.absoluteFill}
@@ -56,7 +59,6 @@ function SheetPanel({ title, onClose, holdsList, children }: SheetProps): ReactN
         <Animated.View
           role="dialog"
           aria-label={title}
-          onAccessibilityEscape={onClose}
           style={[styles.panel, holdsList && styles.fill, rise]}
         >
           <GestureDetector gesture={drag}>
