@@ -48,6 +48,7 @@ export const strings = {
   useSmartFill: 'None on this card? Use Smart fill',
   photoSeal: { top: 'Photo', bottom: 'Not read' },
   photoFailedTitle: 'That photo couldn’t be read',
+  notAPhoto: 'The file is damaged, or isn’t a photo.',
   chooseAnother: 'Choose another photo',
   noPhotoNotice: 'The details were read, but the photo couldn’t be kept. You can add one below.',
 

@@ -4,6 +4,7 @@ import { useServices } from '@/lib/ServicesContext';
 import { showError } from '@/shared/components';
 
 import { cropToFrame, type Framing } from '../camera/framing';
+import { choosePhoto } from '../services/choosePhoto';
 import { readSide, type SealedSide, type SideName } from '../services/readSide';
 
 export type SideState = SealedSide | 'empty' | 'reading';
@@ -42,7 +43,7 @@ export function useCardSides(): CardSides {
   }
 
   async function pickPhoto(name: SideName): Promise<void> {
-    const uri = await services.photos.pick();
+    const uri = await choosePhoto(services);
     if (uri !== null) await fill(name, () => readSide(services, uri));
   }
 

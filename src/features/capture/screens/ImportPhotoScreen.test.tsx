@@ -62,8 +62,19 @@ it('keeps the first photo when choosing another is cancelled', async () => {
   expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
 });
 
-it('says that a damaged file could not be read, and removes its copies', async () => {
+it('says that a file is damaged, and removes its copy', async () => {
+  jest.spyOn(services.photos, 'edit').mockRejectedValue(new Error('Could not load the image'));
+
   await importPhoto(Uint8Array.of(0xff, 0xd8));
+
+  expect(screen.getByText('The file is damaged, or isn’t a photo.')).toBeOnTheScreen();
+  expect(services.tempFiles.stored.size).toBe(0);
+});
+
+it('says when the recogniser failed, and removes the photo’s copies', async () => {
+  jest.spyOn(services.textRecognizer, 'read').mockRejectedValue(new Error('Out of memory'));
+
+  await importPhoto(photoOf({ rows: PASSPORT }));
 
   expect(screen.getByText('That photo couldn’t be read')).toBeOnTheScreen();
   expect(services.tempFiles.stored.size).toBe(0);
