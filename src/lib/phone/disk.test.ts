@@ -6,6 +6,8 @@ import { phoneDisk } from './disk';
 
 jest.mock('expo-file-system', () => require('@test/fakes/expoFileSystem'));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+// The app's config loads this hook, which would stay on Node's require and break later suites.
+jest.mock('tsx/cjs', () => ({}));
 
 const KEY = 'ab'.repeat(32);
 const WALLET = '/app/Documents/wallet';
