@@ -108,7 +108,9 @@ export function readChecked(sightings: Sightings, field: CheckedField): Part {
   );
 
   const text = ranking[0].value;
-  if (!holds(text) || (!isSupported(text) && !holds(voted))) {
+  // The composite check bears out the right check digit just as well when the printed one is wrong.
+  const guessesCheckDigit = isGuess(text) && !text.endsWith(voted.slice(-1));
+  if (!holds(text) || ((!isSupported(text) || guessesCheckDigit) && !holds(voted))) {
     return { text: valueOf(text) + voted.slice(-1), verdict: 'failed' };
   }
   const overrulesSoundVote = holds(voted) && valueOf(text) !== valueOf(voted);
