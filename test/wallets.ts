@@ -1,3 +1,4 @@
+import { keepRead } from '@/features/chip/services/keptReads';
 import { documentTable } from '@/features/documents/pure';
 import {
   loadRecoveryKey,
@@ -6,15 +7,18 @@ import {
   restoreBackup,
   unlockBackup,
 } from '@/features/backup/pure';
+import { changeOffsets } from '@/features/reminders/services/timingStorage';
+import { issueCard } from '@/features/verified-cards/services/cardStorage';
 import { listReferencedFiles } from '@/lib/files/sweepFiles';
 import type { Services } from '@/lib/services';
 import { addSampleFamily } from '@dev/samples/family';
 import { addSamplePlans } from '@dev/samples/plans';
 import { addSampleVisits } from '@dev/samples/visits';
 
+import { goodReadOf, importTestIssuers } from './chip/wallet';
 import { createTestServices, type TestServices } from './services';
 
-/** The sample family on Pro, with visits, plans, an attachment and a photo. */
+/** The sample family on Pro, with visits, plans, files, reminder timing and a verified card. */
 export async function aFullWallet() {
   const services = await createTestServices({ pro: true });
   const documents = await addSampleFamily(services);
@@ -22,7 +26,12 @@ export async function aFullWallet() {
   await addSamplePlans(services, documents);
 
   const images = [await services.files.save(await services.random.bytes(300))];
-  await documentTable.update(services.database, documents[0].id, { images });
+  const [passport] = documents;
+  await documentTable.update(services.database, passport.id, { images });
+  await changeOffsets(services, passport.id, () => [365, 30]);
+  await importTestIssuers(services, [passport.issuingCountry]);
+  await keepRead(services, await goodReadOf(services, passport));
+  await issueCard(services, passport.id);
   return services;
 }
 

@@ -13,7 +13,7 @@ export class FakeDisk implements Disk {
 
   folder: Folder = {
     write: async (name, bytes) => {
-      this.spendWrite();
+      await this.spendWrite();
       this.stored.set(name, { bytes });
     },
     read: async (name) => this.fileNamed(name).bytes,
@@ -36,11 +36,11 @@ export class FakeDisk implements Disk {
     return {
       ...connection,
       run: async (statement, parameters) => {
-        this.spendWrite();
+        await this.spendWrite();
         await connection.run(statement, parameters);
       },
       runScript: async (script) => {
-        if (script === 'COMMIT') this.spendWrite();
+        if (script === 'COMMIT') await this.spendWrite();
         await connection.runScript(script);
       },
     };
@@ -51,8 +51,24 @@ export class FakeDisk implements Disk {
     this.stored = new Map();
   }
 
-  private spendWrite() {
-    if (this.writesLeft <= 0) throw new Error('database or disk is full');
+  /** Resolves at the write that the app does not survive. The work that made it never goes on. */
+  killAppAfter(writes: number) {
+    this.writesLeft = writes;
+    return new Promise<void>((resolve) => {
+      this.atLastWrite = () => {
+        this.writesLeft = Infinity;
+        // As the journal would at the next launch. The savepoint is for when none is open.
+        this.sqlite?.exec('SAVEPOINT killed; ROLLBACK');
+        resolve();
+        return new Promise(() => undefined);
+      };
+    });
+  }
+
+  private atLastWrite = (): Promise<void> => Promise.reject(new Error('database or disk is full'));
+
+  private async spendWrite() {
+    if (this.writesLeft <= 0) await this.atLastWrite();
     this.writesLeft -= 1;
   }
 
