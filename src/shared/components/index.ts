@@ -32,6 +32,7 @@ export * from './overlays/OverlayHost';
 export * from './overlays/Sheet';
 export { showError, showToast } from './overlays/toast';
 export * from './rows/CopyRow';
+export * from './rows/DeleteRow';
 export * from './rows/OptionRow';
 export * from './rows/Row';
 export * from './rows/Section';

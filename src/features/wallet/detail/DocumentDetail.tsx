@@ -20,7 +20,7 @@ import { DocumentVisitsSection } from '@/features/visits';
 import { Notice, Screen, Section, TextButton } from '@/shared/components';
 
 import { strings } from '../strings';
-import { DeleteRow } from './DeleteRow';
+import { DeleteDocumentRow } from './DeleteDocumentRow';
 import { DetailFields } from './DetailFields';
 import { DetailHero } from './DetailHero';
 
@@ -62,7 +62,7 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
         {document.type === 'passport' && <ChipRow document={document} />}
         {document.type === 'passport' && <VerifiedCardRow document={document} />}
         <ShareRow document={document} />
-        <DeleteRow document={document} onDeleted={() => onClose?.()} />
+        <DeleteDocumentRow document={document} onDeleted={() => onClose?.()} />
       </Section>
     </Screen>
   );
