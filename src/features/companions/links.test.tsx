@@ -86,7 +86,7 @@ describe.each([
 
 describe('a question about expiry', () => {
   it.each([
-    ['2031-11-09', '4 years 10 months left', 'Expires on 9 Nov 2031'],
+    ['2031-11-09', '4 years 10 months', 'Expires on 9 Nov 2031'],
     ['2027-01-07', 'Last day', 'Expires on 7 Jan 2027'],
     ['2027-01-06', '1 day ago', 'Expired on 6 Jan 2027'],
     [null, 'No expiry', 'No expiry date is set'],

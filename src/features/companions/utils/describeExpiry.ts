@@ -1,9 +1,10 @@
+import { documentStatus } from '@/features/documents/pure';
 import { formatDate, formatSpan, type IsoDate } from '@/shared/dates';
 
 import { strings } from '../strings';
 
 interface ExpiryWords {
-  /** "100 days left" */
+  /** "100 days left", "4 years 10 months" */
   timeLeft: string;
   /** "Expires on 17 Apr 2027" */
   when: string;
@@ -17,5 +18,8 @@ export function describeExpiry(expiryDate: IsoDate | null, today: IsoDate): Expi
     return { timeLeft: strings.ago(formatSpan(expiryDate, today)), when: strings.expiredOn(date) };
   }
   if (expiryDate === today) return { timeLeft: strings.lastDay, when: strings.expiresOn(date) };
-  return { timeLeft: strings.left(formatSpan(today, expiryDate)), when: strings.expiresOn(date) };
+
+  const span = formatSpan(today, expiryDate);
+  const isSoon = documentStatus(expiryDate, today) === 'expiring';
+  return { timeLeft: isSoon ? strings.left(span) : span, when: strings.expiresOn(date) };
 }
