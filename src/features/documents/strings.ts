@@ -14,7 +14,6 @@ export const strings = {
     document: 'Document',
     holder: 'Holder',
     visa: 'Visa',
-    photos: 'Photos',
     extra: 'Extra details',
   },
   visaCategoryHint: 'Such as C, D or B1/B2',
@@ -34,6 +33,7 @@ export const strings = {
   confirmField: (label: string): string => `${label} is right`,
 
   photo: (position: number): string => `Photo ${position}`,
+  comparePhoto: (position: number): string => `Compare with photo ${position}`,
   addPhoto: 'Add a photo',
   removePhoto: (position: number): string => `Remove photo ${position}`,
 
@@ -48,10 +48,15 @@ export const strings = {
   duplicateTitle: 'Update existing?',
   duplicateMessage: (noun: string, holder: string): string =>
     `This ${noun} is already in your wallet, for ${holder}. Updating it keeps its photos, visits and plans.`,
+  change: (label: string, before: string, after: string): string =>
+    before === '' ? `${label}: ${after}` : `${label}: ${after} (was ${before})`,
   duplicateConfirm: 'Update existing',
   numberTaken: (holder: string): string => `A document of ${holder} already has this number`,
   resetTitle: 'Remove chip verification?',
   resetMessage:
     'Changing the number, date of birth or expiry date removes the chip verification. You can read the chip again afterwards.',
-  resetConfirm: 'Save anyway',
+  notVisaTitle: 'No longer a visa?',
+  notVisaMessage:
+    'Its category, entries and EES date are removed. Its visits are hidden and stop counting.',
+  saveAnyway: 'Save anyway',
 };

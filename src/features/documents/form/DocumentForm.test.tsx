@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { launchApp, pickCountry, pickDate, settle, tap, typeInto } from '@test/app';
 import { storeDocument, storeProfile } from '@test/builders';
@@ -48,6 +49,48 @@ describe('Review', () => {
     expect(
       screen.getByText('Not saved yet. Fix the document number and issuing country.'),
     ).toBeOnTheScreen();
+  });
+
+  it('tells a screen reader that a save was refused', async () => {
+    await review(await createTestServices(), { surname: '' });
+
+    await tap('Save');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Not saved yet. Fix the surname.',
+    );
+  });
+
+  it('saves one document on a double tap', async () => {
+    const services = await createTestServices();
+    await review(services);
+    const save = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(save);
+    fireEvent.press(save);
+    await settle();
+
+    expect(await listDocuments(services.database)).toHaveLength(1);
+  });
+
+  it('holds Save back until a photo is sealed', async () => {
+    const services = await createTestServices();
+    services.photos.willPick(Uint8Array.of(1, 2, 3));
+    jest.spyOn(services.files, 'save').mockReturnValue(new Promise(() => {}));
+    await review(services);
+
+    await tap('Add a photo');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('opens the captured image from beside Save', async () => {
+    const services = await createTestServices();
+    await review(services, { images: [await services.files.save(Uint8Array.of(1))] });
+
+    await tap('Compare with photo 1');
+
+    expect(screen.getByRole('heading', { name: 'Photo 1' })).toBeOnTheScreen();
   });
 
   it('starts on the profile that the Wallet shows', async () => {
@@ -169,6 +212,27 @@ describe('a duplicate', () => {
     ]);
   });
 
+  it('says what an update would overwrite', async () => {
+    const services = await createTestServices();
+    await storeDocument(services, { number: 'AB123456', expiryDate: '2031-11-09' });
+    await review(services, { expiryDate: '2033-01-01' });
+
+    await tap('Save');
+
+    expect(screen.getByText(/Expiry date: 1 Jan 2033 \(was 9 Nov 2031\)$/)).toBeOnTheScreen();
+  });
+
+  it('keeps a sound date in place of one that failed its check', async () => {
+    const services = await createTestServices();
+    await storeDocument(services, { number: 'AB123456', expiryDate: '2031-11-09' });
+    await review(services, { expiryDate: '2037-11-09', reviewMarks: { expiryDate: 'failed' } });
+
+    await tap('Save');
+    await tap('Update existing');
+
+    expect(await saved(services)).toMatchObject({ expiryDate: '2031-11-09', needsReview: false });
+  });
+
   it('changes nothing when the user declines', async () => {
     const services = await createTestServices();
     const existing = await storeDocument(services, { number: 'AB123456' });
@@ -191,4 +255,16 @@ it('warns before an edit removes the chip verification', async () => {
 
   expect(screen.getByText('Remove chip verification?')).toBeOnTheScreen();
   expect((await saved(services)).nfcVerified).toBe(true);
+});
+
+it('warns before a visa loses its details to another type', async () => {
+  const services = await createTestServices();
+  const { id } = await storeDocument(services, { type: 'visa', visaCategory: 'C' });
+  await launchApp(services, `/document/${id}/edit`);
+
+  await tap('ID card', 'radio');
+  await tap('Save');
+
+  expect(screen.getByText('No longer a visa?')).toBeOnTheScreen();
+  expect((await saved(services)).visaCategory).toBe('C');
 });

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { type FieldErrors, FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import { useWrite } from '@/lib/queries';
 import type { Services } from '@/lib/services';
-import { Button, Notice, Screen, Text } from '@/shared/components';
+import { Notice, Screen } from '@/shared/components';
 import { useLeaveGuard } from '@/shared/hooks';
 
+import { SaveFooter } from '../components/SaveFooter';
 import { strings } from '../strings';
 import type { DocumentInput, TravelDocument } from '../types';
 import { FIELD_LABELS } from '../utils/labels';
@@ -20,6 +21,7 @@ import {
 } from './formValues';
 import { HolderSection } from './HolderSection';
 import { MarksNotice } from './MarksNotice';
+import { PhotosAtHand } from './PhotosAtHand';
 import { PhotosSection } from './PhotosSection';
 import { VisaSection } from './VisaSection';
 
@@ -34,11 +36,7 @@ interface DocumentFormProps {
   onSaved(document: TravelDocument): void;
 }
 
-function labelsWithErrors(errors: FieldErrors<DocumentFormValues>): string[] {
-  return Object.entries({ ...FIELD_LABELS, extra: strings.sections.extra })
-    .filter(([field]) => field in errors)
-    .map(([, label]) => label.toLowerCase());
-}
+const LABELS = { ...FIELD_LABELS, extra: strings.sections.extra };
 
 export function DocumentForm({
   title,
@@ -52,8 +50,7 @@ export function DocumentForm({
     resolver: zodResolver(documentFormSchema),
     defaultValues: toFormValues(initial),
   });
-  const { isDirty, errors } = form.formState;
-  const markSaved = useLeaveGuard(isDirty || startsUnsaved);
+  const markSaved = useLeaveGuard(form.formState.isDirty || startsUnsaved);
   const saving = useWrite(save, {
     onSuccess(document) {
       if (!document) return;
@@ -61,21 +58,14 @@ export function DocumentForm({
       onSaved(document);
     },
   });
-  const toFix = labelsWithErrors(errors);
 
   const footer = (
-    <>
-      {toFix.length > 0 && (
-        <Text role="alert" variant="caption" tone="expired" centered>
-          {strings.fixFields(toFix)}
-        </Text>
-      )}
-      <Button
-        label={strings.save}
-        isBusy={saving.isPending}
-        onPress={form.handleSubmit((values) => saving.mutate(fromFormValues(values)))}
-      />
-    </>
+    <SaveFooter
+      labels={LABELS}
+      onSave={form.handleSubmit((values) => saving.mutate(fromFormValues(values)))}
+    >
+      <PhotosAtHand />
+    </SaveFooter>
   );
 
   return (

@@ -17,11 +17,13 @@ interface ExtraInputProps {
 
 function ExtraInput({ name, ...input }: ExtraInputProps): ReactNode {
   const { field, fieldState } = useController<DocumentFormValues, typeof name>({ name });
+  const { ref, value, onChange } = field;
   return (
     <TextField
       {...input}
-      value={field.value}
-      onChange={field.onChange}
+      ref={ref}
+      value={value}
+      onChange={onChange}
       error={fieldState.error?.message}
     />
   );

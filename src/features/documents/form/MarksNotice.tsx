@@ -3,11 +3,8 @@ import type { ReactNode } from 'react';
 import { Notice, TextButton } from '@/shared/components';
 
 import { strings } from '../strings';
-import type { DocumentField } from '../types';
-import { FIELD_LABELS } from '../utils/labels';
+import { DOCUMENT_FIELDS, FIELD_LABELS } from '../utils/labels';
 import { useReviewMarks } from './useDocumentField';
-
-const FIELDS = Object.keys(FIELD_LABELS) as DocumentField[];
 
 /** Names the marked fields at the top, since some are far down the form. */
 export function MarksNotice(): ReactNode {
@@ -21,7 +18,9 @@ export function MarksNotice(): ReactNode {
     );
   }
 
-  const doubted = FIELDS.filter((field) => marks[field] === 'failed' || marks[field] === 'unsure');
+  const doubted = DOCUMENT_FIELDS.filter(
+    (field) => marks[field] === 'failed' || marks[field] === 'unsure',
+  );
   if (doubted.length === 0) return null;
   return (
     <Notice

@@ -7,12 +7,12 @@ import { strings } from '../strings';
 import { ENTRIES_LABELS } from '../utils/labels';
 import { looksLikeSchengenVisa } from '../utils/visas';
 import type { DocumentFormValues } from './formValues';
-import { useDocumentField } from './useDocumentField';
+import { useDocumentField, useDocumentText } from './useDocumentField';
 
 export function VisaSection(): ReactNode {
   const { control } = useFormContext<DocumentFormValues>();
   const [type, issuingCountry] = useWatch({ control, name: ['type', 'issuingCountry'] });
-  const category = useDocumentField('visaCategory');
+  const category = useDocumentText('visaCategory');
   const entries = useDocumentField('entries');
   const isSchengen = useDocumentField('isSchengen');
   if (type !== 'visa') return null;

@@ -5,16 +5,36 @@ import { UserError } from '@/shared/errors';
 import { addDocument, editDocument, mergeIntoDocument } from '../services/documentStorage';
 import { strings } from '../strings';
 import type { DocumentFields, DocumentInput, TravelDocument } from '../types';
+import { describeChanges } from '../utils/changes';
 import { findDuplicate, mergedDocument } from '../utils/duplicates';
 import { holderName, TYPE_NOUNS } from '../utils/labels';
 import { losesVerification } from '../utils/records';
 
-async function mayChange(document: TravelDocument, changed: DocumentFields): Promise<boolean> {
+async function mayUnverify(document: TravelDocument, changed: DocumentFields): Promise<boolean> {
   if (!losesVerification(document, changed)) return true;
   return confirm({
     title: strings.resetTitle,
     message: strings.resetMessage,
-    confirmLabel: strings.resetConfirm,
+    confirmLabel: strings.saveAnyway,
+  });
+}
+
+async function mayChangeType(document: TravelDocument, changed: DocumentFields): Promise<boolean> {
+  if (document.type !== 'visa' || changed.type === 'visa') return true;
+  return confirm({
+    title: strings.notVisaTitle,
+    message: strings.notVisaMessage,
+    confirmLabel: strings.saveAnyway,
+  });
+}
+
+function wantsUpdate(existing: TravelDocument, merged: DocumentFields): Promise<boolean> {
+  const lead = strings.duplicateMessage(TYPE_NOUNS[existing.type], holderName(existing));
+  const changes = describeChanges(existing, merged).join('\n');
+  return confirm({
+    title: strings.duplicateTitle,
+    message: changes === '' ? lead : `${lead}\n\n${changes}`,
+    confirmLabel: strings.duplicateConfirm,
   });
 }
 
@@ -27,13 +47,9 @@ export async function saveReviewed(
   const existing = findDuplicate(wallet, input);
   if (!existing) return addDocument(services, input);
 
-  const wantsUpdate = await confirm({
-    title: strings.duplicateTitle,
-    message: strings.duplicateMessage(TYPE_NOUNS[existing.type], holderName(existing)),
-    confirmLabel: strings.duplicateConfirm,
-  });
   const merged = mergedDocument(existing, input, services.clock.now());
-  if (!wantsUpdate || !(await mayChange(existing, merged))) return null;
+  if (!(await wantsUpdate(existing, merged))) return null;
+  if (!(await mayUnverify(existing, merged))) return null;
   return mergeIntoDocument(services, existing.id, input);
 }
 
@@ -48,6 +64,7 @@ export async function saveEdited(
   const duplicate = findDuplicate(others, input);
   if (duplicate) throw new UserError(strings.numberTaken(holderName(duplicate)));
 
-  if (!(await mayChange(document, input))) return null;
+  if (!(await mayChangeType(document, input))) return null;
+  if (!(await mayUnverify(document, input))) return null;
   return editDocument(services, document.id, input);
 }

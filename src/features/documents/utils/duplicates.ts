@@ -1,5 +1,6 @@
 import type { DocumentFields, DocumentInput, MarkedField, TravelDocument } from '../types';
-import { BLANK_FIELDS, editedDocument } from './records';
+import { DOCUMENT_FIELDS } from './labels';
+import { editedDocument } from './records';
 
 type Identity = Pick<DocumentFields, 'type' | 'number' | 'issuingCountry'>;
 
@@ -17,9 +18,16 @@ export function findDuplicate(
   return key === null ? undefined : documents.find((document) => duplicateKey(document) === key);
 }
 
-const MERGED_FIELDS = [...Object.keys(BLANK_FIELDS), 'mrzRaw'] as MarkedField[];
+const MERGED_FIELDS: MarkedField[] = [...DOCUMENT_FIELDS, 'mrzRaw'];
 
-/** "Update existing": a blank never overwrites, images add up, and the document keeps its profile. */
+/** A blank overwrites nothing, and a reading that failed its check overwrites nothing sound. */
+function overwrites(incoming: DocumentInput, existing: DocumentInput, field: MarkedField): boolean {
+  if (!incoming[field]) return false;
+  const isSound = Boolean(existing[field]) && !existing.reviewMarks[field];
+  return incoming.reviewMarks[field] !== 'failed' || !isSound;
+}
+
+/** "Update existing": images and extra details add up, and the document keeps its profile. */
 export function mergedDocument(
   existing: TravelDocument,
   input: DocumentInput,
@@ -27,7 +35,7 @@ export function mergedDocument(
 ): TravelDocument {
   // The two numbers differ at most in spacing and case, which is no reason to lose a chip read.
   const incoming = { ...input, number: existing.number };
-  const given = MERGED_FIELDS.filter((field) => Boolean(incoming[field]));
+  const given = MERGED_FIELDS.filter((field) => overwrites(incoming, existing, field));
 
   const reviewMarks = { ...existing.reviewMarks };
   for (const field of given) {

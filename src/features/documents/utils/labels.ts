@@ -48,6 +48,8 @@ export const FIELD_LABELS: Record<DocumentField, string> = {
   isSchengen: 'Schengen visa',
 };
 
+export const DOCUMENT_FIELDS = Object.keys(FIELD_LABELS) as DocumentField[];
+
 function labelFor(labels: Record<string, string>, text: string): string {
   return Object.hasOwn(labels, text) ? labels[text] : text;
 }
