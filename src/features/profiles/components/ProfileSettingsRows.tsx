@@ -29,7 +29,7 @@ export function ProfileSettingsRows(): ReactNode {
         icon={icons.person}
         title={strings.title}
         value={String(profiles.length)}
-        onPress={() => router.push('/profiles')}
+        onPress={() => router.navigate('/profiles')}
       />
       <Row
         icon={icons.house}

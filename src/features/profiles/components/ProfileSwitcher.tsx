@@ -56,7 +56,7 @@ export function ProfileSwitcher({ onePerson }: { onePerson?: boolean }): ReactNo
         label={strings.manage}
         tone="textQuiet"
         size={18}
-        onPress={() => router.push('/profiles')}
+        onPress={() => router.navigate('/profiles')}
       />
     </ScrollView>
   );

@@ -40,6 +40,26 @@ it('renames a profile', async () => {
   expect(await profileNames(services)).toEqual(['Priya']);
 });
 
+it('keeps a typed name when the user would rather not close the sheet', async () => {
+  await launchApp(await createTestServices(), '/profiles');
+  await tap(/^Me/);
+  await typeInto('Name', 'Priya');
+
+  await tap('Close');
+  await tap('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Priya');
+});
+
+it('closes an untouched sheet without a question', async () => {
+  await launchApp(await createTestServices(), '/profiles');
+  await tap(/^Me/);
+
+  await tap('Close');
+
+  expect(screen.getByRole('button', { name: 'Add a profile' })).toBeOnTheScreen();
+});
+
 it('refuses a name of 41 letters', async () => {
   await launchApp(await createTestServices(), '/profiles');
 

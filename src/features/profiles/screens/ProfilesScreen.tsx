@@ -5,7 +5,7 @@ import { type StoredQuery, useStored } from '@/lib/queries';
 import { Button, Row, Screen, Section, Sheet } from '@/shared/components';
 
 import { DeleteProfileButton } from '../components/DeleteProfileButton';
-import { ProfileForm } from '../components/ProfileForm';
+import { ProfileSheet } from '../components/ProfileSheet';
 import { useProfile, useProfiles } from '../hooks/useProfiles';
 import { listProfileContents, type ProfileContents } from '../services/profileStorage';
 import { strings } from '../strings';
@@ -23,6 +23,10 @@ export function ProfilesScreen(): ReactNode {
   const [editedId, setEditedId] = useState<string | null>(null);
   const edited = useProfile(editedId);
   const editedContents = edited && contents.get(edited.id);
+  const isReadOnly = edited !== null && isPastCap('profiles', profiles, edited.id, isPro);
+  const deleteButton = editedContents && (
+    <DeleteProfileButton profile={edited} contents={editedContents} />
+  );
 
   function add(): void {
     if (hasRoom('profiles', profiles.length, isPro)) setIsAdding(true);
@@ -42,19 +46,16 @@ export function ProfilesScreen(): ReactNode {
           />
         ))}
       </Section>
-      {isAdding && (
-        <Sheet title={strings.add} onClose={() => setIsAdding(false)}>
-          <ProfileForm profile={null} onSaved={() => setIsAdding(false)} />
-        </Sheet>
+      {isAdding && <ProfileSheet profile={null} onClose={() => setIsAdding(false)} />}
+      {edited && !isReadOnly && (
+        <ProfileSheet profile={edited} onClose={() => setEditedId(null)}>
+          {deleteButton}
+        </ProfileSheet>
       )}
-      {edited && (
-        <Sheet title={strings.edit} onClose={() => setEditedId(null)}>
-          {isPastCap('profiles', profiles, edited.id, isPro) ? (
-            <ReadOnlyNotice message={strings.readOnlyNote} />
-          ) : (
-            <ProfileForm profile={edited} onSaved={() => setEditedId(null)} />
-          )}
-          {editedContents && <DeleteProfileButton profile={edited} contents={editedContents} />}
+      {isReadOnly && (
+        <Sheet title={edited.name} onClose={() => setEditedId(null)}>
+          <ReadOnlyNotice message={strings.readOnlyNote} />
+          {deleteButton}
         </Sheet>
       )}
     </Screen>
