@@ -3,6 +3,8 @@ export const strings = {
   add: 'Add',
   tripCheck: 'Trip check',
   search: 'Search name, number or country',
+  type: 'Type',
+  showOnly: 'Show only',
   emptyTitle: 'Add your first document',
   emptyMessage:
     'Scan a passport, visa or ID card. It stays encrypted on this phone, and you’re reminded before it expires.',
@@ -40,6 +42,7 @@ export const strings = {
   verified: 'Verified',
   replaced: 'Replaced',
   details: 'Details',
+  photos: 'Photos',
   machineZone: 'Machine-readable zone',
   yes: 'Yes',
   edit: 'Edit',

@@ -35,7 +35,7 @@ export function SettingsScreen(): ReactNode {
           <Row
             icon={icons.info}
             title={strings.privacyTitle}
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
         </Section>
         <Section label={strings.sections.data}>

@@ -8,12 +8,14 @@ import { strings } from '../strings';
 import { openPaywall } from '../utils/openPaywall';
 
 export function SubscriptionRow(): ReactNode {
+  const isPro = useIsPro();
+
   return (
     <Row
       icon={icons.star}
       title={strings.subscription}
-      subtitle={strings.subscriptionNote}
-      value={useIsPro() ? strings.pro : strings.free}
+      subtitle={isPro ? undefined : strings.subscriptionNote}
+      value={isPro ? strings.pro : strings.free}
       onPress={openPaywall}
     />
   );

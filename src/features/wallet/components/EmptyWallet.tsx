@@ -18,7 +18,11 @@ export function EmptyWallet({ onAdd }: { onAdd(): void }): ReactNode {
         message={strings.emptyMessage}
       >
         <Button label={strings.addDocument} icon={icons.plus} onPress={onAdd} />
-        <Button label={strings.restore} variant="quiet" onPress={() => router.push('/restore')} />
+        <Button
+          label={strings.restore}
+          variant="quiet"
+          onPress={() => router.navigate('/restore')}
+        />
       </EmptyState>
     </ScrollView>
   );

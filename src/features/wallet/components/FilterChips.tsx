@@ -1,31 +1,76 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import {
   DOCUMENT_TYPES,
   type DocumentStatus,
+  type DocumentType,
   STATUS_LABELS,
+  TYPE_ICONS,
   TYPE_LABELS,
 } from '@/features/documents';
-import { Chip, ChipStrip } from '@/shared/components';
+import { Chip, ChipStrip, Row, Section, Sheet } from '@/shared/components';
+import { icons } from '@/shared/icons';
 import { themedStyles } from '@/shared/theme';
 
 import type { WalletList } from '../hooks/useWalletList';
+import { strings } from '../strings';
 
 const STATUSES: DocumentStatus[] = ['expiring', 'expired', 'valid', 'no_expiry'];
 
-/** A chip for each status and type that the wallet holds. */
-export function FilterChips({ list: { all, chips, setChips } }: { list: WalletList }): ReactNode {
+/** One chip for all the types, since six would push the statuses off the screen. */
+function TypeChip({ list: { all, chips, setChips } }: { list: WalletList }): ReactNode {
+  const [isChoosing, setIsChoosing] = useState(false);
+  const held = DOCUMENT_TYPES.filter((type) => all.some(({ document }) => document.type === type));
+
+  function choose(type: DocumentType | undefined): void {
+    setIsChoosing(false);
+    setChips({ ...chips, type });
+  }
+
+  if (chips.type) {
+    const label = TYPE_LABELS[chips.type];
+    return <Chip icon={icons.close} label={label} isSelected onPress={() => choose(undefined)} />;
+  }
+  return (
+    <>
+      <Chip
+        icon={icons.down}
+        label={strings.type}
+        isSelected={false}
+        onPress={() => setIsChoosing(true)}
+      />
+      {isChoosing && (
+        <Sheet title={strings.showOnly} onClose={() => setIsChoosing(false)}>
+          <Section>
+            {held.map((type) => (
+              <Row
+                key={type}
+                icon={TYPE_ICONS[type]}
+                title={TYPE_LABELS[type]}
+                trailing={null}
+                onPress={() => choose(type)}
+              />
+            ))}
+          </Section>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Offers only the types and statuses that the wallet holds. */
+export function FilterChips({ list }: { list: WalletList }): ReactNode {
   const styles = useStyles();
+  const { all, chips, setChips } = list;
   const statuses = STATUSES.filter(
     (status) => status === chips.status || all.some((entry) => entry.status === status),
-  );
-  const types = DOCUMENT_TYPES.filter(
-    (type) => type === chips.type || all.some((entry) => entry.document.type === type),
   );
 
   return (
     <ChipStrip>
+      <TypeChip list={list} />
+      <View style={styles.divider} />
       {statuses.map((status) => (
         <Chip
           key={status}
@@ -34,15 +79,6 @@ export function FilterChips({ list: { all, chips, setChips } }: { list: WalletLi
           onPress={() =>
             setChips({ ...chips, status: status === chips.status ? undefined : status })
           }
-        />
-      ))}
-      <View style={styles.divider} />
-      {types.map((type) => (
-        <Chip
-          key={type}
-          label={TYPE_LABELS[type]}
-          isSelected={type === chips.type}
-          onPress={() => setChips({ ...chips, type: type === chips.type ? undefined : type })}
         />
       ))}
     </ChipStrip>

@@ -1,42 +1,68 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FIELD_LABELS, formatField, MARK_TONES, type TravelDocument } from '@/features/documents';
+import {
+  type DocumentField,
+  FIELD_LABELS,
+  formatField,
+  MARK_TONES,
+  type TravelDocument,
+} from '@/features/documents';
 import { CopyRow, Section, Text } from '@/shared/components';
+import { space } from '@/shared/theme';
 
 import { strings } from '../strings';
 
-const SHOWN_FIELDS = [
-  'number',
-  'surname',
-  'givenNames',
-  'expiryDate',
-  'issueDate',
-  'birthDate',
-  'nationality',
-  'issuingCountry',
-  'sex',
-  'visaCategory',
-  'entries',
-] as const;
+type PrintedField = Exclude<DocumentField, 'isSchengen'>;
 
-export function DetailFields({ document }: { document: TravelDocument }): ReactNode {
+const LINES: PrintedField[][] = [
+  ['number'],
+  ['surname'],
+  ['givenNames'],
+  ['issueDate', 'expiryDate'],
+  ['birthDate', 'sex'],
+  ['nationality', 'issuingCountry'],
+  ['visaCategory', 'entries'],
+];
+
+// Room for a date and its copy icon. With large text, two no longer share a line.
+const NARROWEST_FIELD = 130;
+
+interface FieldLineProps {
+  document: TravelDocument;
+  fields: PrintedField[];
+}
+
+function FieldLine({ document, fields }: FieldLineProps): ReactNode {
+  const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
+
   return (
-    <Section label={strings.details}>
-      {SHOWN_FIELDS.map((field) => {
+    <View style={styles.line}>
+      {fields.map((field) => {
         const value = document[field];
         const mark = document.reviewMarks[field];
         if (!value) return null;
         return (
-          <CopyRow
-            key={field}
-            label={FIELD_LABELS[field]}
-            value={formatField(field, value)}
-            mono={field === 'number'}
-            caution={mark && { text: strings.marks[mark], tone: MARK_TONES[mark] }}
-          />
+          <View key={field} style={[styles.field, { flexBasis }]}>
+            <CopyRow
+              label={FIELD_LABELS[field]}
+              value={formatField(field, value)}
+              mono={field === 'number'}
+              caution={mark && { text: strings.marks[mark], tone: MARK_TONES[mark] }}
+            />
+          </View>
         );
       })}
+    </View>
+  );
+}
+
+export function DetailFields({ document }: { document: TravelDocument }): ReactNode {
+  return (
+    <Section label={strings.details}>
+      {LINES.map((fields) => (
+        <FieldLine key={fields[0]} document={document} fields={fields} />
+      ))}
       {document.isSchengen && <CopyRow label={FIELD_LABELS.isSchengen} value={strings.yes} />}
       {Object.entries(document.extra).map(([name, value]) => (
         <CopyRow key={name} label={name} value={value} />
@@ -53,6 +79,8 @@ export function DetailFields({ document }: { document: TravelDocument }): ReactN
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  field: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end' },
   // A passport's 44 characters fit one line of the narrowest phone.
   zone: { fontSize: 10, lineHeight: 15, letterSpacing: -0.3 },
 });

@@ -36,7 +36,7 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
 
   function edit(): void {
     if (isReadOnly) openPaywall('readOnly');
-    else router.push(`/document/${document.id}/edit`);
+    else router.navigate(`/document/${document.id}/edit`);
   }
 
   return (
@@ -53,9 +53,13 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
         </Notice>
       )}
       <HandoverNotices document={document} />
-      <PhotoStrip names={document.images} />
       <DocumentRemindersSection document={document} />
       <DetailFields document={document} />
+      {document.images.length > 0 && (
+        <Section label={strings.photos} spaced>
+          <PhotoStrip names={document.images} />
+        </Section>
+      )}
       {document.type === 'visa' && <DocumentVisitsSection document={document} />}
       <DocumentPlansSection document={document} />
       <Section label={strings.actions}>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useWindowDimensions } from 'react-native';
 
 import { listDocuments } from '@/features/documents';
@@ -36,13 +36,27 @@ describe('the list', () => {
     expect(screen.getByTestId('document-card')).toHaveTextContent(/Theo Raman/);
   });
 
-  it('narrows by a chip', async () => {
+  it('shows every type again when the type chip is tapped off', async () => {
+    const services = await createTestServices();
+    await storeDocument(services);
+    await storeDocument(services, { type: 'visa' });
+    await launchApp(services);
+    await tap('Type', 'checkbox');
+    await tap('Visa');
+
+    await tap('Visa', 'checkbox');
+
+    expect(screen.getAllByTestId('document-card')).toHaveLength(2);
+  });
+
+  it('narrows by type', async () => {
     const services = await createTestServices();
     await storeDocument(services);
     await storeDocument(services, { type: 'visa' });
     await launchApp(services);
 
-    await tap('Visa', 'checkbox');
+    await tap('Type', 'checkbox');
+    await tap('Visa');
 
     expect(screen.getByTestId('document-card')).toHaveTextContent(/Visa · Canada/);
   });
@@ -114,6 +128,19 @@ describe('Document Detail', () => {
     expect(screen.getByText('HK583920')).toBeOnTheScreen();
   });
 
+  it('opens one form on a double tap, so that no stale one waits beneath', async () => {
+    const services = await createTestServices();
+    const { id } = await storeDocument(services);
+    const app = await launchApp(services, `/document/${id}`);
+    const edit = screen.getByRole('button', { name: 'Edit' });
+
+    fireEvent.press(edit);
+    fireEvent.press(edit);
+    await tap('Save');
+
+    expect(app.getPathname()).toBe(`/document/${id}`);
+  });
+
   it('leads Edit to the Paywall for a document past the Free cap', async () => {
     const services = await createTestServices();
     const documents = await storeDocuments(services, 11);
@@ -127,8 +154,22 @@ describe('Document Detail', () => {
 
 describe('on a tablet', () => {
   const phone = useWindowDimensions.getMockImplementation();
-  beforeEach(() => useWindowDimensions.mockImplementation(() => ({ width: 1024, height: 768 })));
+  beforeEach(() =>
+    useWindowDimensions.mockImplementation(() => ({ width: 1024, height: 768, fontScale: 1 })),
+  );
   afterEach(() => useWindowDimensions.mockImplementation(phone));
+
+  it('follows a search that leaves the chosen document out', async () => {
+    const services = await createTestServices();
+    await storeDocument(services);
+    await storeDocument(services, { givenNames: 'THEO', number: 'HK583920' });
+    await launchApp(services);
+    await tap(/^Maya Raman/);
+
+    await typeInto('Search name, number or country', 'theo');
+
+    expect(screen.getByText('HK583920')).toBeOnTheScreen();
+  });
 
   it('shows the chosen document beside the list', async () => {
     const services = await createTestServices();

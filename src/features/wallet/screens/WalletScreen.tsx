@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useDocument, useHasRoomForDocument } from '@/features/documents';
+import { useHasRoomForDocument } from '@/features/documents';
 import { openPaywall } from '@/features/subscription';
 import { FloatingButton, TabScreen, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
@@ -17,8 +17,8 @@ import { strings } from '../strings';
 
 const SIDE_BY_SIDE_FROM = 740;
 
-function pushDocument(id: string): void {
-  router.push(`/document/${id}`);
+function openDocument(id: string): void {
+  router.navigate(`/document/${id}`);
 }
 
 export function WalletScreen(): ReactNode {
@@ -28,8 +28,8 @@ export function WalletScreen(): ReactNode {
   const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
   const [isAdding, setIsAdding] = useState(false);
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const chosen = useDocument(chosenId) ?? list.shown.at(0)?.document;
-  const beside = isWide ? chosen : undefined;
+  const chosen = list.shown.find(({ document }) => document.id === chosenId) ?? list.shown.at(0);
+  const beside = isWide ? chosen?.document : undefined;
   const isEmpty = list.all.length === 0;
 
   function add(): void {
@@ -41,7 +41,7 @@ export function WalletScreen(): ReactNode {
     <TextButton
       icon={icons.suitcase}
       label={strings.tripCheck}
-      onPress={() => router.push('/trip-check')}
+      onPress={() => router.navigate('/trip-check')}
     />
   );
 
@@ -56,7 +56,7 @@ export function WalletScreen(): ReactNode {
               <DocumentList
                 list={list}
                 selectedId={beside?.id}
-                onOpen={isWide ? setChosenId : pushDocument}
+                onOpen={isWide ? setChosenId : openDocument}
               />
               <FloatingButton label={strings.add} onPress={add} />
             </>

@@ -10,6 +10,7 @@ import type { Profile } from '@/features/profiles/pure';
 import { countryName, findCountryCode } from '@/shared/countries';
 import type { IsoDate } from '@/shared/dates';
 
+import { strings } from '../strings';
 import { spellings } from './spellings';
 
 /** A document with what the list sorts, filters and searches it by. */
@@ -36,6 +37,8 @@ function searchTextOf(document: TravelDocument, status: DocumentStatus, profile?
     document.givenNames,
     document.surname,
     document.number.replace(/\s/g, ''),
+    // Its letters as words, for a number that is typed as "12345678-Z".
+    document.number.replace(/[\d-]+/g, ' '),
     document.issuingCountry,
     countryName(document.issuingCountry),
     document.nationality,
@@ -43,6 +46,8 @@ function searchTextOf(document: TravelDocument, status: DocumentStatus, profile?
     TYPE_LABELS[document.type],
     OTHER_TYPE_WORDS[document.type],
     STATUS_LABELS[status],
+    document.replacedById ? strings.replaced : '',
+    document.needsReview ? strings.needsReview : '',
     document.visaCategory,
     document.isSchengen ? 'Schengen' : '',
     profile,
@@ -76,6 +81,14 @@ function hasCountry({ document }: WalletEntry, code: string | null): boolean {
   return document.issuingCountry === code || document.nationality === code;
 }
 
+function hasWord({ searchText }: WalletEntry, word: string): boolean {
+  // Anywhere in a word, "ID" would find every document that is "valid".
+  const isShort = /^[a-z]{1,2}$/.test(word);
+  return isShort
+    ? searchText.startsWith(word) || searchText.includes(` ${word}`)
+    : searchText.includes(word);
+}
+
 function matcherFor(entries: WalletEntry[], query: string): (entry: WalletEntry) => boolean {
   const country = findCountryCode(query);
 
@@ -87,7 +100,7 @@ function matcherFor(entries: WalletEntry[], query: string): (entry: WalletEntry)
   const words = query.split(/[\s,-]+/).map(spellings);
   return (entry) =>
     hasCountry(entry, country) ||
-    words.every((word) => word.some((spelling) => entry.searchText.includes(spelling)));
+    words.every((word) => word.some((spelling) => hasWord(entry, spelling)));
 }
 
 export function filterEntries(
