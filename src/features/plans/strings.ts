@@ -1,5 +1,4 @@
 import { ATTACHMENT_MEGABYTES, FREE_CAPS } from '@/features/subscription/pure';
-import { listOf } from '@/shared/text';
 
 export const strings = {
   title: 'Plans',
@@ -57,8 +56,6 @@ export const strings = {
   expiry: (date: string): string => `Expiry ${date}`,
   reminderHint: 'At 09:00 that day, while the plan is open.',
   reminderPast: '09:00 on the reminder date has passed. Pick a later day.',
-  fixFields: (labels: string[]): string => `Check the ${listOf(labels)}.`,
-  save: 'Save',
   edit: 'Edit',
 
   steps: 'Steps',

@@ -24,7 +24,7 @@ export function PlanCard({ plan }: { plan: FullPlan }): ReactNode {
   return (
     <Tappable
       testID="plan-card"
-      onPress={() => router.push(`/plan/${plan.id}`)}
+      onPress={() => router.navigate(`/plan/${plan.id}`)}
       style={styles.card}
     >
       <ProgressRing

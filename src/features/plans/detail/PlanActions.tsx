@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useWrite } from '@/lib/queries';
-import { confirm, Row, Section, showToast } from '@/shared/components';
+import { DeleteRow, Row, Section, showToast } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { goBack } from '@/shared/navigation';
 
@@ -11,27 +11,16 @@ import type { FullPlan } from '../types';
 
 const ARCHIVE_ICON = 'M3.5 5h17v4h-17zM5 9v8.5a2 2 0 0 0 2 2h10a2 2 0 0 0 2-2V9M10 13h4';
 
+function leaveDeleted(): void {
+  showToast(strings.deleted);
+  goBack();
+}
+
 export function PlanActions({ plan }: { plan: FullPlan }): ReactNode {
   const reopen = useWrite((services) => setPlanStatus(services, plan.id, 'open'));
   const archive = useWrite((services) => setPlanStatus(services, plan.id, 'archived'), {
     onSuccess: () => showToast(strings.archived),
   });
-  const remove = useWrite(deletePlan, {
-    onSuccess() {
-      showToast(strings.deleted);
-      goBack();
-    },
-  });
-
-  async function askAndDelete(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: strings.deleteTitle,
-      message: strings.deleteMessage,
-      confirmLabel: strings.delete,
-      isDestructive: true,
-    });
-    if (isConfirmed) remove.mutate(plan.id);
-  }
 
   return (
     <Section label={strings.actions}>
@@ -41,12 +30,12 @@ export function PlanActions({ plan }: { plan: FullPlan }): ReactNode {
       {!plan.isReadOnly && plan.status !== 'archived' && (
         <Row icon={ARCHIVE_ICON} title={strings.archive} trailing={null} onPress={archive.mutate} />
       )}
-      <Row
-        icon={icons.trash}
-        title={strings.delete}
-        tone="expired"
-        trailing={null}
-        onPress={askAndDelete}
+      <DeleteRow
+        label={strings.delete}
+        question={strings.deleteTitle}
+        consequences={strings.deleteMessage}
+        remove={(services) => deletePlan(services, plan.id)}
+        onRemoved={leaveDeleted}
       />
     </Section>
   );

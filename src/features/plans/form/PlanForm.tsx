@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
+import { SaveFooter } from '@/features/documents';
 import { useWrite } from '@/lib/queries';
 import type { Services } from '@/lib/services';
-import { Button, Screen, Section, Text, TextField } from '@/shared/components';
+import { Screen, Section, TextField } from '@/shared/components';
 import { useLeaveGuard } from '@/shared/hooks';
 
 import { AttachmentsSection } from '../components/AttachmentsSection';
@@ -45,10 +45,7 @@ export function PlanForm({ planId, initial, onSaved }: PlanFormProps): ReactNode
     resolver: zodResolver(planInputSchema),
     defaultValues: initial,
   });
-  const { isDirty, errors } = form.formState;
-  const markSaved = useLeaveGuard(isDirty);
-  // Save also waits for an attachment that is still being sealed.
-  const isBusy = useIsMutating() > 0;
+  const markSaved = useLeaveGuard(form.formState.isDirty);
 
   async function save(services: Services, input: PlanInput): Promise<string> {
     if (planId === null) return (await addPlan(services, input)).id;
@@ -63,23 +60,11 @@ export function PlanForm({ planId, initial, onSaved }: PlanFormProps): ReactNode
     },
   });
 
-  const toFix = Object.entries(strings.fields)
-    .filter(([name]) => name in errors)
-    .map(([, label]) => label.toLowerCase());
-
   const footer = (
-    <>
-      {toFix.length > 0 && (
-        <Text variant="caption" tone="expired" centered>
-          {strings.fixFields(toFix)}
-        </Text>
-      )}
-      <Button
-        label={strings.save}
-        isBusy={isBusy}
-        onPress={form.handleSubmit((input) => saving.mutate(input))}
-      />
-    </>
+    <SaveFooter
+      labels={strings.fields}
+      onSave={form.handleSubmit((input) => saving.mutate(input))}
+    />
   );
 
   return (

@@ -1,18 +1,11 @@
-import { useController } from 'react-hook-form';
+import { type FieldPathValue, useFormContext } from 'react-hook-form';
+
+import { type FormField, useFormField } from '@/shared/hooks';
 
 import type { PlanInput } from '../types';
 
-interface PlanField<Value> {
-  value: Value;
-  onChange(value: Value): void;
-  error?: string;
-}
-
-export function usePlanField<Name extends keyof PlanInput>(name: Name): PlanField<PlanInput[Name]> {
-  const { field, fieldState } = useController<PlanInput>({ name });
-  return {
-    value: field.value as PlanInput[Name],
-    onChange: field.onChange,
-    error: fieldState.error?.message,
-  };
+export function usePlanField<Name extends keyof PlanInput>(
+  name: Name,
+): FormField<FieldPathValue<PlanInput, Name>> {
+  return useFormField(useFormContext<PlanInput>().control, name);
 }

@@ -8,7 +8,7 @@ import { createTestServices } from '@test/services';
 
 import { usePlanRenewal } from './usePlanRenewal';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 
 it.each([
   ['open', '/plan/existing'],
@@ -24,5 +24,5 @@ it.each([
   result.current(passport.id, '2027-03-01');
 
   const params = expect.objectContaining({ neededBy: '2027-03-01' });
-  await waitFor(() => expect(router.push).toHaveBeenLastCalledWith({ pathname, params }));
+  await waitFor(() => expect(router.navigate).toHaveBeenLastCalledWith({ pathname, params }));
 });

@@ -16,8 +16,8 @@ export function usePlanRenewal(): (documentId: string, neededBy?: IsoDate) => vo
   return (documentId, neededBy) => {
     listPlans(database).then((plans) => {
       const open = findOpenRenewal(plans, documentId);
-      if (open) router.push({ pathname: `/plan/${open.id}`, params: { neededBy } });
-      else router.push({ pathname: '/plan/new', params: { documentId, neededBy } });
+      if (open) router.navigate({ pathname: `/plan/${open.id}`, params: { neededBy } });
+      else router.navigate({ pathname: '/plan/new', params: { documentId, neededBy } });
     }, showError);
   };
 }

@@ -21,7 +21,7 @@ function PlanDetail({ plan }: { plan: FullPlan }): ReactNode {
   const toReplace = document?.replacedById ? null : document;
 
   function offerHandover(): void {
-    if (toReplace) router.push(`/document/${toReplace.id}/renewed`);
+    if (toReplace) router.navigate(`/document/${toReplace.id}/renewed`);
   }
 
   function footer(): ReactNode {
@@ -32,7 +32,7 @@ function PlanDetail({ plan }: { plan: FullPlan }): ReactNode {
   }
 
   const edit = (
-    <TextButton label={strings.edit} onPress={() => router.push(`/plan/${plan.id}/edit`)} />
+    <TextButton label={strings.edit} onPress={() => router.navigate(`/plan/${plan.id}/edit`)} />
   );
 
   return (
@@ -53,7 +53,10 @@ function PlanDetail({ plan }: { plan: FullPlan }): ReactNode {
       <PlanAttachments plan={plan} />
       {document && (
         <Section label={strings.fields.documentId}>
-          <Row {...documentRow(document)} onPress={() => router.push(`/document/${document.id}`)} />
+          <Row
+            {...documentRow(document)}
+            onPress={() => router.navigate(`/document/${document.id}`)}
+          />
         </Section>
       )}
       <PlanActions plan={plan} />

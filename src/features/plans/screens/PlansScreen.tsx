@@ -34,7 +34,7 @@ export function PlansScreen(): ReactNode {
     if (!hasDocuments && !hasRoomForStandalone) return openPaywall('standalonePlans');
     // The new plan will be among the open ones.
     setStatus('open');
-    router.push('/plan/new');
+    router.navigate('/plan/new');
   }
 
   return (
