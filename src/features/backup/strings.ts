@@ -3,7 +3,8 @@ import { countOf } from '@/shared/text';
 export const strings = {
   backUp: 'Back up',
   never: 'No backup yet',
-  lastBackup: (moment: string): string => `Last made on ${moment}`,
+  // Neither platform says whether its share sheet was used or cancelled.
+  lastBackup: (moment: string): string => `Last prepared on ${moment}`,
   headline: 'Your whole wallet in one encrypted file',
   intro: 'Documents, photos, visits and plans. Keep the file somewhere other than this phone.',
   recoveryKey: 'Recovery key',
@@ -13,7 +14,8 @@ export const strings = {
   keptKey: 'I’ve kept this key',
   make: 'Make a backup',
   making: 'Making the backup',
-  made: 'Backup made',
+  checkTitle: 'Check that the file arrived',
+  checkMessage: 'Stampfold can’t tell whether it was saved or sent. If it wasn’t, make another.',
   leftOut: (count: number): string =>
     `The backup was made without ${countOf(count, 'file')} that this phone can’t open.`,
 

@@ -15,12 +15,12 @@ export function BackupSettingsRows(): ReactNode {
         icon={icons.key}
         title={strings.backUp}
         subtitle={description}
-        onPress={() => router.push('/backup')}
+        onPress={() => router.navigate('/backup')}
       />
       <Row
         icon={icons.renew}
         title={strings.restoreTitle}
-        onPress={() => router.push('/restore')}
+        onPress={() => router.navigate('/restore')}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { useDocuments } from '@/features/documents';
 import { useWrite } from '@/lib/queries';
@@ -35,12 +36,15 @@ export function ReplaceStep({ backup }: { backup: UnlockedBackup }): ReactNode {
   const [progress, setProgress] = useState(0);
   const [error, setError] = useState<string | null>(null);
   const restoring = useWrite((services) => restoreBackup(services, backup, setProgress), {
-    onSuccess() {
-      showToast(strings.restored);
-      router.dismissTo('/');
-    },
+    onSuccess: () => showToast(strings.restored),
     onError: (failure) => setError(describeError(failure)),
   });
+
+  // Whatever was saved on another screen meanwhile would be wiped when the records are swapped.
+  usePreventRemove(restoring.isPending, () => undefined);
+  useEffect(() => {
+    if (restoring.isSuccess) router.dismissTo('/');
+  }, [restoring.isSuccess]);
 
   async function askAndRestore(): Promise<void> {
     setError(null);

@@ -2,16 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type StoredQuery, useStored, useWrite } from '@/lib/queries';
-import {
-  Button,
-  Loaded,
-  Notice,
-  ProgressBar,
-  Screen,
-  showToast,
-  SwitchRow,
-  Text,
-} from '@/shared/components';
+import { Button, Loaded, Notice, ProgressBar, Screen, SwitchRow, Text } from '@/shared/components';
+import { useAnnouncement } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 
 import { RecoveryKeyCard } from '../components/RecoveryKeyCard';
@@ -27,8 +19,9 @@ export function BackupScreen(): ReactNode {
   const lastBackup = useLastBackup();
   const [hasKeptKey, setHasKeptKey] = useState(false);
   const [progress, setProgress] = useState(0);
-  const making = useWrite(makeBackup, { onSuccess: () => showToast(strings.made) });
+  const making = useWrite(makeBackup);
   const unreadableFiles = making.data?.unreadableFiles ?? 0;
+  useAnnouncement(making.isSuccess ? strings.checkTitle : undefined);
 
   const footer = (
     <>
@@ -51,6 +44,7 @@ export function BackupScreen(): ReactNode {
         <Text variant="heading">{strings.headline}</Text>
         <Text tone="textSecondary">{strings.intro}</Text>
       </View>
+      {making.isSuccess && <Notice title={strings.checkTitle} message={strings.checkMessage} />}
       {unreadableFiles > 0 && <Notice tone="expiring" message={strings.leftOut(unreadableFiles)} />}
       <Loaded query={recoveryKey}>{(key) => <RecoveryKeyCard recoveryKey={key} />}</Loaded>
       {!lastBackup.exists && (

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { listDocuments } from '@/features/documents';
 import { launchApp, tap, typeInto } from '@test/app';
@@ -30,12 +31,18 @@ describe('backing up', () => {
     ]);
   });
 
+  it('does not claim that the file was saved', async () => {
+    await makeFromSettings(await createTestServices());
+
+    expect(screen.getByText(/can’t tell whether it was saved or sent/)).toBeOnTheScreen();
+  });
+
   it('shows in Settings when it was last done', async () => {
     await makeFromSettings(await createTestServices());
 
     await tap('Back');
 
-    expect(screen.getByText('Last made on 7 Jan 2027, 12:00')).toBeOnTheScreen();
+    expect(screen.getByText('Last prepared on 7 Jan 2027, 12:00')).toBeOnTheScreen();
   });
 });
 
@@ -46,10 +53,12 @@ describe('restoring', () => {
     const { bytes, key } = await backUp(original);
     await phone.tempFiles.willPick('wallet.stampfold', bytes);
 
-    await launchApp(phone, '/restore');
+    const app = await launchApp(phone, '/settings');
+    await tap('Restore a backup');
     await tap('Choose the file');
     await typeInto('Recovery key', typedKey ?? key);
     await tap('Open the backup');
+    return app;
   }
 
   it('says what the file holds', async () => {
@@ -73,6 +82,27 @@ describe('restoring', () => {
     await tap('Cancel');
 
     expect(await listDocuments(phone.database)).toEqual([kept]);
+  });
+
+  it('cannot be left halfway', async () => {
+    const phone = await createTestServices();
+    const app = await openBackupOfTwoDocuments(phone);
+    jest.spyOn(phone.tempFiles, 'readRange').mockReturnValue(new Promise(() => {}));
+    await tap('Restore');
+    await tap('Replace');
+
+    act(() => router.back());
+
+    expect(app.getPathname()).toBe('/restore');
+  });
+
+  it('ends in the Wallet', async () => {
+    const app = await openBackupOfTwoDocuments(await createTestServices());
+
+    await tap('Restore');
+    await tap('Replace');
+
+    expect(app.getPathname()).toBe('/');
   });
 
   it('leaves the reminders of the restored documents, and no others', async () => {
