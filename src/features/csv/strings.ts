@@ -1,4 +1,4 @@
-import { countOf } from '@/shared/text';
+import { countOf, listOf } from '@/shared/text';
 
 const LONGEST_QUOTATION = 40;
 const NAMES_LISTED = 5;
@@ -9,11 +9,9 @@ function quoted(text: string): string {
   return text.length > LONGEST_QUOTATION ? `“${text.slice(0, LONGEST_QUOTATION)}…”` : `“${text}”`;
 }
 
-function listOf(names: string[]): string {
-  if (names.length === 1) return names[0];
-  const first = names.slice(0, Math.min(NAMES_LISTED, names.length - 1));
-  const rest = names.slice(first.length);
-  return `${first.join(', ')} and ${rest.length === 1 ? rest[0] : `${rest.length} more`}`;
+function firstFewOf(names: string[]): string {
+  const restCount = names.length - NAMES_LISTED;
+  return listOf(restCount > 1 ? [...names.slice(0, NAMES_LISTED), `${restCount} more`] : names);
 }
 
 export const strings = {
@@ -46,8 +44,7 @@ export const strings = {
   showMore: (count: number): string => `Show more (${count} left)`,
   expires: (date: string): string => `Until ${date}`,
   noExpiry: 'No expiry date',
-  change: (label: string, before: string, after: string): string =>
-    before === '' ? `${label}: ${after}` : `${label}: ${after} (was ${before})`,
+
   updateExisting: 'Update existing?',
   duplicates: (count: number): string =>
     `${countOf(count, 'row has', 'rows have')} new details for a document with the same number. Empty cells erase nothing.`,
@@ -58,10 +55,10 @@ export const strings = {
   freeHolds: (cap: number): string => `Free holds ${cap} documents.`,
   seePro: 'See Pro',
   newProfiles: (names: string[]): string =>
-    `${countOf(names.length, 'new profile')}: ${listOf(names)}.`,
+    `${countOf(names.length, 'new profile')}: ${firstFewOf(names)}.`,
   refusedProfiles: (names: string[], fallback: string): string =>
-    `Free has one profile, so the documents of ${listOf(names)} go to “${fallback}”.`,
-  unusedColumns: (headings: string[]): string => `Not read: ${listOf(headings.map(quoted))}`,
+    `Free has one profile, so the documents of ${firstFewOf(names)} go to “${fallback}”.`,
+  unusedColumns: (headings: string[]): string => `Not read: ${firstFewOf(headings.map(quoted))}`,
   confirmImport: 'Import',
   importing: 'Importing',
   imported: (count: number): string => `${countOf(count, 'document')} imported`,
@@ -84,6 +81,8 @@ export const strings = {
       `The file has no header row. Add one that names the columns: ${columns.join(', ')}.`,
     missingColumns: (columns: string[]): string =>
       `The header has no ${columns.map(quoted).join(' or ')} column. Add it, or rename the one that holds it.`,
+    hiddenExpiry: (heading: string): string =>
+      `The header has no “expiryDate” column, but ${quoted(heading)} holds dates. Rename it if they are expiry dates, or else remove it.`,
     repeatedColumn: (heading: string): string =>
       `Two columns are named ${quoted(heading)}. Remove or rename one.`,
     noRows: 'The file has a header but no documents under it.',
@@ -107,6 +106,7 @@ export const strings = {
   /** What is wrong with a cell, and the cure. Each follows the column's name and the cell's text. */
   cell: {
     garbled: `has letters that didn’t decode. Check them in the file. ${SAVE_AS_UTF8}`,
+    questionMark: `has a question mark, which may be a letter that didn’t decode. Check it in the file. ${SAVE_AS_UTF8}`,
     spreadsheetError: 'is a spreadsheet’s error. Type the value again.',
     mangledNumber:
       'was rewritten as a figure by a spreadsheet. Format the column as text and type it again.',

@@ -54,7 +54,6 @@ export interface AddedRow {
 
 export interface UpdatedRow extends AddedRow {
   before: TravelDocument;
-  changed: DocumentColumn[];
 }
 
 /** What an import would do or, once it is stored, what it did. */

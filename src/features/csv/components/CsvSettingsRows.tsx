@@ -35,7 +35,7 @@ export function CsvSettingsRows(): ReactNode {
         icon={icons.table}
         title={strings.importTitle}
         subtitle={strings.importHint}
-        onPress={() => router.push('/import-csv')}
+        onPress={() => router.navigate('/import-csv')}
       />
     </>
   );

@@ -1,9 +1,8 @@
 import { Fragment, type ReactNode, useState } from 'react';
 
 import {
+  describeChanges,
   documentTitle,
-  FIELD_LABELS,
-  formatField,
   holderName,
   losesVerification,
   type TravelDocument,
@@ -62,14 +61,8 @@ function addedRow({ document }: AddedRow): ReactNode {
   ]);
 }
 
-function updatedRow({ before, document, changed }: UpdatedRow): ReactNode {
-  const details = changed.map((column) =>
-    strings.change(
-      FIELD_LABELS[column],
-      formatField(column, before[column] ?? ''),
-      formatField(column, document[column] ?? ''),
-    ),
-  );
+function updatedRow({ before, document }: UpdatedRow): ReactNode {
+  const details = describeChanges(before, document);
   if (losesVerification(before, document)) details.push(strings.losesVerification);
   return documentRow(document, details);
 }

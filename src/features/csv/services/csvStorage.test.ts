@@ -64,6 +64,14 @@ describe('a document that is already in the wallet', () => {
     });
   });
 
+  it('is recognised, and keeps its number, after a spreadsheet dropped its zeros', async () => {
+    const services = await walletWith({ number: '004817290' });
+
+    const { stored } = await importRows(services, [{ number: '4817290' }]);
+
+    expect(stored).toMatchObject([{ number: '004817290' }]);
+  });
+
   it('loses its chip verification to a new expiry date', async () => {
     const services = await walletWith({ nfcVerified: true });
 

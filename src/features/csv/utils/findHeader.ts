@@ -51,11 +51,13 @@ export function unusedHeadings({ headings, positions }: Header): string[] {
   return headings.filter((heading, position) => heading !== '' && !used.has(position));
 }
 
-function neededColumns(header: Header): Column[] {
-  const always: Column[] = ['type', 'number', 'issuingCountry'];
-  // An unknown heading may be one of these under another name, and its values would be lost.
-  if (unusedHeadings(header).length > 0) return [...always, 'surname', 'givenNames', 'expiryDate'];
-  return header.positions.has('givenNames') ? always : [...always, 'surname'];
+function neededColumns({ positions }: Header): Column[] {
+  return [
+    'type',
+    'number',
+    'issuingCountry',
+    positions.has('givenNames') ? 'givenNames' : 'surname',
+  ];
 }
 
 /** Refuses a header that leaves it unclear where a detail is. */

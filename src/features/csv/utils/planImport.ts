@@ -25,7 +25,12 @@ interface Known {
 
 /** Without a number, only a document that agrees in every column is the same one. */
 function identityOf(fields: Pick<CsvRow, DocumentColumn>): string {
-  return duplicateKey(fields) ?? JSON.stringify(DOCUMENT_COLUMNS.map((column) => fields[column]));
+  // A spreadsheet that opens an export drops the zeros at the start of an all-digit number.
+  const number = fields.number.replace(/^0+(?=\d+$)/, '');
+  return (
+    duplicateKey({ ...fields, number }) ??
+    JSON.stringify(DOCUMENT_COLUMNS.map((column) => fields[column]))
+  );
 }
 
 function inputFrom(row: CsvRow, profileId: string): DocumentInput {
@@ -103,9 +108,9 @@ export function planImport(
   function update(row: CsvRow, match: Known): void {
     const before = match.document;
     const document = mergeRow(before, row, sources.clock.now());
-    const changed = DOCUMENT_COLUMNS.filter((column) => document[column] !== before[column]);
+    const isSame = DOCUMENT_COLUMNS.every((column) => document[column] === before[column]);
     const repeats = match.line ? strings.row.sameAsLine(match.line) : strings.row.inWallet;
-    if (changed.length === 0) return skip(row, repeats);
+    if (isSame) return skip(row, repeats);
     if (match.isReadOnly) return skipWithoutPro(row, strings.row.readOnly);
 
     // A row that is sound alone can still clash with a date that the document keeps.
@@ -114,7 +119,7 @@ export function planImport(
 
     plan.differingDuplicates += 1;
     if (!updatesExisting) return skip(row, repeats);
-    plan.updated.push({ line: row.line, document, before, changed });
+    plan.updated.push({ line: row.line, document, before });
     match.document = document;
   }
 

@@ -72,6 +72,12 @@ export function readDate(text: string, order: DateOrder | null): DateReading {
   return words.length > 0 ? readNamedMonth(words, numbers) : readFigures(numbers, order);
 }
 
+/** Also true of a date that is ambiguous or impossible. */
+export function looksLikeDate(text: string): boolean {
+  const result = readDate(text, null);
+  return 'date' in result || result.problem !== strings.cell.notADate;
+}
+
 /** The order that a file's dates show. Null when none shows one, or when they disagree. */
 export function findDateOrder(texts: string[]): DateOrder | null {
   const shown = new Set<DateOrder>();

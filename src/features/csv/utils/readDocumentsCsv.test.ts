@@ -35,6 +35,7 @@ describe('a file reads like a clean one with', () => {
     ['headings in capitals', `${HEADER.toUpperCase()}\n${ROW}`],
     ['headings as words', `${HEADER.replace(/[A-Z]/g, ' $&')}\n${ROW}`],
     ['a hint in a heading', CLEAN.replace('expiryDate', '"Expiry\ndate (YYYY-MM-DD)"')],
+    ['# for number', CLEAN.replace('number', 'Document #')],
     ['columns in another order', `${reversed(HEADER)}\n${reversed(ROW)}`],
     ['an extra column', `Notes,${HEADER}\nIn the safe,${ROW}`],
     ['a looser heading beside the exact one', `Country,${HEADER}\nFrance,${ROW}`],
@@ -51,6 +52,12 @@ describe('a file reads like a clean one with', () => {
   ])('%s', (_, file) => {
     expect(read(file)).toMatchObject({ rows: [PASSPORT], skipped: [] });
   });
+});
+
+it('ignores an extra column in a file that has only the needed ones', () => {
+  const file = 'type,number,country,surname,Notes\nID card,L01X00T47,DEU,Müller,Lost in 2019';
+
+  expect(read(file)).toMatchObject({ rows: [{ number: 'L01X00T47' }], unusedColumns: ['Notes'] });
 });
 
 it('reads a family’s own spreadsheet', () => {
@@ -102,9 +109,9 @@ describe('a file is refused', () => {
     ['when it is a workbook', 'PK\u0003\u0004\u0014\0\0\0', 'isn’t CSV text'],
     ['without a number column', 'type,surname,issuingCountry', 'no “number” column'],
     [
-      'when an unknown heading may hide the expiry',
+      'when an unknown heading has dates that may be the expiry',
       CLEAN.replace('expiryDate', 'Good through'),
-      'no “expiryDate” column',
+      'no “expiryDate” column, but “Good through” holds dates',
     ],
     ['with a column twice', `${HEADER},Expiry date`, 'Two columns are named “Expiry date”'],
     [

@@ -13,13 +13,15 @@ import {
   RECORDS_SEARCHED,
   unusedHeadings,
 } from './findHeader';
-import { findDateOrder } from './readDate';
+import { findDateOrder, looksLikeDate } from './readDate';
 import { readRow, type RowTexts } from './readRow';
 import { splitRecords } from './splitRecords';
 
 const MOST_MEGABYTES = 5;
 const MOST_ROWS = 10_000;
 const LONGEST_LINE = 100_000;
+// Enough to tell what a column holds.
+const RECORDS_SAMPLED = 50;
 
 export function checkFileSize(sizeBytes: number): void {
   if (sizeBytes > MOST_MEGABYTES * 2 ** 20)
@@ -42,6 +44,17 @@ function recordsUnder(header: Header, lines: string[]): CsvRecord[] {
     ({ cells }) =>
       !header.headings.every((heading, index) => heading === cellText(cells?.[index] ?? '')),
   );
+}
+
+/** Expiry dates under a heading that is not known would be lost, and their reminders with them. */
+function checkExpiryIsNotHidden(header: Header, records: CsvRecord[]): void {
+  if (header.positions.has('expiryDate')) return;
+
+  const dated = unusedHeadings(header).find((heading) => {
+    const position = header.headings.indexOf(heading);
+    return records.some(({ cells }) => looksLikeDate(cellText(cells?.[position] ?? '')));
+  });
+  if (dated) throw new UserError(strings.file.hiddenExpiry(dated));
 }
 
 function underColumns(
@@ -80,7 +93,10 @@ export function readDocumentsCsv(bytes: Uint8Array): CsvContents {
   if (!header) throw new UserError(whyNoHeader(text));
   checkHeader(header);
 
-  const records = recordsUnder(header, lines).map((record) => underColumns(record, header));
+  const body = recordsUnder(header, lines);
+  checkExpiryIsNotHidden(header, body.slice(0, RECORDS_SAMPLED));
+
+  const records = body.map((record) => underColumns(record, header));
   const order = findDateOrder(
     records.flatMap((texts) =>
       isSkipped(texts) ? [] : DATE_COLUMNS.map((column) => texts[column]),

@@ -30,6 +30,7 @@ it.each([
   ['number', '12.345.678', '12.345.678'],
   ['givenNames', 'JOÃO ÂNGELO', 'JOÃO ÂNGELO'],
   ['surname', 'Null', 'Null'],
+  ['surname', 'Åström-Ñúñez O’Šťastný', 'Åström-Ñúñez O’Šťastný'],
 ])('reads the %s "%s" as %p', (column, text, value) => {
   expect(readRow({ ...TEXTS, [column]: text }, null)).toMatchObject({ [column]: value });
 });
@@ -42,9 +43,15 @@ it.each([
   ['number', '1.23E+08', 'by a spreadsheet. Format the column as text'],
   ['number', '1,23457E+11', 'by a spreadsheet. Format the column as text'],
   ['number', '123456789.00', 'by a spreadsheet. Format the column as text'],
+  ['number', '123,456,789', 'by a spreadsheet. Format the column as text'],
   ['number', '#REF!', 'is a spreadsheet’s error.'],
   ['surname', 'MÃ¼ller', 'has letters that didn’t decode.'],
-  ['givenNames', '?ukasz', 'has letters that didn’t decode.'],
+  ['surname', 'Petrovi?', 'may be a letter that didn’t decode.'],
+  ['surname', 'MUÃ‘OZ', 'has letters that didn’t decode.'],
+  ['surname', 'Ã–zil', 'has letters that didn’t decode.'],
+  ['surname', 'Oâ€™Brien', 'has letters that didn’t decode.'],
+  ['surname', 'Nguyá»…n', 'has letters that didn’t decode.'],
+  ['givenNames', '?ukasz', 'may be a letter that didn’t decode.'],
   ['expiryDate', '2020-01-01', 'The expiry date is before the issue date.'],
   ['expiryDate', '3031-11-09', 'Expiry date: Check the year.'],
   ['profile', 'M'.repeat(41), 'Profile: Use at most 40 characters.'],

@@ -6,18 +6,15 @@ import type { IsoDate } from '@/shared/dates';
 import { strings } from '../strings';
 import type { CsvRow, SkippedRow } from '../types';
 import { type Column, COLUMN_LABELS, COLUMNS } from './columns';
+import { damageTo } from './damageTo';
 import { type DateOrder, readDate } from './readDate';
 import { findDocumentType } from './spellings';
 
 /** A row's text under each column. A column that the file lacks is empty. */
 export type RowTexts = Record<Column, string> & { line: number };
 
-// Bytes that were not UTF-8; UTF-8 that was once opened as Windows text ("MÃ¼ller"); and the
-// question marks that a spreadsheet saves for letters that its encoding lacks ("?ukasz").
-const GARBLED = /\ufffd|[ÂÃÄÅÐÑ][\u0080-\u009f¡-¿€‚ƒ„†‡ˆ‰œŸ™]|\?[?a-zA-Z]/;
-const SPREADSHEET_ERROR = /^#(#+|N\/A|NAME\?|(REF|VALUE|NUM|NULL|ERROR|DIV\/0)!)$/;
-// 1.23E+08, or 123456789.00.
-const NUMBER_AS_FIGURE = /^\d([.,]\d+E[+-]?|E\+)\d+$|^\d{5,}[.,]00?$/i;
+// 1.23E+08, 123456789.00 or 123,456,789.
+const NUMBER_AS_FIGURE = /^\d([.,]\d+E[+-]?|E\+)\d+$|^\d{5,}[.,]00?$|^\d{1,3}(,\d{3})+(\.00)?$/i;
 const NO_VALUE = /^([-–—]*|n\/a|n\.a\.|none|null|never|no expiry|indefinite|permanent)$/i;
 
 /** What a document's own rules hold against these fields, or null. */
@@ -56,8 +53,8 @@ export function readRow(texts: RowTexts, order: DateOrder | null): CsvRow | Skip
   }
 
   for (const column of COLUMNS) {
-    if (SPREADSHEET_ERROR.test(texts[column])) refuse(column, strings.cell.spreadsheetError);
-    if (GARBLED.test(texts[column])) refuse(column, strings.cell.garbled);
+    const damage = damageTo(texts[column]);
+    if (damage) refuse(column, damage);
   }
   const type = findDocumentType(texts.type);
   if (!type) refuse('type', strings.cell.unknownType);

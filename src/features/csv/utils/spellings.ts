@@ -3,9 +3,11 @@ import { foldText } from '@/shared/text';
 
 import type { Column } from './columns';
 
-/** "dateofbirth" for "Date of Birth (optional)". */
+/** "dateofbirth" for "Date of Birth (optional)", and "passportno" for "Passport #". */
 export function spellingOf(text: string): string {
-  return foldText(text.normalize('NFKC')).replace(/\([^()]*\)|[^a-z\d]/g, '');
+  return foldText(text.normalize('NFKC'))
+    .replace(/#\s*$/, 'no')
+    .replace(/\([^()]*\)|[^a-z\d]/g, '');
 }
 
 /** Surest first: of "Issuing country" and "Country" in one file, the first is read. */
