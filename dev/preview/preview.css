@@ -6,3 +6,9 @@ input[role='searchbox'] {
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #fffbf2 !important;
 }
+
+/* As on a phone, a screen behind another keeps its layout. A list of no height draws every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

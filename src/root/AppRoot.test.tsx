@@ -66,7 +66,7 @@ it('asks for an update when a newer release saved the wallet', async () => {
 
 it('shows a finished screen when a screen crashes', async () => {
   const services = await createTestServices();
-  await storeDocument(services, { expiryDate: 'not a date', id: 'broken' });
+  await storeDocument(services, { extra: null, id: 'broken' });
   const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
 
   await launchApp(services, '/document/broken');

@@ -2,13 +2,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from '@/lib/services';
 import { ServicesContext } from '@/lib/ServicesContext';
-import { themedStyles } from '@/shared/theme';
+import { ColorsContext, darkColors, lightColors } from '@/shared/theme';
 
 import { openApp, type OpenApp } from './openApp';
 import { OpenFailedScreen } from './screens/OpenFailedScreen';
@@ -32,7 +33,7 @@ function Providers({ app, children }: { app: OpenApp; children: ReactNode }): Re
 
 /** Opens the wallet behind the splash screen, then shows its children, or what stood in the way. */
 export function AppRoot({ openServices, children }: AppRootProps): ReactNode {
-  const styles = useStyles();
+  const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
   const [launch, setLaunch] = useState<Launch | null>(null);
 
   useEffect(() => {
@@ -49,20 +50,18 @@ export function AppRoot({ openServices, children }: AppRootProps): ReactNode {
   }, [launch, openServices]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <StatusBar style="auto" />
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          {launch && 'app' in launch && <Providers app={launch.app}>{children}</Providers>}
-          {launch && 'error' in launch && (
-            <OpenFailedScreen error={launch.error} onRetry={() => setLaunch(null)} />
-          )}
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ColorsContext value={colors}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+        <StatusBar style="auto" />
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            {launch && 'app' in launch && <Providers app={launch.app}>{children}</Providers>}
+            {launch && 'error' in launch && (
+              <OpenFailedScreen error={launch.error} onRetry={() => setLaunch(null)} />
+            )}
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ColorsContext>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  root: { flex: 1, backgroundColor: colors.page },
-}));

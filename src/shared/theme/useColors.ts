@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './palette';
 
+/** The root follows the system's scheme, so that each text and icon need not listen to it. */
+export const ColorsContext = createContext<Colors>(lightColors);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useContext(ColorsContext);
 }
 
 /** Builds a light and a dark style sheet once, and gives a hook that picks the system's. */
