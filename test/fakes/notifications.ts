@@ -19,6 +19,7 @@ export class FakeNotifications implements NotificationScheduler {
   losesAlarmsWhenStopped = false;
   pausesUnusedApps = false;
   installTime = Date.UTC(2027, 0, 1);
+  timeZone = 'Europe/London';
 
   permission: NotificationPermission = 'granted';
   /** What the user says when the system asks. */
@@ -86,6 +87,10 @@ export class FakeNotifications implements NotificationScheduler {
 
   async getInstallTime() {
     return this.installTime;
+  }
+
+  getTimeZone() {
+    return this.timeZone;
   }
 
   async getPermission() {

@@ -42,6 +42,7 @@ export const previewNotifications: NotificationScheduler = {
   losesAlarmsWhenStopped: false,
   pausesUnusedApps: false,
   getInstallTime: async () => 0,
+  getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
   async schedule(at, title, body, { link, replaces } = {}) {
     const id = replaces ?? crypto.randomUUID();
     replacePending(id, [{ id, at: at.toISOString(), title, body, link }]);

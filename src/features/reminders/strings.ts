@@ -1,9 +1,4 @@
-import { countOf } from '@/shared/text';
-
-function listDays(offsetsDays: number[]): string {
-  if (offsetsDays.length === 1) return countOf(offsetsDays[0], 'day');
-  return `${offsetsDays.slice(0, -1).join(', ')} and ${offsetsDays.at(-1)} days`;
-}
+import { countOf, listOf } from '@/shared/text';
 
 export const strings = {
   title: 'Reminders',
@@ -103,7 +98,8 @@ export const strings = {
     `${label}, ${date}${isPast ? ', passed' : ''}`,
 
   timing: 'Timing',
-  schedule: (offsetsDays: number[]): string => `${listDays(offsetsDays)} before expiry, at 09:00.`,
+  schedule: (offsetsDays: number[]): string =>
+    `${listOf(offsetsDays.map(String))} days before expiry, at 09:00.`,
   chooseTiming: 'Choose your own timing',
   scopes: {
     global: 'Your default timing.',

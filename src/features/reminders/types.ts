@@ -18,9 +18,15 @@ export interface Timing {
   overrides: Partial<Record<string, number[]>>;
 }
 
+/** As much of a document as its reminders depend on. */
+export type DocumentFacts = Pick<
+  TravelDocument,
+  'id' | 'profileId' | 'type' | 'issuingCountry' | 'expiryDate' | 'replacedById' | 'createdAt'
+>;
+
 /** Everything that decides which reminders there are. */
 export interface ReminderSources {
-  documents: TravelDocument[];
+  documents: DocumentFacts[];
   plans: Plan[];
   profiles: Profile[];
   timing: Timing;
@@ -36,15 +42,20 @@ export interface Expiry {
   addedAt: Date;
 }
 
+export interface ReminderWords {
+  title: string;
+  body: string;
+}
+
 export interface Reminder {
   /** The same from one pass to the next, and in any zone. */
   id: string;
   documentId: string | null;
   planId: string | null;
   at: Date;
-  title: string;
-  body: string;
   link: string;
+  /** On demand: writing out dates is slow, and few of a large wallet's reminders are near. */
+  words(): ReminderWords;
 }
 
 /** A reminder that was handed to the system. */
@@ -54,7 +65,7 @@ export interface ScheduledReminder {
   planId: string | null;
   fireAt: IsoInstant;
   osNotificationId: string;
-  /** The words that the system is known to hold. Null while that is in doubt. */
+  /** The zone and words that the system is known to hold it in. Null while that is in doubt. */
   armedWith: string | null;
 }
 

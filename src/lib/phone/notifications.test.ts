@@ -2,6 +2,8 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { setTimeZone } from '@test/timeZone';
+
 import { createPhoneNotifications } from './notifications';
 
 jest.mock('expo-application', () => ({ applicationId: 'app.stampfold' }));
@@ -90,6 +92,31 @@ describe('scheduling', () => {
     const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall;
 
     expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
+  });
+});
+
+describe('on Android, after a flight with the app still running', () => {
+  function landedIn(timeZone: string) {
+    const options = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+    setTimeZone('Europe/Berlin');
+    options.mockReturnValueOnce({ timeZone: 'Europe/Berlin' }).mockReturnValue({ timeZone });
+    return on('android');
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('sets 09:00 in the new zone', async () => {
+    await landedIn('Asia/Tokyo').schedule(new Date(2031, 4, 13, 9), 'Title', 'Body');
+
+    expect(lastRequest().trigger).toMatchObject({ date: new Date('2031-05-13T09:00+09:00') });
+  });
+
+  it('keeps the old zone’s 09:00 where the new one’s has passed', async () => {
+    jest.setSystemTime(new Date('2031-05-13T11:00+09:00'));
+
+    await landedIn('Asia/Tokyo').schedule(new Date(2031, 4, 13, 9), 'Title', 'Body');
+
+    expect(lastRequest().trigger).toMatchObject({ date: new Date('2031-05-13T09:00+02:00') });
   });
 });
 

@@ -1,3 +1,4 @@
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { applicationId, getInstallationTimeAsync } from 'expo-application';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
@@ -14,10 +15,29 @@ const CHANNEL_ID = 'reminders';
 // A time that passes on its way to the system would never fire.
 const SHORTEST_WAIT_MS = 5000;
 
-function triggerFor(at: Date): Notifications.SchedulableNotificationTriggerInput {
+function getTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** Hermes keeps `Date` in the zone that the app was launched in. Only `Intl` follows the phone. */
+function inPhonesZone(date: Date, launchZone: string): Date {
+  const zone = getTimeZone();
+  if (zone === launchZone) return date;
+
+  // After a flight east that time may have passed here, and a late reminder beats none.
+  const moved = fromZonedTime(date, zone);
+  return moved.getTime() > Date.now() + SHORTEST_WAIT_MS ? moved : date;
+}
+
+function triggerFor(
+  at: Date,
+  launchZone: string,
+): Notifications.SchedulableNotificationTriggerInput {
   const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
   const date = new Date(Math.max(at.getTime(), Date.now() + SHORTEST_WAIT_MS));
-  if (Platform.OS === 'android') return { type: DATE, date, channelId: CHANNEL_ID };
+  if (Platform.OS === 'android') {
+    return { type: DATE, date: inPhonesZone(date, launchZone), channelId: CHANNEL_ID };
+  }
 
   // With no zone, 09:00 is 09:00 wherever the phone is on the day.
   return {
@@ -51,6 +71,7 @@ async function getPermission(): Promise<NotificationPermission> {
 
 export function createPhoneNotifications(): NotificationScheduler {
   const isAndroid = Platform.OS === 'android';
+  const launchZone = getTimeZone();
   let lastTappedId: string | null = null;
 
   // Without a handler, a reminder that falls due while the app is open is not shown.
@@ -68,12 +89,13 @@ export function createPhoneNotifications(): NotificationScheduler {
     losesAlarmsWhenStopped: isAndroid,
     pausesUnusedApps: isAndroid && Number(Platform.Version) >= ANDROID_12,
     getInstallTime: async () => (await getInstallationTimeAsync()).getTime(),
+    getTimeZone,
 
     schedule: (at, title, body, { link, replaces } = {}) =>
       Notifications.scheduleNotificationAsync({
         identifier: replaces,
         content: { title, body, sound: true, data: { link } },
-        trigger: triggerFor(at),
+        trigger: triggerFor(at, launchZone),
       }),
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
     async listPending() {

@@ -18,8 +18,10 @@ export interface NotificationScheduler {
   pausesUnusedApps: boolean;
   /** When the app was installed on this phone, which is when its system settings began. */
   getInstallTime(): Promise<number>;
+  /** The phone's zone now. After a flight, `Date` keeps the old one until the app restarts. */
+  getTimeZone(): string;
 
-  /** Gives the notification's id. */
+  /** Sets it for the date and time of day that `at` reads. Gives the notification's id. */
   schedule(at: Date, title: string, body: string, options?: ScheduleOptions): Promise<string>;
   cancel(id: string): Promise<void>;
   /** The ids of the notifications that have yet to be shown. */

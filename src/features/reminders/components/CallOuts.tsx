@@ -11,6 +11,7 @@ import { radius, themedStyles } from '@/shared/theme';
 import { markSeen } from '../services/callOutStorage';
 import { strings } from '../strings';
 import type { CallOut } from '../types';
+import { Paged } from './Paged';
 
 function timeLeft(expiryDate: IsoDate, today: IsoDate): string {
   if (expiryDate === today) return strings.expiresToday;
@@ -99,16 +100,20 @@ export function CallOuts({ callOuts, onOpen }: CallOutsProps): ReactNode {
       />
       {isListing && (
         <Sheet title={title} onClose={() => setIsListing(false)}>
-          <Section>
-            {callOuts.map((callOut) => (
-              <Row
-                key={callOut.documentId}
-                title={callOut.name}
-                subtitle={explain(callOut, today)}
-                onPress={() => open(callOut)}
-              />
-            ))}
-          </Section>
+          <Paged items={callOuts}>
+            {(shown) => (
+              <Section>
+                {shown.map((callOut) => (
+                  <Row
+                    key={callOut.documentId}
+                    title={callOut.name}
+                    subtitle={explain(callOut, today)}
+                    onPress={() => open(callOut)}
+                  />
+                ))}
+              </Section>
+            )}
+          </Paged>
           <Button
             label={strings.dismissAll}
             variant="quiet"

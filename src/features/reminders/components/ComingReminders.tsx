@@ -1,16 +1,14 @@
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, Section, Tappable, Text } from '@/shared/components';
+import { Icon, Section, Tappable, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { size, themedStyles } from '@/shared/theme';
 
-import { strings } from '../strings';
 import type { Reminder } from '../types';
-
-const PAGE_SIZE = 20;
+import { Paged } from './Paged';
 
 function byMonth(reminders: Reminder[]): [string, Reminder[]][] {
   const months = new Map<string, Reminder[]>();
@@ -21,8 +19,9 @@ function byMonth(reminders: Reminder[]): [string, Reminder[]][] {
   return [...months];
 }
 
-function ReminderRow({ reminder: { at, title, body, link } }: { reminder: Reminder }): ReactNode {
+function ReminderRow({ reminder: { at, link, words } }: { reminder: Reminder }): ReactNode {
   const styles = useStyles();
+  const { title, body } = words();
   return (
     <Tappable onPress={() => router.push(link)} style={styles.row}>
       <View style={styles.day}>
@@ -46,24 +45,18 @@ function ReminderRow({ reminder: { at, title, body, link } }: { reminder: Remind
 
 /** The notifications to come, by month, in the words that they will have. */
 export function ComingReminders({ reminders }: { reminders: Reminder[] }): ReactNode {
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
   return (
-    <>
-      {byMonth(reminders.slice(0, shownCount)).map(([month, inMonth]) => (
-        <Section key={month} label={month}>
-          {inMonth.map((reminder) => (
-            <ReminderRow key={reminder.id} reminder={reminder} />
-          ))}
-        </Section>
-      ))}
-      {reminders.length > shownCount && (
-        <Button
-          label={strings.showMore}
-          variant="outline"
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
-    </>
+    <Paged items={reminders}>
+      {(shown) =>
+        byMonth(shown).map(([month, inMonth]) => (
+          <Section key={month} label={month}>
+            {inMonth.map((reminder) => (
+              <ReminderRow key={reminder.id} reminder={reminder} />
+            ))}
+          </Section>
+        ))
+      }
+    </Paged>
   );
 }
 

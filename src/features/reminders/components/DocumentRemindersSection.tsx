@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -48,11 +48,13 @@ function Rows({ documentId, outlook }: { documentId: string; outlook: Outlook })
 export function DocumentRemindersSection({ document }: { document: TravelDocument }): ReactNode {
   const query = useStored(timingQuery);
   const obstacle = useObstacle();
+  // Beside the Wallet's list, the list asks the question.
+  const hasOwnScreen = useLocalSearchParams().id === document.id;
   useSeenOnOpen(document.id);
 
   return (
     <View style={styles.section}>
-      {obstacle === 'undecided' && <ObstacleNotice obstacle={obstacle} />}
+      {obstacle === 'undecided' && hasOwnScreen && <ObstacleNotice obstacle={obstacle} />}
       <Loaded query={query}>
         {({ timing, now }) => (
           <Rows

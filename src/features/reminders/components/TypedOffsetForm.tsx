@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { useWrite } from '@/lib/queries';
 import { Button, TextField } from '@/shared/components';
 import { describeError } from '@/shared/errors';
+import { useFormField } from '@/shared/hooks';
 
 import { MAX_OFFSET_DAYS, typedOffsetSchema } from '../schema';
 import { changeOffsets } from '../services/timingStorage';
@@ -21,6 +22,7 @@ export function TypedOffsetForm({ documentId, onAdded }: TypedOffsetFormProps): 
     resolver: zodResolver(typedOffsetSchema),
     defaultValues: { days: '' },
   });
+  const daysField = useFormField(control, 'days');
   const add = useWrite(
     (services, days: number) =>
       changeOffsets(services, documentId, (offsets) => [...offsets, days]),
@@ -30,21 +32,13 @@ export function TypedOffsetForm({ documentId, onAdded }: TypedOffsetFormProps): 
 
   return (
     <>
-      <Controller
-        control={control}
-        name="days"
-        render={({ field, fieldState }) => (
-          <TextField
-            label={strings.typedDays}
-            hint={strings.typedDaysHint(MAX_OFFSET_DAYS)}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-            inputMode="numeric"
-            autoFocus
-            onSubmitEditing={() => submit()}
-          />
-        )}
+      <TextField
+        {...daysField}
+        label={strings.typedDays}
+        hint={strings.typedDaysHint(MAX_OFFSET_DAYS)}
+        inputMode="numeric"
+        autoFocus
+        onSubmitEditing={() => submit()}
       />
       <Button label={strings.addReminder} isBusy={add.isPending} onPress={submit} />
     </>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
+import { useWindowDimensions } from 'react-native';
 
 import { launchApp, leaveAppFor, pickCountry, tap, typeInto } from '@test/app';
 import { storeDocument } from '@test/builders';
@@ -55,6 +56,18 @@ describe('the permission question', () => {
 
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Maya Raman/ })).toHaveTextContent(/Expiring/);
+  });
+});
+
+describe('with the list and a document side by side', () => {
+  const phone = useWindowDimensions.getMockImplementation();
+  beforeEach(() => useWindowDimensions.mockImplementation(() => ({ width: 1024, height: 768 })));
+  afterEach(() => useWindowDimensions.mockImplementation(phone));
+
+  it('the permission question is asked once', async () => {
+    await launchWithPassport({ permission: 'undecided' });
+
+    expect(screen.getAllByText('Turn on reminders')).toHaveLength(1);
   });
 });
 
@@ -177,6 +190,17 @@ describe('call-outs', () => {
     const [first, second] = screen.getAllByText(/Too late for reminders/);
     expect(first).toHaveTextContent(/expires today/);
     expect(second).toHaveTextContent(/expires in 5 days/);
+  });
+
+  it('are listed twenty at a time', async () => {
+    for (let count = 0; count < 21; count += 1) {
+      await storeDocument(services, { expiryDate: '2027-01-12' });
+    }
+    await launchApp(services);
+
+    await tap(/21 documents need a look/);
+
+    expect(screen.getAllByText(/Too late for reminders/)).toHaveLength(20);
   });
 
   it('can all be dismissed at once', async () => {

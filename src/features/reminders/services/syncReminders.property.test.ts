@@ -136,7 +136,9 @@ it('after any history, one pass leaves the system and the rows as they should be
 
     const wanted = remindersToSchedule(listReminders(await readSources(database)), clock.now(), 64);
     const rows = await scheduledTable.all(database);
-    expect(described(notifications.pending)).toEqual(described(wanted));
+    expect(described(notifications.pending)).toEqual(
+      described(wanted.map((reminder) => ({ ...reminder, ...reminder.words() }))),
+    );
     expect(rows.map((row) => `${row.osNotificationId} ${row.fireAt}`).sort()).toEqual(
       notifications.pending.map(({ id, at }) => `${id} ${at.toISOString()}`).sort(),
     );

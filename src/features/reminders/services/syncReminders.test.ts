@@ -102,6 +102,13 @@ describe('after a change', () => {
       ITS_REMINDER_DAYS.map((day) => `${day}T00:00:00.000Z`),
     );
   });
+
+  it('sets them again in a new zone that only the phone has noticed', async () => {
+    await sync();
+    phone.timeZone = 'Asia/Tokyo';
+
+    expect(await sync('foreground')).toEqual(['schedule', 'schedule', 'schedule']);
+  });
 });
 
 describe('permission', () => {

@@ -4,7 +4,7 @@ import type { CatchUpTrigger } from '@/lib/catchUpStep';
 import { defineTable } from '@/lib/database';
 import type { Services } from '@/lib/services';
 
-import type { Reminder, ScheduledReminder } from '../types';
+import type { Reminder, ReminderWords, ScheduledReminder } from '../types';
 import { listReminders } from '../utils/listReminders';
 import { remindersToSchedule } from '../utils/remindersToSchedule';
 import { readSources } from './readSources';
@@ -29,13 +29,13 @@ const LONGEST_DELAY_HOURS = 24;
 
 export const scheduledTable = defineTable<ScheduledReminder>('scheduledReminders', { key: 'id' });
 
-function wordsOf({ title, body }: Reminder): string {
-  return `${title}\n${body}`;
+function armedWith({ title, body }: ReminderWords, timeZone: string): string {
+  return [timeZone, title, body].join('\n');
 }
 
-function isArmedFor(row: ScheduledReminder, reminder: Reminder): boolean {
+function isArmedFor(row: ScheduledReminder, reminder: Reminder, timeZone: string): boolean {
   return (
-    row.armedWith === wordsOf(reminder) &&
+    row.armedWith === armedWith(reminder.words(), timeZone) &&
     row.fireAt === reminder.at.toISOString() &&
     row.documentId === reminder.documentId &&
     row.planId === reminder.planId
@@ -54,6 +54,7 @@ async function findWork({ database, clock, notifications }: Scheduling): Promise
   const reminders = listReminders(await readSources(database));
   const rows = await scheduledTable.all(database);
   const pendingIds = new Set(await notifications.listPending());
+  const timeZone = notifications.getTimeZone();
   const now = clock.now();
 
   const held = rows.filter((row) => pendingIds.has(row.osNotificationId));
@@ -70,7 +71,7 @@ async function findWork({ database, clock, notifications }: Scheduling): Promise
     staleRowIds: rows.map(({ id }) => id).filter((id) => !kept.has(id)),
     toArm: wanted.flatMap((reminder) => {
       const row = kept.get(reminder.id);
-      if (row && isArmedFor(row, reminder)) return [];
+      if (row && isArmedFor(row, reminder, timeZone)) return [];
       return { reminder, replaces: row?.osNotificationId };
     }),
   };
@@ -80,7 +81,9 @@ async function arm(
   { database, notifications }: Scheduling,
   { reminder, replaces }: Arming,
 ): Promise<void> {
-  const { id, documentId, planId, at, title, body, link } = reminder;
+  const { id, documentId, planId, at, link } = reminder;
+  const { title, body } = reminder.words();
+  const timeZone = notifications.getTimeZone();
   // Should the pass stop midway, the row must not vouch for what the system used to hold.
   if (replaces) await scheduledTable.update(database, id, { armedWith: null });
 
@@ -91,7 +94,7 @@ async function arm(
     planId,
     fireAt: at.toISOString(),
     osNotificationId,
-    armedWith: wordsOf(reminder),
+    armedWith: armedWith({ title, body }, timeZone),
   });
 }
 

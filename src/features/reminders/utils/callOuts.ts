@@ -1,7 +1,12 @@
-import { toIsoDate } from '@/shared/dates';
+import { daysBetween, type IsoDate, toIsoDate } from '@/shared/dates';
 
 import type { CallOut, Expiry } from '../types';
 import { reminderTimes } from './reminderTimes';
+
+function hasReachedAReminderDay({ expiryDate, offsetsDays }: Expiry, today: IsoDate): boolean {
+  const daysLeft = daysBetween(today, expiryDate);
+  return offsetsDays.some((days) => daysLeft <= days);
+}
 
 function reasonFor(
   { expiryDate, offsetsDays, addedAt }: Expiry,
@@ -11,17 +16,18 @@ function reasonFor(
   const firstUnseen = reminderTimes(expiryDate, offsetsDays, seenAt ?? addedAt).at(0);
   if (firstUnseen) return firstUnseen <= now ? 'fellDue' : null;
 
-  const isMuted = offsetsDays.length === 0;
   const wasAddedExpired = expiryDate < toIsoDate(addedAt);
-  return seenAt || isMuted || wasAddedExpired ? null : 'addedTooLate';
+  return seenAt || wasAddedExpired ? null : 'addedTooLate';
 }
 
 /** The documents whose notification may have been lost, or never had one. Soonest expiry first. */
 export function findCallOuts(expiries: Expiry[], seenAt: Map<string, Date>, now: Date): CallOut[] {
+  const today = toIsoDate(now);
   return expiries
+    .filter((expiry) => hasReachedAReminderDay(expiry, today))
     .flatMap((expiry) => {
       const reason = reasonFor(expiry, seenAt.get(expiry.documentId), now);
       return reason ? { ...expiry, reason } : [];
     })
-    .sort((a, b) => a.expiryDate.localeCompare(b.expiryDate));
+    .sort((a, b) => daysBetween(b.expiryDate, a.expiryDate));
 }

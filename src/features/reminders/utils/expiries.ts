@@ -1,9 +1,9 @@
-import { type TravelDocument, TYPE_NOUNS } from '@/features/documents/pure';
+import { TYPE_NOUNS } from '@/features/documents/pure';
 import { possessive, type Profile } from '@/features/profiles/pure';
 import { countryName } from '@/shared/countries';
 
 import { strings } from '../strings';
-import type { Expiry, ReminderSources, Timing } from '../types';
+import type { DocumentFacts, Expiry, ReminderSources, Timing } from '../types';
 
 const FREE_OFFSETS_DAYS = [180, 90, 30, 7];
 
@@ -18,7 +18,7 @@ export function whose(profileId: string, profiles: Profile[]): string {
   return profile ? possessive(profile) : '';
 }
 
-export function documentName(document: TravelDocument, profiles: Profile[]): string {
+export function documentName(document: DocumentFacts, profiles: Profile[]): string {
   return strings.documentName(
     whose(document.profileId, profiles),
     TYPE_NOUNS[document.type],

@@ -3,15 +3,20 @@ import type { Plan } from '@/features/plans/pure';
 import { aDocument, aProfile } from '@test/builders';
 import { setTimeZone } from '@test/timeZone';
 
+import type { ReminderSources } from '../types';
 import { listReminders } from './listReminders';
 
 const passport = aDocument({ id: 'passport', profileId: 'maya', expiryDate: '2027-04-17' });
 const profiles = [aProfile({ id: 'maya', name: 'Maya' }), aProfile({ id: 'me', name: 'Me' })];
 
+function worded(sources: ReminderSources) {
+  return listReminders(sources).map((reminder) => ({ ...reminder, ...reminder.words() }));
+}
+
 function forDocument(changes: Partial<TravelDocument>, offsetsDays = [90]) {
   const documents = [{ ...passport, ...changes }];
   const timing = { global: offsetsDays, overrides: {} };
-  return listReminders({ documents, plans: [], profiles, timing });
+  return worded({ documents, plans: [], profiles, timing });
 }
 
 function forPlan(changes: Partial<Plan>) {
@@ -29,7 +34,7 @@ function forPlan(changes: Partial<Plan>) {
     ...changes,
   };
   const timing = { global: null, overrides: { passport: [] } };
-  return listReminders({ documents: [passport], plans: [plan], profiles, timing });
+  return worded({ documents: [passport], plans: [plan], profiles, timing });
 }
 
 describe('a document’s reminder', () => {

@@ -2,29 +2,41 @@ import type { Plan } from '@/features/plans/pure';
 import { addDays, formatDate, formatSpan, toIsoDate } from '@/shared/dates';
 
 import { strings } from '../strings';
-import type { Expiry, Reminder, ReminderSources } from '../types';
+import type { Expiry, Reminder, ReminderSources, ReminderWords } from '../types';
 import { documentName, listExpiries, whose } from './expiries';
 import { reminderTime } from './reminderTimes';
 
-function expiryReminders({ documentId, name, expiryDate, offsetsDays }: Expiry): Reminder[] {
-  const date = formatDate(expiryDate);
+function expiryWords({ name, expiryDate }: Expiry, daysBefore: number): ReminderWords {
+  const timeLeft = formatSpan(addDays(expiryDate, -daysBefore), expiryDate);
+  return { title: name, body: strings.expiryBody(timeLeft, formatDate(expiryDate)) };
+}
+
+function expiryReminders(expiry: Expiry): Reminder[] {
+  const { documentId, expiryDate, offsetsDays } = expiry;
   return offsetsDays.map((days) => ({
     id: `${documentId}/${expiryDate}/${days}`,
     documentId,
     planId: null,
     at: reminderTime(expiryDate, days),
-    title: name,
-    body: strings.expiryBody(formatSpan(addDays(expiryDate, -days), expiryDate), date),
     link: `/document/${documentId}`,
+    words: () => expiryWords(expiry, days),
   }));
 }
 
 // A plan's own title is free text that may hold a number, and a notification bypasses the lock.
-function planReminders(plan: Plan, { documents, profiles }: ReminderSources): Reminder[] {
-  if (plan.status !== 'open' || plan.remindAt === null) return [];
-
+function planWords(plan: Plan, { documents, profiles }: ReminderSources): ReminderWords {
   const document = documents.find(({ id }) => id === plan.documentId);
   const target = plan.targetDate ? strings.planTarget(formatDate(plan.targetDate)) : '';
+  return {
+    title: document
+      ? documentName(document, profiles)
+      : strings.planName(whose(plan.profileId, profiles)),
+    body: `${strings.planBody[plan.kind]} ${target}`.trim(),
+  };
+}
+
+function planReminders(plan: Plan, sources: ReminderSources): Reminder[] {
+  if (plan.status !== 'open' || plan.remindAt === null) return [];
   return [
     {
       id: `${plan.id}/${plan.remindAt}`,
@@ -32,11 +44,8 @@ function planReminders(plan: Plan, { documents, profiles }: ReminderSources): Re
       planId: plan.id,
       // The instant was 09:00 where it was chosen, which may be the middle of the night here.
       at: reminderTime(toIsoDate(new Date(plan.remindAt)), 0),
-      title: document
-        ? documentName(document, profiles)
-        : strings.planName(whose(plan.profileId, profiles)),
-      body: `${strings.planBody[plan.kind]} ${target}`.trim(),
       link: `/plan/${plan.id}`,
+      words: () => planWords(plan, sources),
     },
   ];
 }

@@ -52,7 +52,7 @@ export function outlookFor(
     const date = underSixMonthsFrom(expiryDate);
     marks.unshift({ kind: 'sixMonths', label: strings.underSixMonths, date, isPast: date < today });
   }
-  marks.sort((a, b) => a.date.localeCompare(b.date));
+  marks.sort((a, b) => daysBetween(b.date, a.date));
 
   return {
     next: nextReminder(expiryDate, offsetsDays, now),

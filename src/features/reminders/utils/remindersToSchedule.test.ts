@@ -8,7 +8,7 @@ function schedule(names: string[], limit: number, now = NOW) {
   const reminders = names.map((id) => {
     const [documentId, day] = id.split(' ');
     const at = new Date(2027, 0, Number(day), 9);
-    return { id, documentId, planId: null, at, title: '', body: '', link: '' };
+    return { id, documentId, planId: null, at, link: '', words: jest.fn() };
   });
   return remindersToSchedule(reminders, now, limit);
 }

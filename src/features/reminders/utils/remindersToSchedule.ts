@@ -4,13 +4,12 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { strings } from '../strings';
 import type { Reminder } from '../types';
 
-const OPEN_THE_APP = {
+const OPEN_THE_APP: Omit<Reminder, 'at'> = {
   id: 'open-the-app',
   documentId: null,
   planId: null,
-  title: strings.noteTitle,
-  body: strings.noteBody,
   link: '/reminders',
+  words: () => ({ title: strings.noteTitle, body: strings.noteBody }),
 };
 
 /** Each document's and plan's next reminder, then the others. Both groups stay in date order. */
