@@ -4,6 +4,7 @@ import { countOf } from '@/shared/text';
 export const strings = {
   title: 'Trip check',
   question: 'Can we all go?',
+  questionForOne: 'Can I go?',
   travellers: 'Who is going?',
   destination: 'Destination',
   arrival: 'Arriving',
@@ -12,6 +13,8 @@ export const strings = {
   change: 'Change trip',
   scope:
     'This checks the documents in your wallet. It doesn’t know who needs a visa, so ask the destination’s authorities.',
+  countDays: 'Count earlier visits too',
+  countDaysNote: 'They use up Schengen’s 90 days in 180',
   pickSomeone: 'Pick at least one person',
   inThePast: 'Pick today or a later day',
   endsBeforeStart: 'This is before the day you arrive',
@@ -39,6 +42,7 @@ export const reasons = {
   idCard: (name: string): string =>
     `${name} serves within Europe. Coming from anywhere else takes a valid passport.`,
   noExpiry: (name: string): string => `${name} has no expiry date here, so it can’t be checked.`,
+  expired: (name: string, expiry: IsoDate): string => `${name} expired on ${formatDate(expiry)}.`,
   endsTooSoon: (name: string, expiry: IsoDate): string =>
     `${name} is valid only until ${formatDate(expiry)}, before the trip ends.`,
   threeMonths: (name: string, needed: IsoDate): string =>
@@ -57,9 +61,15 @@ export const reasons = {
   startsTooLate: (name: string, start: IsoDate): string =>
     `${name} starts on ${formatDate(start)}, after the trip does.`,
   noEntriesLeft: (name: string): string => `${name} has no entries left.`,
+  entryNeededLater: (name: string): string =>
+    `${name} has too few entries for both this trip and a later planned visit.`,
+  notMarkedSchengen: (name: string): string =>
+    `${name} isn’t marked as a Schengen visa, so it wasn’t checked.`,
   daysLeft: (allowed: number): string => `The stay rule allows up to ${countOf(allowed, 'day')}.`,
   tooFewDays: (allowed: number, needed: number): string =>
     `The stay rule allows ${countOf(allowed, 'day')}, and the trip takes ${needed}.`,
+  tooLongForSchengen: (most: number, needed: number): string =>
+    `Schengen allows visitors ${most} days, and the trip takes ${needed}.`,
   crowdsLaterTrip: (allowed: number): string =>
     `Staying over ${countOf(allowed, 'day')} puts a later planned visit over the limit.`,
 };

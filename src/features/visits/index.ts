@@ -1,7 +1,6 @@
 export * from './components/DocumentVisitsSection';
 export * from './components/LoadedLog';
 export * from './hooks/useCountedDaysWarning';
-export { useTravelLog } from './hooks/useTravelLog';
 export { openVisits } from './hooks/useVisaChoice';
 export * from './pure';
 export * from './screens/StayRuleScreen';

@@ -33,6 +33,7 @@ export function TripForm({ travellers, initial, onCheck }: TripFormProps): React
   const destination = useFormField(control, 'destination');
   const entry = useFormField(control, 'entryDate');
   const exit = useFormField(control, 'exitDate');
+  const isAlone = travellers.length === 1;
   const names = Object.fromEntries(travellers.map(({ id, name }) => [id, name]));
 
   return (
@@ -41,10 +42,10 @@ export function TripForm({ travellers, initial, onCheck }: TripFormProps): React
       footer={<Button label={strings.check} onPress={handleSubmit(onCheck)} />}
     >
       <Text role="heading" variant="title">
-        {strings.question}
+        {isAlone ? strings.questionForOne : strings.question}
       </Text>
       <Section spaced>
-        <ChecksField {...going} label={strings.travellers} options={names} />
+        {!isAlone && <ChecksField {...going} label={strings.travellers} options={names} />}
         <CountryField {...destination} label={strings.destination} />
         <DateField {...entry} label={strings.arrival} minDate={today} />
         <DateField {...exit} label={strings.departure} minDate={today} startAt={entry.value} />

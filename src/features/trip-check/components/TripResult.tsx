@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/shared/components';
-import { countryName } from '@/shared/countries';
-import { formatDate } from '@/shared/dates';
+import { openPaywall, ProBadge } from '@/features/subscription';
+import { formatVisitDates } from '@/features/visits';
+import { Row, Text } from '@/shared/components';
+import { countryName, SCHENGEN_STATES } from '@/shared/countries';
 
 import { strings } from '../strings';
 import type { Traveller, TripContext } from '../types';
@@ -19,7 +20,7 @@ interface TripResultProps {
 const TILTS = [7, -6, 3, -8];
 
 export function TripResult({ travellers, context }: TripResultProps): ReactNode {
-  const { destination, entryDate, exitDate } = context.trip;
+  const { trip, isPro } = context;
   const checks = gravestFirst(
     travellers.map(({ id, name, documents }) => ({
       id,
@@ -27,6 +28,8 @@ export function TripResult({ travellers, context }: TripResultProps): ReactNode 
       ...checkTraveller(documents, context),
     })),
   );
+  const hasSchengenVisitor =
+    SCHENGEN_STATES.has(trip.destination) && checks.some(({ logOn }) => logOn !== null);
 
   return (
     <>
@@ -35,7 +38,7 @@ export function TripResult({ travellers, context }: TripResultProps): ReactNode 
           {strings.headlines[verdictOf(checks.flatMap(({ findings }) => findings))]}
         </Text>
         <Text tone="textSecondary">
-          {`${countryName(destination)} · ${formatDate(entryDate)} to ${formatDate(exitDate)}`}
+          {`${countryName(trip.destination)} · ${formatVisitDates(trip)}`}
         </Text>
       </View>
       {checks.map(({ id, name, ...check }, index) => (
@@ -47,6 +50,14 @@ export function TripResult({ travellers, context }: TripResultProps): ReactNode 
           tilt={TILTS[index % TILTS.length]}
         />
       ))}
+      {!isPro && hasSchengenVisitor && (
+        <Row
+          title={strings.countDays}
+          subtitle={strings.countDaysNote}
+          trailing={<ProBadge />}
+          onPress={() => openPaywall('stayRules')}
+        />
+      )}
       <Text variant="caption" tone="textQuiet">
         {strings.scope}
       </Text>

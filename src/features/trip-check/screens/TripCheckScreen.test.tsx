@@ -5,6 +5,7 @@ import { listVisits } from '@/features/visits';
 import { launchApp, pickCountry, pickDate, tap } from '@test/app';
 import { storeDocument, storeProfile } from '@test/builders';
 import { createTestServices } from '@test/services';
+import { storeVisa } from '@test/visits/builders';
 
 async function checkJapan(services, leaving = '2027-06-20') {
   const app = await launchApp(services, '/trip-check');
@@ -66,4 +67,23 @@ it('saves it on a visa-free record for someone who holds no visa', async () => {
 
   expect((await listDocuments(services.database))[1]).toMatchObject({ visaCategory: 'Visa-free' });
   expect(screen.getByText('Saved as a planned visit')).toBeOnTheScreen();
+});
+
+it('adds no visa-free record when the trip overlaps another visit', async () => {
+  const services = await createTestServices();
+  await storeDocument(services);
+  await storeVisa(services, {}, [['2027-06-10', '2027-06-12']]);
+  await checkJapan(services);
+
+  await tap('Save as a visa-free visit');
+
+  expect(screen.getByText(/^This overlaps another visit/)).toBeOnTheScreen();
+  expect(await listDocuments(services.database)).toHaveLength(2);
+});
+
+it('does not ask who is going in a wallet of one person', async () => {
+  await launchApp(await createTestServices(), '/trip-check');
+
+  expect(screen.getByText('Can I go?')).toBeOnTheScreen();
+  expect(screen.queryByText('Who is going?')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import type { TravelDocument } from '@/features/documents/pure';
-import { addVisaFreeStay, addVisit } from '@/features/visits/pure';
+import { addVisaFreeVisit, addVisit } from '@/features/visits/pure';
 import type { Services } from '@/lib/services';
 import { countryName } from '@/shared/countries';
 
@@ -11,14 +11,7 @@ export async function saveTrip(
   { destination, entryDate, exitDate }: Trip,
   logOn: TravelDocument,
 ): Promise<void> {
-  const visa =
-    logOn.type === 'visa'
-      ? logOn
-      : await addVisaFreeStay(services, { passportId: logOn.id, destination });
-  await addVisit(services, {
-    documentId: visa.id,
-    entryDate,
-    exitDate,
-    note: countryName(destination),
-  });
+  const visit = { entryDate, exitDate, note: countryName(destination) };
+  if (logOn.type === 'visa') await addVisit(services, { ...visit, documentId: logOn.id });
+  else await addVisaFreeVisit(services, logOn, destination, visit);
 }

@@ -1,7 +1,6 @@
-import { aDocument, aProfile } from '@test/builders';
+import { aDocument } from '@test/builders';
 
 import { checkTraveller } from './checkTraveller';
-import { listTravellers } from './travellers';
 
 const JUNE = { entryDate: '2027-06-01', exitDate: '2027-06-20' };
 
@@ -12,12 +11,18 @@ const visa = (changes = {}) =>
   aDocument({ id: 'visa', type: 'visa', issuingCountry: 'JPN', ...changes });
 const schengenVisa = (changes = {}) =>
   visa({ issuingCountry: 'FRA', isSchengen: true, ...changes });
+const frenchPermit = (changes = {}) =>
+  aDocument({ type: 'residence_permit', issuingCountry: 'FRA', ...changes });
 const visit = (entryDate, exitDate) => ({ documentId: 'visa', entryDate, exitDate });
 
 /** A trip from 1 to 20 June 2027, checked on 7 January. */
-function check(destination, documents, { visits = [], rules = [], isPro = false } = {}) {
+function check(
+  destination,
+  documents,
+  { visits = [], rules = [], isPro = false, exitDate = JUNE.exitDate } = {},
+) {
   const context = {
-    trip: { destination, ...JUNE },
+    trip: { destination, ...JUNE, exitDate },
     log: { documents, visits, rules },
     today: '2027-01-07',
     isPro,
@@ -30,6 +35,18 @@ describe('a passport', () => {
   it('will not work if it expires before the return', () => {
     expect(check('JPN', [passport({ expiryDate: '2027-06-19' })])).toMatch(
       /^stop: .*before the trip ends/,
+    );
+  });
+
+  it('is called expired once it is', () => {
+    expect(check('JPN', [passport({ expiryDate: '2027-01-06' })])).toMatch(
+      /^stop: .*expired on 6 Jan 2027/,
+    );
+  });
+
+  it('is not held to Schengen’s three months for someone who lives there', () => {
+    expect(check('FRA', [passport({ expiryDate: '2027-07-01' }), frenchPermit()])).toMatch(
+      /^look: .*under six months/,
     );
   });
 
@@ -145,6 +162,26 @@ describe('a held visa', () => {
     );
   });
 
+  it('that ended last is the one named', () => {
+    const ended = [visa({ expiryDate: '2025-03-01' }), visa({ expiryDate: '2020-01-01' })];
+
+    expect(check('JPN', [passport(), ...ended])).toMatch(/ended on 1 Mar 2025/);
+  });
+
+  it('is a caution when a later planned visit needs its one entry', () => {
+    const visits = [visit('2027-10-01', '2027-10-09')];
+
+    expect(check('JPN', [passport(), visa({ entries: 'single' })], { visits })).toMatch(
+      /^look: .*too few entries/,
+    );
+  });
+
+  it('from another Schengen state is a caution while it is not marked as Schengen', () => {
+    expect(check('ESP', [passport(), schengenVisa({ isSchengen: false })])).toMatch(
+      /^look: .*isn’t marked/,
+    );
+  });
+
   it('gives way to a newer one', () => {
     const documents = [passport(), visa({ id: 'new' }), visa({ expiryDate: '2027-03-01' })];
 
@@ -170,6 +207,20 @@ describe('the stay rule', () => {
     );
   });
 
+  it('counts the days on other Schengen visas where the destination’s is unmarked', () => {
+    const unmarked = visa({ id: 'unmarked', issuingCountry: 'ESP' });
+
+    expect(
+      check('ESP', [...documents, unmarked], { visits: eightyDaysInSpring, isPro: true }),
+    ).toMatch(/^stop: The stay rule allows 10 days/);
+  });
+
+  it('holds again once a residence permit has ended', () => {
+    expect(
+      check('FRA', [passport(), frenchPermit({ expiryDate: '2025-01-01' })], { isPro: true }),
+    ).toMatch(/allows up to 90 days/);
+  });
+
   it('is not checked on Free', () => {
     expect(check('ESP', documents, { visits: eightyDaysInSpring })).toMatch(/^fine/);
   });
@@ -189,19 +240,24 @@ describe('the stay rule', () => {
   });
 
   it('is mentioned and not counted for a resident of another Schengen state', () => {
-    const permit = aDocument({ type: 'residence_permit', issuingCountry: 'FRA' });
-
     expect(
-      check('ESP', [permit, ...documents], { visits: eightyDaysInSpring, isPro: true }),
+      check('ESP', [frenchPermit(), ...documents], { visits: eightyDaysInSpring, isPro: true }),
     ).toMatch(/^fine: .*aren’t counted here/);
   });
 });
 
-it('tells apart a family that shares one profile', () => {
-  const family = [passport(), passport({ givenNames: 'THEO', birthDate: '2019-05-06' })];
+describe('a Schengen trip of 91 days', () => {
+  const exitDate = '2027-08-30';
 
-  expect(listTravellers([aProfile({ id: 'profile' })], family)).toMatchObject([
-    { name: 'Maya Raman', documents: [family[0]] },
-    { name: 'Theo Raman', documents: [family[1]] },
-  ]);
+  it('will not work on Free either', () => {
+    expect(check('ESP', [passport()], { exitDate })).toMatch(/^stop: .*the trip takes 91/);
+  });
+
+  it('will not work for a resident of another Schengen state', () => {
+    expect(check('ESP', [passport(), frenchPermit()], { exitDate })).toMatch(/^stop: .*takes 91/);
+  });
+
+  it('is no problem for someone who lives there', () => {
+    expect(check('FRA', [passport(), frenchPermit()], { exitDate })).toMatch(/^fine/);
+  });
 });

@@ -5,7 +5,8 @@ import { reasons } from '../strings';
 import type { Finding, TravellerCheck, Trip, TripContext } from '../types';
 import { bestOf, gravestFirst, nameOf, needsRenewal, verdictOf } from './findings';
 import { checkPassport, isCitizenOn, isEuropeanIdCard } from './passportRules';
-import { checkStay, checkVisas, grantsResidence } from './visaRules';
+import { checkSchengenLength, checkStay } from './stayRules';
+import { checkVisas, grantsResidence } from './visaRules';
 
 const NO_PASSPORT: Finding = { verdict: 'look', reason: reasons.noPassport };
 
@@ -20,9 +21,10 @@ export function isThisTrip(visit: VisitDates, trip: Trip): boolean {
 function checkCitizen(
   passports: TravelDocument[],
   idCards: TravelDocument[],
-  trip: Trip,
+  context: TripContext,
 ): Finding[] {
-  const check = (passport: TravelDocument): Finding[] => checkPassport(passport, trip);
+  const { trip } = context;
+  const check = (passport: TravelDocument): Finding[] => checkPassport(passport, context);
   const own = bestOf(
     passports.filter((passport) => isCitizenOn(passport, trip.destination)),
     check,
@@ -50,14 +52,19 @@ function checkVisitor(
   documents: TravelDocument[],
   context: TripContext,
 ): TravellerCheck {
-  const passport = bestOf(passports, (document) => checkPassport(document, context.trip));
-  const visa = checkVisas(documents, context);
-  const findings = [...(passport?.findings ?? [NO_PASSPORT]), ...(visa?.findings ?? [])];
-  const isCovered = verdictOf(visa?.findings ?? []) === 'fine';
-  if (visa && grantsResidence(visa.document)) return result(findings);
+  const held = checkVisas(documents, context);
+  const isCovered = verdictOf(held?.findings ?? []) === 'fine';
+  const visa = held && !grantsResidence(held.document) ? held.document : undefined;
+  const permit = isCovered && !visa ? held?.document : undefined;
+  const livesThere = permit?.issuingCountry === context.trip.destination;
 
-  if (context.isPro) findings.push(...checkStay(documents, visa?.document, context));
-  return result(findings, isCovered ? (visa ?? passport)?.document : null);
+  const passport = bestOf(passports, (document) => checkPassport(document, context, livesThere));
+  const findings = [...(passport?.findings ?? [NO_PASSPORT]), ...(held?.findings ?? [])];
+  if (livesThere) return result(findings);
+  if (permit) return result([...findings, ...checkSchengenLength(context)]);
+
+  const stay = context.isPro ? checkStay(documents, visa, context) : checkSchengenLength(context);
+  return result([...findings, ...stay], isCovered ? (visa ?? passport?.document) : null);
 }
 
 /** Checks one person's documents against a trip. */
@@ -69,7 +76,7 @@ export function checkTraveller(documents: TravelDocument[], context: TripContext
   const idCards = inUse.filter((document) => isEuropeanIdCard(document, trip.destination));
 
   if (idCards.length > 0 || passports.some((passport) => isCitizenOn(passport, trip.destination))) {
-    return result(checkCitizen(passports, idCards, trip));
+    return result(checkCitizen(passports, idCards, context));
   }
 
   // Once saved, the trip must not use up the entry that it needs.

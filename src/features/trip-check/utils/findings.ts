@@ -33,6 +33,14 @@ export function needsRenewal(verdict: Verdict, document: TravelDocument, reason:
   return { verdict, reason, nextStep: { kind: 'renew', document } };
 }
 
+export function seeVisits(
+  verdict: Verdict,
+  visa: TravelDocument | undefined,
+  reason: string,
+): Finding {
+  return { verdict, reason, nextStep: visa && { kind: 'visits', document: visa } };
+}
+
 export function nameOf({ type, issuingCountry }: TravelDocument): string {
   return `${TYPE_LABELS[type]} (${countryName(issuingCountry)})`;
 }

@@ -3,7 +3,7 @@ import { EES_EXEMPT_STATES, SCHENGEN_STATES } from '@/shared/countries';
 import { addMonths, addYears, type IsoDate } from '@/shared/dates';
 
 import { reasons } from '../strings';
-import type { Finding, Trip } from '../types';
+import type { Finding, Trip, TripContext } from '../types';
 import { nameOf, needsRenewal } from './findings';
 
 const SCHENGEN_MONTHS_AFTER_LEAVING = 3;
@@ -50,23 +50,32 @@ function schengenProblems(passport: TravelDocument, expiryDate: IsoDate, trip: T
   return problems;
 }
 
-function visitorProblems(passport: TravelDocument, expiryDate: IsoDate, trip: Trip): Finding[] {
-  if (isCitizenOn(passport, trip.destination)) return [];
-  if (SCHENGEN_STATES.has(trip.destination)) return schengenProblems(passport, expiryDate, trip);
+function usualProblems(passport: TravelDocument, expiryDate: IsoDate, trip: Trip): Finding[] {
   if (expiryDate >= addMonths(trip.exitDate, USUAL_MONTHS_LEFT)) return [];
   return [needsRenewal('look', passport, reasons.sixMonths(nameOf(passport)))];
 }
 
-export function checkPassport(passport: TravelDocument, trip: Trip): Finding[] {
+/** Schengen's passport rules are for short stays, so not for someone who `livesThere`. */
+export function checkPassport(
+  passport: TravelDocument,
+  { trip, today }: TripContext,
+  livesThere: boolean = false,
+): Finding[] {
   const { expiryDate } = passport;
   const name = nameOf(passport);
   if (expiryDate === null) return [needsDate(passport, reasons.noExpiry(name))];
+  if (expiryDate < today)
+    return [needsRenewal('stop', passport, reasons.expired(name, expiryDate))];
   if (expiryDate < trip.exitDate) {
     return [needsRenewal('stop', passport, reasons.endsTooSoon(name, expiryDate))];
   }
 
-  const problems = visitorProblems(passport, expiryDate, trip);
-  return problems.length > 0
-    ? problems
-    : [{ verdict: 'fine', reason: reasons.serves(name, expiryDate) }];
+  const serves: Finding = { verdict: 'fine', reason: reasons.serves(name, expiryDate) };
+  if (isCitizenOn(passport, trip.destination)) return [serves];
+
+  const problems =
+    SCHENGEN_STATES.has(trip.destination) && !livesThere
+      ? schengenProblems(passport, expiryDate, trip)
+      : usualProblems(passport, expiryDate, trip);
+  return problems.length > 0 ? problems : [serves];
 }

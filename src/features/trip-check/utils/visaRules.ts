@@ -1,22 +1,21 @@
-import { isLongStayVisa, type TravelDocument } from '@/features/documents/pure';
 import {
-  effectiveRule,
+  isLongStayVisa,
+  looksLikeSchengenVisa,
+  type TravelDocument,
+} from '@/features/documents/pure';
+import {
   entriesAllowed,
   entriesUsed,
-  isShortStaySchengen,
   isVisaFree,
-  pooledVisits,
-  SCHENGEN_LIMIT,
-  stayAllowance,
   validityOf,
   visitsOn,
 } from '@/features/visits/pure';
 import { SCHENGEN_STATES } from '@/shared/countries';
-import { daysBetween } from '@/shared/dates';
+import type { IsoDate } from '@/shared/dates';
 
 import { reasons } from '../strings';
 import type { Finding, TripContext } from '../types';
-import { bestOf, type CheckedDocument, nameOf, needsRenewal } from './findings';
+import { bestOf, type CheckedDocument, nameOf, needsRenewal, seeVisits } from './findings';
 
 export function grantsResidence(document: TravelDocument): boolean {
   return document.type === 'residence_permit' || isLongStayVisa(document);
@@ -45,15 +44,44 @@ function checkVisa(visa: TravelDocument, { trip, log }: TripContext): Finding[] 
   if (entriesUsed(visa, log, trip.entryDate) >= entriesAllowed(visa)) {
     return [needsRenewal('stop', visa, reasons.noEntriesLeft(name))];
   }
+  if (visitsOn([visa], log).length >= entriesAllowed(visa)) {
+    return [seeVisits('look', visa, reasons.entryNeededLater(name))];
+  }
   if (isVisaFree(visa)) return [];
 
-  const livesElsewhere = grantsResidence(visa) && visa.issuingCountry !== trip.destination;
-  return [
-    {
-      verdict: 'fine',
-      reason: (livesElsewhere ? reasons.coversOtherStates : reasons.covers)(name),
-    },
-  ];
+  if (grantsResidence(visa) && visa.issuingCountry !== trip.destination) {
+    return [{ verdict: 'fine', reason: reasons.coversOtherStates(name) }];
+  }
+  return [{ verdict: 'fine', reason: reasons.covers(name) }];
+}
+
+function isCurrent({ expiryDate, replacedById }: TravelDocument, today: IsoDate): boolean {
+  return !replacedById && (expiryDate === null || expiryDate >= today);
+}
+
+/** Passed over in silence, such a visa could end before the trip under "No problem found". */
+function unmarkedSchengenVisa(
+  documents: TravelDocument[],
+  { trip, today }: TripContext,
+): CheckedDocument | undefined {
+  const visa = documents.find((other) => looksLikeSchengenVisa(other) && isCurrent(other, today));
+  if (!visa || !SCHENGEN_STATES.has(trip.destination)) return undefined;
+
+  const reason = reasons.notMarkedSchengen(nameOf(visa));
+  return { document: visa, findings: [seeVisits('look', visa, reason)] };
+}
+
+/** An old visa is only a hint that one is needed: the rules may have changed since. */
+function lastEndedVisa(ended: TravelDocument[]): CheckedDocument | undefined {
+  const lastDate = ended
+    .map(({ expiryDate }) => expiryDate)
+    .sort()
+    .at(-1);
+  const visa = ended.find(({ expiryDate }) => expiryDate === lastDate);
+  if (!visa || !lastDate) return undefined;
+
+  const reason = reasons.ended(nameOf(visa), lastDate);
+  return { document: visa, findings: [needsRenewal('look', visa, reason)] };
 }
 
 /** The best of the visas and permits that someone holds for the destination, if there are any. */
@@ -61,43 +89,12 @@ export function checkVisas(
   documents: TravelDocument[],
   context: TripContext,
 ): CheckedDocument | undefined {
-  const held = documents
-    .filter((document) => admitsTo(context.trip.destination, document))
-    .reverse();
-  const current = held.filter(
-    ({ expiryDate }) => expiryDate === null || expiryDate >= context.today,
-  );
+  const held = documents.filter((document) => admitsTo(context.trip.destination, document));
+  const current = held.filter((visa) => isCurrent(visa, context.today)).reverse();
   const permitsFirst = [...current.filter(grantsResidence), ...current];
-  if (current.length > 0) return bestOf(permitsFirst, (visa) => checkVisa(visa, context));
-
-  // An old visa is only a hint that one is needed: the rules may have changed since.
-  const latest = held.at(0);
-  if (!latest?.expiryDate) return undefined;
-  const reason = reasons.ended(nameOf(latest), latest.expiryDate);
-  return { document: latest, findings: [needsRenewal('look', latest, reason)] };
-}
-
-/** Schengen's 90 days in 180 hold for every visitor, with a visa and a rule in the wallet or not. */
-export function checkStay(
-  documents: TravelDocument[],
-  visa: TravelDocument | undefined,
-  { trip, log, today }: TripContext,
-): Finding[] {
-  const isSchengen = SCHENGEN_STATES.has(trip.destination);
-  const rule = (visa && effectiveRule(visa, log)) ?? (isSchengen ? SCHENGEN_LIMIT : null);
-  if (!rule) return [];
-
-  const visits = visa
-    ? pooledVisits(visa, log)
-    : visitsOn(documents.filter(isShortStaySchengen), log);
-  const terms = { ...rule, validFrom: null, validTo: null };
-  const { days, lastDateWithoutPlans } = stayAllowance(terms, visits, trip.entryDate, today);
-  const tripDays = daysBetween(trip.entryDate, trip.exitDate) + 1;
-  const nextStep = visa && ({ kind: 'visits', document: visa } as const);
-
-  if (tripDays <= days) return [{ verdict: 'fine', reason: reasons.daysLeft(days) }];
-  if (lastDateWithoutPlans && lastDateWithoutPlans >= trip.exitDate) {
-    return [{ verdict: 'look', reason: reasons.crowdsLaterTrip(days), nextStep }];
-  }
-  return [{ verdict: 'stop', reason: reasons.tooFewDays(days, tripDays), nextStep }];
+  return (
+    bestOf(permitsFirst, (visa) => checkVisa(visa, context)) ??
+    unmarkedSchengenVisa(documents, context) ??
+    lastEndedVisa(held)
+  );
 }

@@ -23,6 +23,7 @@ import { pooledVisits } from '../utils/visas';
 import { currentVisit } from '../utils/visitDates';
 import { CurrentVisitLine } from './CurrentVisitLine';
 import { Headline } from './Headline';
+import { SchengenQuestion } from './SchengenQuestion';
 import { VisitWarnings } from './VisitWarnings';
 
 /** The Visits tab for one visa: the answer, the stamps, the count and EES. */
@@ -53,6 +54,7 @@ export function VisaVisits({ visa, log }: { visa: TravelDocument; log: TravelLog
           <VisitWarnings visa={visa} log={log} />
           {panel && <StayWarnings panel={panel} />}
           <DocumentReadOnlyNotice documentId={visa.id} />
+          <SchengenQuestion visa={visa} />
           <StampPages visa={visa} visits={visits} overages={panel?.overages ?? []} />
         </View>
         {panel && <StaySection visa={visa} panel={panel} />}

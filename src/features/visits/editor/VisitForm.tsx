@@ -1,22 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { DocumentReadOnlyNotice, type TravelDocument } from '@/features/documents';
 import { useWrite } from '@/lib/queries';
 import {
   Button,
-  confirm,
   DateField,
+  DeleteRow,
   Notice,
-  Row,
   Screen,
   Section,
   showToast,
   TextField,
 } from '@/shared/components';
-import { useLeaveGuard, useToday } from '@/shared/hooks';
-import { icons } from '@/shared/icons';
+import type { IsoDate } from '@/shared/dates';
+import { useFormField, useLeaveGuard, useToday } from '@/shared/hooks';
 import { goBack } from '@/shared/navigation';
 
 import { type VisitFields, visitSchema } from '../schema';
@@ -40,15 +39,14 @@ export function VisitForm({ visa, visit, log }: VisitFormProps): ReactNode {
   const today = useToday();
   // Kept from the start, so that a visit which has just been saved is not weighed against itself.
   const [otherVisits] = useState(() => log.visits.filter(({ id }) => id !== visit?.id));
-  const { control, handleSubmit, formState } = useForm<VisitFields>({
+  const { control, handleSubmit, clearErrors, formState } = useForm<VisitFields>({
     resolver: zodResolver(visitSchema(today)),
     defaultValues: visit ?? { entryDate: today, exitDate: null, note: '' },
   });
-  const [entryDate, exitDate, note] = useWatch({
-    control,
-    name: ['entryDate', 'exitDate', 'note'],
-  });
-  const draft = { entryDate, exitDate, note: note.trim() };
+  const entry = useFormField(control, 'entryDate');
+  const exit = useFormField(control, 'exitDate');
+  const note = useFormField(control, 'note');
+  const draft = { entryDate: entry.value, exitDate: exit.value, note: note.value.trim() };
   const markSaved = useLeaveGuard(formState.isDirty);
 
   const save = useWrite(
@@ -65,29 +63,22 @@ export function VisitForm({ visa, visit, log }: VisitFormProps): ReactNode {
     },
   );
   const isRefusedDraft =
-    save.variables?.entryDate === entryDate && save.variables.exitDate === exitDate;
+    save.variables?.entryDate === entry.value && save.variables.exitDate === exit.value;
   const refusal = isRefusedDraft ? refusalOf(save.error) : undefined;
-
-  const remove = useWrite(deleteVisit, {
-    onSuccess() {
-      showToast(strings.deleted);
-      leave();
-    },
-  });
 
   function leave(): void {
     markSaved();
     goBack();
   }
 
-  async function askAndDelete(stored: Visit): Promise<void> {
-    const isConfirmed = await confirm({
-      title: strings.deleteTitle,
-      message: strings.deleteMessage(formatVisitDates(stored)),
-      confirmLabel: strings.delete,
-      isDestructive: true,
-    });
-    if (isConfirmed) remove.mutate(stored.id);
+  function leaveDeleted(): void {
+    showToast(strings.deleted);
+    leave();
+  }
+
+  function changeEntry(date: IsoDate): void {
+    entry.onChange(date);
+    clearErrors('exitDate');
   }
 
   return (
@@ -109,56 +100,24 @@ export function VisitForm({ visa, visit, log }: VisitFormProps): ReactNode {
       <DraftStamp draft={draft} visa={visa} />
       <DocumentReadOnlyNotice documentId={visa.id} />
       <Section spaced>
-        <Controller
-          control={control}
-          name="entryDate"
-          rules={{ deps: 'exitDate' }}
-          render={({ field, fieldState }) => (
-            <DateField
-              label={strings.entryDate}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="exitDate"
-          render={({ field, fieldState }) => (
-            <DateField
-              label={strings.exitDate}
-              placeholder={entryDate <= today ? strings.stillThere : undefined}
-              value={field.value}
-              startAt={entryDate}
-              onChange={field.onChange}
-              onClear={() => field.onChange(null)}
-              error={fieldState.error?.message}
-            />
-          )}
+        <DateField {...entry} label={strings.entryDate} onChange={changeEntry} />
+        <DateField
+          {...exit}
+          label={strings.exitDate}
+          placeholder={entry.value <= today ? strings.stillThere : undefined}
+          startAt={entry.value}
+          onClear={() => exit.onChange(null)}
         />
         <DraftEffect draft={draft} visa={visa} log={{ ...log, visits: otherVisits }} />
-        <Controller
-          control={control}
-          name="note"
-          render={({ field, fieldState }) => (
-            <TextField
-              label={strings.note}
-              hint={strings.noteHint}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <TextField {...note} label={strings.note} hint={strings.noteHint} />
       </Section>
       {visit && (
-        <Row
-          icon={icons.trash}
-          title={strings.deleteVisit}
-          tone="expired"
-          trailing={null}
-          onPress={() => askAndDelete(visit)}
+        <DeleteRow
+          label={strings.deleteVisit}
+          question={strings.deleteTitle}
+          consequences={strings.deleteMessage(formatVisitDates(visit))}
+          remove={(services) => deleteVisit(services, visit.id)}
+          onRemoved={leaveDeleted}
         />
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import {
   documentStatus,
@@ -22,7 +22,7 @@ import {
   Section,
 } from '@/shared/components';
 import { countryName } from '@/shared/countries';
-import { useToday } from '@/shared/hooks';
+import { useFormField, useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 
 import { openVisits } from '../hooks/useVisaChoice';
@@ -40,6 +40,8 @@ function VisaFreeForm({ passports }: { passports: TravelDocument[] }): ReactNode
     resolver: zodResolver(visaFreeSchema),
     defaultValues: { passportId: (usable ?? passports[0]).id, destination: '' },
   });
+  const destination = useFormField(control, 'destination');
+  const passportId = useFormField(control, 'passportId');
   const save = useWrite(addVisaFreeStay, { onSuccess: openVisits });
 
   return (
@@ -53,37 +55,19 @@ function VisaFreeForm({ passports }: { passports: TravelDocument[] }): ReactNode
         />
       }
     >
-      <Controller
-        control={control}
-        name="destination"
-        render={({ field, fieldState }) => (
-          <CountryField
-            label={strings.destination}
-            hint={strings.destinationHint}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
+      <CountryField {...destination} label={strings.destination} hint={strings.destinationHint} />
+      <Section label={strings.passport} note={strings.visaFreeNote}>
+        {passports.map((passport) => (
+          <OptionRow
+            key={passport.id}
+            icon={icons.passport}
+            title={countryName(passport.issuingCountry)}
+            subtitle={`${holderName(passport)} · ${maskedNumber(passport.number)}`}
+            isSelected={passport.id === passportId.value}
+            onPress={() => passportId.onChange(passport.id)}
           />
-        )}
-      />
-      <Controller
-        control={control}
-        name="passportId"
-        render={({ field }) => (
-          <Section label={strings.passport} note={strings.visaFreeNote}>
-            {passports.map((passport) => (
-              <OptionRow
-                key={passport.id}
-                icon={icons.passport}
-                title={countryName(passport.issuingCountry)}
-                subtitle={`${holderName(passport)} · ${maskedNumber(passport.number)}`}
-                isSelected={passport.id === field.value}
-                onPress={() => field.onChange(passport.id)}
-              />
-            ))}
-          </Section>
-        )}
-      />
+        ))}
+      </Section>
     </Screen>
   );
 }

@@ -59,7 +59,7 @@ it('removes a rule after asking', async () => {
 
   await tap(/^Stay rule: 90 days in any 180/);
   await tap('Remove rule');
-  await tap('Remove');
+  await tap('Remove rule');
 
   expect(screen.getByText('Use the 90/180 rule')).toBeOnTheScreen();
 });

@@ -39,6 +39,17 @@ describe('visits', () => {
     expect(screen.getByText('The exit is before the entry')).toBeOnTheScreen();
   });
 
+  it('takes that error back when the entry is moved', async () => {
+    const visa = await storeVisa(services);
+    await launchApp(services, `/document/${visa.id}/visit`);
+    await pickDate('Exit date', '2027-01-06');
+    await tap('Save');
+
+    await pickDate('Entry date', '2027-01-02');
+
+    expect(screen.queryByText('The exit is before the entry')).toBeNull();
+  });
+
   it('closes the current visit with "I left today"', async () => {
     await storeVisa(services, {}, [['2026-12-27', null]]);
     await launchApp(services, '/visits');
@@ -54,7 +65,7 @@ describe('visits', () => {
 
     await tap(/^Past visit/);
     await tap('Delete visit');
-    await tap('Delete');
+    await tap('Delete visit');
 
     expect(screen.getByText('A blank page')).toBeOnTheScreen();
     expect(await listVisits(services.database)).toEqual([]);
@@ -68,7 +79,7 @@ describe('visits', () => {
     await pickCountry('Destination', 'Spain');
     await tap('Save');
 
-    expect(screen.getByRole('radio', { name: 'Spain · Visa-free' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Schengen area · Visa-free' })).toBeChecked();
   });
 
   it('opens the Paywall in place of an eleventh document', async () => {
@@ -91,6 +102,36 @@ describe('visits', () => {
     await launchApp(services, `/document/${passport.id}/visit`);
 
     expect(screen.getByText('Not a visa')).toBeOnTheScreen();
+  });
+});
+
+describe('an unmarked visa', () => {
+  const QUESTION = 'Is this a short-stay Schengen visa?';
+
+  it('from a Schengen state becomes a Schengen visa on a yes', async () => {
+    await storeVisa(services, { isSchengen: false });
+    await launchApp(services, '/visits');
+
+    await tap('Yes, it is');
+
+    expect(screen.getByLabelText('First EES registration, Not set')).toBeOnTheScreen();
+  });
+
+  it('is not asked about again after a no', async () => {
+    await storeVisa(services, { isSchengen: false });
+    await launchApp(services, '/visits');
+
+    await tap('No');
+
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  it('from any other state is not asked about', async () => {
+    await storeVisa(services, { issuingCountry: 'JPN', isSchengen: false });
+    await launchApp(services, '/visits');
+
+    expect(screen.getByText('A blank page')).toBeOnTheScreen();
+    expect(screen.queryByText(QUESTION)).toBeNull();
   });
 });
 

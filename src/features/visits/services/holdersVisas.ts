@@ -3,10 +3,13 @@ import type { Sql } from '@/lib/database';
 
 import { isSamePerson } from '../utils/visas';
 
-/** Every visa of the person who holds `visa`, itself included. */
-export async function listHoldersVisas(sql: Sql, visa: TravelDocument): Promise<TravelDocument[]> {
+/** Every visa of the person who holds `document`. */
+export async function listHoldersVisas(
+  sql: Sql,
+  document: TravelDocument,
+): Promise<TravelDocument[]> {
   const visas = await documentTable.all(sql, "WHERE profileId = ? AND type = 'visa'", [
-    visa.profileId,
+    document.profileId,
   ]);
-  return visas.filter((other) => isSamePerson(visa, other));
+  return visas.filter((visa) => isSamePerson(document, visa));
 }

@@ -5,16 +5,33 @@ import {
   type TravelDocument,
 } from '@/features/documents/pure';
 import type { Services } from '@/lib/services';
+import { toIsoDate } from '@/shared/dates';
 import { UserError } from '@/shared/errors';
 
-import { visaFreeSchema, type VisaFreeStay } from '../schema';
+import { visaFreeSchema, type VisaFreeStay, type VisitFields } from '../schema';
 import { strings } from '../strings';
-import { visaFreeInput } from '../utils/visaFree';
+import { isVisaFree, visaFreeInput } from '../utils/visaFree';
+import { isSamePerson } from '../utils/visas';
 import { parseOrRefuse } from './guards';
+import { addVisit, refuseOverlap } from './visitStorage';
 
-/** Gives the passport's record for that destination, and adds it under the cap if there is none. */
+type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
+
+function isSchengenStayOn(passport: TravelDocument, document: TravelDocument): boolean {
+  return (
+    isVisaFree(document) &&
+    document.isSchengen &&
+    document.number === passport.number &&
+    isSamePerson(passport, document)
+  );
+}
+
+/**
+ * Gives the passport's record for that destination, and adds it under the cap if there is none.
+ * The Schengen area is one destination.
+ */
 export async function addVisaFreeStay(
-  services: Pick<Services, 'database' | 'clock' | 'random'>,
+  services: Storage,
   stay: VisaFreeStay,
 ): Promise<TravelDocument> {
   const { passportId, destination } = parseOrRefuse(visaFreeSchema, stay);
@@ -23,5 +40,20 @@ export async function addVisaFreeStay(
   if (!passport) throw new UserError(strings.passportGone);
 
   const input = visaFreeInput(passport, destination);
+  const schengenStay = documents.find((document) => isSchengenStayOn(passport, document));
+  if (input.isSchengen && schengenStay) return schengenStay;
   return findDuplicate(documents, input) ?? addDocument(services, input);
+}
+
+export async function addVisaFreeVisit(
+  services: Storage,
+  passport: TravelDocument,
+  destination: string,
+  visit: VisitFields,
+): Promise<void> {
+  // First, so that a refused visit leaves no empty record in the Wallet.
+  await refuseOverlap(services.database, passport, visit, toIsoDate(services.clock.now()));
+
+  const stay = await addVisaFreeStay(services, { passportId: passport.id, destination });
+  await addVisit(services, { ...visit, documentId: stay.id });
 }

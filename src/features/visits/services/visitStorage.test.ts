@@ -197,8 +197,15 @@ describe('a visa-free stay', () => {
   });
 
   it('is made once for a passport and a country', async () => {
+    await addVisaFreeStay(services, { passportId, destination: 'JPN' });
+    await addVisaFreeStay(services, { passportId, destination: 'JPN' });
+
+    expect((await listDocuments(services.database)).filter(isVisaFree)).toHaveLength(1);
+  });
+
+  it('is made once for the whole Schengen area', async () => {
     await addVisaFreeStay(services, { passportId, destination: 'ESP' });
-    await addVisaFreeStay(services, { passportId, destination: 'ESP' });
+    await addVisaFreeStay(services, { passportId, destination: 'ITA' });
 
     expect((await listDocuments(services.database)).filter(isVisaFree)).toHaveLength(1);
   });

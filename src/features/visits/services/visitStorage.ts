@@ -7,7 +7,7 @@ import { UserError } from '@/shared/errors';
 
 import { type VisitFields, visitSchema } from '../schema';
 import { strings } from '../strings';
-import type { Visit, VisitInput } from '../types';
+import type { Visit, VisitDates, VisitInput } from '../types';
 import { formatVisitDates } from '../utils/labels';
 import { byDates, visitsOverlap } from '../utils/visitDates';
 import { findEditableVisa, parseOrRefuse } from './guards';
@@ -28,18 +28,26 @@ function overlapMessage(other: Visit, visa: TravelDocument): string {
   return strings.overlaps(country, formatVisitDates(other));
 }
 
+/** Throws if the visit shares a day with another by the person who holds `document`. */
+export async function refuseOverlap(
+  sql: Sql,
+  document: TravelDocument,
+  visit: VisitDates & { id?: string },
+  today: IsoDate,
+): Promise<void> {
+  for (const visa of await listHoldersVisas(sql, document)) {
+    const logged = await visitTable.all(sql, 'WHERE documentId = ?', [visa.id]);
+    const overlapped = logged.find(
+      (other) => other.id !== visit.id && visitsOverlap(visit, other, today),
+    );
+    if (overlapped) throw new UserError(overlapMessage(overlapped, visa));
+  }
+}
+
 async function putVisit(sql: Sql, input: Visit, today: IsoDate): Promise<Visit> {
   const visa = await findEditableVisa(sql, input.documentId);
   const visit = { id: input.id, documentId: visa.id, ...parseOrRefuse(visitSchema(today), input) };
-
-  for (const held of await listHoldersVisas(sql, visa)) {
-    const others = await visitTable.all(sql, 'WHERE documentId = ? AND id <> ?', [
-      held.id,
-      visit.id,
-    ]);
-    const overlapped = others.find((other) => visitsOverlap(visit, other, today));
-    if (overlapped) throw new UserError(overlapMessage(overlapped, held));
-  }
+  await refuseOverlap(sql, visa, visit, today);
 
   await visitTable.put(sql, visit);
   return visit;

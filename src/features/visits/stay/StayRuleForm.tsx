@@ -8,16 +8,14 @@ import {
   Button,
   Chip,
   ChipGroup,
-  confirm,
   DateField,
-  Row,
+  DeleteRow,
   Screen,
   Section,
   TextField,
 } from '@/shared/components';
 import { formatDate, type IsoDate } from '@/shared/dates';
 import { useLeaveGuard } from '@/shared/hooks';
-import { icons } from '@/shared/icons';
 import { goBack } from '@/shared/navigation';
 
 import { stayRuleSchema } from '../schema';
@@ -42,7 +40,6 @@ export function StayRuleForm({ visa, log }: { visa: TravelDocument; log: TravelL
   const [maxDays, windowDays] = useWatch({ control, name: ['maxDays', 'windowDays'] }).map(Number);
   const markSaved = useLeaveGuard(formState.isDirty);
   const save = useWrite(saveStayRule, { onSuccess: leave });
-  const remove = useWrite(deleteStayRule, { onSuccess: leave });
 
   function leave(): void {
     markSaved();
@@ -53,16 +50,6 @@ export function StayRuleForm({ visa, log }: { visa: TravelDocument; log: TravelL
     const options = { shouldDirty: true, shouldValidate: true };
     setValue('maxDays', String(SCHENGEN_LIMIT.maxDays), options);
     setValue('windowDays', String(SCHENGEN_LIMIT.windowDays), options);
-  }
-
-  async function askAndRemove(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: stayStrings.removeTitle,
-      message: stayStrings.removeMessage,
-      confirmLabel: stayStrings.remove,
-      isDestructive: true,
-    });
-    if (isConfirmed) remove.mutate(visa.id);
   }
 
   function dayCountField(name: keyof RollingLimit): ReactNode {
@@ -134,12 +121,12 @@ export function StayRuleForm({ visa, log }: { visa: TravelDocument; log: TravelL
         {validityField('validTo', visa.expiryDate)}
       </Section>
       {stored && (
-        <Row
-          icon={icons.trash}
-          title={stayStrings.removeRule}
-          tone="expired"
-          trailing={null}
-          onPress={askAndRemove}
+        <DeleteRow
+          label={stayStrings.removeRule}
+          question={stayStrings.removeTitle}
+          consequences={stayStrings.removeMessage}
+          remove={(services) => deleteStayRule(services, visa.id)}
+          onRemoved={leave}
         />
       )}
     </Screen>

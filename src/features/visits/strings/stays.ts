@@ -92,7 +92,6 @@ export const stayStrings = {
   removeRule: 'Remove rule',
   removeTitle: 'Remove this stay rule?',
   removeMessage: 'The visits are kept.',
-  remove: 'Remove',
   badDayCount: (most: number): string => `Enter a whole number from 1 to ${most}`,
   windowTooShort: 'The window must be longer than the days allowed',
   endsBeforeStart: 'This is before the first valid day',

@@ -21,6 +21,12 @@ export const strings = {
   openInVisits: 'Open in Visits',
   allVisits: (count: number): string => `See all ${count} visits`,
   expiredVisa: 'expired',
+  schengenQuestion: {
+    title: 'Is this a short-stay Schengen visa?',
+    message: 'If so, its days count towards 90 in 180, and it can hold your EES date.',
+    yes: 'Yes, it is',
+    no: 'No',
+  },
 
   art: {
     past: { top: 'Been', bottom: 'there' },
@@ -54,7 +60,6 @@ export const strings = {
   noteHint: 'A short one, such as a city, goes on the stamp.',
   save: 'Save',
   notSaved: 'Not saved',
-  delete: 'Delete',
   deleteVisit: 'Delete visit',
   deleteTitle: 'Delete this visit?',
   deleteMessage: (dates: string): string => `${dates}. Its days will no longer be counted.`,

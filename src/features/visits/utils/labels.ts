@@ -42,17 +42,16 @@ export function placeOf(visa: TravelDocument): string {
   return isShortStaySchengen(visa) ? strings.schengenArea : countryName(visa.issuingCountry);
 }
 
-/** Its country, with as much more as tells it from the rest of `visas`. */
+function visaName(visa: TravelDocument): string {
+  if (isVisaFree(visa)) return `${placeOf(visa)} · ${VISA_FREE_CATEGORY}`;
+  return countryName(visa.issuingCountry);
+}
+
+/** Its name, with as much more as tells it from the rest of `visas`. */
 export function visaLabel(visa: TravelDocument, visas: TravelDocument[], today: IsoDate): string {
-  const twins = visas.filter(
-    (other) =>
-      other.id !== visa.id &&
-      other.issuingCountry === visa.issuingCountry &&
-      isVisaFree(other) === isVisaFree(visa),
-  );
+  const twins = visas.filter((other) => other.id !== visa.id && visaName(other) === visaName(visa));
   return [
-    countryName(visa.issuingCountry),
-    isVisaFree(visa) && VISA_FREE_CATEGORY,
+    visaName(visa),
     twins.some((twin) => !isSamePerson(visa, twin)) && holderName(visa).split(' ')[0],
     twins.some((twin) => isSamePerson(visa, twin)) && maskedNumber(visa.number),
     documentStatus(visa.expiryDate, today) === 'expired' && strings.expiredVisa,
