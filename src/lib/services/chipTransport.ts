@@ -12,6 +12,10 @@ export class ChipLinkError extends Error {
   }
 }
 
+export function isLinkLost(error: unknown): boolean {
+  return error instanceof ChipLinkError && error.failure === 'lost';
+}
+
 /** The radio link to a passport's chip. Messages appear on iOS's scanning sheet only. */
 export interface ChipTransport {
   availability(): Promise<NfcAvailability>;

@@ -83,8 +83,10 @@ export async function gainAccess(
     }
   }
 
+  const wrongKey = refusals.find(isWrongKey);
+  if (wrongKey) throw wrongKey;
   // Asking the holder to check the number would be wrong when no number could open this chip.
-  if (offers?.length === 0 && !refusals.some(isWrongKey)) {
+  if (offers?.length === 0) {
     throw new UnsupportedError('The chip opens only with a kind of PACE that is not supported.');
   }
   throw refusals[0];

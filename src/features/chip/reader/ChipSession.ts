@@ -1,4 +1,4 @@
-import { ChipLinkError } from '@/lib/services/chipTransport';
+import { isLinkLost } from '@/lib/services/chipTransport';
 
 import type { ChipAccess } from '../access/accessKey';
 import { type AccessProtocol, gainAccess, type OpenChip } from '../access/gainAccess';
@@ -47,8 +47,7 @@ export class ChipSession {
       try {
         return await work(await this.openChip());
       } catch (error) {
-        const isLost = error instanceof ChipLinkError && error.failure === 'lost';
-        if (!isLost || reconnects === MAX_RECONNECTS_PER_COMMAND) throw error;
+        if (!isLinkLost(error) || reconnects === MAX_RECONNECTS_PER_COMMAND) throw error;
         this.chip = null;
         await this.options.reconnect();
       }

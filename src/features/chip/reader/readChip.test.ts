@@ -21,6 +21,14 @@ describe('failures', () => {
     expect((await readThrough(transportFor(PACE), { access })).failure).toBe('accessDenied');
   });
 
+  it('is denied by a chip that refuses its own offer of PACE, and then a wrong key', async () => {
+    const transport = transportFor({ pace: PACE.pace, wrongKey: true });
+    const transceive = async (command) =>
+      command[1] === 0x22 ? Uint8Array.of(0x6a, 0x80) : transport.transceive(command);
+
+    expect((await readThrough({ ...transport, transceive })).failure).toBe('accessDenied');
+  });
+
   it('finds no chip on a card that is no passport', async () => {
     const bankCard = { ...transportFor(), transceive: async () => Uint8Array.of(0x6a, 0x82) };
 

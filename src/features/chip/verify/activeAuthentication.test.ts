@@ -1,5 +1,6 @@
-import { bytesToNumberBE, hexToBytes, numberToBytesBE } from '@noble/curves/utils.js';
+import { bytesToHex, bytesToNumberBE, hexToBytes, numberToBytesBE } from '@noble/curves/utils.js';
 
+import { ChipLinkError } from '@/lib/services/chipTransport';
 import exampleF from '@test/cases/chip/icao-f-active-auth.json';
 import { ecdsaSigner, HASH_NAMES, rawRsaKey, rsaChipKey } from '@test/chip/nodeKeys';
 import { filesOf, readThrough, transportFor } from '@test/chip/passport';
@@ -79,4 +80,33 @@ it('leaves a chip that withholds its key unchecked', async () => {
 
 it('leaves a chip that refuses to sign unchecked', async () => {
   expect(await challenge(replayChip([{ response: '6D00' }]))).toBe('notChecked');
+});
+
+it('leaves a chip that cuts its 256-byte signature to 231 unchecked', async () => {
+  const key = rsaChipKey(2048, 'sha256');
+  const cut = bytesToHex(key.sign(hexToBytes(exampleF.rndIfd)).subarray(0, 231));
+  const chip = replayChip([{ response: '6700' }, { response: `${cut}9000` }]);
+
+  expect(await challenge(chip, key)).toBe('notChecked');
+});
+
+it('asks again with the exact length that a chip names', async () => {
+  const key = rsaChipKey(1024, 'sha1');
+  const signature = bytesToHex(key.sign(hexToBytes(exampleF.rndIfd)));
+  const chip = replayChip([{ response: '6C80' }, { response: `${signature}9000` }]);
+
+  expect(await challenge(chip, key)).toBe('passed');
+  expect(chip.commands[1]).toMatch(/80$/);
+});
+
+it('finishes the read on a phone that loses the link over an extended length', async () => {
+  const transport = transportFor({ chipKey: rsaChipKey(2048, 'sha256') });
+  function transceive(command) {
+    const isExtended = command.length > 5 && command[4] === 0;
+    return isExtended ? Promise.reject(new ChipLinkError('lost')) : transport.transceive(command);
+  }
+
+  const result = await readThrough({ ...transport, transceive });
+
+  expect(result).toMatchObject({ ok: true, activeAuthentication: 'notChecked' });
 });

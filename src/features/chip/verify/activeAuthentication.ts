@@ -1,5 +1,7 @@
 import { equalBytes } from '@noble/curves/utils.js';
 
+import { isLinkLost } from '@/lib/services/chipTransport';
+
 import { nullIfUnreadable } from '../ber/errors';
 import { readBer } from '../ber/readBer';
 import { verifyEcdsa } from '../crypto/ecdsa';
@@ -13,8 +15,10 @@ import {
   type Command,
   MAX_EXTENDED_LENGTH,
   MAX_SHORT_LENGTH,
+  type Response,
   type Send,
   STATUS,
+  STATUS_FAMILY,
 } from '../messaging/apdu';
 import { MAX_PROTECTED_LENGTH } from '../messaging/SecureChannel';
 
@@ -22,26 +26,45 @@ import { MAX_PROTECTED_LENGTH } from '../messaging/SecureChannel';
  * - `passed`: the chip holds the private half of a key that the security object covers.
  * - `failed`: it answered with another key, as a copy would.
  * - `notOffered`: the security object covers no such key.
- * - `notChecked`: it covers one, but the chip gave no key that we can use, or no answer.
+ * - `notChecked`: it covers one, but the chip gave no key that we can use, or no whole answer.
  */
 export type ActiveAuthentication = 'passed' | 'failed' | 'notOffered' | 'notChecked';
 
 const INTERNAL_AUTHENTICATE: Command['header'] = [0x00, 0x88, 0x00, 0x00];
 const CHALLENGE_LENGTH = 8;
 
+/** Some genuine chips cut a long signature to fit a short response, and still report success. */
+function holdsWholeSignature(key: PublicKey, { status, data }: Response): boolean {
+  // An RSA signature may lack a leading zero.
+  const shortest = key.kind === 'rsa' ? key.length - 1 : 1;
+  return status === STATUS.ok && data.length >= shortest;
+}
+
 async function requestSignature(
   send: Send,
   key: PublicKey,
   challenge: Uint8Array,
 ): Promise<Uint8Array | null> {
-  const isLong = key.kind === 'rsa' && key.length > MAX_PROTECTED_LENGTH;
-  // A chip without extended lengths may still give a long signature in parts.
-  const lengths = isLong ? [MAX_EXTENDED_LENGTH, MAX_SHORT_LENGTH] : [MAX_SHORT_LENGTH];
-  for (const expectedLength of lengths) {
-    const response = await send({ header: INTERNAL_AUTHENTICATE, data: challenge, expectedLength });
-    if (response.status === STATUS.ok && response.data.length > 0) return response.data;
+  function ask(expectedLength: number): Promise<Response> {
+    return send({ header: INTERNAL_AUTHENTICATE, data: challenge, expectedLength });
   }
-  return null;
+
+  if (key.kind === 'rsa' && key.length > MAX_PROTECTED_LENGTH) {
+    try {
+      const extended = await ask(MAX_EXTENDED_LENGTH);
+      if (holdsWholeSignature(key, extended)) return extended.data;
+    } catch (error) {
+      // A chip or a phone without extended lengths may drop the link rather than refuse.
+      if (!isLinkLost(error)) throw error;
+    }
+  }
+
+  // A long signature may still come this way, in parts.
+  let response = await ask(MAX_SHORT_LENGTH);
+  if (response.status >> 8 === STATUS_FAMILY.exactLength) {
+    response = await ask(response.status & 0xff);
+  }
+  return holdsWholeSignature(key, response) ? response.data : null;
 }
 
 function signedChallenge(key: PublicKey, challenge: Uint8Array, signature: Uint8Array): boolean {
