@@ -1,6 +1,7 @@
 // The library's own JavaScript runs here; only its native module is replaced.
 let mockNative;
 let mockListeners;
+let mockIsAwake;
 
 jest.mock('react-native-nfc-manager/dist/src/NativeNfcManager', () => ({
   NativeNfcManager: {
@@ -17,10 +18,16 @@ jest.mock('react-native-nfc-manager/dist/src/NativeNfcManager', () => ({
   callNative: async (name, parameters = []) => mockNative[name](...parameters),
 }));
 
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async () => void (mockIsAwake = true),
+  deactivateKeepAwake: async () => void (mockIsAwake = false),
+}));
+
 function transportOn(platform) {
   jest.resetModules();
   jest.doMock('react-native', () => ({ Platform: { OS: platform } }));
   mockListeners = {};
+  mockIsAwake = false;
   mockNative = new Proxy({}, { get: (methods, name) => (methods[name] ??= jest.fn()) });
   mockNative.requestTechnology.mockResolvedValue('IsoDep');
   return jest.requireActual('./chipTransport').phoneChipTransport;
@@ -57,6 +64,14 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     await jest.advanceTimersByTimeAsync(30_000);
 
     expect(await outcome).toBe('notFound');
+  });
+
+  it('keeps the screen awake until it is closed', async () => {
+    await transport.connect('Hold still');
+    expect(mockIsAwake).toBe(true);
+
+    await transport.close();
+    expect(mockIsAwake).toBe(false);
   });
 
   it('never starts polling when it is closed straight away', async () => {
@@ -101,7 +116,15 @@ describe('on Android only', () => {
     expect(mockNative.setTimeout.mock.calls).toEqual([[10_000], [10_000]]);
   });
 
-  it('takes a tag that it cannot connect to as no chip', async () => {
+  it('goes on looking after a chip slipped away at first touch', async () => {
+    mockNative.requestTechnology.mockResolvedValueOnce(null);
+
+    await transport.connect('Hold still');
+
+    expect(mockNative.requestTechnology).toHaveBeenCalledTimes(2);
+  });
+
+  it('takes a tag that it can never connect to as no chip', async () => {
     mockNative.requestTechnology.mockResolvedValue(null);
 
     await expect(transport.connect('Hold still')).rejects.toMatchObject({ failure: 'notFound' });

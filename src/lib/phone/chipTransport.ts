@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import NfcManager, { NfcAdapter, NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manager';
 
@@ -8,6 +9,8 @@ const CONNECT_WAIT_MS = 30_000;
 const RECONNECT_WAIT_MS = 10_000;
 // Android's default is shorter than a chip needs for one public-key operation.
 const ANDROID_COMMAND_TIMEOUT_MS = 10_000;
+const ANDROID_CONNECT_TRIES = 5;
+const KEEP_AWAKE_TAG = 'chipRead';
 
 const ANDROID_READER_MODE = {
   isReaderModeEnabled: true,
@@ -26,21 +29,29 @@ function linkError(failure: ChipLinkFailure, cause: unknown): ChipLinkError {
   return new ChipLinkError(cancelled ? 'cancelled' : failure, cause);
 }
 
-async function waitForChip(request: Promise<NfcTech | null>, waitMs: number): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const deadline = new Promise<null>((resolve) => {
-    timer = setTimeout(() => resolve(null), waitMs);
-  });
-  // Android also answers null, for a tag that it saw and could not connect to.
-  const technology = await Promise.race([request, deadline]).finally(() => clearTimeout(timer));
-  if (!technology) throw new Error('No chip answered.');
-  if (Platform.OS === 'android') await NfcManager.setTimeout(ANDROID_COMMAND_TIMEOUT_MS);
-}
-
 async function pollAgain(): Promise<NfcTech | null> {
   if (Platform.OS === 'ios') return NfcManager.restartTechnologyRequestIOS();
   await NfcManager.cancelTechnologyRequest({ delayMsAndroid: 0 });
   return isCancelled ? null : NfcManager.requestTechnology(NfcTech.IsoDep, ANDROID_READER_MODE);
+}
+
+async function waitForChip(request: Promise<NfcTech | null>, waitMs: number): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const deadline = new Promise<never>((_, reject) => {
+    timer = setTimeout(() => reject(new Error('No chip answered.')), waitMs);
+  });
+
+  try {
+    let technology = await Promise.race([request, deadline]);
+    // Android answers null for a chip that it saw and could not hold, as when the phone slides by.
+    for (let tries = 1; !technology; tries += 1) {
+      if (tries === ANDROID_CONNECT_TRIES) throw new Error('The tag takes no connection.');
+      technology = await Promise.race([pollAgain(), deadline]);
+    }
+  } finally {
+    clearTimeout(timer);
+  }
+  if (Platform.OS === 'android') await NfcManager.setTimeout(ANDROID_COMMAND_TIMEOUT_MS);
 }
 
 // iOS refuses a message once its sheet is gone, which the next command reports anyway.
@@ -63,6 +74,8 @@ export const phoneChipTransport: ChipTransport = {
       if (!error) isCancelled = true;
     });
     try {
+      // Nobody touches the phone during a read, and a screen that goes dark takes NFC with it.
+      await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
       await NfcManager.start();
       if (isCancelled) throw new NfcError.UserCancel();
       const options = { ...ANDROID_READER_MODE, alertMessage };
@@ -99,5 +112,6 @@ export const phoneChipTransport: ChipTransport = {
       await NfcManager.invalidateSessionWithErrorIOS(errorMessage).catch(ignoreClosedSheet);
     }
     await NfcManager.cancelTechnologyRequest();
+    await deactivateKeepAwake(KEEP_AWAKE_TAG);
   },
 };
