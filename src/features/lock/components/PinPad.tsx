@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Text } from '@/shared/components';
+import { useAnnouncement } from '@/shared/hooks';
 import { radius, space, textVariants, themedStyles } from '@/shared/theme';
 
 import { strings } from '../strings';
@@ -32,10 +33,8 @@ export function PinPad({
 }: PinPadProps): ReactNode {
   const styles = useStyles();
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(title);
+  useAnnouncement(error);
 
   return (
     <View style={styles.pad}>
