@@ -1,4 +1,4 @@
-import { isReadable } from '@/features/chip/utils/isReadable';
+import { chipAccessOf } from '@/features/chip/utils/chipAccess';
 import type { TravelDocument } from '@/features/documents/pure';
 
 import type { ChipBehaviour, SimulatedPassport } from './types';
@@ -8,5 +8,7 @@ export function passportOf(
   document: TravelDocument | null,
   behaviour: ChipBehaviour,
 ): SimulatedPassport | null {
-  return document && isReadable(document) ? { holder: document, behaviour } : null;
+  if (!document) return null;
+  const access = chipAccessOf(document);
+  return access && { holder: { ...document, ...access }, behaviour };
 }

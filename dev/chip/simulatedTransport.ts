@@ -10,6 +10,8 @@ import type { ChipBehaviour, SimulatedPassport } from './types';
 export interface SimulatedTransport extends ChipTransport {
   /** Every command APDU since the last `connect`. */
   commands: Uint8Array[];
+  /** What iOS's sheet has been told to say. */
+  messages: string[];
   /** NFC that is off is switched on by a visit to its settings. */
   setAvailability(availability: NfcAvailability): void;
 }
@@ -27,6 +29,7 @@ export function createSimulatedTransport(
   commandDelayMs: number = 0,
 ): SimulatedTransport {
   const commands: Uint8Array[] = [];
+  const messages: string[] = [];
   let chip: SimulatedChip | undefined;
   let link: ChipBehaviour['link'];
   let availability: NfcAvailability = 'ready';
@@ -44,8 +47,12 @@ export function createSimulatedTransport(
 
   return {
     commands,
+    messages,
     availability: async () => availability,
-    showMessage: () => {},
+
+    showMessage(message) {
+      messages.push(message);
+    },
 
     setAvailability(next) {
       availability = next;
@@ -55,7 +62,8 @@ export function createSimulatedTransport(
       availability = 'ready';
     },
 
-    async connect() {
+    async connect(message) {
+      messages.push(message);
       isClosed = false;
       commands.length = 0;
       const passport = await presentPassport();

@@ -1,17 +1,17 @@
 import type { CipherName } from '@/features/chip/access/paceOffers';
-import type { IsoDate } from '@/shared/dates';
 
 import type { ChipKey, SigningKey } from './issuer/keys';
 import type { Envelope } from './issuer/signedData';
 
+/** Dates are YYMMDD. */
 export interface Holder {
   number: string;
   surname: string;
   givenNames: string;
   nationality: string;
   issuingCountry: string;
-  birthDate: IsoDate;
-  expiryDate: IsoDate;
+  birthDate: string;
+  expiryDate: string;
   sex: string | null;
 }
 

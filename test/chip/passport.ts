@@ -12,8 +12,8 @@ export const HOLDER: Holder = {
   givenNames: 'ANNA MARIA',
   nationality: 'SWE',
   issuingCountry: 'SWE',
-  birthDate: '1974-08-12',
-  expiryDate: '2032-04-15',
+  birthDate: '740812',
+  expiryDate: '320415',
   sex: 'F',
 };
 

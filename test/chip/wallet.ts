@@ -1,12 +1,22 @@
 import { importMasterList, pickMasterList } from '@/features/chip/services/issuerCertificates';
 import { keepRead } from '@/features/chip/services/keptReads';
 import { verifyPassport } from '@/features/chip/services/verifyPassport';
-import type { ReadablePassport } from '@/features/chip/types';
 import { documentTable, type TravelDocument } from '@/features/documents/pure';
 import { type ChipBehaviour, testMasterList } from '@dev/chip';
 
 import { storeDocument } from '../builders';
 import type { TestServices } from '../services';
+
+/** A scanned passport whose issuer knew only the year of birth. */
+export const BORN_IN_1971: Partial<TravelDocument> = {
+  number: 'P4827361',
+  birthDate: null,
+  expiryDate: '2029-06-12',
+  mrzRaw: [
+    'P<AFGZARGHUNI<<FARIDA<<<<<<<<<<<<<<<<<<<<<<<',
+    'P4827361<8AFG71<<<<2F2906128<<<<<<<<<<<<<<04',
+  ].join('\n'),
+};
 
 export async function storedDocument(services: TestServices, id: string) {
   return (await documentTable.find(services.database, id))!;
@@ -19,7 +29,7 @@ export function readPassportOf(
   behaviour: ChipBehaviour = {},
 ) {
   services.chipTransport.present(document, behaviour);
-  return verifyPassport(services, document as ReadablePassport);
+  return verifyPassport(services, document);
 }
 
 export async function goodReadOf(

@@ -1,5 +1,4 @@
 import { checkDigit } from '@/shared/checkDigit';
-import type { IsoDate } from '@/shared/dates';
 import { foldText } from '@/shared/text';
 
 import type { Holder } from '../types';
@@ -19,10 +18,6 @@ function mrzName(name: string): string {
     .replace(/[^A-Z<]/g, '');
 }
 
-function mrzDate(date: IsoDate): string {
-  return checked(date.split('-').join('').slice(2));
-}
-
 function mrzCountry(code: string): string {
   return field(code === 'DEU' ? 'D' : code, 3);
 }
@@ -37,7 +32,7 @@ function mrzNumber({ number }: Holder): string {
 }
 
 export function mrzInformation(holder: Holder): string {
-  return mrzNumber(holder) + mrzDate(holder.birthDate) + mrzDate(holder.expiryDate);
+  return mrzNumber(holder) + checked(holder.birthDate) + checked(holder.expiryDate);
 }
 
 /** A passport's two MRZ lines, joined. A long number runs on into the optional data. */
@@ -46,8 +41,8 @@ export function writeMrz(holder: Holder): string {
   const isLong = whole.length > 10;
   const number = isLong ? `${whole.slice(0, 9)}<` : whole;
   const optional = checked(field(isLong ? whole.slice(9) : '', 14));
-  const birth = mrzDate(holder.birthDate);
-  const expiry = mrzDate(holder.expiryDate);
+  const birth = checked(holder.birthDate);
+  const expiry = checked(holder.expiryDate);
   return [
     'P<',
     mrzCountry(holder.issuingCountry),

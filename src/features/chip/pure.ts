@@ -1,3 +1,4 @@
+export { hasLostIssuer } from './services/issuerCertificates';
 export { checkKeptRead, readKeptFiles } from './services/keptReads';
 export type { ChipFacts } from './types';
 export * from './utils/describeChecks';

@@ -74,6 +74,7 @@ export const strings = {
   detailsTitle: 'Check the details',
   detailsMessage: 'These three open the chip. They must match the passport’s photo page.',
   missingMessage: 'These three open the chip. Add what is missing from the passport’s photo page.',
+  partialBirthDate: 'Partly unknown',
   editDetails: 'Edit details',
   continue: 'Continue',
   saveAndContinue: 'Save and continue',
@@ -82,16 +83,19 @@ export const strings = {
 
   guideTitle: 'Place your phone',
   placement: {
-    top: 'Rest the top edge of your iPhone on it',
-    middle: 'Rest the middle of your phone’s back on it',
+    top: 'Open the passport at the photo page, and rest the top edge of your iPhone on it.',
+    middle: 'Open the passport at the photo page, and rest the middle of your phone’s back on it.',
   },
-  beforePlacing: 'Open the passport at the photo page',
-  afterPlacing: 'Keep both still until the read ends',
   start: 'Start reading',
 
+  searchingTitle: 'Slide it slowly',
   readingTitle: 'Keep still',
   progress: 'Reading the chip',
   stages,
+  sheet: {
+    searching: 'Rest the top edge of your iPhone on the photo page, and slide it slowly.',
+    reading: (stage: string, percent: number): string => `Keep still\n${stage}, ${percent}%`,
+  },
   cancel: 'Cancel',
 
   failures,
@@ -162,7 +166,7 @@ export const strings = {
     certificateCount: (count: number): string => countOf(count, 'certificate'),
     remove: 'Remove list',
     removeTitle: 'Remove this list?',
-    removeMessage: 'New reads and cards will say “Issuer not checked”. Cards you have stay valid.',
-    removeConfirm: 'Remove',
+    removeMessage:
+      'Reads will say “Issuer not checked”. Cards that say “Signed by” turn void until you issue them again.',
   },
 };

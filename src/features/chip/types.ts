@@ -1,20 +1,18 @@
 import type { DocumentFields, TravelDocument } from '@/features/documents/pure';
 import type { IsoInstant } from '@/shared/dates';
 
-import type { ChipAccess } from './access/accessKey';
 import type { ChipFiles } from './files/chipFiles';
 import type { ChipHolder } from './files/readHolder';
 import type { ChipFailure } from './reader/types';
 import type { ActiveAuthentication } from './verify/activeAuthentication';
-
-/** A record with all that it takes to open its chip. */
-export type ReadablePassport = TravelDocument & ChipAccess;
 
 /** What an unaltered chip says, and how far the two further checks got. */
 export interface ChipFacts {
   holder: ChipHolder;
   readAt: IsoInstant;
   issuer: 'signed' | 'noCertificates' | 'unknownSigner';
+  /** The imported certificate that makes `issuer` signed, in base64. */
+  issuerCertificate: string | null;
   originalChip: Exclude<ActiveAuthentication, 'failed'>;
 }
 
@@ -25,7 +23,7 @@ export type Corrections = Partial<
 
 export interface VerifiedRead {
   /** The record as it was when the chip was read. */
-  passport: ReadablePassport;
+  passport: TravelDocument;
   facts: ChipFacts;
   files: ChipFiles;
   portrait: Uint8Array | null;

@@ -6,6 +6,7 @@ const voidReasons: Record<VoidReason, string> = {
   expired: 'The passport has expired.',
   reset: 'The passport’s number or dates were edited, which reset its verification.',
   hashDiffers: 'The card no longer matches the chip data that it was made from.',
+  issuerLost: 'The certificate that its issuer was checked with has been removed.',
 };
 
 const requirements: Record<Requirement, { title: string; missing: string }> = {
@@ -55,7 +56,6 @@ export const strings = {
   delete: 'Delete card',
   deleteTitle: 'Delete this card?',
   deleteMessage: 'The passport and its chip verification stay as they are.',
-  deleteConfirm: 'Delete',
   deleted: 'Card deleted',
 
   export: 'Export as image',

@@ -15,7 +15,7 @@ export interface VerifiedCard {
   wasReset: boolean;
 }
 
-export type VoidReason = 'expired' | 'reset' | 'hashDiffers';
+export type VoidReason = 'expired' | 'reset' | 'hashDiffers' | 'issuerLost';
 
 /** A card that has just been checked. */
 export interface OpenCard extends VerifiedCard {

@@ -1,16 +1,15 @@
 import { asciiToBytes } from '@noble/curves/utils.js';
 
 import { checkDigit } from '@/shared/checkDigit';
-import type { IsoDate } from '@/shared/dates';
 
 import { HASHES } from '../crypto/hashes';
 import { statusText } from '../messaging/apdu';
 
-/** The three facts from the data page that open a chip. */
+/** The three facts from the data page that open a chip. Dates are YYMMDD, as in the MRZ. */
 export interface ChipAccess {
   number: string;
-  birthDate: IsoDate;
-  expiryDate: IsoDate;
+  birthDate: string;
+  expiryDate: string;
 }
 
 export class AccessDeniedError extends Error {
@@ -23,11 +22,6 @@ export class AccessDeniedError extends Error {
 }
 
 export const NUMBER_FIELD_LENGTH = 9;
-
-/** YYMMDD */
-export function toMrzDate(date: IsoDate): string {
-  return date.slice(2).replace(/-/g, '');
-}
 
 /** A number's letters and digits alone. */
 export function compactNumber(number: string): string {
@@ -47,7 +41,7 @@ function numberSpellings(number: string): string[] {
 /** The hash of the "MRZ information" (ICAO 9303-11 §9.7.2 and §9.7.3), for each spelling. */
 export function accessKeys({ number, birthDate, expiryDate }: ChipAccess): Uint8Array[] {
   return numberSpellings(number).map((spelling) => {
-    const fields = [spelling, toMrzDate(birthDate), toMrzDate(expiryDate)];
+    const fields = [spelling, birthDate, expiryDate];
     const information = fields.map((field) => field + checkDigit(field)).join('');
     return HASHES.sha1.digest(asciiToBytes(information));
   });

@@ -17,7 +17,7 @@ const commandsOf = (exchanges) => exchanges.map(({ command }) => command);
 
 describe('BAC', () => {
   function runBac(chip) {
-    const access = { number: 'L898902C', birthDate: '1969-08-06', expiryDate: '1994-06-23' };
+    const access = { number: 'L898902C', birthDate: '690806', expiryDate: '940623' };
     return performBac(
       chip.send,
       accessKeys(access)[0],
@@ -53,7 +53,7 @@ describe('BAC', () => {
   });
 
   it('puts the whole of a twelve-character number into the key', () => {
-    const access = { number: 'D23145890734', birthDate: '1934-07-12', expiryDate: '1995-07-12' };
+    const access = { number: 'D23145890734', birthDate: '340712', expiryDate: '950712' };
 
     expect(accessKeys(access)).toEqual([sha1(Buffer.from('D23145890734934071279507122'))]);
   });
@@ -61,7 +61,7 @@ describe('BAC', () => {
 
 describe('PACE', () => {
   function runPace(example, chip) {
-    const access = { number: 'T22000129', birthDate: '1964-08-12', expiryDate: '2010-10-31' };
+    const access = { number: 'T22000129', birthDate: '640812', expiryDate: '101031' };
     const offers = readPaceOffers(hexToBytes(example.cardAccess));
     const random = replayRandom(example.mappingPrivateKey, example.agreementPrivateKey);
     return performPace(chip.send, offers, accessKeys(access)[0], random);

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useWrite } from '@/lib/queries';
-import { confirm, Row, Section, Sheet } from '@/shared/components';
+import { DeleteRow, Row, Section, Sheet } from '@/shared/components';
 import { countryName } from '@/shared/countries';
 import { icons } from '@/shared/icons';
 
@@ -25,17 +24,6 @@ function CountryRows({ counts }: { counts: ImportedList['certificateCounts'] }):
 
 export function ImportedListSections({ list }: { list: ImportedList }): ReactNode {
   const [showsCountries, setShowsCountries] = useState(false);
-  const remove = useWrite(removeMasterList);
-
-  async function askAndRemove(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: words.removeTitle,
-      message: words.removeMessage,
-      confirmLabel: words.removeConfirm,
-      isDestructive: true,
-    });
-    if (isConfirmed) remove.mutate();
-  }
 
   return (
     <>
@@ -44,12 +32,11 @@ export function ImportedListSections({ list }: { list: ImportedList }): ReactNod
       </Section>
       <Section>
         <Row icon={icons.globe} title={words.countries} onPress={() => setShowsCountries(true)} />
-        <Row
-          icon={icons.trash}
-          title={words.remove}
-          tone="expired"
-          trailing={null}
-          onPress={askAndRemove}
+        <DeleteRow
+          label={words.remove}
+          question={words.removeTitle}
+          consequences={words.removeMessage}
+          remove={removeMasterList}
         />
       </Section>
       {showsCountries && (

@@ -60,12 +60,15 @@ it('assumes no sex from a filler', () => {
   expect(fromDetails({ sex: null }).sex).toBeNull();
 });
 
-it.each(['2027-01-07', '1927-01-08'])('finds the century of a birth on %s', (birthDate) => {
-  expect(fromDetails({ birthDate }).birthDate).toBe(birthDate);
+it.each([
+  ['270107', '2027-01-07'],
+  ['270108', '1927-01-08'],
+])('reads a birth on %s as %s', (birthDate, whole) => {
+  expect(fromDetails({ birthDate }).birthDate).toBe(whole);
 });
 
 it('makes up no birth date where the day and month are unknown', () => {
-  expect(fromDetails({ birthDate: '1971-<<-<<' }).birthDate).toBeNull();
+  expect(fromDetails({ birthDate: '71<<<<' }).birthDate).toBeNull();
 });
 
 it('refuses text that is no MRZ', () => {

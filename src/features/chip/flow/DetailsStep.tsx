@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
@@ -18,17 +18,29 @@ import {
   Text,
   TextButton,
 } from '@/shared/components';
-import { useLeaveGuard, useToday } from '@/shared/hooks';
+import type { IsoDate } from '@/shared/dates';
+import { useFormField, useLeaveGuard, useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { dateSchema } from '@/shared/schemas';
 
 import { strings } from '../strings';
+import { partialBirthDate } from '../utils/chipAccess';
 import { StepHeading } from './StepHeading';
 
-const datesSchema = z.object({ birthDate: dateSchema, expiryDate: dateSchema });
-type Dates = z.infer<typeof datesSchema>;
+const DATE_FIELDS = ['birthDate', 'expiryDate'] as const;
+const ACCESS_FIELDS = ['number', ...DATE_FIELDS] as const;
 
-const DATE_FIELDS = datesSchema.keyof().options;
+type Dates = Partial<Record<string, IsoDate>>;
+
+/** Null for a date that is still to be added. */
+function shownValue(
+  document: TravelDocument,
+  field: (typeof ACCESS_FIELDS)[number],
+): string | null {
+  if (field === 'birthDate' && partialBirthDate(document)) return strings.partialBirthDate;
+  const value = document[field];
+  return value === null ? null : formatField(field, value);
+}
 
 interface DetailsStepProps {
   document: TravelDocument;
@@ -39,20 +51,23 @@ interface DetailsStepProps {
 export function DetailsStep({ document, onContinue }: DetailsStepProps): ReactNode {
   const isPro = useIsPro();
   const today = useToday();
-  const { id, birthDate, expiryDate, issueDate } = document;
-  const known = (['number', ...DATE_FIELDS] as const).filter((field) => document[field] !== null);
-  const missing = DATE_FIELDS.filter((field) => document[field] === null);
+  const { id, issueDate } = document;
+  const known = ACCESS_FIELDS.filter((field) => shownValue(document, field) !== null);
+  const missing = DATE_FIELDS.filter((field) => shownValue(document, field) === null);
   const isComplete = missing.length === 0;
-  const limits = {
-    birthDate: { maxDate: issueDate ?? today },
-    expiryDate: { minDate: issueDate ?? undefined },
-  };
 
-  const { control, handleSubmit, formState } = useForm<Partial<Dates>, unknown, Dates>({
-    resolver: zodResolver(datesSchema.partial().pipe(datesSchema)),
-    values: { birthDate: birthDate ?? undefined, expiryDate: expiryDate ?? undefined },
+  const schema: z.ZodType<Dates, Dates> = z.object(
+    Object.fromEntries(missing.map((field) => [field, dateSchema])),
+  );
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { birthDate: undefined, expiryDate: undefined },
   });
-  useLeaveGuard(formState.isDirty);
+  const dateFields = {
+    birthDate: { ...useFormField(control, 'birthDate'), maxDate: issueDate ?? today },
+    expiryDate: { ...useFormField(control, 'expiryDate'), minDate: issueDate ?? undefined },
+  };
+  useLeaveGuard(formState.isDirty && !isComplete);
   const save = useWrite((services, dates: Dates) => editDocument(services, id, dates), {
     onSuccess: onContinue,
   });
@@ -81,7 +96,7 @@ export function DetailsStep({ document, onContinue }: DetailsStepProps): ReactNo
             tone="textSecondary"
             trailing={
               <Text strong mono={field === 'number'} style={styles.value}>
-                {formatField(field, String(document[field]))}
+                {shownValue(document, field)}
               </Text>
             }
           />
@@ -92,20 +107,12 @@ export function DetailsStep({ document, onContinue }: DetailsStepProps): ReactNo
           onPress={() => router.push(`/document/${id}/edit`)}
         />
       </Section>
-      {missing.map((name) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <DateField
-              {...limits[name]}
-              label={FIELD_LABELS[name]}
-              value={field.value ?? null}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+      {missing.map((field) => (
+        <DateField
+          key={field}
+          {...dateFields[field]}
+          label={FIELD_LABELS[field]}
+          value={dateFields[field].value ?? null}
         />
       ))}
       {!isPro && (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { TravelDocument } from '@/features/documents';
 import { Button, EmptyState, Notice, Screen, Seal } from '@/shared/components';
 import { formatInstant } from '@/shared/dates';
+import { useAnnouncement } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 
 import { useVerifiedAt } from '../hooks/useVerifiedAt';
@@ -25,18 +26,19 @@ export function FailedResult({
   const verifiedAt = useVerifiedAt(document);
   const isAboutDetails = failure === 'accessDenied' || failure === 'otherPassport';
   const { seal } = strings;
+  const retry = { label: strings.tryAgain, onPress: onRetry };
+  const toDetails = { label: strings.checkDetails, onPress: () => onReturnTo('details') };
+  const toGuide = { label: strings.showGuide, onPress: () => onReturnTo('guide') };
+  const [main, other] = isAboutDetails ? [toDetails, retry] : [retry, toGuide];
+  useAnnouncement(strings.failures[failure].title);
 
   return (
     <Screen
       title={strings.title}
       footer={
         <>
-          <Button label={strings.tryAgain} onPress={onRetry} />
-          <Button
-            variant="quiet"
-            label={isAboutDetails ? strings.checkDetails : strings.showGuide}
-            onPress={() => onReturnTo(isAboutDetails ? 'details' : 'guide')}
-          />
+          <Button {...main} />
+          <Button {...other} variant="quiet" />
         </>
       }
     >

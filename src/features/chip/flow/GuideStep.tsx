@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, Row, Screen, Section } from '@/shared/components';
-import { icons } from '@/shared/icons';
+import { Button, Screen } from '@/shared/components';
 
 import { strings } from '../strings';
 import { phoneAntenna } from './antenna';
@@ -15,13 +14,12 @@ export function GuideStep({ onBack, onStart }: { onBack(): void; onStart(): void
       onBack={onBack}
       footer={<Button label={strings.start} onPress={onStart} />}
     >
-      <StepHeading step={2} title={strings.guideTitle} />
+      <StepHeading
+        step={2}
+        title={strings.guideTitle}
+        message={strings.placement[phoneAntenna()]}
+      />
       <PlacementGuide isMoving />
-      <Section>
-        <Row icon={icons.passport} title={strings.beforePlacing} />
-        <Row icon={icons.chip} title={strings.placement[phoneAntenna()]} />
-        <Row icon={icons.clock} title={strings.afterPlacing} />
-      </Section>
     </Screen>
   );
 }

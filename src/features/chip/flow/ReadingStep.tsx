@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ProgressBar, Screen, Text } from '@/shared/components';
+import { useAnnouncement } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 
 import type { ChipProgress } from '../reader/types';
@@ -19,17 +20,22 @@ export function ReadingStep({
   progress: { stage, fraction },
   onCancel,
 }: ReadingStepProps): ReactNode {
+  useAnnouncement(strings.stages[stage]);
+
   return (
     <Screen
       title={strings.title}
       onBack={onCancel}
       footer={<Button label={strings.cancel} variant="outline" onPress={onCancel} />}
     >
-      <StepHeading step={3} title={strings.readingTitle} />
+      <StepHeading
+        step={3}
+        title={stage === 'searching' ? strings.searchingTitle : strings.readingTitle}
+      />
       <View style={styles.progress}>
         <ProgressBar fraction={fraction} label={strings.progress} tone="verified" />
         <View style={styles.words}>
-          <Text aria-live="polite" tone="textSecondary" style={styles.stage}>
+          <Text tone="textSecondary" style={styles.stage}>
             {strings.stages[stage]}
           </Text>
           <Text strong tabular tone="verified">

@@ -7,7 +7,7 @@ import { documentStatus, isActive, type TravelDocument } from '@/features/docume
 import { useIsPro } from '@/features/subscription';
 import { useStored } from '@/lib/queries';
 import { Button, Notice, PrivateImage, Screen, TextButton } from '@/shared/components';
-import { useToday } from '@/shared/hooks';
+import { useAnnouncement, useToday } from '@/shared/hooks';
 import { goBack } from '@/shared/navigation';
 
 import { ChecksSection } from '../components/ChecksSection';
@@ -33,6 +33,7 @@ export function VerifiedResult({ document, read, keep }: VerifiedResultProps): R
     load: ({ database }) => recheckIssuer(database, read),
   });
   const mayHaveCard = keep.isSuccess && isActive(documentStatus(document.expiryDate, today));
+  useAnnouncement(strings.verified);
 
   return (
     <Screen

@@ -2,17 +2,18 @@ import { useMutation } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
+import type { TravelDocument } from '@/features/documents';
 import { useServices } from '@/lib/ServicesContext';
 
 import type { ChipProgress } from '../reader/types';
 import { verifyPassport } from '../services/verifyPassport';
-import type { ReadablePassport, ReadOutcome, VerifiedRead } from '../types';
+import type { ReadOutcome, VerifiedRead } from '../types';
 
 interface ChipReading {
   /** Null unless a read is under way. */
   progress: ChipProgress | null;
   outcome: ReadOutcome | undefined;
-  start(passport: ReadablePassport): void;
+  start(passport: TravelDocument): void;
   cancel(): void;
   forgetOutcome(): void;
 }
@@ -26,16 +27,25 @@ export function useChipReading(onVerified: (read: VerifiedRead) => void): ChipRe
   const controller = useRef<AbortController>(null);
 
   const reading = useMutation({
-    mutationFn(passport: ReadablePassport) {
-      controller.current = new AbortController();
-      const { signal } = controller.current;
-      setProgress(NO_PROGRESS);
+    mutationFn(passport: TravelDocument) {
+      const signal = controller.current?.signal;
       return verifyPassport(services, passport, { onProgress: setProgress, signal });
     },
     onSuccess(outcome) {
       if (outcome.status === 'verified') onVerified(outcome.read);
     },
+    onSettled() {
+      controller.current = null;
+    },
   });
+
+  function start(passport: TravelDocument): void {
+    // A double tap would start a second read, which would take the chip from the first.
+    if (controller.current) return;
+    controller.current = new AbortController();
+    setProgress(NO_PROGRESS);
+    reading.mutate(passport);
+  }
 
   const cancel = useCallback(() => controller.current?.abort(), []);
   useFocusEffect(useCallback(() => cancel, [cancel]));
@@ -43,7 +53,7 @@ export function useChipReading(onVerified: (read: VerifiedRead) => void): ChipRe
   return {
     progress: reading.isPending ? progress : null,
     outcome: reading.data,
-    start: reading.mutate,
+    start,
     cancel,
     forgetOutcome: reading.reset,
   };

@@ -16,7 +16,7 @@ describe('failures', () => {
   });
 
   it('is denied by a PACE chip when the expiry date is one day out', async () => {
-    const access = { ...HOLDER, expiryDate: '2032-04-16' };
+    const access = { ...HOLDER, expiryDate: '320416' };
 
     expect((await readThrough(transportFor(PACE), { access })).failure).toBe('accessDenied');
   });

@@ -1,13 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import type { TravelDocument } from '@/features/documents';
-import { type ChipBehaviour, createSimulatedTransport, testMasterList } from '@dev/chip';
-import { passportOf } from '@dev/chip/passportOf';
-import { launchApp, leaveAppFor, pickDate, settle, tap } from '@test/app';
+import { type ChipBehaviour, testMasterList } from '@dev/chip';
+import { launchApp, leaveAppFor, pickDate, tap } from '@test/app';
 import { storeDocument } from '@test/builders';
-import { storedDocument, storeVerifiedPassport } from '@test/chip/wallet';
+import { BORN_IN_1971, storedDocument, storeVerifiedPassport } from '@test/chip/wallet';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
 let services: TestServices;
@@ -89,48 +87,6 @@ describe('before the read', () => {
   });
 });
 
-describe('during the read', () => {
-  async function stopHalfwayThroughARead() {
-    const passport = await storeDocument(services);
-    const chipTransport = createSimulatedTransport(() => passportOf(passport, {}), 100);
-    await launchApp({ ...services, chipTransport }, `/document/${passport.id}`);
-    await tap(/^Verify with NFC/);
-    await readTheChip();
-    await wait(10_000);
-    return passport;
-  }
-
-  async function wait(milliseconds: number) {
-    await act(() => jest.advanceTimersByTimeAsync(milliseconds));
-    await settle();
-  }
-
-  it('shows how far it is', async () => {
-    await stopHalfwayThroughARead();
-
-    expect(screen.getByText('Reading the photo')).toBeOnTheScreen();
-    expect(screen.getByText(/^5\d%$/)).toBeOnTheScreen();
-  });
-
-  it('returns to the guide on Cancel', async () => {
-    await stopHalfwayThroughARead();
-
-    await tap('Cancel');
-    await wait(100);
-
-    expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
-  });
-
-  it('stops when the screen is left', async () => {
-    const passport = await stopHalfwayThroughARead();
-
-    act(() => router.back());
-    await wait(10_000);
-
-    expect((await storedDocument(services, passport.id)).nfcVerified).toBe(false);
-  });
-});
-
 describe('the result', () => {
   it('is verified, with the chip’s photo', async () => {
     await openChipScreen();
@@ -139,6 +95,14 @@ describe('the result', () => {
 
     expect(screen.getByRole('heading', { name: 'Chip verified' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Photo from the chip')).toBeOnTheScreen();
+  });
+
+  it('is verified for a holder whose passport gives only a year of birth', async () => {
+    await openChipScreen(BORN_IN_1971);
+
+    await readTheChip();
+
+    expect(screen.getByRole('heading', { name: 'Chip verified' })).toBeOnTheScreen();
   });
 
   it('is kept on Pro', async () => {

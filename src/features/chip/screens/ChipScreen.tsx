@@ -17,7 +17,7 @@ import { useNfcAvailability } from '../hooks/useNfcAvailability';
 import { useVerifiedAt } from '../hooks/useVerifiedAt';
 import { keepRead } from '../services/keptReads';
 import { strings } from '../strings';
-import { isReadable } from '../utils/isReadable';
+import { chipAccessOf } from '../utils/chipAccess';
 
 type Step = 'opening' | 'details' | 'guide';
 
@@ -44,7 +44,7 @@ function ChipFlow({ document }: { document: TravelDocument }): ReactNode {
     return <KeptResult document={document} onReadAgain={() => goTo('details')} />;
   }
   if (nfc.data !== 'ready') return <NeedsNfc nfc={nfc} />;
-  if (step !== 'guide' || !isReadable(document)) {
+  if (step !== 'guide' || !chipAccessOf(document)) {
     return <DetailsStep document={document} onContinue={() => goTo('guide')} />;
   }
   if (outcome?.status === 'failed') {

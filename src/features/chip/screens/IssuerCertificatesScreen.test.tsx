@@ -43,7 +43,7 @@ it('removes a list after asking', async () => {
   await launchApp(services, '/issuer-certificates');
 
   await tap('Remove list');
-  await tap('Remove');
+  await tap('Remove list');
 
   expect(screen.getByText('Know who signed a chip')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { UserError } from '@/shared/errors';
 
 import type { MasterList } from '../pki/readMasterList';
 import { strings } from '../strings';
+import type { ChipFacts } from '../types';
 
 export interface MasterListSummary extends Pick<
   MasterList,
@@ -94,4 +95,14 @@ export function findMasterList(sql: Sql): Promise<ImportedList | null> {
 export async function listCertificates(sql: Sql, country: string): Promise<Uint8Array[]> {
   const stored = await certificateTable.find(sql, country);
   return stored?.certificates.map((certificate) => fromBase64(certificate)) ?? [];
+}
+
+/** Whether these facts say "Signed by" on the word of a certificate that is no longer held. */
+export async function hasLostIssuer(
+  sql: Sql,
+  { holder, issuerCertificate }: ChipFacts,
+): Promise<boolean> {
+  if (!issuerCertificate) return false;
+  const stored = await certificateTable.find(sql, holder.issuingCountry);
+  return !stored?.certificates.includes(issuerCertificate);
 }

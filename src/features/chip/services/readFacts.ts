@@ -1,3 +1,5 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
 import type { Sql } from '@/lib/database';
 import { toIsoDate } from '@/shared/dates';
 
@@ -17,8 +19,12 @@ export async function readFacts(
   if (!holder) return null;
 
   const check = checkIssuer(files, await listCertificates(sql, holder.issuingCountry));
-  const issuer = check.status === 'signed' ? check.status : check.reason;
-  return issuer === 'notIntact' ? null : { holder, readAt, issuer, originalChip };
+  const facts = { holder, readAt, originalChip };
+  if (check.status === 'signed') {
+    return { ...facts, issuer: 'signed', issuerCertificate: toBase64(check.certificate) };
+  }
+  if (check.reason === 'notIntact') return null;
+  return { ...facts, issuer: check.reason, issuerCertificate: null };
 }
 
 /** Gives null unless certificates were imported after the read, since the check is slow on a phone. */

@@ -54,7 +54,7 @@ describe('a read that verifies nothing', () => {
     ['a copied chip', 'checksFailed', { copied: true }],
     ['a chip without details', 'malformed', { missingGroups: [1] }],
     ['a chip with another number', 'otherPassport', { details: { number: 'X0000001' } }],
-    ['a chip with another expiry', 'otherPassport', { details: { expiryDate: '2040-01-01' } }],
+    ['a chip with another expiry', 'otherPassport', { details: { expiryDate: '400101' } }],
   ])('reports %s as %s', async (_, failure, behaviour) => {
     const outcome = await readPassportOf(services, aDocument(), behaviour);
 

@@ -1,21 +1,15 @@
+import type { TravelDocument } from '@/features/documents/pure';
 import type { Services } from '@/lib/services';
 
-import type { ChipRead, ReadChipOptions, SheetText } from '../reader/types';
-import { strings } from '../strings';
-import type { ReadablePassport, ReadFailure, ReadOutcome } from '../types';
+import type { ChipAccess } from '../access/accessKey';
+import type { ChipRead, ReadChipOptions } from '../reader/types';
+import type { ReadFailure, ReadOutcome } from '../types';
+import { chipAccessOf } from '../utils/chipAccess';
 import { findCorrections } from '../utils/corrections';
+import { SHEET_TEXT } from '../utils/sheetText';
 import { readFacts } from './readFacts';
 
 type Reading = Pick<Services, 'chipTransport' | 'random' | 'database' | 'clock'>;
-
-const SHEET_TEXT: SheetText = {
-  progress({ stage, fraction }) {
-    // In tens, since each new message is one more call to the system in the middle of the read.
-    const percent = Math.floor(fraction * 10) * 10;
-    return stage === 'portrait' ? `${strings.stages[stage]}, ${percent}%` : strings.stages[stage];
-  },
-  failure: (failure) => strings.failures[failure].title,
-};
 
 function failed(failure: ReadFailure): ReadOutcome {
   return { status: 'failed', failure };
@@ -23,7 +17,8 @@ function failed(failure: ReadFailure): ReadOutcome {
 
 async function judgeRead(
   { database, clock }: Reading,
-  passport: ReadablePassport,
+  passport: TravelDocument,
+  access: ChipAccess,
   { files, activeAuthentication }: ChipRead,
 ): Promise<ReadOutcome> {
   if (activeAuthentication === 'failed') return failed('checksFailed');
@@ -37,7 +32,8 @@ async function judgeRead(
     return failed(!check.intact && check.problem === 'altered' ? 'checksFailed' : 'malformed');
   }
 
-  const { mismatches, namesDiffer } = compareWithRecord(files.dataGroups[DATA_GROUP.mrz], passport);
+  const dg1 = files.dataGroups[DATA_GROUP.mrz];
+  const { mismatches, namesDiffer } = compareWithRecord(dg1, { ...passport, ...access });
   if (mismatches.length > 0) return failed('otherPassport');
 
   const decoded = await decodePortrait(files.dataGroups[DATA_GROUP.portrait]);
@@ -49,17 +45,20 @@ async function judgeRead(
 /** Reads a passport's chip and makes every check. It stores nothing, so a failure clears nothing. */
 export async function verifyPassport(
   services: Reading,
-  passport: ReadablePassport,
+  passport: TravelDocument,
   watchers: Pick<ReadChipOptions, 'onProgress' | 'signal'> = {},
 ): Promise<ReadOutcome> {
+  const access = chipAccessOf(passport);
+  if (!access) return failed('accessDenied');
+
   const { readChip } = await import('../reader');
   const result = await readChip({
     ...watchers,
     transport: services.chipTransport,
     randomBytes: (length) => services.random.bytes(length),
-    access: passport,
+    access,
     sheetText: SHEET_TEXT,
   });
-  if (result.ok) return judgeRead(services, passport, result);
+  if (result.ok) return judgeRead(services, passport, access, result);
   return result.failure === 'cancelled' ? { status: 'cancelled' } : failed(result.failure);
 }

@@ -10,12 +10,9 @@ const UNKNOWN_SIGNER = { status: 'notChecked', reason: 'unknownSigner' };
 
 it.each(['SWE', 'DEU', 'UTO'])('finds a passport of %s signed by its issuer', (country) => {
   const files = filesOf({}, { issuingCountry: country });
+  const certificate = testIssuerCertificate(country);
 
-  expect(checkIssuer(files, [testIssuerCertificate(country)])).toMatchObject({
-    status: 'signed',
-    country,
-    authority: { commonName: 'Test passport authority' },
-  });
+  expect(checkIssuer(files, [certificate])).toEqual({ status: 'signed', certificate });
 });
 
 it('leaves the issuer unchecked without certificates', () => {

@@ -1,12 +1,12 @@
 import { type ChipFiles, DATA_GROUP } from '../files/chipFiles';
 import { readChipMrz } from '../files/readHolder';
 import { readSecurityObject } from '../files/securityObject';
-import { type CertificateName, findAuthority, readCertificates } from '../pki/certificate';
+import { findAuthority, readCertificates } from '../pki/certificate';
 import { checkChipFiles } from './checkChipFiles';
 
 /** `notChecked` is no failure: a master list may lack a country, or be older than the passport. */
 export type IssuerCheck =
-  | { status: 'signed'; country: string; authority: CertificateName }
+  | { status: 'signed'; certificate: Uint8Array }
   | { status: 'notChecked'; reason: 'notIntact' | 'noCertificates' | 'unknownSigner' };
 
 /**
@@ -27,5 +27,5 @@ export function checkIssuer(
 
   const authority = findAuthority(readSecurityObject(sod).signedData.signer, authorities);
   if (!authority) return { status: 'notChecked', reason: 'unknownSigner' };
-  return { status: 'signed', country, authority: authority.subject };
+  return { status: 'signed', certificate: authority.encoded };
 }

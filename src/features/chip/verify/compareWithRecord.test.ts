@@ -12,8 +12,8 @@ it('matches a number typed with spaces and in lower case', () => {
 
 it.each([
   ['number', 'L898902C4'],
-  ['birthDate', '1974-08-13'],
-  ['expiryDate', '2033-04-15'],
+  ['birthDate', '740813'],
+  ['expiryDate', '330415'],
 ])('reports another %s', (field, value) => {
   expect(compare({}, { [field]: value }).mismatches).toEqual([field]);
 });

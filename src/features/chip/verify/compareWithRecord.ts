@@ -1,6 +1,6 @@
 import { foldText } from '@/shared/text';
 
-import { type ChipAccess, compactNumber, toMrzDate } from '../access/accessKey';
+import { type ChipAccess, compactNumber } from '../access/accessKey';
 import { type ChipMrz, readChipMrz } from '../files/readHolder';
 
 interface Names {
@@ -50,7 +50,7 @@ export function compareWithRecord(dg1: Uint8Array, record: ChipAccess & Names): 
   const chip = readChipMrz(dg1);
   const mismatches: RecordComparison['mismatches'] = [];
   if (compactNumber(chip.number) !== compactNumber(record.number)) mismatches.push('number');
-  if (chip.birthDate !== toMrzDate(record.birthDate)) mismatches.push('birthDate');
-  if (chip.expiryDate !== toMrzDate(record.expiryDate)) mismatches.push('expiryDate');
+  if (chip.birthDate !== record.birthDate) mismatches.push('birthDate');
+  if (chip.expiryDate !== record.expiryDate) mismatches.push('expiryDate');
   return { mismatches, namesDiffer: !namesAgree(chip, record) };
 }

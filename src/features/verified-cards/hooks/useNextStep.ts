@@ -29,7 +29,8 @@ export function useNextStep(
 
   if (!missing) return { label: issueLabel, onPress: issuing.mutate, isBusy: issuing.isPending };
   if (missing === 'unexpired' || !canBeVerified) return null;
-  if (missing === 'pro')
+  if (missing === 'pro') {
     return { label: strings.seePro, onPress: () => openPaywall('verifiedCard') };
+  }
   return { label: strings.readChip, onPress: () => router.push(`/document/${document.id}/chip`) };
 }

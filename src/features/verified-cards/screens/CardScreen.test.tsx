@@ -137,7 +137,7 @@ describe('a card', () => {
     await open(await storeCard());
 
     await tap('Delete card');
-    await tap('Delete');
+    await tap('Delete card');
 
     expect(screen.getByRole('button', { name: 'Create card' })).toBeOnTheScreen();
   });

@@ -1,3 +1,4 @@
+import { removeMasterList } from '@/features/chip/services/issuerCertificates';
 import { keepRead } from '@/features/chip/services/keptReads';
 import { deleteDocument, editDocument, type TravelDocument } from '@/features/documents/pure';
 import { NeedsProError } from '@/features/subscription/pure';
@@ -198,6 +199,33 @@ describe('a card stays valid', () => {
     expect(await openCard(services, passport.id)).toBeNull();
 
     await setTier(services, { pro: true });
+
+    expect(await voidReasonOf(passport)).toBeNull();
+  });
+});
+
+describe('a card that says “Signed by Canada”', () => {
+  let passport: TravelDocument;
+
+  beforeEach(async () => {
+    await importTestIssuers(services, ['CAN']);
+    passport = await storePassportWithCard({ issuingCountry: 'CAN' });
+  });
+
+  it('is void once the list is removed', async () => {
+    await removeMasterList(services);
+
+    expect(await voidReasonOf(passport)).toBe('issuerLost');
+  });
+
+  it('is void under a newer list without its certificate', async () => {
+    await importTestIssuers(services, ['SWE']);
+
+    expect(await voidReasonOf(passport)).toBe('issuerLost');
+  });
+
+  it('stays valid under a newer list with its certificate', async () => {
+    await importTestIssuers(services, ['SWE', 'CAN']);
 
     expect(await voidReasonOf(passport)).toBeNull();
   });

@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import { type ChipFacts, checkKeptRead, readKeptFiles } from '@/features/chip/pure';
+import { type ChipFacts, checkKeptRead, hasLostIssuer, readKeptFiles } from '@/features/chip/pure';
 import {
   documentStatus,
   documentTable,
@@ -95,7 +95,9 @@ async function findVoidReason(
 ): Promise<VoidReason | null> {
   if (card.wasReset) return 'reset';
   if (hasExpired(services, card.facts)) return 'expired';
-  return (await computeHash(services, document, card)) === card.payloadHash ? null : 'hashDiffers';
+  if ((await computeHash(services, document, card)) !== card.payloadHash) return 'hashDiffers';
+  if (await hasLostIssuer(services.database, card.facts)) return 'issuerLost';
+  return null;
 }
 
 /** Checks a document's card, hash and all. Gives null when it has none, or Pro has lapsed. */

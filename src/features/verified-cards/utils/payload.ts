@@ -10,7 +10,7 @@ function hashOf(bytes: Uint8Array): string {
   return bytesToHex(sha256(bytes));
 }
 
-/** SHA-256 of the payload that docs/chip.md sets out. The order of its keys is part of it. */
+/** SHA-256 of the payload in docs/verified-cards.md. The order of its keys is part of it. */
 export function hashPayload(
   { issuedAt, facts }: Pick<VerifiedCard, 'issuedAt' | 'facts'>,
   files: Record<string, Uint8Array>,
