@@ -5,6 +5,7 @@ import Fastify, {
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
+  LogController,
 } from 'fastify';
 import type { Pool } from 'mysql2/promise';
 
@@ -28,6 +29,16 @@ function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyR
   reply.code(status).send({ message: error.message });
 }
 
+/** One line a request. A path holds a share token, so it gets the route's pattern. */
+async function logRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  request.log.info({
+    method: request.method,
+    route: request.routeOptions.url,
+    status: reply.statusCode,
+    milliseconds: Math.round(reply.elapsedTime),
+  });
+}
+
 /** `trustProxy` lists the proxies whose X-Forwarded-For is believed. */
 export async function buildApp(database: Pool, trustProxy?: string): Promise<FastifyInstance> {
   const app = Fastify({
@@ -36,10 +47,8 @@ export async function buildApp(database: Pool, trustProxy?: string): Promise<Fas
     requestTimeout: REQUEST_TIMEOUT_MS,
     // A link that a messenger has mangled should still end on our page.
     routerOptions: { ignoreTrailingSlash: true, maxParamLength: 2000 },
-    logger: {
-      // A path holds a share token, so logs get the route's pattern.
-      serializers: { req: ({ method, routeOptions }) => ({ method, route: routeOptions.url }) },
-    },
+    logger: true,
+    logController: new LogController({ disableRequestLogging: true }),
   });
 
   await app.register(helmet, {
@@ -59,6 +68,7 @@ export async function buildApp(database: Pool, trustProxy?: string): Promise<Fas
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex, nofollow' });
   });
+  app.addHook('onResponse', logRequest);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal(404, 'There is nothing at this address.');
