@@ -5,7 +5,7 @@ import { sharePath } from '@/features/sharing/contract';
 
 import { GONE_PAGE, TRY_AGAIN_PAGE } from '../page/notices';
 import { sharePage } from '../page/sharePage';
-import { findShare } from './store';
+import { createShareFinder } from './store';
 
 const DEAD_LINKS_PER_MINUTE = 300;
 
@@ -17,6 +17,7 @@ export async function pageRoute(
   app: FastifyInstance,
   { database }: { database: Pool },
 ): Promise<void> {
+  const findShare = createShareFinder(database);
   // Only dead links count, so a whole hotel or airport behind one address can open live ones.
   const deadLinks = app.createRateLimit({ max: DEAD_LINKS_PER_MINUTE });
 
@@ -33,7 +34,7 @@ export async function pageRoute(
     }
 
     const now = new Date();
-    const share = await findShare(database, request.params.token, now);
+    const share = await findShare(request.params.token, now);
     if (share) return sendPage(reply, 200, sharePage(share, now));
 
     await deadLinks(request);

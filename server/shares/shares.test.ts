@@ -221,3 +221,14 @@ describe('what the server keeps', () => {
     expect(server.output()).not.toMatch(/[0-9a-f]{64}|Tremblay/);
   });
 });
+
+it('gives each of several links opened at once its own page', async () => {
+  const first = await createLink({ fields: { number: 'FIRST1' } });
+  const second = await createLink({ fields: { number: 'SECOND2' } });
+  const tokens = [second.token, randomToken(), first.token, second.token];
+
+  const pages = await Promise.all(tokens.map((token) => openLink(server, token)));
+
+  const shown = pages.map(({ html }) => html.match(/FIRST1|SECOND2|No longer available/)[0]);
+  expect(shown).toEqual(['SECOND2', 'No longer available', 'FIRST1', 'SECOND2']);
+});

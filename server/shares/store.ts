@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
+import DataLoader from 'dataloader';
 import type { Pool, RowDataPacket } from 'mysql2/promise';
 
 import { serverIdOf, type SharedFields } from '@/features/sharing/contract';
@@ -14,6 +15,7 @@ export interface Share {
 
 /** A link that has ended keeps its row, emptied, so that its id never comes back. */
 interface ShareRow extends RowDataPacket {
+  id: Buffer;
   device_hash: Buffer;
   sealed_fields: Buffer | null;
   expires_at_ms: number | null;
@@ -25,12 +27,17 @@ function hashDevice(deviceToken: string): Buffer {
   return createHash('sha256').update(deviceToken).digest();
 }
 
-async function findRow(database: Pool, serverId: string): Promise<ShareRow | undefined> {
-  const [rows] = await database.execute<ShareRow[]>(
-    'SELECT device_hash, sealed_fields, expires_at_ms FROM shares WHERE id = UNHEX(?)',
-    [serverId],
+/** In the order of the ids. */
+async function findRows(
+  database: Pool,
+  serverIds: readonly string[],
+): Promise<(ShareRow | undefined)[]> {
+  const [rows] = await database.query<ShareRow[]>(
+    'SELECT id, device_hash, sealed_fields, expires_at_ms FROM shares WHERE id IN (?)',
+    [serverIds.map((serverId) => Buffer.from(serverId, 'hex'))],
   );
-  return rows[0];
+  const rowsById = new Map(rows.map((row) => [row.id.toString('hex'), row]));
+  return serverIds.map((serverId) => rowsById.get(serverId.toLowerCase()));
 }
 
 function liveShare(row: ShareRow | undefined, token: string, now: Date): Share | null {
@@ -38,8 +45,15 @@ function liveShare(row: ShareRow | undefined, token: string, now: Date): Share |
   return { fields: unsealFields(row.sealed_fields, token), expiresAt: new Date(row.expires_at_ms) };
 }
 
-export async function findShare(database: Pool, token: string, now: Date): Promise<Share | null> {
-  return liveShare(await findRow(database, serverIdOf(token)), token, now);
+type FindShare = (token: string, now: Date) => Promise<Share | null>;
+
+/** Requests that arrive together share one query. Nothing is cached, so a revoke holds at once. */
+export function createShareFinder(database: Pool): FindShare {
+  const rows = new DataLoader((serverIds: readonly string[]) => findRows(database, serverIds), {
+    batchScheduleFn: setImmediate,
+    cache: false,
+  });
+  return async (token, now) => liveShare(await rows.load(serverIdOf(token)), token, now);
 }
 
 /** The first write of a token stands. A repeat of it is `stored` too, and changes nothing. */
@@ -56,7 +70,7 @@ export async function storeShare(
     [serverId, deviceHash, sealFields(fields, token), expiresAt.getTime()],
   );
 
-  const row = await findRow(database, serverId);
+  const [row] = await findRows(database, [serverId]);
   if (!row?.device_hash.equals(deviceHash)) return 'taken';
   const stored = liveShare(row, token, now);
   if (!stored) return 'ended';
@@ -75,7 +89,7 @@ export async function revokeShare(
     [serverId, deviceHash],
   );
 
-  const row = await findRow(database, serverId);
+  const [row] = await findRows(database, [serverId]);
   if (!row?.device_hash.equals(deviceHash)) return 'not_yours';
   await database.execute(`${ERASE} WHERE id = UNHEX(?)`, [serverId]);
   return 'revoked';
