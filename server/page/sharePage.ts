@@ -1,4 +1,3 @@
-import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import escapeHtml from 'escape-html';
 
 import { FIELD_LABELS, formatField, holderName } from '@/features/documents/pure';
@@ -7,8 +6,8 @@ import {
   type ShareableField,
   type SharedFields,
 } from '@/features/sharing/contract';
+import { timeLeft } from '@/features/sharing/utils/timeLeft';
 import { formatDate } from '@/shared/dates';
-import { countOf } from '@/shared/text';
 
 import type { Share } from '../shares/store';
 import { layout, seal } from './layout';
@@ -42,13 +41,6 @@ function row([field, value]: [ShareableField, string]): string {
   const translate = VERBATIM_FIELDS.includes(field) ? 'no' : 'yes';
   return `<div><dt>${FIELD_LABELS[field]}</dt>
 <dd class="${field}" dir="auto" translate="${translate}">${escapeHtml(value)}</dd></div>`;
-}
-
-function timeLeft(expiresAt: Date, now: Date): string {
-  const minutes = Math.ceil((expiresAt.getTime() - now.getTime()) / millisecondsInMinute);
-  if (minutes < 2 * minutesInHour) return countOf(minutes, 'minute');
-  if (minutes <= 3 * minutesInDay) return countOf(Math.floor(minutes / minutesInHour), 'hour');
-  return countOf(Math.floor(minutes / minutesInDay), 'day');
 }
 
 // Without a script the reader's time zone is unknown, so the time left comes first.

@@ -1,4 +1,3 @@
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { space, themedStyles } from '@/shared/theme';
 import { revokeLink } from '../services/revokeLinks';
 import { strings } from '../strings';
 import type { ShareLink } from '../types';
+import { timeLeft } from '../utils/timeLeft';
 
 export function LiveLinkRow({ link, onOpen }: { link: ShareLink; onOpen(): void }): ReactNode {
   const styles = useStyles();
@@ -35,7 +35,7 @@ export function LiveLinkRow({ link, onOpen }: { link: ShareLink; onOpen(): void 
       <Tappable onPress={onOpen} style={styles.link}>
         <Icon icon={icons.link} tone="valid" />
         <View style={styles.words}>
-          <Text strong>{strings.timeLeft(formatDistanceStrict(link.expiresAt, clock.now()))}</Text>
+          <Text strong>{strings.timeLeft(timeLeft(new Date(link.expiresAt), clock.now()))}</Text>
           <Text variant="caption" tone="textQuiet" numberOfLines={1}>
             {link.fields.map((field) => FIELD_LABELS[field]).join(', ')}
           </Text>

@@ -163,6 +163,15 @@ describe('a live link', () => {
     expect(screen.getByText('5 hours left')).toBeOnTheScreen();
   });
 
+  it('does not round 36 hours up to 2 days', async () => {
+    const wallet = await aWalletWithLink();
+    wallet.services.clock.set(new Date(2027, 0, 9, 0));
+
+    await openShare(wallet);
+
+    expect(screen.getByText('36 hours left')).toBeOnTheScreen();
+  });
+
   it('can be revoked after Pro is lost', async () => {
     const { services, document, server } = await aWalletWithLink();
     await setTier(services, { pro: false });
