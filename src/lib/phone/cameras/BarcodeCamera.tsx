@@ -1,10 +1,17 @@
 import { CameraView } from 'expo-camera';
-import { type ReactNode, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { BarcodeCameraProps } from '../../services/cameras';
-import { findBackCamera } from './backCamera';
+import { DOCUMENT_ZOOM, findBackCamera } from './backCamera';
 import { BARCODE_TYPES, barcodeText } from './barcodes';
+
+/** expo-camera's zoom runs from 0 to 1: a power of the greatest on iOS, a share of it on Android. */
+function zoomLevel(greatestZoom: number): number {
+  if (greatestZoom < DOCUMENT_ZOOM) return 0;
+  if (Platform.OS === 'ios') return Math.log(DOCUMENT_ZOOM) / Math.log(greatestZoom);
+  return DOCUMENT_ZOOM / greatestZoom;
+}
 
 export function BarcodeCamera({
   ref,
@@ -14,6 +21,7 @@ export function BarcodeCamera({
   onBarcode,
 }: BarcodeCameraProps): ReactNode {
   const camera = useRef<CameraView>(null);
+  const [zoom, setZoom] = useState(0);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -23,8 +31,10 @@ export function BarcodeCamera({
     },
   }));
 
-  async function reportReady(): Promise<void> {
-    onReady({ hasTorch: (await findBackCamera())?.hasTorch ?? false });
+  async function handleStart(): Promise<void> {
+    const device = await findBackCamera();
+    setZoom(zoomLevel(device?.maxZoom ?? 1));
+    onReady({ hasTorch: device?.hasTorch ?? false });
   }
 
   return (
@@ -32,10 +42,11 @@ export function BarcodeCamera({
       ref={camera}
       style={StyleSheet.absoluteFill}
       facing="back"
+      zoom={zoom}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
       onBarcodeScanned={(barcode) => onBarcode(barcodeText(barcode))}
-      onCameraReady={reportReady}
+      onCameraReady={handleStart}
       onMountError={onFail}
     />
   );

@@ -9,6 +9,7 @@ import { TextCamera } from './TextCamera';
 
 const mockScanText = jest.fn();
 const mockSetTorchMode = jest.fn();
+const mockSetZoom = jest.fn();
 const mockPhotoOutput = { capturePhoto: jest.fn() };
 
 jest.mock('react-native-vision-camera', () => {
@@ -19,7 +20,9 @@ jest.mock('react-native-vision-camera', () => {
     useFrameOutput: (options) => options,
     usePhotoOutput: () => mockPhotoOutput,
     Camera({ ref, ...props }) {
-      useImperativeHandle(ref, () => ({ controller: { setTorchMode: mockSetTorchMode } }));
+      useImperativeHandle(ref, () => ({
+        controller: { setTorchMode: mockSetTorchMode, setZoom: mockSetZoom },
+      }));
       return createElement('Camera', { ...props, testID: 'camera' });
     },
   };
@@ -58,6 +61,7 @@ function runOnAndroid(apiLevel: number) {
 beforeEach(() => {
   jest.restoreAllMocks();
   mockSetTorchMode.mockResolvedValue(undefined);
+  mockSetZoom.mockReset().mockResolvedValue(undefined);
 });
 
 it('reports the text of a sideways 1920 × 1080 frame at its upright size', () => {
@@ -109,6 +113,14 @@ it('is ready once the session has started', () => {
   fireEvent(screen.getByTestId('camera'), 'started');
 
   expect(onReady.mock.calls).toEqual([[{ hasTorch: true }]]);
+});
+
+it('starts at a zoom of 1.5, so that a card is held where the lens can focus', () => {
+  mountCamera();
+
+  fireEvent(screen.getByTestId('camera'), 'started');
+
+  expect(mockSetZoom).toHaveBeenCalledWith(1.5);
 });
 
 it('reports the session’s error', () => {

@@ -19,6 +19,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { TextCameraProps } from '../../services/cameras';
 import { phoneTempFiles } from '../tempFiles';
 import { toUprightLines } from '../textRecognizer';
+import { DOCUMENT_ZOOM } from './backCamera';
 
 // One object, or each render would make a new recogniser. It skips frames by itself while busy.
 const RECOGNITION: TextRecognitionOptions = { language: 'latin', frameSkipThreshold: 1 };
@@ -85,6 +86,12 @@ export function TextCamera({
     camera.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => undefined);
   }, [isTorchOn]);
 
+  function handleStart(): void {
+    // A camera that cannot zoom so far refuses, and still scans.
+    camera.current?.controller?.setZoom(DOCUMENT_ZOOM).catch(() => undefined);
+    onReady({ hasTorch: device?.hasTorch ?? false });
+  }
+
   if (!device) return null;
   return (
     <Camera
@@ -99,7 +106,7 @@ export function TextCamera({
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       allowHapticsAndSystemSoundsPlayback
-      onStarted={() => onReady({ hasTorch: device.hasTorch })}
+      onStarted={handleStart}
       onError={onFail}
     />
   );

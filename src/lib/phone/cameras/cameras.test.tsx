@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { scanFromURLAsync } from 'expo-camera';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
@@ -88,9 +88,23 @@ describe('the barcode camera', () => {
   it('says when the device has no torch', async () => {
     const { view, onReady } = mountCamera();
 
-    await view.props.onCameraReady();
+    await act(view.props.onCameraReady);
 
     expect(onReady).toHaveBeenCalledWith({ hasTorch: false });
+  });
+
+  it.each([
+    ['ios', 2.25, 0.5],
+    ['android', 10, 0.15],
+    ['android', 1, 0],
+  ])('on %s, with a greatest zoom of %s, zooms to %s', async (system, maxZoom, level) => {
+    jest.replaceProperty(Platform, 'OS', system);
+    jest.mocked(getDefaultCameraDevice).mockResolvedValue({ maxZoom });
+    const { view } = mountCamera();
+
+    await act(view.props.onCameraReady);
+
+    expect(view.props.zoom).toBeCloseTo(level);
   });
 
   it('reports a camera that did not start', () => {
