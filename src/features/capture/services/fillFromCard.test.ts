@@ -14,10 +14,9 @@ const FELL_BACK = {
 let services: TestServices;
 let server: jest.SpyInstance;
 
-function answer(confidence: number) {
-  const fields = { type: 'driver_licence', number: 'FROMCLOUD' };
-  const rest = { unsureFields: ['number'], failedFields: [], extra: {}, mrzRaw: null };
-  return Response.json({ fields, confidence, ...rest });
+function answer(fields: object, changes = {}) {
+  const rest = { confidence: 1, unsureFields: [], failedFields: [], extra: {}, mrzRaw: null };
+  return Response.json({ fields, ...rest, ...changes });
 }
 
 async function fill(...scenes: Scene[]) {
@@ -30,7 +29,7 @@ async function fill(...scenes: Scene[]) {
 beforeEach(async () => {
   services = await createTestServices();
   services.network.apiUrl = 'https://cloud.test';
-  server = jest.spyOn(globalThis, 'fetch').mockResolvedValue(answer(1));
+  server = jest.spyOn(globalThis, 'fetch').mockResolvedValue(answer({}));
 });
 
 afterEach(() => {
@@ -77,23 +76,36 @@ describe('with the private cloud allowed', () => {
   });
 
   it('takes the cloud’s fields and doubts', async () => {
-    const { values } = await fill(LICENCE_FRONT);
+    server.mockResolvedValue(answer({ number: 'FROMCLOUD' }, { unsureFields: ['number'] }));
+
+    const { values } = await fill({ rows: [] });
 
     expect(values).toMatchObject({ number: 'FROMCLOUD', reviewMarks: { number: 'unsure' } });
   });
 
-  it('keeps the phone’s reading when the cloud found less', async () => {
-    server.mockResolvedValue(answer(0.2));
+  it('keeps a field that only one of the two readings found', async () => {
+    server.mockResolvedValue(answer({ issueDate: '2024-06-18' }, { confidence: 0 }));
 
     const { values } = await fill(LICENCE_FRONT);
 
-    expect(values.number).toBe('A4827315');
+    expect(values).toMatchObject({ issueDate: '2024-06-18', expiryDate: '2032-03-24' });
   });
 
-  it('keeps what the phone read in a barcode when the cloud found no more', async () => {
+  it('marks a field that the phone and the cloud read differently', async () => {
+    server.mockResolvedValue(answer({ expiryDate: '2037-03-24' }));
+
+    const { values } = await fill(LICENCE_FRONT);
+
+    expect(values.reviewMarks).toEqual({ expiryDate: 'unsure' });
+  });
+
+  it('lets no reading of the print overrule a barcode', async () => {
+    server.mockResolvedValue(answer({ expiryDate: '2037-03-24' }));
+
     const { values } = await fill(LICENCE_FRONT, LICENCE_BACK);
 
-    expect(values.number).toBe('A4827315');
+    expect(values.expiryDate).toBe('2032-03-24');
+    expect(values.reviewMarks).toEqual({});
   });
 
   it('falls back to the phone on a refusal', async () => {

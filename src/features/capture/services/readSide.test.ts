@@ -40,6 +40,14 @@ it('stores a side with no fields as it was taken', async () => {
   expect(services.photos.edits.at(-1)).toMatchObject({ rotate: 0 });
 });
 
+it('does not turn a side with a licence’s barcode in search of print', async () => {
+  const readText = jest.spyOn(services.textRecognizer, 'read');
+
+  await read(LICENCE_BACK);
+
+  expect(readText).toHaveBeenCalledTimes(1);
+});
+
 it('reads a machine-readable zone twice more', async () => {
   const rows = [
     'IDESPX3325085<3IF486550J<<<<<<',

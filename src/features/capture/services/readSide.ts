@@ -5,7 +5,7 @@ import type { TextLine } from '@/lib/services/textRecognizer';
 import { type IsoDate, toIsoDate } from '@/shared/dates';
 
 import { findZoneBox, toRows, withMargin } from '../mrz/geometry';
-import { type CardSide, extractFields } from '../smartfill';
+import { type CardSide, extractFields, isAamva } from '../smartfill';
 
 export const SIDE_NAMES = ['front', 'back'] as const;
 export type SideName = (typeof SIDE_NAMES)[number];
@@ -37,12 +37,13 @@ function showsFields({ lines }: View, today: IsoDate): boolean {
 async function findUpright(
   look: Look,
   uri: string,
+  otherRotations: number[],
   today: IsoDate,
 ): Promise<View & { rotation: number }> {
   const asTaken = { ...(await look(uri, { maxSide: MAX_SIDE }, 'print')), rotation: 0 };
   if (showsFields(asTaken, today)) return asTaken;
 
-  for (const rotation of OTHER_ROTATIONS) {
+  for (const rotation of otherRotations) {
     const turned = await look(uri, { rotate: rotation, maxSide: MAX_SIDE }, 'print');
     if (showsFields(turned, today)) return { ...turned, rotation };
   }
@@ -78,9 +79,11 @@ export async function readSide(
   };
 
   try {
-    const upright = await findUpright(look, uri, toIsoDate(clock.now()));
-    const mrzFrames = await rereadZone(look, upright);
     const barcodes = liveBarcode ? [liveBarcode] : await cameras.readBarcodes(uri);
+    // Beside a licence's barcode there are no printed fields to find.
+    const otherRotations = barcodes.some(isAamva) ? [] : OTHER_ROTATIONS;
+    const upright = await findUpright(look, uri, otherRotations, toIsoDate(clock.now()));
+    const mrzFrames = await rereadZone(look, upright);
     const image = await sealPhoto(services, uri, upright.rotation);
     return { image, lines: upright.lines, mrzFrames, barcodes };
   } finally {

@@ -1,4 +1,5 @@
 export { extractFields } from './extractFields';
-export { combineResults } from './results';
+export { combineResults, fillGaps } from './results';
 export * from './schema';
+export { isAamva } from './sources/aamva';
 export type { Card, CardSide, SmartFillResult } from './types';

@@ -22,7 +22,7 @@ export function mergeFields(readings: Reading[]): Findings {
   return merged;
 }
 
-export function mergeExtra(readings: Reading[]): Record<string, string> {
+export function mergeExtra(readings: Pick<Reading, 'extra'>[]): Record<string, string> {
   const merged: Record<string, string> = {};
   for (const [name, text] of readings.flatMap(({ extra = {} }) => Object.entries(extra))) {
     if (text?.trim()) merged[name] ??= text.trim();

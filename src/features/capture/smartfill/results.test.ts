@@ -25,3 +25,19 @@ it('does not count a lost accent as a disagreement', () => {
     unsureFields: [],
   });
 });
+
+it('keeps an accent that only the second reading saw', () => {
+  expect(combine('Surname: SAHIN', 'Surname: ŞAHIN').fields.surname).toBe('ŞAHIN');
+});
+
+it('prefers a labelled value to the guess of a fuller reading', () => {
+  const { fields } = combine('Surname: DOE\n\n\n\n09.11.2037', 'Expires 09.11.2031');
+
+  expect(fields.expiryDate).toBe('2031-11-09');
+});
+
+it('keeps the extra details of every reading', () => {
+  const { extra } = combine('Surname: DOE', 'Place of birth: LYON');
+
+  expect(extra).toEqual({ 'Place of birth': 'LYON' });
+});

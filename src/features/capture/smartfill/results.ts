@@ -2,8 +2,8 @@ import type { DocumentField, ReviewMark } from '@/features/documents/pure';
 import type { IsoDate } from '@/shared/dates';
 import { foldText } from '@/shared/text';
 
-import { datesOutOfOrder, mergeFields } from './mergeReadings';
-import type { Findings, SmartFillResult } from './types';
+import { datesOutOfOrder, mergeExtra, mergeFields } from './mergeReadings';
+import type { Finding, Findings, SmartFillResult } from './types';
 
 type MarkedFields = Pick<SmartFillResult, 'fields' | 'unsureFields' | 'failedFields'>;
 
@@ -49,20 +49,47 @@ export function summarise(
   };
 }
 
+function mergeFindings(results: SmartFillResult[]): Findings {
+  return mergeFields(results.map((result) => ({ fields: toFindings(result) })));
+}
+
+function toResult(findings: Findings, sources: SmartFillResult[], today: IsoDate): SmartFillResult {
+  const summary = summarise(findings, today);
+  if (sources.some(({ fields }) => fields.isSchengen)) summary.fields.isSchengen = true;
+  const mrzRaw = sources.find((source) => source.mrzRaw)?.mrzRaw ?? null;
+  return { ...summary, extra: mergeExtra(sources), mrzRaw };
+}
+
+/** The first result, with what it lacks taken from the others. */
+export function fillGaps(results: SmartFillResult[], today: IsoDate): SmartFillResult {
+  return toResult(mergeFindings(results), results, today);
+}
+
+function hasAccent({ value }: Finding): boolean {
+  return foldText(value) !== value.toLowerCase();
+}
+
+function crossCheck(leader: Finding, findings: Finding[]): Finding {
+  if (leader.mark === 'failed') return leader;
+
+  const sure = findings.filter(({ mark }) => !mark);
+  const isDisputed = sure.some(({ value }) => foldText(value) !== foldText(leader.value));
+  if (isDisputed) return { ...sure[0], mark: 'unsure' };
+  // OCR loses an accent more often than it makes one up.
+  return sure.find(hasAccent) ?? leader;
+}
+
 /**
  * One result from several readings of a card. The most confident leads and the others fill its gaps.
- * Where two are sure of values that differ by more than accents, the field is unsure.
+ * A field is unsure where another reading is sure of a different value.
  */
 export function combineResults(results: SmartFillResult[], today: IsoDate): SmartFillResult {
   const ranked = [...results].sort((a, b) => b.confidence - a.confidence);
-  const readings = ranked.map((result) => ({ fields: toFindings(result) }));
-  const merged = mergeFields(readings);
-  for (const field of Object.keys(merged) as DocumentField[]) {
-    const sure = readings.flatMap(({ fields }) => fields[field] ?? []).filter(({ mark }) => !mark);
-    const isDisputed = new Set(sure.map(({ value }) => foldText(value))).size > 1;
-    if (isDisputed) merged[field] = { ...sure[0], mark: 'unsure' };
+  const readings = ranked.map(toFindings);
+  const merged = mergeFindings(ranked);
+  for (const [field, leader] of Object.entries(merged) as [DocumentField, Finding][]) {
+    const findings = readings.flatMap((reading) => reading[field] ?? []);
+    merged[field] = crossCheck(leader, findings);
   }
-
-  const summary = summarise(merged, today);
-  return { ...ranked[0], ...summary, fields: { ...ranked[0].fields, ...summary.fields } };
+  return toResult(merged, ranked, today);
 }

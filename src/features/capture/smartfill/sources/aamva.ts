@@ -70,6 +70,10 @@ function readAddress({ DAG, DAH, DAI, DAJ, DAK }: Elements): string | undefined 
   return [DAG, DAH, DAI, [DAJ, postalCode].join(' ').trim()].filter(Boolean).join(', ');
 }
 
+export function isAamva(barcode: string): boolean {
+  return HEADER.test(barcode);
+}
+
 /** The PDF417 barcode of a US or Canadian licence or ID card. */
 export function readAamva(barcode: string): Reading {
   const header = HEADER.exec(barcode);

@@ -151,3 +151,9 @@ it('reads the front of a US licence, where field 5 is not the number', () => {
     expiryDate: '2032-03-04',
   });
 });
+
+it('keeps an Ontario licence’s label out of the surname', () => {
+  const { fields } = readTypedCard('1,2 NAME/ NOM\nDOE,\nJOHN\n4b EXP/ EXP. 2029/04/23');
+
+  expect(fields).toMatchObject({ surname: 'DOE', givenNames: 'JOHN' });
+});

@@ -15,7 +15,8 @@ import { places } from '../vocabulary/places';
 const STOP = ' ?[.,:)]';
 const digit = (number: number): string => `^${number}(?:${STOP}| |$)| ${number}${STOP}(?!\\d\\b)`;
 const SPELLINGS = {
-  '1': `${digit(1)}|^[Iil|]${STOP}`,
+  // Canadian licences put "1,2" before the label of both names.
+  '1': `(?!1, ?2 )${digit(1)}|^[Iil|]${STOP}`,
   '2': `${digit(2)}|^[Zz]${STOP}`,
   '3': digit(3),
   '4a': `\\b4 ?[aA](?:${STOP}|\\b)|\\b(?:[Ad]a|4[28])(?:${STOP})?(?= ?#)`,

@@ -94,3 +94,9 @@ it('takes an O among a number’s digits for a zero, and marks it', () => {
     unsureFields: ['number'],
   });
 });
+
+it('takes an Australian licence’s own number, not its card number', () => {
+  const { fields } = readTypedCard('Card Number\n2 042 604 436\nLicence No.\n12345678');
+
+  expect(fields.number).toBe('12345678');
+});

@@ -81,6 +81,7 @@ export function readPrintedLabels(sides: TextLine[][], context: DateContext): Re
     fields: {
       number:
         valueOf(texts, 'number', readNumber) ??
+        valueOf(texts, 'cardNumber', readNumber) ??
         guessed(valueOf(texts, 'anyNumber', readNumber)?.value),
       ...readNames(texts),
       ...readDates(texts, context),

@@ -48,7 +48,8 @@ function bestMatch(words: RegExpExecArray[]): Match | undefined {
 // "Name" and "No." take their meaning from a translation beside them, as in "Nombre / Name".
 const NARROWER_KINDS: Partial<Record<LabelKind, LabelKind[]>> = {
   name: ['surname', 'givenNames'],
-  anyNumber: ['number', 'personalNumber'],
+  anyNumber: ['number', 'cardNumber', 'personalNumber'],
+  cardNumber: ['number'],
   validity: ['issueDate', 'expiryDate'],
 };
 

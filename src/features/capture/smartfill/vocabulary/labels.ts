@@ -11,7 +11,7 @@ const PHRASES = {
   name: `name, names, full name, holder, name of holder, holder's name, cardholder, nom, noms,
     nom complet, nom et prénom, titulaire, inhaber, nombre completo, nombre y apellidos,
     apellidos y nombre, apellidos y nombres, titular`,
-  number: `document number, document no, doc no, card number, card no, licence number, licence no,
+  number: `document number, document no, doc no, licence number, licence no,
     license number, license no, lic no, dl no, dln, id number, id no, idn, identity number,
     identity card number, identity card no, permit number, permit no, certificate number,
     certificate no, policy number, policy no, member number, member no, membership number,
@@ -21,6 +21,8 @@ const PHRASES = {
     dokument nr, ausweisnummer, ausweis nr, kartennummer, karten nr, führerscheinnummer,
     número de documento, número del documento, n° de documento, núm de documento, documento n°,
     número de tarjeta, número de licencia, número de permiso, dni`,
+  /** The number of most cards. An Australian licence has it beside its own. */
+  cardNumber: 'card number, card no',
   anyNumber: 'number, no, n°, nr, dl, id, lic, numéro, nummer, núm',
   personalNumber: `personal number, personal no, numéro personnel, persönliche kennnummer,
     número personal, personal identification number, nie`,
