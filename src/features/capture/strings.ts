@@ -48,7 +48,6 @@ export const strings = {
   useSmartFill: 'None on this card? Use Smart fill',
   photoSeal: { top: 'Photo', bottom: 'Not read' },
   photoFailedTitle: 'That photo couldn’t be read',
-  notAPhoto: 'The file is damaged, or isn’t a photo.',
   chooseAnother: 'Choose another photo',
   noPhotoNotice: 'The details were read, but the photo couldn’t be kept. You can add one below.',
 
@@ -85,15 +84,15 @@ export const strings = {
   smartFillMode: {
     device: {
       name: 'This phone only',
-      option: { title: 'This phone only', subtitle: 'Nothing is sent. It works offline too.' },
-      notice: 'Read on this phone. Nothing is sent.',
+      option: { title: 'This phone only', subtitle: 'No photo is sent. It works offline too.' },
+      notice: 'Photos stay on this phone.',
     },
     cloud: {
       name: 'Private cloud',
       option: {
         title: 'Allow private cloud',
         subtitle:
-          'Sends the card’s photos to Stampfold’s server, which reads them and keeps nothing. Scan MRZ and Import photo never send anything.',
+          'Sends the card’s photos to Stampfold’s server, which reads them and keeps nothing. Scan MRZ and Import photo never send a photo.',
       },
       notice: 'The photos are sent to Stampfold’s server, which reads them and keeps nothing.',
     },

@@ -7,6 +7,7 @@ import { icons } from '@/shared/icons';
 import { darkColors } from '@/shared/theme';
 
 import { strings } from '../strings';
+import { useBackButton } from './useBackButton';
 import { useCameraAccess } from './useCameraAccess';
 import { useIsInView } from './useIsInView';
 
@@ -27,6 +28,7 @@ export function CameraGate({ title, onClose, onImport, children }: CameraGatePro
   const isInView = useIsInView();
   const [hasFailed, setHasFailed] = useState(false);
   const state = hasFailed ? 'failed' : access;
+  useBackButton(isInView, onClose);
 
   if (state === 'granted' && isInView) return children(() => setHasFailed(true));
   if (state === 'granted' || state === null) return <View style={styles.dark} />;

@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CameraProps } from '@/lib/services/cameras';
+import { useAnnouncement } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { darkColors, size, space } from '@/shared/theme';
 
@@ -42,10 +43,7 @@ export function Viewfinder({
   const insets = useSafeAreaInsets();
   const [camera, setCamera] = useState<{ hasTorch: boolean } | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(hint);
-  }, [hint]);
+  useAnnouncement(hint);
 
   return (
     <View style={styles.screen}>

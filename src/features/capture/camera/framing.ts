@@ -19,19 +19,15 @@ export type Shape = 'page' | 'card';
 
 // A passport's page and a bank-sized card, in millimetres.
 const ASPECT_RATIOS: Record<Shape, number> = { page: 125 / 88, card: 85.6 / 54 };
-const WIDEST_WINDOW = 520;
+// As large on a tablet as on a phone: a smaller share would hold too few of the frame's pixels.
 const SHARE_OF_WIDTH = 0.9;
-const SHARE_OF_HEIGHT = 0.4;
+const SHARE_OF_HEIGHT = 0.48;
 // In window widths. Nobody lines a document up exactly.
 const LEEWAY = 0.12;
 
 export function framingFor(view: Size, shape: Shape): Framing {
   const ratio = ASPECT_RATIOS[shape];
-  const width = Math.min(
-    WIDEST_WINDOW,
-    view.width * SHARE_OF_WIDTH,
-    view.height * SHARE_OF_HEIGHT * ratio,
-  );
+  const width = Math.min(view.width * SHARE_OF_WIDTH, view.height * SHARE_OF_HEIGHT * ratio);
   return { view, window: { width: Math.round(width), height: Math.round(width / ratio) } };
 }
 

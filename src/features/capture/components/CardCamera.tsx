@@ -23,20 +23,23 @@ export function CardCamera({ side, onShot, onFail, ...exits }: CardCameraProps):
   const { BarcodeCamera } = useServices().cameras;
   const framing = framingFor(useWindowDimensions(), 'card');
   const { cameraRef, isBusy, takePhoto } = useShutter();
-  const [barcode, setBarcode] = useState<string | null>(null);
+  const [seenBarcode, setSeenBarcode] = useState<string | null>(null);
+  const [takenBarcode, setTakenBarcode] = useState<string | null>(null);
+  // A barcode on the side just photographed stays in view until the card is turned.
+  const barcode = seenBarcode === takenBarcode ? null : seenBarcode;
   const { hint, advice } = strings.smartFill[barcode === null ? side : 'barcodeRead'];
   const canSkip = side === 'back' && barcode === null;
 
   async function shoot(): Promise<void> {
     onShot({ uri: await takePhoto(), framing, barcode });
-    setBarcode(null);
+    setTakenBarcode(barcode);
   }
 
   return (
     <Viewfinder
       {...exits}
       renderCamera={(camera) => (
-        <BarcodeCamera {...camera} ref={cameraRef} onFail={onFail} onBarcode={setBarcode} />
+        <BarcodeCamera {...camera} ref={cameraRef} onFail={onFail} onBarcode={setSeenBarcode} />
       )}
       window={{ ...framing.window, isFound: barcode !== null }}
       hint={isBusy ? strings.hints.holdStill : hint}

@@ -38,7 +38,11 @@ export function SideSlot({ name, state, disabled, onAdd, onRemove }: SideSlotPro
       )}
       {state === 'reading' && (
         <View style={[styles.slot, styles.filled]}>
-          <ActivityIndicator aria-label={strings.readingPhoto} color={colors.outline} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel={strings.readingPhoto}
+            color={colors.outline}
+          />
         </View>
       )}
       {typeof state === 'object' && (

@@ -4,7 +4,6 @@ import { useServices } from '@/lib/ServicesContext';
 import { showError } from '@/shared/components';
 
 import { cropToFrame, type Framing } from '../camera/framing';
-import { choosePhoto } from '../services/choosePhoto';
 import { readSide, type SealedSide, type SideName } from '../services/readSide';
 
 export type SideState = SealedSide | 'empty' | 'reading';
@@ -43,7 +42,7 @@ export function useCardSides(): CardSides {
   }
 
   async function pickPhoto(name: SideName): Promise<void> {
-    const uri = await choosePhoto(services);
+    const uri = await services.photos.pick();
     if (uri !== null) await fill(name, () => readSide(services, uri));
   }
 

@@ -10,6 +10,9 @@ import { createScanSession, type ScanHint } from '../mrz/scanSession';
 // Frames come faster than anyone reads.
 const SHORTEST_HINT_MS = 700;
 const SLOW_AFTER_MS = 10_000;
+// Frames queue up while one is read. Reading them all would leave a slow phone ever further behind,
+// with no time for taps.
+const REST_AFTER_FRAME_MS = 100;
 
 interface LiveScan {
   hint: ScanHint;
@@ -32,6 +35,7 @@ export function useLiveScan(onCapture: (reading: MrzReading | null) => void): Li
   const [isSlow, setIsSlow] = useState(false);
   // A ref, as the next frame can arrive before the next render.
   const isOver = useRef(false);
+  const restsUntil = useRef(0);
 
   useEffect(() => {
     const timer = setTimeout(() => setIsSlow(true), SLOW_AFTER_MS);
@@ -45,9 +49,10 @@ export function useLiveScan(onCapture: (reading: MrzReading | null) => void): Li
   }
 
   function addFrame(frame: TextFrame): void {
-    if (isOver.current) return;
     const time = clock.now().getTime();
+    if (isOver.current || time < restsUntil.current) return;
     const { hint, reading, isSettled, canOffer } = session.addFrame(frame, time);
+    restsUntil.current = clock.now().getTime() + REST_AFTER_FRAME_MS;
 
     const mayChangeHint = time - shown.since >= SHORTEST_HINT_MS;
     if (hint !== shown.hint && mayChangeHint) setShown({ hint, since: time });

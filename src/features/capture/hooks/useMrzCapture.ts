@@ -6,7 +6,6 @@ import { useServices } from '@/lib/ServicesContext';
 
 import { cropToFrame, type Framing } from '../camera/framing';
 import type { MrzReading } from '../mrz/readMrz';
-import { choosePhoto } from '../services/choosePhoto';
 import { readAndSeal, type SealedReading } from '../services/readAndSeal';
 import { strings } from '../strings';
 import { valuesFromMrz } from '../utils/drafts';
@@ -67,7 +66,7 @@ export function useMrzCapture(): MrzCapture {
   async function fromLibrary(onCancel?: () => void): Promise<void> {
     try {
       setStage({ name: 'choosing' });
-      const uri = await choosePhoto(services);
+      const uri = await services.photos.pick();
       if (uri === null) {
         setStage(stage);
         onCancel?.();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listDocuments } from '@/features/documents';
+import { UserError } from '@/shared/errors';
 import { launchApp, settle, tap } from '@test/app';
 import { specimenRows } from '@test/camera';
 import { linesOf, photoOf } from '@test/fakes/capture';
@@ -63,11 +64,11 @@ it('keeps the first photo when choosing another is cancelled', async () => {
 });
 
 it('says that a file is damaged, and removes its copy', async () => {
-  jest.spyOn(services.photos, 'edit').mockRejectedValue(new Error('Could not load the image'));
+  jest.spyOn(services.photos, 'edit').mockRejectedValue(new UserError('That file is damaged.'));
 
   await importPhoto(Uint8Array.of(0xff, 0xd8));
 
-  expect(screen.getByText('The file is damaged, or isn’t a photo.')).toBeOnTheScreen();
+  expect(screen.getByText('That file is damaged.')).toBeOnTheScreen();
   expect(services.tempFiles.stored.size).toBe(0);
 });
 

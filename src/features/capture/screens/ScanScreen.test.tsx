@@ -7,7 +7,7 @@ import { lightColors } from '@/shared/theme';
 import { launchApp, leaveAppFor, settle, tap } from '@test/app';
 import { storeDocuments } from '@test/builders';
 import { holdBeforeCamera, showCamera, specimenRows } from '@test/camera';
-import { photoOf, sceneIn } from '@test/fakes/capture';
+import { linesOf, photoOf, sceneIn } from '@test/fakes/capture';
 import { createTestServices, type TestServices } from '@test/services';
 
 const PASSPORT = specimenRows('td3.jpg');
@@ -59,6 +59,16 @@ describe('scanning', () => {
     await showCamera(services, BAD_CHECK, { left: 190 });
 
     expect(screen.getByText('Hold still')).toBeOnTheScreen();
+  });
+
+  it('skips a frame that queued up while another was being read', async () => {
+    await showCamera(services, []);
+
+    const lines = linesOf(PASSPORT, { top: 690 });
+    fireEvent(camera(), 'text', { lines, width: 1080, height: 1920 });
+    await settle();
+
+    expect(screen).toHavePathname('/scan');
   });
 
   it('ignores a document outside the frame', async () => {

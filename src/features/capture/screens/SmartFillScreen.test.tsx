@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { listDocuments } from '@/features/documents';
 import { launchApp, tap } from '@test/app';
@@ -52,6 +53,15 @@ describe('with the camera', () => {
     expect(screen.getByLabelText('Given names')).toHaveDisplayValue('MAYA ELENA');
   });
 
+  it('asks for the other side when the barcode came first', async () => {
+    fireEvent(screen.getByTestId('camera'), 'barcode', LICENCE_BARCODE);
+    await takePhoto(LICENCE_BACK);
+
+    fireEvent(screen.getByTestId('camera'), 'barcode', LICENCE_BARCODE);
+
+    expect(screen.getByText('Now turn it over')).toBeOnTheScreen();
+  });
+
   it('lets the back be skipped', async () => {
     await takePhoto(LICENCE_FRONT);
     await tap('Skip the back');
@@ -66,6 +76,18 @@ describe('with the camera', () => {
     expect(screen.getByText(/^That didn’t work/)).toBeOnTheScreen();
     expect(screen.getByText('Front of the card')).toBeOnTheScreen();
   });
+});
+
+it('closes only the camera on Android’s back button', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await launchApp(services, '/smart-fill');
+  await tap('Photograph the front');
+  await takePhoto(LICENCE_FRONT);
+
+  const [, pressBack] = listen.mock.lastCall;
+  await act(async () => pressBack());
+
+  expect(await screen.findByLabelText('Photo of the front')).toBeOnTheScreen();
 });
 
 describe('from photos', () => {
