@@ -6,6 +6,9 @@ import type { BarcodeCameraProps } from '../../services/cameras';
 import { DOCUMENT_ZOOM, findBackCamera } from './backCamera';
 import { BARCODE_TYPES, barcodeText } from './barcodes';
 
+// At its default size, iOS scans frames that are shrunk for the screen and lose a barcode's thin bars.
+const IOS_PICTURE_SIZE = '3840x2160';
+
 /** expo-camera's zoom runs from 0 to 1: a power of the greatest on iOS, a share of it on Android. */
 function zoomLevel(greatestZoom: number): number {
   if (greatestZoom < DOCUMENT_ZOOM) return 0;
@@ -43,6 +46,7 @@ export function BarcodeCamera({
       style={StyleSheet.absoluteFill}
       facing="back"
       zoom={zoom}
+      pictureSize={Platform.OS === 'ios' ? IOS_PICTURE_SIZE : undefined}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
       onBarcodeScanned={(barcode) => onBarcode(barcodeText(barcode))}

@@ -85,6 +85,10 @@ describe('the barcode camera', () => {
     expect(onBarcode).toHaveBeenCalledWith('@\nANSI');
   });
 
+  it('asks iOS for frames of 3840 × 2160', () => {
+    expect(mountCamera().view.props.pictureSize).toBe('3840x2160');
+  });
+
   it('says when the device has no torch', async () => {
     const { view, onReady } = mountCamera();
 
