@@ -87,6 +87,18 @@ describe('creating a link', () => {
     expect(wallet.server.calls).toEqual([]);
   });
 
+  it('stops asking for a connection once there is one', async () => {
+    const wallet = await aWallet();
+    wallet.services.network.goOffline();
+    await openShare(wallet);
+    await tap('Create link');
+
+    act(() => wallet.services.network.goOnline());
+    await settle();
+
+    expect(screen.queryByText('Connect to create a link')).toBeNull();
+  });
+
   it('keeps no link when the server refuses', async () => {
     const wallet = await aWallet();
     wallet.server.behaviour = 400;

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import {
   documentStatus,
@@ -7,7 +7,9 @@ import {
   RouteDocument,
   type TravelDocument,
 } from '@/features/documents';
+import { NeedsProError } from '@/features/subscription';
 import { useWrite } from '@/lib/queries';
+import { useServices } from '@/lib/ServicesContext';
 import {
   Button,
   ChecksField,
@@ -20,7 +22,6 @@ import {
 } from '@/shared/components';
 import { describeError } from '@/shared/errors';
 import { useToday } from '@/shared/hooks';
-import { NeedsProError } from '@/features/subscription';
 
 import { LinkSheet } from '../components/LinkSheet';
 import { LiveLinkRow } from '../components/LiveLinkRow';
@@ -33,6 +34,7 @@ import type { ShareLink } from '../types';
 import { DEFAULT_FIELDS, filledFields } from '../utils/sharedFields';
 
 function Share({ document }: { document: TravelDocument }): ReactNode {
+  const { network } = useServices();
   const links = useLiveLinks(document.id);
   const canBeShared = isActive(documentStatus(document.expiryDate, useToday()));
   const [fields, setFields] = useState(filledFields(document, DEFAULT_FIELDS));
@@ -43,6 +45,8 @@ function Share({ document }: { document: TravelDocument }): ReactNode {
     onSuccess: setOpenLink,
     onError: (error) => setFailure(error instanceof NeedsProError ? null : describeError(error)),
   });
+
+  useEffect(() => network.onReconnect(() => setFailure(null)), [network]);
 
   function create(): void {
     setFailure(null);
