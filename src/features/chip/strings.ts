@@ -17,7 +17,7 @@ const stages: Record<ChipStage, string> = {
 const failures: Record<ReadFailure, { title: string; message: string }> = {
   notFound: {
     title: 'Chip not found',
-    message: 'Take off any case, and try the photo page, then the front and back covers.',
+    message: 'Take off any case. Try the photo page, then inside the front and back covers.',
   },
   accessDenied: {
     title: 'Access denied – check number/dates',

@@ -6,7 +6,7 @@ const voidReasons: Record<VoidReason, string> = {
   expired: 'The passport has expired.',
   reset: 'The passport’s number or dates were edited, which reset its verification.',
   hashDiffers: 'The card no longer matches the chip data that it was made from.',
-  issuerLost: 'The certificate that its issuer was checked with has been removed.',
+  issuerLost: 'Its issuer’s certificate was removed from Stampfold.',
 };
 
 const requirements: Record<Requirement, { title: string; missing: string }> = {

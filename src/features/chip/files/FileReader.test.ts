@@ -44,3 +44,23 @@ it('refuses a file that is shorter than it claims', async () => {
 it("refuses a file with another file's tag", async () => {
   await expect(readDg2(chipHolding(hexToBytes('6102aabb')))).rejects.toThrow('wrong tag');
 });
+
+it('does not take the 5 bytes left of an indefinite file for the most that a chip gives', async () => {
+  const files = {
+    [CHIP_FILES.sod.id]: Uint8Array.of(0x77, 0x80, 0x04, 0x03, 1, 2, 3, 0x00, 0x00),
+    [CHIP_FILES.portrait.id]: Uint8Array.of(0x75, 100, ...new Uint8Array(100)),
+  };
+  const send = jest.fn(async ({ header: [, , , offset], expectedLength }, { id }) => {
+    const rest = files[id].subarray(offset);
+    if (expectedLength > rest.length)
+      return { data: new Uint8Array(), status: 0x6c00 + rest.length };
+    return { data: rest.subarray(0, expectedLength), status: 0x9000 };
+  });
+  const reader = new FileReader(send);
+  await reader.read(CHIP_FILES.sod);
+  send.mockClear();
+
+  await reader.read(CHIP_FILES.portrait);
+
+  expect(send).toHaveBeenCalledTimes(2);
+});

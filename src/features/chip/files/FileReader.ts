@@ -82,13 +82,17 @@ export class FileReader {
   }
 
   private async readToEnd(file: ChipFile, start: Uint8Array): Promise<Uint8Array> {
+    const { readLength } = this;
     let bytes = start;
     for (;;) {
-      const { data } = await this.readPart(file, bytes.length, this.readLength);
-      if (data.length === 0) return readBer(bytes).encoded;
+      const { data } = await this.readPart(file, bytes.length, readLength);
+      if (data.length === 0) break;
       bytes = concatBytes(bytes, data);
       refuseOversized(file, bytes.length);
     }
+    // Refusals to read past the end say nothing of how much the chip gives at once.
+    this.readLength = readLength;
+    return readBer(bytes).encoded;
   }
 
   private async readPart(file: ChipFile, offset: number, wanted: number): Promise<Response> {
