@@ -1,5 +1,6 @@
 import type { StoredQuery } from '@/lib/queries';
 import type { NotificationPermission } from '@/lib/services/notifications';
+import { toIsoDate } from '@/shared/dates';
 
 import { listCallOuts } from '../services/callOutStorage';
 import { readSources } from '../services/readSources';
@@ -22,9 +23,11 @@ export const timingQuery: StoredQuery<{ timing: Timing; now: Date }> = {
 
 export const comingQuery: StoredQuery<Reminder[]> = {
   key: [REMINDERS_KEY, 'coming'],
-  async load({ database, clock }) {
+  async load({ database, clock, notifications }) {
+    const sources = await readSources(database);
     const now = clock.now();
-    return listReminders(await readSources(database)).filter(({ at }) => at > now);
+    const reminders = listReminders(sources, toIsoDate(now), notifications.pendingLimit);
+    return reminders.filter(({ at }) => at > now);
   },
 };
 

@@ -5,7 +5,7 @@ import { documentTable, listDocuments, type TravelDocument } from '@/features/do
 import { planTable } from '@/features/plans/pure';
 import { readIsPro } from '@/features/subscription/pure';
 import type { SqlValue } from '@/lib/database';
-import { addDays } from '@/shared/dates';
+import { addDays, toIsoDate } from '@/shared/dates';
 import { storeDocument } from '@test/builders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 import { setTimeZone } from '@test/timeZone';
@@ -120,33 +120,43 @@ const histories = fc.array(fc.tuple(events, fc.option(fc.nat(10), { nil: Infinit
 });
 
 it('after any history, one pass leaves the system and the rows as they should be', async () => {
-  const property = fc.asyncProperty(histories, async (history) => {
-    setTimeZone('Europe/London');
-    const services = await createTestServices({ pro: true });
-    const { notifications, database, clock } = services;
-    notifications.losesAlarmsWhenStopped = true;
-    for (const [{ happen }, writes] of history) {
-      await happen(services);
-      await passCutShort(services, writes);
-    }
-    notifications.recover();
-    notifications.permission = 'granted';
+  const property = fc.asyncProperty(
+    histories,
+    fc.constantFrom(64, 64, 5),
+    async (history, limit) => {
+      setTimeZone('Europe/London');
+      const services = await createTestServices({ pro: true });
+      const { notifications, database, clock } = services;
+      notifications.losesAlarmsWhenStopped = true;
+      notifications.pendingLimit = limit;
+      for (const [{ happen }, writes] of history) {
+        await happen(services);
+        await passCutShort(services, writes);
+      }
+      notifications.recover();
+      notifications.permission = 'granted';
 
-    await syncReminders(services, 'foreground');
+      await syncReminders(services, 'foreground');
 
-    const wanted = remindersToSchedule(listReminders(await readSources(database)), clock.now(), 64);
-    const rows = await scheduledTable.all(database);
-    expect(described(notifications.pending)).toEqual(
-      described(wanted.map((reminder) => ({ ...reminder, ...reminder.words() }))),
-    );
-    expect(rows.map((row) => `${row.osNotificationId} ${row.fireAt}`).sort()).toEqual(
-      notifications.pending.map(({ id, at }) => `${id} ${at.toISOString()}`).sort(),
-    );
+      const everyReminder = listReminders(
+        await readSources(database),
+        toIsoDate(clock.now()),
+        Infinity,
+      );
+      const wanted = remindersToSchedule(everyReminder, clock.now(), limit);
+      const rows = await scheduledTable.all(database);
+      expect(described(notifications.pending)).toEqual(
+        described(wanted.map((reminder) => ({ ...reminder, ...reminder.words() }))),
+      );
+      expect(rows.map((row) => `${row.osNotificationId} ${row.fireAt}`).sort()).toEqual(
+        notifications.pending.map(({ id, at }) => `${id} ${at.toISOString()}`).sort(),
+      );
 
-    const callsSoFar = notifications.calls.length;
-    await syncReminders(services, 'foreground');
-    expect(notifications.calls).toHaveLength(callsSoFar);
-  });
+      const callsSoFar = notifications.calls.length;
+      await syncReminders(services, 'foreground');
+      expect(notifications.calls).toHaveLength(callsSoFar);
+    },
+  );
 
   await fc.assert(property, { seed: 20270107, numRuns: 150 });
 });

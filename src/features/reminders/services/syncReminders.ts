@@ -3,6 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import type { CatchUpTrigger } from '@/lib/catchUpStep';
 import { defineTable } from '@/lib/database';
 import type { Services } from '@/lib/services';
+import { toIsoDate } from '@/shared/dates';
 
 import type { Reminder, ReminderWords, ScheduledReminder } from '../types';
 import { listReminders } from '../utils/listReminders';
@@ -51,12 +52,13 @@ function stillOnTheirWay(held: ScheduledReminder[], reminders: Reminder[], now: 
 
 async function findWork({ database, clock, notifications }: Scheduling): Promise<Work> {
   const { pendingLimit } = notifications;
-  const reminders = listReminders(await readSources(database));
+  const sources = await readSources(database);
   const rows = await scheduledTable.all(database);
   const pendingIds = new Set(await notifications.listPending());
   const timeZone = notifications.getTimeZone();
   const now = clock.now();
 
+  const reminders = listReminders(sources, toIsoDate(now), pendingLimit);
   const held = rows.filter((row) => pendingIds.has(row.osNotificationId));
   // They never take the last slot, which the note to open the app may need.
   const lateIds = stillOnTheirWay(held, reminders, now).slice(0, pendingLimit - 1);

@@ -10,7 +10,10 @@ const passport = aDocument({ id: 'passport', profileId: 'maya', expiryDate: '202
 const profiles = [aProfile({ id: 'maya', name: 'Maya' }), aProfile({ id: 'me', name: 'Me' })];
 
 function worded(sources: ReminderSources) {
-  return listReminders(sources).map((reminder) => ({ ...reminder, ...reminder.words() }));
+  return listReminders(sources, '2027-01-07', 64).map((reminder) => ({
+    ...reminder,
+    ...reminder.words(),
+  }));
 }
 
 function forDocument(changes: Partial<TravelDocument>, offsetsDays = [90]) {
@@ -67,6 +70,17 @@ describe('a document’s reminder', () => {
   it('ends when the document is replaced', () => {
     expect(forDocument({ replacedById: 'new-passport' })).toEqual([]);
   });
+});
+
+it('stops at the first document that can get no slot', () => {
+  const documents = ['2028-01-01', '2029-01-01', '2030-01-01'].map((expiryDate) =>
+    aDocument({ id: expiryDate, expiryDate }),
+  );
+  const timing = { global: [7], overrides: {} };
+
+  const reminders = listReminders({ documents, plans: [], profiles, timing }, '2027-01-07', 1);
+
+  expect(reminders.map(({ documentId }) => documentId)).toEqual(['2028-01-01', '2029-01-01']);
 });
 
 describe('a plan’s reminder', () => {

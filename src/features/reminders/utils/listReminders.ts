@@ -1,5 +1,12 @@
 import type { Plan } from '@/features/plans/pure';
-import { addDays, formatDate, formatSpan, toIsoDate } from '@/shared/dates';
+import {
+  addDays,
+  formatDate,
+  formatSpan,
+  type IsoDate,
+  toDayNumber,
+  toIsoDate,
+} from '@/shared/dates';
 
 import { strings } from '../strings';
 import type { Expiry, Reminder, ReminderSources, ReminderWords } from '../types';
@@ -11,16 +18,19 @@ function expiryWords({ name, expiryDate }: Expiry, daysBefore: number): Reminder
   return { title: name, body: strings.expiryBody(timeLeft, formatDate(expiryDate)) };
 }
 
-function expiryReminders(expiry: Expiry): Reminder[] {
+function expiryReminders(expiry: Expiry, lastDay: number): Reminder[] {
   const { documentId, expiryDate, offsetsDays } = expiry;
-  return offsetsDays.map((days) => ({
-    id: `${documentId}/${expiryDate}/${days}`,
-    documentId,
-    planId: null,
-    at: reminderTime(expiryDate, days),
-    link: `/document/${documentId}`,
-    words: () => expiryWords(expiry, days),
-  }));
+  const expiryDay = toDayNumber(expiryDate);
+  return offsetsDays
+    .filter((days) => expiryDay - days <= lastDay)
+    .map((days) => ({
+      id: `${documentId}/${expiryDate}/${days}`,
+      documentId,
+      planId: null,
+      at: reminderTime(expiryDate, days),
+      link: `/document/${documentId}`,
+      words: () => expiryWords(expiry, days),
+    }));
 }
 
 // A plan's own title is free text that may hold a number, and a notification bypasses the lock.
@@ -50,10 +60,32 @@ function planReminders(plan: Plan, sources: ReminderSources): Reminder[] {
   ];
 }
 
-/** Every reminder of every document and open plan, past ones too, earliest first. */
-export function listReminders(sources: ReminderSources): Reminder[] {
+/** The day by which more than `count` documents will have had their next reminder, if it comes. */
+function dayWhenFull(expiries: Expiry[], today: IsoDate, count: number): number {
+  const firstDay = toDayNumber(today) + 1;
+  const nextDays = expiries.map(({ expiryDate, offsetsDays }) => {
+    const expiryDay = toDayNumber(expiryDate);
+    return Math.min(
+      ...offsetsDays.map((days) => expiryDay - days).filter((day) => day >= firstDay),
+    );
+  });
+  return (
+    nextDays
+      .filter(Number.isFinite)
+      .sort((a, b) => a - b)
+      .at(count) ?? Infinity
+  );
+}
+
+/**
+ * The reminders of documents and open plans, past ones too, earliest first. With more documents
+ * than the phone has `slots`, it stops where no later reminder of theirs could get one.
+ */
+export function listReminders(sources: ReminderSources, today: IsoDate, slots: number): Reminder[] {
+  const expiries = listExpiries(sources);
+  const lastDay = dayWhenFull(expiries, today, slots);
   return [
-    ...listExpiries(sources).flatMap(expiryReminders),
+    ...expiries.flatMap((expiry) => expiryReminders(expiry, lastDay)),
     ...sources.plans.flatMap((plan) => planReminders(plan, sources)),
   ].sort((a, b) => a.at.getTime() - b.at.getTime());
 }

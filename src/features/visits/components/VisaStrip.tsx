@@ -9,7 +9,7 @@ import { size, space } from '@/shared/theme';
 
 import { chooseVisa } from '../hooks/useVisaChoice';
 import { strings } from '../strings';
-import { visaLabel } from '../utils/labels';
+import { visaLabels } from '../utils/labels';
 import { AddVisaButtons } from './AddVisaButtons';
 
 // Enough of the chip before the chosen one to show that it is there.
@@ -22,7 +22,7 @@ interface VisaStripProps {
 
 /** It scrolls to the visa that is shown, which another screen may have chosen. */
 export function VisaStrip({ visas, shown }: VisaStripProps): ReactNode {
-  const today = useToday();
+  const labels = visaLabels(visas, useToday());
   const strip = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<string, number>>>({});
   const [isAdding, setIsAdding] = useState(false);
@@ -44,11 +44,11 @@ export function VisaStrip({ visas, shown }: VisaStripProps): ReactNode {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        {visas.map((visa) => (
+        {visas.map((visa, index) => (
           <View key={visa.id} onLayout={(event) => noteOffset(visa.id, event.nativeEvent.layout.x)}>
             <Chip
               role="radio"
-              label={visaLabel(visa, visas, today)}
+              label={labels[index]}
               isSelected={visa.id === shown.id}
               onPress={() => chooseVisa(visa)}
             />

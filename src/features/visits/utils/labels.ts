@@ -47,9 +47,8 @@ function visaName(visa: TravelDocument): string {
   return countryName(visa.issuingCountry);
 }
 
-/** Its name, with as much more as tells it from the rest of `visas`. */
-export function visaLabel(visa: TravelDocument, visas: TravelDocument[], today: IsoDate): string {
-  const twins = visas.filter((other) => other.id !== visa.id && visaName(other) === visaName(visa));
+function visaLabel(visa: TravelDocument, namesakes: TravelDocument[], today: IsoDate): string {
+  const twins = namesakes.filter((other) => other !== visa);
   return [
     visaName(visa),
     twins.some((twin) => !isSamePerson(visa, twin)) && holderName(visa).split(' ')[0],
@@ -58,4 +57,13 @@ export function visaLabel(visa: TravelDocument, visas: TravelDocument[], today: 
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Each visa's name, with as much more as tells it from the others. */
+export function visaLabels(visas: TravelDocument[], today: IsoDate): string[] {
+  const names = visas.map(visaName);
+  return visas.map((visa, index) => {
+    const namesakes = visas.filter((_, other) => names[other] === names[index]);
+    return visaLabel(visa, namesakes, today);
+  });
 }

@@ -2,7 +2,7 @@ import type { TravelDocument } from '@/features/documents/pure';
 import { aDocument } from '@test/builders';
 import { aLog, aRule, aVisa, aVisit, type Dates } from '@test/visits/builders';
 
-import { formatVisitDates, visaLabel } from './labels';
+import { formatVisitDates, visaLabels } from './labels';
 import { likeliestVisa } from './likeliestVisa';
 import { SCHENGEN_LIMIT } from './stayUsage';
 import { countedDays, effectiveRule, entriesUsed, pooledVisits } from './visas';
@@ -148,19 +148,13 @@ it('tells two visas of one country apart', () => {
     aVisa({ number: '604412222' }),
   ];
 
-  expect(visas.map((visa) => visaLabel(visa, visas, TODAY))).toEqual([
-    'France · •••• 1111 · expired',
-    'France · •••• 2222',
-  ]);
+  expect(visaLabels(visas, TODAY)).toEqual(['France · •••• 1111 · expired', 'France · •••• 2222']);
 });
 
 it('names the holders where one profile has two people’s visas', () => {
   const visas = [aVisa(), aVisa({ givenNames: 'THEODORE ANAND', birthDate: '2019-05-06' })];
 
-  expect(visas.map((visa) => visaLabel(visa, visas, TODAY))).toEqual([
-    'France · Maya',
-    'France · Theodore',
-  ]);
+  expect(visaLabels(visas, TODAY)).toEqual(['France · Maya', 'France · Theodore']);
 });
 
 it.each([
