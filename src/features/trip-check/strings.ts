@@ -16,6 +16,7 @@ export const strings = {
   countDays: 'Count earlier visits too',
   countDaysNote: 'They use up Schengen’s 90 days in 180',
   pickSomeone: 'Pick at least one person',
+  pickDate: 'Pick a date',
   inThePast: 'Pick today or a later day',
   endsBeforeStart: 'This is before the day you arrive',
 
@@ -66,6 +67,8 @@ export const reasons = {
   notMarkedSchengen: (name: string): string =>
     `${name} isn’t marked as a Schengen visa, so it wasn’t checked.`,
   daysLeft: (allowed: number): string => `The stay rule allows up to ${countOf(allowed, 'day')}.`,
+  daysLeftAfterToday: (allowed: number): string =>
+    `The stay rule allows up to ${countOf(allowed, 'day')}, if the current visit ends today.`,
   tooFewDays: (allowed: number, needed: number): string =>
     `The stay rule allows ${countOf(allowed, 'day')}, and the trip takes ${needed}.`,
   tooLongForSchengen: (most: number, needed: number): string =>

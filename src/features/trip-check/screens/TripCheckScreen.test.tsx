@@ -30,6 +30,14 @@ it('gives each person a stamp of their own', async () => {
   expect(within(screen.getByTestId('traveller-Maya')).getByText('Will not work')).toBeOnTheScreen();
 });
 
+it('asks for the dates when they are left out', async () => {
+  await launchApp(await createTestServices(), '/trip-check');
+
+  await tap('Check the trip');
+
+  expect(screen.getAllByText('Pick a date')).toHaveLength(2);
+});
+
 it('refuses a trip that ends before it starts', async () => {
   await checkJapan(await createTestServices(), '2027-05-31');
 

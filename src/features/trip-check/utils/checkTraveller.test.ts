@@ -221,6 +221,14 @@ describe('the stay rule', () => {
     ).toMatch(/allows up to 90 days/);
   });
 
+  it('says that an open visit is counted only through today', () => {
+    const visits = [visit('2027-01-01', null)];
+
+    expect(check('ESP', documents, { visits, isPro: true })).toMatch(
+      /if the current visit ends today/,
+    );
+  });
+
   it('is not checked on Free', () => {
     expect(check('ESP', documents, { visits: eightyDaysInSpring })).toMatch(/^fine/);
   });

@@ -39,7 +39,11 @@ export function checkStay(
   const { days, lastDateWithoutPlans } = stayAllowance(terms, visits, trip.entryDate, today);
   const tripDays = visitLength(trip, today);
 
-  if (tripDays <= days) return [{ verdict: 'fine', reason: reasons.daysLeft(days) }];
+  if (tripDays <= days) {
+    const hasOpenVisit = visits.some(({ exitDate }) => exitDate === null);
+    const reason = hasOpenVisit ? reasons.daysLeftAfterToday(days) : reasons.daysLeft(days);
+    return [{ verdict: 'fine', reason }];
+  }
   if (lastDateWithoutPlans && lastDateWithoutPlans >= trip.exitDate) {
     return [seeVisits('look', visa, reasons.crowdsLaterTrip(days))];
   }
