@@ -26,8 +26,9 @@ test('the old passport is marked as replaced, with a note on the visa in it', as
 
 test('a handover is undone', async ({ page }) => {
   await tap(page, 'Replace it');
+  await tap(page, /^Replaces an older passport/);
 
   await tap(page, 'Undo');
 
-  await expect(shown(page, 'Replace the old passport?')).toBeVisible();
+  await expect(shown(page, 'Has this passport been replaced?')).toBeVisible();
 });

@@ -50,12 +50,12 @@ it('links the old passport to the new one', async () => {
 });
 
 it('asks again after Undo', async () => {
-  await open(newer);
-  await tap('Replace it');
+  await open(older);
+  await tap('Mark as replaced');
 
   await tap('Undo');
 
-  expect(screen.getByText('Replace the old passport?')).toBeOnTheScreen();
+  expect(screen.getByText('Has this passport been replaced?')).toBeOnTheScreen();
 });
 
 it('remembers "Keep both" at the next launch', async () => {

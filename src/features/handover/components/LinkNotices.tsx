@@ -1,24 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TYPE_NOUNS } from '@/features/documents';
 import { findOpenRenewal, setPlanStatus } from '@/features/plans';
 import { useWrite } from '@/lib/queries';
 import { Notice, Row, showToast, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
-import { space } from '@/shared/theme';
 
 import { useRenewalFacts } from '../hooks/useRenewalFacts';
 import { undoHandover } from '../services/handoverStorage';
 import { strings } from '../strings';
 import type { Handover } from '../types';
 import { identify } from '../utils/identify';
-
-function UndoButton({ handover }: { handover: Handover }): ReactNode {
-  const undo = useWrite(undoHandover);
-  return <TextButton label={strings.undo} tone="textQuiet" onPress={() => undo.mutate(handover)} />;
-}
 
 /** For whoever added the new document first: the open plan would go on reminding them. */
 function FinishPlanButton({ documentId }: { documentId: string }): ReactNode {
@@ -31,6 +25,7 @@ function FinishPlanButton({ documentId }: { documentId: string }): ReactNode {
 
 export function LinkToNewer({ handover }: { handover: Handover }): ReactNode {
   const { newer } = handover;
+  const undo = useWrite(undoHandover);
   return (
     <Notice
       icon={icons.renew}
@@ -38,12 +33,12 @@ export function LinkToNewer({ handover }: { handover: Handover }): ReactNode {
       message={strings.replacedMessage}
     >
       <TextButton label={strings.openNew} onPress={() => router.push(`/document/${newer.id}`)} />
-      <UndoButton handover={handover} />
+      <TextButton label={strings.undo} tone="textQuiet" onPress={() => undo.mutate(handover)} />
     </Notice>
   );
 }
 
-/** A quiet row, as it stays for the life of the new document. */
+/** A quiet row, as it stays for the life of the new document. Undo is on the older one. */
 export function LinkToOlder({ handover }: { handover: Handover }): ReactNode {
   const { older } = handover;
   return (
@@ -54,20 +49,7 @@ export function LinkToOlder({ handover }: { handover: Handover }): ReactNode {
         subtitle={identify(older)}
         onPress={() => router.push(`/document/${older.id}`)}
       />
-      <View style={styles.buttons}>
-        <FinishPlanButton documentId={older.id} />
-        <UndoButton handover={handover} />
-      </View>
+      <FinishPlanButton documentId={older.id} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: space.lg,
-    marginBottom: -space.md,
-  },
-});
