@@ -11,7 +11,7 @@ export const DOCUMENT_TYPES = [
   'other',
 ] as const;
 export const SEXES = ['F', 'M', 'X'] as const;
-export const VISA_ENTRIES = ['single', 'double', 'multiple'] as const;
+const VISA_ENTRIES = ['single', 'double', 'multiple'] as const;
 
 /** What is printed on a document. Forms, CSV and smart fill all answer to these rules. */
 export const documentFieldsSchema = z

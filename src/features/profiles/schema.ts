@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { textOfAtMost } from '@/shared/schemas';
 
-export const RELATIONS = ['self', 'partner', 'child', 'other'] as const;
+const RELATIONS = ['self', 'partner', 'child', 'other'] as const;
 
 export const profileInputSchema = z.object({
   name: textOfAtMost(40).min(1, 'Enter a name'),

@@ -92,6 +92,6 @@ export function DocumentList({ list, selectedId, onOpen }: DocumentListProps): R
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: size.gutter, paddingTop: space.sm, paddingBottom: space.xs },
-  list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingTop: space.xs, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   empty: { padding: size.gutter },
 });

@@ -42,7 +42,7 @@ function describeTime(
 
 export function DetailHero({ document }: { document: TravelDocument }): ReactNode {
   const today = useToday();
-  const isVerified = useIsPro() && document.nfcVerified;
+  const isVerified = useIsPro() && document.type === 'passport' && document.nfcVerified;
   const { label, tone, figureTone } = standingOf(document, today);
   const { figure, note } = describeTime(document.expiryDate, today);
 

@@ -6,12 +6,10 @@ import {
   DocumentReadOnlyNotice,
   PhotoStrip,
   type TravelDocument,
-  TYPE_NOUNS,
   useIsDocumentReadOnly,
 } from '@/features/documents';
 import { HandoverNotices } from '@/features/handover';
 import { DocumentPlansSection } from '@/features/plans';
-import { possessive, useProfile } from '@/features/profiles';
 import { DocumentRemindersSection } from '@/features/reminders';
 import { ShareRow } from '@/features/sharing';
 import { openPaywall } from '@/features/subscription';
@@ -23,6 +21,7 @@ import { strings } from '../strings';
 import { DeleteDocumentRow } from './DeleteDocumentRow';
 import { DetailFields } from './DetailFields';
 import { DetailHero } from './DetailHero';
+import { useDetailTitle } from './useDetailTitle';
 
 interface DocumentDetailProps {
   document: TravelDocument;
@@ -31,7 +30,7 @@ interface DocumentDetailProps {
 }
 
 export function DocumentDetail({ document, onClose }: DocumentDetailProps): ReactNode {
-  const profile = useProfile(document.profileId);
+  const title = useDetailTitle(document);
   const isReadOnly = useIsDocumentReadOnly(document.id);
 
   function edit(): void {
@@ -41,7 +40,7 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
 
   return (
     <Screen
-      title={profile ? `${possessive(profile)} ${TYPE_NOUNS[document.type]}` : ''}
+      title={title}
       onBack={onClose}
       action={<TextButton label={strings.edit} onPress={edit} />}
     >

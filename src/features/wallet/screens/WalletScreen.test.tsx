@@ -96,6 +96,25 @@ describe('Document Detail', () => {
     expect(screen.getByText('Expired on 7 Jan 2027')).toBeOnTheScreen();
   });
 
+  it('does not call a child’s passport yours when a family shares one profile', async () => {
+    const services = await createTestServices();
+    await storeDocument(services, { birthDate: '1990-04-23' });
+    const { id } = await storeDocument(services, { birthDate: '2019-06-02' });
+
+    await launchApp(services, `/document/${id}`);
+
+    expect(screen.getByRole('heading', { name: 'Passport' })).toBeOnTheScreen();
+  });
+
+  it('shows no Verified badge once a passport was changed to another type', async () => {
+    const services = await createTestServices({ pro: true });
+    const { id } = await storeDocument(services, { type: 'visa', nfcVerified: true });
+
+    await launchApp(services, `/document/${id}`);
+
+    expect(screen.queryByText('Verified')).toBeNull();
+  });
+
   it('deletes a document once confirmed, and returns to the Wallet', async () => {
     const services = await createTestServices();
     const { id } = await storeDocument(services);
