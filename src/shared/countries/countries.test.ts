@@ -12,6 +12,9 @@ it.each([
 it.each([
   ['Canada', 'CAN'],
   ['ca', 'CAN'],
+  ['Canadian', 'CAN'],
+  ['American', 'USA'],
+  ['British', 'GBR'],
   ['U.K.', 'GBR'],
   ["cote d'ivoire", 'CIV'],
   ['D<<', 'DEU'],
@@ -22,4 +25,8 @@ it.each([
 
 it('finds no country in other text', () => {
   expect(findCountryCode('Atlantis')).toBeNull();
+});
+
+it('does not choose between two countries of one name', () => {
+  expect(findCountryCode('Congo')).toBeNull();
 });

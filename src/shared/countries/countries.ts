@@ -1,5 +1,6 @@
 import isoCodes from 'i18n-iso-countries/codes.json';
 import english from 'i18n-iso-countries/langs/en.json';
+import englishNationalities from 'i18n-nationality/langs/en.json';
 
 import { foldText } from '../text';
 import { CODE_ALIASES, DOCUMENT_CODE_NAMES, EVERYDAY_NAMES } from './names';
@@ -8,14 +9,15 @@ export interface Country {
   /** Three letters, as records hold it. */
   code: string;
   name: string;
-  /** Its two-letter code and its other English names. */
+  /** Its two-letter code, its other English names, and words such as "Canadian". */
   otherNames: string[];
 }
 
 const isoNames: Record<string, string | string[]> = english.countries;
+const adjectives: Record<string, string | undefined> = englishNationalities.nationalities;
 
 function isoCountry([twoLetters, code]: string[]): Country {
-  const names = [isoNames[twoLetters]].flat();
+  const names = [isoNames[twoLetters], adjectives[twoLetters]?.split(' or ') ?? []].flat();
   return { code, name: EVERYDAY_NAMES[code] ?? names[0], otherNames: [twoLetters, ...names] };
 }
 
@@ -31,16 +33,20 @@ function spellingKey(text: string): string {
   return foldText(text).replace(/[\s.,'’()<-]/g, '');
 }
 
-const codesBySpelling = new Map(
-  [
-    ...COUNTRIES.flatMap(({ code, otherNames }) => otherNames.map((name) => [name, code])),
-    ...COUNTRIES.map(({ code, name }) => [name, code]),
-    ...COUNTRIES.map(({ code }) => [code, code]),
-    ...Object.entries(CODE_ALIASES),
-  ].map(([spelling, code]) => [spellingKey(spelling), code]),
-);
-// Two countries answer to this name, so it names neither.
-codesBySpelling.delete('congo');
+function indexSpellings(): Map<string, string | null> {
+  const codes = new Map<string, string | null>();
+  for (const { code, otherNames } of COUNTRIES) {
+    // A word that two countries answer to, such as "Congo", names neither.
+    for (const key of new Set(otherNames.map(spellingKey)))
+      codes.set(key, codes.has(key) ? null : code);
+  }
+  for (const { code, name } of COUNTRIES)
+    codes.set(spellingKey(name), code).set(spellingKey(code), code);
+  for (const [alias, code] of Object.entries(CODE_ALIASES)) codes.set(spellingKey(alias), code);
+  return codes;
+}
+
+const codesBySpelling = indexSpellings();
 
 export function isCountryCode(code: string): boolean {
   return namesByCode.has(code);

@@ -1,5 +1,3 @@
-import english from 'i18n-nationality/langs/en.json';
-
 import type { DocumentType } from '@/features/documents/pure';
 import type { Profile } from '@/features/profiles/pure';
 import { COUNTRIES } from '@/shared/countries';
@@ -23,8 +21,6 @@ const RELATION_WORDS: Record<Profile['relation'], string> = {
   other: '',
 };
 
-const adjectives: Record<string, string | undefined> = english.nationalities;
-
 /** "Zoë’s I.D. card?" gives zoe, id and card. */
 export function wordsOf(text: string): string[] {
   return foldText(text)
@@ -47,7 +43,7 @@ export function countryWords({ document }: HeldDocument): string[] {
   const country = COUNTRIES.find(({ code }) => code === document.issuingCountry);
   if (!country) return [];
 
-  const [twoLetters, ...otherNames] = country.otherNames;
+  const [, ...otherNames] = country.otherNames;
   const area = document.isSchengen ? 'Schengen' : '';
-  return [country.name, ...otherNames, adjectives[twoLetters] ?? '', area].flatMap(wordsOf);
+  return [country.name, ...otherNames, area].flatMap(wordsOf);
 }
