@@ -1,8 +1,12 @@
+import { listOf } from './text';
+
 export const strings = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   done: 'Done',
+  save: 'Save',
+  fixFields: (labels: string[]): string => `Not saved yet. Fix the ${listOf(labels)}.`,
   loading: 'Loading',
   notSet: 'Not set',
   tryAgain: 'Try again',

@@ -1,7 +1,6 @@
 export * from './components/DocumentReadOnlyNotice';
 export * from './components/PhotoStrip';
 export * from './components/RouteDocument';
-export * from './components/SaveFooter';
 export * from './hooks/useDocuments';
 export { type Draft, startReview } from './hooks/useDraft';
 export * from './pure';

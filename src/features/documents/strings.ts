@@ -4,11 +4,9 @@ export const strings = {
   reviewTitle: 'Review',
   newTitle: 'New document',
   editTitle: 'Edit document',
-  save: 'Save',
   gone: 'This document is no longer in your wallet.',
   notFoundTitle: 'Document not found',
   readOnly: 'Without Pro, only your 10 oldest documents can be edited.',
-  fixFields: (labels: string[]): string => `Not saved yet. Fix the ${listOf(labels)}.`,
 
   sections: {
     document: 'Document',

@@ -2,8 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { confirm } from '../components/overlays/confirm';
-import { strings } from '../strings';
+import { confirmDiscard } from '../components/overlays/confirm';
 
 /** Asks before a screen with unsaved input is left. Gives a function to call once it is saved. */
 export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
@@ -11,16 +10,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const mayLeave =
-      isSaved.current ||
-      (await confirm({
-        title: strings.discardTitle,
-        message: strings.discardMessage,
-        confirmLabel: strings.discard,
-        cancelLabel: strings.keepEditing,
-        isDestructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return () => {

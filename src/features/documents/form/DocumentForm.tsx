@@ -4,10 +4,9 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { useWrite } from '@/lib/queries';
 import type { Services } from '@/lib/services';
-import { Notice, Screen } from '@/shared/components';
+import { Notice, SaveFooter, Screen } from '@/shared/components';
 import { useLeaveGuard } from '@/shared/hooks';
 
-import { SaveFooter } from '../components/SaveFooter';
 import { strings } from '../strings';
 import type { DocumentInput, TravelDocument } from '../types';
 import { FIELD_LABELS } from '../utils/labels';

@@ -4,11 +4,11 @@ import { ChoiceField, CountryField, DateField, Section, TextField } from '@/shar
 
 import { strings } from '../strings';
 import { TYPE_LABELS } from '../utils/labels';
-import { useDocumentField, useDocumentText } from './useDocumentField';
+import { useDocumentField } from './useDocumentField';
 
 export function DocumentSection(): ReactNode {
   const type = useDocumentField('type');
-  const number = useDocumentText('number');
+  const number = useDocumentField('number');
   const issuingCountry = useDocumentField('issuingCountry');
   const expiryDate = useDocumentField('expiryDate');
   const issueDate = useDocumentField('issueDate');

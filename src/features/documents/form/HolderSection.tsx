@@ -8,13 +8,13 @@ import { useToday } from '@/shared/hooks';
 import { strings } from '../strings';
 import { SEX_LABELS } from '../utils/labels';
 import type { DocumentFormValues } from './formValues';
-import { useDocumentField, useDocumentText } from './useDocumentField';
+import { useDocumentField } from './useDocumentField';
 
 export function HolderSection(): ReactNode {
   const today = useToday();
   const profile = useController<DocumentFormValues, 'profileId'>({ name: 'profileId' }).field;
-  const surname = useDocumentText('surname');
-  const givenNames = useDocumentText('givenNames');
+  const surname = useDocumentField('surname');
+  const givenNames = useDocumentField('givenNames');
   const nationality = useDocumentField('nationality');
   const birthDate = useDocumentField('birthDate');
   const sex = useDocumentField('sex');

@@ -7,12 +7,12 @@ import { strings } from '../strings';
 import { ENTRIES_LABELS } from '../utils/labels';
 import { looksLikeSchengenVisa } from '../utils/visas';
 import type { DocumentFormValues } from './formValues';
-import { useDocumentField, useDocumentText } from './useDocumentField';
+import { useDocumentField } from './useDocumentField';
 
 export function VisaSection(): ReactNode {
   const { control } = useFormContext<DocumentFormValues>();
   const [type, issuingCountry] = useWatch({ control, name: ['type', 'issuingCountry'] });
-  const category = useDocumentText('visaCategory');
+  const category = useDocumentField('visaCategory');
   const entries = useDocumentField('entries');
   const isSchengen = useDocumentField('isSchengen');
   if (type !== 'visa') return null;

@@ -1,4 +1,4 @@
-import { type RefCallBack, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { type FieldProps, TextButton } from '@/shared/components';
 
@@ -53,12 +53,4 @@ export function useDocumentField<Name extends DocumentField>(
       clearMark(name);
     },
   };
-}
-
-/** The same for a text field, which also takes the focus when it is what stops a save. */
-export function useDocumentText<Name extends DocumentField>(
-  name: Name,
-): BoundField<DocumentFields[Name]> & { ref: RefCallBack } {
-  const { ref } = useController<DocumentFields>({ name }).field;
-  return { ...useDocumentField(name), ref };
 }

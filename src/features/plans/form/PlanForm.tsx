@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { SaveFooter } from '@/features/documents';
 import { useWrite } from '@/lib/queries';
 import type { Services } from '@/lib/services';
-import { Screen, Section, TextField } from '@/shared/components';
+import { SaveFooter, Screen, Section, TextField } from '@/shared/components';
 import { useLeaveGuard } from '@/shared/hooks';
 
 import { AttachmentsSection } from '../components/AttachmentsSection';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 
 import type { TravelDocument } from '@/features/documents';
 import { ProfileField, useProfiles } from '@/features/profiles';
@@ -24,8 +24,6 @@ export function SubjectFields({ savedKind }: { savedKind: PlanKind | null }): Re
   const documentId = usePlanField('documentId');
   const profileId = usePlanField('profileId');
   const title = usePlanField('title');
-  // With it, a missing title takes the focus and so scrolls into view.
-  const { ref: titleRef } = useController<PlanInput>({ name: 'title' }).field;
   const hasProfiles = useProfiles().length > 1;
   const mayBeStandalone = useHasRoomForStandalone() || savedKind === 'standalone';
 
@@ -61,7 +59,6 @@ export function SubjectFields({ savedKind }: { savedKind: PlanKind | null }): Re
       <TextField
         label={strings.fields.title}
         placeholder={kind.value === 'standalone' ? strings.titleExample : undefined}
-        ref={titleRef}
         {...title}
       />
     </>

@@ -3,23 +3,14 @@ import type { ReactNode } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import { useWrite } from '@/lib/queries';
-import { Button, ChoiceField, confirm, Sheet, TextField } from '@/shared/components';
+import { Button, ChoiceField, confirmDiscard, Sheet, TextField } from '@/shared/components';
 import { describeError } from '@/shared/errors';
 import { useFormField } from '@/shared/hooks';
-import { strings as sharedStrings } from '@/shared/strings';
 
 import { profileInputSchema } from '../schema';
 import { addProfile, editProfile } from '../services/profileStorage';
 import { strings } from '../strings';
 import type { Profile, ProfileInput } from '../types';
-
-const DISCARD_QUESTION = {
-  title: sharedStrings.discardTitle,
-  message: sharedStrings.discardMessage,
-  confirmLabel: sharedStrings.discard,
-  cancelLabel: sharedStrings.keepEditing,
-  isDestructive: true,
-};
 
 function ProfileFields({ control }: { control: Control<ProfileInput> }): ReactNode {
   const name = useFormField(control, 'name');
@@ -54,7 +45,7 @@ export function ProfileSheet({ profile, onClose, children }: ProfileSheetProps):
   );
 
   async function askAndClose(): Promise<void> {
-    if (!isDirty || (await confirm(DISCARD_QUESTION))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, type Tone, useColors } from '../../theme';
 import { Text } from '../basics/Text';
+import { RevealContext } from '../layout/useReveal';
 
 export interface FieldProps {
   label: string;
@@ -42,8 +43,14 @@ export function Field({ children, ...field }: FieldProps & { children: ReactNode
   const note = error ?? caution?.text ?? hint;
   useAnnouncement(error && `${label}: ${error}`);
 
+  const view = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  useEffect(() => {
+    if (error && view.current) reveal?.(view.current);
+  }, [error, reveal]);
+
   return (
-    <View style={styles.field}>
+    <View ref={view} style={styles.field}>
       <Text variant="label" tone={tone ?? 'textSecondary'}>
         {label}
       </Text>

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Text } from '@/shared/components';
-import { useAnnouncement } from '@/shared/hooks';
-import { space } from '@/shared/theme';
-
-import { strings } from '../strings';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { strings } from '../../strings';
+import { space } from '../../theme';
+import { Button } from '../basics/Button';
+import { Text } from '../basics/Text';
 
 interface SaveFooterProps {
   /** The label of each field that can be wrong. */

@@ -6,6 +6,7 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { goBack } from '../../navigation';
 import { size, space, themedStyles } from '../../theme';
 import { Header } from './Header';
+import { RevealContext, useReveal } from './useReveal';
 
 interface ScreenProps {
   title: string;
@@ -29,17 +30,22 @@ export function Screen({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { reveal, contentRef, scrollProps } = useReveal();
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <Header title={title} onBack={onBack} action={action} />
       <KeyboardAwareScrollView
+        {...scrollProps}
         bottomOffset={footerHeight + space.xl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrolled}
       >
-        <View style={[styles.column, styles.content, !footer && { marginBottom: bottom }]}>
-          {children}
+        <View
+          ref={contentRef}
+          style={[styles.column, styles.content, !footer && { marginBottom: bottom }]}
+        >
+          <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </KeyboardAwareScrollView>
       {Boolean(footer) && (

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { strings } from '../../strings';
+
 interface Question {
   title: string;
   message: string;
@@ -24,5 +26,15 @@ export function confirm(question: Question): Promise<boolean> {
       resolve(isConfirmed);
     }
     useQuestion.setState({ question: { ...question, answer } });
+  });
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: strings.discardTitle,
+    message: strings.discardMessage,
+    confirmLabel: strings.discard,
+    cancelLabel: strings.keepEditing,
+    isDestructive: true,
   });
 }
