@@ -9,7 +9,7 @@ export const strings = {
   version: (version: string): string => `Version ${version}`,
 
   privacyTitle: 'What stays on this phone',
-  privacyIntro: 'Stampfold has no account, no adverts and no tracking.',
+  privacyIntro: 'Stampfold has no account and no adverts.',
   staysLabel: 'Stays here',
   stays: {
     records: {
@@ -43,6 +43,12 @@ export const strings = {
       title: 'Backups and exports',
       subtitle: 'They go where you send them. A backup is encrypted, and a CSV file is not.',
     },
+  },
+  scannerLabel: 'Sent by the scanner',
+  scanner: {
+    title: 'Usage figures, to Google',
+    subtitle:
+      'Google’s ML Kit reads text on this phone. It sends Google the phone’s model, the app’s version, timings and an ID for this install. Never a photo or what it says.',
   },
   lockNote: 'The app lock guards the screen. Your phone’s passcode guards the key.',
 };

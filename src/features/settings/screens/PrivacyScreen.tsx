@@ -20,6 +20,9 @@ export function PrivacyScreen(): ReactNode {
         <Row icon={icons.clock} {...strings.leaves.companions} />
         <Row icon={icons.share} {...strings.leaves.exports} />
       </Section>
+      <Section label={strings.scannerLabel}>
+        <Row icon={icons.info} {...strings.scanner} />
+      </Section>
     </Screen>
   );
 }
