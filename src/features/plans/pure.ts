@@ -1,9 +1,3 @@
-export {
-  addPlan,
-  listFullPlans,
-  listPlans,
-  planTable,
-  setPlanStatus,
-} from './services/planStorage';
+export { addPlan, listPlans, planTable, setPlanStatus } from './services/planStorage';
 export type { FullPlan, Plan, PlanInput } from './types';
 export { blankPlan, findOpenRenewal, renewalDraft } from './utils/drafts';

@@ -1,4 +1,4 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 
 import { NotFound } from '@/shared/components';
@@ -15,9 +15,7 @@ interface RouteDocumentProps {
 export function RouteDocument({ children }: RouteDocumentProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const document = useDocument(id);
-  const isFocused = useIsFocused();
 
   if (document) return <Fragment key={id}>{children(document)}</Fragment>;
-  // The screen of a document that was just deleted slides away blank.
-  return isFocused && <NotFound title={strings.notFoundTitle} message={strings.gone} />;
+  return <NotFound title={strings.notFoundTitle} message={strings.gone} />;
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 
 import { Loaded, NotFound, Screen } from '@/shared/components';
@@ -11,7 +11,6 @@ import type { FullPlan } from '../types';
 export function RoutePlan({ children }: { children(plan: FullPlan): ReactNode }): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePlans();
-  const isFocused = useIsFocused();
 
   if (!query.data) {
     return (
@@ -22,6 +21,5 @@ export function RoutePlan({ children }: { children(plan: FullPlan): ReactNode })
   }
   const plan = query.data.find((candidate) => candidate.id === id);
   if (plan) return <Fragment key={id}>{children(plan)}</Fragment>;
-  // The screen of a plan that was just deleted slides away blank.
-  return isFocused && <NotFound title={strings.notFoundTitle} message={strings.gone} />;
+  return <NotFound title={strings.notFoundTitle} message={strings.gone} />;
 }

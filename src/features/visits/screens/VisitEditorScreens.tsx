@@ -1,4 +1,4 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { NotFound } from '@/shared/components';
@@ -14,15 +14,13 @@ export function NewVisitScreen(): ReactNode {
 
 export function EditVisitScreen(): ReactNode {
   const { id: visitId } = useLocalSearchParams<{ id: string }>();
-  const isFocused = useIsFocused();
   return (
     <ScreenWithLog>
       {(log) => {
         const visit = log.visits.find(({ id }) => id === visitId);
         const visa = log.documents.find(({ id }) => id === visit?.documentId);
         if (visit && visa) return <VisitForm key={visit.id} visa={visa} visit={visit} log={log} />;
-        // The screen of a visit that was just deleted slides away blank.
-        return isFocused && <NotFound title={strings.visitGoneTitle} message={strings.visitGone} />;
+        return <NotFound title={strings.visitGoneTitle} message={strings.visitGone} />;
       }}
     </ScreenWithLog>
   );

@@ -14,7 +14,7 @@ export function spanOf(visit: VisitDates, today: IsoDate): DaySpan {
 }
 
 /** The same days in order, each once. The functions below take spans in this form. */
-export function mergeSpans(spans: DaySpan[]): DaySpan[] {
+function mergeSpans(spans: DaySpan[]): DaySpan[] {
   const merged: DaySpan[] = [];
   for (const { first, last } of [...spans].sort((a, b) => a.first - b.first)) {
     const previous = merged.at(-1);

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { useIsMutating } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { icons } from '../../icons';
@@ -10,6 +11,11 @@ import { Screen } from './Screen';
 
 /** The screen for a link that leads nowhere. */
 export function NotFound({ title, message }: { title: string; message: string }): ReactNode {
+  const isFocused = useIsFocused();
+  const isWriting = useIsMutating() > 0;
+  // The screen of something that was just deleted slides away blank.
+  if (isWriting || !isFocused) return null;
+
   return (
     <Screen title="">
       <EmptyState

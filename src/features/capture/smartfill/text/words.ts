@@ -8,7 +8,7 @@ export function foldInPlace(text: string): string {
 }
 
 /** "republique francaise" for "RÉPUBLIQUE  FRANÇAISE." */
-export function plainWords(text: string): string {
+function plainWords(text: string): string {
   return (foldText(text).match(/\p{L}+/gu) ?? []).join(' ');
 }
 
