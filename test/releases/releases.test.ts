@@ -1,0 +1,42 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { openCard } from '@/features/verified-cards/services/cardStorage';
+import { openStorage } from '@/lib/openStorage';
+import { createTestServices } from '@test/services';
+import { contentsOf, restore } from '@test/wallets';
+
+const VERSIONS = readdirSync(__dirname).filter((name) => /^\d/.test(name));
+
+describe.each(VERSIONS)('what release %s stored', (version) => {
+  const read = (...names) => readFileSync(path.join(__dirname, version, ...names));
+  const keys = JSON.parse(read('keys.json'));
+  const contents = JSON.parse(read('contents.json'));
+
+  async function openKeptWallet() {
+    const services = await createTestServices();
+    await services.secrets.set('walletKey', keys.walletKey);
+    await services.disk.load(read('wallet.db'));
+    for (const [name] of contents.files)
+      await services.disk.folder.write(name, read('sealed', name));
+    return { ...services, ...(await openStorage(services.disk, services)) };
+  }
+
+  it('opens with every record and sealed file', async () => {
+    expect(await contentsOf(await openKeptWallet())).toMatchObject(contents);
+  });
+
+  it('still has a verified card that holds', async () => {
+    const [{ documentId }] = contents.verifiedCards;
+
+    expect(await openCard(await openKeptWallet(), documentId)).toMatchObject({ voidReason: null });
+  });
+
+  it('comes back whole from its backup', async () => {
+    const services = await createTestServices({ pro: true });
+
+    await restore(services, { bytes: read('backup.stampfold'), key: keys.recoveryKey });
+
+    expect(await contentsOf(services)).toMatchObject(contents);
+  });
+});
