@@ -1,21 +1,23 @@
-import { COST, likeliestCharacter, swapCosts } from './lookAlikes';
-import { costOverFrames, remembered } from './ranking';
+import { ASCII, COST, likeliestCharacter, swapCosts } from './lookAlikes';
+import { costOverFrames } from './ranking';
 
 /** No line of a zone comes near this length, even with noise around it. */
 export const MAX_LINE_LENGTH = 80;
 
-const DROPPED_CHARACTER = 4.5;
+const DROPPED_CHARACTER = 5.5;
 const EXTRA_CHARACTER = 6;
-const EXTRA_LOWER_CASE = 3.5;
+const EXTRA_LOWER_CASE = 4;
 const EXTRA_SPECK = 2;
 // An OCR often reads one character as two that look alike: G6, 5S, and above all <K.
-const ECHO = 1;
-const FILLER_ECHOES: Record<string, number> = { K: 1.8, X: 1.8, '<': COST.close };
+const ECHO = 1.5;
+const FILLER_ECHO = 1.5;
+// In a text of the right length an insertion needs a drop, so swaps up to this cost are unbeatable.
+const CHEAPEST_SHIFT = FILLER_ECHO + DROPPED_CHARACTER;
 // How far insertions and drops may move a character from its place in a line.
-const MAX_SHIFT = 6;
+const MAX_SHIFT = 5;
 const OUT_OF_REACH = Infinity;
 // Past this cost a frame is garbled, and says nothing for one candidate over another.
-const GARBLED = 16;
+const GARBLED = 30;
 
 // Reused by every call, since one reading aligns hundreds of short texts.
 const STRIDE = MAX_LINE_LENGTH + 2;
@@ -28,28 +30,36 @@ function strayCost(character: string): number {
   return /[a-z]/.test(character) ? EXTRA_LOWER_CASE : EXTRA_SPECK;
 }
 
-/** By character code, the cost of an extra character beside `neighbour`. */
-const extraCostsBeside = remembered((neighbour) =>
-  swapCosts(neighbour).map((swapCost, code) => {
-    const character = String.fromCharCode(code);
-    if (neighbour === '<' && character in FILLER_ECHOES) return FILLER_ECHOES[character];
-    const echoCost = character === neighbour ? Infinity : Math.max(COST.close, ECHO + swapCost);
-    return Math.min(strayCost(character), echoCost);
-  }),
-);
+const STRAY_COSTS = Float64Array.from(ASCII, strayCost);
+
+/** The cost of an extra character beside `neighbour`. */
+function extraCostBeside(neighbour: string, character: string): number {
+  if (neighbour === '<' && character === '<') return COST.close;
+  if (neighbour === '<' && (character === 'K' || character === 'X')) return FILLER_ECHO;
+  const code = character.charCodeAt(0);
+  if (character === neighbour || neighbour > 'Z') return STRAY_COSTS[code];
+  return Math.min(STRAY_COSTS[code], Math.max(COST.close, ECHO + swapCosts(neighbour)[code]));
+}
 
 function fillExtraCosts(seen: string): void {
-  const besideFiller = extraCostsBeside('<');
-  let before = extraCostsBeside(' ');
-  let here = extraCostsBeside(seen[0] ?? ' ');
   for (let index = 0; index < seen.length; index += 1) {
-    const code = seen.charCodeAt(index);
-    const after = extraCostsBeside(seen[index + 1] ?? ' ');
-    extraCosts[index] = Math.min(before[code], after[code]);
-    extraCostsAfterFiller[index] = Math.min(extraCosts[index], besideFiller[code]);
-    before = here;
-    here = after;
+    const character = seen[index];
+    const before = index > 0 ? seen[index - 1] : ' ';
+    const after = index + 1 < seen.length ? seen[index + 1] : ' ';
+    const cost = Math.min(extraCostBeside(before, character), extraCostBeside(after, character));
+    extraCosts[index] = cost;
+    extraCostsAfterFiller[index] = Math.min(cost, extraCostBeside('<', character));
   }
+}
+
+/** The cost of reading `seen` as the pattern by swaps alone. */
+export function swapsCost(pattern: string, seen: string): number {
+  if (pattern.length !== seen.length) return Infinity;
+  let cost = 0;
+  for (let index = 0; index < pattern.length; index += 1) {
+    cost += swapCosts(pattern[index])[seen.charCodeAt(index)];
+  }
+  return cost;
 }
 
 function extraCostsAfter(symbol: string): Float64Array {
@@ -86,7 +96,8 @@ function fillTable(pattern: string, seen: string, maxShift: number = MAX_LINE_LE
 
 /** The cost of the swaps, drops and insertions that turn `pattern` into all of `seen`. */
 export function misreadCost(pattern: string, seen: string): number {
-  if (pattern === seen) return 0;
+  const bySwaps = swapsCost(pattern, seen);
+  if (bySwaps <= CHEAPEST_SHIFT) return bySwaps;
   fillTable(pattern, seen);
   return table[pattern.length * STRIDE + seen.length];
 }
@@ -117,8 +128,9 @@ export function matchStart(
 
 /** For each position of the pattern, the index of its character in `seen`, or -1 if it was dropped. */
 export function align(pattern: string, seen: string): number[] {
-  fillTable(pattern, seen);
   const indexes: number[] = new Array(pattern.length).fill(-1);
+  if (swapsCost(pattern, seen) <= CHEAPEST_SHIFT) return indexes.map((_, index) => index);
+  fillTable(pattern, seen);
   let row = pattern.length;
   let column = seen.length;
   while (row > 0 && column > 0) {
@@ -139,6 +151,7 @@ export function align(pattern: string, seen: string): number[] {
 
 /** `seen` in the pattern's length, with look-alikes fixed by what each position may hold. */
 export function fitToPattern(pattern: string, seen: string): string {
+  if (swapsCost(pattern, seen) === 0) return seen;
   return align(pattern, seen)
     .map((index, position) => likeliestCharacter(pattern[position], index < 0 ? '<' : seen[index]))
     .join('');

@@ -1,5 +1,5 @@
-import { align, fitToPattern, matchStart } from './align';
-import { ZONE_WIDTHS } from './cleanLine';
+import { align, fitToPattern, matchStart, swapsCost } from './align';
+import { ZONE_CHARACTERS, ZONE_WIDTHS } from './cleanLine';
 import type { FoundLines } from './findLines';
 import {
   COUNTRY,
@@ -9,13 +9,13 @@ import {
   patternOf,
   PATTERNS,
 } from './layouts';
-import { likeliestCharacter } from './lookAlikes';
+import { COST, likeliestCharacter } from './lookAlikes';
 import { rank, sum } from './ranking';
 import { COUNTRY_CODES } from './readCodes';
 import type { Sightings } from './types';
 
 const NO_KNOWN_COUNTRY = 7;
-const ZONE_CHARACTERS = /^[A-Z0-9<]+$/;
+const COUNTRY_SHIFTS = [-2, -1, 0, 1, 2];
 
 export type ZoneSightings = Record<FixedPart | OpenPart, Sightings>;
 
@@ -23,10 +23,14 @@ export type ZoneSightings = Record<FixedPart | OpenPart, Sightings>;
 function withCountry(pattern: string, texts: string[]): string {
   const place = pattern.indexOf(COUNTRY);
   if (place < 0) return pattern;
-  const starts = [-2, -1, 0, 1, 2].map((shift) => place + shift);
-  const windows = new Set(
-    texts.flatMap((text) => starts.map((start) => text.slice(start, start + 3))),
-  );
+  const windowsAt = (shift: number): string[] =>
+    texts.map((text) => text.slice(place + shift, place + shift + COUNTRY.length));
+  const [first, ...others] = windowsAt(0);
+  if (COUNTRY_CODES.has(first) && others.every((code) => code === first)) {
+    return pattern.replace(COUNTRY, first);
+  }
+
+  const windows = new Set(COUNTRY_SHIFTS.flatMap(windowsAt));
   const anchored = [...windows]
     .map((window) => fitToPattern(COUNTRY, window))
     .filter((code) => COUNTRY_CODES.has(code))
@@ -38,7 +42,10 @@ function withCountry(pattern: string, texts: string[]): string {
 
 /** The text of each fixed part, then the rest. An extra character between two parts goes to both. */
 function cutLine(line: LineLayout, pattern: string, text: string): string[] {
-  const { end } = matchStart(pattern, text);
+  const isInPlace = swapsCost(pattern, text.slice(0, pattern.length)) < COST.close;
+  if (isInPlace || isWellFormed(text, pattern)) return cutByPosition(line, text);
+  const strandsCheckDigit = (end: number): boolean => /^<\d</.test(text.slice(end - 1));
+  const { end } = matchStart(pattern, text, (one) => (strandsCheckDigit(one) ? COST.loose : 0));
   const indexes = align(pattern, text.slice(0, end));
   let position = 0;
   const fixed = line.fixed.map((part) => {
@@ -66,7 +73,7 @@ function isWellFormed(text: string, pattern: string): boolean {
 }
 
 /** Aligns each frame's lines with the layout, and gathers what the frames show of each part. */
-export function cutIntoParts({ layout, texts }: FoundLines): ZoneSightings {
+export function cutIntoParts({ layout, texts, isSpeckled }: FoundLines): ZoneSightings {
   const lines = layout.map((line, index) => {
     const seen = texts[index];
     const pattern = withCountry(patternOf(line), seen);
@@ -77,20 +84,21 @@ export function cutIntoParts({ layout, texts }: FoundLines): ZoneSightings {
       isAgreed: new Set(seen).size === 1 && isWellFormed(seen[0], pattern),
     };
   });
-  const isClean = lines.every(({ isAgreed }) => isAgreed);
-
-  const hasNoForeignCharacter = texts.flat().every((text) => ZONE_CHARACTERS.test(text));
+  const isSharp = !isSpeckled && texts.flat().every((text) => ZONE_CHARACTERS.test(text));
+  const isClean = isSharp && lines.every(({ isAgreed }) => isAgreed);
 
   const entries = lines.flatMap(({ line, seen, pattern, isAgreed }) => {
     // A miscounted filler in another line casts no doubt on a name that has all of its own.
-    const isNameClean = isAgreed && hasNoForeignCharacter && /[A-Z]{2}<<[A-Z]/.test(seen[0]);
-    const cuts = seen.map((text) =>
-      isWellFormed(text, pattern) ? cutByPosition(line, text) : cutLine(line, pattern, text),
-    );
+    const isNameClean = isAgreed && isSharp && /[A-Z]{2}<<[A-Z]/.test(seen[0]);
+    const cuts = seen.map((text) => cutLine(line, pattern, text));
     return [...line.fixed, line.rest].map((part, place) => [
       part,
-      { seen: cuts.map((cut) => cut[place]), isClean: isClean || (part === 'name' && isNameClean) },
+      {
+        seen: cuts.map((cut) => cut[place]),
+        isSharp,
+        isClean: isClean || (part === 'name' && isNameClean),
+      },
     ]);
   });
-  return { optional: { seen: [''], isClean: true }, ...Object.fromEntries(entries) };
+  return { optional: { seen: [''], isSharp, isClean: true }, ...Object.fromEntries(entries) };
 }

@@ -1,6 +1,7 @@
 import { matchStart } from './align';
+import { hasSpecks } from './cleanLine';
 import { DATES_LINE, type LineLayout, patternOf, THREE_LINES, TWO_LINES } from './layouts';
-import { type Candidate, candidatesIn, widthGap } from './lineCandidates';
+import { type Candidate, widthGap } from './lineCandidates';
 import { rank, type Ranked, sum } from './ranking';
 
 const OPENING_LENGTH = 12;
@@ -8,7 +9,7 @@ const MAX_WIDTH_GAP = 4;
 const MAX_ROWS_AWAY = 3;
 const MIN_DATE_DIGITS = 8;
 const MAX_DATES_LINE_COST = 36;
-const MAX_COST_BEHIND_CLEAREST = 12;
+const MAX_COST_BEHIND_CLEAREST = 18;
 const MAX_OTHER_LINE_COST = 22;
 const COST_PER_JOIN = 2;
 const COST_PER_MISSING_CHARACTER = 0.4;
@@ -23,6 +24,8 @@ export interface FoundLines {
   layout: LineLayout[];
   /** For each line of the layout, its cleaned text in each frame that shows it. */
   texts: string[][];
+  /** The OCR saw stray marks in or beside the zone. */
+  isSpeckled: boolean;
   /** The rows of each frame that are no part of the zone. */
   printed: string[][];
 }
@@ -86,18 +89,15 @@ function linesAround(dates: Match, candidates: Candidate[], layout: LineLayout[]
   });
 }
 
-/** One line's text in each frame, leaving out those that fit far worse than the clearest. */
-function legibleTexts(matches: Match[]): string[] {
-  const found = matches.filter((match) => match !== undefined);
-  const clearest = Math.min(...found.map(({ cost }) => cost));
-  return found
-    .filter(({ cost }) => cost <= clearest + MAX_COST_BEHIND_CLEAREST)
-    .map(({ value }) => value.text);
+/** One line in each frame, leaving out those that fit far worse than the clearest. */
+function legible(matches: Match[]): (Candidate | undefined)[] {
+  const limit =
+    Math.min(...matches.map((match) => match?.cost ?? Infinity)) + MAX_COST_BEHIND_CLEAREST;
+  return matches.map((match) => (match && match.cost <= limit ? match.value : undefined));
 }
 
 /** Picks the zone's lines out of each frame's text. Null if no frame has a dates line. */
-export function findLines(frames: string[][]): FoundLines | null {
-  const candidates = frames.map(candidatesIn);
+export function findLines(frames: string[][], candidates: Candidate[][]): FoundLines | null {
   const costOf = (line: Match): number => line?.cost ?? MAX_DATES_LINE_COST;
   const options = [TWO_LINES, THREE_LINES].map((layout) => ({
     layout,
@@ -107,10 +107,13 @@ export function findLines(frames: string[][]): FoundLines | null {
   if (!datesLines.some(Boolean)) return null;
 
   const found = datesLines.map((dates, frame) => linesAround(dates, candidates[frame], layout));
-  const texts = layout.map((_, index) => legibleTexts(found.map((lines) => lines[index])));
-  const printed = frames.map((rows, frame) => {
-    const taken = found[frame].flatMap((line) => line?.value.rows ?? []);
-    return rows.filter((_, row) => !taken.includes(row));
-  });
-  return { layout, texts, printed };
+  const lines = layout.map((_, index) => legible(found.map((inFrame) => inFrame[index])));
+  const texts = lines.map((line) => line.flatMap((inFrame) => inFrame?.text ?? []));
+  const zoneRows = frames.map((_, frame) => lines.flatMap((line) => line[frame]?.rows ?? []));
+  return {
+    layout,
+    texts,
+    isSpeckled: frames.some((rows, frame) => zoneRows[frame].some((row) => hasSpecks(rows[row]))),
+    printed: frames.map((rows, frame) => rows.filter((_, row) => !zoneRows[frame].includes(row))),
+  };
 }

@@ -4,7 +4,15 @@ import { rank, type Ranked, remembered } from './ranking';
  * What it costs to believe that the OCR made a given mistake. Every step of the reader counts in
  * this unit: roughly the negative logarithm of the mistake's chance, so costs add up.
  */
-export const COST = { twin: 0.7, lowerCase: 0.7, close: 2.5, loose: 4, smudge: 4.5, unrelated: 7 };
+export const COST = {
+  twin: 0.7,
+  lowerCase: 0.7,
+  often: 1.6,
+  close: 2.5,
+  loose: 4,
+  smudge: 4.5,
+  unrelated: 7,
+};
 
 const DIGITS = '0123456789';
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -21,85 +29,111 @@ const PATTERN_SYMBOLS: Record<string, string> = {
   t: 'PVIACR',
 };
 
-const LIKENESSES = ['twin', 'close', 'loose'] as const;
-
-/** What an OCR takes each printed character for. */
-const MISREADINGS: Record<string, { twin?: string; close?: string; loose?: string }> = {
-  '<': { close: 'KLSCXcesxk', loose: 'ER56&(' },
-  0: { twin: 'O', close: 'DQ@', loose: 'CU689' },
-  1: { twin: 'l', close: '|]![', loose: 'TL47' },
-  2: { close: 'Z', loose: '7?' },
-  3: { loose: '58S' },
-  4: { loose: 'A6SLahs' },
-  5: { close: 'S$', loose: '36' },
-  6: { loose: 'G5EOB48be' },
-  7: { close: 'T/', loose: '1Z2' },
-  8: { close: 'B', loose: '3S06' },
-  9: { close: 'O', loose: 'gS50I' },
-  A: { loose: '4R' },
-  B: { close: '8', loose: '3ESR' },
-  C: { close: 'e', loose: 'GO(' },
-  D: { close: 'O0' },
-  E: { loose: 'FC' },
-  F: { loose: 'EP' },
-  G: { close: '6', loose: 'C0' },
-  H: { loose: 'MNW4' },
-  I: { twin: '1', close: 'TLl|]![', loose: 'E' },
-  J: { close: '5)', loose: 'I1US49/' },
-  K: { loose: 'XR' },
-  L: { close: '1', loose: 'IE' },
-  M: { close: 'N', loose: 'HWR' },
-  N: { loose: 'MH' },
-  O: { twin: '0', close: 'QD@', loose: 'CU' },
-  P: { loose: 'FR' },
-  Q: { twin: '@', close: 'O0', loose: 'a' },
-  R: { loose: 'PABK' },
-  S: { twin: '$', close: '5', loose: '839' },
-  T: { close: '7', loose: 'I1' },
-  U: { loose: 'VJ0' },
-  V: { close: 'Y', loose: 'WU' },
-  W: { loose: 'HMNV' },
-  X: { loose: 'K' },
-  Y: { loose: 'V' },
-  Z: { close: '2', loose: '7' },
-};
-
-const ASCII = Array.from({ length: 128 }, (_, code) => String.fromCharCode(code));
-
-function costOfSeeing(printed: string, seen: string): number {
-  if (printed === seen) return 0;
-  const likeness = LIKENESSES.find((one) => MISREADINGS[printed]?.[one]?.includes(seen));
-  if (likeness) return COST[likeness];
-  if (ALPHABET.includes(seen)) return COST.unrelated;
-  if (seen === seen.toUpperCase()) return COST.smudge;
-  return Math.min(COST.smudge, COST.lowerCase + costOfSeeing(printed, seen.toUpperCase()));
-}
-
 // Unknown dates are written as fillers, but rarely: a run of padding must not pass for a date.
 const FILLER_FOR_DIGIT = 2;
 
-/** What the position may hold, likeliest first, down to loose look-alikes of `seen`. */
-function explain(symbol: string, seen: string): Ranked<string>[] {
-  const fillerCost = 'dm'.includes(symbol) ? FILLER_FOR_DIGIT : 0;
-  return rank(
-    [...(PATTERN_SYMBOLS[symbol] ?? symbol)],
-    (printed) => costOfSeeing(printed, seen) + (printed === '<' ? fillerCost : 0),
-  ).filter(({ cost }, place) => place === 0 || cost <= COST.loose);
-}
+const LIKENESSES = ['twin', 'often', 'close', 'loose'] as const;
+type Likeness = (typeof LIKENESSES)[number];
 
-const explanations = remembered((symbol) => ASCII.map((seen) => explain(symbol, seen)));
+/** What an OCR takes each printed character for. */
+const MISREADINGS: Record<string, Partial<Record<Likeness, string>>> = {
+  '<': { often: 'Cce', close: 'KSsxk', loose: 'LXER56&(' },
+  0: { twin: 'O', close: 'DQ@', loose: 'CU689' },
+  1: { twin: 'l', close: 'I|]![', loose: 'TL47' },
+  2: { close: 'Z', loose: '7?' },
+  3: { loose: '58S' },
+  4: { close: '6', loose: 'AGSLahs' },
+  5: { often: 'S', close: '$', loose: '36' },
+  6: { loose: 'G5EOB48be' },
+  7: { close: 'T/', loose: '1Z2' },
+  8: { often: 'B', loose: '3S06' },
+  9: { close: 'O', loose: 'gS50IQ' },
+  A: { loose: '4R' },
+  B: { close: '8', loose: '3EGSR' },
+  C: { close: 'e', loose: 'EGO(' },
+  D: { close: 'O0', loose: 'PB' },
+  E: { loose: 'FC' },
+  F: { loose: 'EP56' },
+  G: { often: '6', loose: 'C0' },
+  H: { loose: 'MNW4' },
+  I: { twin: '1', close: 'TLl|]![', loose: 'E' },
+  J: { close: '45S$)', loose: 'I1U39/' },
+  K: { loose: 'XR' },
+  L: { often: '1', loose: 'IE' },
+  M: { close: 'N', loose: 'HWR' },
+  N: { loose: 'MHW' },
+  O: { twin: '0', close: 'QD@', loose: 'CU' },
+  P: { loose: 'FR' },
+  Q: { twin: '@', close: 'O09Ga' },
+  R: { loose: 'PABK' },
+  S: { twin: '$', close: '5', loose: '839' },
+  T: { close: '71', loose: 'I' },
+  U: { loose: 'VJ0' },
+  V: { close: 'YW', loose: 'U' },
+  W: { loose: 'HMNUV4' },
+  X: { close: 'K', loose: 'Y' },
+  Y: { close: 'v', loose: 'V' },
+  Z: { often: '2', close: '7', loose: '1' },
+};
 
-/** By character code, the cost of seeing each ASCII character where a pattern has `symbol`. */
-export const swapCosts = remembered((symbol) =>
-  Float64Array.from(explanations(symbol), ([best]) => best.cost),
+export const ASCII = Array.from({ length: 128 }, (_, code) => String.fromCharCode(code));
+
+const UNLISTED_COSTS = ASCII.map((seen) =>
+  ALPHABET.includes(seen) ? COST.unrelated : COST.smudge,
 );
 
-/** The characters that the position may hold and that could be taken for `seen`. */
-export function readingsOf(symbol: string, seen: string): string[] {
-  return explanations(symbol)[seen.charCodeAt(0)].map(({ value }) => value);
+function costsOfSeeing(printed: string): Float64Array {
+  const costs = new Float64Array(UNLISTED_COSTS);
+  costs[printed.charCodeAt(0)] = 0;
+  for (const likeness of LIKENESSES) {
+    for (const seen of MISREADINGS[printed]?.[likeness] ?? '') {
+      costs[seen.charCodeAt(0)] = COST[likeness];
+    }
+  }
+  for (const capital of LETTERS) {
+    const small = capital.toLowerCase().charCodeAt(0);
+    costs[small] = Math.min(costs[small], COST.lowerCase + costs[capital.charCodeAt(0)]);
+  }
+  return costs;
+}
+
+function costAt(symbol: string, printed: string, seenCode: number): number {
+  const isFillerForDigit = printed === '<' && (symbol === 'd' || symbol === 'm');
+  return swapCosts(printed)[seenCode] + (isFillerForDigit ? FILLER_FOR_DIGIT : 0);
+}
+
+function costsOfSeeingAny(symbol: string): Float64Array {
+  const costs = new Float64Array(UNLISTED_COSTS);
+  for (const printed of PATTERN_SYMBOLS[symbol]) {
+    for (let code = 0; code < costs.length; code += 1) {
+      costs[code] = Math.min(costs[code], costAt(symbol, printed, code));
+    }
+  }
+  return costs;
+}
+
+const swapCostsByCode: (Float64Array | undefined)[] = ASCII.map(() => undefined);
+
+/** By character code, the cost of seeing each ASCII character where a pattern has `symbol`. */
+export function swapCosts(symbol: string): Float64Array {
+  return (swapCostsByCode[symbol.charCodeAt(0)] ??=
+    symbol in PATTERN_SYMBOLS ? costsOfSeeingAny(symbol) : costsOfSeeing(symbol));
+}
+
+const readingsAt = remembered((symbol) =>
+  remembered((seen): Ranked<string>[] =>
+    rank([...(PATTERN_SYMBOLS[symbol] ?? symbol)], (printed) =>
+      costAt(symbol, printed, seen.charCodeAt(0)),
+    ).filter(({ cost }, place) => place === 0 || cost <= COST.loose),
+  ),
+);
+
+/** The characters that the position may hold and that could be taken for `seen`, likeliest first. */
+export function readingsOf(symbol: string, seen: string): Ranked<string>[] {
+  return readingsAt(symbol)(seen);
 }
 
 /** What was most likely printed, given what the position may hold: 0 for an O in a date. */
 export function likeliestCharacter(symbol: string, seen: string): string {
-  return explanations(symbol)[seen.charCodeAt(0)][0].value;
+  return swapCosts(symbol)[seen.charCodeAt(0)] === 0 ? seen : readingsOf(symbol, seen)[0].value;
 }

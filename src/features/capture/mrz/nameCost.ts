@@ -4,35 +4,25 @@ import { matchStart } from './align';
 import type { PaddedName } from './padding';
 import type { PrintedWords } from './printedZone';
 import { costOverFrames, frameWeight, rank, remembered, sum, SURE_LEAD } from './ranking';
+import { spellingCost } from './spelling';
 
-const PRINTED_WORD = 2;
-const UNPRINTED_WORD = 2;
-const CONSONANT_PAIR = 1.2;
-const UNPRINTED_LETTER = 1.5;
-const MISPRINTED_LETTER = 4;
+const PRINTED_WORD = 1.3;
+const MISPRINTED_LETTER = 3.3;
 const TRANSLITERATION = 2;
-const ODD_SPELLING = 3;
 const NO_SEPARATOR = 6;
-const SHIFT = 3.5;
+const MISCOUNT = 3.5;
 // A frame that costs this much has half the say of a flawless one.
-const HALF_SAY = 15;
-
-/** No vowel at all, or a filler's look-alike wedged against consonants: KZOE, KEESC, IANKTESS. */
-const UNPRONOUNCEABLE =
-  /^[^AEIOUY]+$|^[KXL][^AEIOUYHLRW]|[^AEIOUYNR][CX]$|[^AEIOUYC][KX][^AEIOUYHLRS]/;
+const HALF_SAY = 25;
 
 export function wordsOf(name: string): string[] {
   return name.match(/[A-Z]+/g) ?? [];
 }
 
 /** The cost of believing that a frame shows `name` and then only padding. */
-export function costInFrame(
-  name: string,
-  { text, paddingCosts, hasRightLength }: PaddedName,
-): number {
-  // In a field of the right length, an insertion needs a drop to make up for it.
-  const shiftCost = hasRightLength ? SHIFT : 0;
-  return matchStart(name, text, (end) => paddingCosts[end] + (end === name.length ? 0 : shiftCost))
+export function costInFrame(name: string, { text, paddingCosts, surplus }: PaddedName): number {
+  // The field's length tells how many characters the OCR has added to the name.
+  const isMiscounted = (end: number): boolean => surplus !== null && end !== name.length + surplus;
+  return matchStart(name, text, (end) => paddingCosts[end] + (isMiscounted(end) ? MISCOUNT : 0))
     .cost;
 }
 
@@ -41,19 +31,19 @@ function withoutTransliteration(word: string): string {
   return word.replace(/([AOU])E|(A)A/g, '$1$2');
 }
 
-export function isPrinted(word: string, printed: PrintedWords): boolean {
-  return printed.has(word) || printed.has(withoutTransliteration(word));
+export function timesPrinted(word: string, printed: PrintedWords): number {
+  return printed.get(word) ?? printed.get(withoutTransliteration(word)) ?? 0;
 }
 
-/** Fillers are misread as consonants, so each consonant that follows another adds to the doubt. */
-function spellingCost(word: string): number {
-  const clusters = word.match(/[^AEIOUY](?=[^AEIOUY])/g)?.length ?? 0;
-  const oddCost = UNPRONOUNCEABLE.test(word) ? ODD_SPELLING : 0;
-  return UNPRINTED_WORD + word.length * UNPRINTED_LETTER + clusters * CONSONANT_PAIR + oddCost;
+export function isPrinted(word: string, printed: PrintedWords): boolean {
+  return timesPrinted(word, printed) > 0;
 }
 
 /** Least for a word that the print shows again and again, and more the further it is from any. */
 function wordCost(word: string, printed: PrintedWords): number {
+  const exactTimes = printed.get(word);
+  if (exactTimes) return PRINTED_WORD / exactTimes;
+
   const plain = withoutTransliteration(word);
   let cost = spellingCost(word);
   printed.forEach((times, other) => {

@@ -1,8 +1,12 @@
-import { swapCosts } from './lookAlikes';
+import { COST, swapCosts } from './lookAlikes';
 
+const MAX_SURPLUS = 2;
 const LETTER_IN_PADDING = 2.5;
+// Where some of the padding is misread, a look-alike before it is likelier to be padding too.
+const SHARE_IF_MISREAD = 0.7;
+const SHARE_IF_CLEAN = 1.3;
 // How many characters like a filler one letter outweighs, and how many more if it is a vowel.
-const LETTER_WEIGHT = 3;
+const LETTER_WEIGHT = 4.5;
 const VOWEL_WEIGHT = 6;
 // Once an OCR has lost its way in a run of fillers, it writes almost anything but these.
 const UNLIKE_A_FILLER = 'ABDFGHIJMNOPQRTUVWYZ01imnoruvw';
@@ -18,7 +22,8 @@ const PADDING_SIGNS = [
 /** One frame's name field, and where its padding may start. */
 export interface PaddedName {
   text: string;
-  hasRightLength: boolean;
+  /** How many characters the field has too many, if its length can be trusted. */
+  surplus: number | null;
   /** From here on the text is padding, unless it holds letters unlike a filler. */
   paddingStart: number;
   /** For each index, the cost of taking everything from there on as padding. */
@@ -45,15 +50,26 @@ function startOfNoisyPadding(text: string): number {
   return lettersEnd + Math.min(rest.length, ...starts);
 }
 
+/** An OCR that misreads fillers miscounts them too. */
+function surplusOf(text: string, length: number): number | null {
+  const surplus = text.length - length;
+  if (surplus === 0) return 0;
+  const hasCleanPadding = !/<<<[^<]|[a-z]|KK/.test(text);
+  return surplus > 0 && surplus <= MAX_SURPLUS && hasCleanPadding ? surplus : null;
+}
+
 /** In a flawless field only fillers are padding. */
 export function findPadding(text: string, length: number, isFlawless: boolean): PaddedName {
   const paddingStart = isFlawless ? text.search(/<*$/) : startOfNoisyPadding(text);
 
+  const share = /[^<]/.test(text.slice(paddingStart)) ? SHARE_IF_MISREAD : SHARE_IF_CLEAN;
   const paddingCosts: number[] = new Array(text.length + 1).fill(0);
   for (let index = text.length - 1; index >= 0; index -= 1) {
     const inPadding = UNLIKE_A_FILLER.includes(text[index]) ? LETTER_IN_PADDING : 0;
-    const cost = index > paddingStart ? inPadding : swapCosts('<')[text.charCodeAt(index)];
+    const asFiller = swapCosts('<')[text.charCodeAt(index)];
+    const inName = asFiller <= COST.close ? asFiller * share : asFiller;
+    const cost = index > paddingStart ? inPadding : inName;
     paddingCosts[index] = paddingCosts[index + 1] + cost;
   }
-  return { text, hasRightLength: text.length === length, paddingStart, paddingCosts };
+  return { text, surplus: surplusOf(text, length), paddingStart, paddingCosts };
 }

@@ -1,4 +1,4 @@
-import { type IsoDate, isIsoDate } from '@/shared/dates';
+import type { IsoDate } from '@/shared/dates';
 import { foldText } from '@/shared/text';
 
 import { cleanLine } from './cleanLine';
@@ -8,12 +8,11 @@ export type PrintedWords = Map<string, number>;
 
 /** The page's ordinary print, as a second witness. Its labels and layout play no part. */
 export interface PrintedZone {
+  frameCount: number;
   words: PrintedWords;
   /** Words that could be a document number, once for each frame that shows them. */
   numbers: string[];
-  /** Every date that the print could mean. */
-  dates: IsoDate[];
-  /** Each printed date, as its one or two meanings: day first, then month first. */
+  /** Each printed date, as its one or two meanings: day first, then month first. Some may not exist. */
   dateMeanings: IsoDate[][];
 }
 
@@ -23,6 +22,10 @@ const TRANSLITERATIONS: Record<string, string> = {
   Ä: 'AE', Å: 'AA', Æ: 'AE', Ð: 'D', Đ: 'D', Ħ: 'H', Ĳ: 'IJ', Ł: 'L', Ö: 'OE', Ø: 'OE', Œ: 'OE', Ü: 'UE', Þ: 'TH',
 };
 
+const ACCENTED = /[À-žḀ-ỹ]/;
+const PIECE_OF_ZONE = /[A-Z0-9<«][<«‹]|[<«‹][A-Z]/;
+const MAX_NUMBER_LENGTH = 24;
+
 const MONTHS = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ');
 const YEAR_LAST = /(\d\d)[ ./-]{0,2}(\d\d)[ .,/-]{1,2}((?:19|20)\d\d)/g;
 const YEAR_FIRST = /\b((?:19|20)\d\d)[./-](\d\d)[./-](\d\d)\b/g;
@@ -30,21 +33,33 @@ const YEAR_FIRST = /\b((?:19|20)\d\d)[./-](\d\d)[./-](\d\d)\b/g;
 const MONTH_NAMED = /(\d\d?) ?([A-Z][A-Z /]{2,11}?) ?((?:19|20)\d\d|\d\d\b)/g;
 
 function unaccented(text: string): string {
-  return foldText(text).toUpperCase();
+  return (ACCENTED.test(text) ? foldText(text) : text).toUpperCase();
 }
 
-function wordsIn(text: string): string[] {
+/** The word with its accents dropped, and with them transliterated. */
+function spellingsOf(word: string): string[] {
+  if (!ACCENTED.test(word)) return [word];
+  const transliterated = word.replace(/[^A-Z]/g, (letter) => TRANSLITERATIONS[letter] ?? letter);
+  return [word, transliterated].map(unaccented).filter((spelling) => /^[A-Z]+$/.test(spelling));
+}
+
+function wordsIn(text: string): Set<string> {
   // A zone leaves out apostrophes, and an OCR reads Ø as @ or 0.
   const unbroken = text.replace(/['’]/g, '').replace(/([A-Z])[@0](?=[A-Z])/g, '$1O');
-  // Names are printed with a capital, and specks are mostly read as lower case.
-  const words = (unbroken.match(/[A-Za-zÀ-žḀ-ỹ]{2,39}/g) ?? [])
-    .filter((word) => word !== word.toLowerCase())
-    .join(' ')
-    .toUpperCase();
-  const transliterated = words.replace(/[^ -~]/g, (letter) => TRANSLITERATIONS[letter] ?? letter);
-  return unaccented(`${words} ${transliterated}`)
-    .split(' ')
-    .filter((word) => /^[A-Z]{2,39}$/.test(word));
+  const words = new Set<string>();
+  for (const word of unbroken.match(/[A-Za-zÀ-žḀ-ỹ]{2,39}/g) ?? []) {
+    // Names are printed with a capital, and specks are mostly read as lower case.
+    if (!/[A-ZÀ-ÞĀ-ỹ]/.test(word)) continue;
+    for (const spelling of spellingsOf(word.toUpperCase())) words.add(spelling);
+  }
+  return words;
+}
+
+function numbersIn(text: string): string[] {
+  return (text.match(/\S{6,}/g) ?? [])
+    .filter((word) => !/[a-z]{4}/.test(word))
+    .map(cleanLine)
+    .filter((word) => word.length <= MAX_NUMBER_LENGTH);
 }
 
 function datesIn(text: string): IsoDate[][] {
@@ -58,26 +73,18 @@ function datesIn(text: string): IsoDate[][] {
     const years = year.length === 4 ? [year] : [`20${year}`, `19${year}`];
     return years.map((one) => `${one}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`);
   });
-  return [...yearLast, ...yearFirst, ...named].map((meanings) => meanings.filter(isIsoDate));
+  return [...yearLast, ...yearFirst, ...named];
 }
 
 export function readPrintedZone(frames: string[][]): PrintedZone {
   // A stray piece of the zone must not bear witness to itself.
-  const texts = frames.map((rows) =>
-    rows.filter((row) => !/[A-Z0-9<«][<«‹]|[<«‹][A-Z]/.test(row)).join('\n'),
-  );
-  const words = new Map<string, number>();
-  for (const word of texts.flatMap((text) => [...new Set(wordsIn(text))])) {
-    words.set(word, (words.get(word) ?? 0) + 1);
+  const pages = frames.map((rows) => rows.filter((row) => !PIECE_OF_ZONE.test(row)));
+  const texts = pages.map((rows) => rows.join('\n'));
+  const words: PrintedWords = new Map();
+  for (const text of texts) {
+    for (const word of wordsIn(text)) words.set(word, (words.get(word) ?? 0) + 1);
   }
-  const numbers = texts
-    .flatMap((text) => text.split(/\s+/))
-    .filter((word) => word.length >= 6 && !/[a-z]{4}/.test(word))
-    .map(cleanLine)
-    .filter((word) => word.length <= 24);
-  const rowsWithDigits = new Set(
-    texts.flatMap((text) => text.split('\n')).filter((row) => /\d\d/.test(row)),
-  );
+  const rowsWithDigits = new Set(pages.flatMap((rows) => rows.filter((row) => /\d\d/.test(row))));
   const dateMeanings = datesIn([...rowsWithDigits].join('\n'));
-  return { words, numbers, dates: [...new Set(dateMeanings.flat())], dateMeanings };
+  return { frameCount: frames.length, words, numbers: numbersIn(texts.join('\n')), dateMeanings };
 }

@@ -7,7 +7,13 @@ export interface Ranked<Value> {
 }
 
 export function sum<Item>(items: Item[], amountOf: (item: Item) => number): number {
-  return items.reduce((total, item) => total + amountOf(item), 0);
+  let total = 0;
+  for (const item of items) total += amountOf(item);
+  return total;
+}
+
+export function byCost(first: { cost: number }, second: { cost: number }): number {
+  return first.cost - second.cost;
 }
 
 /** The distinct candidates, cheapest first. */
@@ -15,9 +21,9 @@ export function rank<Value>(
   candidates: Value[],
   costOf: (value: Value) => number,
 ): Ranked<Value>[] {
-  return [...new Set(candidates)]
-    .map((value) => ({ value, cost: costOf(value) }))
-    .sort((a, b) => a.cost - b.cost);
+  const ranking: Ranked<Value>[] = [];
+  for (const value of new Set(candidates)) ranking.push({ value, cost: costOf(value) });
+  return ranking.sort(byCost);
 }
 
 /** An OCR repeats its mistakes, so four frames count only as much as two independent ones. */

@@ -1,22 +1,28 @@
+import { checkDigit } from '@/shared/checkDigit';
+
 import { fitToPattern, misreadCost, voteCost } from './align';
-import { blend, toColumns, wasSeen } from './blend';
-import { checkDigit } from './checkDigit';
+import { blend, toColumns, vote, wasSeen } from './blend';
+import { ZONE_CHARACTERS } from './cleanLine';
 import { COST } from './lookAlikes';
-import { leadOf, rank, type Ranked, sum, SURE_LEAD } from './ranking';
+import { leadOf, rank, type Ranked, sum } from './ranking';
 import type { Part, Sightings } from './types';
 
-const FAILED_CHECK = 10;
-const FAILED_COMPOSITE = 7;
+const RIVALS = { count: 20, maxHandicap: 8 };
+const REPAIRS = { count: 80, maxHandicap: 9 };
+const FAILED_CHECK = 14;
+const FAILED_CHECK_AGREED_ON = 8;
+const FAILED_COMPOSITE = 5;
+const GUESS = 2;
+const FAILING_CANDIDATES = 3;
+const LEAD = 3.5;
 const LEAD_PER_CORRECTION = 0.5;
-const GUESS = 1;
-const CLEAR_LEAD = 6;
-const FAILING_CANDIDATES = 4;
+const AMPLE_LEAD = 6;
+const FAIR_FRAME = 6;
+const MUCH_LIKELIER = 1.5;
 
 /** What is known of a field that ends in a check digit. A value is the field without that digit. */
 export interface CheckedField {
   pattern: string;
-  /** How many blends of the frames to try the check digit on. */
-  blendCount: number;
   holds(text: string): boolean;
   /** The values in the printed zone that could be this field. */
   printed: string[];
@@ -26,8 +32,36 @@ export interface CheckedField {
   closes?(text: string): boolean;
 }
 
+/** The texts that the field could be. */
+interface Ballot {
+  /** What the frames say by themselves, before any check. */
+  voted: string;
+  candidates: string[];
+  /** Neither the frames nor the print show this text. */
+  isGuess(text: string): boolean;
+}
+
 function valueOf(text: string): string {
   return text.slice(0, -1);
+}
+
+function gatherCandidates(seen: string[], field: CheckedField): Ballot {
+  const { pattern, printed, holds } = field;
+  const fitted = seen.map((one) => fitToPattern(pattern, one));
+  // The pattern alone cannot tell which character a frame has dropped; a typical frame can.
+  const [typical] = rank(fitted, (text) => voteCost(text, seen));
+  const columns = toColumns(typical.value, seen);
+  const voted = vote(pattern, columns);
+  const printColumns = toColumns(valueOf(typical.value), printed);
+  const allColumns = columns.map((column, position) => column + (printColumns[position] ?? ''));
+  const blends = blend(pattern, allColumns, holds(voted) ? RIVALS : REPAIRS);
+  const fromPrint = printed.flatMap((value) => fitted.map((one) => value + one.slice(-1)));
+  const likely = blends.filter((text, place) => place < FAILING_CANDIDATES || holds(text));
+  return {
+    voted,
+    candidates: likely.concat(voted, fitted, fromPrint),
+    isGuess: (text) => !fromPrint.includes(text) && !wasSeen(text, pattern, columns),
+  };
 }
 
 /** Whether the composite check holds for this value, with its check digit as seen or put right. */
@@ -35,89 +69,91 @@ function suitsComposite(text: string, { closes }: CheckedField): boolean {
   return !closes || closes(text) || closes(valueOf(text) + checkDigit(valueOf(text)));
 }
 
-/** One check in ten holds by chance, so a text needs one clear frame, or a fair one and another witness. */
-function isWellSeen(text: string, seen: string[], printed: string[]): boolean {
-  const costs = seen.map((one) => misreadCost(text, one));
-  const fairFrames = costs.filter((cost) => cost < COST.loose).length;
-  if (printed.includes(valueOf(text))) return fairFrames > 0;
-  const showsCheckDigit = seen.some((one) => one.replace(/O$/, '0').endsWith(text.slice(-1)));
-  return showsCheckDigit && (fairFrames > 1 || costs.some((cost) => cost < COST.close));
+/**
+ * One look-alike swap "mends" about a third of truly wrong check digits, so a repair needs a frame,
+ * the print or the composite check behind it. The composite weighs the number as its own check digit
+ * does: it shows that something was misread, but not what.
+ */
+function isRepairBorneOut(
+  text: string,
+  { voted, isGuess }: Ballot,
+  { isClean }: Sightings,
+  field: CheckedField,
+): boolean {
+  const favoursRepair = suitsComposite(text, field);
+  const favoursVote = suitsComposite(voted, field);
+  if (!isGuess(text)) {
+    if (!field.closes) return true;
+    return isClean ? !favoursVote : favoursRepair || !favoursVote;
+  }
+  if (favoursVote || !favoursRepair || !text.endsWith(voted.slice(-1))) return false;
+  if (!isClean) return true;
+  const gain = field.priorCost(valueOf(voted)) - field.priorCost(valueOf(text));
+  return gain >= MUCH_LIKELIER && misreadCost(text, voted) < COST.close;
 }
 
-/**
- * G and 6, L and 1, S and 8, U and 0 weigh the same, so a rival may pass the check too. It must be
- * further behind the more the frames had to be corrected, and far behind if one of them shows it.
- */
-function isUnrivalled(
-  ranking: Ranked<string>[],
-  seen: string[],
-  isSeriousRival: (text: string) => boolean,
-): boolean {
+function isAgreedOn(text: string, seen: string[], printed: string[]): boolean {
+  return seen.every((one) => one === text) && (seen.length > 1 || printed.includes(valueOf(text)));
+}
+
+/** One check in ten holds by chance, so a text in a noisy zone needs two witnesses. */
+function isWellSeen(text: string, { seen, isSharp }: Sightings, printed: string[]): boolean {
+  const costs = seen.map((one) => misreadCost(text, one));
+  const fairFrames = costs.filter((cost) => cost < FAIR_FRAME).length;
+  if (printed.includes(valueOf(text))) return fairFrames > 0;
+  const hasClearFrame = costs.some((cost) => cost < COST.close);
+  return hasClearFrame && (fairFrames > 1 || (isSharp && seen.every((one) => one === text)));
+}
+
+/** The more the frames had to be corrected, the further behind any other value must be. */
+function isWellAhead(ranking: Ranked<string>[], seen: string[]): boolean {
   const corrections = sum(seen, (one) => misreadCost(ranking[0].value, one)) / seen.length;
-  const serious = ranking.filter(({ value }, place) => place === 0 || isSeriousRival(value));
-  return (
-    leadOf(ranking, valueOf) >= SURE_LEAD + corrections * LEAD_PER_CORRECTION &&
-    leadOf(serious, valueOf) >= CLEAR_LEAD
+  return leadOf(ranking, valueOf) >= Math.min(AMPLE_LEAD, LEAD + corrections * LEAD_PER_CORRECTION);
+}
+
+/** G and 6, L and 1, S and 8, U and 0 weigh the same, so a frame may show a rival that passes too. */
+function isDisputed(text: string, seen: string[], { holds, printed }: CheckedField): boolean {
+  const rivals = seen.filter(
+    (one) => one !== text && ZONE_CHARACTERS.test(one) && one.length === text.length && holds(one),
+  );
+  return rivals.some(
+    (rival) => printed.includes(valueOf(rival)) || !printed.includes(valueOf(text)),
   );
 }
 
-/** The more witnesses agree on the vote, the less an unsupported guess may differ from it. */
-function maxGuessCost(voted: string, { seen, isClean }: Sightings, printed: string[]): number {
-  if (isClean) return 0;
-  if (seen.some((one) => one !== voted)) return Infinity;
-  return printed.includes(valueOf(voted)) ? 3 * COST.twin : COST.close;
-}
-
-/**
- * Reads the number or a date. A guess is a text that neither a frame nor the print shows. One
- * look-alike swap "mends" about a third of truly wrong check digits, so a guess stays failed unless
- * the composite check bears it out and refutes the vote.
- */
+/** Reads the number or a date: the text that best fits the frames, the print and the checks. */
 export function readChecked(sightings: Sightings, field: CheckedField): Part {
   const { seen, isClean } = sightings;
   const { pattern, printed, holds } = field;
   if (seen.length === 0) return { text: '<'.repeat(pattern.length), verdict: 'unsure' };
-  const columns = toColumns(pattern, seen);
-  const blends = blend(pattern, columns, field.blendCount);
-  const [voted] = blends;
-  const fitted = seen.map((one) => fitToPattern(pattern, one));
-  // The issue date may differ from the expiry date by just the digit that would mend its check.
-  const otherPrinted = isClean && printed.includes(valueOf(voted)) ? [] : printed;
-  const fromPrint = otherPrinted.flatMap((value) => fitted.map((one) => value + one.slice(-1)));
 
-  const isGuess = (text: string): boolean =>
-    !fromPrint.includes(text) && !wasSeen(text, pattern, columns);
-  const isVoteRefuted = !holds(voted) && !suitsComposite(voted, field);
-  const isSupported = (text: string): boolean =>
-    !isGuess(text) || (isVoteRefuted && suitsComposite(text, field));
-  const candidates = [
-    ...blends.slice(0, FAILING_CANDIDATES),
-    ...blends.filter(holds),
-    ...fitted,
-    ...fromPrint,
-  ];
-  const guessLimit = maxGuessCost(voted, sightings, printed);
+  const ballot = gatherCandidates(seen, field);
+  const { voted, isGuess } = ballot;
+  const isBorneOut = (text: string): boolean =>
+    holds(voted) ? !isGuess(text) : isRepairBorneOut(text, ballot, sightings, field);
+  // A flawless zone gives no reason to suspect the OCR.
+  const candidates = ballot.candidates.filter(
+    (text) => !isClean || text === voted || (holds(text) && isBorneOut(text)),
+  );
+  const failedCheckCost = isAgreedOn(voted, seen, printed) ? FAILED_CHECK_AGREED_ON : FAILED_CHECK;
   const ranking = rank(
-    candidates.filter((text) => isSupported(text) || misreadCost(text, voted) <= guessLimit),
+    candidates,
     (text) =>
       voteCost(text, seen) +
       field.priorCost(valueOf(text)) +
       (isGuess(text) ? GUESS : 0) +
-      (holds(text) ? 0 : FAILED_CHECK) +
+      (holds(text) ? 0 : failedCheckCost) +
       (suitsComposite(text, field) ? 0 : FAILED_COMPOSITE),
   );
 
   const text = ranking[0].value;
-  // The composite check bears out the right check digit just as well when the printed one is wrong.
-  const guessesCheckDigit = isGuess(text) && !text.endsWith(voted.slice(-1));
-  if (!holds(text) || ((!isSupported(text) || guessesCheckDigit) && !holds(voted))) {
+  if (!holds(text) || (!holds(voted) && !isBorneOut(text))) {
     return { text: valueOf(text) + voted.slice(-1), verdict: 'failed' };
   }
-  const overrulesSoundVote = holds(voted) && valueOf(text) !== valueOf(voted);
   const isSure =
-    !overrulesSoundVote &&
-    isSupported(text) &&
-    isWellSeen(text, seen, printed) &&
-    isUnrivalled(ranking, seen, (rival) => isGuess(text) || (holds(rival) && !isGuess(rival)));
+    (text === voted || !holds(voted)) &&
+    isWellSeen(text, sightings, printed) &&
+    isWellAhead(ranking, seen) &&
+    !isDisputed(text, seen, field);
   return { text, verdict: isSure ? 'sure' : 'unsure' };
 }

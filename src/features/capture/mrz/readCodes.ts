@@ -16,12 +16,16 @@ const CARD_CODES = ['I<', 'ID', 'IP', ...PERMIT_CODES];
 const PASSPORT_CODES = ['P<', 'PP'];
 const VISA_CODES = ['V<', 'VC', 'VD', 'VN'];
 
-const COUNTRY_BLENDS = 16;
+const COUNTRY_BLENDS = { count: 16, maxHandicap: 10 };
 const UNLISTED_CODE = 5;
 const UNLISTED_COUNTRY = 14;
 const UNLISTED_COUNTRY_READ_CLEANLY = 9;
 const WRONG_SIZE_FOR_CODE = 8;
 const NOT_PRINTED = 4;
+
+function fairSightings(text: string, seen: string[]): number {
+  return seen.filter((one) => misreadCost(text, one) < COST.loose).length;
+}
 
 /** Picks one of a closed list of values, none of which has a check digit. */
 function choose(
@@ -33,8 +37,11 @@ function choose(
   const ranking = rank(candidates, (text) => voteCost(text, seen) + priorCost(text));
   const text = ranking[0].value;
   if (isClean && text === seen[0]) return { text, verdict: 'sure' };
-  const wasSeen = seen.some((one) => misreadCost(text, one) < COST.loose);
-  return { text, verdict: wasSeen && leadOf(ranking, meaningOf) >= SURE_LEAD ? 'sure' : 'unsure' };
+  const isWellSeen = seen.length > 1 ? fairSightings(text, seen) > 0 : seen[0] === text;
+  return {
+    text,
+    verdict: isWellSeen && leadOf(ranking, meaningOf) >= SURE_LEAD ? 'sure' : 'unsure',
+  };
 }
 
 export function documentType(code: string): DocumentType {
@@ -58,24 +65,33 @@ export function readDocumentCode(sightings: Sightings, width: number): Part {
   return choose(sightings, isPlain ? asSeen : [...listed, ...asSeen], priorCost, documentType);
 }
 
-export function readCountry(sightings: Sightings, printed: PrintedZone): Part {
+/** `expected` holds what the frames show of another field that mostly names the same country. */
+export function readCountry(sightings: Sightings, printed: PrintedZone, expected: string[]): Part {
   if (sightings.seen.length === 0) return { text: '<<<', verdict: 'unsure' };
+  const isBorneOut = (code: string): boolean =>
+    printed.words.has(code === 'D<<' ? 'DEU' : code) || expected.includes(code);
   const [first] = sightings.seen;
-  const isUndisputed = printed.words.has(first) && sightings.seen.every((one) => one === first);
+  const isUndisputed = isBorneOut(first) && sightings.seen.every((one) => one === first);
   if (isUndisputed && COUNTRY_CODES.has(first)) return { text: first, verdict: 'sure' };
 
   const asSeen = sightings.seen.map((one) => fitToPattern(COUNTRY, one));
   const near = blend(COUNTRY, toColumns(COUNTRY, sightings.seen), COUNTRY_BLENDS);
-  const known = [...near, ...printed.words.keys()].filter((code) => COUNTRY_CODES.has(code));
+  const known = [...near, ...expected, ...printed.words.keys()].filter((code) =>
+    COUNTRY_CODES.has(code),
+  );
   const part = choose(sightings, [...known, ...asSeen], (code) => {
     if (!COUNTRY_CODES.has(code))
       return sightings.isClean ? UNLISTED_COUNTRY_READ_CLEANLY : UNLISTED_COUNTRY;
-    return printed.words.has(code === 'D<<' ? 'DEU' : code) ? 0 : NOT_PRINTED;
+    return isBorneOut(code) ? 0 : NOT_PRINTED;
   });
   const isDisputed =
     !printed.words.has(part.text) &&
     sightings.seen.some((one) => one !== part.text && COUNTRY_CODES.has(one));
-  return COUNTRY_CODES.has(part.text) && !isDisputed ? part : { ...part, verdict: 'unsure' };
+  const hasTwoWitnesses =
+    sightings.isSharp || isBorneOut(part.text) || fairSightings(part.text, sightings.seen) > 1;
+  return COUNTRY_CODES.has(part.text) && hasTwoWitnesses && !isDisputed
+    ? part
+    : { ...part, verdict: 'unsure' };
 }
 
 export function readSex(sightings: Sightings): Part {

@@ -1,7 +1,7 @@
 import { type IsoDate, isIsoDate } from '@/shared/dates';
 
 import { misreadCost } from './align';
-import { checkHolds } from './checkDigit';
+import { checkHolds } from '@/shared/checkDigit';
 import { PATTERNS } from './layouts';
 import type { PrintedZone } from './printedZone';
 import { readChecked } from './readChecked';
@@ -9,7 +9,6 @@ import type { Part, Sightings } from './types';
 
 const EXPIRY_YEARS_BACK = 10;
 const EXPIRY_YEARS_AHEAD = 20;
-const BLENDS = 16;
 const NOT_PRINTED = 5;
 const IMPLAUSIBLE = 8;
 const MAX_COST_FROM_PRINT = 14;
@@ -37,11 +36,17 @@ export function toExpiryDate(text: string, today: IsoDate): IsoDate | null {
   return date && isIsoDate(date) ? date : null;
 }
 
+function toSixDigits(date: IsoDate): string {
+  return date.slice(2).replace(/-/g, '');
+}
+
+/** `meaningOf` gives null for six digits that are no plausible date for this field. */
 function readDate(
   sightings: Sightings,
-  printedDates: IsoDate[],
-  isPlausible: (value: string) => boolean,
+  { dateMeanings }: PrintedZone,
+  meaningOf: (value: string) => IsoDate | null,
 ): Part {
+  const isPlausible = (value: string): boolean => meaningOf(value) !== null;
   // No two digits weigh the same, so a date that all frames show and that checks out has no rival.
   const [first = ''] = sightings.seen;
   const isUnanimous =
@@ -51,16 +56,15 @@ function readDate(
     return { text: first, verdict: 'sure' };
   }
 
-  const printed = printedDates
-    .map((date) => date.slice(2).replace(/-/g, ''))
+  const printed = [...new Set(dateMeanings.flat())]
+    .filter((date) => meaningOf(toSixDigits(date)) === date)
+    .map(toSixDigits)
     .filter((value) =>
       sightings.seen.some((one) => misreadCost(`${value}d`, one) <= MAX_COST_FROM_PRINT),
     );
   const part = readChecked(sightings, {
     pattern: PATTERNS.birth,
-    blendCount: BLENDS,
     holds: checkHolds,
-
     printed,
     priorCost: (value) =>
       (printed.includes(value) ? 0 : NOT_PRINTED) + (isPlausible(value) ? 0 : IMPLAUSIBLE),
@@ -70,15 +74,14 @@ function readDate(
 }
 
 export function readBirth(sightings: Sightings, printed: PrintedZone, today: IsoDate): Part {
-  const past = printed.dates.filter((date) => date <= today);
-  return readDate(sightings, past, (value) => toBirthDate(value, today) !== null);
+  return readDate(sightings, printed, (value) => toBirthDate(value, today));
 }
 
 export function readExpiry(sightings: Sightings, printed: PrintedZone, today: IsoDate): Part {
-  return readDate(sightings, printed.dates, (value) => {
+  return readDate(sightings, printed, (value) => {
     const date = toExpiryDate(value, today);
-    if (!date) return false;
+    if (!date) return null;
     const yearsAhead = yearOf(date) - yearOf(today);
-    return yearsAhead >= -EXPIRY_YEARS_BACK && yearsAhead <= EXPIRY_YEARS_AHEAD;
+    return yearsAhead >= -EXPIRY_YEARS_BACK && yearsAhead <= EXPIRY_YEARS_AHEAD ? date : null;
   });
 }

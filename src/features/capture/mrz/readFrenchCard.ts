@@ -1,7 +1,7 @@
-import { MAX_LINE_LENGTH, misreadCost } from './align';
-import { blend, toColumns } from './blend';
-import { checkHolds } from './checkDigit';
-import { cleanLine, looksLikeZone } from './cleanLine';
+import { misreadCost } from './align';
+import { toColumns, vote } from './blend';
+import { checkHolds } from '@/shared/checkDigit';
+import type { Candidate } from './lineCandidates';
 import type { Part, Verdict, Zone } from './types';
 
 // Surname and issuing office; then number, given names, birth date, sex and a check of both lines.
@@ -14,21 +14,17 @@ function linesLike(pattern: string, rows: string[]): string[] {
 }
 
 /** The French identity card issued until 2021 has a layout of its own, without an expiry date. */
-export function readFrenchCard(frames: string[][]): Zone | null {
-  const rows = frames
-    .flat()
-    .filter(looksLikeZone)
-    .map(cleanLine)
-    .filter((row) => row.length <= MAX_LINE_LENGTH);
+export function readFrenchCard(candidates: Candidate[]): Zone | null {
+  const rows = candidates.map(({ text }) => text);
   const uppers = linesLike(
     UPPER_LINE,
-    rows.filter((row) => row.includes('FRA')),
+    rows.filter((row) => /^.{0,4}FRA/.test(row)),
   );
   const lowers = uppers.length > 0 ? linesLike(LOWER_LINE, rows) : [];
   if (lowers.length === 0) return null;
 
-  const [upper] = blend(UPPER_LINE, toColumns(UPPER_LINE, uppers), 1);
-  const [lower] = blend(LOWER_LINE, toColumns(LOWER_LINE, lowers), 1);
+  const upper = vote(UPPER_LINE, toColumns(UPPER_LINE, uppers));
+  const lower = vote(LOWER_LINE, toColumns(LOWER_LINE, lowers));
   const allHolds = checkHolds(upper + lower);
   const [number, birth] = [lower.slice(0, 13), lower.slice(27, 34)];
   const isUnexplained = !allHolds && checkHolds(number) && checkHolds(birth);

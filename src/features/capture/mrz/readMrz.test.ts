@@ -121,8 +121,8 @@ describe('the number', () => {
     zoneLines(format, { number }).map((line) => line.replace(number, seen));
 
   it('is repaired when the composite check supports the repair', () => {
-    expect(read(misread('TD3', 'AO2733338', 'A02733338'))).toMatchObject({
-      fields: { number: 'AO2733338' },
+    expect(read(misread('TD3', 'AB2703338', 'AB27O3338'))).toMatchObject({
+      fields: { number: 'AB2703338' },
       failedFields: [],
     });
   });

@@ -1,8 +1,9 @@
 import type { DocumentField } from '@/features/documents/pure';
 import type { IsoDate } from '@/shared/dates';
 
-import { checkHolds } from './checkDigit';
 import { findLines } from './findLines';
+import { isConvincing } from './isConvincing';
+import { candidatesIn } from './lineCandidates';
 import { isPrinted } from './nameCost';
 import { readPrintedZone } from './printedZone';
 import { readFrenchCard } from './readFrenchCard';
@@ -17,7 +18,6 @@ export type { MrzFormat, MrzReading } from './types';
 export const MAX_FRAMES = 8;
 const MAX_ROWS = 80;
 const MAX_ROW_LENGTH = 160;
-const MIN_SIGNS = 5;
 
 function withinLimits(frames: string[][]): string[][] {
   return frames
@@ -40,29 +40,18 @@ function fieldsJudged(zone: Zone, verdict: Verdict): DocumentField[] {
   return parts.filter(([, part]) => part.verdict === verdict).map(([field]) => field);
 }
 
-/** Any long run of digits fits a dates line somehow, and one check in ten holds by chance. */
-function isConvincing(zone: Zone): boolean {
-  const checked = [zone.number, zone.birth, zone.expiry];
-  const sureParts = [...checked, zone.sex, zone.nationality, zone.issuer, zone.surname].filter(
-    ({ verdict }) => verdict === 'sure',
-  );
-  const holdingChecks = checked.filter(({ text }) => /[^0<]/.test(text) && checkHolds(text));
-  const datesHold = [zone.birth, zone.expiry].every((date) => holdingChecks.includes(date));
-  const hasDate = datesHold || sureParts.includes(zone.birth) || sureParts.includes(zone.expiry);
-  const hasCountry = sureParts.includes(zone.nationality) || sureParts.includes(zone.issuer);
-  return hasDate && hasCountry && sureParts.length + holdingChecks.length >= MIN_SIGNS;
-}
-
 /**
  * Reads the machine-readable zone of one document from the OCR text of one or more frames, each a
  * list of lines. Null if they show no zone. docs/scanning.md explains the steps.
  */
 export function readMrz(allFrames: string[][], today: IsoDate): MrzReading | null {
   const frames = withinLimits(allFrames);
-  const found = findLines(frames);
+  const candidates = frames.map(candidatesIn);
+  const allCandidates = candidates.flat();
+  const found = findLines(frames, candidates);
   const printed = readPrintedZone(found?.printed ?? frames);
-  const zone = readFrenchCard(frames) ?? (found && readZone(found, printed, today));
-  if (!zone || !isConvincing(zone)) return null;
+  const zone = readFrenchCard(allCandidates) ?? (found && readZone(found, printed, today));
+  if (!zone || !isConvincing(zone, allCandidates)) return null;
 
   const fields = toFields(zone, today);
 

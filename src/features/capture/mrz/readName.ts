@@ -1,21 +1,22 @@
+import { GIVEN_NAMES, judgeName, SURNAME } from './judgeName';
 import { likeliestCharacter } from './lookAlikes';
-import { costInFrame, isPrinted, nameCosts, wordsOf } from './nameCost';
+import { isPrinted, nameCosts } from './nameCost';
 import { editsFromFrame, editsFromPrint, fillerEdits, gapEdits } from './nameEdits';
 import { findPadding, type PaddedName } from './padding';
-import type { PrintedWords } from './printedZone';
-import { leadOf, rank, type Ranked, remembered } from './ranking';
+import type { PrintedWords, PrintedZone } from './printedZone';
+import { rank, type Ranked, remembered } from './ranking';
 import type { Part, Sightings } from './types';
 
 const MAX_EDITS = 8;
-const CLEAR_FRAME = 3;
+const MIN_SHARE_OF_PAIRS = 0.33;
 const WELL_FORMED = /^([A-Z]+(<[A-Z]+)*)?(<(<[A-Z]+)+)?<*$/;
+const TIDY = /^[A-Z]+(<[A-Z]+)*(<(<[A-Z]+)+)?$/;
 const ENDS_LIKE_PADDING = /[KLSC]{4}$|[A-Z]<K{2,}<*$/;
-// Less than other fields need, since each word must have a second witness as well.
-const SURE_NAME_LEAD = 2;
 const UNREAD: Part = { text: '', verdict: 'unsure' };
 
 /** Words parted by single fillers, with at most one double filler and no padding. */
 function tidy(name: string, length: number): string {
+  if (name.length <= length && TIDY.test(name)) return name;
   const [surname, ...givenNames] = name.split(/<{2,}/);
   return `${surname.replace(/^</, '')}<<${givenNames.join('<')}`
     .slice(0, length)
@@ -33,6 +34,20 @@ function looksFlawless(text: string, printed: PrintedWords): boolean {
 function guessesFrom({ text, paddingStart, paddingCosts }: PaddedName): string[] {
   const letters = [...text].map((character) => likeliestCharacter('a', character)).join('');
   return [letters.slice(0, paddingStart), letters.slice(0, paddingCosts.indexOf(0))];
+}
+
+/** The printed words that share enough pairs of letters with the name to be part of it. */
+function wordsLike(guesses: string[], printed: PrintedWords): PrintedWords {
+  const allGuesses = guesses.join('<');
+  const like: PrintedWords = new Map();
+  printed.forEach((times, word) => {
+    let sharedPairs = 0;
+    for (let end = 2; end <= word.length; end += 1) {
+      if (allGuesses.includes(word.slice(end - 2, end))) sharedPairs += 1;
+    }
+    if (sharedPairs >= (word.length - 1) * MIN_SHARE_OF_PAIRS) like.set(word, times);
+  });
+  return like;
 }
 
 /** An OCR may run two printed words together; the zone shows where they part. */
@@ -63,28 +78,18 @@ function improve(
   return ranking;
 }
 
-/** Two frames show the word, and either one of them is clear throughout or no frame differs. */
-function isSeenTwice(word: string, name: string, frames: PaddedName[]): boolean {
-  const showing = frames.filter(({ text }) => text.includes(word));
-  if (showing.length < 2) return false;
-  return (
-    showing.length === frames.length ||
-    showing.some((frame) => costInFrame(name, frame) <= CLEAR_FRAME)
-  );
-}
-
 /** Names have no check digit, so this looks for the one that best explains the frames and the print. */
 export function readName(
   { seen, isClean }: Sightings,
   length: number,
-  printedWords: PrintedWords,
+  { words: printedWords, frameCount }: PrintedZone,
 ): { surname: Part; givenNames: Part } {
   if (seen.length === 0) return { surname: UNREAD, givenNames: UNREAD };
   const isFlawless = isClean && looksFlawless(seen[0], printedWords);
   const frames = seen.map((text) => findPadding(text, length, isFlawless));
   const tidied = remembered((text) => tidy(text, length));
   const guesses = [...new Set(frames.flatMap(guessesFrom).map(tidied))];
-  const printed = withRunsParted(printedWords, guesses);
+  const printed = withRunsParted(wordsLike(guesses, printedWords), guesses);
 
   const editsOf = (name: string): string[] =>
     [
@@ -95,18 +100,8 @@ export function readName(
   const ranking = improve(guesses, editsOf, nameCosts(frames, guesses, printed));
 
   const name = ranking[0].value;
-  const judge = (side: number, isWhole: boolean): Part => {
-    const sideOf = (one: string): string => one.split('<<')[side] ?? '';
-    const words = wordsOf(sideOf(name));
-    const isWitnessed =
-      words.length > 0 &&
-      words.every((word) => isPrinted(word, printed) || isSeenTwice(word, name, frames));
-    const leads = leadOf(ranking, sideOf) >= SURE_NAME_LEAD;
-    return {
-      text: sideOf(name),
-      verdict: isWhole && leads && (isFlawless || isWitnessed) ? 'sure' : 'unsure',
-    };
-  };
+  const evidence = { ranking, frames, printed, frameCount, isFlawless };
+  const [surname, givenNames] = [judgeName(SURNAME, evidence), judgeName(GIVEN_NAMES, evidence)];
   const showsEnd = seen.some((text) => text.length >= Math.min(length, name.length + 2));
-  return { surname: judge(0, true), givenNames: judge(1, showsEnd) };
+  return { surname, givenNames: showsEnd ? givenNames : { ...givenNames, verdict: 'unsure' } };
 }

@@ -1,21 +1,26 @@
 import { distance } from 'fastest-levenshtein';
 
 import { fitToPattern, misreadCost } from './align';
-import { checkHolds } from './checkDigit';
+import { checkHolds } from '@/shared/checkDigit';
 import { PATTERNS } from './layouts';
 import type { PrintedZone } from './printedZone';
 import { costOverFrames } from './ranking';
 import { type CheckedField, readChecked } from './readChecked';
 import type { Part, Sightings } from './types';
 
-const BLENDS = 80;
 const MAX_PRINT_EDITS = 3;
-const GARBLED_PRINT = 9;
+const GARBLED_PRINT = 13;
 // The same OCR tends to make the same mistake in both zones.
 const PRINT_WEIGHT = 0.8;
-const LETTER = 0.2;
-const LETTER_AFTER_DIGIT = 2.5;
+const LETTER = 1.1;
+const LETTERS_AMONG_DIGITS = 1;
+const LONE_LETTER_AMONG_DIGITS = 4;
+const ANY_MIXTURE = 10;
 const ODD_SHAPE = 4;
+
+function withoutFillers(text: string): string {
+  return text.replace(/</g, '');
+}
 
 /** Issuers differ on whether a long number's check digit counts the filler inside it. */
 function numberHolds(text: string): boolean {
@@ -23,17 +28,16 @@ function numberHolds(text: string): boolean {
   return checkHolds(text) || (isLong && checkHolds(text.replace('<', '')));
 }
 
-/** Most numbers are a few letters, then digits, then padding. */
+/** Most numbers are digits with a few letters, mostly at the start. Some mix them freely. */
 function shapeCost(value: string): number {
-  const letters = value.match(/[A-Z]/g)?.length ?? 0;
-  const lettersAfterDigits = value.match(/\d[A-Z]/g)?.length ?? 0;
-  const isOdd = /<[^<]/.test(value) || !/\d/.test(value);
-  const letterGroups = value.match(/[A-Z]+/g)?.length ?? 0;
-  return (
-    (letters + letterGroups) * LETTER +
-    Math.sqrt(lettersAfterDigits) * LETTER_AFTER_DIGIT +
-    (isOdd ? ODD_SHAPE : 0)
-  );
+  let cost = 0;
+  for (const letters of value.match(/[A-Z]+/g) ?? []) {
+    const isPrefix = cost === 0 && value.startsWith(letters);
+    if (!isPrefix) cost += letters.length > 1 ? LETTERS_AMONG_DIGITS : LONE_LETTER_AMONG_DIGITS;
+    cost += letters.length * LETTER;
+  }
+  const isOdd = /<[^<]|^\D*$/.test(value);
+  return Math.min(cost, ANY_MIXTURE) + (isOdd ? ODD_SHAPE : 0);
 }
 
 /**
@@ -54,23 +58,22 @@ export function readNumber(
   closes: CheckedField['closes'],
 ): Part {
   const pattern = 'n'.repeat(overflow) + PATTERNS.number;
-  const values = sightings.seen.map((one) => fitToPattern(pattern, one).slice(0, -1));
+  const values = [...new Set(sightings.seen)].map((one) =>
+    withoutFillers(fitToPattern(pattern, one).slice(0, -1)),
+  );
   const inPrint = printed.numbers.filter((word) =>
-    values.some((value) => distance(value.replace(/</g, ''), word) <= MAX_PRINT_EDITS),
+    values.some((value) => distance(value, word.toUpperCase()) <= MAX_PRINT_EDITS),
   );
   const printCost = (value: string): number =>
-    costOverFrames(inPrint, (word) =>
-      Math.min(GARBLED_PRINT, misreadCost(value.replace(/</g, ''), word)),
-    );
+    costOverFrames(inPrint, (word) => Math.min(GARBLED_PRINT, misreadCost(value, word)));
 
   const part = readChecked(sightings, {
     pattern,
-    blendCount: BLENDS,
     holds: numberHolds,
     printed: inPrint
       .filter((word) => overflow === 0 && word.length < pattern.length)
       .map((word) => fitToPattern('n'.repeat(word.length), word).padEnd(pattern.length - 1, '<')),
-    priorCost: (value) => shapeCost(value) + printCost(value) * PRINT_WEIGHT,
+    priorCost: (value) => shapeCost(value) + printCost(withoutFillers(value)) * PRINT_WEIGHT,
     closes,
   });
   const isInDoubt = part.verdict === 'sure' && hasDoubtfulStart(part.text, sightings);

@@ -1,8 +1,11 @@
-import { fitToPattern } from './align';
+import { checkHolds } from '@/shared/checkDigit';
+
+import { fitToPattern, swapsCost } from './align';
 import { blend, toColumns, wasSeen } from './blend';
+import { COST } from './lookAlikes';
 import type { Sightings } from './types';
 
-const MAX_OPTIONS = 6;
+const BLENDS = { count: 6, maxHandicap: 5 };
 
 /** Optional data is no field of the record. It is read for the composite check, which covers it. */
 export interface OptionalData {
@@ -29,17 +32,26 @@ export function readOptionalData(
   if (seen.length === 0) return { options: ['<'.repeat(length)], isLegible: false };
   const pattern = 'n'.repeat(length - checks) + 'd'.repeat(checks);
   const evened = seen.map((one) => withEvenPadding(one, length, checks));
+  const isBlank = evened.every((one) => one === evened[0] && /^<+\d{0,2}$/.test(one));
+  if (isBlank && swapsCost(pattern, evened[0]) === 0)
+    return { options: [evened[0]], isLegible: true };
+
   const columns = toColumns(pattern, evened);
-  const [voted, ...others] = blend(pattern, columns, MAX_OPTIONS);
-  // A character that no frame saw needs two checks behind it.
-  const options = [
-    voted,
-    ...others.filter((text) =>
-      checks > 1 ? text.endsWith(voted.slice(-checks)) : wasSeen(text, pattern, columns),
-    ),
-  ];
+  const [voted, ...others] = blend(pattern, columns, BLENDS);
   if (isClean) return { options: [fitToPattern(pattern, seen[0]), voted], isLegible: true };
 
-  const agreeing = evened.filter((one) => one === options[0]);
-  return { options, isLegible: agreeing.length > seen.length / 2 };
+  // Past O for 0 and the like, a character that no frame saw needs two checks behind it.
+  const isFairGuess = (text: string): boolean =>
+    text.endsWith(voted.slice(length - checks)) &&
+    (checks > 1 || swapsCost(text, voted) <= COST.close);
+  const options = [
+    voted,
+    ...others.filter((text) => isFairGuess(text) || wasSeen(text, pattern, columns)),
+  ];
+  const passing = options.filter((text) => checks < 2 || checkHolds(text.slice(0, -1)));
+  const agreeing = evened.filter((one) => one === voted);
+  return {
+    options: passing.length > 0 ? passing : options,
+    isLegible: agreeing.length > seen.length / 2,
+  };
 }

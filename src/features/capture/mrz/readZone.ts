@@ -5,9 +5,11 @@ import type { FoundLines } from './findLines';
 import { FORMATS, type IcaoFormat, PATTERNS, THREE_LINES } from './layouts';
 import type { PrintedZone } from './printedZone';
 import { readCheckedParts } from './readCheckedParts';
-import { readCountry, readDocumentCode, readSex } from './readCodes';
+import { documentType, readCountry, readDocumentCode, readSex } from './readCodes';
 import { readName } from './readName';
 import type { Zone } from './types';
+
+const CITIZENS_DOCUMENTS = ['passport', 'id_card'];
 
 function widthOf({ layout, texts }: FoundLines): number {
   if (layout === THREE_LINES) return 30;
@@ -28,15 +30,19 @@ export function readZone(found: FoundLines, printed: PrintedZone, today: IsoDate
   const code = readDocumentCode(sightings.code, width);
   const format = formatOf(code.text, width);
   const nameLength = FORMATS[format].lengths.name;
+  const { issuer, nationality } = sightings;
+  const expectsCitizen = !issuer.isClean && CITIZENS_DOCUMENTS.includes(documentType(code.text));
 
   const { optional, tail, ...checked } = readCheckedParts(sightings, format, printed, today);
+  const state = readCountry(issuer, printed, expectsCitizen ? nationality.seen : []);
   const parts = {
-    code,
-    issuer: readCountry(sightings.issuer, printed),
-    nationality: readCountry(sightings.nationality, printed),
+    // The issuer anchors its line, so without it the code may have been cut from the wrong place.
+    code: state.verdict === 'sure' ? code : { ...code, verdict: state.verdict },
+    issuer: state,
+    nationality: readCountry(nationality, printed, expectsCitizen ? issuer.seen : []),
     sex: readSex(sightings.sex),
     ...checked,
-    ...readName(sightings.name, nameLength, printed.words),
+    ...readName(sightings.name, nameLength, printed),
   };
 
   const name = `${parts.surname.text}<<${parts.givenNames.text}`;

@@ -1,5 +1,5 @@
 import type { DocumentFields } from '@/features/documents/pure';
-import { daysBetween, type IsoDate } from '@/shared/dates';
+import { daysBetween, type IsoDate, isIsoDate } from '@/shared/dates';
 
 import type { PrintedZone } from './printedZone';
 
@@ -16,6 +16,6 @@ export function suggestIssueDate(
     .filter((meanings) => !meanings.some((date) => date === birthDate || date === expiryDate))
     .flat()
     .filter((date) => date <= today && date <= end && date > (birthDate ?? ''))
-    .filter((date) => daysBetween(date, end) <= LONGEST_VALIDITY_DAYS);
+    .filter((date) => isIsoDate(date) && daysBetween(date, end) <= LONGEST_VALIDITY_DAYS);
   return new Set(possible).size === 1 ? possible[0] : null;
 }

@@ -34,7 +34,9 @@ export interface Part {
 export interface Sightings {
   /** The OCR's text, from each frame that shows it. */
   seen: string[];
-  /** All frames agree on the whole zone, and each line has its length and only what it may hold. */
+  /** The OCR wrote only the zone's own characters, and saw no stray marks around them. */
+  isSharp: boolean;
+  /** Sharp, and all frames agree on lines that have their length and only what they may hold. */
   isClean: boolean;
 }
 
