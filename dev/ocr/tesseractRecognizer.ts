@@ -7,6 +7,9 @@ import type { Box } from '@/lib/services/photos';
 import type { TextLine, TextRecognizer } from '@/lib/services/textRecognizer';
 
 const ZONE_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789<';
+// A threshold for each neighbourhood. One for the whole image parts the table from the
+// page, rather than the print from the paper.
+const SAUVOLA = '2';
 
 export interface TesseractRecognizer extends TextRecognizer {
   /** Ends the workers, which would keep a Node process alive. */
@@ -64,6 +67,7 @@ export function createTesseractRecognizer(
       tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
       tessedit_char_whitelist: whitelist,
       user_defined_dpi: '300',
+      thresholding_method: SAUVOLA,
     });
     return worker;
   }

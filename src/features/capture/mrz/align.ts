@@ -10,7 +10,7 @@ const EXTRA_LOWER_CASE = 4;
 const EXTRA_SPECK = 2;
 // An OCR often reads one character as two that look alike: G6, 5S, and above all <K.
 const ECHO = 1.5;
-const FILLER_ECHO = 1.5;
+const FILLER_ECHO = 1.2;
 // In a text of the right length an insertion needs a drop, so swaps up to this cost are unbeatable.
 const CHEAPEST_SHIFT = FILLER_ECHO + DROPPED_CHARACTER;
 // How far insertions and drops may move a character from its place in a line.
@@ -25,30 +25,39 @@ const table = new Float64Array(STRIDE * STRIDE);
 const extraCosts = new Float64Array(STRIDE);
 const extraCostsAfterFiller = new Float64Array(STRIDE);
 
+const STRAY_COSTS = new Float64Array(ASCII.map(strayCost));
+const extraCostsByNeighbour: (Float64Array | undefined)[] = ASCII.map(() => undefined);
+
 function strayCost(character: string): number {
   if (/[A-Z0-9<]/.test(character)) return EXTRA_CHARACTER;
   return /[a-z]/.test(character) ? EXTRA_LOWER_CASE : EXTRA_SPECK;
 }
 
-const STRAY_COSTS = Float64Array.from(ASCII, strayCost);
-
-/** The cost of an extra character beside `neighbour`. */
 function extraCostBeside(neighbour: string, character: string): number {
   if (neighbour === '<' && character === '<') return COST.close;
-  if (neighbour === '<' && (character === 'K' || character === 'X')) return FILLER_ECHO;
+  if (neighbour === '<' && 'KX'.includes(character)) return FILLER_ECHO;
   const code = character.charCodeAt(0);
-  if (character === neighbour || neighbour > 'Z') return STRAY_COSTS[code];
+  const isLowerCase = neighbour >= 'a';
+  if (character === neighbour || isLowerCase) return STRAY_COSTS[code];
   return Math.min(STRAY_COSTS[code], Math.max(COST.close, ECHO + swapCosts(neighbour)[code]));
 }
 
+/** By character code, the cost of an extra character beside the one with the code `neighbour`. */
+function extraCostsBeside(neighbour: number): Float64Array {
+  return (extraCostsByNeighbour[neighbour] ??= new Float64Array(
+    ASCII.map((character) => extraCostBeside(ASCII[neighbour], character)),
+  ));
+}
+
 function fillExtraCosts(seen: string): void {
+  const besideFiller = extraCostsBeside('<'.charCodeAt(0));
   for (let index = 0; index < seen.length; index += 1) {
-    const character = seen[index];
-    const before = index > 0 ? seen[index - 1] : ' ';
-    const after = index + 1 < seen.length ? seen[index + 1] : ' ';
-    const cost = Math.min(extraCostBeside(before, character), extraCostBeside(after, character));
-    extraCosts[index] = cost;
-    extraCostsAfterFiller[index] = Math.min(cost, extraCostBeside('<', character));
+    const code = seen.charCodeAt(index);
+    const before = index > 0 ? extraCostsBeside(seen.charCodeAt(index - 1)) : STRAY_COSTS;
+    const after =
+      index + 1 < seen.length ? extraCostsBeside(seen.charCodeAt(index + 1)) : STRAY_COSTS;
+    extraCosts[index] = Math.min(before[code], after[code]);
+    extraCostsAfterFiller[index] = Math.min(extraCosts[index], besideFiller[code]);
   }
 }
 
@@ -113,6 +122,9 @@ export function matchStart(
   seen: string,
   restCost?: (end: number) => number,
 ): { cost: number; end: number } {
+  const inPlace = restCost ? Infinity : swapsCost(pattern, seen.slice(0, pattern.length));
+  if (inPlace <= FILLER_ECHO) return { cost: inPlace, end: pattern.length };
+
   const reach = Math.min(seen.length, pattern.length + MAX_SHIFT);
   fillTable(pattern, seen.slice(0, reach), MAX_SHIFT);
   const best = { cost: Infinity, end: 0 };

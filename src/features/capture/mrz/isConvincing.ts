@@ -3,12 +3,12 @@ import { checkHolds } from '@/shared/checkDigit';
 import type { Candidate } from './lineCandidates';
 import { COUNTRY_CODES } from './readCodes';
 import type { Part, Zone } from './types';
+import { isSure } from './verdicts';
 
 const MIN_SIGNS = 5;
 
 /** Any long run of digits fits a dates line somehow, and one check in ten holds by chance. */
 export function isConvincing(zone: Zone, lines: Candidate[]): boolean {
-  const isSure = ({ verdict }: Part): boolean => verdict === 'sure';
   const isLegible = (part: Part): boolean =>
     isSure(part) || lines.some(({ text }) => text.includes(part.text));
   const holds = ({ text }: Part): boolean => /[^0<]/.test(text) && checkHolds(text);

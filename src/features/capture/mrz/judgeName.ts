@@ -1,7 +1,7 @@
-import { costInFrame, timesPrinted, wordsOf } from './nameCost';
+import { costInFrame, isPrinted, timesPrinted, wordsOf } from './nameCost';
 import type { PaddedName } from './padding';
 import type { PrintedWords } from './printedZone';
-import { leadOf, type Ranked, sum } from './ranking';
+import { leadOf, type Ranked } from './ranking';
 import type { Part } from './types';
 
 /** The two sides of the double filler. */
@@ -12,9 +12,8 @@ const CLEAR_FRAME = 2;
 const FAIR_FRAME = 5;
 const ENOUGH_WITNESSES = 3;
 const MIN_TELLING_LENGTH = 4;
-const PRINTED_LEAD = 1.5;
-const UNPRINTED_LEAD = 1.5;
-const LEAD_PER_CORRECTION = 0.1;
+const LEAD = 1.5;
+const LEAD_IF_BLURRED = 2.3;
 
 export interface NameEvidence {
   /** Every name that was tried, best first. */
@@ -37,9 +36,10 @@ function isBorneOutByPrint(word: string, { frames, printed, frameCount }: NameEv
   return times > 0 && witnesses >= Math.min(ENOUGH_WITNESSES, frameCount + 1);
 }
 
-/** Two frames show the word, and one of them is clear throughout, or fair if no frame differs. */
-function isSeenTwice(word: string, { ranking, frames }: NameEvidence): boolean {
+/** A frame and the print show the word, or two frames do and one of them is clear enough. */
+function isSeenTwice(word: string, { ranking, frames, printed }: NameEvidence): boolean {
   const showing = framesShowing(word, frames);
+  if (isPrinted(word, printed)) return showing.length > 0;
   const limit = showing.length === frames.length ? FAIR_FRAME : CLEAR_FRAME;
   return (
     showing.length > 1 && showing.some((frame) => costInFrame(ranking[0].value, frame) <= limit)
@@ -56,18 +56,18 @@ function leavesOutWord({ ranking, frames, printed }: NameEvidence): boolean {
   );
 }
 
-function isSure(words: string[], lead: number, evidence: NameEvidence): boolean {
+function isTrusted(words: string[], lead: number, evidence: NameEvidence): boolean {
   const { ranking, frames, isFlawless } = evidence;
-  if (isFlawless) return lead >= PRINTED_LEAD;
-  if (words.length === 0 || leavesOutWord(evidence)) return false;
-  const unprinted = words.filter((word) => !isBorneOutByPrint(word, evidence));
-  if (unprinted.length === 0) return lead >= PRINTED_LEAD;
+  if (isFlawless) return lead >= LEAD;
+  if (words.length === 0 || !ranking[0].value.includes('<<') || leavesOutWord(evidence))
+    return false;
+  const weak = words.filter((word) => !isBorneOutByPrint(word, evidence));
+  if (weak.length === 0) return lead >= LEAD;
 
-  const corrections = sum(frames, (frame) => costInFrame(ranking[0].value, frame)) / frames.length;
-  return (
-    lead >= UNPRINTED_LEAD + corrections * LEAD_PER_CORRECTION &&
-    unprinted.every((word) => isSeenTwice(word, evidence))
-  );
+  // An OCR that misreads fillers in every frame may misread the same one in all of them.
+  const readsFillers = frames.some(({ hasCleanPadding }) => hasCleanPadding);
+  const neededLead = readsFillers ? LEAD : LEAD_IF_BLURRED;
+  return lead >= neededLead && weak.every((word) => isSeenTwice(word, evidence));
 }
 
 /** One side of the best name, and whether to trust it. */
@@ -75,5 +75,5 @@ export function judgeName(side: number, evidence: NameEvidence): Part {
   const sideOf = (name: string): string => name.split('<<')[side] ?? '';
   const text = sideOf(evidence.ranking[0].value);
   const lead = leadOf(evidence.ranking, sideOf);
-  return { text, verdict: isSure(wordsOf(text), lead, evidence) ? 'sure' : 'unsure' };
+  return { text, verdict: isTrusted(wordsOf(text), lead, evidence) ? 'sure' : 'unsure' };
 }

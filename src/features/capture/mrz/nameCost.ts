@@ -3,16 +3,18 @@ import { distance } from 'fastest-levenshtein';
 import { matchStart } from './align';
 import type { PaddedName } from './padding';
 import type { PrintedWords } from './printedZone';
-import { costOverFrames, frameWeight, rank, remembered, sum, SURE_LEAD } from './ranking';
+import { costOverFrames, frameWeight, rank, remembered, sum } from './ranking';
 import { spellingCost } from './spelling';
 
 const PRINTED_WORD = 1.3;
 const MISPRINTED_LETTER = 3.3;
 const TRANSLITERATION = 2;
+const HOPELESS = 3.5;
 const NO_SEPARATOR = 6;
 const MISCOUNT = 3.5;
 // A frame that costs this much has half the say of a flawless one.
-const HALF_SAY = 25;
+const HALF_SAY = 18;
+const FLAWLESS_SAY = 1.33;
 
 export function wordsOf(name: string): string[] {
   return name.match(/[A-Z]+/g) ?? [];
@@ -20,10 +22,11 @@ export function wordsOf(name: string): string[] {
 
 /** The cost of believing that a frame shows `name` and then only padding. */
 export function costInFrame(name: string, { text, paddingCosts, surplus }: PaddedName): number {
-  // The field's length tells how many characters the OCR has added to the name.
-  const isMiscounted = (end: number): boolean => surplus !== null && end !== name.length + surplus;
-  return matchStart(name, text, (end) => paddingCosts[end] + (isMiscounted(end) ? MISCOUNT : 0))
-    .cost;
+  return matchStart(name, text, (end) => {
+    // The field's length tells how many characters the OCR has added to the name.
+    const isMiscounted = surplus !== null && end !== name.length + surplus;
+    return paddingCosts[end] + (isMiscounted ? MISCOUNT : 0);
+  }).cost;
 }
 
 /** An OCR drops accents from the print, so the zone's MUELLER may stand there as MULLER. */
@@ -72,19 +75,17 @@ export function nameCosts(
     guesses,
     (name) => priorCost(name) + costOverFrames(frames, (frame) => costInFrame(name, frame)),
   );
-  const says = frames.map((frame) => 1 / (HALF_SAY + costInFrame(typical.value, frame)));
-  const averageSay = sum(says, (say) => say) / says.length;
-  const voters = frames.map((frame, index) => ({
-    frame,
-    weight: (says[index] / averageSay) * frameWeight(frames.length),
-  }));
+  const voters = frames.map((frame) => {
+    const say = FLAWLESS_SAY / (1 + costInFrame(typical.value, frame) / HALF_SAY);
+    return { frame, weight: say * frameWeight(frames.length) };
+  });
 
   let leastCost = Infinity;
   return remembered((name) => {
     let cost = priorCost(name);
     for (const { frame, weight } of voters) {
       // Most edits are hopeless, which the first frame is enough to show.
-      if (cost > leastCost + SURE_LEAD) return Infinity;
+      if (cost > leastCost + HOPELESS) return Infinity;
       cost += weight * costInFrame(name, frame);
     }
     leastCost = Math.min(leastCost, cost);

@@ -22,6 +22,7 @@ const PADDING_SIGNS = [
 /** One frame's name field, and where its padding may start. */
 export interface PaddedName {
   text: string;
+  hasCleanPadding: boolean;
   /** How many characters the field has too many, if its length can be trusted. */
   surplus: number | null;
   /** From here on the text is padding, unless it holds letters unlike a filler. */
@@ -51,10 +52,9 @@ function startOfNoisyPadding(text: string): number {
 }
 
 /** An OCR that misreads fillers miscounts them too. */
-function surplusOf(text: string, length: number): number | null {
+function surplusOf(text: string, length: number, hasCleanPadding: boolean): number | null {
   const surplus = text.length - length;
   if (surplus === 0) return 0;
-  const hasCleanPadding = !/<<<[^<]|[a-z]|KK/.test(text);
   return surplus > 0 && surplus <= MAX_SURPLUS && hasCleanPadding ? surplus : null;
 }
 
@@ -62,7 +62,8 @@ function surplusOf(text: string, length: number): number | null {
 export function findPadding(text: string, length: number, isFlawless: boolean): PaddedName {
   const paddingStart = isFlawless ? text.search(/<*$/) : startOfNoisyPadding(text);
 
-  const share = /[^<]/.test(text.slice(paddingStart)) ? SHARE_IF_MISREAD : SHARE_IF_CLEAN;
+  const hasCleanPadding = !/[^<]/.test(text.slice(paddingStart));
+  const share = hasCleanPadding ? SHARE_IF_CLEAN : SHARE_IF_MISREAD;
   const paddingCosts: number[] = new Array(text.length + 1).fill(0);
   for (let index = text.length - 1; index >= 0; index -= 1) {
     const inPadding = UNLIKE_A_FILLER.includes(text[index]) ? LETTER_IN_PADDING : 0;
@@ -71,5 +72,11 @@ export function findPadding(text: string, length: number, isFlawless: boolean): 
     const cost = index > paddingStart ? inPadding : inName;
     paddingCosts[index] = paddingCosts[index + 1] + cost;
   }
-  return { text, surplus: surplusOf(text, length), paddingStart, paddingCosts };
+  return {
+    text,
+    hasCleanPadding,
+    surplus: surplusOf(text, length, hasCleanPadding),
+    paddingStart,
+    paddingCosts,
+  };
 }

@@ -4,17 +4,19 @@ import { fitToPattern, misreadCost, voteCost } from './align';
 import { blend, toColumns, vote, wasSeen } from './blend';
 import { ZONE_CHARACTERS } from './cleanLine';
 import { COST } from './lookAlikes';
-import { leadOf, rank, type Ranked, sum } from './ranking';
+import { leadOf, rank, type Ranked, sum, SURE_LEAD } from './ranking';
 import type { Part, Sightings } from './types';
 
+// How widely to look for rivals to a vote that passes its check, and for repairs to one that fails.
 const RIVALS = { count: 20, maxHandicap: 8 };
 const REPAIRS = { count: 80, maxHandicap: 9 };
+const FAILING_CANDIDATES = 3;
+
 const FAILED_CHECK = 14;
 const FAILED_CHECK_AGREED_ON = 8;
 const FAILED_COMPOSITE = 5;
 const GUESS = 2;
-const FAILING_CANDIDATES = 3;
-const LEAD = 3.5;
+
 const LEAD_PER_CORRECTION = 0.5;
 const AMPLE_LEAD = 6;
 const FAIR_FRAME = 6;
@@ -108,7 +110,9 @@ function isWellSeen(text: string, { seen, isSharp }: Sightings, printed: string[
 /** The more the frames had to be corrected, the further behind any other value must be. */
 function isWellAhead(ranking: Ranked<string>[], seen: string[]): boolean {
   const corrections = sum(seen, (one) => misreadCost(ranking[0].value, one)) / seen.length;
-  return leadOf(ranking, valueOf) >= Math.min(AMPLE_LEAD, LEAD + corrections * LEAD_PER_CORRECTION);
+  return (
+    leadOf(ranking, valueOf) >= Math.min(AMPLE_LEAD, SURE_LEAD + corrections * LEAD_PER_CORRECTION)
+  );
 }
 
 /** G and 6, L and 1, S and 8, U and 0 weigh the same, so a frame may show a rival that passes too. */
@@ -150,8 +154,10 @@ export function readChecked(sightings: Sightings, field: CheckedField): Part {
   if (!holds(text) || (!holds(voted) && !isBorneOut(text))) {
     return { text: valueOf(text) + voted.slice(-1), verdict: 'failed' };
   }
+  // The print may be the one that was misread, and only a composite check can tell.
+  const overrulesSoundVote = text !== voted && (holds(voted) || (isClean && !field.closes));
   const isSure =
-    (text === voted || !holds(voted)) &&
+    !overrulesSoundVote &&
     isWellSeen(text, sightings, printed) &&
     isWellAhead(ranking, seen) &&
     !isDisputed(text, seen, field);

@@ -4,7 +4,6 @@ import { COUNTRIES } from '@/shared/countries';
 import { fitToPattern, misreadCost, voteCost } from './align';
 import { blend, toColumns } from './blend';
 import { COUNTRY, PATTERNS } from './layouts';
-import { COST } from './lookAlikes';
 import type { PrintedZone } from './printedZone';
 import { leadOf, rank, SURE_LEAD } from './ranking';
 import type { Part, Sightings } from './types';
@@ -22,9 +21,10 @@ const UNLISTED_COUNTRY = 14;
 const UNLISTED_COUNTRY_READ_CLEANLY = 9;
 const WRONG_SIZE_FOR_CODE = 8;
 const NOT_PRINTED = 4;
+const FAIR_FRAME = 5.5;
 
 function fairSightings(text: string, seen: string[]): number {
-  return seen.filter((one) => misreadCost(text, one) < COST.loose).length;
+  return seen.filter((one) => misreadCost(text, one) < FAIR_FRAME).length;
 }
 
 /** Picks one of a closed list of values, none of which has a check digit. */

@@ -6,6 +6,7 @@ import { PATTERNS } from './layouts';
 import type { PrintedZone } from './printedZone';
 import { readChecked } from './readChecked';
 import type { Part, Sightings } from './types';
+import { unsureIf } from './verdicts';
 
 const EXPIRY_YEARS_BACK = 10;
 const EXPIRY_YEARS_AHEAD = 20;
@@ -69,8 +70,7 @@ function readDate(
     priorCost: (value) =>
       (printed.includes(value) ? 0 : NOT_PRINTED) + (isPlausible(value) ? 0 : IMPLAUSIBLE),
   });
-  const isOdd = part.verdict === 'sure' && !isPlausible(part.text.slice(0, -1));
-  return isOdd ? { ...part, verdict: 'unsure' } : part;
+  return unsureIf(!isPlausible(part.text), part);
 }
 
 export function readBirth(sightings: Sightings, printed: PrintedZone, today: IsoDate): Part {

@@ -53,6 +53,41 @@ describe.each(ICAO_FORMATS)('any valid %s zone', (format) => {
     },
   );
 
+  it.each([
+    [1, 'printed'],
+    [3, 'printed'],
+    [3, 'not printed'],
+  ])('fails an altered number check in %i frames, with the number %s', (count, print) => {
+    fc.assert(
+      fc.property(anyHolder, anyStep, ({ number }, step) => {
+        const lines = withDigitRaised(
+          zoneLines(format, { number }),
+          checkDigitPlaces(format).number,
+          step,
+        );
+        const frame = print === 'printed' ? [number, ...lines] : lines;
+
+        expect(readMrz(Array(count).fill(frame), TODAY)).toMatchObject({
+          fields: { number },
+          failedFields: ['number'],
+        });
+      }),
+    );
+  });
+
+  it('fails its number when one of the number’s own digits is altered', () => {
+    const [row, checkColumn] = checkDigitPlaces(format).number;
+    const anyNumber = fc.stringMatching(/^[A-Z]{2}\d{7}$/);
+    const anyColumn = fc.integer({ min: checkColumn - 7, max: checkColumn - 1 });
+    fc.assert(
+      fc.property(anyNumber, anyColumn, anyStep, (number, column, step) => {
+        const lines = withDigitRaised(zoneLines(format, { number }), [row, column], step);
+
+        expect(readMrz([lines], TODAY).failedFields).toEqual(['number']);
+      }),
+    );
+  });
+
   it('fails an altered number check in a frame with misread padding too', () => {
     fc.assert(
       fc.property(anyHolder, anyStep, ({ number }, step) => {

@@ -92,7 +92,7 @@ describe('names', () => {
   });
 
   it('keep their transliteration when the print has lost its accent', () => {
-    const frame = ['MULLER', 'IONA MAY', ...zoneLines('TD3', { surname: 'MUELLER' })];
+    const frame = ['GK4827319', 'MULLER', 'IONA MAY', ...zoneLines('TD3', { surname: 'MUELLER' })];
 
     expect(read(frame)).toMatchObject({ fields: { surname: 'MUELLER' }, isSettled: true });
   });

@@ -1,11 +1,11 @@
-import type { DocumentField } from '@/features/documents/pure';
+import type { DocumentField, DocumentFields } from '@/features/documents/pure';
 import type { IsoDate } from '@/shared/dates';
 
 import { findLines } from './findLines';
 import { isConvincing } from './isConvincing';
 import { candidatesIn } from './lineCandidates';
 import { isPrinted } from './nameCost';
-import { readPrintedZone } from './printedZone';
+import { type PrintedZone, readPrintedZone } from './printedZone';
 import { readFrenchCard } from './readFrenchCard';
 import { readZone } from './readZone';
 import { suggestIssueDate } from './suggestIssueDate';
@@ -40,6 +40,14 @@ function fieldsJudged(zone: Zone, verdict: Verdict): DocumentField[] {
   return parts.filter(([, part]) => part.verdict === verdict).map(([field]) => field);
 }
 
+function isAllPrinted(
+  { surname, givenNames, number }: DocumentFields,
+  printed: PrintedZone,
+): boolean {
+  const names = `${surname} ${givenNames}`.trim().split(' ');
+  return printed.numbers.includes(number) && names.every((name) => isPrinted(name, printed.words));
+}
+
 /**
  * Reads the machine-readable zone of one document from the OCR text of one or more frames, each a
  * list of lines. Null if they show no zone. docs/scanning.md explains the steps.
@@ -54,20 +62,16 @@ export function readMrz(allFrames: string[][], today: IsoDate): MrzReading | nul
   if (!zone || !isConvincing(zone, allCandidates)) return null;
 
   const fields = toFields(zone, today);
-
   const failedFields = fieldsJudged(zone, 'failed');
   const unsureFields = fieldsJudged(zone, 'unsure');
   const needsReview = failedFields.length + unsureFields.length > 0;
-  const names = `${fields.surname} ${fields.givenNames}`.trim().split(' ');
-  const hasSecondWitness =
-    zone.frameCount > 1 || names.every((name) => isPrinted(name, printed.words));
   return {
     format: zone.format,
     fields,
     failedFields,
     unsureFields,
     needsReview,
-    isSettled: !needsReview && hasSecondWitness,
+    isSettled: !needsReview && (zone.frameCount > 1 || isAllPrinted(fields, printed)),
     mrzRaw: zone.lines.join('\n'),
     suggestedIssueDate: suggestIssueDate(printed, fields, today),
   };

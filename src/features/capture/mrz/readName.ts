@@ -6,6 +6,7 @@ import { findPadding, type PaddedName } from './padding';
 import type { PrintedWords, PrintedZone } from './printedZone';
 import { rank, type Ranked, remembered } from './ranking';
 import type { Part, Sightings } from './types';
+import { isSure, unsureIf } from './verdicts';
 
 const MAX_EDITS = 8;
 const MIN_SHARE_OF_PAIRS = 0.33;
@@ -101,7 +102,10 @@ export function readName(
 
   const name = ranking[0].value;
   const evidence = { ranking, frames, printed, frameCount, isFlawless };
-  const [surname, givenNames] = [judgeName(SURNAME, evidence), judgeName(GIVEN_NAMES, evidence)];
   const showsEnd = seen.some((text) => text.length >= Math.min(length, name.length + 2));
-  return { surname, givenNames: showsEnd ? givenNames : { ...givenNames, verdict: 'unsure' } };
+  const givenNames = unsureIf(!showsEnd, judgeName(GIVEN_NAMES, evidence));
+  const surname = judgeName(SURNAME, evidence);
+  const showsSeparator = seen.some((text) => text.includes(`${surname.text}<<`));
+  const mayRunOn = !isFlawless && !showsSeparator && !isSure(givenNames);
+  return { surname: unsureIf(mayRunOn, surname), givenNames };
 }

@@ -7,16 +7,18 @@ import type { PrintedZone } from './printedZone';
 import { costOverFrames } from './ranking';
 import { type CheckedField, readChecked } from './readChecked';
 import type { Part, Sightings } from './types';
+import { unsureIf } from './verdicts';
 
 const MAX_PRINT_EDITS = 3;
 const GARBLED_PRINT = 13;
 // The same OCR tends to make the same mistake in both zones.
-const PRINT_WEIGHT = 0.8;
+const PRINT_WEIGHT = 0.7;
 const LETTER = 1.1;
 const LETTERS_AMONG_DIGITS = 1;
 const LONE_LETTER_AMONG_DIGITS = 4;
 const ANY_MIXTURE = 10;
 const ODD_SHAPE = 4;
+const SAME_WEIGHT: Record<string, string> = { 0: 'U', 1: 'L', 6: 'G', 8: 'S' };
 
 function withoutFillers(text: string): string {
   return text.replace(/</g, '');
@@ -50,6 +52,13 @@ function hasDoubtfulStart(text: string, { seen, isClean }: Sightings): boolean {
   return /^(00|OO|11|II)/.test(text) || (/^[61]/.test(text) && !isSeenTwice);
 }
 
+/** The value with one of its digits as the letter that looks and weighs the same. */
+function sameWeightRivals(value: string): string[] {
+  return [...value.matchAll(/[0168]/g)].map(
+    ({ 0: digit, index }) => value.slice(0, index) + SAME_WEIGHT[digit] + value.slice(index + 1),
+  );
+}
+
 /** `overflow` counts the characters by which a long number runs on into the optional data. */
 export function readNumber(
   sightings: Sightings,
@@ -76,6 +85,9 @@ export function readNumber(
     priorCost: (value) => shapeCost(value) + printCost(withoutFillers(value)) * PRINT_WEIGHT,
     closes,
   });
-  const isInDoubt = part.verdict === 'sure' && hasDoubtfulStart(part.text, sightings);
-  return isInDoubt ? { ...part, verdict: 'unsure' } : part;
+  const number = withoutFillers(part.text.slice(0, -1));
+  const isContradicted =
+    !inPrint.includes(number) &&
+    sameWeightRivals(number).some((rival) => printCost(rival) < printCost(number));
+  return unsureIf(isContradicted || hasDoubtfulStart(part.text, sightings), part);
 }

@@ -4,7 +4,7 @@ import { HOLDER, TODAY, zoneLines } from '@test/mrz/zones';
 import { readPhoto } from './readPhoto';
 
 const ZONE = zoneLines('TD3');
-const PAGE = ['MACALLUM', 'IONA MAY', ...ZONE];
+const PAGE = ['GK4827319', 'MACALLUM', 'IONA MAY', ...ZONE];
 
 /** Services whose recogniser answers according to the edits that made each copy. */
 function servicesSeeing(rowsAfter) {

@@ -4,10 +4,11 @@ import { cutIntoParts } from './cutIntoParts';
 import type { FoundLines } from './findLines';
 import { FORMATS, type IcaoFormat, PATTERNS, THREE_LINES } from './layouts';
 import type { PrintedZone } from './printedZone';
-import { readCheckedParts } from './readCheckedParts';
+import { type CheckedParts, readCheckedParts } from './readCheckedParts';
 import { documentType, readCountry, readDocumentCode, readSex } from './readCodes';
 import { readName } from './readName';
-import type { Zone } from './types';
+import type { Zone, ZoneParts } from './types';
+import { isSure, unsureIf } from './verdicts';
 
 const CITIZENS_DOCUMENTS = ['passport', 'id_card'];
 
@@ -23,38 +24,61 @@ function formatOf(code: string, width: number): IcaoFormat {
   return code.startsWith('P') || width === 44 ? 'TD3' : 'TD2';
 }
 
-/** Reads each part of an ICAO zone from what the frames show of it. */
-export function readZone(found: FoundLines, printed: PrintedZone, today: IsoDate): Zone {
-  const sightings = cutIntoParts(found);
-  const width = widthOf(found);
-  const code = readDocumentCode(sightings.code, width);
-  const format = formatOf(code.text, width);
-  const nameLength = FORMATS[format].lengths.name;
-  const { issuer, nationality } = sightings;
-  const expectsCitizen = !issuer.isClean && CITIZENS_DOCUMENTS.includes(documentType(code.text));
-
-  const { optional, tail, ...checked } = readCheckedParts(sightings, format, printed, today);
-  const state = readCountry(issuer, printed, expectsCitizen ? nationality.seen : []);
-  const parts = {
-    // The issuer anchors its line, so without it the code may have been cut from the wrong place.
-    code: state.verdict === 'sure' ? code : { ...code, verdict: state.verdict },
-    issuer: state,
-    nationality: readCountry(nationality, printed, expectsCitizen ? issuer.seen : []),
-    sex: readSex(sightings.sex),
-    ...checked,
-    ...readName(sightings.name, nameLength, printed),
-  };
-
+/** The lines of the zone as it was understood. */
+function writeLines(format: IcaoFormat, parts: ZoneParts, checked: CheckedParts): string[] {
+  const { lines, lengths } = FORMATS[format];
   const name = `${parts.surname.text}<<${parts.givenNames.text}`;
-  const rests = { optional, tail, name: name.padEnd(nameLength, '<').slice(0, nameLength) };
-  const lines = found.layout.map(
+  const rests = {
+    optional: checked.optional,
+    tail: checked.tail,
+    name: name.padEnd(lengths.name, '<').slice(0, lengths.name),
+  };
+  return lines.map(
     ({ fixed, rest }) =>
       fixed.map((part) => parts[part].text.slice(0, PATTERNS[part].length)).join('') + rests[rest],
   );
+}
+
+/** A part without a check digit may have been cut from the wrong place if its neighbour is unsure. */
+function withNeighboursDoubts(parts: ZoneParts, printed: PrintedZone): ZoneParts {
+  const isIssuerPrinted = printed.words.has(parts.issuer.text);
+  const issuer = unsureIf(!isSure(parts.code) && !isIssuerPrinted, parts.issuer);
+  return {
+    ...parts,
+    issuer,
+    code: unsureIf(!isSure(issuer), parts.code),
+    surname: unsureIf(!isSure(issuer), parts.surname),
+    sex: unsureIf(!isSure(parts.birth) && !isSure(parts.expiry), parts.sex),
+  };
+}
+
+/** Reads each part of an ICAO zone from what the frames show of it. */
+export function readZone(found: FoundLines, printed: PrintedZone, today: IsoDate): Zone {
+  const sightings = cutIntoParts(found);
+  const { issuer, nationality } = sightings;
+  const { isClean } = sightings.code;
+  const width = widthOf(found);
+  const code = readDocumentCode(sightings.code, width);
+  const format = formatOf(code.text, width);
+  const expectsCitizen = !isClean && CITIZENS_DOCUMENTS.includes(documentType(code.text));
+
+  const checked = readCheckedParts(sightings, format, printed, today);
+  const { surname, givenNames } = readName(sightings.name, FORMATS[format].lengths.name, printed);
+  const parts: ZoneParts = {
+    code,
+    issuer: readCountry(issuer, printed, expectsCitizen ? nationality.seen : []),
+    surname,
+    givenNames,
+    number: checked.number,
+    nationality: readCountry(nationality, printed, expectsCitizen ? issuer.seen : []),
+    birth: checked.birth,
+    sex: readSex(sightings.sex),
+    expiry: checked.expiry,
+  };
   return {
     format,
-    lines,
+    lines: writeLines(format, parts, checked),
     frameCount: Math.min(...found.texts.map(({ length }) => length)),
-    ...parts,
+    ...(isClean ? parts : withNeighboursDoubts(parts, printed)),
   };
 }

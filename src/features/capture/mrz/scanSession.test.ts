@@ -1,3 +1,4 @@
+import badCheckFrames from '@test/cases/mrz/bad-check-frames.json';
 import { laidOut } from '@test/mrz/frames';
 import { HOLDER, TODAY, zoneLines } from '@test/mrz/zones';
 
@@ -39,8 +40,12 @@ it('settles on the second frame that agrees', () => {
   });
 });
 
-it('settles on one frame whose print bears the names out', () => {
-  expect(scan(frameOf(['MACALLUM', 'IONA MAY', ...PASSPORT])).isSettled).toBe(true);
+it('settles on one frame whose print bears the names and number out', () => {
+  expect(scan(frameOf(['GK4827319', 'MACALLUM', 'IONA MAY', ...PASSPORT])).isSettled).toBe(true);
+});
+
+it('waits for a second frame when the print shows the names but not the number', () => {
+  expect(scan(frameOf(['MACALLUM', 'IONA MAY', ...PASSPORT])).isSettled).toBe(false);
 });
 
 it('does not count a repeated result as another frame', () => {
@@ -81,6 +86,18 @@ it('offers a reading with a failed check after three seconds', () => {
     reading: { failedFields: ['number'] },
   });
 });
+
+it.each(badCheckFrames.map((_, index) => index + 1))(
+  'fails a number with a wrong check digit after %i real frames',
+  (count) => {
+    const frames = badCheckFrames.slice(0, count).map((rows, left) => frameOf(rows, { left }));
+
+    expect(scan(...frames).reading).toMatchObject({
+      fields: { number: 'BGYDOT954' },
+      failedFields: ['number'],
+    });
+  },
+);
 
 it('starts afresh when another document comes into view', () => {
   const twin = zoneLines('TD3', { number: 'GK4827320', givenNames: 'MORAG' });

@@ -68,6 +68,16 @@ function areDifferentDocuments(first: MrzReading, second: MrzReading): boolean {
   });
 }
 
+function showsAnotherDocument(rows: string[], reading: MrzReading, today: IsoDate): boolean {
+  // Most frames repeat the number and dates exactly, which saves reading them alone.
+  const text = rows.join('').replace(/ /g, '');
+  const dataLines = reading.mrzRaw.split('\n').filter((line) => /\d/.test(line));
+  if (dataLines.every((line) => text.includes(line.replace(/<+\d{0,2}$/, '')))) return false;
+
+  const alone = readMrz([rows], today);
+  return alone !== null && areDifferentDocuments(reading, alone);
+}
+
 /** Gathers the live camera's frames of one document after another. */
 export function createScanSession(today: IsoDate): ScanSession {
   let frames: string[][] = [];
@@ -84,11 +94,10 @@ export function createScanSession(today: IsoDate): ScanSession {
   }
 
   function gather(rows: string[], time: number): void {
-    const alone = readMrz([rows], today);
-    if (reading && alone && areDifferentDocuments(reading, alone)) startAfresh();
+    if (reading && showsAnotherDocument(rows, reading, today)) startAfresh();
     if (!reading) firstReadAt = time;
     frames = [...frames, rows].slice(-MAX_FRAMES);
-    reading = (frames.length === 1 ? alone : readMrz(frames, today)) ?? reading;
+    reading = readMrz(frames, today) ?? reading;
   }
 
   function look(frame: ScanFrame, time: number): void {
@@ -96,11 +105,8 @@ export function createScanSession(today: IsoDate): ScanSession {
     const zone = findZoneBox(rows);
     hint = hintFor(zone, lastZone, frame);
     lastZone = zone;
-    if (zone)
-      gather(
-        rows.map(({ text }) => text),
-        time,
-      );
+    const texts = rows.map(({ text }) => text);
+    if (zone) gather(texts, time);
   }
 
   return {

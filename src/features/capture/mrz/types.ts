@@ -14,7 +14,7 @@ export interface MrzReading {
   unsureFields: DocumentField[];
   /** Some field is failed or unsure. */
   needsReview: boolean;
-  /** Nothing is marked, and a second frame or the printed zone bears the names out. */
+  /** Nothing is marked, and a second frame or the printed zone bears the names and number out. */
   isSettled: boolean;
   /** The zone as it was understood, its lines joined by line feeds. */
   mrzRaw: string;
@@ -41,10 +41,7 @@ export interface Sightings {
 }
 
 /** A zone read part by part. The number and the dates end in their check digits. */
-export interface Zone {
-  format: MrzFormat;
-  lines: string[];
-  frameCount: number;
+export interface ZoneParts {
   code: Part;
   issuer: Part;
   surname: Part;
@@ -54,4 +51,11 @@ export interface Zone {
   birth: Part;
   sex: Part;
   expiry: Part;
+}
+
+export interface Zone extends ZoneParts {
+  format: MrzFormat;
+  lines: string[];
+  /** How many frames show its least seen line. */
+  frameCount: number;
 }
