@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
 import { ProfileSwitcher, useCurrentProfile } from '@/features/profiles';
@@ -8,6 +9,7 @@ import { LoadedLog } from '../components/LoadedLog';
 import { NoVisas } from '../components/NoVisas';
 import { VisaStrip } from '../components/VisaStrip';
 import { VisaVisits } from '../components/VisaVisits';
+import { visitsQuery } from '../hooks/useTravelLog';
 import { chooseVisa, useChosenVisaId } from '../hooks/useVisaChoice';
 import { strings } from '../strings';
 import type { TravelLog } from '../types';
@@ -21,10 +23,13 @@ function ProfileVisits({ profileId, log }: { profileId: string; log: TravelLog }
   );
   const visa = visas.find(({ id }) => id === chosenId) ?? likeliestVisa(visas, log, today);
 
+  // After a restore, the visas arrive a moment before their visits.
+  const awaitsVisits = useIsFetching({ queryKey: visitsQuery.key }) > 0;
+
   // The first visa shown stays chosen, though an edit may make another the likelier one.
   useEffect(() => {
-    if (visa && !chosenId) chooseVisa(visa);
-  }, [visa, chosenId]);
+    if (visa && !chosenId && !awaitsVisits) chooseVisa(visa);
+  }, [visa, chosenId, awaitsVisits]);
 
   if (!visa) return <NoVisas />;
   return (
