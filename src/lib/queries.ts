@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
   useSuspenseQuery,
 } from '@tanstack/react-query';
+import { useCallback, useReducer } from 'react';
 
 import type { Services } from './services';
 import { useServices } from './ServicesContext';
@@ -49,5 +50,20 @@ export function useWrite<Result, Input = void>(
   options: WriteOptions<Input, Result> = {},
 ): UseMutationResult<Result, Error, Input> {
   const services = useServices();
-  return useMutation({ mutationFn: (input: Input) => write(services, input), ...options });
+  const mutation = useMutation({
+    mutationFn: (input: Input) => write(services, input),
+    ...options,
+  });
+  const { mutate } = mutation;
+
+  // The library reports that a write has begun from a timer, which a second tap can beat.
+  const [, renderNow] = useReducer((renders: number) => renders + 1, 0);
+  const mutateAndRender = useCallback<typeof mutate>(
+    (...call) => {
+      mutate(...call);
+      renderNow();
+    },
+    [mutate],
+  );
+  return { ...mutation, mutate: mutateAndRender };
 }

@@ -1,10 +1,7 @@
-import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 import { NeedsProError, openPaywall } from '@/features/subscription';
 import { showError } from '@/shared/components';
-
-// By default a button learns that its write has begun from a timer, which a second tap can beat.
-notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(afterWrite: () => void): QueryClient {
   const client: QueryClient = new QueryClient({

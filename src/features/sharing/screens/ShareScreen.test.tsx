@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp, leaveAppFor, settle, tap } from '@test/app';
 import { storeDocument } from '@test/builders';
@@ -74,6 +74,17 @@ describe('creating a link', () => {
 
     expect(screen.getByLabelText('QR code of the link')).toBeOnTheScreen();
     expect(wallet.services.system.clipboard).toMatch(/^https:\/\/share\.test\/s\/[0-9a-f]{64}$/);
+  });
+
+  it('makes one link for a double tap', async () => {
+    const wallet = await aWallet();
+    await openShare(wallet);
+
+    fireEvent.press(screen.getByText('Create link'));
+    fireEvent.press(screen.getByText('Create link'));
+    await settle();
+
+    expect(wallet.server.liveIds.size).toBe(1);
   });
 
   it('makes no call while offline', async () => {
