@@ -22,7 +22,7 @@ test('a JPEG 2000 portrait is decoded and shown', async ({ page }) => {
   await expect(photo).toHaveJSProperty('naturalWidth', 420);
 });
 
-test('a chip that the details do not open is refused in the spec’s words', async ({ page }) => {
+test('a chip that the details do not open is refused with the reason', async ({ page }) => {
   await readPassport(page, 'Access denied');
 
   await expect(shown(page, 'Access denied – check number/dates')).toBeVisible();

@@ -32,7 +32,7 @@ export interface DocumentInput extends DocumentFields {
   reviewMarks: ReviewMarks;
 }
 
-/** The spec's Document, named apart from the DOM's. */
+/** A stored document. `Document` is taken by the DOM's types. */
 export interface TravelDocument extends DocumentInput {
   id: string;
   eesFirstDate: IsoDate | null;
