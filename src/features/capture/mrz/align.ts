@@ -5,14 +5,16 @@ import { costOverFrames } from './ranking';
 export const MAX_LINE_LENGTH = 80;
 
 const DROPPED_CHARACTER = 5.5;
+// Glare and the page's edge take a line's first characters more often than any others.
+const DROPPED_AT_START = 3;
 const EXTRA_CHARACTER = 6;
 const EXTRA_LOWER_CASE = 4;
 const EXTRA_SPECK = 2;
 // An OCR often reads one character as two that look alike: G6, 5S, and above all <K.
 const ECHO = 1.5;
 const FILLER_ECHO = 1.2;
-// In a text of the right length an insertion needs a drop, so swaps up to this cost are unbeatable.
-const CHEAPEST_SHIFT = FILLER_ECHO + DROPPED_CHARACTER;
+// In a text of the right length an insertion needs a drop, so swaps up to this cost are taken as they are.
+const CHEAP_SWAPS = FILLER_ECHO + DROPPED_CHARACTER;
 // How far insertions and drops may move a character from its place in a line.
 const MAX_SHIFT = 5;
 const OUT_OF_REACH = Infinity;
@@ -91,7 +93,7 @@ function fillTable(pattern: string, seen: string, maxShift: number = MAX_LINE_LE
     const here = above + STRIDE;
     const first = Math.max(0, Math.min(row + 1, seen.length) - maxShift - 1);
     const last = Math.min(row + 1 + maxShift, seen.length);
-    table[here + first] = first === 0 ? table[above] + DROPPED_CHARACTER : OUT_OF_REACH;
+    table[here + first] = first === 0 ? table[above] + DROPPED_AT_START : OUT_OF_REACH;
     table[here + last + 1] = OUT_OF_REACH;
     for (let column = first; column < last; column += 1) {
       const swapped = table[above + column] + swaps[seen.charCodeAt(column)];
@@ -106,7 +108,7 @@ function fillTable(pattern: string, seen: string, maxShift: number = MAX_LINE_LE
 /** The cost of the swaps, drops and insertions that turn `pattern` into all of `seen`. */
 export function misreadCost(pattern: string, seen: string): number {
   const bySwaps = swapsCost(pattern, seen);
-  if (bySwaps <= CHEAPEST_SHIFT) return bySwaps;
+  if (bySwaps <= CHEAP_SWAPS) return bySwaps;
   fillTable(pattern, seen);
   return table[pattern.length * STRIDE + seen.length];
 }
@@ -141,7 +143,7 @@ export function matchStart(
 /** For each position of the pattern, the index of its character in `seen`, or -1 if it was dropped. */
 export function align(pattern: string, seen: string): number[] {
   const indexes: number[] = new Array(pattern.length).fill(-1);
-  if (swapsCost(pattern, seen) <= CHEAPEST_SHIFT) return indexes.map((_, index) => index);
+  if (swapsCost(pattern, seen) <= CHEAP_SWAPS) return indexes.map((_, index) => index);
   fillTable(pattern, seen);
   let row = pattern.length;
   let column = seen.length;

@@ -36,14 +36,16 @@ function isBorneOutByPrint(word: string, { frames, printed, frameCount }: NameEv
   return times > 0 && witnesses >= Math.min(ENOUGH_WITNESSES, frameCount + 1);
 }
 
-/** A frame and the print show the word, or two frames do and one of them is clear enough. */
-function isSeenTwice(word: string, { ranking, frames, printed }: NameEvidence): boolean {
+/** A frame and the print show the word, or most frames do and one of them is clear enough. */
+function isSeenTwice(
+  word: string,
+  { ranking, frames, printed, frameCount }: NameEvidence,
+): boolean {
   const showing = framesShowing(word, frames);
   if (isPrinted(word, printed)) return showing.length > 0;
+  if (showing.length <= Math.max(1, frameCount / 2)) return false;
   const limit = showing.length === frames.length ? FAIR_FRAME : CLEAR_FRAME;
-  return (
-    showing.length > 1 && showing.some((frame) => costInFrame(ranking[0].value, frame) <= limit)
-  );
+  return showing.some((frame) => costInFrame(ranking[0].value, frame) <= limit);
 }
 
 /** Both zones show a word that the name lacks. */

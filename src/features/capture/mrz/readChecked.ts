@@ -9,7 +9,7 @@ import type { Part, Sightings } from './types';
 
 // How widely to look for rivals to a vote that passes its check, and for repairs to one that fails.
 const RIVALS = { count: 20, maxHandicap: 8 };
-const REPAIRS = { count: 80, maxHandicap: 9 };
+const REPAIRS = { count: 150, maxHandicap: 12 };
 const FAILING_CANDIDATES = 3;
 
 const FAILED_CHECK = 14;

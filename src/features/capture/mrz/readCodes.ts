@@ -24,7 +24,8 @@ const NOT_PRINTED = 4;
 const FAIR_FRAME = 5.5;
 
 function fairSightings(text: string, seen: string[]): number {
-  return seen.filter((one) => misreadCost(text, one) < FAIR_FRAME).length;
+  return seen.filter((one) => one.length >= text.length && misreadCost(text, one) < FAIR_FRAME)
+    .length;
 }
 
 /** Picks one of a closed list of values, none of which has a check digit. */

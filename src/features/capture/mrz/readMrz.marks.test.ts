@@ -46,6 +46,12 @@ it('is unsure of a name that one printed word bears out against two frames', () 
   expect(read(['KAVIER', ...misread], right, right).unsureFields).toContain('givenNames');
 });
 
+it('is unsure of a name that only two frames in four show', () => {
+  const [whole, nameless] = [speckled([NAME_LINE, DATA_LINE]), [DATA_LINE]];
+
+  expect(read(whole, whole, nameless, nameless).unsureFields).toEqual(['surname', 'givenNames']);
+});
+
 it('is unsure of the issuer and surname when the start of their line is hidden', () => {
   const [nameLine, dataLine] = zoneLines('TD3', { surname: 'OKONBELE' });
   const frame = [nameLine.slice('P<CANOKO'.length), dataLine];

@@ -9,13 +9,15 @@ import { type CheckedField, readChecked } from './readChecked';
 import type { Part, Sightings } from './types';
 import { unsureIf } from './verdicts';
 
-const MAX_PRINT_EDITS = 3;
+const MAX_PRINT_EDITS = 4;
 const GARBLED_PRINT = 13;
 // The same OCR tends to make the same mistake in both zones.
 const PRINT_WEIGHT = 0.7;
 const LETTER = 1.1;
 const LETTERS_AMONG_DIGITS = 1;
 const LONE_LETTER_AMONG_DIGITS = 4;
+const MAX_USUAL_LETTERS = 3;
+const MANY_LETTERS = 2;
 const ANY_MIXTURE = 10;
 const ODD_SHAPE = 4;
 const SAME_WEIGHT: Record<string, string> = { 0: 'U', 1: 'L', 6: 'G', 8: 'S' };
@@ -36,6 +38,7 @@ function shapeCost(value: string): number {
   for (const letters of value.match(/[A-Z]+/g) ?? []) {
     const isPrefix = cost === 0 && value.startsWith(letters);
     if (!isPrefix) cost += letters.length > 1 ? LETTERS_AMONG_DIGITS : LONE_LETTER_AMONG_DIGITS;
+    if (letters.length > MAX_USUAL_LETTERS) cost += MANY_LETTERS;
     cost += letters.length * LETTER;
   }
   const isOdd = /<[^<]|^\D*$/.test(value);

@@ -32,9 +32,9 @@ export function readOptionalData(
   if (seen.length === 0) return { options: ['<'.repeat(length)], isLegible: false };
   const pattern = 'n'.repeat(length - checks) + 'd'.repeat(checks);
   const evened = seen.map((one) => withEvenPadding(one, length, checks));
-  const isBlank = evened.every((one) => one === evened[0] && /^<+\d{0,2}$/.test(one));
-  if (isBlank && swapsCost(pattern, evened[0]) === 0)
-    return { options: [evened[0]], isLegible: true };
+  const [first] = evened;
+  const isBlank = /^<+\d{0,2}$/.test(first) && swapsCost(pattern, first) === 0;
+  if (isBlank && evened.every((one) => one === first)) return { options: [first], isLegible: true };
 
   const columns = toColumns(pattern, evened);
   const [voted, ...others] = blend(pattern, columns, BLENDS);
