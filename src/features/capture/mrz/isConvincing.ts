@@ -25,5 +25,7 @@ export function isConvincing(zone: Zone, lines: Candidate[]): boolean {
     ...[zone.sex, zone.surname, zone.givenNames].filter(isSure),
   ];
   const hasDate = dates.length > 1 || dates.some(isLegible);
-  return hasDate && countries.length > 0 && signs.length >= MIN_SIGNS;
+  const hasAnchor =
+    dates.some(isLegible) || [zone.surname, zone.givenNames, zone.issuer].some(isSure);
+  return hasDate && hasAnchor && countries.length > 0 && signs.length >= MIN_SIGNS;
 }

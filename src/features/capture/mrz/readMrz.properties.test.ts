@@ -150,6 +150,13 @@ it('never throws on a zone with any text spliced into it', () => {
   );
 });
 
+it('reads a name among a thousand printed words like it', () => {
+  const words = fc.sample(fc.stringMatching(/^(MA|CA|LL|UM|IO|NA){4}[B-H]$/), 1000);
+  const rows = words.join(' ').match(/(\S+ ){15}/g);
+
+  expect(readMrz([[...rows, ...zoneLines('TD3')]], TODAY).fields.surname).toBe('MACALLUM');
+});
+
 it('reads only the latest frames and rows of a flood of text', () => {
   const flood = [...Array(5000).fill('LOREM IPSUM'), '<'.repeat(1_000_000), ...zoneLines('TD3')];
 

@@ -9,6 +9,7 @@ import type { Part, Sightings } from './types';
 import { isSure, unsureIf } from './verdicts';
 
 const MAX_EDITS = 8;
+const MAX_PRINTED_WORDS = 24;
 const MIN_SHARE_OF_PAIRS = 0.33;
 const WELL_FORMED = /^([A-Z]+(<[A-Z]+)*)?(<(<[A-Z]+)+)?<*$/;
 const TIDY = /^[A-Z]+(<[A-Z]+)*(<(<[A-Z]+)+)?$/;
@@ -37,7 +38,7 @@ function guessesFrom({ text, paddingStart, paddingCosts }: PaddedName): string[]
   return [letters.slice(0, paddingStart), letters.slice(0, paddingCosts.indexOf(0))];
 }
 
-/** The printed words that share enough pairs of letters with the name to be part of it. */
+/** The most often printed words that share enough pairs of letters with the name to be part of it. */
 function wordsLike(guesses: string[], printed: PrintedWords): PrintedWords {
   const allGuesses = guesses.join('<');
   const like: PrintedWords = new Map();
@@ -48,7 +49,7 @@ function wordsLike(guesses: string[], printed: PrintedWords): PrintedWords {
     }
     if (sharedPairs >= (word.length - 1) * MIN_SHARE_OF_PAIRS) like.set(word, times);
   });
-  return like;
+  return new Map([...like].sort((a, b) => b[1] - a[1]).slice(0, MAX_PRINTED_WORDS));
 }
 
 /** An OCR may run two printed words together; the zone shows where they part. */

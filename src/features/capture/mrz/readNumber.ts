@@ -10,6 +10,7 @@ import type { Part, Sightings } from './types';
 import { unsureIf } from './verdicts';
 
 const MAX_PRINT_EDITS = 4;
+const MAX_PRINTED_NUMBERS = 16;
 const GARBLED_PRINT = 13;
 // The same OCR tends to make the same mistake in both zones.
 const PRINT_WEIGHT = 0.7;
@@ -73,9 +74,11 @@ export function readNumber(
   const values = [...new Set(sightings.seen)].map((one) =>
     withoutFillers(fitToPattern(pattern, one).slice(0, -1)),
   );
-  const inPrint = printed.numbers.filter((word) =>
-    values.some((value) => distance(value, word.toUpperCase()) <= MAX_PRINT_EDITS),
-  );
+  const inPrint = printed.numbers
+    .filter((word) =>
+      values.some((value) => distance(value, word.toUpperCase()) <= MAX_PRINT_EDITS),
+    )
+    .slice(-MAX_PRINTED_NUMBERS);
   const printCost = (value: string): number =>
     costOverFrames(inPrint, (word) => Math.min(GARBLED_PRINT, misreadCost(value, word)));
 

@@ -8,7 +8,7 @@ import { COST } from './lookAlikes';
 import { MAX_FRAMES, type MrzReading, readMrz } from './readMrz';
 
 /** A reading that has not settled after this long is offered as it is. */
-export const OFFER_AFTER_MS = 3000;
+const OFFER_AFTER_MS = 3000;
 const FORGET_AFTER_MS = 3000;
 
 // A zone narrower than this share of the frame's shorter side has too few pixels a character.
@@ -40,13 +40,6 @@ export interface ScanSession {
   /** `time` is in milliseconds, on any clock. */
   addFrame(frame: ScanFrame, time: number): ScanState;
 }
-
-export const INITIAL_SCAN_STATE: ScanState = {
-  hint: 'searching',
-  reading: null,
-  isSettled: false,
-  canOffer: false,
-};
 
 function hintFor(zone: Box | null, previous: Box | null, frame: ScanFrame): ScanHint {
   if (!zone) return 'searching';
