@@ -1,6 +1,6 @@
 import { checkDigit } from '@/shared/checkDigit';
 
-import { fitToPattern, misreadCost, voteCost } from './align';
+import { fitToPattern, misreadCost, swapsCost, voteCost } from './align';
 import { blend, toColumns, vote, wasSeen } from './blend';
 import { ZONE_CHARACTERS } from './cleanLine';
 import { COST } from './lookAlikes';
@@ -100,6 +100,9 @@ function isAgreedOn(text: string, seen: string[], printed: string[]): boolean {
 
 /** One check in ten holds by chance, so a text in a noisy zone needs two witnesses. */
 function isWellSeen(text: string, { seen, isSharp }: Sightings, printed: string[]): boolean {
+  const showsCheckDigit = seen.some((one) => swapsCost(text.slice(-1), one.slice(-1)) < COST.close);
+  if (!showsCheckDigit) return false;
+
   const costs = seen.map((one) => misreadCost(text, one));
   const fairFrames = costs.filter((cost) => cost < FAIR_FRAME).length;
   if (printed.includes(valueOf(text))) return fairFrames > 0;

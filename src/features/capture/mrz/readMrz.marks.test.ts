@@ -38,6 +38,14 @@ it('is unsure of a number read with 8 when the print looks more like S', () => {
   expect(read(['546522527', ...lines]).unsureFields).toEqual(['number']);
 });
 
+it('marks a number whose check digit no frame shows, although the print agrees', () => {
+  const [nameLine, dataLine] = zoneLines('MRV-B', { number: 'B0G43HD8R' });
+  const frame = ['BOG43HD8R', nameLine, dataLine.replace('B0G43HD8R9', 'BOG43HD8RI')];
+  const { failedFields, unsureFields } = read(frame, frame);
+
+  expect([...failedFields, ...unsureFields]).toEqual(['number']);
+});
+
 it('is unsure of a name that one printed word bears out against two frames', () => {
   const [misread, right] = ['KAVIER', 'XAVIER'].map((givenNames) =>
     zoneLines('TD3', { givenNames }),

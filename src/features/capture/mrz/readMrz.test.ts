@@ -97,6 +97,12 @@ describe('names', () => {
     expect(read(frame)).toMatchObject({ fields: { surname: 'MUELLER' }, isSettled: true });
   });
 
+  it('keep a C between consonants that every frame shows', () => {
+    const frame = zoneLines('TD1', { surname: 'BLASZCZYK' }).map((line) => `${line} |`);
+
+    expect(read(frame, frame, frame).fields.surname).toBe('BLASZCZYK');
+  });
+
   it('are not split when every frame shows a surname alone', () => {
     const frame = [linesOf('name-no-separator')[0], DATA_LINE.replace('<<<<', '<<c<')];
 

@@ -10,7 +10,7 @@ const LETTER = 0.9;
 const ODDITIES = {
   twoConsonants: { pattern: /([^AEIOUY])(?!\1)(?=[^AEIOUY])/g, cost: 1 },
   clashingConsonants: {
-    pattern: /(?!CK|KS|S[CKPTZ]|T[SZ]|M[BP])([^AEIOUYLNR])(?!\1)(?=[^AEIOUYHLR])/g,
+    pattern: /(?!CK|[KT]S|S[CKPT]|M[BP])([^AEIOUYLNRZ])(?!\1)(?=[^AEIOUYHLRZ])/g,
     cost: 1,
   },
   awkwardStart: {
