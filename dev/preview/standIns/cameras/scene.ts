@@ -19,7 +19,6 @@ export const SPECIMENS = {
   'a health card': card('health-card'),
 };
 
-// As light as paper: Tesseract takes one threshold for the whole image, which a dark table skews.
 const TABLE = '#EFE9DC';
 const WINDOW_PIXELS = 1300;
 
