@@ -33,10 +33,12 @@ describe.each(VERSIONS)('what release %s stored', (version) => {
   });
 
   it('comes back whole from its backup', async () => {
-    const services = await createTestServices({ pro: true });
+    const services = await createTestServices();
+    // Pro is not part of a backup.
+    const { entitlement, ...wallet } = contents;
 
     await restore(services, { bytes: read('backup.stampfold'), key: keys.recoveryKey });
 
-    expect(await contentsOf(services)).toMatchObject(contents);
+    expect(await contentsOf(services)).toMatchObject(wallet);
   });
 });
