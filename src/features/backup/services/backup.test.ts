@@ -69,6 +69,33 @@ it('is made without a photo that cannot be read, and counts it', async () => {
   expect((await backUp(services)).unreadableFiles).toBe(1);
 });
 
+describe('a restore onto the same wallet', () => {
+  async function backUpOnePhoto() {
+    const services = await createTestServices();
+    const name = await services.files.save(Uint8Array.of(1, 2, 3));
+    await storeDocument(services, { images: [name] });
+    return { services, name, backup: await backUp(services) };
+  }
+
+  it('does not write over a sound photo', async () => {
+    const { services, backup } = await backUpOnePhoto();
+    const write = jest.spyOn(services.disk.folder, 'write');
+
+    await restore(services, backup);
+
+    expect(write).not.toHaveBeenCalled();
+  });
+
+  it('mends a damaged photo', async () => {
+    const { services, name, backup } = await backUpOnePhoto();
+    await services.disk.folder.write(name, Uint8Array.of(0));
+
+    await restore(services, backup);
+
+    expect(await services.files.read(name)).toEqual(Uint8Array.of(1, 2, 3));
+  });
+});
+
 describe('a restore changes nothing', () => {
   async function expectRefusal(backup, message) {
     const phone = await createTestServices();

@@ -6,6 +6,11 @@ import { lastBackupAt } from './backupSettings';
 import type { UnlockedBackup } from './openBackup';
 import { replaceRows } from './walletTables';
 
+/** A name is never given to other content, so a file that still opens is left as it is. */
+async function restoreFile({ files }: Services, name: string, bytes: Uint8Array): Promise<void> {
+  await files.read(name).catch(() => files.write(name, bytes));
+}
+
 /** Reads to the end mark, and so checks every frame before a record is touched. */
 async function restoreFiles(
   services: Services,
@@ -14,8 +19,7 @@ async function restoreFiles(
 ): Promise<void> {
   const reader = createFrameReader(services, file, sealing);
   for (let entry = await reader.readEntry(); entry; entry = await reader.readEntry()) {
-    // A name is never given to other content, so writing over a file of that name loses nothing.
-    if (entry.kind === 'file') await services.files.write(entry.name, await reader.readBytes());
+    if (entry.kind === 'file') await restoreFile(services, entry.name, await reader.readBytes());
     onProgress(reader.fractionRead());
   }
 }
