@@ -9,22 +9,34 @@ export interface Country {
   /** Three letters, as records hold it. */
   code: string;
   name: string;
-  /** Its two-letter code, its other English names, and words such as "Canadian". */
+  /** Its two-letter code and its other English names. */
   otherNames: string[];
+  /** Such as "Canadian". */
+  adjectives: string[];
 }
 
 const isoNames: Record<string, string | string[]> = english.countries;
-const adjectives: Record<string, string | undefined> = englishNationalities.nationalities;
+const nationalities: Record<string, string | undefined> = englishNationalities.nationalities;
 
 function isoCountry([twoLetters, code]: string[]): Country {
-  const names = [isoNames[twoLetters], adjectives[twoLetters]?.split(' or ') ?? []].flat();
-  return { code, name: EVERYDAY_NAMES[code] ?? names[0], otherNames: [twoLetters, ...names] };
+  const names = [isoNames[twoLetters]].flat();
+  return {
+    code,
+    name: EVERYDAY_NAMES[code] ?? names[0],
+    otherNames: [twoLetters, ...names],
+    adjectives: nationalities[twoLetters]?.split(' or ') ?? [],
+  };
 }
 
 /** Every issuer and nationality that a document can name, in no order. */
 export const COUNTRIES: Country[] = [
   ...isoCodes.map(isoCountry).filter(({ code }) => !(code in CODE_ALIASES)),
-  ...Object.entries(DOCUMENT_CODE_NAMES).map(([code, name]) => ({ code, name, otherNames: [] })),
+  ...Object.entries(DOCUMENT_CODE_NAMES).map(([code, name]) => ({
+    code,
+    name,
+    otherNames: [],
+    adjectives: [],
+  })),
 ];
 
 const namesByCode = new Map(COUNTRIES.map(({ code, name }) => [code, name]));
@@ -35,9 +47,9 @@ function spellingKey(text: string): string {
 
 function indexSpellings(): Map<string, string | null> {
   const codes = new Map<string, string | null>();
-  for (const { code, otherNames } of COUNTRIES) {
+  for (const { code, otherNames, adjectives } of COUNTRIES) {
     // A word that two countries answer to, such as "Congo", names neither.
-    for (const key of new Set(otherNames.map(spellingKey)))
+    for (const key of new Set([...otherNames, ...adjectives].map(spellingKey)))
       codes.set(key, codes.has(key) ? null : code);
   }
   for (const { code, name } of COUNTRIES)

@@ -14,9 +14,10 @@ export function searchCountries(text: string): Country[] {
     return `${folded.startsWith(query) ? 1 : 2}${folded}`;
   }
 
-  function matches({ code, name, otherNames }: Country): boolean {
+  function matches({ code, name, otherNames, adjectives }: Country): boolean {
     return (
-      code === namedCode || [name, ...otherNames].some((each) => foldText(each).includes(query))
+      code === namedCode ||
+      [name, ...otherNames, ...adjectives].some((each) => foldText(each).includes(query))
     );
   }
 

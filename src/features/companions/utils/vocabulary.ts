@@ -45,5 +45,5 @@ export function countryWords({ document }: HeldDocument): string[] {
 
   const [, ...otherNames] = country.otherNames;
   const area = document.isSchengen ? 'Schengen' : '';
-  return [country.name, ...otherNames, area].flatMap(wordsOf);
+  return [country.name, ...otherNames, ...country.adjectives, area].flatMap(wordsOf);
 }

@@ -1,4 +1,5 @@
 import { readTypedCard } from '@test/cases/smartfill/typedCard';
+import { readHeading } from './heading';
 
 it.each([
   ['EUROPEAN UNION\nREPUBBLICA ITALIANA\nCARTA DI IDENTITÀ', 'id_card', 'ITA'],
@@ -21,4 +22,12 @@ it.each([
     fields: { issuingCountry },
     unsureFields: ['issuingCountry'],
   });
+});
+
+it('does not take a nationality in the title for the issuer', () => {
+  const box = { left: 0, top: 0, width: 600, height: 40 };
+
+  const { fields } = readHeading([[{ text: 'CERTIFICATE OF INDIAN STATUS', box }]]);
+
+  expect(fields.issuingCountry).toBeUndefined();
 });
