@@ -1,4 +1,4 @@
-import { listDocuments } from '@/features/documents/pure';
+import { documentTable } from '@/features/documents/pure';
 import { readAppLock } from '@/features/lock/pure';
 import { listProfiles } from '@/features/profiles/pure';
 import type { CatchUpStep } from '@/lib/catchUpStep';
@@ -31,15 +31,19 @@ export async function settleSummaryChoice(services: Keeping): Promise<boolean> {
 }
 
 async function summarise(sql: Sql): Promise<DocumentSummary[]> {
-  return heldDocuments(await listDocuments(sql), await listProfiles(sql))
-    .slice(0, MOST_DOCUMENTS)
-    .map(({ document, profile }) => ({
-      id: document.id,
-      person: profile.name,
-      type: document.type,
-      country: countryName(document.issuingCountry),
-      expiryDate: document.expiryDate,
-    }));
+  // This runs after every write, so only the documents that it needs are read.
+  const soonest = await documentTable.all(
+    sql,
+    'WHERE replacedById IS NULL ORDER BY expiryDate NULLS LAST, createdAt, rowid LIMIT ?',
+    [MOST_DOCUMENTS],
+  );
+  return heldDocuments(soonest, await listProfiles(sql)).map(({ document, profile }) => ({
+    id: document.id,
+    person: profile.name,
+    type: document.type,
+    country: countryName(document.issuingCountry),
+    expiryDate: document.expiryDate,
+  }));
 }
 
 export const companionsStep: CatchUpStep = {
