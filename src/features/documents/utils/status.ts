@@ -1,6 +1,6 @@
 import { daysBetween, type IsoDate } from '@/shared/dates';
 
-import type { DocumentStatus } from '../types';
+import type { DocumentStatus, TravelDocument } from '../types';
 
 export const EXPIRING_WITHIN_DAYS = 180;
 
@@ -12,4 +12,11 @@ export function documentStatus(expiryDate: IsoDate | null, today: IsoDate): Docu
 
 export function isActive(status: DocumentStatus): boolean {
   return status === 'valid' || status === 'expiring';
+}
+
+const NEVER = '9999-12-31';
+
+export function bySoonestExpiry(a: TravelDocument, b: TravelDocument): number {
+  const [first, second] = [a.expiryDate ?? NEVER, b.expiryDate ?? NEVER];
+  return Number(first > second) - Number(first < second);
 }

@@ -1,4 +1,5 @@
 import {
+  bySoonestExpiry,
   type DocumentStatus,
   documentStatus,
   type DocumentType,
@@ -56,8 +57,8 @@ function searchTextOf(document: TravelDocument, status: DocumentStatus, profile?
   return spellings(fields.join(' ')).join(' ');
 }
 
-function sortKey({ replacedById, expiryDate }: TravelDocument): string {
-  return `${replacedById ? 1 : 0}${expiryDate ?? 'never'}`;
+function inListOrder(a: TravelDocument, b: TravelDocument): number {
+  return Number(a.replacedById !== null) - Number(b.replacedById !== null) || bySoonestExpiry(a, b);
 }
 
 /** Soonest expiry first, then documents with none, then replaced ones. */
@@ -67,14 +68,11 @@ export function walletEntries(
   today: IsoDate,
 ): WalletEntry[] {
   const profileNames = new Map(profiles.map(({ id, name }) => [id, name]));
-  return documents
-    .map((document) => ({ document, key: sortKey(document) }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
-    .map(({ document }) => {
-      const status = documentStatus(document.expiryDate, today);
-      const searchText = searchTextOf(document, status, profileNames.get(document.profileId));
-      return { document, status, searchText };
-    });
+  return [...documents].sort(inListOrder).map((document) => {
+    const status = documentStatus(document.expiryDate, today);
+    const searchText = searchTextOf(document, status, profileNames.get(document.profileId));
+    return { document, status, searchText };
+  });
 }
 
 function hasCountry({ document }: WalletEntry, code: string | null): boolean {
