@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { isCountryCode } from './countries';
 import { isIsoDate } from './dates';
+import { UserError } from './errors';
 
 export const EARLIEST_DATE = '1900-01-01';
 export const LATEST_DATE = '2199-12-31';
@@ -16,4 +17,10 @@ export const countrySchema = z.string().refine(isCountryCode, 'Pick a country');
 
 export function textOfAtMost(length: number): z.ZodString {
   return z.string().trim().max(length, `Use at most ${length} characters`);
+}
+
+export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new UserError(result.error.issues[0].message);
+  return result.data;
 }

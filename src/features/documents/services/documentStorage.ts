@@ -27,6 +27,11 @@ function listIds(sql: Sql): Promise<{ id: string }[]> {
   return sql.all(`SELECT id FROM documents ${OLDEST_FIRST}`);
 }
 
+export async function refuseReadOnly(sql: Sql, id: string): Promise<void> {
+  if (await readIsPro(sql)) return;
+  if (isPastCap('documents', await listIds(sql), id, false)) throw new NeedsProError('readOnly');
+}
+
 export function addDocument(services: Storage, input: DocumentInput): Promise<TravelDocument> {
   return services.database.transaction(async (sql) => {
     const count = (await listIds(sql)).length;
@@ -46,8 +51,7 @@ function changeDocument(
   return database.transaction(async (sql) => {
     const stored = await documentTable.find(sql, id);
     if (!stored) throw new UserError(strings.gone);
-    const isPro = await readIsPro(sql);
-    if (isPastCap('documents', await listIds(sql), id, isPro)) throw new NeedsProError('readOnly');
+    await refuseReadOnly(sql, id);
 
     const document = change(stored);
     await documentTable.put(sql, document);

@@ -1,6 +1,5 @@
-import { documentTable, listDocuments } from '@/features/documents/pure';
+import { documentTable, refuseReadOnly } from '@/features/documents/pure';
 import { copyReminderOverride } from '@/features/reminders/pure';
-import { isPastCap, NeedsProError, readIsPro } from '@/features/subscription/pure';
 import { definePreference } from '@/lib/database';
 import type { Services } from '@/lib/services';
 import { UserError } from '@/shared/errors';
@@ -15,14 +14,13 @@ export const declinedOffers = definePreference<string[]>('declinedHandovers', []
 
 export function handOver({ database, clock }: Storage, { older, newer }: Handover): Promise<void> {
   return database.transaction(async (sql) => {
-    const wallet = await listDocuments(sql);
     // Handing over to a replaced document could leave a circle of them, none of which reminds.
-    const inUse = wallet.filter(
-      ({ id, replacedById }) => (id === older.id || id === newer.id) && !replacedById,
-    );
+    const inUse = await documentTable.all(sql, 'WHERE id IN (?, ?) AND replacedById IS NULL', [
+      older.id,
+      newer.id,
+    ]);
     if (inUse.length < 2) throw new UserError(strings.stale);
-    const isPro = await readIsPro(sql);
-    if (isPastCap('documents', wallet, older.id, isPro)) throw new NeedsProError('readOnly');
+    await refuseReadOnly(sql, older.id);
 
     const updatedAt = clock.now().toISOString();
     await documentTable.update(sql, older.id, { replacedById: newer.id, updatedAt });

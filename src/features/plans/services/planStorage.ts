@@ -3,6 +3,7 @@ import { hasRoom, limitOf, NeedsProError, readIsPro } from '@/features/subscript
 import { defineTable, type Sql } from '@/lib/database';
 import type { Services } from '@/lib/services';
 import { UserError } from '@/shared/errors';
+import { parseOrRefuse } from '@/shared/schemas';
 
 import { planInputSchema } from '../schema';
 import { strings } from '../strings';
@@ -63,8 +64,7 @@ async function checked(
   before: FullPlan | null,
   now: Date,
 ): Promise<PlanInput> {
-  const { data: input, error } = planInputSchema.safeParse(given);
-  if (error) throw new UserError(error.issues[0].message);
+  const input = parseOrRefuse(planInputSchema, given);
 
   const newReminder = input.remindAt === before?.remindAt ? null : input.remindAt;
   if (newReminder && new Date(newReminder) <= now) throw new UserError(strings.reminderPast);

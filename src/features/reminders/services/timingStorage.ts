@@ -1,7 +1,7 @@
 import { NeedsProError, readIsPro } from '@/features/subscription/pure';
 import { defineTable, type Sql } from '@/lib/database';
 import type { Services } from '@/lib/services';
-import { UserError } from '@/shared/errors';
+import { parseOrRefuse } from '@/shared/schemas';
 
 import { documentOffsetsSchema, globalOffsetsSchema } from '../schema';
 import type { ReminderSetting, Timing } from '../types';
@@ -44,11 +44,10 @@ export function changeOffsets(
     const changed = change(offsetsFor(await readTiming(sql), documentId));
     if (changed === null) return settingTable.remove(sql, id);
 
-    const parsed = (isGlobal ? globalOffsetsSchema : documentOffsetsSchema).safeParse(changed);
-    if (!parsed.success) throw new UserError(parsed.error.issues[0].message);
+    const parsed = parseOrRefuse(isGlobal ? globalOffsetsSchema : documentOffsetsSchema, changed);
 
     const scope = isGlobal ? 'global' : 'document';
-    const offsetsDays = parsed.data.sort((a, b) => b - a);
+    const offsetsDays = parsed.sort((a, b) => b - a);
     return settingTable.put(sql, { id, scope, documentId, offsetsDays });
   });
 }

@@ -2,10 +2,11 @@ import { documentTable } from '@/features/documents/pure';
 import type { Services } from '@/lib/services';
 import { type IsoDate, toIsoDate } from '@/shared/dates';
 import { UserError } from '@/shared/errors';
+import { parseOrRefuse } from '@/shared/schemas';
 
 import { eesDateSchema } from '../schema';
 import { eesStrings } from '../strings';
-import { findEditableVisa, parseOrRefuse } from './guards';
+import { findEditableVisa } from './guards';
 import { listHoldersVisas } from './holdersVisas';
 
 /** Sets or clears the date on all of the holder's Schengen visas. Triggers pass it to later ones. */

@@ -1,10 +1,11 @@
 import { NeedsProError, readIsPro } from '@/features/subscription/pure';
 import { defineTable, type Sql } from '@/lib/database';
 import type { Services } from '@/lib/services';
+import { parseOrRefuse } from '@/shared/schemas';
 
 import { stayRuleSchema } from '../schema';
 import type { StayRule } from '../types';
-import { findEditableVisa, parseOrRefuse } from './guards';
+import { findEditableVisa } from './guards';
 
 type Storage = Pick<Services, 'database'>;
 

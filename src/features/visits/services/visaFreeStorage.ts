@@ -7,12 +7,12 @@ import {
 import type { Services } from '@/lib/services';
 import { toIsoDate } from '@/shared/dates';
 import { UserError } from '@/shared/errors';
+import { parseOrRefuse } from '@/shared/schemas';
 
 import { visaFreeSchema, type VisaFreeStay, type VisitFields } from '../schema';
 import { strings } from '../strings';
 import { isVisaFree, visaFreeInput } from '../utils/visaFree';
 import { isSamePerson } from '../utils/visas';
-import { parseOrRefuse } from './guards';
 import { addVisit, refuseOverlap } from './visitStorage';
 
 type Storage = Pick<Services, 'database' | 'clock' | 'random'>;

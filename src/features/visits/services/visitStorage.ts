@@ -4,13 +4,14 @@ import type { Services } from '@/lib/services';
 import { countryName } from '@/shared/countries';
 import { type IsoDate, toIsoDate } from '@/shared/dates';
 import { UserError } from '@/shared/errors';
+import { parseOrRefuse } from '@/shared/schemas';
 
 import { type VisitFields, visitSchema } from '../schema';
 import { strings } from '../strings';
 import type { Visit, VisitDates, VisitInput } from '../types';
 import { formatVisitDates } from '../utils/labels';
 import { byDates, visitsOverlap } from '../utils/visitDates';
-import { findEditableVisa, parseOrRefuse } from './guards';
+import { findEditableVisa } from './guards';
 import { listHoldersVisas } from './holdersVisas';
 
 type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
