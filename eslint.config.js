@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // A feature imports only from the lines above its own.
@@ -8,8 +8,8 @@ const FEATURE_LINES = [
   ['profiles'],
   ['documents'],
   ['capture', 'plans', 'visits', 'chip', 'sharing', 'csv'],
-  ['reminders', 'verified-cards', 'trip-check', 'backup', 'companions'],
-  ['handover'],
+  ['reminders', 'verified-cards', 'trip-check', 'backup', 'voice-and-watch'],
+  ['replacement'],
   ['wallet', 'settings'],
 ];
 
@@ -19,7 +19,10 @@ const NOT_IN_HERMES = 'Hermes lacks this: tests would pass and the phone would c
 const everywhereInSource = [
   { regex: '^@(dev|test)/|/(dev|test)/', message: 'Stand-ins are handed in by an entry point.' },
   { regex: '^date-fns$', message: 'Import date-fns/<function>: Metro bundles whole modules.' },
-  { regex: '^@/features/[^/]+/(?!pure$)', message: "Import a feature's index.ts or pure.ts." },
+  {
+    regex: '^@/features/[^/]+/(?!headless$)',
+    message: "Import a feature's index.ts or headless.ts.",
+  },
 ];
 
 function restrictImports(files, ...patterns) {
@@ -37,7 +40,7 @@ const featureOrder = FEATURE_LINES.flatMap((line, index) =>
     restrictImports(
       [`src/features/${feature}/**`],
       {
-        regex: `^@/(root|app|lib/phone|features/(${FEATURE_LINES.slice(index).flat().join('|')}))(/|$)`,
+        regex: `^@/(root|app|phone|features/(${FEATURE_LINES.slice(index).flat().join('|')}))(/|$)`,
         message: 'A feature imports only from the lines above its own.',
       },
       {
@@ -54,8 +57,17 @@ module.exports = defineConfig([
   },
   expo,
   {
+    settings: { 'import/internal-regex': '^@(dev|test)?/' },
     rules: {
       'no-nested-ternary': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       // The compiler checks these, and much faster.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',
@@ -101,9 +113,13 @@ module.exports = defineConfig([
     },
   },
   restrictImports(['src/**', 'index.ts']),
-  restrictImports(['src/shared/**', 'src/lib/**'], {
-    regex: '^@/(features|root|app)/',
-    message: 'Shared code knows no feature.',
+  restrictImports(['src/lib/**'], {
+    regex: '^@/(?!lib/)',
+    message: 'src/lib is the bottom layer, and imports nothing above it.',
+  }),
+  restrictImports(['src/shared/**', 'src/phone/**'], {
+    regex: '^@/(?!lib/|shared/)',
+    message: 'Shared components and phone adapters know no feature.',
   }),
   ...featureOrder,
 ]);

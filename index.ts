@@ -1,4 +1,4 @@
-import { openPhoneServices } from '@/lib/phone/openPhoneServices';
+import { openPhoneServices } from '@/phone/openPhoneServices';
 import { start } from '@/root/start';
 
 start(openPhoneServices);

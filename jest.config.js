@@ -17,7 +17,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/lib/phone/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/phone/'],
       transform: {
         '\\.[jt]s$': [
           'babel-jest',
@@ -39,7 +39,7 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver',
-      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/lib/phone/**/*.test.ts'],
+      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/phone/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpApp.ts'],
       transformIgnorePatterns: [
         `/node_modules/(?!${esmPackages}|${nativePackages})`,

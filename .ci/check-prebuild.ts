@@ -1,12 +1,11 @@
 // Generates the native projects in a temporary copy, and checks what would be built from them.
+import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
-
-import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 
 const ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE', // "Connect to create a link"

@@ -3,8 +3,8 @@ import {
   documentTable,
   newDocument,
   type TravelDocument,
-} from '@/features/documents/pure';
-import { listProfiles, newProfile, type Profile, profileTable } from '@/features/profiles/pure';
+} from '@/features/documents/headless';
+import { listProfiles, newProfile, type Profile, profileTable } from '@/features/profiles/headless';
 import type { Services } from '@/lib/services';
 
 import { nodeRandom } from './fakes/security';

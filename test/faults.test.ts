@@ -4,12 +4,12 @@ import {
   deleteDocument,
   editDocument,
   listDocuments,
-} from '@/features/documents/pure';
-import { addPlan, renewalDraft } from '@/features/plans/pure';
+} from '@/features/documents/headless';
+import { addPlan, renewalDraft } from '@/features/plans/headless';
+import { describeError } from '@/lib/errors';
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import { sweepFiles } from '@/lib/files/sweepFiles';
 import { openStorage } from '@/lib/openStorage';
-import { describeError } from '@/shared/errors';
 import { aDocument } from '@test/builders';
 import { aFullWallet, backUp, contentsOf, restore } from '@test/wallets';
 

@@ -1,6 +1,6 @@
-import { type FullPlan, planTable } from '@/features/plans/pure';
+import { type FullPlan, planTable } from '@/features/plans/headless';
 import { replaceContents } from '@/features/plans/services/planContents';
-import { listProfiles } from '@/features/profiles/pure';
+import { listProfiles } from '@/features/profiles/headless';
 import type { Services } from '@/lib/services';
 
 import { nodeRandom } from './fakes/security';

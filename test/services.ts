@@ -1,7 +1,7 @@
 import { createElement } from 'react';
 
-import { ensureFirstProfile } from '@/features/profiles/pure';
-import { saveEntitlement } from '@/features/subscription/pure';
+import { ensureFirstProfile } from '@/features/profiles/headless';
+import { saveEntitlement } from '@/features/subscription/headless';
 import { openStorage } from '@/lib/openStorage';
 import type { Services } from '@/lib/services';
 import type { DatePickerProps } from '@/lib/services/datePicker';
@@ -10,13 +10,13 @@ import { FakeNetwork } from '@dev/fakeNetwork';
 
 import { createCaptureFakes } from './fakes/capture';
 import { createChipFakes } from './fakes/chip';
-import { createCompanionFakes } from './fakes/companions';
 import { FakeDisk } from './fakes/disk';
 import { createLockFakes } from './fakes/lock';
 import { createNotificationFakes } from './fakes/notifications';
 import { FakeSecrets, nodeCipher, nodeRandom } from './fakes/security';
 import { FakeClock, FakeLifecycle, FakeSystem } from './fakes/system';
 import { FakePhotos, FakeTempFiles } from './fakes/tempFiles';
+import { createVoiceAndWatchFakes } from './fakes/voiceAndWatch';
 
 export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
 
@@ -32,7 +32,7 @@ export async function createTestServices({ pro = false } = {}) {
     ...(await openStorage(disk, security)),
     ...createCaptureFakes(tempFiles),
     ...createChipFakes(),
-    ...createCompanionFakes(),
+    ...createVoiceAndWatchFakes(),
     ...createLockFakes(),
     ...createNotificationFakes(clock),
     clock,

@@ -1,12 +1,12 @@
-import { keepRead } from '@/features/chip/services/keptReads';
-import { documentTable } from '@/features/documents/pure';
 import {
   loadRecoveryKey,
   makeBackup,
   pickBackup,
   restoreBackup,
   unlockBackup,
-} from '@/features/backup/pure';
+} from '@/features/backup/headless';
+import { keepRead } from '@/features/chip/services/keptReads';
+import { documentTable } from '@/features/documents/headless';
 import { changeOffsets } from '@/features/reminders/services/timingStorage';
 import { issueCard } from '@/features/verified-cards/services/cardStorage';
 import { listReferencedFiles } from '@/lib/files/sweepFiles';

@@ -1,5 +1,5 @@
 import { chipAccessOf } from '@/features/chip/utils/chipAccess';
-import type { TravelDocument } from '@/features/documents/pure';
+import type { TravelDocument } from '@/features/documents/headless';
 
 import type { ChipBehaviour, SimulatedPassport } from './types';
 

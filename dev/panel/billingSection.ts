@@ -1,4 +1,4 @@
-import { readIsPro, saveEntitlement } from '@/features/subscription/pure';
+import { readIsPro, saveEntitlement } from '@/features/subscription/headless';
 import type { Sql } from '@/lib/database';
 import type { Services } from '@/lib/services';
 

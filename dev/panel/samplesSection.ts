@@ -1,8 +1,8 @@
+import { switchTier } from './billingSection';
+import type { DevSection } from './devSection';
 import { addSampleFamily } from '../samples/family';
 import { addSamplePlans } from '../samples/plans';
 import { addSampleVisits } from '../samples/visits';
-import { switchTier } from './billingSection';
-import type { DevSection } from './devSection';
 
 export const samplesSection: DevSection = {
   title: 'Sample data',

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 
-import { openPhoneServices } from '@/lib/phone/openPhoneServices';
 import type { Services } from '@/lib/services';
+import { openPhoneServices } from '@/phone/openPhoneServices';
 import { start } from '@/root/start';
 
 import { billingSection, openDevBilling } from '../panel/billingSection';

@@ -5,17 +5,17 @@ import type { ReactNode } from 'react';
 
 import { start } from '@/root/start';
 
+import { openPreviewServices } from './openPreviewServices';
 import { billingSection } from '../panel/billingSection';
 import { clockSection } from '../panel/clockSection';
 import { DevPanel } from '../panel/DevPanel';
 import { samplesSection } from '../panel/samplesSection';
-import { openPreviewServices } from './openPreviewServices';
 import { camerasSection } from './standIns/cameras';
 import { chipSection } from './standIns/chip';
-import { companionsSection } from './standIns/companions';
 import { lockSection } from './standIns/lock';
 import { networkSection } from './standIns/network';
 import { notificationsSection } from './standIns/notifications';
+import { voiceAndWatchSection } from './standIns/voiceAndWatch';
 
 const SECTIONS = [
   billingSection,
@@ -26,7 +26,7 @@ const SECTIONS = [
   clockSection,
   networkSection,
   lockSection,
-  companionsSection,
+  voiceAndWatchSection,
 ];
 
 function Frame({ children }: { children: ReactNode }): ReactNode {

@@ -1,5 +1,4 @@
 const apiProxy = require('./apiProxy');
-
 const config = require('../metroConfig')(__dirname);
 const proxy = apiProxy(`http://127.0.0.1:${process.env.PORT ?? 3000}`);
 

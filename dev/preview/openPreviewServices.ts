@@ -1,14 +1,13 @@
 import { openStorage } from '@/lib/openStorage';
-import { phoneLifecycle } from '@/lib/phone/lifecycle';
-import { phonePhotos } from '@/lib/phone/photos';
-import { phoneCipher, phoneRandom } from '@/lib/phone/security';
 import type { Services } from '@/lib/services';
+import { phoneLifecycle } from '@/phone/lifecycle';
+import { phonePhotos } from '@/phone/photos';
+import { phoneCipher, phoneRandom } from '@/phone/security';
 
 import { openDevBilling } from '../panel/billingSection';
 import { devClock } from '../panel/clockSection';
 import { previewCameras } from './standIns/cameras';
 import { createPreviewChip } from './standIns/chip';
-import { previewCompanions } from './standIns/companions';
 import { previewDisk, previewSecrets } from './standIns/disk';
 import { previewBiometrics, previewScreenPrivacy } from './standIns/lock';
 import { previewNetwork } from './standIns/network';
@@ -17,6 +16,7 @@ import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { previewSystem } from './standIns/system';
 import { previewTempFiles } from './standIns/tempFiles';
 import { previewTextRecognizer } from './standIns/textRecognizer';
+import { previewVoiceAndWatch } from './standIns/voiceAndWatch';
 
 /** The phone's own adapters where Expo runs them in a browser, and stand-ins for the rest. */
 export async function openPreviewServices(): Promise<Services> {
@@ -38,7 +38,7 @@ export async function openPreviewServices(): Promise<Services> {
     chipTransport: createPreviewChip(storage.database),
     biometrics: previewBiometrics,
     screenPrivacy: previewScreenPrivacy,
-    companions: previewCompanions,
+    voiceAndWatch: previewVoiceAndWatch,
     DatePicker: PreviewDatePicker,
   };
 }

@@ -4,10 +4,10 @@ import {
   type DocumentInput,
   type DocumentType,
   type TravelDocument,
-} from '@/features/documents/pure';
-import { addProfile, listProfiles, type ProfileInput } from '@/features/profiles/pure';
+} from '@/features/documents/headless';
+import { addProfile, listProfiles, type ProfileInput } from '@/features/profiles/headless';
+import { addDays, addYears, toIsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
-import { addDays, addYears, toIsoDate } from '@/shared/dates';
 
 type SampleDocument = [
   type: DocumentType,

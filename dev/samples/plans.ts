@@ -1,15 +1,15 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { documentStatus, type TravelDocument } from '@/features/documents/pure';
+import { documentStatus, type TravelDocument } from '@/features/documents/headless';
 import {
   addPlan,
   blankPlan,
   type PlanInput,
   renewalDraft,
   setPlanStatus,
-} from '@/features/plans/pure';
+} from '@/features/plans/headless';
+import { addDays, toIsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
-import { addDays, toIsoDate } from '@/shared/dates';
 
 function withTicks(plan: PlanInput, count: number): PlanInput {
   return { ...plan, steps: plan.steps.map((step, index) => ({ ...step, done: index < count })) };

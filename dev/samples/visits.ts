@@ -1,4 +1,4 @@
-import type { TravelDocument } from '@/features/documents/pure';
+import type { TravelDocument } from '@/features/documents/headless';
 import {
   addVisits,
   eesSummary,
@@ -6,9 +6,9 @@ import {
   saveStayRule,
   SCHENGEN_LIMIT,
   setEesDate,
-} from '@/features/visits/pure';
+} from '@/features/visits/headless';
+import { addDays, toIsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
-import { addDays, toIsoDate } from '@/shared/dates';
 
 /** The entry is in days from today. A visit of no length is still open. */
 type SampleVisit = [entry: number, days: number | null, note: string];

@@ -1,16 +1,16 @@
 import escapeHtml from 'escape-html';
 
-import { FIELD_LABELS, formatField, holderName } from '@/features/documents/pure';
+import { FIELD_LABELS, formatField, holderName } from '@/features/documents/headless';
 import {
   SHAREABLE_FIELDS,
   type ShareableField,
   type SharedFields,
 } from '@/features/sharing/contract';
 import { timeLeft } from '@/features/sharing/utils/timeLeft';
-import { formatDate } from '@/shared/dates';
+import { formatDate } from '@/lib/dates';
 
-import type { Share } from '../shares/store';
 import { layout, seal } from './layout';
+import type { Share } from '../shares/store';
 
 // A browser that translates the page must leave these as the document has them.
 const VERBATIM_FIELDS: ShareableField[] = ['number', 'surname', 'givenNames'];

@@ -3,9 +3,9 @@ import type { Pool } from 'mysql2/promise';
 
 import { sharePath } from '@/features/sharing/contract';
 
+import { createShareFinder } from './store';
 import { GONE_PAGE, TRY_AGAIN_PAGE } from '../page/notices';
 import { sharePage } from '../page/sharePage';
-import { createShareFinder } from './store';
 
 const DEAD_LINKS_PER_MINUTE = 300;
 

@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-
 import DataLoader from 'dataloader';
 import type { Pool, RowDataPacket } from 'mysql2/promise';
+import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import { serverIdOf, type SharedFields } from '@/features/sharing/contract';
 

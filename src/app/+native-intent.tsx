@@ -1,1 +1,1 @@
-export { receiveLink as redirectSystemPath } from '@/features/companions';
+export { receiveLink as redirectSystemPath } from '@/features/voice-and-watch';

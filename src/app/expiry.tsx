@@ -1,1 +1,1 @@
-export { ExpiryScreen as default } from '@/features/companions';
+export { ExpiryScreen as default } from '@/features/voice-and-watch';

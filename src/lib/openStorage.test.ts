@@ -1,8 +1,7 @@
+import { listProfiles, profileTable } from '@/features/profiles/headless';
 import { aProfile } from '@test/builders';
 import { FakeDisk } from '@test/fakes/disk';
 import { FakeSecrets, nodeCipher, nodeRandom } from '@test/fakes/security';
-
-import { listProfiles, profileTable } from '@/features/profiles/pure';
 
 import { NewerDatabaseError } from './database';
 import { LostKeyError, openStorage } from './openStorage';

@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useQuickActions } from '@/features/companions';
 import { AfterUnlock, LockGate } from '@/features/lock';
 import { useReminderTaps } from '@/features/reminders';
+import { useQuickActions } from '@/features/voice-and-watch';
 import { OverlayHost } from '@/shared/components';
 import { darkColors, useColors } from '@/shared/theme';
 

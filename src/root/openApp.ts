@@ -1,12 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { companionsStep } from '@/features/companions';
 import { documentsQuery } from '@/features/documents';
 import { appLockQuery } from '@/features/lock';
 import { ensureFirstProfile, profilesQuery } from '@/features/profiles';
 import { remindersStep } from '@/features/reminders';
 import { revokeLinksStep } from '@/features/sharing';
 import { isProQuery, refreshEntitlement } from '@/features/subscription';
+import { voiceAndWatchStep } from '@/features/voice-and-watch';
 import { sweepFiles } from '@/lib/files/sweepFiles';
 import { preload } from '@/lib/queries';
 import type { Services } from '@/lib/services';
@@ -22,7 +22,7 @@ export interface OpenApp {
   wake: CatchUp;
 }
 
-const STEPS = [remindersStep, revokeLinksStep, { run: sweepFiles }, companionsStep];
+const STEPS = [remindersStep, revokeLinksStep, { run: sweepFiles }, voiceAndWatchStep];
 const PRELOADED = [appLockQuery, todayQuery, isProQuery, profilesQuery, documentsQuery];
 
 export async function openApp(services: Services): Promise<OpenApp> {

@@ -1,4 +1,4 @@
-import { toIsoDate } from '@/shared/dates';
+import { toIsoDate } from '@/lib/dates';
 
 import type { OpenApp } from './openApp';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { isCountryCode } from './countries';
-import { isIsoDate } from './dates';
-import { UserError } from './errors';
+import { isCountryCode } from '@/lib/countries';
+import { isIsoDate } from '@/lib/dates';
+import { UserError } from '@/lib/errors';
 
 export const EARLIEST_DATE = '1900-01-01';
 export const LATEST_DATE = '2199-12-31';

@@ -1,4 +1,4 @@
-import { listOf } from './text';
+import { listOf } from '@/lib/text';
 
 export const strings = {
   back: 'Back',

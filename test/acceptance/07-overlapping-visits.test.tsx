@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { listVisits } from '@/features/visits/pure';
+import { listVisits } from '@/features/visits/headless';
 import { launchApp, pickDate, tap } from '@test/app';
 import { createTestServices } from '@test/services';
 import { storeVisa } from '@test/visits/builders';

@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, type Page, test } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 import { devAction, openApp, pickDate, pickFile, shown, tap, typeInto } from './support/app';
 

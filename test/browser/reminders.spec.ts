@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, type Page, test } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 import { devAction, openApp, pickCountry, pickDate, shown, tap, typeInto } from './support/app';
 

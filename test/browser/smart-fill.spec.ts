@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { SPECIMENS } from '../cases/smartfill/specimens';
 import { devAction, openApp, pickFile, shown, tap } from './support/app';
+import { SPECIMENS } from '../cases/smartfill/specimens';
 
 // Tesseract first loads its models, in WebAssembly.
 const OCR = { timeout: 90_000 };

@@ -1,7 +1,7 @@
 import { importMasterList, pickMasterList } from '@/features/chip/services/issuerCertificates';
 import { keepRead } from '@/features/chip/services/keptReads';
 import { verifyPassport } from '@/features/chip/services/verifyPassport';
-import { documentTable, type TravelDocument } from '@/features/documents/pure';
+import { documentTable, type TravelDocument } from '@/features/documents/headless';
 import { type ChipBehaviour, testMasterList } from '@dev/chip';
 
 import { storeDocument } from '../builders';

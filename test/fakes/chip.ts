@@ -1,6 +1,6 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import { createSimulatedTransport } from '@dev/chip/simulatedTransport';
+import type { TravelDocument } from '@/features/documents/headless';
 import { passportOf } from '@dev/chip/passportOf';
+import { createSimulatedTransport } from '@dev/chip/simulatedTransport';
 import type { ChipBehaviour } from '@dev/chip/types';
 
 export function createChipFakes() {

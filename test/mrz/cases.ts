@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { MrzReading } from '@/features/capture/mrz/readMrz';
-import type { DocumentField, DocumentFields } from '@/features/documents/pure';
+import type { DocumentField, DocumentFields } from '@/features/documents/headless';
 
 export const CASES_FOLDER = path.join(__dirname, '../cases/mrz');
 

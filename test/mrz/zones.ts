@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import type { IcaoFormat } from '@/features/capture/mrz/layouts';
-import { COUNTRIES } from '@/shared/countries';
-import { addDays } from '@/shared/dates';
+import { COUNTRIES } from '@/lib/countries';
+import { addDays } from '@/lib/dates';
 
 export const TODAY = '2027-01-07';
 export const ICAO_FORMATS: IcaoFormat[] = ['TD1', 'TD2', 'TD3', 'MRV-A', 'MRV-B'];

@@ -1,6 +1,5 @@
-import { randomBytes } from 'node:crypto';
-
 import { createPool, type RowDataPacket } from 'mysql2/promise';
+import { randomBytes } from 'node:crypto';
 
 import {
   createDatabase,

@@ -1,4 +1,4 @@
-import type { TravelDocument } from '@/features/documents/pure';
+import type { TravelDocument } from '@/features/documents/headless';
 import {
   SCHENGEN_LIMIT,
   type StayRule,
@@ -6,7 +6,7 @@ import {
   type TravelLog,
   type Visit,
   visitTable,
-} from '@/features/visits/pure';
+} from '@/features/visits/headless';
 import type { Services } from '@/lib/services';
 
 import { aDocument, storeDocument } from '../builders';

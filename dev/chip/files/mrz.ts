@@ -1,5 +1,5 @@
-import { checkDigit } from '@/shared/checkDigit';
-import { foldText } from '@/shared/text';
+import { checkDigit } from '@/lib/checkDigit';
+import { foldText } from '@/lib/text';
 
 import type { Holder } from '../types';
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
+import { isIsoDate } from '@/lib/dates';
 import type { DatePickerProps } from '@/lib/services/datePicker';
 import { Button, Sheet } from '@/shared/components';
-import { isIsoDate } from '@/shared/dates';
 import { radius, space } from '@/shared/theme';
 
 const inputStyle = {

@@ -1,5 +1,5 @@
 import { importMasterList } from '@/features/chip/services/issuerCertificates';
-import { documentTable, listDocuments } from '@/features/documents/pure';
+import { documentTable, listDocuments } from '@/features/documents/headless';
 import type { Sql } from '@/lib/database';
 import type { Services } from '@/lib/services';
 import type { ChipTransport } from '@/lib/services/chipTransport';

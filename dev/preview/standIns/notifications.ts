@@ -1,9 +1,9 @@
+import { formatInstant, type IsoInstant } from '@/lib/dates';
 import type { NotificationPermission, NotificationScheduler } from '@/lib/services/notifications';
-import { formatInstant, type IsoInstant } from '@/shared/dates';
 
+import { previewSystem } from './system';
 import { devClock } from '../../panel/clockSection';
 import type { DevSection } from '../../panel/devSection';
-import { previewSystem } from './system';
 
 interface Pending {
   id: string;

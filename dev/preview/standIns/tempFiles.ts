@@ -1,5 +1,5 @@
-import { pickFile } from '@/lib/phone/pickFile';
 import type { TempFiles } from '@/lib/services/tempFiles';
+import { pickFile } from '@/phone/pickFile';
 
 /** What the app wrote. Any other address is a blob: or data: URL from a picker. */
 export const writtenFiles = new Map<string, File>();

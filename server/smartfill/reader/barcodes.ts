@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 // By default the library fetches this file from a CDN.

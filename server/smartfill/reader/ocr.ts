@@ -1,6 +1,5 @@
 import { devNull } from 'node:os';
 import path from 'node:path';
-
 import { createWorker, OEM, PSM, type Line, type Word, type Worker } from 'tesseract.js';
 
 import { boxAround } from '@/features/capture/mrz/geometry';

@@ -8,7 +8,7 @@ import {
   type CardSide,
   type SmartFillResult,
 } from '@/features/capture/smartfill';
-import type { IsoDate } from '@/shared/dates';
+import type { IsoDate } from '@/lib/dates';
 
 import type { GreyImage } from '../images';
 import { readPdf417 } from './barcodes';

@@ -3,6 +3,6 @@ export * from './components/ChipRow';
 export * from './components/IssuerCertificatesRow';
 export * from './hooks/useMasterList';
 export * from './hooks/useNfcAvailability';
-export * from './pure';
+export * from './headless';
 export * from './screens/ChipScreen';
 export * from './screens/IssuerCertificatesScreen';

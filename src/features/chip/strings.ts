@@ -1,4 +1,4 @@
-import { countOf } from '@/shared/text';
+import { countOf } from '@/lib/text';
 
 import type { MasterListProblem } from './pki/readMasterList';
 import type { ChipStage } from './reader/types';

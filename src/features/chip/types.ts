@@ -1,5 +1,5 @@
-import type { DocumentFields, TravelDocument } from '@/features/documents/pure';
-import type { IsoInstant } from '@/shared/dates';
+import type { DocumentFields, TravelDocument } from '@/features/documents/headless';
+import type { IsoInstant } from '@/lib/dates';
 
 import type { ChipFiles } from './files/chipFiles';
 import type { ChipHolder } from './files/readHolder';

@@ -1,4 +1,4 @@
-import { countOf, listOf } from '@/shared/text';
+import { countOf, listOf } from '@/lib/text';
 
 const LONGEST_QUOTATION = 40;
 const NAMES_LISTED = 5;

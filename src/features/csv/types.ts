@@ -1,5 +1,5 @@
-import type { DocumentFields, TravelDocument } from '@/features/documents/pure';
-import type { Profile } from '@/features/profiles/pure';
+import type { DocumentFields, TravelDocument } from '@/features/documents/headless';
+import type { Profile } from '@/features/profiles/headless';
 
 import type { DocumentColumn } from './utils/columns';
 

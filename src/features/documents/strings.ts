@@ -1,4 +1,4 @@
-import { listOf } from '@/shared/text';
+import { listOf } from '@/lib/text';
 
 export const strings = {
   reviewTitle: 'Review',

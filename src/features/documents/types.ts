@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { IsoDate, IsoInstant } from '@/shared/dates';
+import type { IsoDate, IsoInstant } from '@/lib/dates';
 
 import type { documentFieldsSchema } from './schema';
 

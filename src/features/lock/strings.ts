@@ -1,5 +1,5 @@
 import type { BiometricKind } from '@/lib/services/biometrics';
-import { countOf } from '@/shared/text';
+import { countOf } from '@/lib/text';
 
 const BIOMETRIC_NAMES: Record<BiometricKind, string> = {
   faceId: 'Face ID',

@@ -1,6 +1,6 @@
 export * from './components/DocumentPlansSection';
 export * from './hooks/usePlanRenewal';
-export * from './pure';
+export * from './headless';
 export * from './screens/EditPlanScreen';
 export * from './screens/NewPlanScreen';
 export * from './screens/PlanScreen';

@@ -1,4 +1,4 @@
-import { ATTACHMENT_MEGABYTES, FREE_CAPS } from '@/features/subscription/pure';
+import { ATTACHMENT_MEGABYTES, FREE_CAPS } from '@/features/subscription/headless';
 
 export const strings = {
   title: 'Plans',

@@ -2,5 +2,5 @@ export * from './components/ProfileField';
 export * from './components/ProfileSettingsRows';
 export * from './components/ProfileSwitcher';
 export * from './hooks/useProfiles';
-export * from './pure';
+export * from './headless';
 export * from './screens/ProfilesScreen';

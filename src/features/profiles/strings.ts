@@ -1,4 +1,4 @@
-import { countOf } from '@/shared/text';
+import { countOf } from '@/lib/text';
 
 export const strings = {
   firstProfileName: 'Me',

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { IsoInstant } from '@/shared/dates';
+import type { IsoInstant } from '@/lib/dates';
 
 import type { profileInputSchema } from './schema';
 

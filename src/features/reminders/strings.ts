@@ -1,4 +1,4 @@
-import { countOf, listOf } from '@/shared/text';
+import { countOf, listOf } from '@/lib/text';
 
 export const strings = {
   title: 'Reminders',

@@ -1,7 +1,7 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import type { Plan } from '@/features/plans/pure';
-import type { Profile } from '@/features/profiles/pure';
-import type { IsoDate, IsoInstant } from '@/shared/dates';
+import type { TravelDocument } from '@/features/documents/headless';
+import type { Plan } from '@/features/plans/headless';
+import type { Profile } from '@/features/profiles/headless';
+import type { IsoDate, IsoInstant } from '@/lib/dates';
 
 export interface ReminderSetting {
   id: string;

@@ -35,7 +35,7 @@ export const strings = {
       title: 'Private cloud smart fill',
       subtitle: 'Off until you turn it on. The photos are read and not kept.',
     },
-    companions: {
+    voiceAndWatch: {
       title: 'Voice assistant and watch',
       subtitle: 'The same few details as a reminder.',
     },

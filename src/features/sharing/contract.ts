@@ -2,7 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
-import type { DocumentField } from '@/features/documents/pure';
+import type { DocumentField } from '@/features/documents/headless';
 
 /** All that a link can carry, in the order that the recipient sees. */
 export const SHAREABLE_FIELDS = [

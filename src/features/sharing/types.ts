@@ -1,4 +1,4 @@
-import type { IsoInstant } from '@/shared/dates';
+import type { IsoInstant } from '@/lib/dates';
 
 import type { ShareableField } from './contract';
 

@@ -2,6 +2,6 @@ export * from './components/ProBadge';
 export * from './components/ReadOnlyNotice';
 export * from './components/SubscriptionRow';
 export * from './hooks/useIsPro';
-export * from './pure';
+export * from './headless';
 export * from './screens/PaywallScreen';
 export * from './utils/openPaywall';

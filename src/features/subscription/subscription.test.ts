@@ -1,6 +1,6 @@
 import { createTestServices } from '@test/services';
 
-import { hasRoom, isPastCap, readIsPro, refreshEntitlement } from './pure';
+import { hasRoom, isPastCap, readIsPro, refreshEntitlement } from './headless';
 
 it.each([
   ['documents', 10],

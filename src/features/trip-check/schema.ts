@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { IsoDate } from '@/shared/dates';
+import type { IsoDate } from '@/lib/dates';
 import { countrySchema, dateSchema } from '@/shared/schemas';
 
 import { strings } from './strings';

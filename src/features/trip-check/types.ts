@@ -1,6 +1,6 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import type { TravelLog } from '@/features/visits/pure';
-import type { IsoDate } from '@/shared/dates';
+import type { TravelDocument } from '@/features/documents/headless';
+import type { TravelLog } from '@/features/visits/headless';
+import type { IsoDate } from '@/lib/dates';
 
 export interface Trip {
   destination: string;

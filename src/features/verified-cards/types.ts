@@ -1,5 +1,5 @@
-import type { ChipFacts } from '@/features/chip/pure';
-import type { IsoInstant } from '@/shared/dates';
+import type { ChipFacts } from '@/features/chip/headless';
+import type { IsoInstant } from '@/lib/dates';
 
 export type PaperName = 'ivory' | 'sage' | 'midnight';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { EES_START_DATE } from '@/shared/countries';
-import type { IsoDate } from '@/shared/dates';
+import { EES_START_DATE } from '@/lib/countries';
+import type { IsoDate } from '@/lib/dates';
 import { countrySchema, dateSchema, textOfAtMost } from '@/shared/schemas';
 
 import { eesStrings, stayStrings, strings } from './strings';

@@ -1,5 +1,5 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import type { IsoDate } from '@/shared/dates';
+import type { TravelDocument } from '@/features/documents/headless';
+import type { IsoDate } from '@/lib/dates';
 
 export interface VisitDates {
   entryDate: IsoDate;

@@ -1,4 +1,4 @@
-import { deleteDocument } from '@/features/documents/pure';
+import { deleteDocument } from '@/features/documents/headless';
 import { storeDocument } from '@test/builders';
 import { createTestServices } from '@test/services';
 

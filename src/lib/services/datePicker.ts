@@ -1,4 +1,4 @@
-import type { IsoDate } from '@/shared/dates';
+import type { IsoDate } from '@/lib/dates';
 
 /** The picker is open for as long as it is mounted. */
 export interface DatePickerProps {

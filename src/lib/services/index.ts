@@ -1,12 +1,10 @@
 import type { ComponentType } from 'react';
 
 import type { Database } from '../database';
-import type { SealedFiles } from '../files/sealedFiles';
 import type { BillingService } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Cameras } from './cameras';
 import type { ChipTransport } from './chipTransport';
-import type { Companions } from './companions';
 import type { DatePickerProps } from './datePicker';
 import type { Network } from './network';
 import type { NotificationScheduler } from './notifications';
@@ -16,6 +14,8 @@ import type { Cipher, Random, Secrets } from './security';
 import type { Clock, Lifecycle, System } from './system';
 import type { TempFiles } from './tempFiles';
 import type { TextRecognizer } from './textRecognizer';
+import type { VoiceAndWatch } from './voiceAndWatch';
+import type { SealedFiles } from '../files/sealedFiles';
 
 /** Everything outside the app's own code. Each entry point builds one and hands it to `start`. */
 export interface Services {
@@ -37,6 +37,6 @@ export interface Services {
   chipTransport: ChipTransport;
   biometrics: Biometrics;
   screenPrivacy: ScreenPrivacy;
-  companions: Companions;
+  voiceAndWatch: VoiceAndWatch;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { NewerDatabaseError } from '@/lib/database';
+import { describeError } from '@/lib/errors';
 import { LostKeyError } from '@/lib/openStorage';
 import { Button, confirm, OverlayHost, showError } from '@/shared/components';
-import { describeError } from '@/shared/errors';
 import { icons } from '@/shared/icons';
 
 import { setFirstRoute } from '../firstRoute';

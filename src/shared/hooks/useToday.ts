@@ -1,6 +1,5 @@
+import { type IsoDate, toIsoDate } from '@/lib/dates';
 import { type StoredQuery, usePreloaded } from '@/lib/queries';
-
-import { type IsoDate, toIsoDate } from '../dates';
 
 export const todayQuery: StoredQuery<IsoDate> = {
   key: ['today'],

@@ -1,5 +1,5 @@
-import { startTestServer } from '../../server';
 import { servePreview } from './servePreview';
+import { startTestServer } from '../../server';
 
 /** Starts the real server and an exported preview, unless PREVIEW_URL names a running one. */
 export default async function globalSetup() {

@@ -1,9 +1,8 @@
 // Draws the specimen cards beside this file: `npx tsx test/cases/smartfill/draw.ts`.
 // The holders and numbers are invented. It needs the Liberation Sans and DejaVu Sans Mono fonts.
+import escapeHtml from 'escape-html';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import escapeHtml from 'escape-html';
 import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 

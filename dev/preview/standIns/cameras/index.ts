@@ -1,9 +1,9 @@
 import type { CameraAccess, Cameras } from '@/lib/services/cameras';
 
-import type { DevSection } from '../../../panel/devSection';
 import { readBarcodes } from './barcodes';
 import { BarcodeCamera, TextCamera } from './PreviewCameras';
 import { hold, SPECIMENS } from './scene';
+import type { DevSection } from '../../../panel/devSection';
 
 let access: CameraAccess = 'granted';
 

@@ -1,1 +1,1 @@
-export { RenewedScreen as default } from '@/features/handover';
+export { RenewedScreen as default } from '@/features/replacement';

@@ -3,6 +3,8 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useDocuments } from '@/features/documents';
+import { formatInstant } from '@/lib/dates';
+import { describeError } from '@/lib/errors';
 import { useWrite } from '@/lib/queries';
 import {
   Button,
@@ -15,8 +17,6 @@ import {
   showToast,
   Text,
 } from '@/shared/components';
-import { formatInstant } from '@/shared/dates';
-import { describeError } from '@/shared/errors';
 import { icons } from '@/shared/icons';
 
 import type { UnlockedBackup } from '../services/openBackup';

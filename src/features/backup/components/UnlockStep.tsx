@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
+import { describeError } from '@/lib/errors';
 import { useWrite } from '@/lib/queries';
 import { Button, Row, Screen, TextField } from '@/shared/components';
-import { describeError } from '@/shared/errors';
 import { icons } from '@/shared/icons';
 
 import { type LockedBackup, unlockBackup, type UnlockedBackup } from '../services/openBackup';

@@ -1,8 +1,8 @@
 import { concatBytes, createView, utf8ToBytes } from '@noble/hashes/utils.js';
 
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import type { PickedFile } from '@/lib/services/tempFiles';
-import { UserError } from '@/shared/errors';
 
 import { entrySchema } from '../schema';
 import { strings } from '../strings';

@@ -3,7 +3,7 @@ import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { UserError } from '@/shared/errors';
+import { UserError } from '@/lib/errors';
 
 import { strings } from '../strings';
 import { parseRecoveryKey } from './recoveryKey';

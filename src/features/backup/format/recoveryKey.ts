@@ -1,6 +1,6 @@
 import { base32crockford } from '@scure/base';
 
-import { UserError } from '@/shared/errors';
+import { UserError } from '@/lib/errors';
 
 import { strings } from '../strings';
 

@@ -1,5 +1,5 @@
+import { formatInstant, type IsoInstant } from '@/lib/dates';
 import { type StoredQuery, useStored } from '@/lib/queries';
-import { formatInstant, type IsoInstant } from '@/shared/dates';
 
 import { lastBackupAt } from '../services/backupSettings';
 import { strings } from '../strings';

@@ -1,8 +1,8 @@
-import { listDocuments } from '@/features/documents/pure';
+import { listDocuments } from '@/features/documents/headless';
 import { createLink } from '@/features/sharing/services/createLink';
 import { linkTable, listLiveLinks } from '@/features/sharing/services/linkStorage';
 import { retryRevokes, revokeLink } from '@/features/sharing/services/revokeLinks';
-import { readIsPro } from '@/features/subscription/pure';
+import { readIsPro } from '@/features/subscription/headless';
 import { DATABASE_VERSION } from '@/lib/database';
 import { storeDocument, storeDocuments } from '@test/builders';
 import { fakeShareServer } from '@test/fakes/shareServer';

@@ -1,6 +1,6 @@
 import { definePreference } from '@/lib/database';
+import type { IsoInstant } from '@/lib/dates';
 import type { Services } from '@/lib/services';
-import type { IsoInstant } from '@/shared/dates';
 
 import { formatRecoveryKey, RECOVERY_KEY_BYTES } from '../format/recoveryKey';
 

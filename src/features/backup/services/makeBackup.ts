@@ -1,7 +1,7 @@
 import { DATABASE_VERSION, type Sql } from '@/lib/database';
+import { type IsoInstant, toIsoDate } from '@/lib/dates';
 import { listReferencedFiles } from '@/lib/files/sweepFiles';
 import type { Services } from '@/lib/services';
-import { type IsoInstant, toIsoDate } from '@/shared/dates';
 
 import { createFrameWriter, type FrameWriter } from '../format/frames';
 import { SALT_BYTES, sealingFor } from '../format/header';

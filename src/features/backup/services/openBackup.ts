@@ -1,7 +1,7 @@
 import { DATABASE_VERSION } from '@/lib/database';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import type { PickedFile } from '@/lib/services/tempFiles';
-import { UserError } from '@/shared/errors';
 
 import { createFrameReader } from '../format/frames';
 import { checkHeader, HEADER_BYTES, type Sealing, unlockHeader } from '../format/header';

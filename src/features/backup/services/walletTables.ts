@@ -1,5 +1,5 @@
 import { insertRows, quoted, type Sql } from '@/lib/database';
-import { UserError } from '@/shared/errors';
+import { UserError } from '@/lib/errors';
 
 import { strings } from '../strings';
 import type { RowsEntry } from '../types';

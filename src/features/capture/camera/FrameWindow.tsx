@@ -4,8 +4,8 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { darkColors, radius } from '@/shared/theme';
 
-import { chevronRow } from '../utils/chevronRow';
 import type { Size } from './framing';
+import { chevronRow } from '../utils/chevronRow';
 
 export interface FrameWindowProps extends Size {
   /** What the camera looks for is in the window. */

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { startReview } from '@/features/documents';
+import { describeError } from '@/lib/errors';
 import { Button, EmptyState, Screen, Seal, SealedImage } from '@/shared/components';
-import { describeError } from '@/shared/errors';
 import { icons } from '@/shared/icons';
 import { radius, themedStyles, useColors } from '@/shared/theme';
 

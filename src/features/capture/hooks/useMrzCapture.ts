@@ -4,12 +4,12 @@ import type { DocumentSource, Draft } from '@/features/documents';
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import { useServices } from '@/lib/ServicesContext';
 
+import { useHandOver } from './useHandOver';
 import { cropToFrame, type Framing } from '../camera/framing';
 import type { MrzReading } from '../mrz/readMrz';
 import { readAndSeal, type SealedReading } from '../services/readAndSeal';
 import { strings } from '../strings';
 import { valuesFromMrz } from '../utils/drafts';
-import { useHandOver } from './useHandOver';
 
 export type CaptureStage =
   | { name: 'choosing' }

@@ -1,4 +1,4 @@
-import { checkHolds } from '@/shared/checkDigit';
+import { checkHolds } from '@/lib/checkDigit';
 
 import type { Candidate } from './lineCandidates';
 import { COUNTRY_CODES } from './readCodes';

@@ -1,5 +1,5 @@
-import type { IsoDate } from '@/shared/dates';
-import { foldText } from '@/shared/text';
+import type { IsoDate } from '@/lib/dates';
+import { foldText } from '@/lib/text';
 
 import { cleanLine } from './cleanLine';
 

@@ -1,4 +1,4 @@
-import { checkDigit } from '@/shared/checkDigit';
+import { checkDigit } from '@/lib/checkDigit';
 
 import { fitToPattern, misreadCost, swapsCost, voteCost } from './align';
 import { blend, toColumns, vote, wasSeen } from './blend';

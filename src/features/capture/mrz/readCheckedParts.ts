@@ -1,6 +1,6 @@
-import type { IsoDate } from '@/shared/dates';
+import { checkHolds } from '@/lib/checkDigit';
+import type { IsoDate } from '@/lib/dates';
 
-import { checkHolds } from '@/shared/checkDigit';
 import type { ZoneSightings } from './cutIntoParts';
 import { FORMATS, type IcaoFormat } from './layouts';
 import type { PrintedZone } from './printedZone';

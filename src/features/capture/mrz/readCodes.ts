@@ -1,5 +1,5 @@
-import type { DocumentType } from '@/features/documents/pure';
-import { COUNTRIES } from '@/shared/countries';
+import type { DocumentType } from '@/features/documents/headless';
+import { COUNTRIES } from '@/lib/countries';
 
 import { fitToPattern, misreadCost, voteCost } from './align';
 import { blend, toColumns } from './blend';

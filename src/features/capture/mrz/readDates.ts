@@ -1,7 +1,7 @@
-import { type IsoDate, isIsoDate } from '@/shared/dates';
+import { checkHolds } from '@/lib/checkDigit';
+import { type IsoDate, isIsoDate } from '@/lib/dates';
 
 import { misreadCost } from './align';
-import { checkHolds } from '@/shared/checkDigit';
 import { PATTERNS } from './layouts';
 import type { PrintedZone } from './printedZone';
 import { readChecked } from './readChecked';

@@ -1,6 +1,7 @@
+import { checkHolds } from '@/lib/checkDigit';
+
 import { misreadCost } from './align';
 import { toColumns, vote } from './blend';
-import { checkHolds } from '@/shared/checkDigit';
 import type { Candidate } from './lineCandidates';
 import type { Part, Verdict, Zone } from './types';
 

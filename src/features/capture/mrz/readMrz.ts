@@ -1,5 +1,5 @@
-import type { DocumentField, DocumentFields } from '@/features/documents/pure';
-import type { IsoDate } from '@/shared/dates';
+import type { DocumentField, DocumentFields } from '@/features/documents/headless';
+import type { IsoDate } from '@/lib/dates';
 
 import { findLines } from './findLines';
 import { isConvincing } from './isConvincing';

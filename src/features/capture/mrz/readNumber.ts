@@ -1,7 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 
+import { checkHolds } from '@/lib/checkDigit';
+
 import { fitToPattern, misreadCost } from './align';
-import { checkHolds } from '@/shared/checkDigit';
 import { PATTERNS } from './layouts';
 import type { PrintedZone } from './printedZone';
 import { costOverFrames } from './ranking';

@@ -1,4 +1,4 @@
-import { checkHolds } from '@/shared/checkDigit';
+import { checkHolds } from '@/lib/checkDigit';
 
 import { fitToPattern, swapsCost } from './align';
 import { blend, toColumns, wasSeen } from './blend';

@@ -1,8 +1,8 @@
 import { closest } from 'fastest-levenshtein';
 
+import type { IsoDate } from '@/lib/dates';
 import type { Photo, PhotoEdits, Photos } from '@/lib/services/photos';
 import type { TextLine, TextRecognizer } from '@/lib/services/textRecognizer';
-import type { IsoDate } from '@/shared/dates';
 
 import { cleanLine } from './cleanLine';
 import { findZoneBox, isSideways, isZoneRow, toRows, withMargin } from './geometry';

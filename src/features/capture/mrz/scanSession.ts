@@ -1,6 +1,6 @@
+import type { IsoDate } from '@/lib/dates';
 import type { Box } from '@/lib/services/photos';
 import type { TextLine } from '@/lib/services/textRecognizer';
-import type { IsoDate } from '@/shared/dates';
 
 import { misreadCost } from './align';
 import { findZoneBox, middleOf, toRows } from './geometry';

@@ -1,5 +1,5 @@
-import type { DocumentFields } from '@/features/documents/pure';
-import { daysBetween, type IsoDate, isIsoDate } from '@/shared/dates';
+import type { DocumentFields } from '@/features/documents/headless';
+import { daysBetween, type IsoDate, isIsoDate } from '@/lib/dates';
 
 import type { PrintedZone } from './printedZone';
 

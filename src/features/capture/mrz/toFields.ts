@@ -1,6 +1,6 @@
-import type { DocumentFields } from '@/features/documents/pure';
-import { findCountryCode, SCHENGEN_STATES } from '@/shared/countries';
-import type { IsoDate } from '@/shared/dates';
+import type { DocumentFields } from '@/features/documents/headless';
+import { findCountryCode, SCHENGEN_STATES } from '@/lib/countries';
+import type { IsoDate } from '@/lib/dates';
 
 import { documentType } from './readCodes';
 import { toBirthDate, toExpiryDate } from './readDates';

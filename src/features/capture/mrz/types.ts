@@ -1,5 +1,5 @@
-import type { DocumentField, DocumentFields } from '@/features/documents/pure';
-import type { IsoDate } from '@/shared/dates';
+import type { DocumentField, DocumentFields } from '@/features/documents/headless';
+import type { IsoDate } from '@/lib/dates';
 
 /** The five formats of ICAO Doc 9303, and the French identity card issued until 2021. */
 export type MrzFormat = 'TD1' | 'TD2' | 'TD3' | 'MRV-A' | 'MRV-B' | 'French card';

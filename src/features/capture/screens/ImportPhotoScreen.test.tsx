@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listDocuments } from '@/features/documents';
-import { UserError } from '@/shared/errors';
+import { UserError } from '@/lib/errors';
 import { launchApp, settle, tap } from '@test/app';
 import { specimenRows } from '@test/camera';
 import { linesOf, photoOf } from '@test/fakes/capture';

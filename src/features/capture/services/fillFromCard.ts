@@ -1,6 +1,6 @@
 import type { Draft } from '@/features/documents';
+import { toIsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
-import { toIsoDate } from '@/shared/dates';
 
 import {
   combineResults,
@@ -10,9 +10,9 @@ import {
   type SmartFillResult,
 } from '../smartfill';
 import { strings } from '../strings';
-import { valuesFromCard } from '../utils/drafts';
 import { allowedCloudUrl, readInCloud } from './cloudFill';
 import type { SealedSide } from './readSide';
+import { valuesFromCard } from '../utils/drafts';
 
 const BARCODE_COUNTRIES = ['USA', 'CAN'];
 

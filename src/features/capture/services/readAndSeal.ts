@@ -1,6 +1,6 @@
+import { toIsoDate } from '@/lib/dates';
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import type { Services } from '@/lib/services';
-import { toIsoDate } from '@/shared/dates';
 
 import type { MrzReading } from '../mrz/readMrz';
 import { readPhoto } from '../mrz/readPhoto';

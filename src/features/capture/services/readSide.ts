@@ -1,8 +1,8 @@
+import { type IsoDate, toIsoDate } from '@/lib/dates';
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import type { Services } from '@/lib/services';
 import type { Photo, PhotoEdits } from '@/lib/services/photos';
 import type { TextLine } from '@/lib/services/textRecognizer';
-import { type IsoDate, toIsoDate } from '@/shared/dates';
 
 import { findZoneBox, toRows, withMargin } from '../mrz/geometry';
 import { type CardSide, extractFields, isAamva } from '../smartfill';

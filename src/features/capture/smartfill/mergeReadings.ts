@@ -1,5 +1,5 @@
-import { documentFieldsSchema, type DocumentField } from '@/features/documents/pure';
-import type { IsoDate } from '@/shared/dates';
+import { documentFieldsSchema, type DocumentField } from '@/features/documents/headless';
+import type { IsoDate } from '@/lib/dates';
 
 import type { DateField, Finding, Findings, Reading } from './types';
 

@@ -1,6 +1,6 @@
-import type { DocumentField, ReviewMark } from '@/features/documents/pure';
-import type { IsoDate } from '@/shared/dates';
-import { foldText } from '@/shared/text';
+import type { DocumentField, ReviewMark } from '@/features/documents/headless';
+import type { IsoDate } from '@/lib/dates';
+import { foldText } from '@/lib/text';
 
 import { datesOutOfOrder, mergeExtra, mergeFields } from './mergeReadings';
 import type { Finding, Findings, SmartFillResult } from './types';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { documentFieldsSchema } from '@/features/documents/pure';
+import { documentFieldsSchema } from '@/features/documents/headless';
 
 /** What `POST /smartfill` takes, for each side. */
 export const LARGEST_IMAGE_MEGABYTES = 8;

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { DocumentField, ReviewMark } from '@/features/documents/pure';
+import type { DocumentField, ReviewMark } from '@/features/documents/headless';
 import type { TextLine } from '@/lib/services/textRecognizer';
 
 import type { smartFillResultSchema } from './schema';

@@ -1,4 +1,4 @@
-import type { DocumentField, DocumentInput, ReviewMarks } from '@/features/documents/pure';
+import type { DocumentField, DocumentInput, ReviewMarks } from '@/features/documents/headless';
 
 import type { MrzReading } from '../mrz/readMrz';
 import type { SmartFillResult } from '../smartfill';

@@ -1,6 +1,6 @@
 import { asciiToBytes } from '@noble/curves/utils.js';
 
-import { checkDigit } from '@/shared/checkDigit';
+import { checkDigit } from '@/lib/checkDigit';
 
 import { HASHES } from '../crypto/hashes';
 import { statusText } from '../messaging/apdu';

@@ -1,5 +1,6 @@
 import { bytesToNumberBE, concatBytes, equalBytes } from '@noble/curves/utils.js';
 
+import { AccessDeniedError } from './accessKey';
 import { ChipDataError } from '../ber/errors';
 import { CIPHER_SUITES, MAC_LENGTH } from '../crypto/cipherSuites';
 import { deriveKeys, type Keys } from '../crypto/keyDerivation';
@@ -7,7 +8,6 @@ import type { RandomBytes } from '../crypto/random';
 import { xor } from '../crypto/xor';
 import { type Command, MAX_SHORT_LENGTH, type Send, STATUS } from '../messaging/apdu';
 import { SecureChannel } from '../messaging/SecureChannel';
-import { AccessDeniedError } from './accessKey';
 
 const NONCE_LENGTH = 8;
 const KEY_LENGTH = 16;

@@ -1,5 +1,9 @@
 import { ChipLinkError } from '@/lib/services/chipTransport';
 
+import { AccessDeniedError, accessKeys, type ChipAccess } from './accessKey';
+import { performBac } from './bac';
+import { performPace } from './pace';
+import { type PaceOffer, readPaceOffers } from './paceOffers';
 import { ChipDataError, UnsupportedError } from '../ber/errors';
 import type { RandomBytes } from '../crypto/random';
 import { CHIP_FILES } from '../files/chipFiles';
@@ -11,10 +15,6 @@ import {
   selectFile,
 } from '../messaging/commands';
 import type { SecureChannel } from '../messaging/SecureChannel';
-import { AccessDeniedError, accessKeys, type ChipAccess } from './accessKey';
-import { performBac } from './bac';
-import { performPace } from './pace';
-import { type PaceOffer, readPaceOffers } from './paceOffers';
 
 export type AccessProtocol = 'pace' | 'bac';
 

@@ -1,5 +1,7 @@
 import { bitLen, bytesToNumberBE, concatBytes, equalBytes } from '@noble/curves/utils.js';
 
+import { AccessDeniedError } from './accessKey';
+import type { PaceOffer } from './paceOffers';
 import { ChipDataError, UnsupportedError } from '../ber/errors';
 import { descend, expectTag, readBer } from '../ber/readBer';
 import { TAG } from '../ber/tags';
@@ -15,8 +17,6 @@ import {
   STATUS,
 } from '../messaging/apdu';
 import { SecureChannel } from '../messaging/SecureChannel';
-import { AccessDeniedError } from './accessKey';
-import type { PaceOffer } from './paceOffers';
 
 interface Step {
   readerTag?: number;

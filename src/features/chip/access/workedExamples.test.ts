@@ -6,12 +6,12 @@ import exampleG1 from '@test/cases/chip/icao-g1-pace-ecdh-gm.json';
 import exampleG2 from '@test/cases/chip/icao-g2-pace-dh-gm.json';
 import { replayChip, replayRandom } from '@test/chip/replay';
 
-import { FileReader } from '../files/FileReader';
-import { selectFile } from '../messaging/commands';
 import { AccessDeniedError, accessKeys } from './accessKey';
 import { performBac } from './bac';
 import { performPace } from './pace';
 import { readPaceOffers } from './paceOffers';
+import { FileReader } from '../files/FileReader';
+import { selectFile } from '../messaging/commands';
 
 const commandsOf = (exchanges) => exchanges.map(({ command }) => command);
 

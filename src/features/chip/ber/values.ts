@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { bytesToNumberBE } from '@noble/curves/utils.js';
 
-import { type IsoDate, isIsoDate } from '@/shared/dates';
+import { type IsoDate, isIsoDate } from '@/lib/dates';
 
 import { ChipDataError } from './errors';
 import { type BerNode, childrenOf, expectTag } from './readBer';

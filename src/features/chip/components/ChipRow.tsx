@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { TravelDocument } from '@/features/documents';
+import { formatInstant } from '@/lib/dates';
 import { Row, SealedImage } from '@/shared/components';
-import { formatInstant } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
 

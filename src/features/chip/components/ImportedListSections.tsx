@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import { countryName } from '@/lib/countries';
 import { DeleteRow, Row, Section, Sheet } from '@/shared/components';
-import { countryName } from '@/shared/countries';
 import { icons } from '@/shared/icons';
 
 import { type ImportedList, removeMasterList } from '../services/issuerCertificates';

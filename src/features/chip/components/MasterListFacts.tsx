@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { countryName } from '@/lib/countries';
+import { formatDate } from '@/lib/dates';
 import { Text } from '@/shared/components';
-import { countryName } from '@/shared/countries';
-import { formatDate } from '@/shared/dates';
 import { space } from '@/shared/theme';
 
 import type { MasterListSummary } from '../services/issuerCertificates';

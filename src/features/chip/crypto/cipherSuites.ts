@@ -1,9 +1,9 @@
 import { cbc, cmac } from '@noble/ciphers/aes.js';
 
-import { ChipDataError } from '../ber/errors';
 import { type Hash, HASHES } from './hashes';
 import { pad } from './padding';
 import { DES_BLOCK_SIZE, retailMac, tripleDes } from './tripleDes';
+import { ChipDataError } from '../ber/errors';
 
 export const MAC_LENGTH = 8;
 const AES_BLOCK_SIZE = 16;

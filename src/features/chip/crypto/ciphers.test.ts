@@ -1,7 +1,6 @@
 // The simulated chip shares these primitives with the reader, so node:crypto judges them here.
-import crypto from 'node:crypto';
-
 import { bytesToHex as hex, bytesToNumberBE } from '@noble/curves/utils.js';
+import crypto from 'node:crypto';
 
 import { CIPHER_SUITES } from './cipherSuites';
 import domainParameters from './domainParameters.json';

@@ -1,11 +1,11 @@
 import { weierstrass, type WeierstrassPointCons } from '@noble/curves/abstract/weierstrass.js';
 import { bytesToHex, hexToNumber } from '@noble/curves/utils.js';
 
+import domainParameters from './domainParameters.json';
 import { UnsupportedError } from '../ber/errors';
 import { type BerNode, childrenOf, descend } from '../ber/readBer';
 import { TAG } from '../ber/tags';
 import { readOid } from '../ber/values';
-import domainParameters from './domainParameters.json';
 
 /** A NIST or Brainpool curve, with its numbers in hex. All have cofactor 1. */
 export type Curve = (typeof domainParameters.curves)[number];

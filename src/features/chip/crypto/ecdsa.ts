@@ -1,13 +1,13 @@
 import { ecdsa } from '@noble/curves/abstract/weierstrass.js';
 import { bytesToNumberBE } from '@noble/curves/utils.js';
 
+import { pointsOf } from './curves';
+import { type Hash, HASHES } from './hashes';
+import type { EcKey } from './publicKey';
 import { nullIfUnreadable } from '../ber/errors';
 import { childrenOf, expectTag, readBer } from '../ber/readBer';
 import { TAG } from '../ber/tags';
 import { readInteger } from '../ber/values';
-import { pointsOf } from './curves';
-import { type Hash, HASHES } from './hashes';
-import type { EcKey } from './publicKey';
 
 /** r and s, from a DER sequence or from the two side by side (BSI TR-03111's plain form). */
 function readPair(signature: Uint8Array, numberLength: number): bigint[] | null {

@@ -7,9 +7,9 @@ import {
   numberToVarBytesBE,
 } from '@noble/curves/utils.js';
 
-import { ChipDataError } from '../ber/errors';
 import { type Curve, pointsOf } from './curves';
 import domainParameters from './domainParameters.json';
+import { ChipDataError } from '../ber/errors';
 
 /**
  * A group for Diffie-Hellman, in the words of elliptic curves: in a prime field, `multiply` raises

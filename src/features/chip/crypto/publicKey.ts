@@ -1,9 +1,9 @@
 import { bitLen } from '@noble/curves/utils.js';
 
+import { type Curve, readCurve } from './curves';
 import { UnsupportedError } from '../ber/errors';
 import { type BerNode, childrenOf, readBer } from '../ber/readBer';
 import { readAlgorithm, readBits, readInteger } from '../ber/values';
-import { type Curve, readCurve } from './curves';
 
 export const KEY_OIDS = {
   rsa: '1.2.840.113549.1.1.1',

@@ -8,11 +8,11 @@ import {
   numberToVarBytesBE,
 } from '@noble/curves/utils.js';
 
-import { TAG } from '../ber/tags';
-import { writeBer, writeOid } from '../ber/writeBer';
 import { ALL_HASHES, type Hash, HASHES } from './hashes';
 import type { RsaKey } from './publicKey';
 import { xor } from './xor';
+import { TAG } from '../ber/tags';
+import { writeBer, writeOid } from '../ber/writeBer';
 
 export interface PssParameters {
   hash: Hash;

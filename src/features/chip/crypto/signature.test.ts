@@ -1,11 +1,11 @@
 import { algorithm, bits, integer, sequence } from '@dev/chip/issuer/der';
 import { ecdsaSigner, HASH_NAMES, pssSigner, rsaSigner } from '@test/chip/nodeKeys';
 
-import { readBer } from '../ber/readBer';
-import { readAlgorithm } from '../ber/values';
 import domainParameters from './domainParameters.json';
 import { KEY_OIDS, readPublicKey } from './publicKey';
 import { verifySignature } from './signature';
+import { readBer } from '../ber/readBer';
+import { readAlgorithm } from '../ber/values';
 
 const MESSAGE = Buffer.from('The signed message');
 

@@ -1,11 +1,11 @@
-import { UnsupportedError } from '../ber/errors';
-import { type BerNode, expectTag, findChild, readBer } from '../ber/readBer';
-import { constructedTag, TAG } from '../ber/tags';
-import { type Algorithm, readAlgorithm, readInteger } from '../ber/values';
 import { verifyEcdsa } from './ecdsa';
 import { findSignatureHash, type Hash, HASHES, readHash } from './hashes';
 import { KEY_OIDS, type PublicKey } from './publicKey';
 import { type PssParameters, verifyPkcs1, verifyPss } from './rsa';
+import { UnsupportedError } from '../ber/errors';
+import { type BerNode, expectTag, findChild, readBer } from '../ber/readBer';
+import { constructedTag, TAG } from '../ber/tags';
+import { type Algorithm, readAlgorithm, readInteger } from '../ber/values';
 
 export interface SignedMessage {
   message: Uint8Array;

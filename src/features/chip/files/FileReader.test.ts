@@ -1,8 +1,8 @@
 import { hexToBytes } from '@noble/curves/utils.js';
 
-import { writeBer } from '../ber/writeBer';
 import { CHIP_FILES } from './chipFiles';
 import { FileReader } from './FileReader';
+import { writeBer } from '../ber/writeBer';
 
 function chipHolding(bytes) {
   return jest.fn(async ({ header, expectedLength }) => {

@@ -1,11 +1,11 @@
 import { concatBytes, numberToVarBytesBE } from '@noble/curves/utils.js';
 
+import { type ChipFile, refuseOversized } from './chipFiles';
 import { ChipDataError } from '../ber/errors';
 import { expectTag, extraLengthBytes, readBer, readHeader } from '../ber/readBer';
 import { writeBer } from '../ber/writeBer';
 import { type Command, type Response, STATUS, STATUS_FAMILY, statusText } from '../messaging/apdu';
 import { MAX_PROTECTED_LENGTH } from '../messaging/SecureChannel';
-import { type ChipFile, refuseOversized } from './chipFiles';
 
 /** Sends a command with `file` selected. */
 type SendToFile = (command: Command, file: ChipFile) => Promise<Response>;

@@ -1,5 +1,5 @@
-import { type BerNode, expectTag, readBer } from '../ber/readBer';
 import { ChipDataError } from '../ber/errors';
+import { type BerNode, expectTag, readBer } from '../ber/readBer';
 
 /** An elementary file of the Logical Data Structure (ICAO 9303-10 §4). */
 export interface ChipFile {

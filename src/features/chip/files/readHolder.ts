@@ -1,12 +1,12 @@
-import { SEXES } from '@/features/documents/pure';
-import { findCountryCode } from '@/shared/countries';
-import { addYears, type IsoDate, isIsoDate } from '@/shared/dates';
+import { SEXES } from '@/features/documents/headless';
+import { findCountryCode } from '@/lib/countries';
+import { addYears, type IsoDate, isIsoDate } from '@/lib/dates';
 
+import { CHIP_FILES, openFile } from './chipFiles';
 import { NUMBER_FIELD_LENGTH } from '../access/accessKey';
 import { ChipDataError } from '../ber/errors';
 import { descend } from '../ber/readBer';
 import { readText } from '../ber/values';
-import { CHIP_FILES, openFile } from './chipFiles';
 
 /** The MRZ in DG1. Names and countries are as a record holds them, and dates are YYMMDD. */
 export interface ChipMrz {

@@ -1,9 +1,9 @@
+import { CHIP_FILES, openFile } from './chipFiles';
 import { ChipDataError } from '../ber/errors';
 import { childrenOf, readBer } from '../ber/readBer';
 import { readInteger, readOctets } from '../ber/values';
 import { type Hash, readHash } from '../crypto/hashes';
 import { readSignedData, type SignedData } from '../pki/signedData';
-import { CHIP_FILES, openFile } from './chipFiles';
 
 /** EF.SOD, the issuer's signed list of the data groups' hashes (ICAO 9303-10 §4.6.2). */
 export interface SecurityObject {

@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { editDocument, FIELD_LABELS, formatField, type TravelDocument } from '@/features/documents';
 import { openPaywall, useIsPro } from '@/features/subscription';
+import type { IsoDate } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
 import {
   Button,
@@ -18,14 +19,13 @@ import {
   Text,
   TextButton,
 } from '@/shared/components';
-import type { IsoDate } from '@/shared/dates';
 import { useFormField, useLeaveGuard, useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { dateSchema } from '@/shared/schemas';
 
 import { strings } from '../strings';
-import { partialBirthDate } from '../utils/chipAccess';
 import { StepHeading } from './StepHeading';
+import { partialBirthDate } from '../utils/chipAccess';
 
 const DATE_FIELDS = ['birthDate', 'expiryDate'] as const;
 const ACCESS_FIELDS = ['number', ...DATE_FIELDS] as const;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { TravelDocument } from '@/features/documents';
+import { formatInstant } from '@/lib/dates';
 import { Button, EmptyState, Notice, Screen, Seal } from '@/shared/components';
-import { formatInstant } from '@/shared/dates';
 import { useAnnouncement } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { holderName } from '@/features/documents';
+import { formatInstant } from '@/lib/dates';
 import { Icon, Seal, SealLanding, Text } from '@/shared/components';
-import { formatInstant } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 import { radius, space, themedStyles } from '@/shared/theme';
 

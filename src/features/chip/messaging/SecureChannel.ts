@@ -2,10 +2,6 @@ import { concatBytes, equalBytes } from '@noble/curves/utils.js';
 
 import { ChipLinkError } from '@/lib/services/chipTransport';
 
-import { nullIfUnreadable } from '../ber/errors';
-import { readBerList } from '../ber/readBer';
-import { writeBer } from '../ber/writeBer';
-import type { Keys } from '../crypto/keyDerivation';
 import {
   type Command,
   decodeResponse,
@@ -18,6 +14,10 @@ import {
   STATUS,
 } from './apdu';
 import { MESSAGE_TAG, SessionCipher } from './SessionCipher';
+import { nullIfUnreadable } from '../ber/errors';
+import { readBerList } from '../ber/readBer';
+import { writeBer } from '../ber/writeBer';
+import type { Keys } from '../crypto/keyDerivation';
 
 /** The most data that fits a short response once AES has padded and wrapped it. */
 export const MAX_PROTECTED_LENGTH = 223;

@@ -1,10 +1,10 @@
 import { concatBytes, numberToBytesBE } from '@noble/curves/utils.js';
 
+import type { Command } from './apdu';
 import type { BerNode } from '../ber/readBer';
 import { writeBer } from '../ber/writeBer';
 import type { Keys } from '../crypto/keyDerivation';
 import { pad, unpad } from '../crypto/padding';
-import type { Command } from './apdu';
 
 /** The data objects of a protected message (ICAO 9303-11 §9.8.4). */
 export const MESSAGE_TAG = {

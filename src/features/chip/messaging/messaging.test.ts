@@ -3,10 +3,10 @@ import { bytesToHex, hexToBytes } from '@noble/curves/utils.js';
 import example from '@test/cases/chip/bsi-aes-secure-messaging.json';
 import { replayChip } from '@test/chip/replay';
 
-import { CIPHER_SUITES } from '../crypto/cipherSuites';
-import { deriveKeys } from '../crypto/keyDerivation';
 import { encodeCommand } from './apdu';
 import { SecureChannel } from './SecureChannel';
+import { CIPHER_SUITES } from '../crypto/cipherSuites';
+import { deriveKeys } from '../crypto/keyDerivation';
 
 const [exchange] = example.secureMessaging;
 const plain = hexToBytes(exchange.plainCommand);

@@ -1,6 +1,6 @@
 import { equalBytes } from '@noble/curves/utils.js';
 
-import { findCountryCode } from '@/shared/countries';
+import { findCountryCode } from '@/lib/countries';
 
 import { ChipDataError, nullIfUnreadable } from '../ber/errors';
 import { type BerNode, childrenOf, descend, expectTag, findChild, readBer } from '../ber/readBer';

@@ -1,15 +1,14 @@
-import { X509Certificate } from 'node:crypto';
-
 import fc from 'fast-check';
+import { X509Certificate } from 'node:crypto';
 
 import { testIssuerCertificate, testMasterList } from '@dev/chip';
 import { writeMasterList } from '@dev/chip/issuer/testIssuer';
 import { damaged, SEED } from '@test/chip/damage';
 import { filesOf, withByteChanged } from '@test/chip/passport';
 
+import { readMasterList } from './readMasterList';
 import { readBer } from '../ber/readBer';
 import { readSecurityObject } from '../files/securityObject';
-import { readMasterList } from './readMasterList';
 
 const LIST = testMasterList(['SWE', 'CAN']);
 const SWEDEN = testIssuerCertificate('SWE');

@@ -1,12 +1,7 @@
 import { bytesToHex } from '@noble/curves/utils.js';
 
-import type { IsoDate } from '@/shared/dates';
+import type { IsoDate } from '@/lib/dates';
 
-import { ChipDataError, UnsupportedError } from '../ber/errors';
-import { childrenOf, descend, readBer } from '../ber/readBer';
-import { TAG } from '../ber/tags';
-import { readDate } from '../ber/values';
-import { HASHES } from '../crypto/hashes';
 import { type CertificateName, findAuthority, readCertificates } from './certificate';
 import {
   CMS_OIDS,
@@ -15,6 +10,11 @@ import {
   signatureHolds,
   type SignedData,
 } from './signedData';
+import { ChipDataError, UnsupportedError } from '../ber/errors';
+import { childrenOf, descend, readBer } from '../ber/readBer';
+import { TAG } from '../ber/tags';
+import { readDate } from '../ber/values';
+import { HASHES } from '../crypto/hashes';
 
 export const MASTER_LIST_OID = '2.23.136.1.1.2';
 export const MAX_MASTER_LIST_BYTES = 8 * 1024 * 1024;

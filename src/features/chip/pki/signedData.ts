@@ -1,5 +1,6 @@
 import { equalBytes } from '@noble/curves/utils.js';
 
+import { type Certificate, readCertificates, valuesByOid } from './certificate';
 import { ChipDataError, UnsupportedError } from '../ber/errors';
 import { type BerNode, childrenOf, descend, expectTag, findChild, readBer } from '../ber/readBer';
 import { constructedTag, TAG } from '../ber/tags';
@@ -8,7 +9,6 @@ import { writeBer } from '../ber/writeBer';
 import { readHash } from '../crypto/hashes';
 import { readPublicKey } from '../crypto/publicKey';
 import { type SignedMessage, verifySignature } from '../crypto/signature';
-import { type Certificate, readCertificates, valuesByOid } from './certificate';
 
 /** CMS SignedData (RFC 5652 §5), the envelope of security objects and master lists. */
 export interface SignedData {

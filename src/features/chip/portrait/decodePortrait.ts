@@ -1,7 +1,7 @@
-import { UnsupportedError } from '../ber/errors';
 import { readFaceImage } from './faceImage';
 import { CODESTREAM_START, decodeJpeg2000, hasBytesAt } from './jpeg2000';
 import { encodePng } from './png';
+import { UnsupportedError } from '../ber/errors';
 
 /** An image that both phones can show. */
 export interface Portrait {

@@ -1,5 +1,5 @@
-import { ChipDataError, UnsupportedError } from '../ber/errors';
 import type { Bitmap } from './png';
+import { ChipDataError, UnsupportedError } from '../ber/errors';
 
 /** The markers SOC and SIZ, which open a codestream. */
 export const CODESTREAM_START = [0xff, 0x4f, 0xff, 0x51];

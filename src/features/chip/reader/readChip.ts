@@ -1,11 +1,11 @@
 import { ChipLinkError } from '@/lib/services/chipTransport';
 
-import { AccessDeniedError } from '../access/accessKey';
-import { ChipDataError } from '../ber/errors';
-import { plainChannel } from '../messaging/apdu';
 import { ChipSession } from './ChipSession';
 import { readPassport } from './readPassport';
 import type { ChipFailure, ChipProgress, ChipRead, ChipReadResult, ReadChipOptions } from './types';
+import { AccessDeniedError } from '../access/accessKey';
+import { ChipDataError } from '../ber/errors';
+import { plainChannel } from '../messaging/apdu';
 
 function failureOf(error: unknown): ChipFailure | null {
   if (error instanceof AccessDeniedError) return 'accessDenied';

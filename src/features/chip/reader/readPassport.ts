@@ -1,3 +1,5 @@
+import type { ChipSession } from './ChipSession';
+import type { ChipProgress, ChipRead, ChipStage } from './types';
 import { ChipDataError, nullIfUnreadable } from '../ber/errors';
 import type { RandomBytes } from '../crypto/random';
 import { CHIP_FILES, type ChipFile, type ChipFiles, DATA_GROUP } from '../files/chipFiles';
@@ -5,8 +7,6 @@ import { FileReader } from '../files/FileReader';
 import { readChipMrz } from '../files/readHolder';
 import { readSecurityObject } from '../files/securityObject';
 import { authenticateChip } from '../verify/activeAuthentication';
-import type { ChipSession } from './ChipSession';
-import type { ChipProgress, ChipRead, ChipStage } from './types';
 
 interface Step {
   file: ChipFile;

@@ -1,9 +1,9 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 
 import { defineTable, type Sql } from '@/lib/database';
+import type { IsoInstant } from '@/lib/dates';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import type { IsoInstant } from '@/shared/dates';
-import { UserError } from '@/shared/errors';
 
 import type { MasterList } from '../pki/readMasterList';
 import { strings } from '../strings';

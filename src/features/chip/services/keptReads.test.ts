@@ -1,5 +1,5 @@
-import { deleteDocument, editDocument } from '@/features/documents/pure';
-import { NeedsProError } from '@/features/subscription/pure';
+import { deleteDocument, editDocument } from '@/features/documents/headless';
+import { NeedsProError } from '@/features/subscription/headless';
 import { listReferencedFiles } from '@/lib/files/sweepFiles';
 import { JPEG_PORTRAIT } from '@dev/chip/portrait/portraits';
 import { storeDocument } from '@test/builders';

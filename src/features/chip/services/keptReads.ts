@@ -1,8 +1,12 @@
-import { documentTable, losesVerification, type TravelDocument } from '@/features/documents/pure';
-import { NeedsProError, readIsPro } from '@/features/subscription/pure';
+import {
+  documentTable,
+  losesVerification,
+  type TravelDocument,
+} from '@/features/documents/headless';
+import { NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { defineTable } from '@/lib/database';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import { UserError } from '@/shared/errors';
 
 import type { ChipFiles } from '../files/chipFiles';
 import { strings } from '../strings';

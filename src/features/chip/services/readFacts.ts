@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
 import type { Sql } from '@/lib/database';
-import { toIsoDate } from '@/shared/dates';
+import { toIsoDate } from '@/lib/dates';
 
 import type { ChipFiles } from '../files/chipFiles';
 import type { ChipFacts, VerifiedRead } from '../types';

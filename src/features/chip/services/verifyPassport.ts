@@ -1,13 +1,13 @@
-import type { TravelDocument } from '@/features/documents/pure';
+import type { TravelDocument } from '@/features/documents/headless';
 import type { Services } from '@/lib/services';
 
+import { readFacts } from './readFacts';
 import type { ChipAccess } from '../access/accessKey';
 import type { ChipRead, ReadChipOptions } from '../reader/types';
 import type { ReadFailure, ReadOutcome } from '../types';
 import { chipAccessOf } from '../utils/chipAccess';
 import { findCorrections } from '../utils/corrections';
 import { SHEET_TEXT } from '../utils/sheetText';
-import { readFacts } from './readFacts';
 
 type Reading = Pick<Services, 'chipTransport' | 'random' | 'database' | 'clock'>;
 

@@ -1,6 +1,6 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import { checkDigit } from '@/shared/checkDigit';
-import type { IsoDate } from '@/shared/dates';
+import type { TravelDocument } from '@/features/documents/headless';
+import { checkDigit } from '@/lib/checkDigit';
+import type { IsoDate } from '@/lib/dates';
 
 import type { ChipAccess } from '../access/accessKey';
 

@@ -1,5 +1,5 @@
-import type { DocumentFields, DocumentInput } from '@/features/documents/pure';
-import { isCountryCode } from '@/shared/countries';
+import type { DocumentFields, DocumentInput } from '@/features/documents/headless';
+import { isCountryCode } from '@/lib/countries';
 
 import type { ChipHolder } from '../files/readHolder';
 import type { Corrections } from '../types';

@@ -1,4 +1,4 @@
-import { countryName } from '@/shared/countries';
+import { countryName } from '@/lib/countries';
 
 import { strings } from '../strings';
 import type { ChipFacts } from '../types';

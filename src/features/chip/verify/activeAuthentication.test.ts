@@ -6,10 +6,10 @@ import { ecdsaSigner, HASH_NAMES, rawRsaKey, rsaChipKey } from '@test/chip/nodeK
 import { filesOf, readThrough, transportFor } from '@test/chip/passport';
 import { replayChip, replayRandom } from '@test/chip/replay';
 
+import { authenticateChip } from './activeAuthentication';
 import { readBer } from '../ber/readBer';
 import { readPublicKey } from '../crypto/publicKey';
 import { readSecurityObject } from '../files/securityObject';
-import { authenticateChip } from './activeAuthentication';
 
 async function outcomeFor(behaviour) {
   const result = await readThrough(transportFor({ portrait: new Uint8Array(), ...behaviour }));

@@ -5,8 +5,8 @@ import { damaged, SEED } from '@test/chip/damage';
 import { ecdsaSigner, pssSigner, rsaSigner } from '@test/chip/nodeKeys';
 import { filesOf, readThrough, transportFor, withByteChanged } from '@test/chip/passport';
 
-import { HASHES } from '../crypto/hashes';
 import { checkChipFiles } from './checkChipFiles';
+import { HASHES } from '../crypto/hashes';
 
 const check = ({ sod, dataGroups }) => checkChipFiles(sod, dataGroups);
 

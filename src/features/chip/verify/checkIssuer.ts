@@ -1,8 +1,8 @@
+import { checkChipFiles } from './checkChipFiles';
 import { type ChipFiles, DATA_GROUP } from '../files/chipFiles';
 import { readChipMrz } from '../files/readHolder';
 import { readSecurityObject } from '../files/securityObject';
 import { findAuthority, readCertificates } from '../pki/certificate';
-import { checkChipFiles } from './checkChipFiles';
 
 /** `notChecked` is no failure: a master list may lack a country, or be older than the passport. */
 export type IssuerCheck =

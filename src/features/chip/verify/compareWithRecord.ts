@@ -1,4 +1,4 @@
-import { foldText } from '@/shared/text';
+import { foldText } from '@/lib/text';
 
 import { type ChipAccess, compactNumber } from '../access/accessKey';
 import { type ChipMrz, readChipMrz } from '../files/readHolder';

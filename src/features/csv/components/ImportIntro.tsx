@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { describeError } from '@/lib/errors';
 import { useWrite } from '@/lib/queries';
 import { Button, EmptyState, Notice, Row, Screen, Seal, Section } from '@/shared/components';
-import { describeError } from '@/shared/errors';
 import { icons } from '@/shared/icons';
 
 import { shareTemplate } from '../services/csvStorage';

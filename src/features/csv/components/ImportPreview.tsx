@@ -12,10 +12,10 @@ import { useColors } from '@/shared/theme';
 import { importDocuments } from '../services/csvStorage';
 import { strings } from '../strings';
 import type { CsvFile, ImportPlan } from '../types';
-import { planImport } from '../utils/planImport';
 import { PlanCounts } from './PlanCounts';
 import { PlanNotices } from './PlanNotices';
 import { PlanRows } from './PlanRows';
+import { planImport } from '../utils/planImport';
 
 interface ImportPreviewProps {
   file: CsvFile;

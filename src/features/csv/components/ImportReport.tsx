@@ -9,10 +9,10 @@ import { space } from '@/shared/theme';
 
 import { strings } from '../strings';
 import type { ImportPlan } from '../types';
-import { documentsToStore } from '../utils/planImport';
 import { PlanCounts } from './PlanCounts';
 import { PlanNotices } from './PlanNotices';
 import { PlanRows } from './PlanRows';
+import { documentsToStore } from '../utils/planImport';
 
 function openWallet(): void {
   // The new documents may belong to anyone.

@@ -8,8 +8,8 @@ import {
   type TravelDocument,
   TYPE_ICONS,
 } from '@/features/documents';
+import { formatDate } from '@/lib/dates';
 import { Row, Section, TextButton } from '@/shared/components';
-import { formatDate } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 
 import { strings } from '../strings';

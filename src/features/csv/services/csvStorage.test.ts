@@ -1,10 +1,10 @@
-import { listDocuments } from '@/features/documents/pure';
-import { listProfiles } from '@/features/profiles/pure';
+import { listDocuments } from '@/features/documents/headless';
+import { listProfiles } from '@/features/profiles/headless';
 import { storeDocument, storeDocuments, storeProfile } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';
 
-import { readDocumentsCsv } from '../utils/readDocumentsCsv';
 import { importDocuments, pickCsvFile } from './csvStorage';
+import { readDocumentsCsv } from '../utils/readDocumentsCsv';
 
 const ROW = {
   type: 'passport',

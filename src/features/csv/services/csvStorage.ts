@@ -1,9 +1,9 @@
-import { documentTable, listDocuments } from '@/features/documents/pure';
-import { listProfiles, profileTable } from '@/features/profiles/pure';
-import { readIsPro } from '@/features/subscription/pure';
+import { documentTable, listDocuments } from '@/features/documents/headless';
+import { listProfiles, profileTable } from '@/features/profiles/headless';
+import { readIsPro } from '@/features/subscription/headless';
+import { toIsoDate } from '@/lib/dates';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import { toIsoDate } from '@/shared/dates';
-import { UserError } from '@/shared/errors';
 
 import { strings } from '../strings';
 import type { CsvFile, ImportPlan, ImportRequest } from '../types';

@@ -1,4 +1,4 @@
-import { FIELD_LABELS } from '@/features/documents/pure';
+import { FIELD_LABELS } from '@/features/documents/headless';
 
 export const DATE_COLUMNS = ['birthDate', 'issueDate', 'expiryDate'] as const;
 export const DOCUMENT_COLUMNS = [

@@ -1,4 +1,4 @@
-import { UserError } from '@/shared/errors';
+import { UserError } from '@/lib/errors';
 
 import { strings } from '../strings';
 import { cellText } from './cellText';

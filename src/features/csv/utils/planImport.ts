@@ -5,9 +5,9 @@ import {
   mergedDocument,
   newDocument,
   type TravelDocument,
-} from '@/features/documents/pure';
-import { newProfile } from '@/features/profiles/pure';
-import { FREE_CAPS, hasRoom } from '@/features/subscription/pure';
+} from '@/features/documents/headless';
+import { newProfile } from '@/features/profiles/headless';
+import { FREE_CAPS, hasRoom } from '@/features/subscription/headless';
 import type { Services } from '@/lib/services';
 
 import { strings } from '../strings';

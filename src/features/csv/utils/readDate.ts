@@ -1,5 +1,5 @@
-import { type IsoDate, isIsoDate } from '@/shared/dates';
-import { foldText } from '@/shared/text';
+import { type IsoDate, isIsoDate } from '@/lib/dates';
+import { foldText } from '@/lib/text';
 
 import { strings } from '../strings';
 import { monthNamed } from './monthNames';

@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
-import { UserError } from '@/shared/errors';
+import { UserError } from '@/lib/errors';
 
 import { strings } from '../strings';
 import type { CsvContents, CsvRecord, SkippedRow } from '../types';

@@ -1,7 +1,11 @@
-import { BLANK_FIELDS, type DocumentFields, documentFieldsSchema } from '@/features/documents/pure';
-import { profileInputSchema } from '@/features/profiles/pure';
-import { findCountryCode } from '@/shared/countries';
-import type { IsoDate } from '@/shared/dates';
+import {
+  BLANK_FIELDS,
+  type DocumentFields,
+  documentFieldsSchema,
+} from '@/features/documents/headless';
+import { profileInputSchema } from '@/features/profiles/headless';
+import { findCountryCode } from '@/lib/countries';
+import type { IsoDate } from '@/lib/dates';
 
 import { strings } from '../strings';
 import type { CsvRow, SkippedRow } from '../types';

@@ -1,5 +1,5 @@
-import { DOCUMENT_TYPES, type DocumentType } from '@/features/documents/pure';
-import { foldText } from '@/shared/text';
+import { DOCUMENT_TYPES, type DocumentType } from '@/features/documents/headless';
+import { foldText } from '@/lib/text';
 
 import type { Column } from './columns';
 

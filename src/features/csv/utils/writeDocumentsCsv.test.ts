@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { DOCUMENT_TYPES } from '@/features/documents/pure';
-import { COUNTRIES } from '@/shared/countries';
+import { DOCUMENT_TYPES } from '@/features/documents/headless';
+import { COUNTRIES } from '@/lib/countries';
 import { aDocument, aProfile } from '@test/builders';
 
 import { readDocumentsCsv } from './readDocumentsCsv';

@@ -1,8 +1,8 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import Papa from 'papaparse';
 
-import type { TravelDocument } from '@/features/documents/pure';
-import type { Profile } from '@/features/profiles/pure';
+import type { TravelDocument } from '@/features/documents/headless';
+import type { Profile } from '@/features/profiles/headless';
 
 import { FORMULA_START } from './cellText';
 import { COLUMNS, DOCUMENT_COLUMNS } from './columns';

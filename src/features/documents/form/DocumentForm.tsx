@@ -9,7 +9,6 @@ import { useLeaveGuard } from '@/shared/hooks';
 
 import { strings } from '../strings';
 import type { DocumentInput, TravelDocument } from '../types';
-import { FIELD_LABELS } from '../utils/labels';
 import { DocumentSection } from './DocumentSection';
 import { ExtraSection } from './ExtraSection';
 import {
@@ -23,6 +22,7 @@ import { MarksNotice } from './MarksNotice';
 import { PhotosAtHand } from './PhotosAtHand';
 import { PhotosSection } from './PhotosSection';
 import { VisaSection } from './VisaSection';
+import { FIELD_LABELS } from '../utils/labels';
 
 interface DocumentFormProps {
   title: string;

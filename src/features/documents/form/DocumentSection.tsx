@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { ChoiceField, CountryField, DateField, Section, TextField } from '@/shared/components';
 
 import { strings } from '../strings';
-import { TYPE_LABELS } from '../utils/labels';
 import { useDocumentField } from './useDocumentField';
+import { TYPE_LABELS } from '../utils/labels';
 
 export function DocumentSection(): ReactNode {
   const type = useDocumentField('type');

@@ -6,9 +6,9 @@ import { ChoiceField, CountryField, DateField, Section, TextField } from '@/shar
 import { useToday } from '@/shared/hooks';
 
 import { strings } from '../strings';
-import { SEX_LABELS } from '../utils/labels';
 import type { DocumentFormValues } from './formValues';
 import { useDocumentField } from './useDocumentField';
+import { SEX_LABELS } from '../utils/labels';
 
 export function HolderSection(): ReactNode {
   const today = useToday();

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Notice, TextButton } from '@/shared/components';
 
 import { strings } from '../strings';
-import { DOCUMENT_FIELDS, FIELD_LABELS } from '../utils/labels';
 import { useReviewMarks } from './useDocumentField';
+import { DOCUMENT_FIELDS, FIELD_LABELS } from '../utils/labels';
 
 /** Names the marked fields at the top, since some are far down the form. */
 export function MarksNotice(): ReactNode {

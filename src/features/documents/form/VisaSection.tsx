@@ -4,10 +4,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { ChoiceField, Notice, Section, SwitchRow, TextField } from '@/shared/components';
 
 import { strings } from '../strings';
-import { ENTRIES_LABELS } from '../utils/labels';
-import { looksLikeSchengenVisa } from '../utils/visas';
 import type { DocumentFormValues } from './formValues';
 import { useDocumentField } from './useDocumentField';
+import { ENTRIES_LABELS } from '../utils/labels';
+import { looksLikeSchengenVisa } from '../utils/visas';
 
 export function VisaSection(): ReactNode {
   const { control } = useFormContext<DocumentFormValues>();

@@ -1,6 +1,6 @@
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import { confirm } from '@/shared/components';
-import { UserError } from '@/shared/errors';
 
 import { addDocument, editDocument, mergeIntoDocument } from '../services/documentStorage';
 import { strings } from '../strings';

@@ -4,9 +4,9 @@ import { type FieldProps, TextButton } from '@/shared/components';
 
 import { strings } from '../strings';
 import type { DocumentField, DocumentFields, MarkedField, ReviewMarks } from '../types';
+import type { DocumentFormValues } from './formValues';
 import { MARK_TONES } from '../utils/appearance';
 import { FIELD_LABELS } from '../utils/labels';
-import type { DocumentFormValues } from './formValues';
 
 export function useReviewMarks(): { marks: ReviewMarks; clearMark(field: MarkedField): void } {
   const { field } = useController<DocumentFormValues, 'reviewMarks'>({ name: 'reviewMarks' });

@@ -1,7 +1,7 @@
-import { hasRoom, isPastCap, NeedsProError, readIsPro } from '@/features/subscription/pure';
+import { hasRoom, isPastCap, NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { defineTable, type Sql } from '@/lib/database';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import { UserError } from '@/shared/errors';
 
 import { strings } from '../strings';
 import type { DocumentInput, TravelDocument } from '../types';

@@ -1,5 +1,5 @@
-import { countryName } from '@/shared/countries';
-import { formatDate, isIsoDate } from '@/shared/dates';
+import { countryName } from '@/lib/countries';
+import { formatDate, isIsoDate } from '@/lib/dates';
 
 import type { DocumentField, DocumentFields, DocumentStatus, DocumentType } from '../types';
 

@@ -9,7 +9,7 @@ import {
   holderName,
   isLongStayVisa,
   mergedDocument,
-} from '../pure';
+} from '../headless';
 
 const NOW = new Date(2027, 0, 8);
 const VERIFIED = {

@@ -1,4 +1,4 @@
-import { daysBetween, type IsoDate } from '@/shared/dates';
+import { daysBetween, type IsoDate } from '@/lib/dates';
 
 import type { DocumentStatus, TravelDocument } from '../types';
 

@@ -1,4 +1,4 @@
-import { SCHENGEN_STATES } from '@/shared/countries';
+import { SCHENGEN_STATES } from '@/lib/countries';
 
 import type { DocumentFields } from '../types';
 

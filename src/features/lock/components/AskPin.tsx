@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
+import { describeError } from '@/lib/errors';
 import { useWrite } from '@/lib/queries';
 import { useServices } from '@/lib/ServicesContext';
-import { describeError } from '@/shared/errors';
 
 import { useWrongPins } from '../hooks/useWrongPins';
 import { checkPin } from '../services/lockStorage';
 import { strings } from '../strings';
-import { TRIES_BEFORE_WAIT } from '../utils/rules';
 import type { IconKeyProps } from './Keypad';
 import { PinPad } from './PinPad';
+import { TRIES_BEFORE_WAIT } from '../utils/rules';
 
 interface AskPinProps {
   title: string;

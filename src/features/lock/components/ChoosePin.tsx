@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/shared/components';
 
 import { strings } from '../strings';
-import { isValidPin, LONGEST_PIN, SHORTEST_PIN } from '../utils/rules';
 import { PinPad } from './PinPad';
 import { PinPage } from './PinPage';
+import { isValidPin, LONGEST_PIN, SHORTEST_PIN } from '../utils/rules';
 
 interface ChoosePinProps {
   pageTitle: string;

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/lib/ServicesContext';
 import { themedStyles } from '@/shared/theme';
 
+import { AfterUnlock } from './AfterUnlock';
+import { LockSeal } from './LockSeal';
 import { useAppLock } from '../hooks/useAppLock';
 import { LockStateContext } from '../hooks/useIsLocked';
 import { useLockState } from '../hooks/useLockState';
 import { LockScreen } from '../screens/LockScreen';
-import { AfterUnlock } from './AfterUnlock';
-import { LockSeal } from './LockSeal';
 
 /** Draws the lock screen over its children. They stay mounted, so a half-filled form survives. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {

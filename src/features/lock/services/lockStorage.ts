@@ -2,9 +2,9 @@ import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import type { Random, Secrets } from '@/lib/services/security';
-import { UserError } from '@/shared/errors';
 
 import { strings } from '../strings';
 import { isValidPin, TRIES_BEFORE_WAIT } from '../utils/rules';

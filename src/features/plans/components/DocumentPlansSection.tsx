@@ -7,8 +7,8 @@ import { icons } from '@/shared/icons';
 import { usePlanRenewal } from '../hooks/usePlanRenewal';
 import { usePlans } from '../hooks/usePlans';
 import { strings } from '../strings';
-import { findOpenRenewal } from '../utils/drafts';
 import { PlanCard } from './PlanCard';
+import { findOpenRenewal } from '../utils/drafts';
 
 export function DocumentPlansSection({ document }: { document: TravelDocument }): ReactNode {
   const query = usePlans();

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDate } from '@/lib/dates';
 import { Badge, Tappable, Text } from '@/shared/components';
-import { formatDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { space, themedStyles } from '@/shared/theme';
 
 import { usePlanSubject } from '../hooks/usePlanSubject';
 import { strings } from '../strings';
 import type { FullPlan } from '../types';
-import { isOverdue, progressOf, standingOf } from '../utils/standing';
 import { ProgressRing } from './ProgressRing';
+import { isOverdue, progressOf, standingOf } from '../utils/standing';
 
 export function PlanCard({ plan }: { plan: FullPlan }): ReactNode {
   const styles = useStyles();

@@ -9,8 +9,8 @@ import { size } from '@/shared/theme';
 
 import { strings } from '../strings';
 import type { FullPlan, PlanStatus } from '../types';
-import { soonestFirst } from '../utils/standing';
 import { PlanCard } from './PlanCard';
+import { soonestFirst } from '../utils/standing';
 
 const STATUSES: PlanStatus[] = ['open', 'done', 'archived'];
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { formatDate, type IsoDate } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
 import { Notice, TextButton } from '@/shared/components';
-import { formatDate, type IsoDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 

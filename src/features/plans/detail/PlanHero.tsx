@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDate, formatInstant, toIsoDate } from '@/lib/dates';
 import { Seal, SealLanding, Text } from '@/shared/components';
-import { formatDate, formatInstant, toIsoDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
@@ -10,8 +10,8 @@ import { space } from '@/shared/theme';
 import { usePlanSubject } from '../hooks/usePlanSubject';
 import { strings } from '../strings';
 import type { Plan } from '../types';
-import { describeTimeLeft, isOverdue, standingOf } from '../utils/standing';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
+import { describeTimeLeft, isOverdue, standingOf } from '../utils/standing';
 
 function PlanSeal({ plan, icon }: { plan: Plan; icon: string }): ReactNode {
   const { label, tone } = standingOf(plan, useToday());

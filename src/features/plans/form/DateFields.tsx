@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { toIsoDate } from '@/lib/dates';
 import { useServices } from '@/lib/ServicesContext';
 import { DateField } from '@/shared/components';
-import { toIsoDate } from '@/shared/dates';
 
 import { strings } from '../strings';
-import { firstReminderDate, reminderOn } from '../utils/reminderDates';
 import { usePlanField } from './usePlanField';
+import { firstReminderDate, reminderOn } from '../utils/reminderDates';
 
 export function DateFields(): ReactNode {
   const target = usePlanField('targetDate');

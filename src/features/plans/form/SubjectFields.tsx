@@ -10,9 +10,9 @@ import { ChoiceField, TextField } from '@/shared/components';
 import { useHasRoomForStandalone } from '../hooks/usePlans';
 import { strings } from '../strings';
 import type { PlanInput, PlanKind } from '../types';
-import { renewalDraft } from '../utils/drafts';
 import { DocumentField } from './DocumentField';
 import { usePlanField } from './usePlanField';
+import { renewalDraft } from '../utils/drafts';
 
 const SUGGESTED_FIELDS = ['title', 'targetDate', 'remindAt', 'steps'] as const;
 

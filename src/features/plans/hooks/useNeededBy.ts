@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import type { IsoDate } from '@/shared/dates';
+import type { IsoDate } from '@/lib/dates';
 import { dateSchema } from '@/shared/schemas';
 
 /** The date that `usePlanRenewal` put in the route, if it is one. */

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
+import type { IsoDate } from '@/lib/dates';
 import { useServices } from '@/lib/ServicesContext';
 import { showError } from '@/shared/components';
-import type { IsoDate } from '@/shared/dates';
 
 import { listPlans } from '../services/planStorage';
 import { findOpenRenewal } from '../utils/drafts';

@@ -1,8 +1,8 @@
 import { someAttachments } from '@test/planBuilders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
-import { MEGABYTE } from '../utils/fileSizes';
 import { pickAttachment, shareAttachment } from './attachmentFiles';
+import { MEGABYTE } from '../utils/fileSizes';
 
 const LETTER = new TextEncoder().encode('Your appointment is at 10:30');
 

@@ -3,10 +3,10 @@ import {
   hasRoom,
   NeedsProError,
   readIsPro,
-} from '@/features/subscription/pure';
+} from '@/features/subscription/headless';
+import { UserError } from '@/lib/errors';
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import type { Services } from '@/lib/services';
-import { UserError } from '@/shared/errors';
 
 import { strings } from '../strings';
 import type { Attachment } from '../types';

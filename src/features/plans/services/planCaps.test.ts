@@ -1,9 +1,8 @@
-import { deleteDocument } from '@/features/documents/pure';
+import { deleteDocument } from '@/features/documents/headless';
 import { storeDocument } from '@test/builders';
 import { someAttachments, someSteps, storeFullPlan } from '@test/planBuilders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
-import { renewalDraft } from '../utils/drafts';
 import {
   addAttachment,
   addPlan,
@@ -15,6 +14,7 @@ import {
   setPlanStatus,
   tickStep,
 } from './planStorage';
+import { renewalDraft } from '../utils/drafts';
 
 let services: TestServices;
 

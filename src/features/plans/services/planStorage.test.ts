@@ -1,12 +1,12 @@
-import { deleteDocument, editDocument } from '@/features/documents/pure';
-import { deleteProfile, listProfiles } from '@/features/profiles/pure';
+import { deleteDocument, editDocument } from '@/features/documents/headless';
+import { deleteProfile, listProfiles } from '@/features/profiles/headless';
 import { storeDocument, storeProfile } from '@test/builders';
 import { someAttachments, someSteps, storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
 
+import { addPlan, addStep, deletePlan, editPlan, listFullPlans, tickStep } from './planStorage';
 import { renewalDraft } from '../utils/drafts';
 import { reminderOn } from '../utils/reminderDates';
-import { addPlan, addStep, deletePlan, editPlan, listFullPlans, tickStep } from './planStorage';
 
 let services: TestServices;
 

@@ -1,15 +1,15 @@
-import { documentTable } from '@/features/documents/pure';
-import { hasRoom, limitOf, NeedsProError, readIsPro } from '@/features/subscription/pure';
+import { documentTable } from '@/features/documents/headless';
+import { hasRoom, limitOf, NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { defineTable, type Sql } from '@/lib/database';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import { UserError } from '@/shared/errors';
 import { parseOrRefuse } from '@/shared/schemas';
 
 import { planInputSchema } from '../schema';
 import { strings } from '../strings';
 import type { Attachment, FullPlan, Plan, PlanContents, PlanInput, PlanStatus } from '../types';
-import { checkFreeCaps } from '../utils/caps';
 import { attachmentTable, replaceContents, withContents } from './planContents';
+import { checkFreeCaps } from '../utils/caps';
 
 type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
 

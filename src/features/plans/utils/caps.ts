@@ -1,4 +1,4 @@
-import { type Cap, FREE_CAPS, NeedsProError } from '@/features/subscription/pure';
+import { type Cap, FREE_CAPS, NeedsProError } from '@/features/subscription/headless';
 
 import type { PlanContents } from '../types';
 

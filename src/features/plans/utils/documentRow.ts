@@ -1,5 +1,5 @@
 import { documentTitle, holderName, type TravelDocument, TYPE_ICONS } from '@/features/documents';
-import { formatDate } from '@/shared/dates';
+import { formatDate } from '@/lib/dates';
 
 import { strings } from '../strings';
 

@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES, type TravelDocument } from '@/features/documents/pure';
+import { DOCUMENT_TYPES, type TravelDocument } from '@/features/documents/headless';
 import { aDocument } from '@test/builders';
 import { nodeRandom } from '@test/fakes/security';
 import { FakeClock } from '@test/fakes/system';

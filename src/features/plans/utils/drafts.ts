@@ -1,6 +1,6 @@
-import { type TravelDocument, TYPE_NOUNS } from '@/features/documents/pure';
+import { type TravelDocument, TYPE_NOUNS } from '@/features/documents/headless';
+import { addDays, addMonths, type IsoDate, type IsoInstant, toIsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
-import { addDays, addMonths, type IsoDate, type IsoInstant, toIsoDate } from '@/shared/dates';
 
 import type { Plan, PlanInput } from '../types';
 import { reminderOn } from './reminderDates';

@@ -1,6 +1,6 @@
 import { setHours } from 'date-fns/setHours';
 
-import { addDays, fromIsoDate, type IsoDate, type IsoInstant, toIsoDate } from '@/shared/dates';
+import { addDays, fromIsoDate, type IsoDate, type IsoInstant, toIsoDate } from '@/lib/dates';
 
 const REMINDER_HOUR = 9;
 

@@ -1,4 +1,4 @@
-import type { DocumentType } from '@/features/documents/pure';
+import type { DocumentType } from '@/features/documents/headless';
 
 interface RenewalTemplate {
   /** How long before the old document expires the new one should be in hand. */

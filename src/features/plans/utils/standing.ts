@@ -1,4 +1,4 @@
-import { daysBetween, formatSpan, type IsoDate } from '@/shared/dates';
+import { daysBetween, formatSpan, type IsoDate } from '@/lib/dates';
 import { LATEST_DATE } from '@/shared/schemas';
 import type { Tone } from '@/shared/theme';
 

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
+import { describeError } from '@/lib/errors';
 import { useWrite } from '@/lib/queries';
 import { Button, ChoiceField, confirmDiscard, Sheet, TextField } from '@/shared/components';
-import { describeError } from '@/shared/errors';
 import { useFormField } from '@/shared/hooks';
 
 import { profileInputSchema } from '../schema';

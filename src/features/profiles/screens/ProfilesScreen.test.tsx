@@ -4,7 +4,7 @@ import { launchApp, tap, typeInto } from '@test/app';
 import { storeDocument, storeProfile } from '@test/builders';
 import { createTestServices } from '@test/services';
 
-import { listProfiles } from '../pure';
+import { listProfiles } from '../headless';
 
 async function profileNames({ database }) {
   return (await listProfiles(database)).map(({ name }) => name);

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { formatSpan, type IsoDate } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
 import { Button, Icon, IconButton, Row, Section, Sheet, Tappable, Text } from '@/shared/components';
-import { formatSpan, type IsoDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { radius, themedStyles } from '@/shared/theme';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TravelDocument } from '@/features/documents';
+import { formatDate } from '@/lib/dates';
 import { useStored } from '@/lib/queries';
 import { Loaded, Row } from '@/shared/components';
-import { formatDate } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
 
@@ -13,9 +13,9 @@ import { timingQuery } from '../hooks/queries';
 import { type Obstacle, useObstacle } from '../hooks/useObstacle';
 import { useSeenOnOpen } from '../hooks/useSeenOnOpen';
 import { strings } from '../strings';
+import { ObstacleNotice } from './ObstacleNotice';
 import { offsetsFor } from '../utils/expiries';
 import { type NextReminder, type Outlook, outlookFor } from '../utils/outlook';
-import { ObstacleNotice } from './ObstacleNotice';
 
 function describeNext(next: NextReminder, obstacle: Obstacle | null): string {
   if ('silence' in next) return strings.silences[next.silence].summary;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDate, toIsoDate } from '@/lib/dates';
 import { Seal, Text } from '@/shared/components';
-import { formatDate, toIsoDate } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatDate } from '@/lib/dates';
 import { Icon, Text } from '@/shared/components';
-import { formatDate } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 import { radius, themedStyles, type Tone, useColors } from '@/shared/theme';
 

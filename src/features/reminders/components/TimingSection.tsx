@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { openPaywall, ProBadge, useIsPro } from '@/features/subscription';
 import { useWrite } from '@/lib/queries';
+import { countOf } from '@/lib/text';
 import { Chip, ChipGroup, Row, Section, Sheet, Text, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
-import { countOf } from '@/shared/text';
 
 import { MAX_OFFSETS } from '../schema';
 import { changeOffsets, type OffsetsChange } from '../services/timingStorage';
 import { strings } from '../strings';
 import type { Timing } from '../types';
-import { offsetsFor } from '../utils/expiries';
 import { TypedOffsetForm } from './TypedOffsetForm';
+import { offsetsFor } from '../utils/expiries';
 
 const PRESET_DAYS = [365, 270, 180, 90, 60, 30, 14, 7, 1];
 

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { describeError } from '@/lib/errors';
 import { useWrite } from '@/lib/queries';
 import { Button, TextField } from '@/shared/components';
-import { describeError } from '@/shared/errors';
 import { useFormField } from '@/shared/hooks';
 
 import { MAX_OFFSET_DAYS, typedOffsetSchema } from '../schema';

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useStored } from '@/lib/queries';
 import { size, space } from '@/shared/theme';
 
-import { callOutsQuery } from '../hooks/queries';
-import { useObstacle } from '../hooks/useObstacle';
 import { CallOuts } from './CallOuts';
 import { ObstacleNotice } from './ObstacleNotice';
 import { PauseNotice, useNeedsPauseNotice } from './PauseNotice';
+import { callOutsQuery } from '../hooks/queries';
+import { useObstacle } from '../hooks/useObstacle';
 
 /** At most one banner of call-outs and one notice, above the Wallet's list. */
 export function WalletReminderNotices({ onOpen }: { onOpen(documentId: string): void }): ReactNode {

@@ -1,6 +1,6 @@
+import { toIsoDate } from '@/lib/dates';
 import type { StoredQuery } from '@/lib/queries';
 import type { NotificationPermission } from '@/lib/services/notifications';
-import { toIsoDate } from '@/shared/dates';
 
 import { listCallOuts } from '../services/callOutStorage';
 import { readSources } from '../services/readSources';

@@ -1,7 +1,7 @@
 import { useStored } from '@/lib/queries';
 
-import { useLastPass } from '../services/remindersStep';
 import { permissionQuery } from './queries';
+import { useLastPass } from '../services/remindersStep';
 
 export type Obstacle = 'undecided' | 'denied' | 'muted' | 'failed';
 

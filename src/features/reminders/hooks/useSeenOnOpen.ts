@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { useIsLocked } from '@/features/lock';
 import { useStored, useWrite } from '@/lib/queries';
 
-import { markSeen } from '../services/callOutStorage';
 import { callOutsQuery } from './queries';
+import { markSeen } from '../services/callOutStorage';
 
 /**
  * Opening a document answers a reminder that fell due. It does not end the call-out of one added

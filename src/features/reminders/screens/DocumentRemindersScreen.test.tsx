@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { toIsoDate } from '@/shared/dates';
+import { toIsoDate } from '@/lib/dates';
 import { launchApp, leaveAppFor, tap, typeInto } from '@test/app';
 import { storeDocument } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { RouteDocument, type TravelDocument } from '@/features/documents';
 import { useProfiles } from '@/features/profiles';
+import { formatDate } from '@/lib/dates';
 import { useStored } from '@/lib/queries';
 import { EmptyState, Loaded, Screen, Seal, Text } from '@/shared/components';
-import { formatDate } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 
 import { CalendarRow } from '../components/CalendarRow';

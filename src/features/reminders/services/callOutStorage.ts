@@ -1,11 +1,11 @@
 import { defineTable } from '@/lib/database';
+import type { IsoInstant } from '@/lib/dates';
 import type { Services } from '@/lib/services';
-import type { IsoInstant } from '@/shared/dates';
 
 import type { CallOut } from '../types';
+import { readSources } from './readSources';
 import { findCallOuts } from '../utils/callOuts';
 import { listExpiries } from '../utils/expiries';
-import { readSources } from './readSources';
 
 type Storage = Pick<Services, 'database' | 'clock'>;
 

@@ -1,5 +1,5 @@
-import { listPlans } from '@/features/plans/pure';
-import { listProfiles } from '@/features/profiles/pure';
+import { listPlans } from '@/features/plans/headless';
+import { listProfiles } from '@/features/profiles/headless';
 import type { Sql } from '@/lib/database';
 
 import type { DocumentFacts, ReminderSources } from '../types';

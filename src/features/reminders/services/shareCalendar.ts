@@ -1,11 +1,11 @@
+import { toIsoDate } from '@/lib/dates';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import { toIsoDate } from '@/shared/dates';
-import { UserError } from '@/shared/errors';
 
 import { strings } from '../strings';
+import { readSources } from './readSources';
 import { listExpiries } from '../utils/expiries';
 import { writeCalendar } from '../utils/writeCalendar';
-import { readSources } from './readSources';
 
 /** Shares one document's expiry date, or with null all that are still ahead. */
 export async function shareCalendar(

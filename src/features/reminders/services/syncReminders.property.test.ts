@@ -1,21 +1,21 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 
-import { documentTable, listDocuments, type TravelDocument } from '@/features/documents/pure';
-import { planTable } from '@/features/plans/pure';
-import { readIsPro } from '@/features/subscription/pure';
+import { documentTable, listDocuments, type TravelDocument } from '@/features/documents/headless';
+import { planTable } from '@/features/plans/headless';
+import { readIsPro } from '@/features/subscription/headless';
 import type { SqlValue } from '@/lib/database';
-import { addDays, toIsoDate } from '@/shared/dates';
+import { addDays, toIsoDate } from '@/lib/dates';
 import { storeDocument } from '@test/builders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 import { setTimeZone } from '@test/timeZone';
 
-import { listReminders } from '../utils/listReminders';
-import { remindersToSchedule } from '../utils/remindersToSchedule';
-import { reminderTime } from '../utils/reminderTimes';
 import { readSources } from './readSources';
 import { scheduledTable, syncReminders } from './syncReminders';
 import { changeOffsets } from './timingStorage';
+import { listReminders } from '../utils/listReminders';
+import { remindersToSchedule } from '../utils/remindersToSchedule';
+import { reminderTime } from '../utils/reminderTimes';
 
 /** Something that can happen to a wallet. A failing run prints its name and value. */
 function event<Value>(

@@ -1,9 +1,9 @@
 import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 
-import { deleteDocument, documentTable, editDocument } from '@/features/documents/pure';
-import { profileTable } from '@/features/profiles/pure';
+import { deleteDocument, documentTable, editDocument } from '@/features/documents/headless';
+import { profileTable } from '@/features/profiles/headless';
 import type { CatchUpTrigger } from '@/lib/catchUpStep';
-import { addDays, toIsoDate } from '@/shared/dates';
+import { addDays, toIsoDate } from '@/lib/dates';
 import { storeDocument } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';
 import { setTimeZone } from '@test/timeZone';

@@ -2,13 +2,13 @@ import { subHours } from 'date-fns/subHours';
 
 import type { CatchUpTrigger } from '@/lib/catchUpStep';
 import { defineTable } from '@/lib/database';
+import { toIsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
-import { toIsoDate } from '@/shared/dates';
 
 import type { Reminder, ReminderWords, ScheduledReminder } from '../types';
+import { readSources } from './readSources';
 import { listReminders } from '../utils/listReminders';
 import { remindersToSchedule } from '../utils/remindersToSchedule';
-import { readSources } from './readSources';
 
 type Scheduling = Pick<Services, 'database' | 'clock' | 'notifications'>;
 

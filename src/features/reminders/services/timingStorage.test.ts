@@ -1,9 +1,9 @@
-import { NeedsProError } from '@/features/subscription/pure';
+import { NeedsProError } from '@/features/subscription/headless';
 import { storeDocument } from '@test/builders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
-import { offsetsFor } from '../utils/expiries';
 import { changeOffsets, copyReminderOverride, readTiming } from './timingStorage';
+import { offsetsFor } from '../utils/expiries';
 
 const GLOBAL = null;
 let services: TestServices;

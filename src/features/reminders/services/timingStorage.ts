@@ -1,4 +1,4 @@
-import { NeedsProError, readIsPro } from '@/features/subscription/pure';
+import { NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { defineTable, type Sql } from '@/lib/database';
 import type { Services } from '@/lib/services';
 import { parseOrRefuse } from '@/shared/schemas';

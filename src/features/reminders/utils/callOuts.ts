@@ -1,4 +1,4 @@
-import { daysBetween, type IsoDate, toIsoDate } from '@/shared/dates';
+import { daysBetween, type IsoDate, toIsoDate } from '@/lib/dates';
 
 import type { CallOut, Expiry } from '../types';
 import { reminderTimes } from './reminderTimes';

@@ -1,6 +1,6 @@
-import { TYPE_NOUNS } from '@/features/documents/pure';
-import { possessive, type Profile } from '@/features/profiles/pure';
-import { countryName } from '@/shared/countries';
+import { TYPE_NOUNS } from '@/features/documents/headless';
+import { possessive, type Profile } from '@/features/profiles/headless';
+import { countryName } from '@/lib/countries';
 
 import { strings } from '../strings';
 import type { DocumentFacts, Expiry, ReminderSources, Timing } from '../types';

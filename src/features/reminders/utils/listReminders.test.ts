@@ -1,5 +1,5 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import type { Plan } from '@/features/plans/pure';
+import type { TravelDocument } from '@/features/documents/headless';
+import type { Plan } from '@/features/plans/headless';
 import { aDocument, aProfile } from '@test/builders';
 import { setTimeZone } from '@test/timeZone';
 

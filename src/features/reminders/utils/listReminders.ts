@@ -1,12 +1,5 @@
-import type { Plan } from '@/features/plans/pure';
-import {
-  addDays,
-  formatDate,
-  formatSpan,
-  type IsoDate,
-  toDayNumber,
-  toIsoDate,
-} from '@/shared/dates';
+import type { Plan } from '@/features/plans/headless';
+import { addDays, formatDate, formatSpan, type IsoDate, toDayNumber, toIsoDate } from '@/lib/dates';
 
 import { strings } from '../strings';
 import type { Expiry, Reminder, ReminderSources, ReminderWords } from '../types';

@@ -1,5 +1,5 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import { addDays, daysBetween, type IsoDate, toIsoDate } from '@/shared/dates';
+import type { TravelDocument } from '@/features/documents/headless';
+import { addDays, daysBetween, type IsoDate, toIsoDate } from '@/lib/dates';
 
 import { strings } from '../strings';
 import { reminderTime, reminderTimes, underSixMonthsFrom } from './reminderTimes';

@@ -1,4 +1,4 @@
-import { addDays, addMonths, type IsoDate } from '@/shared/dates';
+import { addDays, addMonths, type IsoDate } from '@/lib/dates';
 
 export const REMINDER_HOUR = 9;
 

@@ -1,7 +1,7 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import ICAL from 'ical.js';
 
-import { addDays } from '@/shared/dates';
+import { addDays } from '@/lib/dates';
 
 import { strings } from '../strings';
 import type { Expiry } from '../types';

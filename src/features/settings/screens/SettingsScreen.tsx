@@ -6,12 +6,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { BackupSettingsRows } from '@/features/backup';
 import { SmartFillSettingsRow } from '@/features/capture';
 import { IssuerCertificatesRow } from '@/features/chip';
-import { CompanionsSettingsRow } from '@/features/companions';
 import { CsvSettingsRows } from '@/features/csv';
 import { AppLockRow } from '@/features/lock';
 import { ProfileSettingsRows } from '@/features/profiles';
 import { RemindersSettingsRow } from '@/features/reminders';
 import { SubscriptionRow } from '@/features/subscription';
+import { VoiceAndWatchSettingsRow } from '@/features/voice-and-watch';
 import { Row, Section, TabScreen } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { size, space } from '@/shared/theme';
@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactNode {
         <Section label={strings.sections.privacy}>
           <AppLockRow />
           <SmartFillSettingsRow />
-          <CompanionsSettingsRow />
+          <VoiceAndWatchSettingsRow />
           <Row
             icon={icons.info}
             title={strings.privacyTitle}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { formatInstant } from '@/lib/dates';
 import { useServices } from '@/lib/ServicesContext';
 import { Button, Sheet, showError, Text } from '@/shared/components';
-import { formatInstant } from '@/shared/dates';
 import { useCopy } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { lightColors, radius, space } from '@/shared/theme';

@@ -8,6 +8,7 @@ import {
   type TravelDocument,
 } from '@/features/documents';
 import { NeedsProError } from '@/features/subscription';
+import { describeError } from '@/lib/errors';
 import { useWrite } from '@/lib/queries';
 import { useServices } from '@/lib/ServicesContext';
 import {
@@ -20,7 +21,6 @@ import {
   Section,
   Text,
 } from '@/shared/components';
-import { describeError } from '@/shared/errors';
 import { useToday } from '@/shared/hooks';
 
 import { LinkSheet } from '../components/LinkSheet';

@@ -1,12 +1,12 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { addHours } from 'date-fns/addHours';
 
-import { documentStatus, isActive, type TravelDocument } from '@/features/documents/pure';
-import { NeedsProError, readIsPro } from '@/features/subscription/pure';
+import { documentStatus, isActive, type TravelDocument } from '@/features/documents/headless';
+import { NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { ApiRefusal, callApi, loadDeviceToken } from '@/lib/api';
+import { toIsoDate } from '@/lib/dates';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import { toIsoDate } from '@/shared/dates';
-import { UserError } from '@/shared/errors';
 
 import {
   type CreateShareRequest,
@@ -18,8 +18,8 @@ import {
 } from '../contract';
 import { strings } from '../strings';
 import type { ShareLink } from '../types';
-import { filledFields, sharedFields } from '../utils/sharedFields';
 import { beingCreated, linkTable, unansweredTable } from './linkStorage';
+import { filledFields, sharedFields } from '../utils/sharedFields';
 
 interface LinkOrder {
   document: TravelDocument;

@@ -1,4 +1,4 @@
-import type { TravelDocument } from '@/features/documents/pure';
+import type { TravelDocument } from '@/features/documents/headless';
 
 import { SHAREABLE_FIELDS, type ShareableField, type SharedFields } from '../contract';
 

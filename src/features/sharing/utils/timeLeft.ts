@@ -1,6 +1,6 @@
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 
-import { countOf } from '@/shared/text';
+import { countOf } from '@/lib/text';
 
 /** "40 hours": rounded down, so that nobody counts on time that a link does not have. */
 export function timeLeft(expiresAt: Date, now: Date): string {

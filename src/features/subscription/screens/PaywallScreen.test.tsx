@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { noStoreBilling } from '@/lib/phone/billing';
+import { noStoreBilling } from '@/phone/billing';
 import { launchApp, tap } from '@test/app';
 import { createTestServices } from '@test/services';
 
-import { readIsPro } from '../pure';
+import { readIsPro } from '../headless';
 
 it('unlocks Pro with a purchase', async () => {
   const services = await createTestServices();

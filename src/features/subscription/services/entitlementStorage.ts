@@ -1,8 +1,8 @@
 import { defineTable, type Sql } from '@/lib/database';
+import type { IsoInstant } from '@/lib/dates';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import type { BillingStatus } from '@/lib/services/billing';
-import type { IsoInstant } from '@/shared/dates';
-import { UserError } from '@/shared/errors';
 
 import { strings } from '../strings';
 

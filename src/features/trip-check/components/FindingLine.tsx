@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePlanRenewal } from '@/features/plans';
 import { openVisits } from '@/features/visits';
+import { addDays } from '@/lib/dates';
 import { Icon, Text, TextButton } from '@/shared/components';
-import { addDays } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { space, type Tone } from '@/shared/theme';

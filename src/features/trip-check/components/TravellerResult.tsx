@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { countryName } from '@/lib/countries';
 import { Seal, SealLanding, Text } from '@/shared/components';
-import { countryName } from '@/shared/countries';
 import { space, themedStyles } from '@/shared/theme';
 
 import { strings } from '../strings';

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import { openPaywall, ProBadge } from '@/features/subscription';
 import { formatVisitDates } from '@/features/visits';
+import { countryName, SCHENGEN_STATES } from '@/lib/countries';
 import { Row, Text } from '@/shared/components';
-import { countryName, SCHENGEN_STATES } from '@/shared/countries';
 
 import { strings } from '../strings';
 import type { Traveller, TripContext } from '../types';
+import { TravellerResult } from './TravellerResult';
 import { checkTraveller } from '../utils/checkTraveller';
 import { gravestFirst, verdictOf } from '../utils/findings';
-import { TravellerResult } from './TravellerResult';
 
 interface TripResultProps {
   travellers: Traveller[];

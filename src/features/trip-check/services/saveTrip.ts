@@ -1,7 +1,7 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import { addVisaFreeVisit, addVisit } from '@/features/visits/pure';
+import type { TravelDocument } from '@/features/documents/headless';
+import { addVisaFreeVisit, addVisit } from '@/features/visits/headless';
+import { countryName } from '@/lib/countries';
 import type { Services } from '@/lib/services';
-import { countryName } from '@/shared/countries';
 
 import type { Trip } from '../types';
 

@@ -1,5 +1,5 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import type { VisitDates } from '@/features/visits/pure';
+import type { TravelDocument } from '@/features/documents/headless';
+import type { VisitDates } from '@/features/visits/headless';
 
 import { reasons } from '../strings';
 import type { Finding, TravellerCheck, Trip, TripContext } from '../types';

@@ -1,5 +1,5 @@
-import { type TravelDocument, TYPE_LABELS } from '@/features/documents/pure';
-import { countryName } from '@/shared/countries';
+import { type TravelDocument, TYPE_LABELS } from '@/features/documents/headless';
+import { countryName } from '@/lib/countries';
 
 import type { Finding, Verdict } from '../types';
 

@@ -1,6 +1,6 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import { EES_EXEMPT_STATES, SCHENGEN_STATES } from '@/shared/countries';
-import { addMonths, addYears, type IsoDate } from '@/shared/dates';
+import type { TravelDocument } from '@/features/documents/headless';
+import { EES_EXEMPT_STATES, SCHENGEN_STATES } from '@/lib/countries';
+import { addMonths, addYears, type IsoDate } from '@/lib/dates';
 
 import { reasons } from '../strings';
 import type { Finding, Trip, TripContext } from '../types';

@@ -1,4 +1,4 @@
-import type { TravelDocument } from '@/features/documents/pure';
+import type { TravelDocument } from '@/features/documents/headless';
 import {
   effectiveRule,
   isShortStaySchengen,
@@ -6,8 +6,8 @@ import {
   stayAllowance,
   visitLength,
   visitsOn,
-} from '@/features/visits/pure';
-import { SCHENGEN_STATES } from '@/shared/countries';
+} from '@/features/visits/headless';
+import { SCHENGEN_STATES } from '@/lib/countries';
 
 import { reasons } from '../strings';
 import type { Finding, TripContext } from '../types';

@@ -1,7 +1,7 @@
-import { holderName, type TravelDocument } from '@/features/documents/pure';
-import type { Profile } from '@/features/profiles/pure';
-import { isSamePerson } from '@/features/visits/pure';
-import { foldText } from '@/shared/text';
+import { holderName, type TravelDocument } from '@/features/documents/headless';
+import type { Profile } from '@/features/profiles/headless';
+import { isSamePerson } from '@/features/visits/headless';
+import { foldText } from '@/lib/text';
 
 import type { Traveller } from '../types';
 

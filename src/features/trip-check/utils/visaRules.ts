@@ -2,16 +2,16 @@ import {
   isLongStayVisa,
   looksLikeSchengenVisa,
   type TravelDocument,
-} from '@/features/documents/pure';
+} from '@/features/documents/headless';
 import {
   entriesAllowed,
   entriesUsed,
   isVisaFree,
   validityOf,
   visitsOn,
-} from '@/features/visits/pure';
-import { SCHENGEN_STATES } from '@/shared/countries';
-import type { IsoDate } from '@/shared/dates';
+} from '@/features/visits/headless';
+import { SCHENGEN_STATES } from '@/lib/countries';
+import type { IsoDate } from '@/lib/dates';
 
 import { reasons } from '../strings';
 import type { Finding, TripContext } from '../types';

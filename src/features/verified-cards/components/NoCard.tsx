@@ -9,8 +9,8 @@ import { useMissingRequirements } from '../hooks/useCard';
 import { type Issuing, useNextStep } from '../hooks/useNextStep';
 import { strings } from '../strings';
 import type { Requirement } from '../types';
-import { REQUIREMENTS } from '../utils/requirements';
 import { FannedPapers } from './FannedPapers';
+import { REQUIREMENTS } from '../utils/requirements';
 
 function RequirementRow({ name, isMet }: { name: Requirement; isMet: boolean }): ReactNode {
   const lacksNfc = useNfcAvailability().data === 'missing';

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ChecksSection, useMasterList } from '@/features/chip';
+import { formatInstant } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
 import {
   Button,
@@ -15,10 +16,12 @@ import {
   SwitchRow,
   TextButton,
 } from '@/shared/components';
-import { formatInstant } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 import { radius, space } from '@/shared/theme';
 
+import { DeleteCardRow } from './DeleteCardRow';
+import { FullScreenCard } from './FullScreenCard';
+import { PaperPicker } from './PaperPicker';
 import { CardFace } from '../face/CardFace';
 import { useCardWidth } from '../hooks/useCardWidth';
 import type { Issuing } from '../hooks/useNextStep';
@@ -26,9 +29,6 @@ import { choosePaper } from '../services/cardStorage';
 import { strings } from '../strings';
 import type { OpenCard } from '../types';
 import { fingerprintOf } from '../utils/fingerprint';
-import { DeleteCardRow } from './DeleteCardRow';
-import { FullScreenCard } from './FullScreenCard';
-import { PaperPicker } from './PaperPicker';
 
 const EXPAND_ICON = 'M14 4.5h5.5V10M19.5 4.5L14 10M10 19.5H4.5V14M4.5 19.5L10 14';
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { TravelDocument } from '@/features/documents';
 import { ProBadge, useIsPro } from '@/features/subscription';
+import { formatInstant } from '@/lib/dates';
 import { Row } from '@/shared/components';
-import { formatInstant } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 
 import { useCard } from '../hooks/useCard';

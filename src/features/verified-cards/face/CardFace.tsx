@@ -5,12 +5,12 @@ import { SealLanding } from '@/shared/components';
 
 import { strings } from '../strings';
 import type { Disclosure, OpenCard } from '../types';
-import { fingerprintOf } from '../utils/fingerprint';
 import { CardBlank } from './CardBlank';
 import { CardSeal } from './CardSeal';
 import { CheckLines, HolderDetails, HolderName } from './cardWords';
 import { PAPERS, VOID_PAPER } from './papers';
 import { CARD, Printed, usePrint } from './print';
+import { fingerprintOf } from '../utils/fingerprint';
 
 interface BandProps {
   top: number;

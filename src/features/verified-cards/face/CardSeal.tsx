@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-svg';
 
+import { formatInstant } from '@/lib/dates';
 import { Seal, SEAL_FONT } from '@/shared/components';
-import { formatInstant } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 import { radius } from '@/shared/theme';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ChipFacts, describeChecks } from '@/features/chip';
 import { documentTitle, holderName, maskedNumber } from '@/features/documents';
+import { countryName } from '@/lib/countries';
+import { formatDate } from '@/lib/dates';
 import { Icon } from '@/shared/components';
-import { countryName } from '@/shared/countries';
-import { formatDate } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 
 import { strings } from '../strings';

@@ -1,7 +1,7 @@
 import { removeMasterList } from '@/features/chip/services/issuerCertificates';
 import { keepRead } from '@/features/chip/services/keptReads';
-import { deleteDocument, editDocument, type TravelDocument } from '@/features/documents/pure';
-import { NeedsProError } from '@/features/subscription/pure';
+import { deleteDocument, editDocument, type TravelDocument } from '@/features/documents/headless';
+import { NeedsProError } from '@/features/subscription/headless';
 import { storeDocument } from '@test/builders';
 import {
   goodReadOf,

@@ -1,17 +1,22 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import { type ChipFacts, checkKeptRead, hasLostIssuer, readKeptFiles } from '@/features/chip/pure';
+import {
+  type ChipFacts,
+  checkKeptRead,
+  hasLostIssuer,
+  readKeptFiles,
+} from '@/features/chip/headless';
 import {
   documentStatus,
   documentTable,
   isActive,
   type TravelDocument,
-} from '@/features/documents/pure';
-import { NeedsProError, readIsPro } from '@/features/subscription/pure';
+} from '@/features/documents/headless';
+import { NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { defineTable } from '@/lib/database';
+import { toIsoDate } from '@/lib/dates';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import { toIsoDate } from '@/shared/dates';
-import { UserError } from '@/shared/errors';
 
 import { strings } from '../strings';
 import type { OpenCard, VerifiedCard, VoidReason } from '../types';

@@ -1,4 +1,4 @@
-import { formatFingerprint } from '@/features/chip/pure';
+import { formatFingerprint } from '@/features/chip/headless';
 
 import type { VerifiedCard } from '../types';
 

@@ -2,20 +2,20 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { TravelDocument } from '@/features/documents';
+import { formatDate } from '@/lib/dates';
+import { countOf } from '@/lib/text';
 import { Badge, CopyRow, Row, Section } from '@/shared/components';
-import { formatDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
-import { countOf } from '@/shared/text';
 
 import { useAddVisit } from '../hooks/useAddVisit';
 import { openVisits } from '../hooks/useVisaChoice';
 import { eesStrings, strings } from '../strings';
 import type { Visit } from '../types';
+import { LoadedLog } from './LoadedLog';
 import { formatVisitDates } from '../utils/labels';
 import { visitsOn } from '../utils/visas';
 import { visitLength, visitState } from '../utils/visitDates';
-import { LoadedLog } from './LoadedLog';
 
 const MOST_LISTED = 6;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { addMonths } from '@/lib/dates';
 import { EmptyState } from '@/shared/components';
-import { addMonths } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { size } from '@/shared/theme';
 

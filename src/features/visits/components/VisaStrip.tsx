@@ -9,8 +9,8 @@ import { size, space } from '@/shared/theme';
 
 import { chooseVisa } from '../hooks/useVisaChoice';
 import { strings } from '../strings';
-import { visaLabels } from '../utils/labels';
 import { AddVisaButtons } from './AddVisaButtons';
+import { visaLabels } from '../utils/labels';
 
 // Enough of the chip before the chosen one to show that it is there.
 const LEAD_IN = 120;

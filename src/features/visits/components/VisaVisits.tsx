@@ -3,11 +3,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DocumentReadOnlyNotice, type TravelDocument } from '@/features/documents';
 import { useIsPro } from '@/features/subscription';
+import { daysBetween, type IsoDate } from '@/lib/dates';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/shared/components';
-import { daysBetween, type IsoDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { size, space } from '@/shared/theme';
 
+import { CurrentVisitLine } from './CurrentVisitLine';
+import { Headline } from './Headline';
+import { SchengenQuestion } from './SchengenQuestion';
+import { VisitWarnings } from './VisitWarnings';
 import { EesSection } from '../ees/EesSection';
 import { useAddVisit } from '../hooks/useAddVisit';
 import { StampPages } from '../stamps/StampPages';
@@ -21,10 +25,6 @@ import type { TravelLog } from '../types';
 import { stayPanel } from '../utils/stayPanel';
 import { pooledVisits } from '../utils/visas';
 import { currentVisit } from '../utils/visitDates';
-import { CurrentVisitLine } from './CurrentVisitLine';
-import { Headline } from './Headline';
-import { SchengenQuestion } from './SchengenQuestion';
-import { VisitWarnings } from './VisitWarnings';
 
 /** The Visits tab for one visa: the answer, the stamps, the count and EES. */
 export function VisaVisits({ visa, log }: { visa: TravelDocument; log: TravelLog }): ReactNode {

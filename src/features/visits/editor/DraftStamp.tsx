@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { holderName, type TravelDocument } from '@/features/documents';
+import { countOf } from '@/lib/text';
 import { Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
-import { countOf } from '@/shared/text';
 import { space } from '@/shared/theme';
 
 import { type VisitFields, visitSchema } from '../schema';

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { DocumentReadOnlyNotice, type TravelDocument } from '@/features/documents';
+import type { IsoDate } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
 import {
   Button,
@@ -14,7 +15,6 @@ import {
   showToast,
   TextField,
 } from '@/shared/components';
-import type { IsoDate } from '@/shared/dates';
 import { useFormField, useLeaveGuard, useToday } from '@/shared/hooks';
 import { goBack } from '@/shared/navigation';
 
@@ -23,10 +23,10 @@ import { addVisit, deleteVisit, editVisit } from '../services/visitStorage';
 import { markFreshStamp } from '../stamps/FreshInk';
 import { strings } from '../strings';
 import type { TravelLog, Visit } from '../types';
-import { formatVisitDates } from '../utils/labels';
-import { refusalOf, showInPlace } from '../utils/refusal';
 import { DraftEffect } from './DraftEffect';
 import { DraftStamp } from './DraftStamp';
+import { formatVisitDates } from '../utils/labels';
+import { refusalOf, showInPlace } from '../utils/refusal';
 
 interface VisitFormProps {
   visa: TravelDocument;

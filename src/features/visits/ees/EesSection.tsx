@@ -2,18 +2,18 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { TravelDocument } from '@/features/documents';
+import { formatDate, type IsoDate } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
 import { DateField, Notice, Row, Section, TextButton } from '@/shared/components';
-import { formatDate, type IsoDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 
 import { setEesDate } from '../services/eesStorage';
 import { EES_STAMP_ID, markFreshStamp } from '../stamps/FreshInk';
 import { eesStrings, strings } from '../strings';
 import type { TravelLog } from '../types';
+import { AboutEesSheet, CrossingsSheet } from './EesSheets';
 import { eesSummary } from '../utils/ees';
 import { refusalOf, showInPlace } from '../utils/refusal';
-import { AboutEesSheet, CrossingsSheet } from './EesSheets';
 
 export function EesSection({ visa, log }: { visa: TravelDocument; log: TravelLog }): ReactNode {
   const today = useToday();

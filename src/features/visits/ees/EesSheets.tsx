@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { TravelDocument } from '@/features/documents';
+import { formatDate } from '@/lib/dates';
 import { useServices } from '@/lib/ServicesContext';
 import { Button, Row, Section, Sheet, showError, Text } from '@/shared/components';
-import { formatDate } from '@/shared/dates';
 import { icons } from '@/shared/icons';
 
 import { DIRECTION_ICONS } from '../icons';
 import { eesStrings } from '../strings';
-import { type Crossing, crossingsText } from '../utils/ees';
 import { EraMark } from './EraMark';
+import { type Crossing, crossingsText } from '../utils/ees';
 
 interface CrossingsSheetProps {
   visa: TravelDocument;

@@ -2,8 +2,8 @@ import type { TravelDocument } from '@/features/documents';
 import { useToday } from '@/shared/hooks';
 
 import { strings } from '../strings';
-import { countedDays } from '../utils/visas';
 import { useTravelLog } from './useTravelLog';
+import { countedDays } from '../utils/visas';
 
 /** What the confirmation adds when deleting a document would take days out of a stay count. */
 export function useCountedDaysWarning(document: TravelDocument): string | null {

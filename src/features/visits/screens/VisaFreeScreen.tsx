@@ -11,6 +11,7 @@ import {
   useDocuments,
 } from '@/features/documents';
 import { useCurrentProfile } from '@/features/profiles';
+import { countryName } from '@/lib/countries';
 import { useWrite } from '@/lib/queries';
 import {
   Button,
@@ -21,7 +22,6 @@ import {
   Seal,
   Section,
 } from '@/shared/components';
-import { countryName } from '@/shared/countries';
 import { useFormField, useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 

@@ -5,7 +5,7 @@ import { storeDocument, storeDocuments } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';
 import { type Dates, storeVisa } from '@test/visits/builders';
 
-import { listVisits } from '../pure';
+import { listVisits } from '../headless';
 
 const AUGUST: Dates = ['2026-08-02', '2026-08-20'];
 

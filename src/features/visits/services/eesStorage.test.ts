@@ -3,7 +3,7 @@ import {
   documentTable,
   editDocument,
   type TravelDocument,
-} from '@/features/documents/pure';
+} from '@/features/documents/headless';
 import { storeProfile } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';
 import { aVisa, storeVisa } from '@test/visits/builders';

@@ -1,7 +1,7 @@
-import { documentTable } from '@/features/documents/pure';
+import { documentTable } from '@/features/documents/headless';
+import { type IsoDate, toIsoDate } from '@/lib/dates';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import { type IsoDate, toIsoDate } from '@/shared/dates';
-import { UserError } from '@/shared/errors';
 import { parseOrRefuse } from '@/shared/schemas';
 
 import { eesDateSchema } from '../schema';

@@ -1,6 +1,6 @@
-import { documentTable, refuseReadOnly, type TravelDocument } from '@/features/documents/pure';
+import { documentTable, refuseReadOnly, type TravelDocument } from '@/features/documents/headless';
 import type { Sql } from '@/lib/database';
-import { UserError } from '@/shared/errors';
+import { UserError } from '@/lib/errors';
 
 import { strings } from '../strings';
 

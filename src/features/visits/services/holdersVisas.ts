@@ -1,4 +1,4 @@
-import { documentTable, type TravelDocument } from '@/features/documents/pure';
+import { documentTable, type TravelDocument } from '@/features/documents/headless';
 import type { Sql } from '@/lib/database';
 
 import { isSamePerson } from '../utils/visas';

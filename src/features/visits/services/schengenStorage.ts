@@ -1,4 +1,4 @@
-import { editDocument } from '@/features/documents/pure';
+import { editDocument } from '@/features/documents/headless';
 import { definePreference, type Sql } from '@/lib/database';
 import type { Services } from '@/lib/services';
 

@@ -1,4 +1,4 @@
-import { listDocuments } from '@/features/documents/pure';
+import { listDocuments } from '@/features/documents/headless';
 import type { Sql } from '@/lib/database';
 
 import type { TravelLog } from '../types';

@@ -3,17 +3,17 @@ import {
   findDuplicate,
   listDocuments,
   type TravelDocument,
-} from '@/features/documents/pure';
+} from '@/features/documents/headless';
+import { toIsoDate } from '@/lib/dates';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import { toIsoDate } from '@/shared/dates';
-import { UserError } from '@/shared/errors';
 import { parseOrRefuse } from '@/shared/schemas';
 
 import { visaFreeSchema, type VisaFreeStay, type VisitFields } from '../schema';
 import { strings } from '../strings';
+import { addVisit, refuseOverlap } from './visitStorage';
 import { isVisaFree, visaFreeInput } from '../utils/visaFree';
 import { isSamePerson } from '../utils/visas';
-import { addVisit, refuseOverlap } from './visitStorage';
 
 type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
 

@@ -1,13 +1,13 @@
-import { deleteDocument, listDocuments, type TravelDocument } from '@/features/documents/pure';
+import { deleteDocument, listDocuments, type TravelDocument } from '@/features/documents/headless';
 import { storeDocument, storeDocuments, storeProfile } from '@test/builders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 import { aRule, aVisit, type Dates, storeRule, storeVisa } from '@test/visits/builders';
 
-import { isVisaFree } from '../utils/visaFree';
 import { listStayRules, saveStayRule } from './stayRuleStorage';
 import { readTravelLog } from './travelLog';
 import { addVisaFreeStay } from './visaFreeStorage';
 import { addVisit, addVisits, deleteVisit, editVisit, listVisits } from './visitStorage';
+import { isVisaFree } from '../utils/visaFree';
 
 const NOVEMBER: Dates = ['2026-11-10', '2026-11-20'];
 

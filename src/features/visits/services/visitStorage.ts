@@ -1,18 +1,18 @@
-import type { TravelDocument } from '@/features/documents/pure';
+import type { TravelDocument } from '@/features/documents/headless';
+import { countryName } from '@/lib/countries';
 import { defineTable, type Sql } from '@/lib/database';
+import { type IsoDate, toIsoDate } from '@/lib/dates';
+import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
-import { countryName } from '@/shared/countries';
-import { type IsoDate, toIsoDate } from '@/shared/dates';
-import { UserError } from '@/shared/errors';
 import { parseOrRefuse } from '@/shared/schemas';
 
 import { type VisitFields, visitSchema } from '../schema';
 import { strings } from '../strings';
 import type { Visit, VisitDates, VisitInput } from '../types';
-import { formatVisitDates } from '../utils/labels';
-import { byDates, visitsOverlap } from '../utils/visitDates';
 import { findEditableVisa } from './guards';
 import { listHoldersVisas } from './holdersVisas';
+import { formatVisitDates } from '../utils/labels';
+import { byDates, visitsOverlap } from '../utils/visitDates';
 
 type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Text } from 'react-native-svg';
 
+import { type IsoDate, toDayNumber } from '@/lib/dates';
 import { Seal, SEAL_FONT } from '@/shared/components';
-import { type IsoDate, toDayNumber } from '@/shared/dates';
 import { type Tone, useColors } from '@/shared/theme';
 
 import { formatAs } from '../utils/labels';

@@ -10,12 +10,12 @@ import { EraKey } from '../ees/EraMark';
 import { useMeasuredWidth } from '../hooks/useMeasuredWidth';
 import { strings } from '../strings';
 import type { Visit } from '../types';
-import { clipSpans, type DaySpan, spanOf } from '../utils/daySpans';
-import { isShortStaySchengen } from '../utils/visas';
 import { BlankPage } from './BlankPage';
 import { EES_STAMP_ID } from './FreshInk';
 import { PAGE_PADDING, PassportPage } from './PassportPage';
 import { EesStamp, EmptyPlace, VisitStamp } from './Stamps';
+import { clipSpans, type DaySpan, spanOf } from '../utils/daySpans';
+import { isShortStaySchengen } from '../utils/visas';
 
 interface StampPagesProps {
   visa: TravelDocument;

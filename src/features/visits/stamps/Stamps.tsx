@@ -3,24 +3,24 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TravelDocument } from '@/features/documents';
+import { formatDate, type IsoDate } from '@/lib/dates';
+import { countOf } from '@/lib/text';
 import { Seal, Tappable, Text } from '@/shared/components';
-import { formatDate, type IsoDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
-import { countOf } from '@/shared/text';
 import { useColors } from '@/shared/theme';
 
 import { CrossingMarks } from '../ees/EraMark';
 import { eesStrings, strings } from '../strings';
 import type { Visit } from '../types';
-import { crossingsOf } from '../utils/ees';
-import { formatVisitDates, shortVisitDates } from '../utils/labels';
-import { isShortStaySchengen } from '../utils/visas';
-import { visitLength, visitState } from '../utils/visitDates';
 import { DatedSeal } from './DatedSeal';
 import { EES_STAMP_ID, FreshInk } from './FreshInk';
 import { FINGERPRINT } from './scenes';
 import { isNoteOnSeal, VisitSeal } from './VisitSeal';
+import { crossingsOf } from '../utils/ees';
+import { formatVisitDates, shortVisitDates } from '../utils/labels';
+import { isShortStaySchengen } from '../utils/visas';
+import { visitLength, visitState } from '../utils/visitDates';
 
 interface VisitStampProps {
   visit: Visit;

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
 import type { TravelDocument } from '@/features/documents';
-import { countryName } from '@/shared/countries';
+import { countryName } from '@/lib/countries';
+import { countOf } from '@/lib/text';
 import { useToday } from '@/shared/hooks';
-import { countOf } from '@/shared/text';
 
 import type { VisitFields } from '../schema';
 import { strings } from '../strings';
-import { isShortStaySchengen } from '../utils/visas';
-import { visitLength, visitState } from '../utils/visitDates';
 import { DatedSeal } from './DatedSeal';
 import { sceneFor } from './scenes';
+import { isShortStaySchengen } from '../utils/visas';
+import { visitLength, visitState } from '../utils/visitDates';
 
 // Letters are set on the arc one by one, which would break emoji and joined scripts.
 const FITS_ON_ARC = /^[ -\u024f\u0370-\u04ff’]{1,15}$/;

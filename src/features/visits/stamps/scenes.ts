@@ -1,4 +1,4 @@
-import type { IsoDate } from '@/shared/dates';
+import type { IsoDate } from '@/lib/dates';
 import type { Tone } from '@/shared/theme';
 
 export interface Scene {

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatDate, type IsoDate } from '@/lib/dates';
 import { useServices } from '@/lib/ServicesContext';
 import { Icon, Tappable, Text } from '@/shared/components';
-import { formatDate, type IsoDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { LATEST_DATE } from '@/shared/schemas';

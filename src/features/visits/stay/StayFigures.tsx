@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { countOf } from '@/lib/text';
 import { Text } from '@/shared/components';
-import { countOf } from '@/shared/text';
 import { radius, space, themedStyles, type Tone, useColors } from '@/shared/theme';
 
 import { stayStrings } from '../strings';

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import type { TravelDocument } from '@/features/documents';
+import { formatDate, type IsoDate } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
 import {
   Button,
@@ -14,7 +15,6 @@ import {
   Section,
   TextField,
 } from '@/shared/components';
-import { formatDate, type IsoDate } from '@/shared/dates';
 import { useLeaveGuard } from '@/shared/hooks';
 import { goBack } from '@/shared/navigation';
 

@@ -7,10 +7,10 @@ import { Row, Section, Text } from '@/shared/components';
 import { space } from '@/shared/theme';
 
 import { stayStrings } from '../strings';
+import { UsageChart } from './UsageChart';
 import type { StayPanel } from '../utils/stayPanel';
 import { chartWords } from '../utils/stayWords';
 import { isShortStaySchengen } from '../utils/visas';
-import { UsageChart } from './UsageChart';
 
 export function StaySection({
   visa,

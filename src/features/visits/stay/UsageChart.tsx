@@ -18,8 +18,8 @@ import { radius, space, useColors } from '@/shared/theme';
 import { Key } from '../components/Key';
 import { useMeasuredWidth } from '../hooks/useMeasuredWidth';
 import { stayStrings } from '../strings';
-import type { ChartPoint, StayChart } from '../utils/stayChart';
 import { areaPath, CHART, type ChartScale, chartScale, linePath, monthTicks } from './chartLayout';
+import type { ChartPoint, StayChart } from '../utils/stayChart';
 
 const SERIES = [
   { name: 'logged', tone: 'text' },

@@ -1,4 +1,4 @@
-import { addMonths, fromDayNumber, toDayNumber } from '@/shared/dates';
+import { addMonths, fromDayNumber, toDayNumber } from '@/lib/dates';
 
 import type { DaySpan } from '../utils/daySpans';
 import { formatAs } from '../utils/labels';

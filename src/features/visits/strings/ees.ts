@@ -1,5 +1,5 @@
-import { EES_FULL_DATE, EES_START_DATE } from '@/shared/countries';
-import { formatDate, type IsoDate } from '@/shared/dates';
+import { EES_FULL_DATE, EES_START_DATE } from '@/lib/countries';
+import { formatDate, type IsoDate } from '@/lib/dates';
 
 const START = formatDate(EES_START_DATE);
 const FULL = formatDate(EES_FULL_DATE);

@@ -1,5 +1,5 @@
-import { formatDate, type IsoDate } from '@/shared/dates';
-import { countOf } from '@/shared/text';
+import { formatDate, type IsoDate } from '@/lib/dates';
+import { countOf } from '@/lib/text';
 
 import type { RollingLimit } from '../types';
 

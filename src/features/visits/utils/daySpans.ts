@@ -1,4 +1,4 @@
-import { type IsoDate, toDayNumber } from '@/shared/dates';
+import { type IsoDate, toDayNumber } from '@/lib/dates';
 
 import type { RollingLimit, VisitDates } from '../types';
 import { lastDateOf } from './visitDates';

@@ -3,14 +3,9 @@ import {
   holderName,
   isLongStayVisa,
   type TravelDocument,
-} from '@/features/documents/pure';
-import {
-  EES_EXEMPT_STATES,
-  EES_FULL_DATE,
-  EES_START_DATE,
-  SCHENGEN_STATES,
-} from '@/shared/countries';
-import { addDays, addYears, formatDate, type IsoDate } from '@/shared/dates';
+} from '@/features/documents/headless';
+import { EES_EXEMPT_STATES, EES_FULL_DATE, EES_START_DATE, SCHENGEN_STATES } from '@/lib/countries';
+import { addDays, addYears, formatDate, type IsoDate } from '@/lib/dates';
 
 import { eesStrings } from '../strings';
 import type { TravelLog, VisitDates } from '../types';

@@ -5,9 +5,9 @@ import {
   holderName,
   maskedNumber,
   type TravelDocument,
-} from '@/features/documents/pure';
-import { countryName } from '@/shared/countries';
-import { formatDate, fromIsoDate, type IsoDate } from '@/shared/dates';
+} from '@/features/documents/headless';
+import { countryName } from '@/lib/countries';
+import { formatDate, fromIsoDate, type IsoDate } from '@/lib/dates';
 
 import { strings } from '../strings';
 import type { VisitDates } from '../types';

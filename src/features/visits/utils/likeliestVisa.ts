@@ -1,5 +1,5 @@
-import { documentStatus, type TravelDocument } from '@/features/documents/pure';
-import type { IsoDate } from '@/shared/dates';
+import { documentStatus, type TravelDocument } from '@/features/documents/headless';
+import type { IsoDate } from '@/lib/dates';
 
 import type { TravelLog } from '../types';
 import { visitsOn } from './visas';

@@ -1,5 +1,5 @@
-import { NeedsProError } from '@/features/subscription/pure';
-import { describeError } from '@/shared/errors';
+import { NeedsProError } from '@/features/subscription/headless';
+import { describeError } from '@/lib/errors';
 
 /** Why a write failed, for a screen to show in place. The Paywall speaks for itself. */
 export function refusalOf(error: Error | null): string | undefined {

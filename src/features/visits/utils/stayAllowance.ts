@@ -1,4 +1,4 @@
-import { addDays, fromDayNumber, type IsoDate, toDayNumber } from '@/shared/dates';
+import { addDays, fromDayNumber, type IsoDate, toDayNumber } from '@/lib/dates';
 
 import type { RollingLimit, Validity, VisitDates } from '../types';
 import {

@@ -1,5 +1,5 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import { fromDayNumber } from '@/shared/dates';
+import type { TravelDocument } from '@/features/documents/headless';
+import { fromDayNumber } from '@/lib/dates';
 import { aLog, aVisa, type Dates } from '@test/visits/builders';
 
 import type { DaySpan } from './daySpans';

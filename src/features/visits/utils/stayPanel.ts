@@ -1,5 +1,5 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import { addDays, fromDayNumber, type IsoDate, toDayNumber } from '@/shared/dates';
+import type { TravelDocument } from '@/features/documents/headless';
+import { addDays, fromDayNumber, type IsoDate, toDayNumber } from '@/lib/dates';
 
 import type { StayRule, TravelLog, Visit } from '../types';
 import { type DaySpan, daysPresent, findOverages } from './daySpans';

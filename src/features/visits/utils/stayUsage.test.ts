@@ -1,4 +1,4 @@
-import { addDays } from '@/shared/dates';
+import { addDays } from '@/lib/dates';
 import cases from '@test/cases/stays.json';
 
 import type { RollingLimit, VisitDates } from '../types';

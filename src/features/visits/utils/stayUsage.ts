@@ -1,4 +1,4 @@
-import { daysBetween, fromDayNumber, type IsoDate, toDayNumber } from '@/shared/dates';
+import { daysBetween, fromDayNumber, type IsoDate, toDayNumber } from '@/lib/dates';
 
 import type { RollingLimit, Validity, VisitDates } from '../types';
 import { daysPresent, daysUsedOn, findOverages, longestStayFrom, peakBetween } from './daySpans';

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, formatDate, type IsoDate } from '@/shared/dates';
+import { addDays, daysBetween, formatDate, type IsoDate } from '@/lib/dates';
 
 import { stayStrings } from '../strings';
 import { formatAs } from './labels';

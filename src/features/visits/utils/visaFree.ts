@@ -1,5 +1,5 @@
-import { blankInput, type DocumentInput, type TravelDocument } from '@/features/documents/pure';
-import { SCHENGEN_STATES } from '@/shared/countries';
+import { blankInput, type DocumentInput, type TravelDocument } from '@/features/documents/headless';
+import { SCHENGEN_STATES } from '@/lib/countries';
 
 export const VISA_FREE_CATEGORY = 'Visa-free';
 

@@ -1,4 +1,4 @@
-import type { TravelDocument } from '@/features/documents/pure';
+import type { TravelDocument } from '@/features/documents/headless';
 import { aDocument } from '@test/builders';
 import { aLog, aRule, aVisa, aVisit, type Dates } from '@test/visits/builders';
 

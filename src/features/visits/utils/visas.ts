@@ -1,5 +1,5 @@
-import { isLongStayVisa, type TravelDocument } from '@/features/documents/pure';
-import type { IsoDate } from '@/shared/dates';
+import { isLongStayVisa, type TravelDocument } from '@/features/documents/headless';
+import type { IsoDate } from '@/lib/dates';
 
 import type { StayRule, TravelLog, Validity, Visit } from '../types';
 import { SCHENGEN_LIMIT, stayUsage } from './stayUsage';

@@ -1,4 +1,4 @@
-import { fromDayNumber, type IsoDate } from '@/shared/dates';
+import { fromDayNumber, type IsoDate } from '@/lib/dates';
 
 import type { RollingLimit, VisitDates } from '../types';
 import { clipSpans, daysPresent, findOverages, peakBetween, spanOf } from './daySpans';

@@ -1,5 +1,5 @@
-import type { TravelDocument } from '@/features/documents/pure';
-import type { IsoDate } from '@/shared/dates';
+import type { TravelDocument } from '@/features/documents/headless';
+import type { IsoDate } from '@/lib/dates';
 
 import type { TravelLog, Visit } from '../types';
 import { entriesAllowed, isSamePerson, pooledVisits, validityOf, visitsOn } from './visas';

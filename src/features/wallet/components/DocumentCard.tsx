@@ -8,8 +8,8 @@ import {
   type TravelDocument,
   TYPE_ICONS,
 } from '@/features/documents';
+import { formatSpan, type IsoDate } from '@/lib/dates';
 import { Badge, Icon, Tappable, Text } from '@/shared/components';
-import { formatSpan, type IsoDate } from '@/shared/dates';
 import { radius, size, space, themedStyles, useColors } from '@/shared/theme';
 
 import { strings } from '../strings';

@@ -9,12 +9,12 @@ import {
   TYPE_LABELS,
 } from '@/features/documents';
 import { useIsPro } from '@/features/subscription';
+import { daysBetween, formatDate, formatSpan, type IsoDate } from '@/lib/dates';
+import { countOf } from '@/lib/text';
 import { Badge, Seal, Text } from '@/shared/components';
-import { daysBetween, formatDate, formatSpan, type IsoDate } from '@/shared/dates';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
-import { countOf } from '@/shared/text';
 
 import { strings } from '../strings';
 import { standingOf } from '../utils/standing';

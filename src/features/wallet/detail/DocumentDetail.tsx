@@ -8,9 +8,9 @@ import {
   type TravelDocument,
   useIsDocumentReadOnly,
 } from '@/features/documents';
-import { HandoverNotices } from '@/features/handover';
 import { DocumentPlansSection } from '@/features/plans';
 import { DocumentRemindersSection } from '@/features/reminders';
+import { HandoverNotices } from '@/features/replacement';
 import { ShareRow } from '@/features/sharing';
 import { openPaywall } from '@/features/subscription';
 import { VerifiedCardRow } from '@/features/verified-cards';

@@ -6,10 +6,10 @@ import {
   STATUS_LABELS,
   type TravelDocument,
   TYPE_LABELS,
-} from '@/features/documents/pure';
-import type { Profile } from '@/features/profiles/pure';
-import { countryName, findCountryCode } from '@/shared/countries';
-import type { IsoDate } from '@/shared/dates';
+} from '@/features/documents/headless';
+import type { Profile } from '@/features/profiles/headless';
+import { countryName, findCountryCode } from '@/lib/countries';
+import type { IsoDate } from '@/lib/dates';
 
 import { strings } from '../strings';
 import { spellings } from './spellings';

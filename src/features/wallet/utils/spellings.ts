@@ -1,4 +1,4 @@
-import { foldText } from '@/shared/text';
+import { foldText } from '@/lib/text';
 
 // Each letter as people type it without its mark, then as a machine-readable zone spells it.
 const LETTERS: Record<string, [string, string]> = {

@@ -4,7 +4,7 @@ import {
   STATUS_TONES,
   type TravelDocument,
 } from '@/features/documents';
-import type { IsoDate } from '@/shared/dates';
+import type { IsoDate } from '@/lib/dates';
 import type { Tone } from '@/shared/theme';
 
 import { strings } from '../strings';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, type Tone, useColors } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { radius, space, type Tone, useColors } from '../../theme';
 
 interface BadgeProps {
   label: string;

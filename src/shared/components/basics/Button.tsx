@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { radius, size, space, themedStyles, type Tone, useColors } from '../../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { radius, size, space, themedStyles, type Tone, useColors } from '../../theme';
 
 const INKS = {
   primary: 'page',

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { radius, size, space, themedStyles } from '../../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { radius, size, space, themedStyles } from '../../theme';
 
 interface ChipProps {
   label: string;

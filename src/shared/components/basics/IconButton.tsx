@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Tone } from '../../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import type { Tone } from '../../theme';
 
 interface IconButtonProps {
   icon: string;

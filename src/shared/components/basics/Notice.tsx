@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from './Icon';
+import { Text } from './Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { icons } from '../../icons';
 import { radius, space, themedStyles, type Tone } from '../../theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
 
 interface NoticeProps {
   message: string;

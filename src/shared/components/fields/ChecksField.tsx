@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipGroup } from '../basics/Chip';
 import { Field, type FieldProps } from './Field';
+import { Chip, ChipGroup } from '../basics/Chip';
 
 interface ChecksFieldProps<Value extends string> extends FieldProps {
   /** Each value's label, in the order shown. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipGroup } from '../basics/Chip';
 import { Field, type FieldProps } from './Field';
+import { Chip, ChipGroup } from '../basics/Chip';
 
 interface ChoiceFieldProps<Value extends string> extends FieldProps {
   /** Each value's label, in the order shown. */

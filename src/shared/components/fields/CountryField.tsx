@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 
-import { countryName, searchCountries } from '../../countries';
+import { countryName, searchCountries } from '@/lib/countries';
+
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
+import { SearchField } from './SearchField';
 import { icons } from '../../icons';
 import { strings } from '../../strings';
 import { Text } from '../basics/Text';
 import { Sheet } from '../overlays/Sheet';
 import { OptionRow } from '../rows/OptionRow';
-import type { FieldProps } from './Field';
-import { PickerField } from './PickerField';
-import { SearchField } from './SearchField';
 
 interface CountryChoice {
   /** A three-letter code, or empty. */

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
+import { formatDate, type IsoDate } from '@/lib/dates';
 import { useServices } from '@/lib/ServicesContext';
 
-import { formatDate, type IsoDate } from '../../dates';
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
 import { useToday } from '../../hooks/useToday';
 import { icons } from '../../icons';
 import { EARLIEST_DATE, LATEST_DATE } from '../../schemas';
-import type { FieldProps } from './Field';
-import { PickerField } from './PickerField';
 
 interface DateFieldProps extends FieldProps {
   value: IsoDate | null;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Field, type FieldProps, useInputBox } from './Field';
 import { icons } from '../../icons';
 import { strings } from '../../strings';
 import { space } from '../../theme';
@@ -8,7 +9,6 @@ import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { Tappable } from '../basics/Tappable';
 import { Text } from '../basics/Text';
-import { Field, type FieldProps, useInputBox } from './Field';
 
 interface PickerFieldProps extends FieldProps {
   /** The chosen value in words, or null while there is none. */

@@ -1,8 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { monospace, textVariants, themedStyles, useColors } from '../../theme';
 import { Field, type FieldProps, useInputBox } from './Field';
+import { monospace, textVariants, themedStyles, useColors } from '../../theme';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'style'> {
   value: string;

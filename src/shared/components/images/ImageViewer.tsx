@@ -3,13 +3,13 @@ import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
+import { SealedImage } from './SealedImage';
 import { icons } from '../../icons';
 import { strings } from '../../strings';
 import { themedStyles } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { Header } from '../layout/Header';
 import { Overlay } from '../overlays/Overlay';
-import { SealedImage } from './SealedImage';
 
 interface ImageViewerProps {
   /** A sealed file's name. */

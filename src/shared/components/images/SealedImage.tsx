@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { useServices } from '@/lib/ServicesContext';
 
+import { PrivateImage, type PrivateImageProps } from './PrivateImage';
 import { icons } from '../../icons';
 import { strings } from '../../strings';
 import { space, themedStyles } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { PrivateImage, type PrivateImageProps } from './PrivateImage';
 
 /** Shows a sealed file. One that is missing or damaged spoils only itself. */
 export function SealedImage({ name, ...image }: PrivateImageProps & { name: string }): ReactNode {

@@ -2,12 +2,12 @@ import { useIsMutating } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 import { icons } from '../../icons';
 import { strings } from '../../strings';
 import { Button } from '../basics/Button';
 import { Seal } from '../seals/Seal';
-import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
 
 /** The screen for a link that leads nowhere. */
 export function NotFound({ title, message }: { title: string; message: string }): ReactNode {

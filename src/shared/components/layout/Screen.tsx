@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '../../navigation';
-import { size, space, themedStyles } from '../../theme';
 import { Header } from './Header';
 import { RevealContext, useReveal } from './useReveal';
+import { goBack } from '../../navigation';
+import { size, space, themedStyles } from '../../theme';
 
 interface ScreenProps {
   title: string;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useQuestion } from './confirm';
+import { Sheet } from './Sheet';
 import { strings } from '../../strings';
 import { space } from '../../theme';
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
-import { useQuestion } from './confirm';
-import { Sheet } from './Sheet';
 
 export function ConfirmSheet(): ReactNode {
   const { question } = useQuestion();

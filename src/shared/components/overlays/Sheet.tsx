@@ -5,13 +5,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Overlay } from './Overlay';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { icons } from '../../icons';
 import { strings } from '../../strings';
 import { radius, size, space, themedStyles } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
-import { Overlay } from './Overlay';
 
 interface SheetProps {
   title: string;

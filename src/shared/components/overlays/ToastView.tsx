@@ -2,11 +2,11 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToast } from './toast';
 import { icons } from '../../icons';
 import { radius, size, space, themedStyles } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { useToast } from './toast';
 
 const CONFIRMATION_MS = 2500;
 const ERROR_MS = 7000;

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-import { describeError } from '../../errors';
+import { describeError } from '@/lib/errors';
 
 interface Toast {
   message: string;

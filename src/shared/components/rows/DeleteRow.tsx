@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useWrite } from '@/lib/queries';
 import type { Services } from '@/lib/services';
 
+import { Row } from './Row';
 import { icons } from '../../icons';
 import { confirm } from '../overlays/confirm';
-import { Row } from './Row';
 
 interface DeleteRowProps {
   /** On the row, and on the button that confirms it. */

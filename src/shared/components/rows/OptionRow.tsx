@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Row } from './Row';
 import { icons } from '../../icons';
 import { Icon } from '../basics/Icon';
-import { Row } from './Row';
 
 interface OptionRowProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 
-import { lightColors, useColors } from '../../theme';
 import { Row } from './Row';
+import { lightColors, useColors } from '../../theme';
 
 interface SwitchRowProps {
   title: string;

@@ -1,4 +1,4 @@
-import { findCountryCode } from '@/shared/countries';
+import { findCountryCode } from '@/lib/countries';
 
 import { found } from '../finding';
 import { readFullName } from '../text/values';

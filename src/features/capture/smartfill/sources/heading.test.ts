@@ -1,4 +1,5 @@
 import { readTypedCard } from '@test/cases/smartfill/typedCard';
+
 import { readHeading } from './heading';
 
 it.each([

@@ -1,5 +1,5 @@
+import { findCountryCode } from '@/lib/countries';
 import type { TextLine } from '@/lib/services/textRecognizer';
-import { findCountryCode } from '@/shared/countries';
 
 import { found, guessed } from '../finding';
 import { findLabels } from '../text/findLabels';

@@ -1,4 +1,4 @@
-import type { IsoDate } from '@/shared/dates';
+import type { IsoDate } from '@/lib/dates';
 
 import { toRows } from '../../mrz/geometry';
 import { readMrz } from '../../mrz/readMrz';

@@ -1,5 +1,5 @@
+import { findCountryCode, isCountryCode } from '@/lib/countries';
 import type { TextLine } from '@/lib/services/textRecognizer';
-import { findCountryCode, isCountryCode } from '@/shared/countries';
 
 import { found, guessed } from '../finding';
 import { labelledTexts, type LabelledText } from '../text/labelledTexts';

@@ -1,5 +1,5 @@
+import { addYears } from '@/lib/dates';
 import type { TextLine } from '@/lib/services/textRecognizer';
-import { addYears } from '@/shared/dates';
 
 import { guessed } from '../finding';
 import { findLabels } from '../text/findLabels';

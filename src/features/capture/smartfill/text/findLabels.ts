@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
-import { LABELS, type LabelKind } from '../vocabulary/labels';
 import { foldInPlace, LONGEST_PHRASE_WORDS } from './words';
+import { LABELS, type LabelKind } from '../vocabulary/labels';
 
 export interface Label {
   kind: LabelKind;

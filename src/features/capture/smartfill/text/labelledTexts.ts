@@ -1,9 +1,9 @@
 import type { TextLine } from '@/lib/services/textRecognizer';
 
-import { DATE_KINDS, NAME_KINDS, type LabelKind } from '../vocabulary/labels';
 import { findLabels, type Label } from './findLabels';
 import { gapBetween, lineBeside, rowUnder, wrappedLine } from './layout';
 import { findDates, maskDates } from './printedDates';
+import { DATE_KINDS, NAME_KINDS, type LabelKind } from '../vocabulary/labels';
 
 /** Text that may be the value of a label. */
 export interface LabelledText {

@@ -1,5 +1,5 @@
+import { addYears, isIsoDate, type IsoDate } from '@/lib/dates';
 import type { TextLine } from '@/lib/services/textRecognizer';
-import { addYears, isIsoDate, type IsoDate } from '@/shared/dates';
 
 import { found } from '../finding';
 import type { DateField, Finding, Findings } from '../types';

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { foldText } from '@/shared/text';
+import { foldText } from '@/lib/text';
 
 /** Like `foldText`, but a position in the result is the same position in `text`. */
 export function foldInPlace(text: string): string {

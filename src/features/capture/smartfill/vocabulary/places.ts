@@ -2,7 +2,7 @@ import german from 'i18n-iso-countries/langs/de.json';
 import spanish from 'i18n-iso-countries/langs/es.json';
 import french from 'i18n-iso-countries/langs/fr.json';
 
-import { COUNTRIES, findCountryCode } from '@/shared/countries';
+import { COUNTRIES, findCountryCode } from '@/lib/countries';
 
 import { indexPhrases } from '../text/words';
 

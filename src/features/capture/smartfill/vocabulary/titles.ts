@@ -1,4 +1,4 @@
-import type { DocumentType } from '@/features/documents/pure';
+import type { DocumentType } from '@/features/documents/headless';
 
 import { indexPhrases } from '../text/words';
 

@@ -1,0 +1,13 @@
+import type { z } from 'zod';
+
+import type { TravelDocument } from '@/features/documents/headless';
+import type { Profile } from '@/features/profiles/headless';
+
+import type { questionSchema } from './schema';
+
+export type Question = z.infer<typeof questionSchema>;
+
+export interface HeldDocument {
+  document: TravelDocument;
+  profile: Profile;
+}

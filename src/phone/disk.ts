@@ -1,0 +1,76 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { SqlConnection } from '@/lib/database';
+import { UserError } from '@/lib/errors';
+import type { Folder } from '@/lib/files/sealedFiles';
+import type { Disk } from '@/lib/openStorage';
+
+import { appendBytes } from './appendBytes';
+
+const DATABASE_NAME = 'wallet.db';
+
+// The database and its files share a folder, so that one rename sets both aside.
+function walletDirectory(): Directory {
+  return new Directory(Paths.document, 'wallet');
+}
+
+function sealedDirectory(): Directory {
+  return new Directory(walletDirectory(), 'sealed');
+}
+
+const folder: Folder = {
+  async write(name, bytes) {
+    // In the cache, where the sweep cannot meet it and the system clears what a crash leaves.
+    const draft = new File(Paths.cache, `${name}.partial`);
+    draft.create({ overwrite: true });
+    try {
+      appendBytes(draft, bytes);
+      await draft.move(new File(sealedDirectory(), name), { overwrite: true });
+    } catch (error) {
+      if (draft.exists) draft.delete();
+      throw error;
+    }
+  },
+  read: (name) => new File(sealedDirectory(), name).bytes(),
+  async remove(name) {
+    const file = new File(sealedDirectory(), name);
+    if (file.exists) file.delete();
+  },
+  list: async () =>
+    sealedDirectory()
+      .list()
+      .map(({ name }) => name),
+};
+
+async function connect(key: string): Promise<SqlConnection> {
+  sealedDirectory().create({ intermediates: true, idempotent: true });
+  const database = await openDatabaseAsync(
+    DATABASE_NAME,
+    { useNewConnection: true },
+    walletDirectory().uri,
+  );
+  await database.execAsync(`PRAGMA key = "x'${key}'"`);
+
+  // Built without SQLCipher, SQLite ignores the key and would store everything in the clear.
+  if (!(await database.getFirstAsync('PRAGMA cipher_version'))) {
+    await database.closeAsync();
+    throw new UserError('This build of Stampfold can’t encrypt your wallet, so it stores nothing.');
+  }
+
+  return {
+    async run(statement, parameters = []) {
+      await database.runAsync(statement, parameters);
+    },
+    all: (statement, parameters = []) => database.getAllAsync(statement, parameters),
+    runScript: (script) => database.execAsync(script),
+    close: () => database.closeAsync(),
+  };
+}
+
+export const phoneDisk: Disk = {
+  folder,
+  connect,
+  hasDatabase: async () => new File(walletDirectory(), DATABASE_NAME).exists,
+  setAside: async () => walletDirectory().rename(`wallet-set-aside-${Date.now()}`),
+};

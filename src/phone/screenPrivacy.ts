@@ -1,0 +1,23 @@
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import type { ScreenPrivacy } from '@/lib/services/screenPrivacy';
+
+const FULL_BLUR = 1;
+
+export const phoneScreenPrivacy: ScreenPrivacy = {
+  setPrivate(isPrivate) {
+    if (Platform.OS === 'ios') {
+      return isPrivate
+        ? enableAppSwitcherProtectionAsync(FULL_BLUR)
+        : disableAppSwitcherProtectionAsync();
+    }
+    // Android has one flag for both the app switcher and screenshots.
+    return isPrivate ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+  },
+};
