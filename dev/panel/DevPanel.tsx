@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useWrite } from '@/lib/queries';
+import { usePhoneChange } from '@/lib/queries';
 import { Button, Header, IconButton, Notice, Section, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { size, space, themedStyles } from '@/shared/theme';
@@ -18,9 +18,12 @@ interface DevPanelProps {
 export function DevPanel({ sections, children }: DevPanelProps): ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const action = useWrite(async (services, run: DevSection['actions'][string]) => run(services), {
-    onSuccess: (result) => setIsOpen(typeof result === 'string'),
-  });
+  const action = usePhoneChange(
+    async (services, run: DevSection['actions'][string]) => run(services),
+    {
+      onSuccess: (result) => setIsOpen(typeof result === 'string'),
+    },
+  );
 
   return (
     <View style={styles.fill}>

@@ -1,12 +1,16 @@
 import { addDays } from 'date-fns/addDays';
 
+import { toIsoDate } from '@/lib/dates';
 import type { Clock } from '@/lib/services/system';
 
 import type { DevSection } from './devSection';
 
 let daysAhead = 0;
 
-export const devClock: Clock = { now: () => addDays(new Date(), daysAhead) };
+export const devClock: Clock = {
+  now: () => addDays(new Date(), daysAhead),
+  today: () => toIsoDate(devClock.now()),
+};
 
 export const clockSection: DevSection = {
   title: 'Time travel',

@@ -6,7 +6,7 @@ import {
   type TravelDocument,
 } from '@/features/documents/headless';
 import { addProfile, listProfiles, type ProfileInput } from '@/features/profiles/headless';
-import { addDays, addYears, toIsoDate } from '@/lib/dates';
+import { addDays, addYears } from '@/lib/dates';
 import type { Services } from '@/lib/services';
 
 type SampleDocument = [
@@ -82,7 +82,7 @@ const FAMILY: SamplePerson[] = [
 ];
 
 export async function addSampleFamily(services: Services): Promise<TravelDocument[]> {
-  const today = toIsoDate(services.clock.now());
+  const today = services.clock.today();
   const [owner] = await listProfiles(services.database);
   const profiles = await Promise.all(
     FAMILY.map(({ profile }) => (profile ? addProfile(services, profile) : owner)),

@@ -8,7 +8,7 @@ import {
   renewalDraft,
   setPlanStatus,
 } from '@/features/plans/headless';
-import { addDays, toIsoDate } from '@/lib/dates';
+import { addDays } from '@/lib/dates';
 import type { Services } from '@/lib/services';
 
 function withTicks(plan: PlanInput, count: number): PlanInput {
@@ -26,7 +26,7 @@ export async function addSamplePlans(
   services: Services,
   documents: TravelDocument[],
 ): Promise<void> {
-  const today = toIsoDate(services.clock.now());
+  const today = services.clock.today();
 
   function application(title: string, daysLeft: number, steps: string[]): PlanInput {
     return {

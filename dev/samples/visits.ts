@@ -7,7 +7,7 @@ import {
   SCHENGEN_LIMIT,
   setEesDate,
 } from '@/features/visits/headless';
-import { addDays, toIsoDate } from '@/lib/dates';
+import { addDays } from '@/lib/dates';
 import type { Services } from '@/lib/services';
 
 /** The entry is in days from today. A visit of no length is still open. */
@@ -30,7 +30,7 @@ export async function addSampleVisits(
   services: Services,
   documents: TravelDocument[],
 ): Promise<void> {
-  const today = toIsoDate(services.clock.now());
+  const today = services.clock.today();
   const visas = documents.filter(({ type }) => type === 'visa');
   const visits = visas.flatMap(({ id, issuingCountry }) =>
     (VISITS_BY_COUNTRY[issuingCountry] ?? []).map(([entry, days, note]) => ({

@@ -65,7 +65,7 @@ export async function openStorage(
   const purpose = utf8ToBytes('stampfold sealed files');
   const filesKey = hkdf(sha256, hexToBytes(key), undefined, purpose, KEY_BYTES);
   return {
-    database: createDatabase(connection),
+    database: await createDatabase(connection),
     files: createSealedFiles(filesKey, { ...security, folder: disk.folder }),
   };
 }

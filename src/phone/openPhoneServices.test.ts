@@ -16,7 +16,7 @@ jest.mock('./textRecognizer', () => ({}));
 function aNewProcess() {
   jest.resetModules();
   return {
-    ...jest.requireMock('../openStorage'),
+    ...jest.requireMock('@/lib/openStorage'),
     ...jest.requireMock('./lifecycle'),
     ...jest.requireMock('./plainCopies'),
     ...jest.requireActual('./openPhoneServices'),

@@ -5,6 +5,7 @@ import { noStoreBilling } from './billing';
 import { phoneBiometrics } from './biometrics';
 import { phoneCameras } from './cameras';
 import { phoneChipTransport } from './chipTransport';
+import { phoneClock } from './clock';
 import { phoneDisk } from './disk';
 import { phoneLifecycle, untilInForeground } from './lifecycle';
 import { createPhoneNetwork, httpsOnly } from './network';
@@ -32,7 +33,7 @@ async function open(): Promise<Services> {
     ...security,
     ...(await openStorage(phoneDisk, security)),
     tempFiles: phoneTempFiles,
-    clock: { now: () => new Date() },
+    clock: phoneClock,
     lifecycle: phoneLifecycle,
     system: phoneSystem,
     network: createPhoneNetwork(httpsOnly(process.env.EXPO_PUBLIC_API_URL)),

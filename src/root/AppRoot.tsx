@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CatchUpContext } from '@/lib/CatchUpContext';
 import type { Services } from '@/lib/services';
 import { ServicesContext } from '@/lib/ServicesContext';
 import { ColorsContext, darkColors, lightColors } from '@/shared/theme';
@@ -26,7 +27,9 @@ function Providers({ app, children }: { app: OpenApp; children: ReactNode }): Re
   useEffect(() => wakeOnOutsideChanges(app), [app]);
   return (
     <ServicesContext value={app.services}>
-      <QueryClientProvider client={app.queryClient}>{children}</QueryClientProvider>
+      <CatchUpContext value={app.wake}>
+        <QueryClientProvider client={app.queryClient}>{children}</QueryClientProvider>
+      </CatchUpContext>
     </ServicesContext>
   );
 }

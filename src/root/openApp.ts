@@ -7,12 +7,13 @@ import { remindersStep } from '@/features/reminders';
 import { revokeLinksStep } from '@/features/sharing';
 import { isProQuery, refreshEntitlement } from '@/features/subscription';
 import { voiceAndWatchStep } from '@/features/voice-and-watch';
+import type { CatchUp } from '@/lib/catchUpStep';
 import { sweepFiles } from '@/lib/files/sweepFiles';
-import { preload } from '@/lib/queries';
+import { preload, refreshOutdated } from '@/lib/queries';
 import type { Services } from '@/lib/services';
 import { todayQuery } from '@/shared/hooks';
 
-import { type CatchUp, createCatchUp } from './catchUp';
+import { createCatchUp } from './catchUp';
 import { createQueryClient } from './queryClient';
 
 export interface OpenApp {
@@ -26,10 +27,8 @@ const STEPS = [remindersStep, revokeLinksStep, { run: sweepFiles }, voiceAndWatc
 const PRELOADED = [appLockQuery, todayQuery, isProQuery, profilesQuery, documentsQuery];
 
 export async function openApp(services: Services): Promise<OpenApp> {
-  const queryClient = createQueryClient(() => catchUp('change'));
-  const catchUp = createCatchUp(STEPS, services, (queryKey) =>
-    queryClient.invalidateQueries({ queryKey }),
-  );
+  const queryClient = createQueryClient((trigger) => catchUp(trigger));
+  const catchUp = createCatchUp(STEPS, services, () => refreshOutdated(queryClient));
 
   async function checkTier(): Promise<void> {
     if (!(await refreshEntitlement(services))) return;

@@ -1,5 +1,3 @@
-import { toIsoDate } from '@/lib/dates';
-
 import type { OpenApp } from './openApp';
 
 const DATE_CHECK_MS = 15_000;
@@ -15,9 +13,9 @@ export function wakeOnOutsideChanges({ services, wake }: OpenApp): () => void {
   const stopNetwork = network.onReconnect(() => wake('reconnect'));
 
   // Asked for rather than timed, since the clock or the zone can change at any moment.
-  let date = toIsoDate(clock.now());
+  let date = clock.today();
   const dateCheck = setInterval(() => {
-    const today = toIsoDate(clock.now());
+    const today = clock.today();
     if (today !== date) wake('foreground');
     date = today;
   }, DATE_CHECK_MS);

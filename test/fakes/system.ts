@@ -1,3 +1,4 @@
+import { toIsoDate } from '@/lib/dates';
 import type { AppPresence, Clock, Lifecycle, System } from '@/lib/services/system';
 
 /** Stands still, at noon on 7 January 2027 unless it is set. */
@@ -6,6 +7,10 @@ export class FakeClock implements Clock {
 
   now() {
     return new Date(this.moment);
+  }
+
+  today() {
+    return toIsoDate(this.moment);
   }
 
   set(moment: Date) {

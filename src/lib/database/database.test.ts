@@ -13,7 +13,7 @@ const ada = { id: 'ada', name: 'Ada', isAdult: true, tags: ['a', 'b'] };
 async function openDatabase() {
   const connection = await new FakeDisk().connect();
   await migrate(connection, [FIRST_VERSION]);
-  return { connection, database: createDatabase(connection) };
+  return { connection, database: await createDatabase(connection) };
 }
 
 describe('a table', () => {

@@ -1,5 +1,5 @@
 import { inTransaction, type SqlConnection } from './database';
-import { MIGRATIONS } from './migrations';
+import { type Migration, MIGRATIONS } from './migrations';
 
 export const DATABASE_VERSION = MIGRATIONS.length;
 
@@ -8,7 +8,7 @@ export class NewerDatabaseError extends Error {}
 /** Brings the database up to date, all or nothing, and leaves foreign keys on. */
 export async function migrate(
   connection: SqlConnection,
-  migrations: string[] = MIGRATIONS,
+  migrations: Migration[] = MIGRATIONS,
 ): Promise<void> {
   const [{ user_version: version }] = await connection.all<{ user_version: number }>(
     'PRAGMA user_version',
@@ -19,7 +19,10 @@ export async function migrate(
     // A migration that rebuilds a table would otherwise fire its delete cascades.
     await connection.runScript('PRAGMA foreign_keys = OFF');
     await inTransaction(connection, async () => {
-      for (const script of migrations.slice(version)) await connection.runScript(script);
+      for (const migration of migrations.slice(version)) {
+        if (typeof migration === 'string') await connection.runScript(migration);
+        else await migration(connection);
+      }
       await connection.runScript(`PRAGMA user_version = ${migrations.length}`);
     });
   }

@@ -1,2 +1,4 @@
 export * from './calendar';
+export * from './centuries';
 export * from './format';
+export * from './monthNames';

@@ -1,5 +1,9 @@
+import type { IsoDate } from '../dates';
+
 export interface Clock {
   now(): Date;
+  /** The date where the phone is now. After a flight, `now()` may still count in the old zone. */
+  today(): IsoDate;
 }
 
 /** `inactive`: in view but not in use, as under the app switcher or a system sheet on iOS. */

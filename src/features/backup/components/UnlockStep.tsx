@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { describeError } from '@/lib/errors';
-import { useWrite } from '@/lib/queries';
+import { useAction } from '@/lib/queries';
 import { Button, Row, Screen, TextField } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
@@ -17,7 +17,7 @@ interface UnlockStepProps {
 export function UnlockStep({ backup, onUnlocked, onChooseAnother }: UnlockStepProps): ReactNode {
   const [key, setKey] = useState('');
   const [error, setError] = useState<string>();
-  const unlocking = useWrite((services) => unlockBackup(services, backup, key), {
+  const unlocking = useAction((services) => unlockBackup(services, backup, key), {
     onSuccess: (unlocked) => onUnlocked(unlocked),
     onError: (failure) => setError(describeError(failure)),
   });

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useWrite } from '@/lib/queries';
+import { useAction } from '@/lib/queries';
 import { Button, EmptyState, Screen, Seal } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
@@ -12,7 +12,7 @@ import { strings } from '../strings';
 export function RestoreScreen(): ReactNode {
   const [locked, setLocked] = useState<LockedBackup | null>(null);
   const [unlocked, setUnlocked] = useState<UnlockedBackup | null>(null);
-  const picking = useWrite(pickBackup, { onSuccess: (picked) => setLocked(picked ?? locked) });
+  const picking = useAction(pickBackup, { onSuccess: (picked) => setLocked(picked ?? locked) });
 
   if (unlocked) return <ReplaceStep backup={unlocked} />;
   if (locked)

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import type { Draft } from '@/features/documents';
-import { useStored, useWrite } from '@/lib/queries';
+import { useAction, useStored } from '@/lib/queries';
 import { Loaded, Notice, Screen } from '@/shared/components';
 import { useLeaveGuard } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
@@ -24,7 +24,7 @@ function SmartFill(): ReactNode {
   const [cameraSide, setCameraSide] = useState<SideName | null>(null);
   const [draft, setDraft] = useState<Draft | null>(null);
   const allowLeaving = useLeaveGuard(sides.front !== 'empty' || sides.back !== 'empty');
-  const filling = useWrite(fillFromCard, {
+  const filling = useAction(fillFromCard, {
     onSuccess(filled) {
       allowLeaving();
       setDraft(filled);

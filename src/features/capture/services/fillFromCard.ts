@@ -1,5 +1,4 @@
 import type { Draft } from '@/features/documents';
-import { toIsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
 
 import {
@@ -34,7 +33,7 @@ function noticeAbout(result: SmartFillResult, hasBarcode: boolean): string | und
  */
 export async function fillFromCard(services: Services, sides: SealedSide[]): Promise<Draft> {
   const [front, back] = sides;
-  const today = toIsoDate(services.clock.now());
+  const today = services.clock.today();
   const images = sides.map(({ image }) => image);
   const hasBarcode = sides.some(({ barcodes }) => barcodes.some(isAamva));
 

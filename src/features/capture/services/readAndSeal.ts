@@ -1,4 +1,3 @@
-import { toIsoDate } from '@/lib/dates';
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import type { Services } from '@/lib/services';
 
@@ -14,7 +13,7 @@ export interface SealedReading {
 /** Reads a plain photo's zone and stores the photo upright. The plain one is gone afterwards. */
 export async function readAndSeal(services: Services, uri: string): Promise<SealedReading> {
   try {
-    const { reading, rotation } = await readPhoto(services, uri, toIsoDate(services.clock.now()));
+    const { reading, rotation } = await readPhoto(services, uri, services.clock.today());
     return { reading, image: await sealPhoto(services, uri, rotation) };
   } finally {
     await services.tempFiles.remove(uri);

@@ -1,4 +1,4 @@
-import { type IsoDate, toIsoDate } from '@/lib/dates';
+import { type IsoDate } from '@/lib/dates';
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import type { Services } from '@/lib/services';
 import type { Photo, PhotoEdits } from '@/lib/services/photos';
@@ -82,7 +82,7 @@ export async function readSide(
     const barcodes = liveBarcode ? [liveBarcode] : await cameras.readBarcodes(uri);
     // Beside a licence's barcode there are no printed fields to find.
     const otherRotations = barcodes.some(isAamva) ? [] : OTHER_ROTATIONS;
-    const upright = await findUpright(look, uri, otherRotations, toIsoDate(clock.now()));
+    const upright = await findUpright(look, uri, otherRotations, clock.today());
     const mrzFrames = await rereadZone(look, upright);
     const image = await sealPhoto(services, uri, upright.rotation);
     return { image, lines: upright.lines, mrzFrames, barcodes };

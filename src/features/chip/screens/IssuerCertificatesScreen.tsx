@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useWrite } from '@/lib/queries';
+import { useAction, useWrite } from '@/lib/queries';
 import {
   Button,
   EmptyState,
@@ -34,7 +34,7 @@ function NoList(): ReactNode {
 export function IssuerCertificatesScreen(): ReactNode {
   const imported = useMasterList();
   const hasList = Boolean(imported.data);
-  const pick = useWrite(pickMasterList);
+  const pick = useAction(pickMasterList);
   const picked = pick.data;
   const trust = useWrite(importMasterList, {
     onSuccess() {

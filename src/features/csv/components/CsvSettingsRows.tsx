@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useDocuments } from '@/features/documents';
-import { useWrite } from '@/lib/queries';
+import { useAction } from '@/lib/queries';
 import { confirm, Row } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
@@ -11,7 +11,7 @@ import { strings } from '../strings';
 
 export function CsvSettingsRows(): ReactNode {
   const count = useDocuments().length;
-  const exporting = useWrite(exportDocuments);
+  const exporting = useAction(exportDocuments);
 
   async function askToExport(): Promise<void> {
     const isWanted = await confirm({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { describeError } from '@/lib/errors';
-import { useWrite } from '@/lib/queries';
+import { useAction } from '@/lib/queries';
 import { Button, EmptyState, Notice, Row, Screen, Seal, Section } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
@@ -16,7 +16,7 @@ interface ImportIntroProps {
 }
 
 export function ImportIntro({ error, isPicking, onPick }: ImportIntroProps): ReactNode {
-  const template = useWrite(shareTemplate);
+  const template = useAction(shareTemplate);
   return (
     <Screen
       title={strings.importTitle}

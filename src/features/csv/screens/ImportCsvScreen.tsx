@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useWrite } from '@/lib/queries';
+import { useAction } from '@/lib/queries';
 
 import { ImportIntro } from '../components/ImportIntro';
 import { ImportPreview } from '../components/ImportPreview';
@@ -11,7 +11,7 @@ import type { CsvFile, ImportPlan } from '../types';
 export function ImportCsvScreen(): ReactNode {
   const [file, setFile] = useState<CsvFile | null>(null);
   const [report, setReport] = useState<ImportPlan | null>(null);
-  const pick = useWrite(pickCsvFile, {
+  const pick = useAction(pickCsvFile, {
     onSuccess(picked) {
       if (picked) setFile(picked);
     },

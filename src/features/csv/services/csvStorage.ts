@@ -1,7 +1,6 @@
 import { documentTable, listDocuments } from '@/features/documents/headless';
 import { listProfiles, profileTable } from '@/features/profiles/headless';
 import { readIsPro } from '@/features/subscription/headless';
-import { toIsoDate } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 
@@ -59,7 +58,7 @@ async function shareCsv(
 export async function exportDocuments(services: Sharing & Storage): Promise<void> {
   const { database, clock } = services;
   const bytes = writeDocumentsCsv(await listDocuments(database), await listProfiles(database));
-  await shareCsv(services, toIsoDate(clock.now()), bytes);
+  await shareCsv(services, clock.today(), bytes);
 }
 
 export function shareTemplate(services: Sharing): Promise<void> {

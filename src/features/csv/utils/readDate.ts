@@ -1,8 +1,8 @@
 import { type IsoDate, isIsoDate } from '@/lib/dates';
+import { monthNamed } from '@/lib/dates';
 import { foldText } from '@/lib/text';
 
 import { strings } from '../strings';
-import { monthNamed } from './monthNames';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

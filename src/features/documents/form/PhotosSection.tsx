@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { sealPhoto } from '@/lib/files/sealPhoto';
-import { useWrite } from '@/lib/queries';
+import { useAction } from '@/lib/queries';
 import type { Services } from '@/lib/services';
 import { TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
@@ -19,7 +19,7 @@ async function pickAndSeal(services: Services): Promise<string | null> {
 
 export function PhotosSection(): ReactNode {
   const { field } = useController<DocumentFormValues, 'images'>({ name: 'images' });
-  const add = useWrite(pickAndSeal, {
+  const add = useAction(pickAndSeal, {
     onSuccess(name) {
       if (name !== null) field.onChange([...field.value, name]);
     },

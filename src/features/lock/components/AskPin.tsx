@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { describeError } from '@/lib/errors';
-import { useWrite } from '@/lib/queries';
+import { usePhoneChange } from '@/lib/queries';
 import { useServices } from '@/lib/ServicesContext';
 
 import { useWrongPins } from '../hooks/useWrongPins';
@@ -30,7 +30,7 @@ export function AskPin({ title, pinLength, onAccepted, cornerKey }: AskPinProps)
     setDigits('');
   }
 
-  const check = useWrite(checkPin, {
+  const check = usePhoneChange(checkPin, {
     onSuccess: (isRight, pin) => (isRight ? onAccepted(pin) : refuse()),
     onError: refuse,
   });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { type StoredQuery, useStored, useWrite } from '@/lib/queries';
+import { type StoredQuery, usePhoneChange, useStored } from '@/lib/queries';
 
 import { forgetWrongPins, readWrongPins } from '../services/lockStorage';
 import { TRIES_BEFORE_WAIT, WAIT_SECONDS } from '../utils/rules';
@@ -21,7 +21,7 @@ export function useWrongPins(): { triesLeft: number; secondsLeft: number } {
   const [secondsLeft, setSecondsLeft] = useState(WAIT_SECONDS);
   if (triesLeft > 0 && secondsLeft !== WAIT_SECONDS) setSecondsLeft(WAIT_SECONDS);
 
-  const { mutate: endWait } = useWrite(forgetWrongPins, {
+  const { mutate: endWait } = usePhoneChange(forgetWrongPins, {
     onError: () => setSecondsLeft(WAIT_SECONDS),
   });
   const isOver = secondsLeft <= 0;

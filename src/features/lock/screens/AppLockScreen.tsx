@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { useWrite } from '@/lib/queries';
+import { usePhoneChange } from '@/lib/queries';
 import { Button, EmptyState, Row, Screen, Section, SwitchRow } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
@@ -19,7 +19,7 @@ function choosePin(): void {
 export function AppLockScreen(): ReactNode {
   const lock = useAppLock();
   const kind = useBiometricKind();
-  const biometric = useWrite(setBiometric);
+  const biometric = usePhoneChange(setBiometric);
 
   if (!lock) {
     return (

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useWrite } from '@/lib/queries';
+import { usePhoneChange } from '@/lib/queries';
 import { Button, EmptyState, TextButton } from '@/shared/components';
 import { size, space } from '@/shared/theme';
 
@@ -22,7 +22,7 @@ export function LockScreen({ lock, onUnlock }: { lock: AppLock; onUnlock(): void
   const { height } = useWindowDimensions();
   const kind = useBiometricKind();
   const [hasForgotten, setHasForgotten] = useState(false);
-  const { mutate: askBiometrics } = useWrite(checkBiometrics, {
+  const { mutate: askBiometrics } = usePhoneChange(checkBiometrics, {
     onSuccess(isMatch) {
       if (isMatch) onUnlock();
     },

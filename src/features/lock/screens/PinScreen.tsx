@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { useWrite } from '@/lib/queries';
+import { usePhoneChange } from '@/lib/queries';
 import type { Services } from '@/lib/services';
 import { confirm, showToast } from '@/shared/components';
 import { goBack } from '@/shared/navigation';
@@ -27,8 +27,8 @@ async function offerBiometrics(services: Services): Promise<void> {
 }
 
 function TurnOn(): ReactNode {
-  const offer = useWrite(offerBiometrics);
-  const turnOn = useWrite(turnOnLock, {
+  const offer = usePhoneChange(offerBiometrics);
+  const turnOn = usePhoneChange(turnOnLock, {
     onSuccess() {
       goBack();
       offer.mutate();
@@ -46,7 +46,7 @@ function TurnOn(): ReactNode {
 
 function Change({ pinLength }: { pinLength: number }): ReactNode {
   const [currentPin, setCurrentPin] = useState<string | null>(null);
-  const change = useWrite(changePin, {
+  const change = usePhoneChange(changePin, {
     onSuccess() {
       showToast(strings.pinChanged);
       goBack();
@@ -71,7 +71,7 @@ function Change({ pinLength }: { pinLength: number }): ReactNode {
 }
 
 function TurnOff({ pinLength }: { pinLength: number }): ReactNode {
-  const turnOff = useWrite(turnOffLock, { onSuccess: () => showToast(strings.turnedOff) });
+  const turnOff = usePhoneChange(turnOffLock, { onSuccess: () => showToast(strings.turnedOff) });
   return (
     <PinPage title={strings.turnOff}>
       <AskPin

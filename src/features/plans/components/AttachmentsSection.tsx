@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useWrite } from '@/lib/queries';
+import { useAction } from '@/lib/queries';
 import { Section, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { space, useColors } from '@/shared/theme';
@@ -24,7 +24,7 @@ export function AttachmentsSection({
   onRemove,
 }: AttachmentsSectionProps): ReactNode {
   const colors = useColors();
-  const pick = useWrite(
+  const pick = useAction(
     (services, source: AttachmentSource) => pickAttachment(services, source, attachments),
     { onSuccess: (attachment) => attachment && onAdd?.(attachment) },
   );

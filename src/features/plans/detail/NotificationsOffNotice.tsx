@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { type StoredQuery, useStored, useWrite } from '@/lib/queries';
+import { type StoredQuery, useAction, usePhoneChange, useStored } from '@/lib/queries';
 import type { NotificationPermission } from '@/lib/services/notifications';
 import { Notice, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
@@ -15,9 +15,9 @@ const permissionQuery: StoredQuery<NotificationPermission> = {
 /** A plan can come before the first document, and so before the Wallet asks for permission. */
 export function NotificationsOffNotice(): ReactNode {
   const { data: permission = 'granted' } = useStored(permissionQuery);
-  const turnOn = useWrite(({ notifications, system }) =>
-    permission === 'undecided' ? notifications.requestPermission() : system.openSettings(),
-  );
+  const ask = usePhoneChange(({ notifications }) => notifications.requestPermission());
+  const openSettings = useAction(({ system }) => system.openSettings());
+  const turnOn = permission === 'undecided' ? ask : openSettings;
   if (permission === 'granted') return null;
 
   return (

@@ -1,5 +1,5 @@
 import { type TravelDocument, TYPE_NOUNS } from '@/features/documents/headless';
-import { addDays, addMonths, type IsoDate, type IsoInstant, toIsoDate } from '@/lib/dates';
+import { addDays, addMonths, type IsoDate, type IsoInstant } from '@/lib/dates';
 import type { Services } from '@/lib/services';
 
 import type { Plan, PlanInput } from '../types';
@@ -53,7 +53,7 @@ export function renewalDraft(
   document: TravelDocument,
   neededBy?: IsoDate,
 ): PlanInput {
-  const today = toIsoDate(clock.now());
+  const today = clock.today();
   const usual = usualTarget(document, today);
   const targetDate = later(today, earlier(usual, neededBy ?? usual));
 

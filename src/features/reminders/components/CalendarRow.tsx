@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useWrite } from '@/lib/queries';
+import { useAction } from '@/lib/queries';
 import { Row } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
@@ -9,7 +9,7 @@ import { strings } from '../strings';
 
 /** Shares one document's expiry date, or with null the whole wallet's. */
 export function CalendarRow({ documentId }: { documentId: string | null }): ReactNode {
-  const share = useWrite(shareCalendar);
+  const share = useAction(shareCalendar);
   return (
     <Row
       icon={icons.calendar}

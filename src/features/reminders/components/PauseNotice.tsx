@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { definePreference } from '@/lib/database';
-import { type StoredQuery, useStored, useWrite } from '@/lib/queries';
+import { type StoredQuery, useAction, useStored, useWrite } from '@/lib/queries';
 import { useServices } from '@/lib/ServicesContext';
 import { Notice, Row, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
@@ -25,7 +25,7 @@ export function useNeedsPauseNotice(): boolean {
 
 /** Explains, once, that the system stops the reminders of an app that is seldom opened. */
 export function PauseNotice(): ReactNode {
-  const open = useWrite(({ system }) => system.openSettings());
+  const open = useAction(({ system }) => system.openSettings());
   const dismiss = useWrite(async ({ database, notifications }) =>
     explainedInstall.write(database, await notifications.getInstallTime()),
   );
@@ -41,7 +41,7 @@ export function PauseNotice(): ReactNode {
 /** Keeps the setting within reach after the notice is gone. */
 export function PauseRow(): ReactNode {
   const { notifications } = useServices();
-  const open = useWrite(({ system }) => system.openSettings());
+  const open = useAction(({ system }) => system.openSettings());
   if (!notifications.pausesUnusedApps) return null;
 
   return (

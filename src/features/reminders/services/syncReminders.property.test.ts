@@ -5,7 +5,7 @@ import { documentTable, listDocuments, type TravelDocument } from '@/features/do
 import { planTable } from '@/features/plans/headless';
 import { readIsPro } from '@/features/subscription/headless';
 import type { SqlValue } from '@/lib/database';
-import { addDays, toIsoDate } from '@/lib/dates';
+import { addDays } from '@/lib/dates';
 import { storeDocument } from '@test/builders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 import { setTimeZone } from '@test/timeZone';
@@ -138,11 +138,7 @@ it('after any history, one pass leaves the system and the rows as they should be
 
       await syncReminders(services, 'foreground');
 
-      const everyReminder = listReminders(
-        await readSources(database),
-        toIsoDate(clock.now()),
-        Infinity,
-      );
+      const everyReminder = listReminders(await readSources(database), clock.today(), Infinity);
       const wanted = remindersToSchedule(everyReminder, clock.now(), limit);
       const rows = await scheduledTable.all(database);
       expect(described(notifications.pending)).toEqual(

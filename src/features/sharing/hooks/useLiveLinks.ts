@@ -9,7 +9,7 @@ import type { ShareLink } from '../types';
 
 const LINKS_KEY = ['shareLinks'];
 
-export const revokeLinksStep: CatchUpStep = { run: retryRevokes, refreshes: LINKS_KEY };
+export const revokeLinksStep: CatchUpStep = { run: retryRevokes };
 
 export function useLiveLinks(documentId: string): UseQueryResult<ShareLink[]> {
   return useStored({

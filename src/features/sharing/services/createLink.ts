@@ -4,7 +4,6 @@ import { addHours } from 'date-fns/addHours';
 import { documentStatus, isActive, type TravelDocument } from '@/features/documents/headless';
 import { NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { ApiRefusal, callApi, loadDeviceToken } from '@/lib/api';
-import { toIsoDate } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 
@@ -73,7 +72,7 @@ async function newLink(
 
 export async function createLink(services: Services, order: LinkOrder): Promise<ShareLink> {
   const { database, network, clock } = services;
-  const status = documentStatus(order.document.expiryDate, toIsoDate(clock.now()));
+  const status = documentStatus(order.document.expiryDate, clock.today());
   if (!(await readIsPro(database))) throw new NeedsProError('sharing');
   if (!isActive(status)) throw new UserError(strings.notActive);
   if (network.apiUrl === null) throw new UserError(strings.noServer);

@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { useWrite } from '@/lib/queries';
+import { useAction } from '@/lib/queries';
 import { Button, Chip, ChipGroup, NotFound, Screen, Section } from '@/shared/components';
 import { space } from '@/shared/theme';
 
@@ -24,7 +24,7 @@ function ExportCard({ card }: { card: OpenCard }): ReactNode {
   const [shows, setShows] = useState(CAUTIOUS);
   const width = useCardWidth() - 2 * MAT_WIDTH;
   const image = useRef<View>(null);
-  const sharing = useWrite(exportCard);
+  const sharing = useAction(exportCard);
 
   function share(): void {
     // As a file, view-shot would leave a plain copy in a folder that the app does not sweep.

@@ -14,7 +14,6 @@ import {
 } from '@/features/documents/headless';
 import { NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { defineTable } from '@/lib/database';
-import { toIsoDate } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 
@@ -49,7 +48,7 @@ async function computeHash(
 
 /** By the chip's date, since a record can name the same day in another century. */
 function hasExpired({ clock }: Storage, { holder }: ChipFacts): boolean {
-  return !isActive(documentStatus(holder.expiryDate, toIsoDate(clock.now())));
+  return !isActive(documentStatus(holder.expiryDate, clock.today()));
 }
 
 async function findEligiblePassport(
@@ -59,11 +58,7 @@ async function findEligiblePassport(
   const document = await documentTable.find(database, documentId);
   if (document?.type !== 'passport') throw new UserError(strings.passportsOnly);
 
-  const [missing] = missingRequirements(
-    document,
-    await readIsPro(database),
-    toIsoDate(clock.now()),
-  );
+  const [missing] = missingRequirements(document, await readIsPro(database), clock.today());
   if (missing === 'pro') throw new NeedsProError('verifiedCard');
   if (missing) throw new UserError(strings.requirements[missing].missing);
   return document;

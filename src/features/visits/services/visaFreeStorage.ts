@@ -4,7 +4,6 @@ import {
   listDocuments,
   type TravelDocument,
 } from '@/features/documents/headless';
-import { toIsoDate } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import { parseOrRefuse } from '@/shared/schemas';
@@ -52,7 +51,7 @@ export async function addVisaFreeVisit(
   visit: VisitFields,
 ): Promise<void> {
   // First, so that a refused visit leaves no empty record in the Wallet.
-  await refuseOverlap(services.database, passport, visit, toIsoDate(services.clock.now()));
+  await refuseOverlap(services.database, passport, visit, services.clock.today());
 
   const stay = await addVisaFreeStay(services, { passportId: passport.id, destination });
   await addVisit(services, { ...visit, documentId: stay.id });

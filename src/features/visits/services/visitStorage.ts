@@ -1,7 +1,7 @@
 import type { TravelDocument } from '@/features/documents/headless';
 import { countryName } from '@/lib/countries';
 import { defineTable, type Sql } from '@/lib/database';
-import { type IsoDate, toIsoDate } from '@/lib/dates';
+import { type IsoDate } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import { parseOrRefuse } from '@/shared/schemas';
@@ -59,7 +59,7 @@ export function addVisits(
   { database, clock, random }: Storage,
   inputs: VisitInput[],
 ): Promise<Visit[]> {
-  const today = toIsoDate(clock.now());
+  const today = clock.today();
   return database.transaction(async (sql) => {
     const added: Visit[] = [];
     for (const input of inputs)
@@ -81,12 +81,12 @@ export function editVisit(
   return database.transaction(async (sql) => {
     const stored = await visitTable.find(sql, id);
     if (!stored) throw new UserError(strings.visitGone);
-    return putVisit(sql, { ...stored, ...changes }, toIsoDate(clock.now()));
+    return putVisit(sql, { ...stored, ...changes }, clock.today());
   });
 }
 
 export function leaveToday(services: Storage, id: string): Promise<Visit> {
-  return editVisit(services, id, { exitDate: toIsoDate(services.clock.now()) });
+  return editVisit(services, id, { exitDate: services.clock.today() });
 }
 
 export function deleteVisit({ database }: Storage, id: string): Promise<void> {

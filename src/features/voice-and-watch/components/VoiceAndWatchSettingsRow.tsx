@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { type StoredQuery, useStored, useWrite } from '@/lib/queries';
+import { type StoredQuery, usePhoneChange, useStored } from '@/lib/queries';
 import { useServices } from '@/lib/ServicesContext';
 import { SwitchRow } from '@/shared/components';
 
@@ -15,7 +15,7 @@ const isOnQuery: StoredQuery<boolean> = { key: ['voiceAndWatch'], load: settleSu
 export function VoiceAndWatchSettingsRow(): ReactNode {
   const { voiceAndWatch } = useServices();
   const { data: isOn = false } = useStored(isOnQuery);
-  const save = useWrite(setSummaryOn);
+  const save = usePhoneChange(setSummaryOn);
   if (!voiceAndWatch.needsSummary) return null;
 
   return (

@@ -10,9 +10,9 @@ import {
 import type { Profile } from '@/features/profiles/headless';
 import { countryName, findCountryCode } from '@/lib/countries';
 import type { IsoDate } from '@/lib/dates';
+import { spellings } from '@/lib/spellings';
 
 import { strings } from '../strings';
-import { spellings } from './spellings';
 
 /** A document with what the list sorts, filters and searches it by. */
 export interface WalletEntry {

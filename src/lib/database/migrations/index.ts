@@ -1,3 +1,4 @@
+import type { SqlConnection } from '../database';
 import { documents } from './1-documents';
 import { plans } from './2-plans';
 import { reminders } from './3-reminders';
@@ -5,5 +6,8 @@ import { visits } from './4-visits';
 import { chip } from './5-chip';
 import { sharing } from './6-sharing';
 
+/** A script, or a function where SQL alone cannot convert the rows. */
+export type Migration = string | ((connection: SqlConnection) => Promise<void>);
+
 /** The database's version is the number of these that have run. A released one never changes. */
-export const MIGRATIONS: string[] = [documents, plans, reminders, visits, chip, sharing];
+export const MIGRATIONS: Migration[] = [documents, plans, reminders, visits, chip, sharing];

@@ -1,4 +1,4 @@
-import { foldText } from '@/lib/text';
+import { foldText } from './text';
 
 // Each letter as people type it without its mark, then as a machine-readable zone spells it.
 const LETTERS: Record<string, [string, string]> = {
@@ -9,6 +9,7 @@ const LETTERS: Record<string, [string, string]> = {
   đ: ['d', 'd'],
   ħ: ['h', 'h'],
   ı: ['i', 'i'],
+  ĳ: ['ij', 'ij'],
   ł: ['l', 'l'],
   ö: ['o', 'oe'],
   ø: ['o', 'oe'],

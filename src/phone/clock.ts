@@ -1,0 +1,12 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+
+import type { Clock } from '@/lib/services/system';
+
+export const phoneClock: Clock = {
+  now: () => new Date(),
+  // Hermes keeps `Date` in a zone that it has cached. Only `Intl` follows the phone.
+  today() {
+    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+    return formatInTimeZone(new Date(), timeZone, 'yyyy-MM-dd');
+  },
+};
