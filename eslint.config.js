@@ -8,7 +8,7 @@ const FEATURE_LINES = [
   ['profiles'],
   ['documents'],
   ['capture', 'plans', 'visits', 'chip', 'sharing', 'csv'],
-  ['reminders', 'verified-cards', 'trip-check', 'backup', 'voice-and-watch'],
+  ['smart-fill', 'reminders', 'verified-cards', 'trip-check', 'backup', 'voice-and-watch'],
   ['replacement'],
   ['wallet', 'settings'],
 ];

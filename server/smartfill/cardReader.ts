@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import path from 'node:path';
 
-import type { SmartFillResult } from '@/features/capture/smartfill';
+import type { SmartFillResult } from '@/features/smart-fill/extract';
 
 import type { GreyImage } from './images';
 

@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 
-import { LARGEST_IMAGE_MEGAPIXELS } from '@/features/capture/smartfill';
+import { LARGEST_IMAGE_MEGAPIXELS } from '@/features/smart-fill/extract';
 
 import { Refusal } from '../refusal';
 

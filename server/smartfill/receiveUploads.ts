@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 
-import { LARGEST_IMAGE_MEGABYTES } from '@/features/capture/smartfill';
+import { LARGEST_IMAGE_MEGABYTES } from '@/features/smart-fill/extract';
 
 import { Refusal } from '../refusal';
 import { checkImage, type Upload } from './images';

@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 
-import type { SmartFillResult } from '@/features/capture/smartfill';
+import type { SmartFillResult } from '@/features/smart-fill/extract';
 
 import { requireDeviceToken } from '../deviceToken';
 import { Refusal } from '../refusal';

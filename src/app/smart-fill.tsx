@@ -1,1 +1,1 @@
-export { SmartFillScreen as default } from '@/features/capture';
+export { SmartFillScreen as default } from '@/features/smart-fill';

@@ -1,13 +1,13 @@
 import sharp from 'sharp';
 import { PSM } from 'tesseract.js';
 
-import { findZoneBox, toRows, withMargin } from '@/features/capture/mrz/geometry';
+import { findZoneBox, toRows, withMargin } from '@/features/capture/headless';
 import {
   combineResults,
   extractFields,
   type CardSide,
   type SmartFillResult,
-} from '@/features/capture/smartfill';
+} from '@/features/smart-fill/extract';
 import type { IsoDate } from '@/lib/dates';
 
 import type { GreyImage } from '../images';

@@ -1,4 +1,9 @@
-export * from './components/SmartFillSettingsRow';
-export * from './screens/ImportPhotoScreen';
-export * from './screens/ScanScreen';
-export * from './screens/SmartFillScreen';
+export { CameraGate } from './camera/CameraGate';
+export { cropToFrame, type Framing, framingFor } from './camera/framing';
+export { useShutter } from './camera/useShutter';
+export { Viewfinder } from './camera/Viewfinder';
+export { CardArt } from './components/CardArt';
+export { NeedsRoom } from './components/NeedsRoom';
+export { useHandOver } from './hooks/useHandOver';
+export { ImportPhotoScreen } from './screens/ImportPhotoScreen';
+export { ScanScreen } from './screens/ScanScreen';

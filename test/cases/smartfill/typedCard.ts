@@ -1,4 +1,4 @@
-import { extractFields } from '@/features/capture/smartfill';
+import { extractFields } from '@/features/smart-fill/extract';
 
 export const TODAY = '2027-01-07';
 

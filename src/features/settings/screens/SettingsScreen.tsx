@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { BackupSettingsRows } from '@/features/backup';
-import { SmartFillSettingsRow } from '@/features/capture';
 import { IssuerCertificatesRow } from '@/features/chip';
 import { CsvSettingsRows } from '@/features/csv';
 import { AppLockRow } from '@/features/lock';
 import { ProfileSettingsRows } from '@/features/profiles';
 import { RemindersSettingsRow } from '@/features/reminders';
+import { SmartFillSettingsRow } from '@/features/smart-fill';
 import { SubscriptionRow } from '@/features/subscription';
 import { VoiceAndWatchSettingsRow } from '@/features/voice-and-watch';
 import { Row, Section, TabScreen } from '@/shared/components';

@@ -5,7 +5,7 @@ import { definePreference } from '@/lib/database';
 import type { StoredQuery } from '@/lib/queries';
 import type { Services } from '@/lib/services';
 
-import { type SmartFillResult, smartFillResultSchema } from '../smartfill';
+import { type SmartFillResult, smartFillResultSchema } from '../extract';
 import { SIDE_NAMES } from './readSide';
 
 export const allowsCloud = definePreference('smartFillAllowsCloud', false);

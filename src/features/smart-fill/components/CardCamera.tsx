@@ -1,12 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { framingFor, useShutter, Viewfinder } from '@/features/capture';
 import { useServices } from '@/lib/ServicesContext';
 import { showError } from '@/shared/components';
 
-import { framingFor } from '../camera/framing';
-import { useShutter } from '../camera/useShutter';
-import { Viewfinder } from '../camera/Viewfinder';
 import type { CardShot } from '../hooks/useCardSides';
 import type { SideName } from '../services/readSide';
 import { strings } from '../strings';
@@ -27,7 +25,7 @@ export function CardCamera({ side, onShot, onFail, ...exits }: CardCameraProps):
   const [takenBarcode, setTakenBarcode] = useState<string | null>(null);
   // A barcode on the side just photographed stays in view until the card is turned.
   const barcode = seenBarcode === takenBarcode ? null : seenBarcode;
-  const { hint, advice } = strings.smartFill[barcode === null ? side : 'barcodeRead'];
+  const { hint, advice } = strings[barcode === null ? side : 'barcodeRead'];
   const canSkip = side === 'back' && barcode === null;
 
   async function shoot(): Promise<void> {
@@ -42,9 +40,9 @@ export function CardCamera({ side, onShot, onFail, ...exits }: CardCameraProps):
         <BarcodeCamera {...camera} ref={cameraRef} onFail={onFail} onBarcode={setSeenBarcode} />
       )}
       window={{ ...framing.window, isFound: barcode !== null }}
-      hint={isBusy ? strings.hints.holdStill : hint}
+      hint={isBusy ? strings.holdStill : hint}
       advice={advice}
-      action={canSkip ? { label: strings.smartFill.skip, onPress: exits.onClose } : null}
+      action={canSkip ? { label: strings.skip, onPress: exits.onClose } : null}
       isBusy={isBusy}
       onShutter={() => shoot().catch(showError)}
     />

@@ -1,11 +1,11 @@
+import { findZoneBox, toRows, withMargin } from '@/features/capture/headless';
 import { type IsoDate } from '@/lib/dates';
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import type { Services } from '@/lib/services';
 import type { Photo, PhotoEdits } from '@/lib/services/photos';
 import type { TextLine } from '@/lib/services/textRecognizer';
 
-import { findZoneBox, toRows, withMargin } from '../mrz/geometry';
-import { type CardSide, extractFields, isAamva } from '../smartfill';
+import { type CardSide, extractFields, isAamva } from '../extract';
 
 export const SIDE_NAMES = ['front', 'back'] as const;
 export type SideName = (typeof SIDE_NAMES)[number];

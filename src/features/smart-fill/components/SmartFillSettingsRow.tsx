@@ -8,7 +8,7 @@ import { icons } from '@/shared/icons';
 import { allowsCloud, usesCloudQuery } from '../services/cloudFill';
 import { strings } from '../strings';
 
-const { device, cloud, noServer } = strings.smartFillMode;
+const { device, cloud, noServer } = strings.mode;
 
 export function SmartFillSettingsRow(): ReactNode {
   const hasServer = useServices().network.apiUrl !== null;
@@ -23,12 +23,12 @@ export function SmartFillSettingsRow(): ReactNode {
     <>
       <Row
         icon={icons.sparkle}
-        title={strings.smartFill.title}
+        title={strings.title}
         value={isSuccess ? mode.name : undefined}
         onPress={() => setIsChoosing(true)}
       />
       {isChoosing && (
-        <Sheet title={strings.smartFill.title} onClose={() => setIsChoosing(false)}>
+        <Sheet title={strings.title} onClose={() => setIsChoosing(false)}>
           <Section note={hasServer ? undefined : noServer}>
             <OptionRow
               {...device.option}

@@ -1,18 +1,16 @@
 import { type ReactNode, useState } from 'react';
 
+import { CameraGate, NeedsRoom, useHandOver } from '@/features/capture';
 import type { Draft } from '@/features/documents';
 import { useAction, useStored } from '@/lib/queries';
 import { Loaded, Notice, Screen } from '@/shared/components';
 import { useLeaveGuard } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 
-import { CameraGate } from '../camera/CameraGate';
 import { CardCamera } from '../components/CardCamera';
-import { NeedsRoom } from '../components/NeedsRoom';
 import { SideSlot } from '../components/SideSlot';
 import { SmartFillButtons } from '../components/SmartFillButtons';
 import { type CardShot, useCardSides } from '../hooks/useCardSides';
-import { useHandOver } from '../hooks/useHandOver';
 import { usesCloudQuery } from '../services/cloudFill';
 import { fillFromCard } from '../services/fillFromCard';
 import { SIDE_NAMES, type SideName } from '../services/readSide';
@@ -45,7 +43,7 @@ function SmartFill(): ReactNode {
   if (cameraSide) {
     const exits = { onClose: () => setCameraSide(null), onImport: () => importPhoto(cameraSide) };
     return (
-      <CameraGate {...exits} title={strings.smartFill.title}>
+      <CameraGate {...exits} title={strings.title}>
         {(onFail) => (
           <CardCamera
             {...exits}
@@ -70,12 +68,12 @@ function SmartFill(): ReactNode {
   );
 
   return (
-    <Screen title={strings.smartFill.title} footer={footer}>
+    <Screen title={strings.title} footer={footer}>
       <Loaded query={usesCloud}>
         {(isCloud) => (
           <Notice
             icon={isCloud ? icons.globe : icons.lock}
-            message={strings.smartFillMode[isCloud ? 'cloud' : 'device'].notice}
+            message={strings.mode[isCloud ? 'cloud' : 'device'].notice}
           />
         )}
       </Loaded>

@@ -29,20 +29,20 @@ export function SmartFillButtons({
       {missing === 'front' ? (
         <Button
           icon={icons.camera}
-          label={strings.smartFill.takeFront}
+          label={strings.takeFront}
           onPress={() => onTakePhoto('front')}
         />
       ) : (
         <Button
           icon={icons.sparkle}
-          label={strings.smartFill.fill}
+          label={strings.fill}
           isBusy={isFilling || Object.values(sides).includes('reading')}
           onPress={onFill}
         />
       )}
       {missing && (
         <Button
-          label={strings.smartFill[missing].pick}
+          label={strings[missing].pick}
           variant="quiet"
           disabled={isFilling}
           onPress={() => onPickPhoto(missing)}

@@ -1,7 +1,6 @@
+import { toRows, readMrz } from '@/features/capture/headless';
 import type { IsoDate } from '@/lib/dates';
 
-import { toRows } from '../../mrz/geometry';
-import { readMrz } from '../../mrz/readMrz';
 import { toFindings } from '../results';
 import type { CardSide, Reading } from '../types';
 

@@ -1,30 +1,32 @@
-import type { Draft } from '@/features/documents';
+import { marksFor } from '@/features/capture/headless';
+import type { DocumentInput, Draft } from '@/features/documents';
 import type { Services } from '@/lib/services';
 
-import {
-  combineResults,
-  extractFields,
-  fillGaps,
-  isAamva,
-  type SmartFillResult,
-} from '../smartfill';
+import { combineResults, extractFields, fillGaps, isAamva, type SmartFillResult } from '../extract';
 import { strings } from '../strings';
 import { allowedCloudUrl, readInCloud } from './cloudFill';
 import type { SealedSide } from './readSide';
-import { valuesFromCard } from '../utils/drafts';
 
 const BARCODE_COUNTRIES = ['USA', 'CAN'];
+
+/** What Review starts from after smart fill. A card that names no type is likeliest an ID card. */
+function valuesFromCard(result: SmartFillResult, images: string[]): Partial<DocumentInput> {
+  const { fields, extra, mrzRaw } = result;
+  const reviewMarks = marksFor(result);
+  if (!fields.type) reviewMarks.type = 'unsure';
+  return { type: 'id_card', ...fields, extra, mrzRaw, images, reviewMarks, source: 'smartfill' };
+}
 
 function isEmpty({ fields }: SmartFillResult): boolean {
   return Object.keys(fields).length === 0;
 }
 
 function noticeAbout(result: SmartFillResult, hasBarcode: boolean): string | undefined {
-  if (isEmpty(result)) return strings.smartFill.nothingRead;
+  if (isEmpty(result)) return strings.nothingRead;
 
   const { type, issuingCountry = '' } = result.fields;
   const carriesBarcode = type === 'driver_licence' && BARCODE_COUNTRIES.includes(issuingCountry);
-  return carriesBarcode && !hasBarcode ? strings.smartFill.barcodeMissed : undefined;
+  return carriesBarcode && !hasBarcode ? strings.barcodeMissed : undefined;
 }
 
 /**
@@ -46,7 +48,7 @@ export async function fillFromCard(services: Services, sides: SealedSide[]): Pro
   const cloudUrl = await allowedCloudUrl(services);
   if (cloudUrl === null) return phoneDraft;
   const inCloud = await readInCloud(services, cloudUrl, images).catch(() => null);
-  if (!inCloud) return { ...phoneDraft, notice: strings.smartFill.fellBack };
+  if (!inCloud) return { ...phoneDraft, notice: strings.fellBack };
   if (isEmpty(inCloud)) return phoneDraft;
 
   // A barcode is exact, and the live camera can read one that the photo is too blurred to show.

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { CardArt } from '@/features/capture';
 import { IconButton, SealedImage, Section, Tappable } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { radius, space, themedStyles, useColors } from '@/shared/theme';
@@ -8,7 +9,6 @@ import { radius, space, themedStyles, useColors } from '@/shared/theme';
 import type { SideState } from '../hooks/useCardSides';
 import type { SideName } from '../services/readSide';
 import { strings } from '../strings';
-import { CardArt } from './CardArt';
 
 interface SideSlotProps {
   name: SideName;
@@ -22,7 +22,7 @@ interface SideSlotProps {
 export function SideSlot({ name, state, disabled, onAdd, onRemove }: SideSlotProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const words = strings.smartFill[name];
+  const words = strings[name];
 
   return (
     <Section label={words.label}>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { cropToFrame, type Framing } from '@/features/capture';
 import { useServices } from '@/lib/ServicesContext';
 import { showError } from '@/shared/components';
 
-import { cropToFrame, type Framing } from '../camera/framing';
 import { readSide, type SealedSide, type SideName } from '../services/readSide';
 
 export type SideState = SealedSide | 'empty' | 'reading';

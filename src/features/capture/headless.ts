@@ -1,0 +1,3 @@
+export { boxAround, findZoneBox, toRows, withMargin } from './mrz/geometry';
+export { readMrz } from './mrz/readMrz';
+export { marksFor } from './utils/drafts';

@@ -1,0 +1,2 @@
+export { SmartFillSettingsRow } from './components/SmartFillSettingsRow';
+export { SmartFillScreen } from './screens/SmartFillScreen';
