@@ -1,3 +1,4 @@
 export { boxAround, findZoneBox, toRows, withMargin } from './mrz/geometry';
 export { readMrz } from './mrz/readMrz';
 export { marksFor } from './utils/drafts';
+export { type MrzReading, parseMrz } from './mrz/parseMrz';
