@@ -34,8 +34,8 @@ const config: ExpoConfig = {
       backgroundColor: INK,
     },
   },
-  // Siri finds App Shortcuts only in the app's own target, which is where this compiles them.
-  experiments: { inlineModules: { watchedDirectories: ['intents'] } },
+  // These are compiled into the app's own target, the only place where Siri finds App Shortcuts.
+  experiments: { inlineModules: { watchedDirectories: ['intents', 'native'] } },
   plugins: [
     // Changes are applied from the last plugin to the first, so this one has the last word.
     './plugins/withLeastAccess.ts',

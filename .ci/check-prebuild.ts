@@ -28,7 +28,7 @@ const IOS_USAGE_DESCRIPTIONS = [
 ];
 const IOS_ENTITLEMENTS = ['com.apple.developer.nfc.readersession.formats'];
 
-const SOURCES = ['package.json', 'app.config.ts', 'assets', 'intents', 'plugins', 'src', 'targets'];
+const SOURCES = ['package.json', 'app.config.ts', 'assets', 'intents', 'native', 'plugins', 'src', 'targets'];
 const repository = path.resolve(__dirname, '..');
 const copy = mkdtempSync(path.join(tmpdir(), 'stampfold-prebuild-'));
 
@@ -95,8 +95,8 @@ describe('expo prebuild', () => {
   });
   after(() => rmSync(copy, { recursive: true }));
 
-  it('compiles the intents into the iOS app', () => {
-    assert.deepEqual(xcodeTarget('Stampfold').folders, ['intents']);
+  it('compiles the intents and the inline modules into the iOS app', () => {
+    assert.deepEqual(xcodeTarget('Stampfold').folders, ['intents', 'native']);
   });
 
   it('shares the summary’s Swift types between the watch and the intents', () => {

@@ -10,6 +10,7 @@ let daysAhead = 0;
 export const devClock: Clock = {
   now: () => addDays(new Date(), daysAhead),
   today: () => toIsoDate(devClock.now()),
+  elapsedMs: () => performance.now(),
 };
 
 export const clockSection: DevSection = {

@@ -22,7 +22,7 @@ async function openDevPhoneServices(): Promise<Services> {
   const services = await openPhoneServices();
   return {
     ...services,
-    clock: devClock,
+    clock: { ...devClock, elapsedMs: services.clock.elapsedMs },
     billing: await openDevBilling(services.database),
     network: { ...services.network, apiUrl: devApiUrl() },
   };

@@ -1,6 +1,10 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { requireNativeModule } from 'expo';
 
 import type { Clock } from '@/lib/services/system';
+
+/** native/SteadyClock.kt and .swift */
+type SteadyClock = Pick<Clock, 'elapsedMs'>;
 
 export const phoneClock: Clock = {
   now: () => new Date(),
@@ -9,4 +13,5 @@ export const phoneClock: Clock = {
     const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
     return formatInTimeZone(new Date(), timeZone, 'yyyy-MM-dd');
   },
+  elapsedMs: () => requireNativeModule<SteadyClock>('SteadyClock').elapsedMs(),
 };

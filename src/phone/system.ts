@@ -13,6 +13,7 @@ export const phoneSystem: System = {
     await Share.share({ message });
   },
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+  openUrl: (url) => Linking.openURL(url),
   openSettings: () => Linking.openSettings(),
   hapticTap() {
     // A tablet may have nothing to tap with.

@@ -4,6 +4,7 @@ import type { AppPresence, Clock, Lifecycle, System } from '@/lib/services/syste
 /** Stands still, at noon on 7 January 2027 unless it is set. */
 export class FakeClock implements Clock {
   private moment = new Date(2027, 0, 7, 12);
+  private elapsed = 0;
 
   now() {
     return new Date(this.moment);
@@ -13,12 +14,18 @@ export class FakeClock implements Clock {
     return toIsoDate(this.moment);
   }
 
+  elapsedMs() {
+    return this.elapsed;
+  }
+
+  /** As the user would in the phone's settings: no time passes. */
   set(moment: Date) {
     this.moment = moment;
   }
 
   advance(milliseconds: number) {
     this.moment = new Date(this.moment.getTime() + milliseconds);
+    this.elapsed += milliseconds;
   }
 }
 
@@ -39,6 +46,7 @@ export class FakeSystem implements System {
   clipboard: string | null = null;
   sharedTexts: string[] = [];
   sharedFiles: { uri: string; mime: string }[] = [];
+  openedUrls: string[] = [];
   settingsOpened = 0;
   hapticTaps = 0;
 
@@ -52,6 +60,10 @@ export class FakeSystem implements System {
 
   async shareFile(uri: string, mime: string) {
     this.sharedFiles.push({ uri, mime });
+  }
+
+  async openUrl(url: string) {
+    this.openedUrls.push(url);
   }
 
   async openSettings() {

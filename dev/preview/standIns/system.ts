@@ -17,6 +17,7 @@ export const previewSystem: System = {
   async shareFile(uri) {
     download(writtenFiles.get(uri) ?? new File([await (await fetch(uri)).blob()], 'shared'));
   },
+  openUrl: async (url) => void window.open(url),
   openSettings: async () => showToast('A phone would open its settings here'),
   hapticTap: () => undefined,
 };

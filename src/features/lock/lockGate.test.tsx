@@ -249,3 +249,16 @@ describe('in the app switcher', () => {
     expect(services.screenPrivacy.isPrivate).toBe(false);
   });
 });
+
+it('locks after an hour away, though the clock was set back to the moment of leaving', async () => {
+  const services = await openedAt('/');
+  const leftAt = services.clock.now();
+  act(() => services.lifecycle.become('background'));
+
+  services.clock.advance(3_600_000);
+  services.clock.set(leftAt);
+  act(() => services.lifecycle.become('active'));
+  await settle();
+
+  expect(heading('Enter your PIN')).toBeOnTheScreen();
+});

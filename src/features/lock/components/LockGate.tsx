@@ -31,13 +31,13 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
       <View aria-hidden={lockedAt !== null} collapsable={false} style={styles.fill}>
         <AfterUnlock>{children}</AfterUnlock>
       </View>
-      {lock && lockedAt && (
+      {lock && lockedAt !== null && (
         <View style={[StyleSheet.absoluteFill, styles.paper]}>
           {/* Each long absence starts it afresh, with an empty keypad and one biometric prompt. */}
-          <LockScreen key={lockedAt.getTime()} lock={lock} onUnlock={unlock} />
+          <LockScreen key={lockedAt} lock={lock} onUnlock={unlock} />
         </View>
       )}
-      {!lockedAt && presence !== 'active' && (
+      {lockedAt === null && presence !== 'active' && (
         <View testID="privacy-cover" style={[StyleSheet.absoluteFill, styles.paper, styles.cover]}>
           <LockSeal size={132} />
         </View>

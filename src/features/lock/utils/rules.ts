@@ -9,9 +9,6 @@ export function isValidPin(pin: string): boolean {
   return /^\d+$/.test(pin) && pin.length >= SHORTEST_PIN && pin.length <= LONGEST_PIN;
 }
 
-/** A clock that went backwards may hide any length of time, so that counts too. */
-export function isAwayTooLong(leftAt: Date | null, now: Date): boolean {
-  if (!leftAt) return false;
-  const away = now.getTime() - leftAt.getTime();
-  return away >= LOCK_AFTER_MS || away < 0;
+export function isAwayTooLong(leftAt: number | null, now: number): boolean {
+  return leftAt !== null && now - leftAt >= LOCK_AFTER_MS;
 }
