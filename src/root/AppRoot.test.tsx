@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { openStorage } from '@/lib/openStorage';
-import { launchApp, leaveAppFor, tap } from '@test/app';
-import { storeDocument } from '@test/builders';
+import { launchApp, leaveAppFor, settle, tap } from '@test/app';
+import { storeDocument, storeDocuments } from '@test/builders';
 import { createTestServices } from '@test/services';
 
 function relaunch(services) {
@@ -83,4 +84,16 @@ it('takes in a change of tier on returning to the app', async () => {
   await leaveAppFor(services, 1000);
 
   expect(screen.getByText(/You have Pro/)).toBeOnTheScreen();
+});
+
+it('drops a question when a notification opens another document', async () => {
+  const services = await createTestServices();
+  const [first, second] = await storeDocuments(services, 2);
+  await launchApp(services, `/document/${first.id}`);
+  await tap(/^Delete/);
+
+  act(() => router.navigate(`/document/${second.id}`));
+  await settle();
+
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });

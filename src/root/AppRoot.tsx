@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CatchUpContext } from '@/lib/CatchUpContext';
 import type { Services } from '@/lib/services';
 import { ServicesContext } from '@/lib/ServicesContext';
+import { SecondTapShield } from '@/shared/components';
 import { ColorsContext, darkColors, lightColors } from '@/shared/theme';
 
 import { openApp, type OpenApp } from './openApp';
@@ -64,6 +65,7 @@ export function AppRoot({ openServices, children }: AppRootProps): ReactNode {
             )}
           </KeyboardProvider>
         </SafeAreaProvider>
+        <SecondTapShield />
       </GestureHandlerRootView>
     </ColorsContext>
   );

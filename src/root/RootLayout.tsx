@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { AfterUnlock, LockGate } from '@/features/lock';
 import { useReminderTaps } from '@/features/reminders';
 import { useQuickActions } from '@/features/voice-and-watch';
-import { OverlayHost } from '@/shared/components';
+import { dismissQuestion, OverlayHost } from '@/shared/components';
 import { darkColors, useColors } from '@/shared/theme';
 
 import { useFirstRoute } from './firstRoute';
@@ -20,6 +20,8 @@ function Navigator(): ReactNode {
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
       <Stack
         screenOptions={{ headerShown: false }}
+        // A question is about the screen that asked it, which a link or a notification can take away.
+        screenListeners={{ state: dismissQuestion }}
         screenLayout={({ children }) => <AfterUnlock>{children}</AfterUnlock>}
       />
     </ThemeProvider>

@@ -33,7 +33,13 @@ function useKeyStyle(): ViewStyle {
 function IconKey({ icon, label, onPress, disabled }: IconKeyProps): ReactNode {
   const keyStyle = useKeyStyle();
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} disabled={disabled} style={keyStyle}>
+    <Tappable
+      repeats
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={keyStyle}
+    >
       <Icon icon={icon} size={30} />
     </Tappable>
   );
@@ -47,6 +53,7 @@ export function Keypad({ onDigit, onDelete, disabled, cornerKey }: KeypadProps):
     return (
       <Tappable
         key={digit}
+        repeats
         onPress={() => onDigit(digit)}
         disabled={disabled}
         style={[keyStyle, styles.digitKey]}

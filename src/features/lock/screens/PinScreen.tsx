@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { usePhoneChange } from '@/lib/queries';
 import type { Services } from '@/lib/services';
@@ -28,12 +28,15 @@ async function offerBiometrics(services: Services): Promise<void> {
 
 function TurnOn(): ReactNode {
   const offer = usePhoneChange(offerBiometrics);
-  const turnOn = usePhoneChange(turnOnLock, {
-    onSuccess() {
-      goBack();
-      offer.mutate();
-    },
-  });
+  const turnOn = usePhoneChange(turnOnLock, { onSuccess: () => offer.mutate() });
+  const isDone = offer.isSuccess || offer.isError;
+  // A link may have put another screen in front while the offer was open.
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isDone && isFocused) goBack();
+  }, [isDone, isFocused]);
+
   return (
     <ChoosePin
       pageTitle={strings.turnOn}

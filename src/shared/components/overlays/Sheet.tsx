@@ -11,6 +11,7 @@ import { icons } from '../../icons';
 import { strings } from '../../strings';
 import { radius, size, space, themedStyles } from '../../theme';
 import { IconButton } from '../basics/IconButton';
+import { acceptTap } from '../basics/lastTap';
 import { Text } from '../basics/Text';
 
 interface SheetProps {
@@ -52,7 +53,9 @@ function SheetPanel({ title, onClose, holdsList, children }: SheetProps): ReactN
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={() => onClose()}
+        onPress={(event) => {
+          if (acceptTap(event)) onClose();
+        }}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>

@@ -16,9 +16,13 @@ interface OpenQuestion extends Question {
 
 export const useQuestion = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
 
-/** Asks in a sheet. Closing the sheet, or asking something else, answers no. */
-export function confirm(question: Question): Promise<boolean> {
+export function dismissQuestion(): void {
   useQuestion.getState().question?.answer(false);
+}
+
+/** Asks in a sheet. Closing it, going to another screen or asking something else answers no. */
+export function confirm(question: Question): Promise<boolean> {
+  dismissQuestion();
 
   return new Promise((resolve) => {
     function answer(isConfirmed: boolean): void {
