@@ -28,7 +28,16 @@ const IOS_USAGE_DESCRIPTIONS = [
 ];
 const IOS_ENTITLEMENTS = ['com.apple.developer.nfc.readersession.formats'];
 
-const SOURCES = ['package.json', 'app.config.ts', 'assets', 'intents', 'native', 'plugins', 'src', 'targets'];
+const SOURCES = [
+  'package.json',
+  'app.config.ts',
+  'assets',
+  'intents',
+  'native',
+  'plugins',
+  'src',
+  'targets',
+];
 const repository = path.resolve(__dirname, '..');
 const copy = mkdtempSync(path.join(tmpdir(), 'stampfold-prebuild-'));
 

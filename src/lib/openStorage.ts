@@ -12,6 +12,7 @@ export interface Disk {
   hasDatabase(): Promise<boolean>;
   /** Opens the database, or makes it, under a key of 64 hexadecimal digits. */
   connect(key: string): Promise<SqlConnection>;
+  connectInMemory(): Promise<SqlConnection>;
   /** Moves the database and its files out of the way, deleting nothing. */
   setAside(): Promise<void>;
 }
@@ -38,9 +39,10 @@ async function loadKey(disk: Disk, { secrets, random }: Security): Promise<strin
     return storedKey;
   }
 
-  // The iOS keychain outlives an uninstall, and an old PIN must not lock a new wallet.
+  // The iOS keychain outlives an uninstall, and an old PIN or consent must not bind a new wallet.
   await secrets.remove('appLock');
   await secrets.remove('pinAttempts');
+  await secrets.remove('phoneSettings');
   if (storedKey !== null) return storedKey;
 
   const key = bytesToHex(await random.bytes(KEY_BYTES));
@@ -51,7 +53,7 @@ async function loadKey(disk: Disk, { secrets, random }: Security): Promise<strin
 export async function openStorage(
   disk: Disk,
   security: Security,
-): Promise<Pick<Services, 'database' | 'files'>> {
+): Promise<Pick<Services, 'database' | 'connectInMemory' | 'files'>> {
   const key = await loadKey(disk, security);
   const connection = await disk.connect(key);
   try {
@@ -66,6 +68,7 @@ export async function openStorage(
   const filesKey = hkdf(sha256, hexToBytes(key), undefined, purpose, KEY_BYTES);
   return {
     database: await createDatabase(connection),
+    connectInMemory: () => disk.connectInMemory(),
     files: createSealedFiles(filesKey, { ...security, folder: disk.folder }),
   };
 }

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlConnection } from '@/lib/database';
 import { UserError } from '@/lib/errors';
@@ -43,6 +43,17 @@ const folder: Folder = {
       .map(({ name }) => name),
 };
 
+function connectionTo(database: SQLiteDatabase): SqlConnection {
+  return {
+    async run(statement, parameters = []) {
+      await database.runAsync(statement, parameters);
+    },
+    all: (statement, parameters = []) => database.getAllAsync(statement, parameters),
+    runScript: (script) => database.execAsync(script),
+    close: () => database.closeAsync(),
+  };
+}
+
 async function connect(key: string): Promise<SqlConnection> {
   sealedDirectory().create({ intermediates: true, idempotent: true });
   const database = await openDatabaseAsync(
@@ -58,19 +69,14 @@ async function connect(key: string): Promise<SqlConnection> {
     throw new UserError('This build of Stampfold can’t encrypt your wallet, so it stores nothing.');
   }
 
-  return {
-    async run(statement, parameters = []) {
-      await database.runAsync(statement, parameters);
-    },
-    all: (statement, parameters = []) => database.getAllAsync(statement, parameters),
-    runScript: (script) => database.execAsync(script),
-    close: () => database.closeAsync(),
-  };
+  return connectionTo(database);
 }
 
 export const phoneDisk: Disk = {
   folder,
   connect,
+  connectInMemory: async () =>
+    connectionTo(await openDatabaseAsync(':memory:', { useNewConnection: true })),
   hasDatabase: async () => new File(walletDirectory(), DATABASE_NAME).exists,
   setAside: async () => walletDirectory().rename(`wallet-set-aside-${Date.now()}`),
 };

@@ -46,6 +46,10 @@ export class FakeDisk implements Disk {
     };
   }
 
+  async connectInMemory() {
+    return sqlJsConnection(new (await initSqlJs()).Database());
+  }
+
   async setAside() {
     this.sqlite = null;
     this.stored = new Map();

@@ -8,6 +8,17 @@ import { contentsOf, restore } from '@test/wallets';
 
 const VERSIONS = readdirSync(__dirname).filter((name) => /^\d/.test(name));
 
+/** By released table, where a migration moved its values: a query that gives the released rows. */
+const MOVED = {};
+
+async function releasedContentsOf(services) {
+  const contents = await contentsOf(services);
+  for (const [table, query] of Object.entries(MOVED)) {
+    contents[table] = await services.database.all(query);
+  }
+  return contents;
+}
+
 describe.each(VERSIONS)('what release %s stored', (version) => {
   const read = (...names) => readFileSync(path.join(__dirname, version, ...names));
   const keys = JSON.parse(read('keys.json'));
@@ -23,7 +34,7 @@ describe.each(VERSIONS)('what release %s stored', (version) => {
   }
 
   it('opens with every record and sealed file', async () => {
-    expect(await contentsOf(await openKeptWallet())).toMatchObject(contents);
+    expect(await releasedContentsOf(await openKeptWallet())).toMatchObject(contents);
   });
 
   it('still has a verified card that holds', async () => {
@@ -39,6 +50,6 @@ describe.each(VERSIONS)('what release %s stored', (version) => {
 
     await restore(services, { bytes: read('backup.stampfold'), key: keys.recoveryKey });
 
-    expect(await contentsOf(services)).toMatchObject(wallet);
+    expect(await releasedContentsOf(services)).toMatchObject(wallet);
   });
 });

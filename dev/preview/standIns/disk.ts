@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database } from 'sql.js';
 
 import type { SqlConnection } from '@/lib/database';
 import type { Folder } from '@/lib/files/sealedFiles';
@@ -42,9 +42,13 @@ async function hasDatabase(): Promise<boolean> {
   return (await databaseFolder.list()).includes(DATABASE_NAME);
 }
 
+async function loadDatabase(bytes: Uint8Array | null): Promise<Database> {
+  const sqlJs = await initSqlJs({ locateFile: (file) => `/vendor/${file}` });
+  return new sqlJs.Database(bytes);
+}
+
 async function connect(): Promise<SqlConnection> {
-  const { Database } = await initSqlJs({ locateFile: (file) => `/vendor/${file}` });
-  const database = new Database(
+  const database = await loadDatabase(
     (await hasDatabase()) ? await databaseFolder.read(DATABASE_NAME) : null,
   );
   const connection = sqlJsConnection(database);
@@ -75,6 +79,7 @@ export const previewDisk: Disk = {
   folder: browserFolder('sealed'),
   hasDatabase,
   connect,
+  connectInMemory: async () => sqlJsConnection(await loadDatabase(null)),
   async setAside() {
     await databaseFolder.write(
       `set-aside-${Date.now()}.db`,

@@ -28,3 +28,8 @@ export async function migrate(
   }
   await connection.runScript('PRAGMA foreign_keys = ON');
 }
+
+/** Gives an empty database the tables that it had at a version. */
+export function createSchema(connection: SqlConnection, version: number): Promise<void> {
+  return migrate(connection, MIGRATIONS.slice(0, version));
+}

@@ -1,4 +1,5 @@
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { Mutex } from 'async-mutex';
 
 import type { Cipher, Random } from '../services/security';
 
@@ -21,6 +22,8 @@ export interface SealedFiles extends Folder {
   readBase64(name: string): Promise<string>;
   /** Written since launch, and not yet seen in a record by the sweep. */
   awaitingRecord: Set<string>;
+  /** Backups, restores and sweeps take turns, so that none removes a file that another needs. */
+  inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
 }
 
 const FORMAT_VERSION = 1;
@@ -35,6 +38,7 @@ export function createSealedFiles(
   { folder, cipher, random }: { folder: Folder; cipher: Cipher; random: Random },
 ): SealedFiles {
   const awaitingRecord = new Set<string>();
+  const turns = new Mutex();
 
   // Sealing the name in too means that one file cannot pass for another.
   async function write(name: string, bytes: Uint8Array): Promise<void> {
@@ -52,6 +56,7 @@ export function createSealedFiles(
   return {
     ...folder,
     awaitingRecord,
+    inTurn: (work) => turns.runExclusive(work),
     write,
     async save(bytes) {
       const name = random.id();

@@ -16,14 +16,16 @@ export async function listReferencedFiles(sql: Sql): Promise<string[]> {
  * Removes the files that no record names. One written since launch that no record has named yet may
  * belong to a form that is still open, however long ago that was, so it waits for the next launch.
  */
-export async function sweepFiles({
+export function sweepFiles({
   database,
   files,
 }: Pick<Services, 'database' | 'files'>): Promise<void> {
-  const referenced = new Set(await listReferencedFiles(database));
+  return files.inTurn(async () => {
+    const referenced = new Set(await listReferencedFiles(database));
 
-  for (const name of await files.list()) {
-    if (referenced.has(name)) files.awaitingRecord.delete(name);
-    else if (!files.awaitingRecord.has(name)) await files.remove(name);
-  }
+    for (const name of await files.list()) {
+      if (referenced.has(name)) files.awaitingRecord.delete(name);
+      else if (!files.awaitingRecord.has(name)) await files.remove(name);
+    }
+  });
 }

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Database } from '../database';
+import type { Database, SqlConnection } from '../database';
 import type { BillingService } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Cameras } from './cameras';
@@ -20,6 +20,8 @@ import type { SealedFiles } from '../files/sealedFiles';
 /** Everything outside the app's own code. Each entry point builds one and hands it to `start`. */
 export interface Services {
   database: Database;
+  /** A new, empty database that never reaches the disk. */
+  connectInMemory(): Promise<SqlConnection>;
   files: SealedFiles;
   tempFiles: TempFiles;
   secrets: Secrets;

@@ -1,4 +1,5 @@
-export type SecretName = 'walletKey' | 'deviceToken' | 'appLock' | 'pinAttempts';
+/** iOS may carry any of them to a new phone, except `phoneSettings`. */
+export type SecretName = 'walletKey' | 'deviceToken' | 'appLock' | 'pinAttempts' | 'phoneSettings';
 
 /** The device's keystore. */
 export interface Secrets {

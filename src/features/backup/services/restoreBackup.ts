@@ -1,10 +1,11 @@
+import { createSchema, inTransaction, migrate, type SqlConnection } from '@/lib/database';
 import type { Services } from '@/lib/services';
 
 import { createFrameReader } from '../format/frames';
 import type { OnProgress } from '../types';
 import { lastBackupAt } from './backupSettings';
 import type { UnlockedBackup } from './openBackup';
-import { replaceRows } from './walletTables';
+import { forEachPage, replaceRows } from './walletTables';
 
 /** A name is never given to other content, so a file that still opens is left as it is. */
 async function restoreFile({ files }: Services, name: string, bytes: Uint8Array): Promise<void> {
@@ -24,39 +25,59 @@ async function restoreFiles(
   }
 }
 
-async function restoreRecords(
+/** Rebuilds the database as the release that made the backup held it. */
+async function loadRecords(
   services: Services,
   { file, sealing, summary }: UnlockedBackup,
+  scratch: SqlConnection,
 ): Promise<void> {
-  const reader = createFrameReader(services, file, sealing);
+  const { readEntry } = createFrameReader(services, file, sealing);
   // The summary comes first.
-  await reader.readEntry();
+  await readEntry();
 
-  await services.database.transaction(async (sql) => {
-    await replaceRows(sql, async () => {
-      const entry = await reader.readEntry();
-      return entry?.kind === 'rows' ? entry : null;
+  await createSchema(scratch, summary.databaseVersion);
+  await inTransaction(scratch, (sql) =>
+    replaceRows(sql, async (insertPage) => {
+      for (let entry = await readEntry(); entry?.kind === 'rows'; entry = await readEntry()) {
+        await insertPage(entry);
+      }
+    }),
+  );
+}
+
+/** The records go through the same migrations as a wallet that is opened after an update. */
+async function restoreRecords(services: Services, backup: UnlockedBackup): Promise<void> {
+  const scratch = await services.connectInMemory();
+  try {
+    await loadRecords(services, backup, scratch);
+    await migrate(scratch);
+    await services.database.transaction(async (sql) => {
+      await replaceRows(sql, (insertPage) => forEachPage(scratch, insertPage));
+      await lastBackupAt.write(sql, backup.summary.createdAt);
     });
-    await lastBackupAt.write(sql, summary.createdAt);
-  });
+  } finally {
+    await scratch.close();
+  }
 }
 
 /** All or nothing: files go in beside the old ones, then one transaction swaps the records. */
-export async function restoreBackup(
+export function restoreBackup(
   services: Services,
   backup: UnlockedBackup,
   onProgress: OnProgress,
 ): Promise<void> {
   const { files } = services;
-  const oldFiles = new Set(await files.list());
-  try {
-    await restoreFiles(services, backup, onProgress);
-    await restoreRecords(services, backup);
-  } catch (error) {
-    // The disk may be full, so the room is given back now rather than at the next launch.
-    for (const name of await files.list()) {
-      if (!oldFiles.has(name)) await files.remove(name);
+  return files.inTurn(async () => {
+    const oldFiles = new Set(await files.list());
+    try {
+      await restoreFiles(services, backup, onProgress);
+      await restoreRecords(services, backup);
+    } catch (error) {
+      // The disk may be full, so the room is given back now rather than at the next launch.
+      for (const name of await files.list()) {
+        if (!oldFiles.has(name)) await files.remove(name);
+      }
+      throw error;
     }
-    throw error;
-  }
+  });
 }

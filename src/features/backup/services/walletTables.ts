@@ -4,12 +4,16 @@ import { UserError } from '@/lib/errors';
 import { strings } from '../strings';
 import type { RowsEntry } from '../types';
 
+type TakePage = (page: RowsEntry) => Promise<unknown>;
+
 // These describe this phone and not the wallet. Any other table is backed up, a future one too.
 const PHONE_TABLES = ['entitlement', 'scheduledReminders', 'unansweredShares'];
 
-// This phone's links stay, so that each can be revoked and a revoked one does not look live again.
-const LINKS_TABLE = 'shareLinks';
-const KEEP_LINK = 'ON CONFLICT (id) DO UPDATE SET documentId = excluded.documentId';
+/** Tables that a restore adds to and does not empty, each with what becomes of a row in both. */
+const MERGED_TABLES: Record<string, string> = {
+  // So that each link can be revoked, and a revoked one does not look live again.
+  shareLinks: 'ON CONFLICT (id) DO UPDATE SET documentId = excluded.documentId',
+};
 
 const ROWS_PER_PAGE = 250;
 
@@ -24,10 +28,7 @@ async function listWalletTables(sql: Sql): Promise<string[]> {
   return names.filter((name) => !PHONE_TABLES.includes(name));
 }
 
-export async function forEachPage(
-  sql: Sql,
-  take: (page: RowsEntry) => Promise<unknown>,
-): Promise<void> {
+export async function forEachPage(sql: Sql, take: TakePage): Promise<void> {
   for (const table of await listWalletTables(sql)) {
     for (let offset = 0; ; offset += ROWS_PER_PAGE) {
       const rows = await sql.all<object>(
@@ -45,10 +46,10 @@ export async function forEachPage(
   }
 }
 
-/** Empties the wallet's tables and fills them from `nextPage`. Call it inside a transaction. */
+/** Empties the wallet's tables and lets `fill` put pages in. Call it inside a transaction. */
 export async function replaceRows(
   sql: Sql,
-  nextPage: () => Promise<RowsEntry | null>,
+  fill: (insertPage: TakePage) => Promise<void>,
 ): Promise<void> {
   const tables = await listWalletTables(sql);
   await sql.run('PRAGMA defer_foreign_keys = ON');
@@ -57,16 +58,13 @@ export async function replaceRows(
   const triggers = await listSchema(sql, 'trigger');
   for (const { name } of triggers) await sql.run(`DROP TRIGGER ${quoted(name)}`);
 
-  for (const table of tables.filter((name) => name !== LINKS_TABLE)) {
+  for (const table of tables.filter((name) => !(name in MERGED_TABLES))) {
     await sql.run(`DELETE FROM ${quoted(table)}`);
   }
-  for (let page = await nextPage(); page; page = await nextPage()) {
+  await fill(async (page) => {
     if (!tables.includes(page.table)) throw new UserError(strings.damaged);
-    await insertRows(sql, {
-      ...page,
-      onConflict: page.table === LINKS_TABLE ? KEEP_LINK : undefined,
-    });
-  }
+    await insertRows(sql, { ...page, onConflict: MERGED_TABLES[page.table] });
+  });
 
   for (const trigger of triggers) await sql.run(trigger.sql);
 }
