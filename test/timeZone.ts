@@ -9,7 +9,16 @@ export function setTimeZone(timeZone: string) {
   realEnvironment.TZ = timeZone;
 }
 
+let intlOptions: jest.SpyInstance | undefined;
+
+/** Moves the device as a running Hermes sees it: `Intl` has the new zone, and `Date` the old. */
+export function flyWithTheAppOpen(timeZone: string) {
+  intlOptions = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+  intlOptions.mockReturnValue({ timeZone });
+}
+
 afterEach(() => {
+  intlOptions?.mockRestore();
   if (homeZone === undefined) delete realEnvironment.TZ;
   else setTimeZone(homeZone);
 });

@@ -1,11 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { clamp } from 'date-fns/clamp';
-import { endOfDay } from 'date-fns/endOfDay';
-import { setHours } from 'date-fns/setHours';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { fromIsoDate, toIsoDate } from '@/lib/dates';
+import { momentAt, toIsoDate } from '@/lib/dates';
 import type { DatePickerProps } from '@/lib/services/datePicker';
 import { Button, Sheet } from '@/shared/components';
 import { strings } from '@/shared/strings';
@@ -16,10 +14,10 @@ function pickerDates({ initialDate, minDate, maxDate }: DatePickerProps): {
   minimumDate: Date;
   maximumDate: Date;
 } {
-  const minimumDate = fromIsoDate(minDate);
-  const maximumDate = endOfDay(fromIsoDate(maxDate));
-  // Noon stays on its day even where the system and Hermes disagree about an old year's offset.
-  const noon = setHours(fromIsoDate(initialDate), 12);
+  // Not midnight, which a clock change skips in some zones.
+  const minimumDate = momentAt(minDate, 1);
+  const maximumDate = momentAt(maxDate, 23);
+  const noon = momentAt(initialDate, 12);
   return { value: clamp(noon, { start: minimumDate, end: maximumDate }), minimumDate, maximumDate };
 }
 

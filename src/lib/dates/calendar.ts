@@ -1,23 +1,12 @@
+import { UTCDate } from '@date-fns/utc';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A day on the calendar, `YYYY-MM-DD`, in no time zone. Two of them compare as strings. */
 export type IsoDate = string;
 
 /** A moment, as `Date.toISOString` writes it. */
 export type IsoInstant = string;
-
-/** The day on which a moment falls in the device's zone. */
-export function toIsoDate(moment: Date): IsoDate {
-  return lightFormat(moment, 'yyyy-MM-dd');
-}
-
-/** The start of a day in the device's zone. */
-export function fromIsoDate(date: IsoDate): Date {
-  return parseISO(date);
-}
 
 /** Days since 1970-01-01, counted in UTC, where no clock change shortens a day. */
 export function toDayNumber(date: IsoDate): number {
@@ -44,7 +33,7 @@ export function addDays(date: IsoDate, days: number): IsoDate {
 }
 
 export function addMonths(date: IsoDate, months: number): IsoDate {
-  return toIsoDate(addMonthsToDate(fromIsoDate(date), months));
+  return addMonthsToDate(new UTCDate(date), months).toISOString().slice(0, 10);
 }
 
 export function addYears(date: IsoDate, years: number): IsoDate {

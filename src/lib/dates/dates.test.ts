@@ -1,8 +1,4 @@
-import { addDays, addMonths, daysBetween, formatDate, formatSpan, isIsoDate, toIsoDate } from '.';
-
-it('takes the local day of a moment late in the evening', () => {
-  expect(toIsoDate(new Date(2027, 0, 7, 23, 59))).toBe('2027-01-07');
-});
+import { addDays, addMonths, daysBetween, formatDate, formatSpan, isIsoDate } from '.';
 
 it.each(['2031-02-30', '2031-13-01', '2031-2-3', '09/11/2031', ''])('refuses "%s"', (text) => {
   expect(isIsoDate(text)).toBe(false);
@@ -36,4 +32,12 @@ it.each([
   ['2031-11-09', '4 years 10 months'],
 ])('words the time from 7 January 2027 to %s as "%s"', (to, words) => {
   expect(formatSpan('2027-01-07', to)).toBe(words);
+});
+
+it.each([
+  [365, '1 year'],
+  [730, '2 years'],
+  [3650, '10 years'],
+])('words %d days across a 29 February as "%s"', (days, words) => {
+  expect(formatSpan('2027-06-01', addDays('2027-06-01', days))).toBe(words);
 });

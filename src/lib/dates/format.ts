@@ -1,19 +1,22 @@
+import { UTCDate } from '@date-fns/utc';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
 
 import { countOf } from '../text';
-import { daysBetween, fromIsoDate, type IsoDate, type IsoInstant } from './calendar';
+import { daysBetween, type IsoDate, type IsoInstant } from './calendar';
+import { readingAsUtc } from './zones';
 
 const LONGEST_SPAN_IN_DAYS = 180;
+const DAYS_IN_YEAR = 365;
 
-/** "9 Nov 2031" */
-export function formatDate(date: IsoDate): string {
-  return format(fromIsoDate(date), 'd MMM yyyy');
+/** "9 Nov 2031", unless another date-fns pattern is given. */
+export function formatDate(date: IsoDate, pattern: string = 'd MMM yyyy'): string {
+  return format(new UTCDate(date), pattern);
 }
 
 /** "9 Nov 2031, 14:05", in the device's zone. */
 export function formatInstant(moment: IsoInstant | Date): string {
-  return format(moment, 'd MMM yyyy, HH:mm');
+  return format(new UTCDate(readingAsUtc(new Date(moment))), 'd MMM yyyy, HH:mm');
 }
 
 /** "100 days" up to half a year, when every day counts, then "4 years 10 months". */
@@ -21,7 +24,11 @@ export function formatSpan(from: IsoDate, to: IsoDate): string {
   const days = daysBetween(from, to);
   if (days <= LONGEST_SPAN_IN_DAYS) return countOf(days, 'day');
 
-  const allMonths = differenceInMonths(fromIsoDate(to), fromIsoDate(from));
+  // 365 days are a year to people, even across a 29 February.
+  const allMonths = Math.max(
+    differenceInMonths(new UTCDate(to), new UTCDate(from)),
+    Math.floor(days / DAYS_IN_YEAR) * 12,
+  );
   if (allMonths < 6) return countOf(days, 'day');
 
   const years = Math.floor(allMonths / 12);

@@ -2,3 +2,5 @@ export * from './calendar';
 export * from './centuries';
 export * from './format';
 export * from './monthNames';
+export { firstReminderDay, REMINDER_HOUR } from './reminderHour';
+export { clockReading, deviceTimeZone, momentAt, toIsoDate } from './zones';

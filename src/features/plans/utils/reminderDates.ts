@@ -1,11 +1,9 @@
-import { setHours } from 'date-fns/setHours';
-
-import { addDays, fromIsoDate, type IsoDate, type IsoInstant, toIsoDate } from '@/lib/dates';
+import { addDays, type IsoDate, type IsoInstant, momentAt, toIsoDate } from '@/lib/dates';
 
 const REMINDER_HOUR = 9;
 
 export function reminderOn(date: IsoDate): IsoInstant {
-  return setHours(fromIsoDate(date), REMINDER_HOUR).toISOString();
+  return momentAt(date, REMINDER_HOUR).toISOString();
 }
 
 /** Today until its reminder hour, then tomorrow. */

@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-
 import {
   documentStatus,
   holderName,
@@ -7,7 +5,7 @@ import {
   type TravelDocument,
 } from '@/features/documents/headless';
 import { countryName } from '@/lib/countries';
-import { formatDate, fromIsoDate, type IsoDate } from '@/lib/dates';
+import { formatDate, type IsoDate } from '@/lib/dates';
 
 import { strings } from '../strings';
 import type { VisitDates } from '../types';
@@ -15,7 +13,7 @@ import { isVisaFree, VISA_FREE_CATEGORY } from './visaFree';
 import { isSamePerson, isShortStaySchengen } from './visas';
 
 export function formatAs(date: IsoDate, pattern: string): string {
-  return format(fromIsoDate(date), pattern);
+  return formatDate(date, pattern);
 }
 
 /** "3–14 Mar", "27 Feb – 3 Mar" or "Since 27 Dec", for where the year is shown beside it. */
