@@ -67,6 +67,14 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Stampfold keeps your reminders in your calendar. It changes no other event.',
+        remindersPermission: false,
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: INK }],
     [
       'react-native-nfc-manager',

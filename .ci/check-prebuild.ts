@@ -14,13 +14,17 @@ const ANDROID_PERMISSIONS = [
   'android.permission.INTERNET',
   'android.permission.NFC',
   'android.permission.POST_NOTIFICATIONS',
+  'android.permission.READ_CALENDAR',
   'android.permission.RECEIVE_BOOT_COMPLETED', // Reminders survive a restart
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT', // Biometrics on Android 8
   'android.permission.VIBRATE',
+  'android.permission.WRITE_CALENDAR',
 ];
 const IOS_USAGE_DESCRIPTIONS = [
   'NFCReaderUsageDescription',
+  'NSCalendarsFullAccessUsageDescription',
+  'NSCalendarsUsageDescription', // Before iOS 17
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
   'NSLocalNetworkUsageDescription', // expo-dev-client strips it from a release

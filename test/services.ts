@@ -6,6 +6,7 @@ import { openStorage } from '@/lib/openStorage';
 import type { Services } from '@/lib/services';
 import type { DatePickerProps } from '@/lib/services/datePicker';
 import { FakeBilling } from '@dev/fakeBilling';
+import { FakeCalendars } from '@dev/fakeCalendars';
 import { FakeNetwork } from '@dev/fakeNetwork';
 
 import { createCaptureFakes } from './fakes/capture';
@@ -35,6 +36,7 @@ export async function createTestServices({ pro = false } = {}) {
     ...createVoiceAndWatchFakes(),
     ...createLockFakes(),
     ...createNotificationFakes(clock),
+    calendars: new FakeCalendars(clock),
     clock,
     tempFiles,
     photos: new FakePhotos(tempFiles),

@@ -10,6 +10,7 @@ import { billingSection } from '../panel/billingSection';
 import { clockSection } from '../panel/clockSection';
 import { DevPanel } from '../panel/DevPanel';
 import { samplesSection } from '../panel/samplesSection';
+import { calendarsSection } from './standIns/calendars';
 import { camerasSection } from './standIns/cameras';
 import { chipSection } from './standIns/chip';
 import { lockSection } from './standIns/lock';
@@ -23,6 +24,7 @@ const SECTIONS = [
   camerasSection,
   chipSection,
   notificationsSection,
+  calendarsSection,
   clockSection,
   networkSection,
   lockSection,

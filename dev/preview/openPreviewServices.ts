@@ -6,6 +6,7 @@ import { phoneCipher, phoneRandom } from '@/phone/security';
 
 import { openDevBilling } from '../panel/billingSection';
 import { devClock } from '../panel/clockSection';
+import { previewCalendars } from './standIns/calendars';
 import { previewCameras } from './standIns/cameras';
 import { createPreviewChip } from './standIns/chip';
 import { previewDisk, previewSecrets } from './standIns/disk';
@@ -32,6 +33,7 @@ export async function openPreviewServices(): Promise<Services> {
     network: previewNetwork,
     billing: await openDevBilling(storage.database),
     notifications: previewNotifications,
+    calendars: previewCalendars,
     photos: phonePhotos,
     cameras: previewCameras,
     textRecognizer: previewTextRecognizer,

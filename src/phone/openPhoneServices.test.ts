@@ -4,6 +4,7 @@ jest.mock('./plainCopies', () => ({ sweepPlainCopies: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 
 // These need their native modules as soon as they load.
+jest.mock('./calendars', () => ({ createPhoneCalendars: jest.fn() }));
 jest.mock('./cameras', () => ({}));
 jest.mock('./chipTransport', () => ({}));
 jest.mock('./voiceAndWatch', () => ({}));

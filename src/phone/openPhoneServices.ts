@@ -3,6 +3,7 @@ import type { Services } from '@/lib/services';
 
 import { noStoreBilling } from './billing';
 import { phoneBiometrics } from './biometrics';
+import { createPhoneCalendars } from './calendars';
 import { phoneCameras } from './cameras';
 import { phoneChipTransport } from './chipTransport';
 import { phoneClock } from './clock';
@@ -39,6 +40,7 @@ async function open(): Promise<Services> {
     network: createPhoneNetwork(httpsOnly(process.env.EXPO_PUBLIC_API_URL)),
     billing: noStoreBilling,
     notifications: phoneNotifications,
+    calendars: createPhoneCalendars(),
     photos: phonePhotos,
     cameras: phoneCameras,
     textRecognizer: phoneTextRecognizer,

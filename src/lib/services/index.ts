@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Database, SqlConnection } from '../database';
 import type { BillingService } from './billing';
 import type { Biometrics } from './biometrics';
+import type { Calendars } from './calendars';
 import type { Cameras } from './cameras';
 import type { ChipTransport } from './chipTransport';
 import type { DatePickerProps } from './datePicker';
@@ -33,6 +34,7 @@ export interface Services {
   network: Network;
   billing: BillingService;
   notifications: NotificationScheduler;
+  calendars: Calendars;
   photos: Photos;
   cameras: Cameras;
   textRecognizer: TextRecognizer;
