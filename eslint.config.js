@@ -6,6 +6,7 @@ const globals = require('globals');
 const FEATURE_LINES = [
   ['subscription', 'lock'],
   ['profiles'],
+  ['holders'],
   ['documents'],
   ['capture'],
   ['plans', 'visits', 'chip', 'sharing', 'csv'],

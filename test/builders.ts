@@ -2,8 +2,11 @@ import {
   blankInput,
   documentTable,
   newDocument,
+  placeNewDocument,
+  suggestVisaKind,
   type TravelDocument,
 } from '@/features/documents/headless';
+import type { Holder } from '@/features/holders/headless';
 import { listProfiles, newProfile, type Profile, profileTable } from '@/features/profiles/headless';
 import type { Services } from '@/lib/services';
 
@@ -18,6 +21,7 @@ export function aDocument(changes: Partial<TravelDocument> = {}): TravelDocument
   documentsBuilt += 1;
   const passport = newDocument(sources, {
     ...blankInput('profile'),
+    holderId: 'holder',
     number: `AB${100000 + documentsBuilt}`,
     surname: 'RAMAN',
     givenNames: 'MAYA',
@@ -26,22 +30,33 @@ export function aDocument(changes: Partial<TravelDocument> = {}): TravelDocument
     birthDate: '1990-04-23',
     expiryDate: '2031-11-09',
   });
-  return { ...passport, ...changes };
+  const visaKind = changes.type === 'visa' ? suggestVisaKind(changes.visaCategory ?? null) : null;
+  return { ...passport, visaKind, ...changes };
+}
+
+/** The holder of `aDocument()`. */
+export function aHolder(changes: Partial<Holder> = {}): Holder {
+  const { holderId: id, profileId, givenNames, surname, birthDate, nationality, sex } = aDocument();
+  const person = { givenNames, surname, birthDate, nationality, sex };
+  return { id, profileId, name: 'Maya', eesFirstDate: null, ...person, ...changes };
 }
 
 export function aProfile(changes: Partial<Profile> = {}): Profile {
   return { ...newProfile(sources, { name: 'Maya', relation: 'child' }), ...changes };
 }
 
-/** Stores a document past any cap, in the first profile unless another is given. */
+/** Stores a document past any cap, with its suggested holder in the first profile unless told. */
 export async function storeDocument(
   { database }: Pick<Services, 'database'>,
   changes: Partial<TravelDocument> = {},
 ) {
   const [owner] = await listProfiles(database);
   const document = aDocument({ profileId: owner.id, ...changes });
-  await documentTable.put(database, document);
-  return document;
+  return database.transaction(async (sql) => {
+    const placed = { ...document, ...(await placeNewDocument(sql, nodeRandom, document)) };
+    await documentTable.put(sql, placed);
+    return placed;
+  });
 }
 
 export async function storeDocuments(services: Pick<Services, 'database'>, count: number) {

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { documentsQuery } from '@/features/documents';
+import { holdersQuery } from '@/features/holders';
 import { appLockQuery } from '@/features/lock';
 import { ensureFirstProfile, profilesQuery } from '@/features/profiles';
 import { remindersStep } from '@/features/reminders';
@@ -24,7 +25,14 @@ export interface OpenApp {
 }
 
 const STEPS = [remindersStep, revokeLinksStep, { run: sweepFiles }, voiceAndWatchStep];
-const PRELOADED = [appLockQuery, todayQuery, isProQuery, profilesQuery, documentsQuery];
+const PRELOADED = [
+  appLockQuery,
+  todayQuery,
+  isProQuery,
+  profilesQuery,
+  holdersQuery,
+  documentsQuery,
+];
 
 export async function openApp(services: Services): Promise<OpenApp> {
   const queryClient = createQueryClient((trigger) => catchUp(trigger));

@@ -9,7 +9,11 @@ import { contentsOf, restore } from '@test/wallets';
 const VERSIONS = readdirSync(__dirname).filter((name) => /^\d/.test(name));
 
 /** By released table, where a migration moved its values: a query that gives the released rows. */
-const MOVED = {};
+const MOVED = {
+  documents: `
+    SELECT documents.*, iif(isSchengen, eesFirstDate, NULL) AS eesFirstDate
+    FROM documents JOIN holders ON holders.id = holderId ORDER BY documents.rowid`,
+};
 
 async function releasedContentsOf(services) {
   const contents = await contentsOf(services);

@@ -1,4 +1,5 @@
 import type { DocumentFields, TravelDocument } from '@/features/documents/headless';
+import type { StoredHolder } from '@/features/holders/headless';
 import type { Profile } from '@/features/profiles/headless';
 
 import type { DocumentColumn } from './utils/columns';
@@ -62,6 +63,7 @@ export interface ImportPlan {
   updated: UpdatedRow[];
   skipped: SkippedRow[];
   newProfiles: Profile[];
+  newHolders: StoredHolder[];
   /** Profiles that Free has no room for. */
   refusedProfiles: string[];
   /** How many of the skipped rows Pro would take. */

@@ -7,6 +7,7 @@ import type { documentFieldsSchema } from './schema';
 export type DocumentFields = z.infer<typeof documentFieldsSchema>;
 export type DocumentField = keyof DocumentFields;
 export type DocumentType = DocumentFields['type'];
+export type VisaKind = NonNullable<DocumentFields['visaKind']>;
 export type DocumentSource = 'mrz' | 'photo' | 'smartfill' | 'manual' | 'csv';
 export type DocumentStatus = 'valid' | 'expiring' | 'expired' | 'no_expiry';
 
@@ -23,6 +24,10 @@ export type ReviewMarks = Partial<Record<MarkedField, ReviewMark>>;
 /** What a form, a scan or an import decides about a document. */
 export interface DocumentInput extends DocumentFields {
   profileId: string;
+  /** Null takes the suggested holder. */
+  holderId: string | null;
+  /** The passport that a visa is in, or is linked to. */
+  passportId: string | null;
   mrzRaw: string | null;
   /** Names of sealed files. */
   images: string[];
@@ -35,13 +40,17 @@ export interface DocumentInput extends DocumentFields {
 /** A stored document. `Document` is taken by the DOM's types. */
 export interface TravelDocument extends DocumentInput {
   id: string;
-  eesFirstDate: IsoDate | null;
+  holderId: string;
   needsReview: boolean;
   nfcVerified: boolean;
   nfcVerifiedAt: IsoInstant | null;
   chipPhotoPath: string | null;
-  /** The document that took this one's place at renewal. */
+  /** The document that took this one's place. */
   replacedById: string | null;
+  /** The day on which it was marked lost or stolen. */
+  lostOn: IsoDate | null;
+  /** Set on an electronic visa when its passport is deleted after ending, so that it stays ended. */
+  passportEndedOn: IsoDate | null;
   createdAt: IsoInstant;
   updatedAt: IsoInstant;
 }

@@ -2,7 +2,7 @@ import type { TravelDocument } from '@/features/documents/headless';
 import type { Plan } from '@/features/plans/headless';
 
 /** A document, and the one that takes its place. */
-export interface Handover {
+export interface Replacement {
   older: TravelDocument;
   newer: TravelDocument;
 }

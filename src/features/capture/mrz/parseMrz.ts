@@ -1,4 +1,5 @@
 import {
+  BLANK_FIELDS,
   type DocumentField,
   type DocumentFields,
   type DocumentType,
@@ -97,6 +98,7 @@ export function parseMrz(lines: string[], today: IsoDate): MrzReading | null {
     : parseNames(part('name'));
   const issuingCountry = toCountry(part('issuer'));
   const fields: DocumentFields = {
+    ...BLANK_FIELDS,
     type: documentType(part('code')),
     number: textAt(zone, numberPositions(format, zone).slice(0, -1)).replace(/</g, ''),
     surname: names.surname,

@@ -1,4 +1,4 @@
-import type { DocumentFields } from '@/features/documents/headless';
+import { BLANK_FIELDS, type DocumentFields } from '@/features/documents/headless';
 import { findCountryCode, SCHENGEN_STATES } from '@/lib/countries';
 import type { IsoDate } from '@/lib/dates';
 
@@ -39,6 +39,7 @@ export function toFields(zone: Zone, today: IsoDate): DocumentFields {
   const issuingCountry = toCountry(zone.issuer);
   const isSchengen = type === 'visa' && SCHENGEN_STATES.has(issuingCountry);
   return {
+    ...BLANK_FIELDS,
     type,
     number: zone.number.text.slice(0, -1).replace(/</g, ''),
     surname: toName(zone.surname),

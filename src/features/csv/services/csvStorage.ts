@@ -1,4 +1,5 @@
 import { documentTable, listDocuments } from '@/features/documents/headless';
+import { holderTable } from '@/features/holders/headless';
 import { listProfiles, profileTable } from '@/features/profiles/headless';
 import { readIsPro } from '@/features/subscription/headless';
 import { UserError } from '@/lib/errors';
@@ -42,6 +43,7 @@ export function importDocuments(services: Storage, request: ImportRequest): Prom
     };
     const plan = planImport(services, wallet, request);
     await profileTable.putAll(sql, plan.newProfiles);
+    await holderTable.putAll(sql, plan.newHolders);
     await documentTable.putAll(sql, documentsToStore(plan));
     return plan;
   });

@@ -8,6 +8,7 @@ import {
 } from '@/features/documents/headless';
 import { newProfile } from '@/features/profiles/headless';
 import { FREE_CAPS, hasRoom } from '@/features/subscription/headless';
+import { knownPeople } from '@/lib/people';
 import type { Services } from '@/lib/services';
 
 import { strings } from '../strings';
@@ -58,11 +59,13 @@ export function planImport(
     updated: [],
     skipped: [...contents.skipped],
     newProfiles: [],
+    newHolders: [],
     refusedProfiles: [],
     rowsNeedingPro: 0,
     differingDuplicates: 0,
   };
   const profileIds = new Map(profiles.map(({ id, name }) => [name.toLowerCase(), id]));
+  const people = knownPeople(documents);
   const known = new Map<string, Known>(
     documents.map((document, olderCount) => [
       identityOf(document),
@@ -96,11 +99,20 @@ export function planImport(
     return id;
   }
 
+  function makeHolder(profileId: string): string {
+    const id = sources.random.id();
+    plan.newHolders.push({ id, profileId, eesFirstDate: null });
+    return id;
+  }
+
   function add(row: CsvRow): void {
     if (!hasRoom('documents', documents.length + plan.added.length, isPro)) {
       return skipWithoutPro(row, strings.row.pastCap(FREE_CAPS.documents));
     }
-    const document = newDocument(sources, inputFrom(row, profileIdFor(row.profile)));
+    const profileId = profileIdFor(row.profile);
+    const holderId = people.suggestHolder(row, profileId) ?? makeHolder(profileId);
+    const document = newDocument(sources, { ...inputFrom(row, profileId), holderId });
+    people.add(document);
     plan.added.push({ line: row.line, document });
     known.set(identityOf(row), { document, isReadOnly: false, line: row.line });
   }

@@ -7,7 +7,7 @@ import { strings } from '../strings';
 import type { DocumentFormValues } from './formValues';
 import { useDocumentField } from './useDocumentField';
 import { ENTRIES_LABELS } from '../utils/labels';
-import { looksLikeSchengenVisa } from '../utils/visas';
+import { looksLikeSchengenVisa, suggestVisaKind } from '../utils/visas';
 
 export function VisaSection(): ReactNode {
   const { control } = useFormContext<DocumentFormValues>();
@@ -19,7 +19,7 @@ export function VisaSection(): ReactNode {
 
   const suggestsSchengen =
     !isSchengen.value &&
-    looksLikeSchengenVisa({ type, issuingCountry, visaCategory: category.value });
+    looksLikeSchengenVisa({ type, issuingCountry, visaKind: suggestVisaKind(category.value) });
 
   return (
     <Section label={strings.sections.visa} spaced>

@@ -22,6 +22,8 @@ const extraRowsSchema = z
 
 export const documentFormSchema = documentFieldsSchema.safeExtend({
   profileId: z.string(),
+  holderId: z.string().nullable(),
+  passportId: z.string().nullable(),
   mrzRaw: z.string().nullable(),
   images: z.array(z.string()),
   extra: extraRowsSchema,

@@ -1,3 +1,4 @@
+import { holderName } from '@/features/holders';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import { confirm } from '@/shared/components';
@@ -7,7 +8,7 @@ import { strings } from '../strings';
 import type { DocumentFields, DocumentInput, TravelDocument } from '../types';
 import { describeChanges } from '../utils/changes';
 import { findDuplicate, mergedDocument } from '../utils/duplicates';
-import { holderName, TYPE_NOUNS } from '../utils/labels';
+import { TYPE_NOUNS } from '../utils/labels';
 import { losesVerification } from '../utils/records';
 
 async function mayUnverify(document: TravelDocument, changed: DocumentFields): Promise<boolean> {

@@ -3,6 +3,7 @@ import { type StoredQuery, usePreloaded } from '@/lib/queries';
 
 import { listDocuments } from '../services/documentStorage';
 import type { TravelDocument } from '../types';
+import { byId, type DocumentLife, lifeOf } from '../utils/life';
 
 export const documentsQuery: StoredQuery<TravelDocument[]> = {
   key: ['documents'],
@@ -16,6 +17,11 @@ export function useDocuments(): TravelDocument[] {
 
 export function useDocument(id: string | null): TravelDocument | null {
   return useDocuments().find((document) => document.id === id) ?? null;
+}
+
+export function useDocumentLife(document: TravelDocument): DocumentLife {
+  const passport = useDocument(document.passportId);
+  return lifeOf(document, byId(passport ? [passport] : []));
 }
 
 export function useIsDocumentReadOnly(id: string): boolean {

@@ -1,12 +1,17 @@
+import { removeHolderWithoutDocuments } from '@/features/holders/headless';
 import { hasRoom, isPastCap, NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { defineTable, type Sql } from '@/lib/database';
+import type { IsoDate } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 
 import { strings } from '../strings';
 import type { DocumentInput, TravelDocument } from '../types';
+import { moveDocument, placeNewDocument } from './documentHolders';
 import { mergedDocument } from '../utils/duplicates';
+import type { LifeFacts } from '../utils/life';
 import { editedDocument, newDocument } from '../utils/records';
+import { documentStatus } from '../utils/status';
 
 type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
 
@@ -14,13 +19,36 @@ const OLDEST_FIRST = 'ORDER BY createdAt, rowid';
 
 export const documentTable = defineTable<TravelDocument>('documents', {
   key: 'id',
-  booleans: ['isSchengen', 'needsReview', 'nfcVerified'],
+  booleans: ['isSchengen', 'isElectronic', 'needsReview', 'nfcVerified'],
   json: ['images', 'extra', 'reviewMarks'],
 });
 
 /** Oldest first. */
 export function listDocuments(sql: Sql): Promise<TravelDocument[]> {
   return documentTable.all(sql, OLDEST_FIRST);
+}
+
+export type DocumentFacts = LifeFacts &
+  Pick<
+    TravelDocument,
+    | 'id'
+    | 'profileId'
+    | 'holderId'
+    | 'type'
+    | 'title'
+    | 'issuingCountry'
+    | 'issueDate'
+    | 'createdAt'
+  >;
+
+/** Oldest first. For work that follows each write, as whole documents take far longer to read. */
+export async function listDocumentFacts(sql: Sql): Promise<DocumentFacts[]> {
+  const rows = await sql.all<DocumentFacts>(`
+    SELECT id, profileId, holderId, type, title, issuingCountry, issueDate, expiryDate, createdAt,
+      replacedById, lostOn, isElectronic, passportId, passportEndedOn
+    FROM documents ${OLDEST_FIRST}`);
+  for (const row of rows) row.isElectronic = Boolean(row.isElectronic);
+  return rows;
 }
 
 function listIds(sql: Sql): Promise<{ id: string }[]> {
@@ -37,47 +65,67 @@ export function addDocument(services: Storage, input: DocumentInput): Promise<Tr
     const count = (await listIds(sql)).length;
     if (!hasRoom('documents', count, await readIsPro(sql))) throw new NeedsProError('documents');
 
-    const document = newDocument(services, input);
+    const place = await placeNewDocument(sql, services.random, input);
+    const document = newDocument(services, { ...input, ...place });
     await documentTable.put(sql, document);
     return document;
   });
 }
 
-function changeDocument(
-  { database }: Storage,
-  id: string,
-  change: (stored: TravelDocument) => TravelDocument,
-): Promise<TravelDocument> {
-  return database.transaction(async (sql) => {
-    const stored = await documentTable.find(sql, id);
-    if (!stored) throw new UserError(strings.gone);
-    await refuseReadOnly(sql, id);
-
-    const document = change(stored);
-    await documentTable.put(sql, document);
-    return document;
-  });
+export async function findDocument(sql: Sql, id: string): Promise<TravelDocument> {
+  const document = await documentTable.find(sql, id);
+  if (!document) throw new UserError(strings.gone);
+  return document;
 }
 
+/** A name or a birth date never changes the holder. Only `holderId` and `profileId` do. */
 export function editDocument(
-  services: Storage,
+  { database, clock, random }: Storage,
   id: string,
   changes: Partial<DocumentInput>,
 ): Promise<TravelDocument> {
-  const now = services.clock.now();
-  return changeDocument(services, id, (stored) => editedDocument(stored, changes, now));
+  return database.transaction(async (sql) => {
+    const stored = await findDocument(sql, id);
+    await refuseReadOnly(sql, id);
+    await documentTable.put(sql, editedDocument(stored, changes, clock.now()));
+
+    const wanted = { ...stored, ...changes, holderId: changes.holderId ?? stored.holderId };
+    if (wanted.holderId !== stored.holderId || wanted.profileId !== stored.profileId) {
+      await moveDocument(sql, random, stored, wanted);
+    }
+    return findDocument(sql, id);
+  });
 }
 
-export function mergeIntoDocument(
+export async function mergeIntoDocument(
   services: Storage,
   id: string,
   input: DocumentInput,
 ): Promise<TravelDocument> {
-  const now = services.clock.now();
-  return changeDocument(services, id, (stored) => mergedDocument(stored, input, now));
+  const stored = await findDocument(services.database, id);
+  return editDocument(services, id, mergedDocument(stored, input, services.clock.now()));
+}
+
+/** What ended with a document, or before it, must not come back into use when it is deleted. */
+async function keepEndings(sql: Sql, document: TravelDocument, today: IsoDate): Promise<void> {
+  const { id, replacedById, lostOn, expiryDate } = document;
+  await sql.run('UPDATE documents SET replacedById = ? WHERE replacedById = ?', [replacedById, id]);
+
+  if (replacedById || lostOn || documentStatus(expiryDate, today) === 'expired') {
+    await sql.run(
+      'UPDATE documents SET passportEndedOn = ? WHERE passportId = ? AND isElectronic',
+      [today, id],
+    );
+  }
 }
 
 /** Foreign keys see to what hangs on the document, and the catch-up pass to what is outside. */
-export function deleteDocument({ database }: Storage, id: string): Promise<void> {
-  return documentTable.remove(database, id);
+export function deleteDocument({ database, clock }: Storage, id: string): Promise<void> {
+  return database.transaction(async (sql) => {
+    const document = await documentTable.find(sql, id);
+    if (!document) return;
+    await keepEndings(sql, document, clock.today());
+    await documentTable.remove(sql, id);
+    await removeHolderWithoutDocuments(sql, document.holderId);
+  });
 }

@@ -2,6 +2,7 @@ import { countryName } from '@/lib/countries';
 import { formatDate, isIsoDate } from '@/lib/dates';
 
 import type { DocumentField, DocumentFields, DocumentStatus, DocumentType } from '../types';
+import type { Ending } from './life';
 
 export const TYPE_LABELS: Record<DocumentType, string> = {
   passport: 'Passport',
@@ -31,9 +32,17 @@ export const STATUS_LABELS: Record<DocumentStatus, string> = {
 
 export const SEX_LABELS = { F: 'Female', M: 'Male', X: 'Unspecified (X)' };
 export const ENTRIES_LABELS = { single: 'Single', double: 'Double', multiple: 'Multiple' };
+export const VISA_KIND_LABELS = { short: 'Short stay', long: 'Long stay' };
+
+export const ENDING_LABELS: Record<Ending, string> = {
+  lost: 'Lost or stolen',
+  replaced: 'Replaced',
+  passportEnded: 'Ended',
+};
 
 export const FIELD_LABELS: Record<DocumentField, string> = {
   type: 'Type',
+  title: 'Title',
   number: 'Document number',
   surname: 'Surname',
   givenNames: 'Given names',
@@ -45,7 +54,11 @@ export const FIELD_LABELS: Record<DocumentField, string> = {
   expiryDate: 'Expiry date',
   visaCategory: 'Visa category',
   entries: 'Entries',
+  visaKind: 'Kind of visa',
+  daysAllowed: 'Days allowed',
+  validFrom: 'Valid from',
   isSchengen: 'Schengen visa',
+  isElectronic: 'Electronic visa',
 };
 
 export const DOCUMENT_FIELDS = Object.keys(FIELD_LABELS) as DocumentField[];
@@ -63,11 +76,14 @@ export function formatField(field: DocumentField, text: string): string {
       return labelFor(SEX_LABELS, text);
     case 'entries':
       return labelFor(ENTRIES_LABELS, text);
+    case 'visaKind':
+      return labelFor(VISA_KIND_LABELS, text);
     case 'nationality':
     case 'issuingCountry':
       return countryName(text);
     case 'birthDate':
     case 'issueDate':
+    case 'validFrom':
     case 'expiryDate':
       return isIsoDate(text) ? formatDate(text) : text;
     default:
@@ -75,20 +91,30 @@ export function formatField(field: DocumentField, text: string): string {
   }
 }
 
-// Documents print names in capitals. A name that someone typed otherwise is theirs to spell.
-function softenCapitals(name: string): string {
-  if (name !== name.toUpperCase()) return name;
-  return name.replace(/[^\s'’.-]+/g, (word) => word[0] + word.slice(1).toLowerCase());
+/** Any field as people read it. An empty one gives an empty text. */
+export function fieldText(document: DocumentFields, field: DocumentField): string {
+  const value = document[field];
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  return formatField(field, String(value ?? ''));
 }
 
-/** "Li Yuki Zhou" */
-export function holderName(holder: Pick<DocumentFields, 'givenNames' | 'surname'>): string {
-  return `${softenCapitals(holder.givenNames)} ${softenCapitals(holder.surname)}`.trim();
+type Titled = Pick<DocumentFields, 'type'> & Partial<Pick<DocumentFields, 'title'>>;
+
+/** "Passport", or an "other" document's title. */
+export function documentLabel({ type, title }: Titled): string {
+  return title || TYPE_LABELS[type];
+}
+
+/** For the middle of a sentence: "passport", "travel insurance", but "Global Entry" and "NEXUS". */
+export function documentNoun({ type, title }: Titled): string {
+  if (!title) return TYPE_NOUNS[type];
+  const rest = title.slice(1);
+  return rest === rest.toLowerCase() ? title.toLowerCase() : title;
 }
 
 /** "Passport · Canada" */
-export function documentTitle(document: Pick<DocumentFields, 'type' | 'issuingCountry'>): string {
-  return `${TYPE_LABELS[document.type]} · ${countryName(document.issuingCountry)}`;
+export function documentTitle(document: Titled & Pick<DocumentFields, 'issuingCountry'>): string {
+  return `${documentLabel(document)} · ${countryName(document.issuingCountry)}`;
 }
 
 /** "•••• 9079" */

@@ -1,9 +1,21 @@
 import type { Services } from '@/lib/services';
 
 import type { DocumentFields, DocumentInput, TravelDocument } from '../types';
+import { suggestVisaKind } from './visas';
+
+const NO_VISA_FIELDS = {
+  visaCategory: null,
+  entries: null,
+  visaKind: null,
+  daysAllowed: null,
+  validFrom: null,
+  isSchengen: false,
+  isElectronic: false,
+};
 
 export const BLANK_FIELDS: DocumentFields = {
   type: 'passport',
+  title: null,
   number: '',
   surname: '',
   givenNames: '',
@@ -13,18 +25,18 @@ export const BLANK_FIELDS: DocumentFields = {
   sex: null,
   issueDate: null,
   expiryDate: null,
-  visaCategory: null,
-  entries: null,
-  isSchengen: false,
+  ...NO_VISA_FIELDS,
 };
 
 const NOT_VERIFIED = { nfcVerified: false, nfcVerifiedAt: null, chipPhotoPath: null };
-const NOT_A_VISA = { visaCategory: null, entries: null, isSchengen: false };
+const NOT_A_VISA = { ...NO_VISA_FIELDS, passportId: null, passportEndedOn: null };
 
 export function blankInput(profileId: string): DocumentInput {
   return {
     ...BLANK_FIELDS,
     profileId,
+    holderId: null,
+    passportId: null,
     mrzRaw: null,
     images: [],
     extra: {},
@@ -33,13 +45,16 @@ export function blankInput(profileId: string): DocumentInput {
   };
 }
 
-/** Sets the fields that follow from the others. */
-function settle(document: TravelDocument): TravelDocument {
+function withDerivedFields(document: TravelDocument): TravelDocument {
   // Saving accepts a suggestion. A failed or unsure field waits for an edit or a confirmation.
   const marks = Object.entries(document.reviewMarks).filter(([, mark]) => mark !== 'suggested');
   return {
     ...document,
+    title: (document.type === 'other' && document.title) || null,
     visaCategory: document.visaCategory || null,
+    visaKind: document.visaKind ?? suggestVisaKind(document.visaCategory),
+    passportEndedOn:
+      document.isElectronic && !document.passportId ? document.passportEndedOn : null,
     ...(document.type === 'visa' ? {} : NOT_A_VISA),
     reviewMarks: Object.fromEntries(marks),
     needsReview: marks.length > 0,
@@ -48,16 +63,17 @@ function settle(document: TravelDocument): TravelDocument {
 
 export function newDocument(
   { clock, random }: Pick<Services, 'clock' | 'random'>,
-  input: DocumentInput,
+  input: DocumentInput & Pick<TravelDocument, 'holderId'>,
 ): TravelDocument {
   const now = clock.now().toISOString();
-  return settle({
+  return withDerivedFields({
     ...input,
     ...NOT_VERIFIED,
     id: random.id(),
-    eesFirstDate: null,
     needsReview: false,
     replacedById: null,
+    lostOn: null,
+    passportEndedOn: null,
     createdAt: now,
     updatedAt: now,
   });
@@ -67,17 +83,20 @@ export function newDocument(
 export function losesVerification(document: TravelDocument, changed: DocumentFields): boolean {
   return (
     document.nfcVerified &&
-    (changed.number !== document.number ||
+    (changed.number.toUpperCase() !== document.number.toUpperCase() ||
       changed.birthDate !== document.birthDate ||
       changed.expiryDate !== document.expiryDate)
   );
 }
 
+/** It keeps its holder and profile, which only `moveDocument` changes. */
 export function editedDocument(
   document: TravelDocument,
   changes: Partial<DocumentInput>,
   now: Date,
 ): TravelDocument {
-  const edited = settle({ ...document, ...changes, updatedAt: now.toISOString() });
+  const { holderId, profileId } = document;
+  const updatedAt = now.toISOString();
+  const edited = withDerivedFields({ ...document, ...changes, holderId, profileId, updatedAt });
   return losesVerification(document, edited) ? { ...edited, ...NOT_VERIFIED } : edited;
 }

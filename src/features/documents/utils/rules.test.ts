@@ -7,7 +7,7 @@ import {
   editedDocument,
   findDuplicate,
   holderName,
-  isLongStayVisa,
+  suggestVisaKind,
   mergedDocument,
 } from '../headless';
 
@@ -44,7 +44,7 @@ it.each([
   ['C', false],
   ['Diplomatic', false],
 ])('tells whether category "%s" is a long stay: %s', (visaCategory, isLong) => {
-  expect(isLongStayVisa({ type: 'visa', issuingCountry: 'DEU', visaCategory })).toBe(isLong);
+  expect(suggestVisaKind(visaCategory) === 'long').toBe(isLong);
 });
 
 it.each([

@@ -1,14 +1,19 @@
 import { SCHENGEN_STATES } from '@/lib/countries';
 
-import type { DocumentFields } from '../types';
+import type { DocumentFields, VisaKind } from '../types';
 
-type VisaFacts = Pick<DocumentFields, 'type' | 'issuingCountry' | 'visaCategory'>;
+type VisaFacts = Pick<DocumentFields, 'type' | 'issuingCountry' | 'visaKind'>;
 
 // As people write it: "D", "Type D", Portugal's "D7", "National", "Long stay".
 const LONG_STAY_CATEGORY = /^(type |category |visa )?d\d*\b|\bnational\b|\blong[ -]?stay/i;
 
-export function isLongStayVisa({ type, visaCategory }: VisaFacts): boolean {
-  return type === 'visa' && LONG_STAY_CATEGORY.test(visaCategory?.trim() ?? '');
+/** Only a first suggestion: what counts is the kind that is stored. */
+export function suggestVisaKind(category: string | null): VisaKind {
+  return LONG_STAY_CATEGORY.test(category?.trim() ?? '') ? 'long' : 'short';
+}
+
+export function isLongStayVisa({ type, visaKind }: VisaFacts): boolean {
+  return type === 'visa' && visaKind === 'long';
 }
 
 export function looksLikeSchengenVisa(visa: VisaFacts): boolean {

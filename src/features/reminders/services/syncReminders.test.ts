@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 
-import { deleteDocument, documentTable, editDocument } from '@/features/documents/headless';
+import { deleteDocument, editDocument } from '@/features/documents/headless';
 import { profileTable } from '@/features/profiles/headless';
 import type { CatchUpTrigger } from '@/lib/catchUpStep';
 import { addDays, toIsoDate } from '@/lib/dates';
@@ -83,7 +83,7 @@ describe('after a change', () => {
   it('links the rows again to a document that a backup put back', async () => {
     await sync();
     await deleteDocument(services, passport.id);
-    await documentTable.put(services.database, passport);
+    await storeDocument(services, passport);
 
     await sync();
 

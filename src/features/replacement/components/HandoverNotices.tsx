@@ -14,21 +14,21 @@ export function HandoverNotices({ document }: { document: TravelDocument }): Rea
     .map((older) => ({ older, newer: document }));
 
   if (newer) {
-    const handover = { older: document, newer };
+    const replacement = { older: document, newer };
     return (
       <>
-        <LinkToNewer handover={handover} />
-        <VisasNotice handovers={[handover]} />
+        <LinkToNewer replacement={replacement} />
+        <VisasNotice replacements={[replacement]} />
       </>
     );
   }
   return (
     <>
       <OfferNotice document={document} />
-      {received.map((handover) => (
-        <LinkToOlder key={handover.older.id} handover={handover} />
+      {received.map((replacement) => (
+        <LinkToOlder key={replacement.older.id} replacement={replacement} />
       ))}
-      <VisasNotice handovers={received} />
+      <VisasNotice replacements={received} />
     </>
   );
 }

@@ -9,9 +9,9 @@ import { Notice, Row, showToast, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
 import { useRenewalFacts } from '../hooks/useRenewalFacts';
-import { undoHandover } from '../services/handoverStorage';
+import { undoReplacement } from '../services/replacementStorage';
 import { strings } from '../strings';
-import type { Handover } from '../types';
+import type { Replacement } from '../types';
 import { identify } from '../utils/identify';
 
 /** For whoever added the new document first: the open plan would go on reminding them. */
@@ -23,9 +23,9 @@ function FinishPlanButton({ documentId }: { documentId: string }): ReactNode {
   return plan && <TextButton label={strings.finishPlan} onPress={() => finish.mutate(plan.id)} />;
 }
 
-export function LinkToNewer({ handover }: { handover: Handover }): ReactNode {
-  const { newer } = handover;
-  const undo = useWrite(undoHandover);
+export function LinkToNewer({ replacement }: { replacement: Replacement }): ReactNode {
+  const { newer } = replacement;
+  const undo = useWrite(undoReplacement);
   return (
     <Notice
       icon={icons.renew}
@@ -33,14 +33,14 @@ export function LinkToNewer({ handover }: { handover: Handover }): ReactNode {
       message={strings.replacedMessage}
     >
       <TextButton label={strings.openNew} onPress={() => router.push(`/document/${newer.id}`)} />
-      <TextButton label={strings.undo} tone="textQuiet" onPress={() => undo.mutate(handover)} />
+      <TextButton label={strings.undo} tone="textQuiet" onPress={() => undo.mutate(replacement)} />
     </Notice>
   );
 }
 
 /** A quiet row, as it stays for the life of the new document. Undo is on the older one. */
-export function LinkToOlder({ handover }: { handover: Handover }): ReactNode {
-  const { older } = handover;
+export function LinkToOlder({ replacement }: { replacement: Replacement }): ReactNode {
+  const { older } = replacement;
   return (
     <View>
       <Row

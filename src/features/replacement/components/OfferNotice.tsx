@@ -6,7 +6,7 @@ import { Notice, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
 import { useRenewalFacts } from '../hooks/useRenewalFacts';
-import { handOver, keepBoth } from '../services/handoverStorage';
+import { markReplaced, keepBoth } from '../services/replacementStorage';
 import { strings } from '../strings';
 import { identify } from '../utils/identify';
 import { findOffers } from '../utils/offers';
@@ -15,7 +15,7 @@ import { findOffers } from '../utils/offers';
 export function OfferNotice({ document }: { document: TravelDocument }): ReactNode {
   const wallet = useDocuments();
   const { data: facts } = useRenewalFacts();
-  const accept = useWrite(handOver);
+  const accept = useWrite(markReplaced);
   const decline = useWrite(keepBoth);
   const offer = facts && findOffers(document, wallet, facts).at(0);
   if (!offer) return null;

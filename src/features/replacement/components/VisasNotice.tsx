@@ -7,13 +7,15 @@ import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 
 import { strings } from '../strings';
-import type { Handover } from '../types';
+import type { Replacement } from '../types';
 import { visasLeftBehind } from '../utils/visasLeftBehind';
 
-export function VisasNotice({ handovers }: { handovers: Handover[] }): ReactNode {
+export function VisasNotice({ replacements }: { replacements: Replacement[] }): ReactNode {
   const wallet = useDocuments();
   const today = useToday();
-  const visas = new Set(handovers.flatMap((handover) => visasLeftBehind(handover, wallet, today)));
+  const visas = new Set(
+    replacements.flatMap((replacement) => visasLeftBehind(replacement, wallet, today)),
+  );
   if (visas.size === 0) return null;
 
   const countries = new Set([...visas].map((visa) => countryName(visa.issuingCountry)));

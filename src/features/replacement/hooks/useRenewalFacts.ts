@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { listPlans } from '@/features/plans';
 import { type StoredQuery, useStored } from '@/lib/queries';
 
-import { declinedOffers } from '../services/handoverStorage';
+import { declinedOffers } from '../services/replacementStorage';
 import type { RenewalFacts } from '../types';
 
 const renewalFactsQuery: StoredQuery<RenewalFacts> = {

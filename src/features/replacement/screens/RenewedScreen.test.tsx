@@ -61,7 +61,7 @@ it('starts a typed document from the old one’s holder and profile', async () =
   expect(added).toMatchObject({ number: 'ZK770412', givenNames: 'THEO', profileId: theo.id });
 });
 
-it('offers the handover once the new card is saved', async () => {
+it('offers the replacement once the new card is saved', async () => {
   await finishRenewalOf({ type: 'id_card' });
 
   await typeInTheNewOne();

@@ -1,19 +1,19 @@
 import type { TravelDocument } from '@/features/documents/headless';
 import type { Plan } from '@/features/plans/headless';
 
-import type { Handover, RenewalFacts } from '../types';
+import type { Replacement, RenewalFacts } from '../types';
 import { isSamePerson } from './samePerson';
 
-export function offerKey({ older, newer }: Handover): string {
+export function offerKey({ older, newer }: Replacement): string {
   return `${older.id} ${newer.id}`;
 }
 
-function haveSameIssuer({ older, newer }: Handover): boolean {
+function haveSameIssuer({ older, newer }: Replacement): boolean {
   // The next Schengen visa may come from another member state.
   return older.issuingCountry === newer.issuingCountry || (older.isSchengen && newer.isSchengen);
 }
 
-function isRenewal({ older, newer }: Handover, plans: Plan[]): boolean {
+function isRenewal({ older, newer }: Replacement, plans: Plan[]): boolean {
   const finished = plans.find((plan) => plan.documentId === older.id && plan.status === 'done');
   if (older.expiryDate === null || newer.expiryDate === null) {
     return finished !== undefined && newer.createdAt > finished.createdAt;
@@ -22,12 +22,12 @@ function isRenewal({ older, newer }: Handover, plans: Plan[]): boolean {
   return newer.expiryDate > older.expiryDate && (older.type === 'passport' || Boolean(finished));
 }
 
-/** The handovers that a document could be part of, as the older or the newer. */
+/** The replacements that a document could be part of, as the older or the newer. */
 export function findOffers(
   document: TravelDocument,
   wallet: TravelDocument[],
   { plans, declinedKeys }: RenewalFacts,
-): Handover[] {
+): Replacement[] {
   if (document.replacedById) return [];
 
   return wallet
@@ -37,6 +37,6 @@ export function findOffers(
       { older: other, newer: document },
       { older: document, newer: other },
     ])
-    .filter((handover) => haveSameIssuer(handover) && isRenewal(handover, plans))
-    .filter((handover) => !declinedKeys.includes(offerKey(handover)));
+    .filter((replacement) => haveSameIssuer(replacement) && isRenewal(replacement, plans))
+    .filter((replacement) => !declinedKeys.includes(offerKey(replacement)));
 }

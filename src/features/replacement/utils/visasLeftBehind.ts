@@ -1,10 +1,10 @@
 import { documentStatus, isActive, type TravelDocument } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
 
-import type { Handover } from '../types';
+import type { Replacement } from '../types';
 import { isSamePerson } from './samePerson';
 
-function couldBeInOlder(visa: TravelDocument, { older, newer }: Handover): boolean {
+function couldBeInOlder(visa: TravelDocument, { older, newer }: Replacement): boolean {
   if (visa.issueDate && newer.issueDate && visa.issueDate > newer.issueDate) return false;
   // A dual national's visa is in the passport whose nationality it names.
   if (visa.nationality && older.nationality && visa.nationality !== older.nationality) return false;
@@ -13,14 +13,14 @@ function couldBeInOlder(visa: TravelDocument, { older, newer }: Handover): boole
 
 /** The holder's valid visas that may be stuck in a replaced passport. */
 export function visasLeftBehind(
-  handover: Handover,
+  replacement: Replacement,
   wallet: TravelDocument[],
   today: IsoDate,
 ): TravelDocument[] {
-  if (handover.older.type !== 'passport') return [];
+  if (replacement.older.type !== 'passport') return [];
 
   return wallet
     .filter(({ type, replacedById }) => type === 'visa' && !replacedById)
     .filter((visa) => isActive(documentStatus(visa.expiryDate, today)))
-    .filter((visa) => couldBeInOlder(visa, handover));
+    .filter((visa) => couldBeInOlder(visa, replacement));
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { TravelDocument } from '@/features/documents';
+import { useHolder } from '@/features/holders';
 import { formatDate } from '@/lib/dates';
 import { countOf } from '@/lib/text';
 import { Badge, CopyRow, Row, Section } from '@/shared/components';
@@ -58,10 +59,11 @@ function VisitRows({ visa, visits }: { visa: TravelDocument; visits: Visit[] }):
 }
 
 export function DocumentVisitsSection({ document }: { document: TravelDocument }): ReactNode {
+  const eesFirstDate = useHolder(document.holderId)?.eesFirstDate ?? null;
   return (
     <Section label={strings.title}>
-      {document.isSchengen && document.eesFirstDate !== null && (
-        <CopyRow label={eesStrings.date} value={formatDate(document.eesFirstDate)} />
+      {document.isSchengen && eesFirstDate !== null && (
+        <CopyRow label={eesStrings.date} value={formatDate(eesFirstDate)} />
       )}
       <LoadedLog>
         {(log) => <VisitRows visa={document} visits={visitsOn([document], log)} />}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { TravelDocument } from '@/features/documents';
+import { useHolder } from '@/features/holders';
 import { formatDate, type IsoDate } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
 import { DateField, Notice, Row, Section, TextButton } from '@/shared/components';
@@ -15,7 +16,10 @@ import { AboutEesSheet, CrossingsSheet } from './EesSheets';
 import { eesSummary } from '../utils/ees';
 import { refusalOf, showInPlace } from '../utils/refusal';
 
-export function EesSection({ visa, log }: { visa: TravelDocument; log: TravelLog }): ReactNode {
+export function EesSection(props: { visa: TravelDocument; log: TravelLog }): ReactNode {
+  const { log } = props;
+  const eesFirstDate = useHolder(props.visa.holderId)?.eesFirstDate ?? null;
+  const visa = { ...props.visa, eesFirstDate };
   const today = useToday();
   const [sheet, setSheet] = useState<'crossings' | 'about' | null>(null);
   const { crossings, suggestedDate, earlierRecordedDate, keptUntil, note } = eesSummary(

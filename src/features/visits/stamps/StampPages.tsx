@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { TravelDocument } from '@/features/documents';
+import { useHolder } from '@/features/holders';
 import { Button } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { space } from '@/shared/theme';
@@ -48,7 +49,7 @@ export function StampPages({ visa, visits, overages }: StampPagesProps): ReactNo
       <VisitStamp key={visit.id} visit={visit} visa={visa} size={size} isOverLimit={isOverLimit} />
     );
   });
-  const { eesFirstDate } = visa;
+  const eesFirstDate = useHolder(visa.holderId)?.eesFirstDate;
   if (visa.isSchengen && eesFirstDate) {
     const place = visits.filter(({ entryDate }) => entryDate < eesFirstDate).length;
     stamps.splice(place, 0, <EesStamp key={EES_STAMP_ID} date={eesFirstDate} size={size} />);

@@ -80,8 +80,10 @@ function keptUntil(firstDate: IsoDate | null, lastExit: Crossing | undefined): I
   return addDays(addYears(lastExit.date, YEARS_KEPT), 1);
 }
 
-export function eesSummary(visa: TravelDocument, log: TravelLog, today: IsoDate): EesSummary {
-  const { eesFirstDate } = visa;
+type VisaWithEesDate = TravelDocument & { eesFirstDate?: IsoDate | null };
+
+export function eesSummary(visa: VisaWithEesDate, log: TravelLog, today: IsoDate): EesSummary {
+  const { eesFirstDate = null } = visa;
   const visits = visitsOn(shortStaySchengenVisas(visa, log), log);
   const crossings = visits.flatMap((visit) => crossingsOf(visit, today));
   const sinceStart = crossings.filter(({ era }) => era !== 'before');
@@ -101,7 +103,7 @@ export function eesSummary(visa: TravelDocument, log: TravelLog, today: IsoDate)
 }
 
 /** For a request to see or correct the official record. Notes and numbers stay out of it. */
-export function crossingsText(visa: TravelDocument, crossings: Crossing[]): string {
+export function crossingsText(visa: VisaWithEesDate, crossings: Crossing[]): string {
   const heading = [eesStrings.sharedTitle(holderName(visa))];
   if (visa.eesFirstDate) heading.push(`${eesStrings.date}: ${formatDate(visa.eesFirstDate)}`);
 

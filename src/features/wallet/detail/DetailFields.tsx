@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   type DocumentField,
   FIELD_LABELS,
-  formatField,
+  fieldText,
   MARK_TONES,
   type TravelDocument,
 } from '@/features/documents';
@@ -13,9 +13,7 @@ import { space } from '@/shared/theme';
 
 import { strings } from '../strings';
 
-type PrintedField = Exclude<DocumentField, 'isSchengen'>;
-
-const LINES: PrintedField[][] = [
+const LINES: DocumentField[][] = [
   ['number'],
   ['surname'],
   ['givenNames'],
@@ -23,6 +21,9 @@ const LINES: PrintedField[][] = [
   ['birthDate', 'sex'],
   ['nationality', 'issuingCountry'],
   ['visaCategory', 'entries'],
+  ['visaKind', 'daysAllowed'],
+  ['validFrom'],
+  ['isSchengen', 'isElectronic'],
 ];
 
 // Room for a date and its copy icon. With large text, two no longer share a line.
@@ -30,7 +31,7 @@ const NARROWEST_FIELD = 130;
 
 interface FieldLineProps {
   document: TravelDocument;
-  fields: PrintedField[];
+  fields: DocumentField[];
 }
 
 function FieldLine({ document, fields }: FieldLineProps): ReactNode {
@@ -39,14 +40,13 @@ function FieldLine({ document, fields }: FieldLineProps): ReactNode {
   return (
     <View style={styles.line}>
       {fields.map((field) => {
-        const value = document[field];
         const mark = document.reviewMarks[field];
-        if (!value) return null;
+        if (!document[field]) return null;
         return (
           <View key={field} style={[styles.field, { flexBasis }]}>
             <CopyRow
               label={FIELD_LABELS[field]}
-              value={formatField(field, value)}
+              value={fieldText(document, field)}
               mono={field === 'number'}
               caution={mark && { text: strings.marks[mark], tone: MARK_TONES[mark] }}
             />
@@ -63,7 +63,6 @@ export function DetailFields({ document }: { document: TravelDocument }): ReactN
       {LINES.map((fields) => (
         <FieldLine key={fields[0]} document={document} fields={fields} />
       ))}
-      {document.isSchengen && <CopyRow label={FIELD_LABELS.isSchengen} value={strings.yes} />}
       {Object.entries(document.extra).map(([name, value]) => (
         <CopyRow key={name} label={name} value={value} />
       ))}

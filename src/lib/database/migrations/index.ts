@@ -5,9 +5,18 @@ import { reminders } from './3-reminders';
 import { visits } from './4-visits';
 import { chip } from './5-chip';
 import { sharing } from './6-sharing';
+import { holders } from './7-holders';
 
 /** A script, or a function where SQL alone cannot convert the rows. */
 export type Migration = string | ((connection: SqlConnection) => Promise<void>);
 
 /** The database's version is the number of these that have run. A released one never changes. */
-export const MIGRATIONS: Migration[] = [documents, plans, reminders, visits, chip, sharing];
+export const MIGRATIONS: Migration[] = [
+  documents,
+  plans,
+  reminders,
+  visits,
+  chip,
+  sharing,
+  holders,
+];

@@ -5,14 +5,17 @@ import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 
 import { strings } from '../strings';
-import type { Handover } from '../types';
+import type { Replacement } from '../types';
 import { offerKey } from '../utils/offers';
 
 type Storage = Pick<Services, 'database' | 'clock'>;
 
-export const declinedOffers = definePreference<string[]>('declinedHandovers', []);
+export const declinedOffers = definePreference<string[]>('declinedReplacements', []);
 
-export function handOver({ database, clock }: Storage, { older, newer }: Handover): Promise<void> {
+export function markReplaced(
+  { database, clock }: Storage,
+  { older, newer }: Replacement,
+): Promise<void> {
   return database.transaction(async (sql) => {
     // Handing over to a replaced document could leave a circle of them, none of which reminds.
     const inUse = await documentTable.all(sql, 'WHERE id IN (?, ?) AND replacedById IS NULL', [
@@ -29,13 +32,21 @@ export function handOver({ database, clock }: Storage, { older, newer }: Handove
 }
 
 /** Works on a read-only document too, as it brings its reminders back. */
-export function undoHandover({ database, clock }: Storage, { older }: Handover): Promise<void> {
+export function undoReplacement(
+  { database, clock }: Storage,
+  { older }: Replacement,
+): Promise<void> {
   const updatedAt = clock.now().toISOString();
   return documentTable.update(database, older.id, { replacedById: null, updatedAt });
 }
 
-export function keepBoth({ database }: Storage, offer: Handover): Promise<void> {
+export function keepBoth({ database }: Storage, offer: Replacement): Promise<void> {
   return database.transaction(async (sql) => {
     await declinedOffers.write(sql, [...(await declinedOffers.read(sql)), offerKey(offer)]);
   });
+}
+
+export function markLost({ database, clock }: Storage, id: string): Promise<void> {
+  const updatedAt = clock.now().toISOString();
+  return documentTable.update(database, id, { lostOn: clock.today(), updatedAt });
 }

@@ -5,7 +5,7 @@ import { toIsoDate } from '@/lib/dates';
 import { storeDocument, storeDocuments } from '@test/builders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
-import { handOver, undoHandover } from './handoverStorage';
+import { markReplaced, undoReplacement } from './replacementStorage';
 
 let services: TestServices;
 let older: TravelDocument;
@@ -28,7 +28,7 @@ async function reminderDates() {
 }
 
 it('links the old document to the new one', async () => {
-  await handOver(services, { older, newer });
+  await markReplaced(services, { older, newer });
 
   expect(await replacementOf(older)).toBe(newer.id);
 });
@@ -36,21 +36,21 @@ it('links the old document to the new one', async () => {
 it('moves the reminder 10 days before expiry from the old document to the new one', async () => {
   expect(await reminderDates()).toContain('2027-04-07');
 
-  await handOver(services, { older, newer });
+  await markReplaced(services, { older, newer });
 
   expect(await reminderDates()).toEqual(['2037-01-10']);
 });
 
 it('reminds of the old document again after Undo', async () => {
-  await handOver(services, { older, newer });
+  await markReplaced(services, { older, newer });
 
-  await undoHandover(services, { older, newer });
+  await undoReplacement(services, { older, newer });
 
   expect(await reminderDates()).toContain('2027-04-07');
 });
 
 it('reminds of the old document again when the new one is deleted', async () => {
-  await handOver(services, { older, newer });
+  await markReplaced(services, { older, newer });
 
   await deleteDocument(services, newer.id);
 
@@ -58,15 +58,17 @@ it('reminds of the old document again when the new one is deleted', async () => 
 });
 
 it('refuses to make two documents replace each other', async () => {
-  await handOver(services, { older, newer });
+  await markReplaced(services, { older, newer });
 
-  await expect(handOver(services, { older: newer, newer: older })).rejects.toThrow('have changed');
+  await expect(markReplaced(services, { older: newer, newer: older })).rejects.toThrow(
+    'have changed',
+  );
 });
 
 it('marks nothing when the reminder timing cannot be carried over', async () => {
   services.disk.writesLeft = 1;
 
-  await expect(handOver(services, { older, newer })).rejects.toThrow('disk is full');
+  await expect(markReplaced(services, { older, newer })).rejects.toThrow('disk is full');
 
   expect(await replacementOf(older)).toBeNull();
 });
@@ -75,7 +77,7 @@ it('needs Pro to replace a document that is read-only', async () => {
   const eleventh = (await storeDocuments(services, 9))[8];
   await setTier(services, { pro: false });
 
-  const handing = handOver(services, { older: eleventh, newer });
+  const handing = markReplaced(services, { older: eleventh, newer });
 
   await expect(handing).rejects.toMatchObject({ reason: 'readOnly' });
 });

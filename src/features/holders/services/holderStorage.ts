@@ -1,0 +1,89 @@
+import { defineTable, type Sql } from '@/lib/database';
+import { type HeldDocument, knownPeople, type Person } from '@/lib/people';
+
+import type { Holder, StoredHolder } from '../types';
+import { firstName } from '../utils/holderNames';
+
+export const holderTable = defineTable<StoredHolder>('holders', { key: 'id' });
+
+// A passport in use says best who someone is, and the newest has their present name.
+const MAIN_DOCUMENT_FIRST = `
+  givenNames = '', replacedById IS NOT NULL, type <> 'passport', type <> 'id_card',
+  issueDate DESC, rowid`;
+
+function countBy<Item>(items: Item[], keyOf: (item: Item) => string): (item: Item) => number {
+  const counts = new Map<string, number>();
+  for (const key of items.map(keyOf)) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return (item) => counts.get(keyOf(item)) ?? 0;
+}
+
+/** In the order in which their first documents were added. */
+export async function listHolders(sql: Sql): Promise<Holder[]> {
+  const holders = await sql.all<Holder>(`
+    SELECT holders.*, profiles.name, main.givenNames, main.surname, main.nationality, main.sex,
+      coalesce(main.birthDate, (SELECT max(birthDate) FROM documents WHERE holderId = holders.id))
+        AS birthDate
+    FROM holders
+    JOIN profiles ON profiles.id = holders.profileId
+    JOIN documents AS main ON main.id = (
+      SELECT id FROM documents WHERE holderId = holders.id ORDER BY ${MAIN_DOCUMENT_FIRST} LIMIT 1)
+    ORDER BY (SELECT min(rowid) FROM documents WHERE holderId = holders.id)`);
+
+  const inProfile = countBy(holders, ({ profileId }) => profileId);
+  const namesakes = countBy(holders, (holder) => `${holder.profileId} ${firstName(holder)}`);
+  return holders.map((holder) => {
+    if (inProfile(holder) === 1) return holder;
+    return { ...holder, name: firstName(holder, namesakes(holder) === 1 ? 1 : 2) };
+  });
+}
+
+/** The holder in this profile that a document seems to be for, or null for someone new. */
+export async function suggestHolder(
+  sql: Sql,
+  person: Person,
+  profileId: string,
+): Promise<string | null> {
+  const documents = await sql.all<HeldDocument>(
+    `SELECT DISTINCT holderId, profileId, givenNames, surname, birthDate
+     FROM documents WHERE profileId = ?`,
+    [profileId],
+  );
+  return knownPeople(documents).suggestHolder(person);
+}
+
+/** Two people are one: `kept` gets all that was the other's, and the earlier EES date. */
+export async function mergeHolders(sql: Sql, mergedId: string, kept: StoredHolder): Promise<void> {
+  await sql.run(
+    `UPDATE holders SET eesFirstDate = (SELECT min(eesFirstDate) FROM holders WHERE id IN (?, ?))
+     WHERE id = ?`,
+    [mergedId, kept.id, kept.id],
+  );
+  await sql.run('UPDATE documents SET holderId = ?, profileId = ? WHERE holderId = ?', [
+    kept.id,
+    kept.profileId,
+    mergedId,
+  ]);
+  await holderTable.remove(sql, mergedId);
+}
+
+/** Moves a holder with all that is theirs. A profile that has them already does not get them twice. */
+export async function moveHolder(sql: Sql, id: string, profileId: string): Promise<void> {
+  const holder = (await listHolders(sql)).find((each) => each.id === id);
+  if (!holder || holder.profileId === profileId) return;
+
+  const sameId = await suggestHolder(sql, holder, profileId);
+  const same = sameId && (await holderTable.find(sql, sameId));
+  if (same) return mergeHolders(sql, id, same);
+
+  await holderTable.update(sql, id, { profileId });
+  await sql.run('UPDATE documents SET profileId = ? WHERE holderId = ?', [profileId, id]);
+}
+
+/** Nothing is kept of a person once their last document is gone. */
+export function removeHolderWithoutDocuments(sql: Sql, id: string): Promise<void> {
+  return sql.run(
+    `DELETE FROM holders
+     WHERE id = ? AND NOT EXISTS (SELECT 1 FROM documents WHERE holderId = holders.id)`,
+    [id],
+  );
+}

@@ -1,0 +1,1 @@
+export { markLost, markReplaced } from './services/replacementStorage';

@@ -1,0 +1,141 @@
+import { type HeldDocument, knownPeople } from '../../people';
+import type { SqlConnection } from '../database';
+import { insertRows } from '../insertRows';
+
+interface OldDocument extends Omit<HeldDocument, 'holderId'> {
+  id: string;
+  type: string;
+  number: string;
+  visaCategory: string | null;
+}
+
+interface Converted extends OldDocument, HeldDocument {
+  passportId?: string;
+}
+
+// Version 6 kept these facts in the visa's category.
+const LONG_STAY = /^(type |category |visa )?d\d*\b|\bnational\b|\blong[ -]?stay/i;
+const VISA_FREE = /^visa[ -]?free$/i;
+const ELECTRONIC = /\b(esta|(nz)?eta|etias|e-?visa|e-?visitor|electronic)\b/i;
+
+const ADD_COLUMNS = `
+  DROP TRIGGER eesDateOfNewVisa;
+  DROP TRIGGER eesDateOfChangedVisa;
+  DROP INDEX documentsWithEesDate;
+
+  CREATE TABLE holders (
+    id TEXT PRIMARY KEY,
+    profileId TEXT NOT NULL REFERENCES profiles ON DELETE CASCADE,
+    eesFirstDate TEXT
+  ) STRICT;
+
+  ALTER TABLE documents ADD COLUMN holderId TEXT REFERENCES holders;
+  ALTER TABLE documents ADD COLUMN title TEXT;
+  ALTER TABLE documents ADD COLUMN lostOn TEXT;
+  ALTER TABLE documents ADD COLUMN visaKind TEXT;
+  ALTER TABLE documents ADD COLUMN daysAllowed INTEGER;
+  ALTER TABLE documents ADD COLUMN validFrom TEXT;
+  ALTER TABLE documents ADD COLUMN isElectronic INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE documents ADD COLUMN passportId TEXT REFERENCES documents ON DELETE SET NULL;
+  ALTER TABLE documents ADD COLUMN passportEndedOn TEXT;
+  CREATE INDEX documentsByHolder ON documents (holderId);
+  CREATE INDEX documentsByPassport ON documents (passportId);
+
+  ALTER TABLE plans ADD COLUMN isAfterLoss INTEGER NOT NULL DEFAULT 0;
+  UPDATE preferences SET name = 'declinedReplacements' WHERE name = 'declinedHandovers';
+`;
+
+const FILL_COLUMNS = `
+  UPDATE documents SET
+    holderId = value ->> 'holderId', profileId = value ->> 'profileId',
+    passportId = value ->> 'passportId', visaKind = value ->> 'visaKind',
+    isElectronic = value ->> 'isElectronic'
+  FROM json_each(?) WHERE documents.id = value ->> 'id'
+`;
+
+const FINISH = `
+  -- An electronic visa names its passport only where no other could have been the one.
+  UPDATE documents AS visa SET passportId = (
+    SELECT min(passport.id) FROM documents AS passport
+    LEFT JOIN documents AS next ON next.id = passport.replacedById
+    WHERE passport.holderId = visa.holderId AND passport.type = 'passport'
+      AND coalesce(passport.issueDate <= visa.issueDate, TRUE)
+      AND coalesce(passport.expiryDate >= visa.issueDate, TRUE)
+      AND coalesce(next.issueDate > visa.issueDate, TRUE)
+    HAVING count(*) = 1
+  ) WHERE isElectronic;
+
+  UPDATE holders SET eesFirstDate = (
+    SELECT min(documents.eesFirstDate) FROM documents WHERE holderId = holders.id
+  );
+  ALTER TABLE documents DROP COLUMN eesFirstDate;
+`;
+
+function isVisaOf(category: RegExp, { type, visaCategory }: OldDocument): boolean {
+  return type === 'visa' && category.test(visaCategory?.trim() ?? '');
+}
+
+/** The documents that say most about a person come first, so that the others can join them. */
+function fullestFirst(one: OldDocument, other: OldDocument): number {
+  return (
+    Number(one.birthDate === null) - Number(other.birthDate === null) ||
+    other.givenNames.length - one.givenNames.length
+  );
+}
+
+/** A visa-free record is a copy of its passport, which may have been corrected or moved since. */
+function isCopyOf(record: OldDocument, passport: OldDocument): boolean {
+  return (
+    passport.type === 'passport' &&
+    passport.number === record.number &&
+    (passport.givenNames === record.givenNames || passport.birthDate === record.birthDate)
+  );
+}
+
+function withHolders(documents: OldDocument[]): Converted[] {
+  const people = knownPeople([]);
+
+  function withSuggestedHolder(document: OldDocument): Converted {
+    const holderId = people.suggestHolder(document, document.profileId) ?? `holder-${document.id}`;
+    const converted = { ...document, holderId };
+    people.add(converted);
+    return converted;
+  }
+
+  const printed = documents
+    .filter((document) => !isVisaOf(VISA_FREE, document))
+    .sort(fullestFirst)
+    .map(withSuggestedHolder);
+  const visaFree = documents
+    .filter((document) => isVisaOf(VISA_FREE, document))
+    .map((record) => {
+      const passport = printed.find((document) => isCopyOf(record, document));
+      if (!passport) return withSuggestedHolder(record);
+      const { id: passportId, holderId, profileId } = passport;
+      return { ...record, passportId, holderId, profileId };
+    });
+  return [...printed, ...visaFree];
+}
+
+function newColumns(document: Converted): object {
+  const { id, type, holderId, profileId, passportId } = document;
+  const kind = isVisaOf(LONG_STAY, document) ? 'long' : 'short';
+  const visaKind = type === 'visa' ? kind : null;
+  const isElectronic = isVisaOf(ELECTRONIC, document);
+  return { id, holderId, profileId, passportId, visaKind, isElectronic };
+}
+
+export async function holders(connection: SqlConnection): Promise<void> {
+  await connection.runScript(ADD_COLUMNS);
+
+  const documents = withHolders(
+    await connection.all<OldDocument>(`
+      SELECT id, profileId, type, number, givenNames, surname, birthDate, visaCategory
+      FROM documents ORDER BY createdAt, rowid`),
+  );
+  const rows = [...new Map(documents.map(({ holderId, profileId }) => [holderId, profileId]))];
+  await insertRows(connection, { table: 'holders', columns: ['id', 'profileId'], rows });
+  await connection.run(FILL_COLUMNS, [JSON.stringify(documents.map(newColumns))]);
+
+  await connection.runScript(FINISH);
+}

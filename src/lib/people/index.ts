@@ -1,0 +1,2 @@
+export { type HeldDocument, type KnownPeople, knownPeople, type Person } from './knownPeople';
+export { type Named, plainWords } from './names';
