@@ -9,6 +9,7 @@ import { FakeBilling } from '@dev/fakeBilling';
 import { FakeCalendars } from '@dev/fakeCalendars';
 import { FakeNetwork } from '@dev/fakeNetwork';
 
+import { FakeBackupFolders } from './fakes/backupFolders';
 import { createCaptureFakes } from './fakes/capture';
 import { createChipFakes } from './fakes/chip';
 import { FakeDisk } from './fakes/disk';
@@ -25,7 +26,7 @@ export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
 export async function createTestServices({ pro = false } = {}) {
   const clock = new FakeClock();
   const disk = new FakeDisk();
-  const tempFiles = new FakeTempFiles();
+  const tempFiles = new FakeTempFiles(clock);
   const security = { secrets: new FakeSecrets(), cipher: nodeCipher, random: nodeRandom };
 
   const services = {
@@ -39,6 +40,7 @@ export async function createTestServices({ pro = false } = {}) {
     calendars: new FakeCalendars(clock),
     clock,
     tempFiles,
+    backupFolders: new FakeBackupFolders(tempFiles),
     photos: new FakePhotos(tempFiles),
     lifecycle: new FakeLifecycle(),
     system: new FakeSystem(),

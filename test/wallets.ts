@@ -1,8 +1,10 @@
 import {
   loadRecoveryKey,
   makeBackup,
+  parseRecoveryKey,
   pickBackup,
   restoreBackup,
+  setRecoveryKeyKept,
   unlockBackup,
 } from '@/features/backup/headless';
 import { keepRead } from '@/features/chip/services/keptReads';
@@ -10,6 +12,7 @@ import { documentTable } from '@/features/documents/headless';
 import { changeOffsets } from '@/features/reminders/services/timingStorage';
 import { issueCard } from '@/features/verified-cards/services/cardStorage';
 import { listReferencedFiles } from '@/lib/files/sweepFiles';
+import { type LostKeyError, openStorage } from '@/lib/openStorage';
 import type { Services } from '@/lib/services';
 import { addSampleFamily } from '@dev/samples/family';
 import { addSamplePlans } from '@dev/samples/plans';
@@ -68,4 +71,28 @@ export async function restore(
   await services.tempFiles.willPick('wallet.stampfold', bytes);
   const backup = await unlockBackup(services, (await pickBackup(services))!, key);
   await restoreBackup(services, backup, () => undefined);
+}
+
+/** The same phone after a restart of the app. */
+export async function reopen(phone: TestServices): Promise<TestServices> {
+  return { ...phone, ...(await openStorage(phone.disk, phone)) };
+}
+
+/** A new phone after the system's transfer: the wallet's files, and an empty keystore. `reopen` it. */
+export async function transferFrom(oldPhone: TestServices) {
+  const newPhone = await createTestServices({ pro: oldPhone.billing.pro });
+  newPhone.clock.set(oldPhone.clock.now());
+  newPhone.secrets.stored.clear();
+  newPhone.calendars.signInAfter(oldPhone.calendars);
+  await oldPhone.disk.copyTo(newPhone.disk);
+  return newPhone;
+}
+
+/** Keeps the recovery key, transfers the wallet and opens it with that key. */
+export async function moveToNewPhone(oldPhone: TestServices) {
+  await setRecoveryKeyKept(oldPhone, true);
+  const key = parseRecoveryKey(await loadRecoveryKey(oldPhone));
+  const newPhone = await transferFrom(oldPhone);
+  await reopen(newPhone).catch(({ recover }: LostKeyError) => recover?.(key));
+  return reopen(newPhone);
 }

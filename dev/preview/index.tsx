@@ -10,11 +10,13 @@ import { billingSection } from '../panel/billingSection';
 import { clockSection } from '../panel/clockSection';
 import { DevPanel } from '../panel/DevPanel';
 import { samplesSection } from '../panel/samplesSection';
+import { backupFolderSection } from './standIns/backupFolders';
 import { calendarsSection } from './standIns/calendars';
 import { camerasSection } from './standIns/cameras';
 import { chipSection } from './standIns/chip';
 import { lockSection } from './standIns/lock';
 import { networkSection } from './standIns/network';
+import { newPhoneSection } from './standIns/newPhone';
 import { notificationsSection } from './standIns/notifications';
 import { voiceAndWatchSection } from './standIns/voiceAndWatch';
 
@@ -29,6 +31,8 @@ const SECTIONS = [
   networkSection,
   lockSection,
   voiceAndWatchSection,
+  backupFolderSection,
+  newPhoneSection,
 ];
 
 function Frame({ children }: { children: ReactNode }): ReactNode {

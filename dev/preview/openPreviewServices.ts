@@ -6,6 +6,7 @@ import { phoneCipher, phoneRandom } from '@/phone/security';
 
 import { openDevBilling } from '../panel/billingSection';
 import { devClock } from '../panel/clockSection';
+import { previewBackupFolders } from './standIns/backupFolders';
 import { previewCalendars } from './standIns/calendars';
 import { previewCameras } from './standIns/cameras';
 import { createPreviewChip } from './standIns/chip';
@@ -27,6 +28,7 @@ export async function openPreviewServices(): Promise<Services> {
     ...security,
     ...storage,
     tempFiles: previewTempFiles,
+    backupFolders: previewBackupFolders,
     clock: devClock,
     lifecycle: phoneLifecycle,
     system: previewSystem,

@@ -115,3 +115,11 @@ describe('the folder of sealed files', () => {
     expect(await folder.list()).toEqual([]);
   });
 });
+
+it('keeps the wrapped key in the folder that goes to a new phone', async () => {
+  await phoneDisk.connect(KEY);
+
+  await phoneDisk.writeWrappedKey(Uint8Array.of(1));
+
+  expect([...storage.files]).toEqual([[`${WALLET}/wallet.key`, await phoneDisk.readWrappedKey()]]);
+});

@@ -10,7 +10,7 @@ import { appendBytes } from './appendBytes';
 
 const DATABASE_NAME = 'wallet.db';
 
-// The database and its files share a folder, so that one rename sets both aside.
+// One rename sets it all aside, and plugins/withWalletTransfer.ts sends it to a new phone.
 function walletDirectory(): Directory {
   return new Directory(Paths.document, 'wallet');
 }
@@ -19,19 +19,25 @@ function sealedDirectory(): Directory {
   return new Directory(walletDirectory(), 'sealed');
 }
 
+function wrappedKeyFile(): File {
+  return new File(walletDirectory(), 'wallet.key');
+}
+
+async function writeWhole(file: File, parts: Uint8Array[]): Promise<void> {
+  // In the cache, where the sweep cannot meet it and the system clears what a crash leaves.
+  const draft = new File(Paths.cache, `${file.name}.partial`);
+  draft.create({ overwrite: true });
+  try {
+    for (const part of parts) appendBytes(draft, part);
+    await draft.move(file, { overwrite: true });
+  } catch (error) {
+    if (draft.exists) draft.delete();
+    throw error;
+  }
+}
+
 const folder: Folder = {
-  async write(name, bytes) {
-    // In the cache, where the sweep cannot meet it and the system clears what a crash leaves.
-    const draft = new File(Paths.cache, `${name}.partial`);
-    draft.create({ overwrite: true });
-    try {
-      appendBytes(draft, bytes);
-      await draft.move(new File(sealedDirectory(), name), { overwrite: true });
-    } catch (error) {
-      if (draft.exists) draft.delete();
-      throw error;
-    }
-  },
+  write: (name, ...parts) => writeWhole(new File(sealedDirectory(), name), parts),
   read: (name) => new File(sealedDirectory(), name).bytes(),
   async remove(name) {
     const file = new File(sealedDirectory(), name);
@@ -78,5 +84,7 @@ export const phoneDisk: Disk = {
   connectInMemory: async () =>
     connectionTo(await openDatabaseAsync(':memory:', { useNewConnection: true })),
   hasDatabase: async () => new File(walletDirectory(), DATABASE_NAME).exists,
+  readWrappedKey: async () => (wrappedKeyFile().exists ? wrappedKeyFile().bytes() : null),
+  writeWrappedKey: (bytes) => writeWhole(wrappedKeyFile(), [bytes]),
   setAside: async () => walletDirectory().rename(`wallet-set-aside-${Date.now()}`),
 };

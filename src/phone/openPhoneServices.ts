@@ -1,6 +1,7 @@
 import { openStorage } from '@/lib/openStorage';
 import type { Services } from '@/lib/services';
 
+import { phoneBackupFolders } from './backupFolders';
 import { noStoreBilling } from './billing';
 import { phoneBiometrics } from './biometrics';
 import { createPhoneCalendars } from './calendars';
@@ -34,6 +35,7 @@ async function open(): Promise<Services> {
     ...security,
     ...(await openStorage(phoneDisk, security)),
     tempFiles: phoneTempFiles,
+    backupFolders: phoneBackupFolders,
     clock: phoneClock,
     lifecycle: phoneLifecycle,
     system: phoneSystem,

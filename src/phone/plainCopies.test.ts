@@ -1,6 +1,6 @@
 import { storage } from '@test/fakes/expoFileSystem';
 
-import { sweepPlainCopies } from './plainCopies';
+import { removeOldExports, sweepPlainCopies } from './plainCopies';
 
 jest.mock('expo-file-system', () => require('@test/fakes/expoFileSystem'));
 
@@ -40,4 +40,19 @@ it('carries on past a folder that cannot be removed', () => {
   sweepPlainCopies();
 
   expect([...storage.files.keys()]).toEqual(['/app/Caches/Camera/1.jpg']);
+});
+
+it('removes an old export on return, and spares a new one and a picked file', () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(1_000_000);
+  storage.put('/app/Caches/Exports/1/Old.csv');
+  storage.put('/app/Caches/DocumentPicker/1.pdf');
+  now.mockReturnValue(1_060_001);
+  storage.put('/app/Caches/Exports/2/New.csv');
+
+  removeOldExports(60_000);
+
+  expect([...storage.files.keys()]).toEqual([
+    '/app/Caches/DocumentPicker/1.pdf',
+    '/app/Caches/Exports/2/New.csv',
+  ]);
 });

@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 export const EXPORTS = 'Exports';
 
@@ -25,7 +25,19 @@ export function emptyPickerInbox(): void {
   });
 }
 
-/** Another app may still be reading an export when the share sheet closes, so this waits for a launch. */
+/** Each export has a folder of its own. One dated ahead, as after setting the clock, is old too. */
+export function removeOldExports(milliseconds: number): void {
+  const directory = new Directory(Paths.cache, EXPORTS);
+  const isRecent = (entry: File | Directory): boolean =>
+    entry instanceof File && Math.abs(Date.now() - (entry.lastModified ?? 0)) <= milliseconds;
+
+  for (const folder of directory.exists ? directory.list() : []) {
+    if (folder instanceof Directory && !folder.list().some(isRecent))
+      attempt(() => folder.delete());
+  }
+}
+
+/** For a launch, when no form can be holding one. */
 export function sweepPlainCopies(): void {
   emptyPickerInbox();
   for (const name of PLAIN_FOLDERS) {

@@ -5,7 +5,7 @@ import type { TempFiles } from '@/lib/services/tempFiles';
 
 import { appendBytes } from './appendBytes';
 import { pickFile } from './pickFile';
-import { emptyPickerInbox, EXPORTS } from './plainCopies';
+import { emptyPickerInbox, EXPORTS, removeOldExports } from './plainCopies';
 
 // Android reads a file's address with java.net.URI, which throws on signs such as [ and |.
 const UNSAFE_IN_NAME = /[^\p{L}\p{M}\p{N} .,()'’&+_-]/gu;
@@ -53,4 +53,5 @@ export const phoneTempFiles: TempFiles = {
     const file = new File(uri);
     if (file.exists) file.delete();
   },
+  removeOlderThan: async (milliseconds) => removeOldExports(milliseconds),
 };

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useAutomaticBackups } from '@/features/backup';
 import { AfterUnlock, LockGate } from '@/features/lock';
 import { useReminderTaps } from '@/features/reminders';
 import { useQuickActions } from '@/features/voice-and-watch';
@@ -15,6 +16,7 @@ function Navigator(): ReactNode {
   useFirstRoute();
   useReminderTaps();
   useQuickActions();
+  useAutomaticBackups();
 
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>

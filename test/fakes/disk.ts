@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import initSqlJs, { type Database } from 'sql.js';
 
 import type { Folder } from '@/lib/files/sealedFiles';
@@ -8,13 +9,14 @@ import { sqlJsConnection } from '@dev/sqlJsConnection';
 export class FakeDisk implements Disk {
   sqlite: Database | null = null;
   stored = new Map<string, { bytes: Uint8Array }>();
+  wrappedKey: Uint8Array | null = null;
   /** How many more statements, commits and file writes succeed. */
   writesLeft = Infinity;
 
   folder: Folder = {
-    write: async (name, bytes) => {
+    write: async (name, ...parts) => {
       await this.spendWrite();
-      this.stored.set(name, { bytes });
+      this.stored.set(name, { bytes: concatBytes(...parts) });
     },
     read: async (name) => this.fileNamed(name).bytes,
     remove: async (name) => void this.stored.delete(name),
@@ -50,7 +52,26 @@ export class FakeDisk implements Disk {
     return sqlJsConnection(new (await initSqlJs()).Database());
   }
 
+  async readWrappedKey() {
+    return this.wrappedKey;
+  }
+
+  async writeWrappedKey(bytes: Uint8Array) {
+    await this.spendWrite();
+    this.wrappedKey = bytes;
+  }
+
+  /** As the system's transfer does. */
+  async copyTo(other: FakeDisk) {
+    await other.load(this.sqlite?.export());
+    // Exporting reopens the database, which forgets this.
+    this.sqlite?.run('PRAGMA foreign_keys = ON');
+    other.stored = new Map(this.stored);
+    other.wrappedKey = this.wrappedKey;
+  }
+
   async setAside() {
+    this.wrappedKey = null;
     this.sqlite = null;
     this.stored = new Map();
   }

@@ -3,6 +3,7 @@ import { posix } from 'node:path';
 /** The part of expo-file-system that the phone adapters use, in memory, with its refusals. */
 export const storage = {
   files: new Map<string, Uint8Array>(),
+  writtenAt: new Map<string, number>(),
   folders: new Set<string>(),
   undeletable: new Set<string>(),
   freeBytes: Infinity,
@@ -20,6 +21,7 @@ export const storage = {
   put(path: string, bytes: Uint8Array = new Uint8Array()) {
     makeFolders(posix.dirname(path));
     this.files.set(path, bytes);
+    this.writtenAt.set(path, Date.now());
     return new File(path).uri;
   },
 };
@@ -86,6 +88,12 @@ export class Directory extends Entry {
     makeFolders(this.path);
   }
 
+  createDirectory(name: string) {
+    const directory = new Directory(this, name);
+    directory.create();
+    return directory;
+  }
+
   list() {
     const isChild = (path: string) => posix.dirname(path) === this.path;
     return [
@@ -100,6 +108,10 @@ export class File extends Entry {
     return this.content().length;
   }
 
+  get lastModified() {
+    return storage.writtenAt.get(this.path) ?? null;
+  }
+
   create({ intermediates = false, overwrite = false } = {}) {
     if (this.exists && !overwrite) throw new Error('It already exists');
     if (!intermediates && !this.parentDirectory.exists) throw new Error('No such directory');
@@ -108,6 +120,14 @@ export class File extends Entry {
 
   async bytes() {
     return this.content();
+  }
+
+  async copy(folder: Directory) {
+    const copy = new File(folder, this.name);
+    copy.create();
+    const handle = copy.open(FileMode.Append);
+    handle.writeBytes(this.content());
+    handle.close();
   }
 
   async move(destination: File, { overwrite = false } = {}) {

@@ -3,14 +3,23 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import type { PhotoEdits, Photos } from '@/lib/services/photos';
 import type { PickedFile, TempFiles } from '@/lib/services/tempFiles';
 
+import { FakeClock } from './system';
+
 export class FakeTempFiles implements TempFiles {
   stored = new Map<string, Uint8Array>();
   private picked: PickedFile | null = null;
-  private written = 0;
+  private writtenAt = new Map<string, number>();
+  private clock: FakeClock;
+
+  constructor(clock = new FakeClock()) {
+    this.clock = clock;
+  }
 
   /** Sets what the file picker gives next. */
   async willPick(name: string, bytes: Uint8Array, mime = 'application/octet-stream') {
     this.picked = { uri: await this.write(name, bytes), name, mime, sizeBytes: bytes.length };
+    // A picked file never grows old.
+    this.writtenAt.set(this.picked.uri, Infinity);
   }
 
   async pick() {
@@ -30,8 +39,8 @@ export class FakeTempFiles implements TempFiles {
   }
 
   async write(name: string, bytes: Uint8Array) {
-    this.written += 1;
-    const uri = `file:///cache/${this.written}/${name}`;
+    const uri = `file:///cache/${this.writtenAt.size + 1}/${name}`;
+    this.writtenAt.set(uri, this.clock.elapsedMs());
     this.stored.set(uri, new Uint8Array(bytes));
     return uri;
   }
@@ -42,6 +51,12 @@ export class FakeTempFiles implements TempFiles {
 
   async remove(uri: string) {
     this.stored.delete(uri);
+  }
+
+  async removeOlderThan(milliseconds: number) {
+    for (const [uri, writtenAt] of this.writtenAt) {
+      if (this.clock.elapsedMs() - writtenAt > milliseconds) this.stored.delete(uri);
+    }
   }
 }
 

@@ -8,9 +8,10 @@ import type { Secrets } from '@/lib/services/security';
 import { sqlJsConnection } from '../../sqlJsConnection';
 
 const DATABASE_NAME = 'wallet.db';
+const WRAPPED_KEY_NAME = 'wallet.key';
 
 /** A folder in the browser's origin-private file system. */
-function browserFolder(folderName: string): Folder {
+export function browserFolder(folderName: string): Folder {
   const opened = navigator.storage
     .getDirectory()
     .then((root) => root.getDirectoryHandle(folderName, { create: true }));
@@ -20,10 +21,10 @@ function browserFolder(folderName: string): Folder {
   }
 
   return {
-    async write(name, bytes) {
+    async write(name, ...parts) {
       const handle = await (await opened).getFileHandle(name, { create: true });
       const stream = await handle.createWritable();
-      await stream.write(bytes.slice());
+      for (const part of parts) await stream.write(part.slice());
       await stream.close();
     },
     read: async (name) => new Uint8Array(await (await fileNamed(name)).arrayBuffer()),
@@ -80,12 +81,14 @@ export const previewDisk: Disk = {
   hasDatabase,
   connect,
   connectInMemory: async () => sqlJsConnection(await loadDatabase(null)),
+  readWrappedKey: () => databaseFolder.read(WRAPPED_KEY_NAME).catch(() => null),
+  writeWrappedKey: (bytes) => databaseFolder.write(WRAPPED_KEY_NAME, bytes),
   async setAside() {
-    await databaseFolder.write(
-      `set-aside-${Date.now()}.db`,
-      await databaseFolder.read(DATABASE_NAME),
-    );
-    await databaseFolder.remove(DATABASE_NAME);
+    const aside = browserFolder(`set-aside-${Date.now()}`);
+    for (const name of await databaseFolder.list()) {
+      await aside.write(name, await databaseFolder.read(name));
+      await databaseFolder.remove(name);
+    }
   },
 };
 

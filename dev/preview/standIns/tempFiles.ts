@@ -18,7 +18,7 @@ export const previewTempFiles: TempFiles = {
   readRange: async (uri, offset, length) =>
     bytesOf((await blobAt(uri)).slice(offset, offset + length)),
   async write(name, bytes) {
-    const file = new File([bytes.slice()], name);
+    const file = new File([bytes.slice()], name, { lastModified: Date.now() });
     const uri = URL.createObjectURL(file);
     writtenFiles.set(uri, file);
     return uri;
@@ -31,5 +31,10 @@ export const previewTempFiles: TempFiles = {
   async remove(uri) {
     writtenFiles.delete(uri);
     URL.revokeObjectURL(uri);
+  },
+  async removeOlderThan(milliseconds) {
+    for (const [uri, { lastModified }] of writtenFiles) {
+      if (Date.now() - lastModified > milliseconds) await previewTempFiles.remove(uri);
+    }
   },
 };

@@ -1,4 +1,11 @@
-export * from './services/backupSettings';
-export * from './services/makeBackup';
-export * from './services/openBackup';
-export * from './services/restoreBackup';
+export { type BackupStatus, readBackupStatus } from './services/backupStatus';
+export { parseRecoveryKey } from './format/recoveryKey';
+export { hasChangedSinceBackup } from './services/lastBackup';
+export { makeBackup } from './services/makeBackup';
+export { pickBackup, unlockBackup } from './services/openBackup';
+export {
+  loadRecoveryKey,
+  recoveryKeyStep,
+  setRecoveryKeyKept,
+} from './services/recoveryKeyStorage';
+export { restoreBackup } from './services/restoreBackup';

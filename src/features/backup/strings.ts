@@ -1,15 +1,26 @@
+import { formatInstant } from '@/lib/dates';
 import { countOf } from '@/lib/text';
+
+import type { BackupStatus } from './services/backupStatus';
+
+const FOLDER_NAME = 'Stampfold backups';
 
 export const strings = {
   backUp: 'Back up',
-  never: 'No backup yet',
-  // Neither platform says whether its share sheet was used or cancelled.
-  lastBackup: (moment: string): string => `Last prepared on ${moment}`,
+  lastBackup({ lastBackupAt, automatic }: BackupStatus): string {
+    if (lastBackupAt === null) return 'No backup yet';
+    // Neither platform says whether its share sheet was used or cancelled.
+    return `Last ${automatic === 'on' ? 'made' : 'prepared'} on ${formatInstant(lastBackupAt)}`;
+  },
   headline: 'Your whole wallet in one encrypted file',
   intro: 'Documents, photos, visits and plans. Keep the file somewhere other than this phone.',
   recoveryKey: 'Recovery key',
+  keySeal: 'Keep safe',
+  keyTitle: 'For your next phone',
+  keyMessage:
+    'Your wallet moves there encrypted, and this key opens it. Nobody can reset it for you.',
   keyNote:
-    'Write it down, or keep it in a password manager. It opens every backup of this wallet, and nothing else can.',
+    'Write it down, or keep it in a password manager. It opens this wallet and its backups on any phone.',
   copyKey: 'Copy key',
   keptKey: 'I’ve kept this key',
   make: 'Make a backup',
@@ -18,6 +29,15 @@ export const strings = {
   checkMessage: 'Stampfold can’t tell whether it was saved or sent. If it wasn’t, make another.',
   leftOut: (count: number): string =>
     `The backup was made without ${countOf(count, 'file')} that this phone can’t open.`,
+
+  automatic: 'Automatic backups',
+  folderName: FOLDER_NAME,
+  automaticNote: (copies: number): string =>
+    `After each change, to a “${FOLDER_NAME}” folder that keeps the last ${copies}. Put it somewhere that outlives this phone, such as a synced folder or a memory card.`,
+  keepKeyFirst: 'Keep the recovery key first',
+  failingTitle: 'Automatic backups have stopped',
+  failingMessage: 'The folder may have been moved or deleted, or its storage may be full.',
+  chooseFolder: 'Choose a folder',
 
   restoreTitle: 'Restore a backup',
   chooseTitle: 'Bring your wallet back',
@@ -36,7 +56,7 @@ export const strings = {
     files: 'Photos and files',
   },
   notCarried:
-    'Pro and the app lock aren’t part of a backup. Without Pro, anything past the Free limits is read-only.',
+    'Its recovery key becomes this wallet’s. Pro and the app lock aren’t part of a backup. Without Pro, anything past the Free limits is read-only.',
   restore: 'Restore',
   restoring: 'Restoring',
   restored: 'Wallet restored',

@@ -1,2 +1,3 @@
-export * from './screens/PrivacyScreen';
-export * from './screens/SettingsScreen';
+export { NewPhoneScreen } from './screens/NewPhoneScreen';
+export { PrivacyScreen } from './screens/PrivacyScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

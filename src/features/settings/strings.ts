@@ -7,6 +7,16 @@ export const strings = {
     app: 'Stampfold',
   },
   version: (version: string): string => `Version ${version}`,
+  support: 'Help and support',
+  privacyPolicy: 'Privacy policy',
+
+  newPhone: {
+    seal: 'Admitted',
+    title: 'Your wallet is open',
+    message: 'Everything in it came along. The lock and your permissions stayed on the old phone.',
+    setUpAgain: 'Set up again',
+    done: 'Done',
+  },
 
   privacyTitle: 'What stays on this phone',
   privacyIntro: 'Stampfold has no account and no adverts.',
@@ -37,7 +47,7 @@ export const strings = {
     },
     voiceAndWatch: {
       title: 'Voice assistant and watch',
-      subtitle: 'The same few details as a reminder.',
+      subtitle: 'Off until you turn it on. They get the same few details as a reminder.',
     },
     exports: {
       title: 'Backups and exports',

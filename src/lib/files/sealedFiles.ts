@@ -1,12 +1,12 @@
-import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { Mutex } from 'async-mutex';
 
 import type { Cipher, Random } from '../services/security';
 
 /** The app's private folder of sealed files. */
 export interface Folder {
-  /** Whole or not at all: a reader never meets half a file. */
-  write(name: string, bytes: Uint8Array): Promise<void>;
+  /** Whole or not at all. It takes parts, since joining them would copy a large file in memory. */
+  write(name: string, ...parts: Uint8Array[]): Promise<void>;
   read(name: string): Promise<Uint8Array>;
   remove(name: string): Promise<void>;
   list(): Promise<string[]>;
@@ -16,7 +16,8 @@ export interface Folder {
  * Images and attachments, encrypted at rest. Records hold only a file's name, because the
  * folder's path changes when iOS updates the app. Save the file first, then commit its row.
  */
-export interface SealedFiles extends Folder {
+export interface SealedFiles extends Omit<Folder, 'write'> {
+  write(name: string, bytes: Uint8Array): Promise<void>;
   /** Writes under a new name, and gives that name. */
   save(bytes: Uint8Array): Promise<string>;
   readBase64(name: string): Promise<string>;
@@ -44,13 +45,13 @@ export function createSealedFiles(
   async function write(name: string, bytes: Uint8Array): Promise<void> {
     awaitingRecord.add(name);
     const sealed = await cipher.seal(key, bytes, utf8ToBytes(name));
-    await folder.write(checked(name), concatBytes(Uint8Array.of(FORMAT_VERSION), sealed));
+    await folder.write(checked(name), Uint8Array.of(FORMAT_VERSION), sealed);
   }
 
   async function readSealed(name: string): Promise<Uint8Array> {
     const file = await folder.read(checked(name));
     if (file[0] !== FORMAT_VERSION) throw new Error(`"${name}" is in an unknown format`);
-    return file.slice(1);
+    return file.subarray(1);
   }
 
   return {

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Database, SqlConnection } from '../database';
+import type { BackupFolders } from './backupFolders';
 import type { BillingService } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Calendars } from './calendars';
@@ -24,7 +25,10 @@ export interface Services {
   /** A new, empty database that never reaches the disk. */
   connectInMemory(): Promise<SqlConnection>;
   files: SealedFiles;
+  /** Lets this recovery key, and no other, open the wallet on a phone that lacks its key. */
+  allowRecoveryWith(recoveryKey: Uint8Array): Promise<void>;
   tempFiles: TempFiles;
+  backupFolders: BackupFolders;
   secrets: Secrets;
   cipher: Cipher;
   random: Random;

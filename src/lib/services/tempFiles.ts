@@ -17,4 +17,6 @@ export interface TempFiles {
   append(uri: string, bytes: Uint8Array): Promise<void>;
   /** Does nothing when the file is gone already. */
   remove(uri: string): Promise<void>;
+  /** Of the files that `write` made. A picked one may belong to a form that is still open. */
+  removeOlderThan(milliseconds: number): Promise<void>;
 }

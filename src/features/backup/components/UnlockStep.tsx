@@ -2,9 +2,10 @@ import { type ReactNode, useState } from 'react';
 
 import { describeError } from '@/lib/errors';
 import { useAction } from '@/lib/queries';
-import { Button, Row, Screen, TextField } from '@/shared/components';
+import { Button, Row, Screen } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
+import { RecoveryKeyField } from './RecoveryKeyField';
 import { type LockedBackup, unlockBackup, type UnlockedBackup } from '../services/openBackup';
 import { strings } from '../strings';
 
@@ -40,17 +41,7 @@ export function UnlockStep({ backup, onUnlocked, onChooseAnother }: UnlockStepPr
         subtitle={strings.chooseAnother}
         onPress={onChooseAnother}
       />
-      <TextField
-        label={strings.recoveryKey}
-        hint={strings.keyHint}
-        error={error}
-        value={key}
-        onChange={type}
-        mono
-        multiline
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <RecoveryKeyField value={key} error={error} onChange={type} />
     </Screen>
   );
 }

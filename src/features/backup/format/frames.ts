@@ -40,7 +40,8 @@ export async function createFrameWriter(
 
   async function writeBytes(bytes: Uint8Array): Promise<void> {
     const sealed = await cipher.seal(key, bytes, contextOf(header, index));
-    await tempFiles.append(uri, concatBytes(fourBytes(sealed.length), sealed));
+    await tempFiles.append(uri, fourBytes(sealed.length));
+    await tempFiles.append(uri, sealed);
     index += 1;
   }
 

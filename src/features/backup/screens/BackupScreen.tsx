@@ -1,24 +1,22 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type StoredQuery, useStored, useWrite } from '@/lib/queries';
-import { Button, Loaded, Notice, ProgressBar, Screen, SwitchRow, Text } from '@/shared/components';
+import { useWrite } from '@/lib/queries';
+import { Button, Notice, ProgressBar, Screen, SwitchRow, Text } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 
+import { AutomaticBackupsSection } from '../components/AutomaticBackupsSection';
 import { RecoveryKeyCard } from '../components/RecoveryKeyCard';
-import { useLastBackup } from '../hooks/useLastBackup';
-import { loadRecoveryKey } from '../services/backupSettings';
+import { useBackupStatus } from '../hooks/useBackupStatus';
 import { makeBackup } from '../services/makeBackup';
+import { setRecoveryKeyKept } from '../services/recoveryKeyStorage';
 import { strings } from '../strings';
 
-const recoveryKeyQuery: StoredQuery<string> = { key: ['recoveryKey'], load: loadRecoveryKey };
-
 export function BackupScreen(): ReactNode {
-  const recoveryKey = useStored(recoveryKeyQuery);
-  const lastBackup = useLastBackup();
-  const [hasKeptKey, setHasKeptKey] = useState(false);
+  const status = useBackupStatus();
   const [progress, setProgress] = useState(0);
+  const keeping = useWrite(setRecoveryKeyKept);
   const making = useWrite(makeBackup);
   const unreadableFiles = making.data?.unreadableFiles ?? 0;
   useAnnouncement(making.isSuccess ? strings.checkTitle : undefined);
@@ -29,11 +27,11 @@ export function BackupScreen(): ReactNode {
       <Button
         label={strings.make}
         isBusy={making.isPending}
-        disabled={!lastBackup.exists && !hasKeptKey}
+        disabled={!status?.hasRecoveryKey}
         onPress={() => making.mutate(setProgress)}
       />
       <Text variant="caption" tone="textQuiet" centered>
-        {lastBackup.description}
+        {status && strings.lastBackup(status)}
       </Text>
     </>
   );
@@ -46,9 +44,18 @@ export function BackupScreen(): ReactNode {
       </View>
       {making.isSuccess && <Notice title={strings.checkTitle} message={strings.checkMessage} />}
       {unreadableFiles > 0 && <Notice tone="expiring" message={strings.leftOut(unreadableFiles)} />}
-      <Loaded query={recoveryKey}>{(key) => <RecoveryKeyCard recoveryKey={key} />}</Loaded>
-      {!lastBackup.exists && (
-        <SwitchRow title={strings.keptKey} value={hasKeptKey} onChange={setHasKeptKey} />
+      <View>
+        <RecoveryKeyCard label={strings.recoveryKey} />
+        {status?.lastBackupAt === null && (
+          <SwitchRow
+            title={strings.keptKey}
+            value={keeping.isPending ? keeping.variables : status.hasRecoveryKey}
+            onChange={(isKept) => keeping.mutate(isKept)}
+          />
+        )}
+      </View>
+      {status && status.automatic !== 'unavailable' && (
+        <AutomaticBackupsSection hasRecoveryKey={status.hasRecoveryKey} />
       )}
     </Screen>
   );

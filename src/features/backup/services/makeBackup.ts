@@ -1,13 +1,22 @@
 import { DATABASE_VERSION, type Sql } from '@/lib/database';
-import { type IsoInstant, toIsoDate } from '@/lib/dates';
+import type { IsoInstant } from '@/lib/dates';
 import { listReferencedFiles } from '@/lib/files/sweepFiles';
 import type { Services } from '@/lib/services';
 
 import { createFrameWriter, type FrameWriter } from '../format/frames';
 import { SALT_BYTES, sealingFor } from '../format/header';
 import type { BackupSummary, OnProgress } from '../types';
-import { lastBackupAt, loadRecoveryKey } from './backupSettings';
+import { recordBackup, recordsFingerprint } from './lastBackup';
+import { loadRecoveryKey } from './recoveryKeyStorage';
 import { forEachPage } from './walletTables';
+
+export interface WrittenBackup {
+  /** A temporary file. */
+  uri: string;
+  createdAt: IsoInstant;
+  fingerprint: string;
+  unreadableFiles: number;
+}
 
 async function summarise(
   sql: Sql,
@@ -43,35 +52,43 @@ async function writeFiles(
   return unreadable;
 }
 
-/** Writes the backup one file at a time, and hands it to the share sheet. */
+/** Writes the wallet as it is at one moment, holding one file at a time. */
+export function writeBackup(
+  services: Services,
+  fileName: string,
+  onProgress: OnProgress,
+): Promise<WrittenBackup> {
+  const { database, files, clock, random, tempFiles } = services;
+  return files.inTurn(async () => {
+    const createdAt = clock.now().toISOString();
+    const sealing = sealingFor(await loadRecoveryKey(services), await random.bytes(SALT_BYTES));
+    const writer = await createFrameWriter(services, fileName, sealing);
+
+    try {
+      const { names, fingerprint } = await database.transaction(async (sql) => {
+        const referenced = await listReferencedFiles(sql);
+        await writer.writeEntry(await summarise(sql, createdAt, referenced.length));
+        await forEachPage(sql, writer.writeEntry);
+        return { names: referenced, fingerprint: await recordsFingerprint(sql) };
+      });
+      const unreadableFiles = await writeFiles(services, writer, names, onProgress);
+      await writer.writeEntry({ kind: 'end' });
+      return { uri: writer.uri, createdAt, fingerprint, unreadableFiles };
+    } catch (error) {
+      await tempFiles.remove(writer.uri);
+      throw error;
+    }
+  });
+}
+
+/** Writes a backup and hands it to the share sheet. */
 export async function makeBackup(
   services: Services,
   onProgress: OnProgress,
-): Promise<{ unreadableFiles: number }> {
-  const { database, clock, random, tempFiles, system } = services;
-  const now = clock.now();
-  const sealing = sealingFor(await loadRecoveryKey(services), await random.bytes(SALT_BYTES));
-  const writer = await createFrameWriter(
-    services,
-    `Stampfold-${toIsoDate(now)}.stampfold`,
-    sealing,
-  );
-
-  try {
-    const names = await database.transaction(async (sql) => {
-      const referenced = await listReferencedFiles(sql);
-      await writer.writeEntry(await summarise(sql, now.toISOString(), referenced.length));
-      await forEachPage(sql, writer.writeEntry);
-      return referenced;
-    });
-    const unreadableFiles = await writeFiles(services, writer, names, onProgress);
-    await writer.writeEntry({ kind: 'end' });
-
-    await system.shareFile(writer.uri, 'application/octet-stream');
-    await lastBackupAt.write(database, now.toISOString());
-    return { unreadableFiles };
-  } catch (error) {
-    await tempFiles.remove(writer.uri);
-    throw error;
-  }
+): Promise<WrittenBackup> {
+  const { database, clock, system } = services;
+  const backup = await writeBackup(services, `Stampfold-${clock.today()}.stampfold`, onProgress);
+  await system.shareFile(backup.uri, 'application/octet-stream');
+  await recordBackup(database, backup);
+  return backup;
 }

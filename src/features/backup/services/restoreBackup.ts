@@ -3,7 +3,7 @@ import type { Services } from '@/lib/services';
 
 import { createFrameReader } from '../format/frames';
 import type { OnProgress } from '../types';
-import { lastBackupAt } from './backupSettings';
+import { recordBackup, recordsFingerprint } from './lastBackup';
 import type { UnlockedBackup } from './openBackup';
 import { forEachPage, replaceRows } from './walletTables';
 
@@ -53,7 +53,10 @@ async function restoreRecords(services: Services, backup: UnlockedBackup): Promi
     await migrate(scratch);
     await services.database.transaction(async (sql) => {
       await replaceRows(sql, (insertPage) => forEachPage(scratch, insertPage));
-      await lastBackupAt.write(sql, backup.summary.createdAt);
+      await recordBackup(sql, {
+        createdAt: backup.summary.createdAt,
+        fingerprint: await recordsFingerprint(sql),
+      });
     });
   } finally {
     await scratch.close();

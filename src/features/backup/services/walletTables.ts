@@ -1,3 +1,6 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
 import { insertRows, quoted, type Sql } from '@/lib/database';
 import { UserError } from '@/lib/errors';
 
@@ -44,6 +47,16 @@ export async function forEachPage(sql: Sql, take: TakePage): Promise<void> {
       });
     }
   }
+}
+
+/** Changes with the wallet's rows. It leaves the preferences out, as each backup writes some. */
+export async function fingerprintOf(sql: Sql, alsoLeftOut: string[] = []): Promise<string> {
+  const leftOut = ['preferences', ...alsoLeftOut];
+  const hash = sha256.create();
+  await forEachPage(sql, async (page) => {
+    if (!leftOut.includes(page.table)) hash.update(utf8ToBytes(JSON.stringify(page)));
+  });
+  return bytesToHex(hash.digest());
 }
 
 /** Empties the wallet's tables and lets `fill` put pages in. Call it inside a transaction. */

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { BackupSettingsRows } from '@/features/backup';
+import { BackupRow, RestoreRow } from '@/features/backup';
 import { IssuerCertificatesRow } from '@/features/chip';
 import { CsvSettingsRows } from '@/features/csv';
 import { AppLockRow } from '@/features/lock';
@@ -16,6 +16,7 @@ import { Row, Section, TabScreen } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { size, space } from '@/shared/theme';
 
+import { WebPageRow } from '../components/WebPageRow';
 import { strings } from '../strings';
 
 export function SettingsScreen(): ReactNode {
@@ -39,11 +40,14 @@ export function SettingsScreen(): ReactNode {
           />
         </Section>
         <Section label={strings.sections.data}>
-          <BackupSettingsRows />
+          <BackupRow />
+          <RestoreRow />
           <CsvSettingsRows />
         </Section>
         <Section label={strings.sections.app} note={version && strings.version(version)}>
           <SubscriptionRow />
+          <WebPageRow icon={icons.info} title={strings.support} path="/support" />
+          <WebPageRow icon={icons.page} title={strings.privacyPolicy} path="/privacy" />
         </Section>
       </ScrollView>
     </TabScreen>

@@ -1,0 +1,1 @@
+export { NewPhoneScreen as default } from '@/features/settings';
