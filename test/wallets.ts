@@ -7,7 +7,7 @@ import {
   setRecoveryKeyKept,
   unlockBackup,
 } from '@/features/backup/headless';
-import { keepRead } from '@/features/chip/services/keptReads';
+import { keepRead } from '@/features/chip/services/keepRead';
 import { documentTable } from '@/features/documents/headless';
 import { changeOffsets } from '@/features/reminders/services/timingStorage';
 import { issueCard } from '@/features/verified-cards/services/cardStorage';

@@ -8,6 +8,18 @@ const PACE_ONLY: ChipBehaviour = {
   refusesBac: true,
 };
 
+const CHIP_AUTHENTICATION: ChipBehaviour = {
+  ...PACE_ONLY,
+  chipKey: null,
+  keyAgreement: [{ cipher: 'aes128' }],
+};
+
+const PACE_CAM: ChipBehaviour = {
+  pace: [{ parameterId: 13, cipher: 'aes128', mappingKeyIn: 'EF.CardSecurity' }],
+  refusesBac: true,
+  chipKey: null,
+};
+
 // Decoders ignore what follows the end of a JPEG.
 const LARGE_PORTRAIT = concatBytes(JPEG_PORTRAIT, JPEG_PORTRAIT);
 
@@ -23,6 +35,8 @@ export const CHIP_SCENARIOS = {
     behaviour: { pace: [{ parameterId: 2, cipher: 'tripleDes' }], refusesBac: true },
   },
   bac: { label: 'Reads: BAC only', behaviour: {} },
+  chipAuthentication: { label: 'Reads: Chip Authentication', behaviour: CHIP_AUTHENTICATION },
+  paceCam: { label: 'Reads: PACE-CAM', behaviour: PACE_CAM },
   shortReads: {
     label: 'Reads: refuses long reads',
     behaviour: { readLimit: { length: 128, status: 0x6700, bare: true } },
@@ -54,7 +68,14 @@ export const CHIP_SCENARIOS = {
   },
   otherNumber: { label: 'Another passport’s data', behaviour: { details: { number: 'X0000001' } } },
   noDetails: { label: 'Unreadable data', behaviour: { missingGroups: [1] } },
-  copiedChip: { label: 'Copied chip', behaviour: { copied: true } },
+  copiedChip: { label: 'Copy: signs with its own key', behaviour: { copied: true } },
+  copyWithoutKey: { label: 'Copy: leaves out DG15', behaviour: { missingGroups: [15] } },
+  copyThatRefuses: { label: 'Copy: refuses the challenge', behaviour: { refusesCopyCheck: true } },
+  copyOfChipAuthentication: {
+    label: 'Copy: fails Chip Authentication',
+    behaviour: { ...CHIP_AUTHENTICATION, copied: true },
+  },
+  copyOfPaceCam: { label: 'Copy: fails PACE-CAM', behaviour: { ...PACE_CAM, copied: true } },
   alteredData: { label: 'Altered data', behaviour: { alteredGroup: 1 } },
   noChip: { label: 'Chip not found', behaviour: { link: 'absent' } },
   wrongKey: { label: 'Access denied', behaviour: { wrongKey: true } },

@@ -20,6 +20,10 @@ const DROP_AT_PORTRAIT_BYTE = 5_000;
 /** Looking for a chip takes as long as this many commands. */
 const SEARCH_IN_COMMANDS = 40;
 
+export function isExtendedApdu(command: Uint8Array): boolean {
+  return command.length > 5 && command[4] === 0;
+}
+
 /**
  * A phone with a passport held to it. `presentPassport` is asked at each `connect`, so one transport
  * can serve any document. A delay of about 30 ms a command looks like a real read.
@@ -33,6 +37,7 @@ export function createSimulatedTransport(
   let chip: SimulatedChip | undefined;
   let link: ChipBehaviour['link'];
   let availability: NfcAvailability = 'ready';
+  let hasExtendedLengths = true;
   let isInField = false;
   let isClosed = true;
 
@@ -49,6 +54,7 @@ export function createSimulatedTransport(
     commands,
     messages,
     availability: async () => availability,
+    hasExtendedLengths: async () => hasExtendedLengths,
 
     showMessage(message) {
       messages.push(message);
@@ -68,6 +74,7 @@ export function createSimulatedTransport(
       commands.length = 0;
       const passport = await presentPassport();
       link = passport?.behaviour.link;
+      hasExtendedLengths = !passport?.behaviour.phoneHasOnlyShortLengths;
       await search();
       if (!passport || link === 'absent') throw new ChipLinkError('notFound');
       // Loaded late, so that a transport that is never used costs nothing.
@@ -80,6 +87,7 @@ export function createSimulatedTransport(
       await pause(commandDelayMs);
       if (link && chip && chip.portraitBytesRead >= DROP_AT_PORTRAIT_BYTE) isInField = false;
       if (!chip || !isInField) throw new ChipLinkError('lost');
+      if (isExtendedApdu(command) && !hasExtendedLengths) throw new ChipLinkError('lost');
       commands.push(command);
       return chip.respond(command);
     },

@@ -1,6 +1,6 @@
-import type { CipherName } from '@/features/chip/access/paceOffers';
+import type { CipherName } from '@/features/chip/crypto/cipherSuites';
 
-import type { ChipKey, SigningKey } from './issuer/keys';
+import type { AgreementKey, ChipKey, SigningKey } from './issuer/keys';
 import type { Envelope } from './issuer/signedData';
 
 /** Dates are YYMMDD. */
@@ -18,6 +18,21 @@ export interface Holder {
 export interface PaceInfo {
   parameterId: number;
   cipher: CipherName;
+  /** Makes it PACE-CAM. EF.CardSecurity always has the key, and DG14 may repeat it. */
+  mappingKeyIn?: 'DG14' | 'EF.CardSecurity';
+}
+
+/** A key in DG14 for Chip Authentication. */
+export interface KeyAgreementOffer {
+  /** The test key on brainpoolP256r1, unless another is given. */
+  key?: AgreementKey;
+  cipher: CipherName;
+  keyId?: number;
+  /** DG14 does not say which cipher it is, as in French passports. */
+  namesNoCipher?: boolean;
+  takesOnly?: 'keyAgreementTemplate' | 'generalAuthenticate';
+  /** The chip keeps this key for official terminals. */
+  isLocked?: boolean;
 }
 
 /** How a chip differs from a plain one, which has BAC, a JPEG portrait and its own key. */
@@ -48,8 +63,18 @@ export interface ChipBehaviour extends Envelope {
   documentSigner?: SigningKey;
   /** Null for a passport without Active Authentication. */
   chipKey?: ChipKey | null;
+  keyAgreement?: KeyAgreementOffer[];
   /** It has a genuine chip's files and not that chip's private key. */
   copied?: boolean;
+  /** It answers 6D00 to the commands of Active and Chip Authentication. */
+  refusesCopyCheck?: boolean;
+  /** Its EF.CardAccess offers generic mapping in place of PACE-CAM. */
+  hidesMapping?: boolean;
+  /** Its EF.CardSecurity holds a copy's key, under a forger's signature. */
+  forgesCardSecurity?: boolean;
+
+  /** The phone that reads it has no extended APDUs, as some Android phones do not. */
+  phoneHasOnlyShortLengths?: boolean;
 }
 
 export interface SimulatedPassport {

@@ -197,3 +197,13 @@ describe('on iOS only', () => {
     expect(mockNative.invalidateSessionWithError).toHaveBeenCalledWith('Chip not found');
   });
 });
+
+it.each([
+  [261, false],
+  [65_279, true],
+])('reads Android’s longest command of %d bytes as extended lengths: %s', async (length, has) => {
+  transport = transportOn('android');
+  mockNative.getMaxTransceiveLength.mockResolvedValue(length);
+
+  expect(await transport.hasExtendedLengths()).toBe(has);
+});

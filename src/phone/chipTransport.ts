@@ -14,6 +14,7 @@ const RECONNECT_WAIT_MS = 10_000;
 // Android's default is shorter than a chip needs for one public-key operation.
 const ANDROID_COMMAND_TIMEOUT_MS = 10_000;
 const ANDROID_CONNECT_TRIES = 5;
+const LONGEST_SHORT_APDU = 261;
 const KEEP_AWAKE_TAG = 'chipRead';
 
 const ANDROID_READER_MODE = {
@@ -92,6 +93,15 @@ export const phoneChipTransport: ChipTransport = {
   async transceive(command) {
     try {
       return Uint8Array.from(await NfcManager.isoDepHandler.transceive(Array.from(command)));
+    } catch (error) {
+      throw linkError('lost', error);
+    }
+  },
+
+  async hasExtendedLengths() {
+    if (Platform.OS === 'ios') return true;
+    try {
+      return (await NfcManager.getMaxTransceiveLength()) > LONGEST_SHORT_APDU;
     } catch (error) {
       throw linkError('lost', error);
     }

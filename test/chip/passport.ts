@@ -38,6 +38,12 @@ export function readThrough(
   });
 }
 
+export async function copyCheckOf(behaviour: ChipBehaviour) {
+  const result = await readThrough(transportFor({ portrait: new Uint8Array(), ...behaviour }));
+  if (!result.ok) throw new Error(result.detail);
+  return result.copyCheck;
+}
+
 export function withByteChanged(bytes: Uint8Array, index: number): Uint8Array {
   const changed = new Uint8Array(bytes);
   changed[index] ^= 1;

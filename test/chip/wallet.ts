@@ -1,5 +1,5 @@
-import { importMasterList, pickMasterList } from '@/features/chip/services/issuerCertificates';
-import { keepRead } from '@/features/chip/services/keptReads';
+import { importIssuerFile, pickIssuerFile } from '@/features/chip/services/issuerSources';
+import { keepRead } from '@/features/chip/services/keepRead';
 import { verifyPassport } from '@/features/chip/services/verifyPassport';
 import { documentTable, type TravelDocument } from '@/features/documents/headless';
 import { type ChipBehaviour, testMasterList } from '@dev/chip';
@@ -53,9 +53,14 @@ export async function storeVerifiedPassport(
   return storedDocument(services, passport.id);
 }
 
-export async function importTestIssuers(services: TestServices, countries: string[]) {
-  await services.tempFiles.willPick('list.ml', testMasterList(countries));
-  await importMasterList(services, (await pickMasterList(services))!);
+export async function importFile(services: TestServices, name: string, bytes: Uint8Array) {
+  await services.tempFiles.willPick(name, bytes);
+  await importIssuerFile(services, (await pickIssuerFile(services))!);
+}
+
+/** Imports a master list of these countries, published by the first. */
+export function importTestIssuers(services: TestServices, countries: string[]) {
+  return importFile(services, 'list.ml', testMasterList(countries));
 }
 
 export async function keptFilePath(services: TestServices, name: string) {

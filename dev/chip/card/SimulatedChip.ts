@@ -6,31 +6,40 @@ import { writeBer } from '@/features/chip/ber/writeBer';
 import { CHIP_FILES } from '@/features/chip/files/chipFiles';
 import { READ_BINARY } from '@/features/chip/files/FileReader';
 import { type Response, STATUS } from '@/features/chip/messaging/apdu';
+import { CHAINED_CLASS } from '@/features/chip/messaging/commands';
 import { SECURE_CLASS_BITS } from '@/features/chip/messaging/SecureChannel';
 
-import { writeCardAccess, writePassportFiles } from '../files/passportFiles';
+import { writePassportFiles } from '../files/passportFiles';
+import { writeCardAccess, writeCardSecurity } from '../files/securityInfos';
 import { CHIP_KEY, COPIED_CHIP_KEY } from '../issuer/keys';
 import type { SimulatedPassport } from '../types';
 import { AccessControl } from './AccessControl';
+import { ChipAuthentication } from './ChipAuthentication';
 import {
   accept,
   decodeCommand,
   encodeResponse,
   type ReceivedCommand,
+  REFUSAL,
   refuse,
   unwrapCommand,
   wrapResponse,
 } from './commands';
 
 const INSTRUCTION = {
-  setAuthenticationTemplate: 0x22,
+  manageSecurity: 0x22,
   externalAuthenticate: 0x82,
   getChallenge: 0x84,
   generalAuthenticate: 0x86,
   internalAuthenticate: 0x88,
   select: 0xa4,
 };
-const UNKNOWN_INSTRUCTION = 0x6d00;
+const COPY_CHECK_INSTRUCTIONS = [
+  INSTRUCTION.manageSecurity,
+  INSTRUCTION.generalAuthenticate,
+  INSTRUCTION.internalAuthenticate,
+];
+const KEY_AGREEMENT_TEMPLATE = 0xa6;
 const MASTER_FILE = '3f00';
 const PASSPORT_APPLICATION = 'a0000002471001';
 const DATA_GROUP_FILE_IDS = 0x0100;
@@ -43,6 +52,7 @@ export class SimulatedChip {
   private readonly offers: PaceOffer[];
   private readonly masterFiles = new Map<number, Uint8Array>();
   private readonly applicationFiles = new Map<number, Uint8Array>();
+  private readonly chipAuthentication: ChipAuthentication;
   private access: AccessControl;
   // As on an iPhone, the application is already selected when the reader gets the chip.
   private directory = this.applicationFiles;
@@ -56,10 +66,15 @@ export class SimulatedChip {
     }
     const cardAccess = writeCardAccess(passport.behaviour);
     if (cardAccess) this.masterFiles.set(CHIP_FILES.cardAccess.id, cardAccess);
+    const cardSecurity = writeCardSecurity(passport);
+    if (cardSecurity) this.masterFiles.set(CHIP_FILES.cardSecurity.id, cardSecurity);
 
     this.passport = passport;
     this.offers = cardAccess ? readPaceOffers(cardAccess) : [];
     this.access = new AccessControl(passport, this.offers);
+    this.chipAuthentication = new ChipAuthentication(passport.behaviour, (session) => {
+      this.access.session = session;
+    });
   }
 
   /** What leaving the field does. */
@@ -87,8 +102,23 @@ export class SimulatedChip {
     const { session } = this.access;
     const command = session && unwrapCommand(session, wrapped);
     if (!command) return this.endSession(STATUS.secureMessagingIncorrect);
-    const response = this.execute(command);
+    const response = this.answerCopyCheck(command) ?? this.execute(command);
     return this.access.session ? wrapResponse(session, command.header[1], response) : response;
+  }
+
+  /** Null for a command that is no part of Active or Chip Authentication. */
+  private answerCopyCheck({ header, data }: ReceivedCommand): Response | null {
+    const [classByte, instruction, , template] = header;
+    if (!COPY_CHECK_INSTRUCTIONS.includes(instruction)) return null;
+    if (this.passport.behaviour.refusesCopyCheck) return refuse(REFUSAL.unknownInstruction);
+
+    if (instruction === INSTRUCTION.internalAuthenticate) return this.signChallenge(data);
+    if (instruction === INSTRUCTION.generalAuthenticate) {
+      return this.chipAuthentication.generalAuthenticate(data, !(classByte & CHAINED_CLASS));
+    }
+    return template === KEY_AGREEMENT_TEMPLATE
+      ? this.chipAuthentication.setKeyAgreementTemplate(data)
+      : this.chipAuthentication.setAuthenticationTemplate(data);
   }
 
   private execute({ header, data, expectedLength }: ReceivedCommand): Response {
@@ -105,14 +135,12 @@ export class SimulatedChip {
         return this.access.getChallenge();
       case INSTRUCTION.externalAuthenticate:
         return this.access.externalAuthenticate(data);
-      case INSTRUCTION.setAuthenticationTemplate:
+      case INSTRUCTION.manageSecurity:
         return this.access.setAuthenticationTemplate(data);
       case INSTRUCTION.generalAuthenticate:
         return this.access.generalAuthenticate(data);
-      case INSTRUCTION.internalAuthenticate:
-        return this.signChallenge(data);
       default:
-        return refuse(UNKNOWN_INSTRUCTION);
+        return refuse(REFUSAL.unknownInstruction);
     }
   }
 
@@ -154,8 +182,7 @@ export class SimulatedChip {
 
   private signChallenge(challenge: Uint8Array): Response {
     const { chipKey = CHIP_KEY, copied } = this.passport.behaviour;
-    if (!chipKey) return refuse(UNKNOWN_INSTRUCTION);
-    if (!this.access.session) return refuse(STATUS.notAllowed);
+    if (!chipKey) return refuse(REFUSAL.unknownInstruction);
     return accept((copied ? COPIED_CHIP_KEY : chipKey).sign(challenge));
   }
 }

@@ -5,8 +5,24 @@ import { writeBer } from '@/features/chip/ber/writeBer';
 import { type Command, type Response, STATUS } from '@/features/chip/messaging/apdu';
 import { MESSAGE_TAG, type SessionCipher } from '@/features/chip/messaging/SessionCipher';
 
+import { isExtendedApdu } from '../simulatedTransport';
+
 /** A command as the chip sees it: absent data is empty, and an absent Le is zero. */
 export type ReceivedCommand = Required<Command>;
+
+/** The values of a command's data objects, by tag. */
+export type Fields = Map<number, Uint8Array>;
+
+export const REFUSAL = {
+  conditionsNotMet: 0x6985,
+  wrongData: 0x6a80,
+  dataIncomplete: 0x6a87,
+  unknownInstruction: 0x6d00,
+};
+
+export function readFields(data: Uint8Array): Fields {
+  return new Map(readBerList(data).map(({ tag, value }) => [tag, value]));
+}
 
 export function refuse(status: number): Response {
   return { data: new Uint8Array(), status };
@@ -28,7 +44,7 @@ function decodeLength(bytes: Uint8Array | undefined): number {
 
 export function decodeCommand(bytes: Uint8Array): ReceivedCommand {
   const header: Command['header'] = [bytes[0], bytes[1], bytes[2], bytes[3]];
-  const isExtended = bytes.length > 5 && bytes[4] === 0;
+  const isExtended = isExtendedApdu(bytes);
   const width = isExtended ? 2 : 1;
   const body = bytes.subarray(isExtended ? 5 : 4);
   if (body.length <= width) {

@@ -1,5 +1,5 @@
 import { checkDigit } from '@/lib/checkDigit';
-import { foldText } from '@/lib/text';
+import { spellings } from '@/lib/spellings';
 
 import type { Holder } from '../types';
 
@@ -12,9 +12,10 @@ function checked(text: string): string {
 }
 
 function mrzName(name: string): string {
-  return foldText(name)
+  const [plain, spelledOut = plain] = spellings(name.replace(/-/g, ' '));
+  return spelledOut
     .toUpperCase()
-    .replace(/[ -]+/g, '<')
+    .replace(/ +/g, '<')
     .replace(/[^A-Z<]/g, '');
 }
 

@@ -1,4 +1,4 @@
-import { importMasterList } from '@/features/chip/services/issuerCertificates';
+import { importIssuerFile } from '@/features/chip/services/issuerSources';
 import { documentTable, listDocuments } from '@/features/documents/headless';
 import type { Sql } from '@/lib/database';
 import type { Services } from '@/lib/services';
@@ -45,10 +45,10 @@ export const chipSection: DevSection = {
     'NFC off': () => transport.setAvailability('off'),
     'No NFC': () => transport.setAvailability('missing'),
     async 'Import the test issuer'(services) {
-      const { readMasterList } = await import('@/features/chip/reader');
-      const result = readMasterList(await writeTestList(services));
+      const { readIssuerFile } = await import('@/features/chip/reader');
+      const result = readIssuerFile(await writeTestList(services));
       if (!result.ok) throw new Error(`The test list was refused: ${result.problem}`);
-      await importMasterList(services, result.list);
+      await importIssuerFile(services, { ...result.file, fileName: 'test.ml' });
     },
     async 'Download the test master list'(services) {
       const uri = await services.tempFiles.write('test.ml', await writeTestList(services));

@@ -1,5 +1,5 @@
-export { hasLostIssuer } from './services/issuerCertificates';
-export { checkKeptRead, readKeptFiles } from './services/keptReads';
-export type { ChipFacts } from './types';
-export * from './utils/describeChecks';
-export * from './utils/formatFingerprint';
+export { hasLostIssuer, mayGainIssuer } from './services/issuerSources';
+export { checkKeptRead, findKeptRead, readKeptFiles } from './services/keptReads';
+export type { ChipFacts, ReadSummary } from './types';
+export { describeChecks } from './utils/describeChecks';
+export { formatFingerprint } from './utils/formatFingerprint';

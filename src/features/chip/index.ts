@@ -1,8 +1,10 @@
-export * from './components/ChecksSection';
-export * from './components/ChipRow';
-export * from './components/IssuerCertificatesRow';
-export * from './hooks/useMasterList';
-export * from './hooks/useNfcAvailability';
-export * from './headless';
-export * from './screens/ChipScreen';
-export * from './screens/IssuerCertificatesScreen';
+export { ChecksSection } from './components/ChecksSection';
+export { ChipRow } from './components/ChipRow';
+export { ChipDifferencesNotice } from './components/DifferencesNotice';
+export { IssuerCertificatesRow } from './components/IssuerCertificatesRow';
+export { VerifiedBadge } from './components/VerifiedBadge';
+export { type ChipFacts, describeChecks } from './headless';
+export { useNfcAvailability } from './hooks/useNfcAvailability';
+export { useVerification } from './hooks/useVerification';
+export { ChipScreen } from './screens/ChipScreen';
+export { IssuerCertificatesScreen } from './screens/IssuerCertificatesScreen';

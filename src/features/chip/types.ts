@@ -1,25 +1,30 @@
-import type { DocumentFields, TravelDocument } from '@/features/documents/headless';
+import type { TravelDocument } from '@/features/documents/headless';
 import type { IsoInstant } from '@/lib/dates';
 
+import type { CopyCheck } from './copyCheck/types';
 import type { ChipFiles } from './files/chipFiles';
 import type { ChipHolder } from './files/readHolder';
 import type { ChipFailure } from './reader/types';
-import type { ActiveAuthentication } from './verify/activeAuthentication';
 
-/** What an unaltered chip says, and how far the two further checks got. */
-export interface ChipFacts {
+/**
+ * How far a kept read's copy check got. Two values come only from reads of release 1.0:
+ * - `notChecked`: the chip withheld its key or its answer, so the read no longer counts.
+ * - `notTried`: the chip has a DG14, which may offer a check, and it was not read.
+ */
+export type OriginalChip = Exclude<CopyCheck, 'notProved'> | 'notChecked' | 'notTried';
+
+export interface ReadSummary {
   holder: ChipHolder;
   readAt: IsoInstant;
+  originalChip: OriginalChip;
+}
+
+/** What an unaltered chip says, and how far the two further checks got. */
+export interface ChipFacts extends ReadSummary {
   issuer: 'signed' | 'noCertificates' | 'unknownSigner';
   /** The imported certificate that makes `issuer` signed, in base64. */
   issuerCertificate: string | null;
-  originalChip: Exclude<ActiveAuthentication, 'failed'>;
 }
-
-/** The chip's values, for the fields in which the record differs. */
-export type Corrections = Partial<
-  Pick<DocumentFields, 'surname' | 'givenNames' | 'nationality' | 'issuingCountry' | 'sex'>
->;
 
 export interface VerifiedRead {
   /** The record as it was when the chip was read. */
@@ -27,10 +32,10 @@ export interface VerifiedRead {
   facts: ChipFacts;
   files: ChipFiles;
   portrait: Uint8Array | null;
-  corrections: Corrections;
 }
 
-export type ReadFailure = Exclude<ChipFailure, 'cancelled'> | 'checksFailed' | 'otherPassport';
+export type ReadFailure =
+  Exclude<ChipFailure, 'cancelled'> | 'checksFailed' | 'notProved' | 'otherPassport';
 
 export type ReadOutcome =
   | { status: 'verified'; read: VerifiedRead }

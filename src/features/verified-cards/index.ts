@@ -1,3 +1,3 @@
-export * from './components/VerifiedCardRow';
-export * from './screens/CardScreen';
-export * from './screens/ExportCardScreen';
+export { VerifiedCardRow } from './components/VerifiedCardRow';
+export { CardScreen } from './screens/CardScreen';
+export { ExportCardScreen } from './screens/ExportCardScreen';

@@ -3,13 +3,18 @@ import type { Disclosure, PaperName, Requirement, VoidReason } from './types';
 const papers: Record<PaperName, string> = { ivory: 'Ivory', sage: 'Sage', midnight: 'Midnight' };
 
 const voidReasons: Record<VoidReason, string> = {
+  lost: 'The passport is marked as lost or stolen.',
+  replaced: 'The passport has been replaced.',
   expired: 'The passport has expired.',
   reset: 'The passport’s number or dates were edited, which reset its verification.',
+  notProved:
+    'In the read that it was made from, the chip didn’t prove itself. It takes a new read.',
   hashDiffers: 'The card no longer matches the chip data that it was made from.',
   issuerLost: 'Its issuer’s certificate was removed from Stampfold.',
 };
 
 const requirements: Record<Requirement, { title: string; missing: string }> = {
+  inUse: { title: 'A passport in use', missing: 'This passport is lost or replaced.' },
   unexpired: { title: 'A passport in date', missing: 'This passport has expired.' },
   pro: { title: 'Stampfold Pro', missing: 'Verified cards are part of Pro.' },
   verified: { title: 'A verified chip', missing: 'This passport’s chip has to be read first.' },
@@ -43,8 +48,17 @@ export const strings = {
 
   voidTitle: 'This card is void',
   voidReasons,
-  newCertificates: 'You’ve imported certificates since. Issue the card again to check its issuer.',
-  checkIssuer: 'Check the issuer',
+  gains: {
+    issuer: {
+      message: 'You’ve imported certificates since. Issue the card again to check its issuer.',
+      action: 'Check the issuer',
+    },
+    originalChip: {
+      message: 'The chip has since proved that it’s the original. Issue the card again to say so.',
+      action: 'Update the card',
+    },
+  },
+  copyCheckNotTried: 'Read the chip again, and Stampfold will check that it’s the original.',
   paper: 'Paper',
   papers,
   showNumber: 'Show the full number',

@@ -15,16 +15,19 @@ export interface VerifiedCard {
   wasReset: boolean;
 }
 
-export type VoidReason = 'expired' | 'reset' | 'hashDiffers' | 'issuerLost';
+export type VoidReason =
+  'lost' | 'replaced' | 'expired' | 'reset' | 'notProved' | 'hashDiffers' | 'issuerLost';
 
 /** A card that has just been checked. */
 export interface OpenCard extends VerifiedCard {
   voidReason: VoidReason | null;
   /** The sealed portrait. A void card has none, since nothing ties the kept one to it. */
   photoPath: string | null;
+  /** The check that issuing the card again may add. */
+  mayGain: 'issuer' | 'originalChip' | null;
 }
 
-export type Requirement = 'unexpired' | 'pro' | 'verified';
+export type Requirement = 'inUse' | 'unexpired' | 'pro' | 'verified';
 
 /** The parts of a card that its holder may show or keep back. */
 export interface Disclosure {

@@ -25,6 +25,8 @@ export interface ChipTransport {
   connect(message: string): Promise<void>;
   /** Sends a command APDU. Gives the response's data followed by its two status bytes. */
   transceive(command: Uint8Array): Promise<Uint8Array>;
+  /** Whether the phone can send extended APDUs, as long keys need. Ask once a chip is connected. */
+  hasExtendedLengths(): Promise<boolean>;
   /** Waits for the chip to come back after the link was lost. The chip starts afresh. */
   reconnect(): Promise<void>;
   showMessage(message: string): void;

@@ -2,41 +2,28 @@ import { ChipLinkError } from '@/lib/services/chipTransport';
 
 import { AccessDeniedError, accessKeys, type ChipAccess } from './accessKey';
 import { performBac } from './bac';
-import { performPace } from './pace';
+import { type OpenChannel, performPace } from './pace';
 import { type PaceOffer, readPaceOffers } from './paceOffers';
-import { ChipDataError, UnsupportedError } from '../ber/errors';
+import { nullIfUnreadable, UnsupportedError } from '../ber/errors';
 import type { RandomBytes } from '../crypto/random';
 import { CHIP_FILES } from '../files/chipFiles';
 import { FileReader } from '../files/FileReader';
 import { type Send, STATUS, STATUS_FAMILY } from '../messaging/apdu';
-import {
-  SELECT_MASTER_FILE_FORMS,
-  SELECT_PASSPORT_APPLICATION,
-  selectFile,
-} from '../messaging/commands';
-import type { SecureChannel } from '../messaging/SecureChannel';
+import { SELECT_PASSPORT_APPLICATION, selectFile, selectMasterFile } from '../messaging/commands';
 
 export type AccessProtocol = 'pace' | 'bac';
 
-export interface OpenChip {
-  channel: SecureChannel;
+export interface OpenChip extends OpenChannel {
   protocol: AccessProtocol;
 }
 
 /** Null when the chip has no readable EF.CardAccess. */
 async function fetchPaceOffers(send: Send): Promise<PaceOffer[] | null> {
   // iOS selects the passport application before it hands the chip over, and the file is outside.
-  for (const command of SELECT_MASTER_FILE_FORMS) {
-    if ((await send(command)).status === STATUS.ok) break;
-  }
+  await selectMasterFile(send);
   if ((await send(selectFile(CHIP_FILES.cardAccess.id))).status !== STATUS.ok) return null;
-  try {
-    const cardAccess = await new FileReader(send).read(CHIP_FILES.cardAccess);
-    return cardAccess && readPaceOffers(cardAccess);
-  } catch (error) {
-    if (error instanceof ChipDataError) return null;
-    throw error;
-  }
+  const cardAccess = await new FileReader(send).readIfSound(CHIP_FILES.cardAccess);
+  return cardAccess && nullIfUnreadable(() => readPaceOffers(cardAccess));
 }
 
 async function selectPassport(send: Send): Promise<void> {
@@ -60,14 +47,14 @@ export async function gainAccess(
 ): Promise<OpenChip> {
   const offers = await fetchPaceOffers(send);
 
-  async function open(protocol: AccessProtocol, key: Uint8Array): Promise<SecureChannel> {
+  async function open(protocol: AccessProtocol, key: Uint8Array): Promise<OpenChannel> {
     if (protocol === 'bac') {
       await selectPassport(send);
-      return performBac(send, key, randomBytes);
+      return { channel: await performBac(send, key, randomBytes), mappingProof: null };
     }
-    const channel = await performPace(send, offers ?? [], key, randomBytes);
-    await selectPassport((command) => channel.send(command));
-    return channel;
+    const opened = await performPace(send, offers ?? [], key, randomBytes);
+    await selectPassport((command) => opened.channel.send(command));
+    return opened;
   }
 
   const protocols: AccessProtocol[] = offers?.length ? ['pace', 'bac'] : ['bac'];
@@ -75,7 +62,7 @@ export async function gainAccess(
   for (const protocol of protocols) {
     for (const key of accessKeys(access)) {
       try {
-        return { protocol, channel: await open(protocol, key) };
+        return { protocol, ...(await open(protocol, key)) };
       } catch (error) {
         if (error instanceof ChipLinkError && error.failure !== 'notFound') throw error;
         refusals.push(error);

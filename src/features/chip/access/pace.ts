@@ -1,22 +1,30 @@
-import { bitLen, bytesToNumberBE, concatBytes, equalBytes } from '@noble/curves/utils.js';
+import { bytesToNumberBE, concatBytes, equalBytes } from '@noble/curves/utils.js';
 
 import { AccessDeniedError } from './accessKey';
 import type { PaceOffer } from './paceOffers';
-import { ChipDataError, UnsupportedError } from '../ber/errors';
-import { descend, expectTag, readBer } from '../ber/readBer';
+import { ChipDataError, nullIfUnreadable, UnsupportedError } from '../ber/errors';
+import { type BerNode, descend, expectTag, findChild, readBer } from '../ber/readBer';
 import { TAG } from '../ber/tags';
 import { writeBer } from '../ber/writeBer';
-import type { KeyGroup } from '../crypto/keyAgreement';
+import { type KeyGroup, randomScalar } from '../crypto/keyAgreement';
 import { deriveKey, deriveKeys, type Keys } from '../crypto/keyDerivation';
+import { unpad } from '../crypto/padding';
 import type { RandomBytes } from '../crypto/random';
-import {
-  type Command,
-  MAX_EXTENDED_LENGTH,
-  MAX_SHORT_LENGTH,
-  type Send,
-  STATUS,
-} from '../messaging/apdu';
+import { type Command, type Send, STATUS } from '../messaging/apdu';
+import { AUTHENTICATION_DATA_TAG, generalAuthenticate } from '../messaging/commands';
 import { SecureChannel } from '../messaging/SecureChannel';
+
+/** The chip's claim in PACE-CAM: its lasting public key, times `factor`, is its `mappingKey`. */
+export interface MappingProof {
+  group: KeyGroup;
+  factor: bigint;
+  mappingKey: Uint8Array;
+}
+
+export interface OpenChannel {
+  channel: SecureChannel;
+  mappingProof: MappingProof | null;
+}
 
 interface Step {
   readerTag?: number;
@@ -31,16 +39,12 @@ export const PACE_STEPS = {
   token: { readerTag: 0x85, chipTag: 0x86 },
 } satisfies Record<string, Step>;
 
-export const PACE_TAG = { protocol: 0x80, password: 0x83, parameterId: 0x84, step: 0x7c };
+export const PACE_TAG = { protocol: 0x80, password: 0x83, parameterId: 0x84, proof: 0x8a };
 
 const SET_AUTHENTICATION_TEMPLATE: Command['header'] = [0x00, 0x22, 0xc1, 0xa4];
-const GENERAL_AUTHENTICATE = 0x86;
-const CHAINED_CLASS = 0x10;
 const MRZ_PASSWORD = Uint8Array.of(0x01);
 const PUBLIC_KEY_TAG = 0x7f49;
 const ELEMENT_TAGS = { dh: 0x84, ecdh: 0x86 };
-// Drawing this many spare bytes makes the bias of the reduction negligible.
-const SPARE_RANDOM_BYTES = 8;
 
 /** MSE:Set AT. Gives the first offer that the chip agrees to. */
 async function agreeOnOffer(send: Send, offers: PaceOffer[]): Promise<PaceOffer> {
@@ -60,21 +64,17 @@ async function agreeOnOffer(send: Send, offers: PaceOffer[]): Promise<PaceOffer>
   throw new UnsupportedError('The chip refused each kind of PACE that it offers.');
 }
 
-async function exchange(send: Send, step: Step, value?: Uint8Array): Promise<Uint8Array> {
+/** Gives all the data objects of the chip's answer. */
+async function sendStep(send: Send, step: Step, value?: Uint8Array): Promise<BerNode> {
   const objects = step.readerTag && value ? [writeBer(step.readerTag, value)] : [];
-  const data = writeBer(PACE_TAG.step, ...objects);
-  const response = await send({
-    header: [step === PACE_STEPS.token ? 0x00 : CHAINED_CLASS, GENERAL_AUTHENTICATE, 0x00, 0x00],
-    data,
-    expectedLength: data.length < MAX_SHORT_LENGTH ? MAX_SHORT_LENGTH : MAX_EXTENDED_LENGTH,
-  });
+  const data = writeBer(AUTHENTICATION_DATA_TAG, ...objects);
+  const response = await send(generalAuthenticate(data, { isLast: step === PACE_STEPS.token }));
   if (response.status !== STATUS.ok) throw new AccessDeniedError(response.status);
-  return descend(expectTag(readBer(response.data), PACE_TAG.step), step.chipTag).value;
+  return expectTag(readBer(response.data), AUTHENTICATION_DATA_TAG);
 }
 
-async function randomScalar({ order }: KeyGroup, randomBytes: RandomBytes): Promise<bigint> {
-  const length = Math.ceil(bitLen(order) / 8) + SPARE_RANDOM_BYTES;
-  return bytesToNumberBE(await randomBytes(length)) % order;
+async function exchange(send: Send, step: Step, value?: Uint8Array): Promise<Uint8Array> {
+  return descend(await sendStep(send, step, value), step.chipTag).value;
 }
 
 /** Generic mapping (§4.4.3.3.1): a generator that only those who know the nonce can find. */
@@ -91,13 +91,26 @@ export function paceToken(offer: PaceOffer, keys: Keys, publicKey: Uint8Array): 
   return offer.suite.tokenMac(keys.mac, writeBer(PUBLIC_KEY_TAG, protocol, element));
 }
 
+/** PACE-CAM encrypts its proof as if the message counter were −1 (§4.4.3.5.3). */
+export function proofIv({ suite, encryption }: Keys): Uint8Array | undefined {
+  return suite.messageIv(encryption, new Uint8Array(suite.blockSize).fill(0xff));
+}
+
+function readProofFactor(answer: BerNode, keys: Keys): bigint | null {
+  const proof = findChild(answer, PACE_TAG.proof);
+  if (!proof) return null;
+  return nullIfUnreadable(() =>
+    bytesToNumberBE(unpad(keys.suite.decrypt(keys.encryption, proof.value, proofIv(keys)))),
+  );
+}
+
 /** Password Authenticated Connection Establishment (ICAO 9303-11 §4.4). */
 export async function performPace(
   send: Send,
   offers: PaceOffer[],
   accessKey: Uint8Array,
   randomBytes: RandomBytes,
-): Promise<SecureChannel> {
+): Promise<OpenChannel> {
   const offer = await agreeOnOffer(send, offers);
   const { group, suite } = offer;
 
@@ -119,9 +132,15 @@ export async function performPace(
   const { readerKey, chipKey, shared } = await exchangeKeys(PACE_STEPS.agreement, generator);
   const keys = deriveKeys(suite, group.toSecret(shared));
 
-  const chipToken = await exchange(send, PACE_STEPS.token, paceToken(offer, keys, chipKey));
+  const answer = await sendStep(send, PACE_STEPS.token, paceToken(offer, keys, chipKey));
+  const chipToken = descend(answer, PACE_STEPS.token.chipTag).value;
   if (!equalBytes(chipToken, paceToken(offer, keys, readerKey))) {
     throw new AccessDeniedError(STATUS.authenticationFailed);
   }
-  return new SecureChannel(send, keys);
+
+  const factor = offer.authenticatesChip ? readProofFactor(answer, keys) : null;
+  return {
+    channel: new SecureChannel(send, keys),
+    mappingProof: factor === null ? null : { group, factor, mappingKey: mapping.chipKey },
+  };
 }

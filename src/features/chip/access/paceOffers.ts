@@ -1,7 +1,7 @@
 import { nullIfUnreadable } from '../ber/errors';
 import { type BerNode, childrenOf, readBer } from '../ber/readBer';
 import { readInteger, readOid } from '../ber/values';
-import { CIPHER_SUITES, type CipherSuite } from '../crypto/cipherSuites';
+import { CIPHER_NAMES, CIPHER_SUITES, type CipherSuite, protocolOid } from '../crypto/cipherSuites';
 import { findKeyGroup, type KeyGroup } from '../crypto/keyAgreement';
 
 /** A PACEInfo that this reader can follow (ICAO 9303-11 §9.2.1). */
@@ -11,17 +11,16 @@ export interface PaceOffer {
   parameterId: number;
   group: KeyGroup;
   suite: CipherSuite;
+  /** PACE-CAM: generic mapping, after which the chip proves that it is the original. */
+  authenticatesChip: boolean;
 }
 
-export type CipherName = keyof typeof CIPHER_SUITES;
-
-const PACE_OID = '0.4.0.127.0.7.2.2.4';
-const GENERIC_MAPPING_ARCS = { dh: 1, ecdh: 2 };
-const CIPHERS_BY_ARC: CipherName[] = ['tripleDes', 'aes128', 'aes192', 'aes256'];
-
-export function genericMappingOid(kind: KeyGroup['kind'], cipher: CipherName): string {
-  return `${PACE_OID}.${GENERIC_MAPPING_ARCS[kind]}.${CIPHERS_BY_ARC.indexOf(cipher) + 1}`;
-}
+/** Generic mapping in each kind of group, and Chip Authentication Mapping. */
+export const PACE_OIDS = {
+  dh: '0.4.0.127.0.7.2.2.4.1',
+  ecdh: '0.4.0.127.0.7.2.2.4.2',
+  authenticating: '0.4.0.127.0.7.2.2.4.6',
+};
 
 function readOffer(securityInfo: BerNode): PaceOffer | null {
   const [protocol, , parameter] = childrenOf(securityInfo, 3);
@@ -29,18 +28,25 @@ function readOffer(securityInfo: BerNode): PaceOffer | null {
   const parameterId = Number(readInteger(parameter));
   const group = findKeyGroup(parameterId);
   if (!group) return null;
-  const cipher = CIPHERS_BY_ARC.find((name) => genericMappingOid(group.kind, name) === oid);
+
+  const authenticatesChip = oid.startsWith(`${PACE_OIDS.authenticating}.`);
+  const kindOid = PACE_OIDS[authenticatesChip ? 'authenticating' : group.kind];
+  const cipher = CIPHER_NAMES.find((name) => protocolOid(kindOid, name) === oid);
   if (!cipher) return null;
-  return { protocol: protocol.value, parameterId, group, suite: CIPHER_SUITES[cipher] };
+  const suite = CIPHER_SUITES[cipher];
+  return { protocol: protocol.value, parameterId, group, suite, authenticatesChip };
 }
 
-/**
- * The generic-mapping offers in EF.CardAccess, which also lists other protocols. Curves come first:
- * their keys fit a short APDU, which every phone can send.
- */
+/** PACE-CAM brings a copy check with it, and a curve's keys fit the short APDUs of every phone. */
+function rank({ authenticatesChip, group }: PaceOffer): number {
+  if (authenticatesChip) return 0;
+  return group.kind === 'ecdh' ? 1 : 2;
+}
+
+/** The offers in EF.CardAccess, which also lists other protocols. The best comes first. */
 export function readPaceOffers(cardAccess: Uint8Array): PaceOffer[] {
-  const offers = childrenOf(readBer(cardAccess))
+  return childrenOf(readBer(cardAccess))
     .map((securityInfo) => nullIfUnreadable(() => readOffer(securityInfo)))
-    .filter((offer) => offer !== null);
-  return ['ecdh', 'dh'].flatMap((kind) => offers.filter(({ group }) => group.kind === kind));
+    .filter((offer) => offer !== null)
+    .sort((a, b) => rank(a) - rank(b));
 }

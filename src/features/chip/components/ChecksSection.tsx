@@ -8,28 +8,34 @@ import { strings } from '../strings';
 import type { ChipFacts } from '../types';
 import { type CheckWords, describeChecks } from '../utils/describeChecks';
 
-function CheckRow({ check, onPress }: { check: CheckWords; onPress?(): void }): ReactNode {
+interface CheckRowProps {
+  check: CheckWords;
+  action?: { value: string; onPress(): void };
+}
+
+function CheckRow({ check, action }: CheckRowProps): ReactNode {
   return (
     <Row
       icon={check.hasPassed ? icons.check : icons.info}
       tone={check.hasPassed ? 'text' : 'textQuiet'}
       title={check.title}
       subtitle={check.note}
-      onPress={onPress}
+      {...action}
     />
   );
 }
 
-function openCertificates(): void {
-  router.push('/issuer-certificates');
-}
+const IMPORT = {
+  value: strings.importCertificates,
+  onPress: (): void => router.push('/issuer-certificates'),
+};
 
 export function ChecksSection({ facts }: { facts: ChipFacts }): ReactNode {
   const { intact, issuer, originalChip } = describeChecks(facts);
   return (
     <Section label={strings.checks}>
       <CheckRow check={intact} />
-      <CheckRow check={issuer} onPress={issuer.hasPassed ? undefined : openCertificates} />
+      <CheckRow check={issuer} action={issuer.hasPassed ? undefined : IMPORT} />
       <CheckRow check={originalChip} />
     </Section>
   );

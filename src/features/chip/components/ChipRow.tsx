@@ -9,19 +9,18 @@ import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
 
 import { useNfcAvailability } from '../hooks/useNfcAvailability';
-import { useVerifiedAt } from '../hooks/useVerifiedAt';
+import { useVerification } from '../hooks/useVerification';
 import { strings } from '../strings';
 
 export function ChipRow({ document }: { document: TravelDocument }): ReactNode {
   const { data: nfc = 'missing' } = useNfcAvailability();
-  const verifiedAt = useVerifiedAt(document);
+  const { verifiedAt, needsNewRead } = useVerification(document);
   const { id, chipPhotoPath } = document;
   const row = { icon: icons.chip, onPress: () => router.push(`/document/${id}/chip`) };
 
   if (verifiedAt === null) {
-    return (
-      nfc !== 'missing' && <Row {...row} title={strings.verify} subtitle={strings.verifyNote} />
-    );
+    const note = needsNewRead ? strings.needsNewRead : strings.verifyNote;
+    return nfc !== 'missing' && <Row {...row} title={strings.verify} subtitle={note} />;
   }
   return (
     <Row

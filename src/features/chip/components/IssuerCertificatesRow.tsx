@@ -4,19 +4,18 @@ import type { ReactNode } from 'react';
 import { Row } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
-import { useMasterList } from '../hooks/useMasterList';
-import { strings } from '../strings';
-
-const words = strings.certificates;
+import { useIssuerSources } from '../hooks/useIssuerSources';
+import { certificateStrings as words } from '../strings/certificates';
+import { coveredCountries } from '../utils/describeSource';
 
 export function IssuerCertificatesRow(): ReactNode {
-  const { data: list } = useMasterList();
+  const countries = coveredCountries(useIssuerSources().data ?? []);
   return (
     <Row
       icon={icons.chip}
       title={words.title}
       subtitle={words.rowNote}
-      value={list ? words.countryCount(Object.keys(list.certificateCounts).length) : words.none}
+      value={countries.length > 0 ? words.countryCount(countries.length) : words.none}
       onPress={() => router.push('/issuer-certificates')}
     />
   );

@@ -71,3 +71,13 @@ export const CIPHER_SUITES = {
   aes192: aesSuite(24, HASHES.sha256),
   aes256: aesSuite(32, HASHES.sha256),
 };
+
+export type CipherName = keyof typeof CIPHER_SUITES;
+
+/** In the order in which object identifiers number them. */
+export const CIPHER_NAMES: CipherName[] = ['tripleDes', 'aes128', 'aes192', 'aes256'];
+
+/** The identifier of a kind of PACE or Chip Authentication with this cipher (§9.2). */
+export function protocolOid(kindOid: string, cipher: CipherName): string {
+  return `${kindOid}.${CIPHER_NAMES.indexOf(cipher) + 1}`;
+}

@@ -1,5 +1,6 @@
 import { pow } from '@noble/curves/abstract/modular.js';
 import {
+  bitLen,
   bytesToNumberBE,
   hexToBytes,
   hexToNumber,
@@ -9,6 +10,7 @@ import {
 
 import { type Curve, pointsOf } from './curves';
 import domainParameters from './domainParameters.json';
+import type { RandomBytes } from './random';
 import { ChipDataError } from '../ber/errors';
 
 /**
@@ -28,8 +30,16 @@ export interface KeyGroup {
 }
 
 const OUTSIDE_GROUP = 'A public key is not in the agreed group.';
+// As wide as the widest curve. In a prime field, a longer private key is only slower.
+const MAX_SCALAR_BYTES = 66;
+// Drawing this many spare bytes makes the bias of the reduction negligible.
+const SPARE_RANDOM_BYTES = 8;
 
-function curveGroup(curve: Curve): KeyGroup {
+function byteLength(number: bigint): number {
+  return Math.ceil(bitLen(number) / 8);
+}
+
+export function curveGroup(curve: Curve): KeyGroup {
   const Point = pointsOf(curve);
   return {
     kind: 'ecdh',
@@ -49,23 +59,23 @@ function curveGroup(curve: Curve): KeyGroup {
   };
 }
 
-function primeGroup({ p, g, q }: (typeof domainParameters.primeGroups)[number]): KeyGroup {
-  const prime = hexToNumber(p);
-  const order = hexToNumber(q);
+/** PKCS #3 parameters do not give the generator's order. */
+export function primeGroup(prime: bigint, generator: bigint, order?: bigint): KeyGroup {
   return {
     kind: 'dh',
-    order,
-    generator: hexToBytes(g),
+    order: order ?? prime - 1n,
+    generator: numberToVarBytesBE(generator),
     validate(element) {
       const number = bytesToNumberBE(element);
-      const isInGroup = number > 1n && number < prime && pow(number, order, prime) === 1n;
+      const isInField = number > 1n && number < prime - 1n;
+      const isInGroup = isInField && (order === undefined || pow(number, order, prime) === 1n);
       if (!isInGroup) throw new ChipDataError(OUTSIDE_GROUP);
       return numberToVarBytesBE(number);
     },
     multiply: (element, scalar) => numberToVarBytesBE(pow(bytesToNumberBE(element), scalar, prime)),
     add: (left, right) =>
       numberToVarBytesBE((bytesToNumberBE(left) * bytesToNumberBE(right)) % prime),
-    toSecret: (element) => numberToBytesBE(bytesToNumberBE(element), p.length / 2),
+    toSecret: (element) => numberToBytesBE(bytesToNumberBE(element), byteLength(prime)),
   };
 }
 
@@ -73,6 +83,12 @@ function primeGroup({ p, g, q }: (typeof domainParameters.primeGroups)[number]):
 export function findKeyGroup(parameterId: number): KeyGroup | undefined {
   const curve = domainParameters.curves.find(({ id }) => id === parameterId);
   if (curve) return curveGroup(curve);
-  const parameters = domainParameters.primeGroups.find(({ id }) => id === parameterId);
-  return parameters && primeGroup(parameters);
+  const field = domainParameters.primeGroups.find(({ id }) => id === parameterId);
+  return field && primeGroup(hexToNumber(field.p), hexToNumber(field.g), hexToNumber(field.q));
+}
+
+/** A private key for one session. */
+export async function randomScalar({ order }: KeyGroup, randomBytes: RandomBytes): Promise<bigint> {
+  const length = Math.min(byteLength(order), MAX_SCALAR_BYTES) + SPARE_RANDOM_BYTES;
+  return bytesToNumberBE(await randomBytes(length)) % order;
 }

@@ -62,6 +62,16 @@ export class FileReader {
     return (await this.extend(file, head, total, onProgress)).subarray(0, total);
   }
 
+  /** Null also for a file that is malformed or stops short. */
+  async readIfSound(file: ChipFile): Promise<Uint8Array | null> {
+    try {
+      return await this.read(file);
+    } catch (error) {
+      if (error instanceof ChipDataError) return null;
+      throw error;
+    }
+  }
+
   private async extend(
     file: ChipFile,
     start: Uint8Array,

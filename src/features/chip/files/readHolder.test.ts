@@ -67,10 +67,20 @@ it.each([
   expect(fromDetails({ birthDate }).birthDate).toBe(whole);
 });
 
+it.each([
+  ['1925-03-04', '1925-03-04'],
+  ['2025-03-04', '2025-03-04'],
+  ['1825-03-04', '2025-03-04'],
+])('reads a birth that the record puts on %s as %s', (recorded, whole) => {
+  const dg1 = filesOf({}, { birthDate: '250304' }).dataGroups[1];
+
+  expect(readHolder(dg1, TODAY, recorded).birthDate).toBe(whole);
+});
+
 it('makes up no birth date where the day and month are unknown', () => {
   expect(fromDetails({ birthDate: '71<<<<' }).birthDate).toBeNull();
 });
 
 it('refuses text that is no MRZ', () => {
-  expect(() => fromLines('P<UTO')).toThrow('DG1 holds 5 characters');
+  expect(fromLines('P<UTO')).toBeNull();
 });

@@ -1,3 +1,5 @@
+import { equalBytes } from '@noble/curves/utils.js';
+
 import { CHIP_FILES, openFile } from './chipFiles';
 import { ChipDataError } from '../ber/errors';
 import { childrenOf, readBer } from '../ber/readBer';
@@ -24,4 +26,14 @@ export function readSecurityObject(sod: Uint8Array): SecurityObject {
     digests.set(group, readOctets(digest));
   }
   return { signedData, hash: readHash(algorithm), digests };
+}
+
+/** Whether these bytes are the data group that the security object lists under this number. */
+export function covers(
+  { hash, digests }: SecurityObject,
+  group: number,
+  bytes: Uint8Array,
+): boolean {
+  const digest = digests.get(group);
+  return digest !== undefined && equalBytes(digest, hash.digest(bytes));
 }

@@ -6,7 +6,7 @@ import { Button, EmptyState, Notice, Screen, Seal } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 
-import { useVerifiedAt } from '../hooks/useVerifiedAt';
+import { useVerification } from '../hooks/useVerification';
 import { strings } from '../strings';
 import type { ReadFailure } from '../types';
 
@@ -23,7 +23,7 @@ export function FailedResult({
   onRetry,
   onReturnTo,
 }: FailedResultProps): ReactNode {
-  const verifiedAt = useVerifiedAt(document);
+  const { verifiedAt } = useVerification(document);
   const isAboutDetails = failure === 'accessDenied' || failure === 'otherPassport';
   const { seal } = strings;
   const retry = { label: strings.tryAgain, onPress: onRetry };

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 
 import type { TravelDocument } from '@/features/documents';
 import { useStored } from '@/lib/queries';
-import { Button, Loaded, Notice, Screen, SealedImage } from '@/shared/components';
+import { Button, Loaded, Notice, Screen } from '@/shared/components';
 
 import { ChecksSection } from '../components/ChecksSection';
+import { DifferencesNotice } from '../components/DifferencesNotice';
 import { useNfcAvailability } from '../hooks/useNfcAvailability';
 import { checkKeptRead } from '../services/keptReads';
 import { strings } from '../strings';
-import { PHOTO_SIZE, ResultHero } from './ResultHero';
+import { ResultHero } from './ResultHero';
 
 interface KeptResultProps {
   document: TravelDocument;
@@ -18,12 +19,9 @@ interface KeptResultProps {
 export function KeptResult({ document, onReadAgain }: KeptResultProps): ReactNode {
   const hasNfc = useNfcAvailability().data !== 'missing';
   const kept = useStored({
-    key: ['keptRead', document.id, document.nfcVerifiedAt],
-    load: (services) => checkKeptRead(services, document),
+    key: ['checkedRead', document.id],
+    load: (services) => checkKeptRead(services, document.id),
   });
-  const photo = document.chipPhotoPath && (
-    <SealedImage name={document.chipPhotoPath} label={strings.chipPhoto} style={PHOTO_SIZE} />
-  );
 
   return (
     <Screen
@@ -36,7 +34,8 @@ export function KeptResult({ document, onReadAgain }: KeptResultProps): ReactNod
         {(facts) =>
           facts ? (
             <>
-              <ResultHero facts={facts} photo={photo} isNew={false} />
+              <ResultHero facts={facts} keptPhotoPath={document.chipPhotoPath} isNew={false} />
+              <DifferencesNotice document={document} holder={facts.holder} />
               <ChecksSection facts={facts} />
             </>
           ) : (

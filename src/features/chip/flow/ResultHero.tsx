@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { holderName } from '@/features/documents';
 import { formatInstant } from '@/lib/dates';
-import { Icon, Seal, SealLanding, Text } from '@/shared/components';
+import { Icon, PrivateImage, Seal, SealedImage, SealLanding, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { radius, space, themedStyles } from '@/shared/theme';
 
@@ -11,17 +12,39 @@ import { strings } from '../strings';
 import type { ChipFacts } from '../types';
 
 /** The shape of a passport photo, 35 by 45. */
-export const PHOTO_SIZE = { width: 154, height: 198 };
+const PHOTO_SIZE = { width: 154, height: 198 };
 
-interface ResultHeroProps {
+interface PhotoProps {
+  /** From the read that has just ended. It comes before the kept one. */
+  portrait?: Uint8Array | null;
+  keptPhotoPath: string | null;
+}
+
+interface ResultHeroProps extends PhotoProps {
   facts: ChipFacts;
-  /** An image of `PHOTO_SIZE`, or null where the chip gave none that can be shown. */
-  photo: ReactNode;
   /** The seal of a read that has just ended lands on the page. */
   isNew: boolean;
 }
 
-export function ResultHero({ facts, photo, isNew }: ResultHeroProps): ReactNode {
+function Photo({ portrait, keptPhotoPath }: PhotoProps): ReactNode {
+  const styles = useStyles();
+  const base64 = useMemo(() => portrait && toBase64(portrait), [portrait]);
+
+  if (base64) return <PrivateImage base64={base64} label={strings.chipPhoto} style={PHOTO_SIZE} />;
+  if (keptPhotoPath) {
+    return <SealedImage name={keptPhotoPath} label={strings.chipPhoto} style={PHOTO_SIZE} />;
+  }
+  return (
+    <>
+      <Icon icon={icons.person} tone="outline" size={40} />
+      <Text variant="caption" tone="textQuiet" centered style={styles.noPhoto}>
+        {strings.noPhoto}
+      </Text>
+    </>
+  );
+}
+
+export function ResultHero({ facts, isNew, ...photo }: ResultHeroProps): ReactNode {
   const styles = useStyles();
   const { chip, verified } = strings.seal;
   const seal = (
@@ -34,14 +57,7 @@ export function ResultHero({ facts, photo, isNew }: ResultHeroProps): ReactNode 
     <View style={styles.hero}>
       <View>
         <View style={styles.photo}>
-          {photo ?? (
-            <>
-              <Icon icon={icons.person} tone="outline" size={40} />
-              <Text variant="caption" tone="textQuiet" centered style={styles.noPhoto}>
-                {strings.noPhoto}
-              </Text>
-            </>
-          )}
+          <Photo {...photo} />
         </View>
         <View style={styles.seal}>{isNew ? <SealLanding>{seal}</SealLanding> : seal}</View>
       </View>

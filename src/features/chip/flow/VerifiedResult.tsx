@@ -1,38 +1,43 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-import type { UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { documentStatus, isActive, type TravelDocument } from '@/features/documents';
 import { useIsPro } from '@/features/subscription';
-import { useStored } from '@/lib/queries';
-import { Button, Notice, PrivateImage, Screen, TextButton } from '@/shared/components';
+import { useStored, useWrite } from '@/lib/queries';
+import { Button, Notice, Screen, TextButton } from '@/shared/components';
 import { useAnnouncement, useToday } from '@/shared/hooks';
 import { goBack } from '@/shared/navigation';
 
 import { ChecksSection } from '../components/ChecksSection';
+import { DifferencesNotice } from '../components/DifferencesNotice';
+import { keepRead } from '../services/keepRead';
 import { recheckIssuer } from '../services/readFacts';
 import { strings } from '../strings';
 import type { VerifiedRead } from '../types';
-import { CorrectionsOffer } from './CorrectionsOffer';
-import { PHOTO_SIZE, ResultHero } from './ResultHero';
+import { ResultHero } from './ResultHero';
 
 interface VerifiedResultProps {
   document: TravelDocument;
   read: VerifiedRead;
-  keep: UseMutationResult<void, Error, VerifiedRead>;
 }
 
-/** A read that was not kept, on Free or on a full disk, can still be kept from here. */
-export function VerifiedResult({ document, read, keep }: VerifiedResultProps): ReactNode {
+/** Keeps the read as soon as there is Pro, which may be bought from here. */
+export function VerifiedResult({ document, read }: VerifiedResultProps): ReactNode {
   const isPro = useIsPro();
   const today = useToday();
-  const photo = useMemo(() => read.portrait && toBase64(read.portrait), [read]);
+  const { mutate: keep, isIdle, isPending } = useWrite(keepRead);
+  useEffect(() => {
+    if (isPro) keep(read);
+  }, [isPro, keep, read]);
+
   const rechecked = useStored({
     key: ['recheckedRead', document.id, read.facts.readAt],
     load: ({ database }) => recheckIssuer(database, read),
   });
-  const mayHaveCard = keep.isSuccess && isActive(documentStatus(document.expiryDate, today));
+  const isKeeping = isPending || (isPro && isIdle);
+  const isKept = isPro && document.nfcVerifiedAt === read.facts.readAt;
+  const keptPhotoPath = isPro ? document.chipPhotoPath : null;
+  const mayHaveCard = isKept && isActive(documentStatus(document.expiryDate, today));
   useAnnouncement(strings.verified);
 
   return (
@@ -47,26 +52,21 @@ export function VerifiedResult({ document, read, keep }: VerifiedResultProps): R
               onPress={() => router.dismissTo(`/document/${document.id}/card`)}
             />
           )}
-          <Button label={strings.done} isBusy={keep.isPending} onPress={goBack} />
+          <Button label={strings.done} isBusy={isKeeping} onPress={goBack} />
         </>
       }
     >
-      <ResultHero
-        facts={read.facts}
-        photo={
-          photo && <PrivateImage base64={photo} label={strings.chipPhoto} style={PHOTO_SIZE} />
-        }
-        isNew
-      />
-      {(keep.isIdle || keep.isError) && (
+      <ResultHero facts={read.facts} portrait={read.portrait} keptPhotoPath={keptPhotoPath} isNew />
+      {!isKept && !isKeeping && (
         <Notice
           title={strings.notKeptTitle}
           message={isPro ? strings.notKept : strings.notKeptOnFree}
         >
-          <TextButton label={strings.keep} onPress={() => keep.mutate(read)} />
+          <TextButton label={strings.keep} onPress={() => keep(read)} />
         </Notice>
       )}
-      <CorrectionsOffer document={document} corrections={read.corrections} />
+      {!read.portrait && keptPhotoPath !== null && <Notice message={strings.earlierPhoto} />}
+      <DifferencesNotice document={document} holder={read.facts.holder} />
       <ChecksSection facts={rechecked.data ?? read.facts} />
     </Screen>
   );

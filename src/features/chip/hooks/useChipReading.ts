@@ -7,7 +7,7 @@ import { useServices } from '@/lib/ServicesContext';
 
 import type { ChipProgress } from '../reader/types';
 import { verifyPassport } from '../services/verifyPassport';
-import type { ReadOutcome, VerifiedRead } from '../types';
+import type { ReadOutcome } from '../types';
 
 interface ChipReading {
   /** Null unless a read is under way. */
@@ -21,7 +21,7 @@ interface ChipReading {
 const NO_PROGRESS: ChipProgress = { stage: 'searching', fraction: 0 };
 
 /** One read at a time. Leaving the screen cancels it. */
-export function useChipReading(onVerified: (read: VerifiedRead) => void): ChipReading {
+export function useChipReading(): ChipReading {
   const services = useServices();
   const [progress, setProgress] = useState(NO_PROGRESS);
   const controller = useRef<AbortController>(null);
@@ -30,9 +30,6 @@ export function useChipReading(onVerified: (read: VerifiedRead) => void): ChipRe
     mutationFn(passport: TravelDocument) {
       const signal = controller.current?.signal;
       return verifyPassport(services, passport, { onProgress: setProgress, signal });
-    },
-    onSuccess(outcome) {
-      if (outcome.status === 'verified') onVerified(outcome.read);
     },
     onSettled() {
       controller.current = null;

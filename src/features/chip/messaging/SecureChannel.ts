@@ -26,13 +26,20 @@ export const SECURE_CLASS_BITS = 0x0c;
 // Unprotected, these do not answer the command: the two sides have fallen out of step.
 const OUT_OF_STEP = [STATUS.ok, STATUS.secureMessagingMissing, STATUS.secureMessagingIncorrect];
 
+/** The chip answered, and not under the session's keys. */
+class OutOfStepError extends ChipLinkError {
+  constructor() {
+    super('lost');
+  }
+}
+
 /** Secure messaging (ICAO 9303-11 §9.8). */
 export class SecureChannel {
   /** A chip that answers with a bare status word has thrown its session keys away. */
   hasEnded = false;
 
   private readonly sendPlain: Send;
-  private readonly cipher: SessionCipher;
+  private cipher: SessionCipher;
 
   constructor(sendPlain: Send, keys: Keys, counter?: bigint) {
     this.sendPlain = sendPlain;
@@ -43,9 +50,21 @@ export class SecureChannel {
     const response = await this.sendPlain(this.wrap(command));
     if (response.data.length > 0) return this.unwrap(response);
 
-    if (OUT_OF_STEP.includes(response.status)) throw new ChipLinkError('lost');
+    if (OUT_OF_STEP.includes(response.status)) throw new OutOfStepError();
     this.hasEnded = true;
     return response;
+  }
+
+  /** Goes on under new keys, and tells whether the chip answers `command` under them too. */
+  async switchKeys(keys: Keys, command: Command): Promise<boolean> {
+    this.cipher = new SessionCipher(keys);
+    try {
+      await this.send(command);
+    } catch (error) {
+      if (!(error instanceof OutOfStepError)) throw error;
+      this.hasEnded = true;
+    }
+    return !this.hasEnded;
   }
 
   private wrap(command: Command): Command {
@@ -75,7 +94,7 @@ export class SecureChannel {
     const covered = response.data.subarray(0, response.data.length - (mac?.encoded.length ?? 0));
     // A weak field garbles frames, so a wrong MAC is handled like any other broken link.
     if (mac?.tag !== MESSAGE_TAG.mac || !equalBytes(mac.value, this.cipher.mac(covered))) {
-      throw new ChipLinkError('lost');
+      throw new OutOfStepError();
     }
 
     const protectedStatus = objects.find(({ tag }) => tag === MESSAGE_TAG.status);

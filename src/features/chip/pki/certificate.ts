@@ -5,7 +5,7 @@ import { findCountryCode } from '@/lib/countries';
 import { ChipDataError, nullIfUnreadable } from '../ber/errors';
 import { type BerNode, childrenOf, descend, expectTag, findChild, readBer } from '../ber/readBer';
 import { constructedTag, primitiveTag, TAG } from '../ber/tags';
-import { readAlgorithm, readBits, readInteger, readOctets, readOid, readText } from '../ber/values';
+import { readAlgorithm, readBits, readInteger, readOid, readText } from '../ber/values';
 import { readPublicKey } from '../crypto/publicKey';
 import { type SignedMessage, verifySignature } from '../crypto/signature';
 
@@ -69,14 +69,25 @@ function readName(name: BerNode): CertificateName {
   };
 }
 
+/** Lithuania's authority leaves out the octet string that should wrap its identifier. */
+function readOwnKeyId({ value }: BerNode): Uint8Array {
+  const isWrapped = value[0] === TAG.octetString && value[1] === value.length - 2;
+  return isWrapped ? value.subarray(2) : value;
+}
+
+/** It only shortens the search for the authority, so an odd one counts as none. */
+function readAuthorityKeyId({ value }: BerNode): Uint8Array | undefined {
+  return nullIfUnreadable(() => findChild(readBer(value), primitiveTag(0)))?.value;
+}
+
 function readKeyIds(body: BerNode): Pick<Certificate, 'keyId' | 'authorityKeyId'> {
   const list = findChild(body, constructedTag(3));
   const extensions = valuesByOid(list ? childrenOf(descend(list, TAG.sequence)) : []);
   const own = extensions.get(X509_OIDS.keyId);
   const authority = extensions.get(X509_OIDS.authorityKeyId);
   return {
-    keyId: own && readOctets(readBer(own.value)),
-    authorityKeyId: authority && findChild(readBer(authority.value), primitiveTag(0))?.value,
+    keyId: own && readOwnKeyId(own),
+    authorityKeyId: authority && readAuthorityKeyId(authority),
   };
 }
 

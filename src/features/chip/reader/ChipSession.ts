@@ -2,10 +2,12 @@ import { isLinkLost } from '@/lib/services/chipTransport';
 
 import type { ChipAccess } from '../access/accessKey';
 import { type AccessProtocol, gainAccess, type OpenChip } from '../access/gainAccess';
+import type { MappingProof } from '../access/pace';
 import type { RandomBytes } from '../crypto/random';
-import type { ChipFile } from '../files/chipFiles';
+import { CHIP_FILES, type ChipFile } from '../files/chipFiles';
 import { type Command, type Response, type Send, STATUS } from '../messaging/apdu';
-import { SELECT_PASSPORT_APPLICATION, selectFile } from '../messaging/commands';
+import { SELECT_PASSPORT_APPLICATION, selectFile, selectMasterFile } from '../messaging/commands';
+import type { SecureChannel } from '../messaging/SecureChannel';
 
 interface SessionOptions {
   sendPlain: Send;
@@ -18,6 +20,9 @@ const MAX_RECONNECTS_PER_COMMAND = 3;
 
 /** A secure channel that mends itself: it reconnects, authenticates and selects again as needed. */
 export class ChipSession {
+  /** Set once PACE-CAM has opened the chip. */
+  mappingProof: MappingProof | null = null;
+
   private readonly options: SessionOptions;
   private chip: OpenChip | null = null;
   private selectedFile: ChipFile | null = null;
@@ -34,12 +39,20 @@ export class ChipSession {
   send(command: Command, file?: ChipFile): Promise<Response> {
     return this.withOpenChip(async ({ channel }) => {
       if (file && file !== this.selectedFile) {
+        // The one protected file outside the passport application. It is always read last.
+        if (file === CHIP_FILES.cardSecurity) await selectMasterFile(channel.send.bind(channel));
         const selection = await channel.send(selectFile(file.id));
         if (selection.status !== STATUS.ok) return selection;
         this.selectedFile = file;
       }
       return channel.send(command);
     });
+  }
+
+  /** For commands that belong together. If the link drops, `work` starts over. */
+  inOneGo<T>(work: (channel: SecureChannel) => Promise<T>): Promise<T> {
+    this.selectedFile = null;
+    return this.withOpenChip(({ channel }) => work(channel));
   }
 
   private async withOpenChip<T>(work: (chip: OpenChip) => Promise<T>): Promise<T> {
@@ -62,6 +75,7 @@ export class ChipSession {
     if (this.chip) await sendPlain(SELECT_PASSPORT_APPLICATION);
     this.selectedFile = null;
     this.chip = await gainAccess(sendPlain, access, randomBytes);
+    this.mappingProof ??= this.chip.mappingProof;
     return this.chip;
   }
 }

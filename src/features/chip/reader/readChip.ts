@@ -46,7 +46,8 @@ async function connectAndRead(options: ReadChipOptions): Promise<ChipRead> {
   onProgress?.(progress);
   stopIfCancelled();
   await transport.connect(sheetText.progress(progress));
-  const read = await readPassport(session, randomBytes, report);
+  const phoneHasExtendedLengths = await transport.hasExtendedLengths();
+  const read = await readPassport({ session, randomBytes, phoneHasExtendedLengths }, report);
   stopIfCancelled();
   report({ stage: 'done', fraction: 1 });
   return read;

@@ -1,12 +1,11 @@
-import type { ChipSession } from './ChipSession';
 import type { ChipProgress, ChipRead, ChipStage } from './types';
 import { ChipDataError, nullIfUnreadable } from '../ber/errors';
-import type { RandomBytes } from '../crypto/random';
+import { checkForCopy } from '../copyCheck/checkForCopy';
+import type { ChipUnderCheck } from '../copyCheck/types';
 import { CHIP_FILES, type ChipFile, type ChipFiles, DATA_GROUP } from '../files/chipFiles';
 import { FileReader } from '../files/FileReader';
 import { readChipMrz } from '../files/readHolder';
-import { readSecurityObject } from '../files/securityObject';
-import { authenticateChip } from '../verify/activeAuthentication';
+import { covers, readSecurityObject } from '../files/securityObject';
 
 interface Step {
   file: ChipFile;
@@ -20,17 +19,15 @@ const STEPS = {
   mrz: { file: CHIP_FILES.mrz, stage: 'details', from: 0.08, to: 0.1 },
   sod: { file: CHIP_FILES.sod, stage: 'details', from: 0.1, to: 0.2 },
   portrait: { file: CHIP_FILES.portrait, stage: 'portrait', from: 0.2, to: 0.95 },
-  chipKey: { file: CHIP_FILES.chipKey, stage: 'checking', from: 0.95, to: 0.98 },
 } satisfies Record<string, Step>;
 
 /** Opens the chip and reads its files, the small ones first, so that a bad chip fails early. */
 export async function readPassport(
-  session: ChipSession,
-  randomBytes: RandomBytes,
+  link: Pick<ChipUnderCheck, 'session' | 'randomBytes' | 'phoneHasExtendedLengths'>,
   report: (progress: ChipProgress) => void,
 ): Promise<ChipRead> {
-  const send = session.send.bind(session);
-  const reader = new FileReader(send);
+  const { session } = link;
+  const reader = new FileReader(session.send.bind(session));
 
   function read({ file, stage, from, to }: Step): Promise<Uint8Array | null> {
     report({ stage, fraction: from });
@@ -54,17 +51,22 @@ export async function readPassport(
 
   const securityObject = nullIfUnreadable(() => readSecurityObject(sod));
   // Nothing more could be verified, and `checkChipFiles` will say why.
-  if (!securityObject) return { files, protocol, activeAuthentication: 'notChecked' };
+  if (!securityObject) return { files, protocol, copyCheck: 'notProved' };
 
   const dg2 = await read(STEPS.portrait);
   if (dg2) files.dataGroups[DATA_GROUP.portrait] = dg2;
 
-  if (!securityObject.digests.has(DATA_GROUP.chipKey)) {
-    return { files, protocol, activeAuthentication: 'notOffered' };
-  }
-  const dg15 = await read(STEPS.chipKey);
-  if (!dg15) return { files, protocol, activeAuthentication: 'notChecked' };
-  files.dataGroups[DATA_GROUP.chipKey] = dg15;
-  const activeAuthentication = await authenticateChip(send, dg15, securityObject, randomBytes);
-  return { files, protocol, activeAuthentication };
+  report({ stage: 'checking', fraction: STEPS.portrait.to });
+  const copyCheck = await checkForCopy({
+    ...link,
+    securityObject,
+    readFile: (file) => reader.readIfSound(file),
+    async readSignedGroup(name) {
+      const bytes = await reader.readIfSound(CHIP_FILES[name]);
+      if (!bytes) return null;
+      files.dataGroups[DATA_GROUP[name]] = bytes;
+      return covers(securityObject, DATA_GROUP[name], bytes) ? bytes : null;
+    },
+  });
+  return { files, protocol, copyCheck };
 }

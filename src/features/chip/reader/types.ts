@@ -2,9 +2,9 @@ import type { ChipTransport } from '@/lib/services/chipTransport';
 
 import type { ChipAccess } from '../access/accessKey';
 import type { AccessProtocol } from '../access/gainAccess';
+import type { CopyCheck } from '../copyCheck/types';
 import type { RandomBytes } from '../crypto/random';
 import type { ChipFiles } from '../files/chipFiles';
-import type { ActiveAuthentication } from '../verify/activeAuthentication';
 
 export type ChipStage =
   'searching' | 'unlocking' | 'details' | 'portrait' | 'checking' | 'reconnecting' | 'done';
@@ -38,7 +38,7 @@ export interface ReadChipOptions {
 export interface ChipRead {
   files: ChipFiles;
   protocol: AccessProtocol;
-  activeAuthentication: ActiveAuthentication;
+  copyCheck: CopyCheck;
 }
 
 /** `detail` names the cause in technical words. */

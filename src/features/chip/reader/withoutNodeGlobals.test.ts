@@ -13,7 +13,7 @@ it('reads and authenticates a chip without the crypto global', async () => {
 
   const result = await readThrough(transportFor(CHIP_SCENARIOS.pace.behaviour));
 
-  expect(result.activeAuthentication).toBe('passed');
+  expect(result.copyCheck).toBe('passed');
 });
 
 it("decodes JPEG 2000 without WebAssembly and with Expo's UTF-8-only TextDecoder", async () => {

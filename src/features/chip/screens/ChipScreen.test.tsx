@@ -127,7 +127,8 @@ describe('the result', () => {
     ['Chip not found', { link: 'absent' }],
     ['Access denied – check number/dates', { wrongKey: true }],
     ['Connection lost – hold still', { link: 'dropsForGood' }],
-    ['The chip’s data didn’t pass its checks', { copied: true }],
+    ['The chip’s data didn’t pass its checks', { alteredGroup: 1 }],
+    ['The chip didn’t prove itself', { missingGroups: [15] }],
   ])('can be “%s”', async (message, behaviour) => {
     await openChipScreen({}, behaviour);
 
@@ -153,7 +154,7 @@ describe('the result', () => {
     services.clock.advance(60_000);
 
     await tap(/^Issuer not checked/);
-    await tap('Import a master list');
+    await tap('Import a file');
     await tap('Trust and import');
     await tap('Back');
 
@@ -190,6 +191,17 @@ describe('without Pro', () => {
 
     expect(screen.getByLabelText('Photo from the chip')).toBeOnTheScreen();
     expect(await storedDocument(services, passport.id)).toEqual(passport);
+  });
+
+  it('keeps the read once Pro is bought from “Keep this read”', async () => {
+    await setTier(services, { pro: false });
+    const passport = await openChipScreen();
+    await readTheChip();
+
+    await tap('Keep this read');
+    await tap('Get Pro');
+
+    expect((await storedDocument(services, passport.id)).nfcVerified).toBe(true);
   });
 
   it('hides a kept read until Pro returns', async () => {

@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { RouteDocument, type TravelDocument } from '@/features/documents';
-import { useIsPro } from '@/features/subscription';
-import { useWrite } from '@/lib/queries';
 import { NotFound } from '@/shared/components';
 
 import { DetailsStep } from '../flow/DetailsStep';
@@ -14,8 +12,7 @@ import { ReadingStep } from '../flow/ReadingStep';
 import { VerifiedResult } from '../flow/VerifiedResult';
 import { useChipReading } from '../hooks/useChipReading';
 import { useNfcAvailability } from '../hooks/useNfcAvailability';
-import { useVerifiedAt } from '../hooks/useVerifiedAt';
-import { keepRead } from '../services/keptReads';
+import { useVerification } from '../hooks/useVerification';
 import { strings } from '../strings';
 import { chipAccessOf } from '../utils/chipAccess';
 
@@ -23,13 +20,9 @@ type Step = 'opening' | 'details' | 'guide';
 
 function ChipFlow({ document }: { document: TravelDocument }): ReactNode {
   const [step, setStep] = useState<Step>('opening');
-  const isPro = useIsPro();
-  const isVerified = useVerifiedAt(document) !== null;
+  const isVerified = useVerification(document).verifiedAt !== null;
   const nfc = useNfcAvailability();
-  const keep = useWrite(keepRead);
-  const { progress, outcome, start, cancel, forgetOutcome } = useChipReading((read) => {
-    if (isPro) keep.mutate(read);
-  });
+  const { progress, outcome, start, cancel, forgetOutcome } = useChipReading();
 
   function goTo(next: Step): void {
     forgetOutcome();
@@ -38,7 +31,7 @@ function ChipFlow({ document }: { document: TravelDocument }): ReactNode {
 
   if (progress) return <ReadingStep progress={progress} onCancel={cancel} />;
   if (outcome?.status === 'verified') {
-    return <VerifiedResult document={document} read={outcome.read} keep={keep} />;
+    return <VerifiedResult document={document} read={outcome.read} />;
   }
   if (step === 'opening' && isVerified) {
     return <KeptResult document={document} onReadAgain={() => goTo('details')} />;

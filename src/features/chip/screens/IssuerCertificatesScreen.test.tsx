@@ -10,7 +10,7 @@ async function pickFromSettings(file: Uint8Array) {
   await services.tempFiles.willPick('list.ml', file);
   await launchApp(services, '/settings');
   await tap(/^Issuer certificates/);
-  await tap('Import a master list');
+  await tap('Import a file');
 }
 
 it('shows who signed a list before it is trusted', async () => {
@@ -26,7 +26,7 @@ it('names the countries of an imported list', async () => {
   await pickFromSettings(testMasterList(['DEU', 'CAN']));
 
   await tap('Trust and import');
-  await tap('Countries');
+  await tap(/^Master list from Germany/);
 
   expect(screen.getByText('Canada')).toBeOnTheScreen();
 });
@@ -34,7 +34,7 @@ it('names the countries of an imported list', async () => {
 it('says so when the file is no master list', async () => {
   await pickFromSettings(Uint8Array.of(1, 2, 3));
 
-  expect(screen.getByText(/This isn’t a master list/)).toBeOnTheScreen();
+  expect(screen.getByText(/holds no whole master list/)).toBeOnTheScreen();
 });
 
 it('removes a list after asking', async () => {
@@ -42,8 +42,9 @@ it('removes a list after asking', async () => {
   await importTestIssuers(services, ['CAN']);
   await launchApp(services, '/issuer-certificates');
 
-  await tap('Remove list');
-  await tap('Remove list');
+  await tap(/^Master list from Canada/);
+  await tap('Remove');
+  await tap('Remove');
 
   expect(screen.getByText('Know who signed a chip')).toBeOnTheScreen();
 });

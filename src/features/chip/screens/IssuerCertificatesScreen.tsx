@@ -1,27 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { useAction, useWrite } from '@/lib/queries';
-import {
-  Button,
-  EmptyState,
-  Loaded,
-  Notice,
-  Screen,
-  Seal,
-  Sheet,
-  showToast,
-} from '@/shared/components';
+import { useAction } from '@/lib/queries';
+import { Button, EmptyState, Loaded, Row, Screen, Seal, Section } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
-import { ImportedListSections } from '../components/ImportedListSections';
-import { MasterListFacts } from '../components/MasterListFacts';
-import { useMasterList } from '../hooks/useMasterList';
-import { importMasterList, pickMasterList, summariseList } from '../services/issuerCertificates';
-import { strings } from '../strings';
+import { PublishersSection } from '../components/PublishersSection';
+import { SourceSheet } from '../components/SourceSheet';
+import { TrustSheet } from '../components/TrustSheet';
+import { useIssuerSources } from '../hooks/useIssuerSources';
+import { type IssuerSource, pickIssuerFile } from '../services/issuerSources';
+import { certificateStrings as words } from '../strings/certificates';
+import { sourceSize, sourceTitle } from '../utils/describeSource';
 
-const words = strings.certificates;
-
-function NoList(): ReactNode {
+function NoSources(): ReactNode {
   return (
     <EmptyState
       art={<Seal {...words.seal} tone="verified" size={132} icon={icons.globe} />}
@@ -31,44 +22,47 @@ function NoList(): ReactNode {
   );
 }
 
+function SourceRows({ sources }: { sources: IssuerSource[] }): ReactNode {
+  const [openId, setOpenId] = useState<string | null>(null);
+  const openSource = sources.find(({ id }) => id === openId);
+
+  return (
+    <Section label={words.sources}>
+      {sources.map((source) => (
+        <Row
+          key={source.id}
+          icon={source.kind === 'certificate' ? icons.key : icons.globe}
+          title={sourceTitle(source)}
+          subtitle={sourceSize(source)}
+          onPress={() => setOpenId(source.id)}
+        />
+      ))}
+      {openSource && <SourceSheet source={openSource} onClose={() => setOpenId(null)} />}
+    </Section>
+  );
+}
+
 export function IssuerCertificatesScreen(): ReactNode {
-  const imported = useMasterList();
-  const hasList = Boolean(imported.data);
-  const pick = useAction(pickMasterList);
-  const picked = pick.data;
-  const trust = useWrite(importMasterList, {
-    onSuccess() {
-      pick.reset();
-      showToast(words.imported);
-    },
-  });
+  const sources = useIssuerSources();
+  const pick = useAction(pickIssuerFile);
 
   return (
     <Screen
       title={words.title}
       footer={
         <Button
-          label={hasList ? words.pickAnother : words.pick}
-          variant={hasList ? 'outline' : 'primary'}
+          label={words.pick}
+          variant={sources.data?.length ? 'outline' : 'primary'}
           isBusy={pick.isPending}
           onPress={pick.mutate}
         />
       }
     >
-      <Loaded query={imported}>
-        {(list) => (list ? <ImportedListSections list={list} /> : <NoList />)}
+      <Loaded query={sources}>
+        {(list) => (list.length > 0 ? <SourceRows sources={list} /> : <NoSources />)}
       </Loaded>
-      {picked && (
-        <Sheet title={words.askTitle} onClose={pick.reset}>
-          <MasterListFacts list={summariseList(picked)} />
-          {hasList && <Notice message={words.replaces} />}
-          <Button
-            label={words.trust}
-            isBusy={trust.isPending}
-            onPress={() => trust.mutate(picked)}
-          />
-        </Sheet>
-      )}
+      <PublishersSection />
+      {pick.data && <TrustSheet file={pick.data} onClose={pick.reset} />}
     </Screen>
   );
 }

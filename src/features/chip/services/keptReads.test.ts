@@ -1,12 +1,14 @@
 import { deleteDocument, editDocument } from '@/features/documents/headless';
 import { NeedsProError } from '@/features/subscription/headless';
 import { listReferencedFiles } from '@/lib/files/sweepFiles';
+import { CHIP_SCENARIOS } from '@dev/chip';
 import { JPEG_PORTRAIT } from '@dev/chip/portrait/portraits';
 import { storeDocument } from '@test/builders';
-import { goodReadOf, keptFilePath, storeVerifiedPassport } from '@test/chip/wallet';
+import { goodReadOf, keptFilePath, storedDocument, storeVerifiedPassport } from '@test/chip/wallet';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
-import { checkKeptRead, keepRead, readKeptFiles } from './keptReads';
+import { keepRead } from './keepRead';
+import { checkKeptRead, readKeptFiles } from './keptReads';
 
 let services: TestServices;
 
@@ -53,6 +55,28 @@ describe('keeping a read', () => {
     expect([passport.needsReview, passport.reviewMarks]).toEqual([false, {}]);
   });
 
+  it('leaves the need for a review of a name that the chip contradicts', async () => {
+    const passport = await storeVerifiedPassport(
+      services,
+      { surname: 'RAMAH', needsReview: true, reviewMarks: { number: 'failed', surname: 'unsure' } },
+      { details: { surname: 'RAMAN' } },
+    );
+
+    expect([passport.needsReview, passport.reviewMarks]).toEqual([true, { surname: 'unsure' }]);
+  });
+
+  it.each([
+    ['an unreadable portrait', CHIP_SCENARIOS.brokenPortrait.behaviour],
+    ['no portrait', { missingGroups: [2] }],
+  ])('keeps the earlier photo after a read with %s', async (_, behaviour) => {
+    const passport = await storeVerifiedPassport(services);
+
+    await keepRead(services, await goodReadOf(services, passport, behaviour));
+
+    const { chipPhotoPath } = await storedDocument(services, passport.id);
+    expect(await services.files.read(chipPhotoPath!)).toEqual(JPEG_PORTRAIT);
+  });
+
   it('lets go of the files of the read before', async () => {
     const passport = await storeVerifiedPassport(services);
     const earlier = await listReferencedFiles(services.database);
@@ -96,7 +120,9 @@ describe('a kept read', () => {
 
     const edited = await editDocument(services, passport.id, { surname: 'Müller' });
 
-    expect(await checkKeptRead(services, edited)).toMatchObject({ holder: { surname: 'RAMAN' } });
+    expect(await checkKeptRead(services, edited.id)).toMatchObject({
+      holder: { surname: 'RAMAN' },
+    });
   });
 
   it('goes with its document', async () => {
@@ -112,7 +138,7 @@ describe('a kept read', () => {
 
     await services.files.remove(await keptFilePath(services, 'SOD'));
 
-    expect(await checkKeptRead(services, passport)).toBeNull();
+    expect(await checkKeptRead(services, passport.id)).toBeNull();
   });
 
   it.each(['SOD', 'DG1', 'DG2'])('says nothing once %s holds other bytes', async (name) => {
@@ -120,6 +146,6 @@ describe('a kept read', () => {
 
     await services.files.write(await keptFilePath(services, name), Uint8Array.of(1, 2, 3));
 
-    expect(await checkKeptRead(services, passport)).toBeNull();
+    expect(await checkKeptRead(services, passport.id)).toBeNull();
   });
 });

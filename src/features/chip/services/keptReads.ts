@@ -1,35 +1,31 @@
-import {
-  documentTable,
-  losesVerification,
-  type TravelDocument,
-} from '@/features/documents/headless';
-import { NeedsProError, readIsPro } from '@/features/subscription/headless';
+import { documentTable } from '@/features/documents/headless';
 import { defineTable } from '@/lib/database';
-import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 
 import type { ChipFiles } from '../files/chipFiles';
-import { strings } from '../strings';
-import type { ChipFacts, VerifiedRead } from '../types';
-import { readFacts } from './readFacts';
+import type { ChipFacts, OriginalChip, ReadSummary } from '../types';
+import { loadHolder, readFacts } from './readFacts';
 
 type Storage = Pick<Services, 'database' | 'files'>;
 
-/** A chip's files by the names that they are kept under: SOD, DG1, DG2 and DG15. */
-type NamedFiles = Record<string, Uint8Array>;
+/** A chip's files by the names that they are kept under: SOD, DG1, DG2, DG14 and DG15. */
+export type NamedFiles = Record<string, Uint8Array>;
 
 // When an edit resets a document's verification, a trigger in the migration empties both tables.
-const readTable = defineTable<{ documentId: string } & Pick<ChipFacts, 'originalChip'>>(
+export const readTable = defineTable<{ documentId: string; originalChip: OriginalChip }>(
   'chipReads',
   { key: 'documentId' },
 );
-const fileTable = defineTable<{ path: string; documentId: string; name: string }>('chipFiles', {
-  key: 'path',
-});
+export const fileTable = defineTable<{ path: string; documentId: string; name: string }>(
+  'chipFiles',
+  {
+    key: 'path',
+  },
+);
 
 const GROUP_PREFIX = 'DG';
 
-function toNamedFiles({ sod, dataGroups }: ChipFiles): NamedFiles {
+export function toNamedFiles({ sod, dataGroups }: ChipFiles): NamedFiles {
   const groups = Object.entries(dataGroups).map(([group, bytes]) => [GROUP_PREFIX + group, bytes]);
   return { SOD: sod, ...Object.fromEntries(groups) };
 }
@@ -42,35 +38,6 @@ function fromNamedFiles({ SOD: sod, ...named }: NamedFiles): ChipFiles {
   return { sod, dataGroups: Object.fromEntries(groups) };
 }
 
-/** Marks the passport verified, and keeps its photo and files sealed in place of any earlier ones. */
-export async function keepRead({ database, files }: Storage, read: VerifiedRead): Promise<void> {
-  if (!(await readIsPro(database))) throw new NeedsProError('keepChipRead');
-
-  const documentId = read.passport.id;
-  const { readAt, originalChip } = read.facts;
-  const chipPhotoPath = read.portrait && (await files.save(read.portrait));
-  const verification = { nfcVerified: true, nfcVerifiedAt: readAt, chipPhotoPath };
-  const fileRows = await Promise.all(
-    Object.entries(toNamedFiles(read.files)).map(async ([name, bytes]) => ({
-      path: await files.save(bytes),
-      documentId,
-      name,
-    })),
-  );
-
-  await database.transaction(async (sql) => {
-    const stored = await documentTable.find(sql, documentId);
-    if (!stored || losesVerification({ ...read.passport, ...verification }, stored)) {
-      throw new UserError(strings.recordChanged);
-    }
-    const reviewed = { needsReview: false, reviewMarks: {}, updatedAt: readAt };
-    await documentTable.update(sql, documentId, { ...verification, ...reviewed });
-    await readTable.put(sql, { documentId, originalChip });
-    await sql.run('DELETE FROM chipFiles WHERE documentId = ?', [documentId]);
-    await fileTable.putAll(sql, fileRows);
-  });
-}
-
 /** Rejects when a file is missing or damaged. */
 export async function readKeptFiles(
   { database, files }: Storage,
@@ -81,13 +48,49 @@ export async function readKeptFiles(
   return Object.fromEntries(await Promise.all(entries));
 }
 
+/** Null when it was not kept, or no longer opens. */
+async function readKeptFile(
+  { database, files }: Storage,
+  documentId: string,
+  name: string,
+): Promise<Uint8Array | null> {
+  const clause = 'WHERE documentId = ? AND name = ?';
+  const [row] = await fileTable.all(database, clause, [documentId, name]);
+  return row ? files.read(row.path).catch(() => null) : null;
+}
+
+async function hasUnreadDg14(services: Storage, documentId: string): Promise<boolean> {
+  const sod = await readKeptFile(services, documentId, 'SOD');
+  if (!sod || (await readKeptFile(services, documentId, 'DG14'))) return false;
+  const { DATA_GROUP, nullIfUnreadable, readSecurityObject } = await import('../reader');
+  const securityObject = nullIfUnreadable(() => readSecurityObject(sod));
+  return securityObject?.digests.has(DATA_GROUP.securityInfos) ?? false;
+}
+
+/** What the kept read says, without checking its signature again. Null when there is none. */
+export async function findKeptRead(
+  services: Storage,
+  documentId: string,
+): Promise<ReadSummary | null> {
+  const kept = await readTable.find(services.database, documentId);
+  if (!kept) return null;
+  const document = await documentTable.find(services.database, documentId);
+  const dg1 = await readKeptFile(services, documentId, 'DG1');
+  if (!document?.nfcVerifiedAt || !dg1) return null;
+
+  const readAt = document.nfcVerifiedAt;
+  const holder = await loadHolder(dg1, readAt, document.birthDate);
+  const wasNotTried =
+    kept.originalChip === 'notOffered' && (await hasUnreadDg14(services, documentId));
+  return holder && { holder, readAt, originalChip: wasNotTried ? 'notTried' : kept.originalChip };
+}
+
 /** Checks the kept files afresh. Gives null when there are none, or they no longer hold. */
 export async function checkKeptRead(
   services: Storage,
-  { id, nfcVerifiedAt: readAt }: TravelDocument,
+  documentId: string,
 ): Promise<ChipFacts | null> {
-  const kept = await readTable.find(services.database, id);
-  const named = await readKeptFiles(services, id).catch(() => null);
-  if (!kept || !named || readAt === null) return null;
-  return readFacts(services.database, fromNamedFiles(named), { ...kept, readAt });
+  const summary = await findKeptRead(services, documentId);
+  const named = await readKeptFiles(services, documentId).catch(() => null);
+  return summary && named && readFacts(services.database, fromNamedFiles(named), summary);
 }

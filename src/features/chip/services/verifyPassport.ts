@@ -1,12 +1,11 @@
 import type { TravelDocument } from '@/features/documents/headless';
 import type { Services } from '@/lib/services';
 
-import { readFacts } from './readFacts';
+import { loadHolder, readFacts } from './readFacts';
 import type { ChipAccess } from '../access/accessKey';
 import type { ChipRead, ReadChipOptions } from '../reader/types';
 import type { ReadFailure, ReadOutcome } from '../types';
 import { chipAccessOf } from '../utils/chipAccess';
-import { findCorrections } from '../utils/corrections';
 import { SHEET_TEXT } from '../utils/sheetText';
 
 type Reading = Pick<Services, 'chipTransport' | 'random' | 'database' | 'clock'>;
@@ -19,27 +18,29 @@ async function judgeRead(
   { database, clock }: Reading,
   passport: TravelDocument,
   access: ChipAccess,
-  { files, activeAuthentication }: ChipRead,
+  { files, copyCheck }: ChipRead,
 ): Promise<ReadOutcome> {
-  if (activeAuthentication === 'failed') return failed('checksFailed');
+  const { checkChipFiles, DATA_GROUP, decodePortrait, matchesAccess } = await import('../reader');
 
-  const { checkChipFiles, compareWithRecord, DATA_GROUP, decodePortrait } =
-    await import('../reader');
-  const readAt = clock.now().toISOString();
-  const facts = await readFacts(database, files, { readAt, originalChip: activeAuthentication });
-  if (!facts) {
+  // Unsound files are the first thing to report, also of a chip that did not prove itself.
+  function explainFailure(): ReadOutcome {
     const check = checkChipFiles(files.sod, files.dataGroups);
-    return failed(!check.intact && check.problem === 'altered' ? 'checksFailed' : 'malformed');
+    if (check.intact) return failed('notProved');
+    return failed(check.problem === 'altered' ? 'checksFailed' : 'malformed');
   }
+  if (copyCheck === 'notProved') return explainFailure();
 
   const dg1 = files.dataGroups[DATA_GROUP.mrz];
-  const { mismatches, namesDiffer } = compareWithRecord(dg1, { ...passport, ...access });
-  if (mismatches.length > 0) return failed('otherPassport');
+  const readAt = clock.now().toISOString();
+  const holder = await loadHolder(dg1, readAt, passport.birthDate);
+  if (!holder) return failed('malformed');
+  const facts = await readFacts(database, files, { holder, readAt, originalChip: copyCheck });
+  if (!facts) return explainFailure();
+  if (!matchesAccess(dg1, access)) return failed('otherPassport');
 
   const decoded = await decodePortrait(files.dataGroups[DATA_GROUP.portrait]);
   const portrait = decoded.ok ? decoded.bytes : null;
-  const corrections = findCorrections(passport, facts.holder, namesDiffer);
-  return { status: 'verified', read: { passport, facts, files, portrait, corrections } };
+  return { status: 'verified', read: { passport, facts, files, portrait } };
 }
 
 /** Reads a passport's chip and makes every check. It stores nothing, so a failure clears nothing. */

@@ -29,3 +29,13 @@ export function chipAccessOf(document: TravelDocument): ChipAccess | null {
   const expiryDate = toMrzDate(document.expiryDate);
   return birthDate && expiryDate ? { number: document.number, birthDate, expiryDate } : null;
 }
+
+/** Whether two states of a record hold the same three details, as a chip knows them. */
+export function opensSameChip(one: TravelDocument, other: TravelDocument): boolean {
+  const [first, second] = [chipAccessOf(one), chipAccessOf(other)];
+  return (
+    first?.number.toUpperCase() === second?.number.toUpperCase() &&
+    first?.birthDate === second?.birthDate &&
+    first?.expiryDate === second?.expiryDate
+  );
+}

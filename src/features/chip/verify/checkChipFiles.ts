@@ -1,8 +1,6 @@
-import { equalBytes } from '@noble/curves/utils.js';
-
 import { ChipDataError, UnsupportedError } from '../ber/errors';
 import { DATA_GROUP } from '../files/chipFiles';
-import { readSecurityObject } from '../files/securityObject';
+import { covers, readSecurityObject } from '../files/securityObject';
 import { signatureHolds } from '../pki/signedData';
 
 /** `unsupported` says nothing against the passport: this reader cannot check its kind. */
@@ -13,7 +11,8 @@ export type ChipFilesCheck =
   { intact: true } | { intact: false; problem: ChipFilesProblem; detail: string };
 
 function findAlteration(sod: Uint8Array, dataGroups: Record<number, Uint8Array>): string | null {
-  const { signedData, hash, digests } = readSecurityObject(sod);
+  const securityObject = readSecurityObject(sod);
+  const { signedData, digests } = securityObject;
   // A chip key that the issuer did not sign alters nothing, since it is never trusted.
   const groups = Object.keys(dataGroups)
     .map(Number)
@@ -21,9 +20,8 @@ function findAlteration(sod: Uint8Array, dataGroups: Record<number, Uint8Array>)
   if (groups.length === 0) throw new ChipDataError('There is no data group to check.');
 
   for (const group of groups) {
-    const digest = digests.get(group);
-    if (!digest) return `EF.SOD does not cover DG${group}.`;
-    if (!equalBytes(digest, hash.digest(dataGroups[group]))) {
+    if (!digests.has(group)) return `EF.SOD does not cover DG${group}.`;
+    if (!covers(securityObject, group, dataGroups[group])) {
       return `DG${group} does not match its hash.`;
     }
   }

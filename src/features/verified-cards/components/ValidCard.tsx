@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { ChecksSection, useMasterList } from '@/features/chip';
+import { ChecksSection } from '@/features/chip';
 import { formatInstant } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
 import {
@@ -37,10 +37,8 @@ export function ValidCard({ card, issuing }: { card: OpenCard; issuing: Issuing 
   const [isFullScreen, setIsFullScreen] = useState(false);
   const width = useCardWidth();
   const paperChoice = useWrite(choosePaper);
-  const { documentId, facts, issuedAt } = card;
+  const { documentId, facts, issuedAt, mayGain } = card;
   const shows = { photo: true, birthDate: true, fullNumber };
-  const listImportedAt = useMasterList().data?.importedAt ?? issuedAt;
-  const mayGainIssuer = facts.issuer !== 'signed' && listImportedAt > issuedAt;
 
   function issueAgain(): void {
     issuing.mutate(undefined, { onSuccess: () => showToast(strings.issuedAgain) });
@@ -64,12 +62,20 @@ export function ValidCard({ card, issuing }: { card: OpenCard; issuing: Issuing 
         />
       }
     >
-      {mayGainIssuer && (
-        <Notice message={strings.newCertificates}>
+      {mayGain && (
+        <Notice message={strings.gains[mayGain].message}>
           <TextButton
-            label={strings.checkIssuer}
+            label={strings.gains[mayGain].action}
             disabled={issuing.isPending}
             onPress={issueAgain}
+          />
+        </Notice>
+      )}
+      {!mayGain && facts.originalChip === 'notTried' && (
+        <Notice message={strings.copyCheckNotTried}>
+          <TextButton
+            label={strings.readChip}
+            onPress={() => router.push(`/document/${documentId}/chip`)}
           />
         </Notice>
       )}

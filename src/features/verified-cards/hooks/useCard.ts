@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useVerification } from '@/features/chip';
 import type { TravelDocument } from '@/features/documents';
 import { useIsPro } from '@/features/subscription';
 import { useStored } from '@/lib/queries';
@@ -19,5 +20,6 @@ export function useCard(documentId: string): UseQueryResult<OpenCard | null> {
 }
 
 export function useMissingRequirements(document: TravelDocument): Requirement[] {
-  return missingRequirements(document, useIsPro(), useToday());
+  const isVerified = useVerification(document).verifiedAt !== null;
+  return missingRequirements(document, { isPro: useIsPro(), isVerified }, useToday());
 }

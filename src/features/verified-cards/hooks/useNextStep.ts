@@ -28,7 +28,7 @@ export function useNextStep(
   const canBeVerified = useNfcAvailability().data !== 'missing' || document.nfcVerified;
 
   if (!missing) return { label: issueLabel, onPress: issuing.mutate, isBusy: issuing.isPending };
-  if (missing === 'unexpired' || !canBeVerified) return null;
+  if (missing === 'inUse' || missing === 'unexpired' || !canBeVerified) return null;
   if (missing === 'pro') {
     return { label: strings.seePro, onPress: () => openPaywall('verifiedCard') };
   }

@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { TravelDocument } from '@/features/documents';
-import type { ChipBehaviour } from '@dev/chip';
 import { launchApp, leaveAppFor, tap } from '@test/app';
 import { storeDocument } from '@test/builders';
+import { storeFirstReleaseCard, storePassportWithCard } from '@test/chip/cards';
 import { importTestIssuers, storeVerifiedPassport } from '@test/chip/wallet';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
-import { issueCard, openCard } from '../services/cardStorage';
+import { openCard } from '../services/cardStorage';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'AQID') }));
 
@@ -19,12 +19,6 @@ let services: TestServices;
 beforeEach(async () => {
   services = await createTestServices({ pro: true });
 });
-
-async function storeCard(changes: Partial<TravelDocument> = {}, behaviour: ChipBehaviour = {}) {
-  const passport = await storeVerifiedPassport(services, changes, behaviour);
-  await issueCard(services, passport.id);
-  return passport;
-}
 
 function open({ id }: TravelDocument, route = 'card') {
   return launchApp(services, `/document/${id}/${route}`);
@@ -63,20 +57,20 @@ describe('without a card', () => {
 
 describe('a card', () => {
   it('says that it is not a travel document', async () => {
-    await open(await storeCard());
+    await open(await storePassportWithCard(services));
 
     expect(screen.getByText('Not a travel document')).toBeOnTheScreen();
   });
 
   it('claims no check that was not made', async () => {
-    await open(await storeCard({}, { chipKey: null }), 'card-export');
+    await open(await storePassportWithCard(services, {}, { chipKey: null }), 'card-export');
 
     expect(screen.getByText('Issuer not checked')).toBeOnTheScreen();
     expect(screen.queryByText(/Signed by|Original chip/)).toBeNull();
   });
 
   it('masks the number until it is revealed', async () => {
-    await open(await storeCard({ number: 'AT204817' }));
+    await open(await storePassportWithCard(services, { number: 'AT204817' }));
     expect(screen.getByText('•••• 4817')).toBeOnTheScreen();
 
     fireEvent(screen.getByLabelText('Show the full number'), 'valueChange', true);
@@ -85,7 +79,7 @@ describe('a card', () => {
   });
 
   it('remembers its paper', async () => {
-    const passport = await storeCard();
+    const passport = await storePassportWithCard(services);
     await open(passport);
 
     await tap('Midnight', 'radio');
@@ -94,7 +88,7 @@ describe('a card', () => {
   });
 
   it('is alone in the full-screen view', async () => {
-    await open(await storeCard());
+    await open(await storePassportWithCard(services));
 
     await tap('Show full screen');
 
@@ -103,7 +97,7 @@ describe('a card', () => {
   });
 
   it('offers to check its issuer once certificates are imported', async () => {
-    const passport = await storeCard({ issuingCountry: 'CAN' });
+    const passport = await storePassportWithCard(services, { issuingCountry: 'CAN' });
     services.clock.advance(DAY);
     await importTestIssuers(services, ['CAN']);
     await open(passport);
@@ -115,7 +109,7 @@ describe('a card', () => {
   });
 
   it('has its hash checked each time it opens', async () => {
-    const passport = await storeCard();
+    const passport = await storePassportWithCard(services);
     await launchApp(services, `/document/${passport.id}`);
     await services.files.write(passport.chipPhotoPath!, Uint8Array.of(1));
 
@@ -125,7 +119,7 @@ describe('a card', () => {
   });
 
   it('turns void, with the reason, when the passport expires', async () => {
-    await open(await storeCard({ expiryDate: '2027-01-07' }));
+    await open(await storePassportWithCard(services, { expiryDate: '2027-01-07' }));
 
     await leaveAppFor(services, DAY);
 
@@ -134,7 +128,7 @@ describe('a card', () => {
   });
 
   it('is deleted after asking', async () => {
-    await open(await storeCard());
+    await open(await storePassportWithCard(services));
 
     await tap('Delete card');
     await tap('Delete card');
@@ -143,9 +137,32 @@ describe('a card', () => {
   });
 });
 
+describe('a stored card from a chip that gave no answer', () => {
+  it('leads through a new read to a valid card', async () => {
+    await open(await storeFirstReleaseCard(services, { originalChip: 'notChecked' }));
+
+    await tap('Read the chip');
+    await tap('Continue');
+    await tap('Start reading');
+    await tap('Go to verified card');
+    await tap('Issue again');
+
+    expect(screen.getByText('Export as image')).toBeOnTheScreen();
+  });
+
+  it('leaves its passport without the badge', async () => {
+    const { id } = await storeFirstReleaseCard(services, { originalChip: 'notChecked' });
+
+    await launchApp(services, `/document/${id}`);
+
+    expect(screen.getByText(/The last read didn’t prove the chip/)).toBeOnTheScreen();
+    expect(screen.queryByText('Verified')).toBeNull();
+  });
+});
+
 describe('an export', () => {
   it('leaves the birth date out until it is chosen', async () => {
-    await open(await storeCard({ birthDate: '1990-04-23' }), 'card-export');
+    await open(await storePassportWithCard(services, { birthDate: '1990-04-23' }), 'card-export');
     expect(screen.queryByText('23 Apr 1990')).toBeNull();
 
     await tap('Birth date', 'checkbox');
@@ -154,7 +171,7 @@ describe('an export', () => {
   });
 
   it('can leave the photo out', async () => {
-    await open(await storeCard(), 'card-export');
+    await open(await storePassportWithCard(services), 'card-export');
     expect(await screen.findByLabelText('Portrait from the chip')).toBeOnTheScreen();
 
     await tap('Photo', 'checkbox');
@@ -163,7 +180,7 @@ describe('an export', () => {
   });
 
   it('reaches the share sheet without a file of view-shot’s own', async () => {
-    await open(await storeCard(), 'card-export');
+    await open(await storePassportWithCard(services), 'card-export');
 
     await tap('Share image');
 
@@ -172,7 +189,7 @@ describe('an export', () => {
   });
 
   it('cannot be reached by a link once the card is void', async () => {
-    const passport = await storeCard({ expiryDate: '2027-01-07' });
+    const passport = await storePassportWithCard(services, { expiryDate: '2027-01-07' });
     services.clock.advance(DAY);
 
     await open(passport, 'card-export');

@@ -3,8 +3,11 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
   type ChipFacts,
   checkKeptRead,
+  findKeptRead,
   hasLostIssuer,
+  mayGainIssuer,
   readKeptFiles,
+  type ReadSummary,
 } from '@/features/chip/headless';
 import {
   documentStatus,
@@ -52,13 +55,17 @@ function hasExpired({ clock }: Storage, { holder }: ChipFacts): boolean {
 }
 
 async function findEligiblePassport(
-  { database, clock }: Storage,
+  services: Storage,
   documentId: string,
 ): Promise<TravelDocument> {
+  const { database, clock } = services;
   const document = await documentTable.find(database, documentId);
   if (document?.type !== 'passport') throw new UserError(strings.passportsOnly);
 
-  const [missing] = missingRequirements(document, await readIsPro(database), clock.today());
+  const kept = await findKeptRead(services, documentId);
+  const isVerified = document.nfcVerified && kept?.originalChip !== 'notChecked';
+  const isPro = await readIsPro(database);
+  const [missing] = missingRequirements(document, { isPro, isVerified }, clock.today());
   if (missing === 'pro') throw new NeedsProError('verifiedCard');
   if (missing) throw new UserError(strings.requirements[missing].missing);
   return document;
@@ -69,7 +76,7 @@ export async function issueCard(services: Storage, documentId: string): Promise<
   const { database, clock, random } = services;
   const document = await findEligiblePassport(services, documentId);
   const issuedAt = clock.now().toISOString();
-  const facts = await checkKeptRead(services, document);
+  const facts = await checkKeptRead(services, documentId);
   const payloadHash = facts && (await computeHash(services, document, { issuedAt, facts }));
   if (!facts || !payloadHash) throw new UserError(strings.keptReadDamaged);
   if (hasExpired(services, facts)) throw new UserError(strings.requirements.unexpired.missing);
@@ -93,11 +100,33 @@ async function findVoidReason(
   document: TravelDocument,
   card: VerifiedCard,
 ): Promise<VoidReason | null> {
+  if (document.lostOn !== null) return 'lost';
+  if (document.replacedById !== null) return 'replaced';
   if (card.wasReset) return 'reset';
   if (hasExpired(services, card.facts)) return 'expired';
+  if (card.facts.originalChip === 'notChecked') return 'notProved';
   if ((await computeHash(services, document, card)) !== card.payloadHash) return 'hashDiffers';
   if (await hasLostIssuer(services.database, card.facts)) return 'issuerLost';
   return null;
+}
+
+/** Release 1.0 guessed a birth's century, and said "not offered" without looking at DG14. */
+function withoutGuesses(facts: ChipFacts, kept: ReadSummary): ChipFacts {
+  const missedOffer = facts.originalChip === 'notOffered' && kept.originalChip !== 'notOffered';
+  return {
+    ...facts,
+    holder: { ...facts.holder, birthDate: kept.holder.birthDate },
+    originalChip: missedOffer ? 'notTried' : facts.originalChip,
+  };
+}
+
+async function findGain(
+  { database }: Storage,
+  { facts, issuedAt }: VerifiedCard,
+  kept: ReadSummary,
+): Promise<OpenCard['mayGain']> {
+  if (await mayGainIssuer(database, facts, issuedAt)) return 'issuer';
+  return kept.originalChip === 'passed' && facts.originalChip !== 'passed' ? 'originalChip' : null;
 }
 
 /** Checks a document's card, hash and all. Gives null when it has none, or Pro has lapsed. */
@@ -108,7 +137,16 @@ export async function openCard(services: Storage, documentId: string): Promise<O
   if (!card || !document || !(await readIsPro(database))) return null;
 
   const voidReason = await findVoidReason(services, document, card);
-  return { ...card, voidReason, photoPath: voidReason ? null : document.chipPhotoPath };
+  const kept = voidReason ? null : await findKeptRead(services, documentId);
+  if (!kept)
+    return { ...card, voidReason: voidReason ?? 'hashDiffers', photoPath: null, mayGain: null };
+  return {
+    ...card,
+    facts: withoutGuesses(card.facts, kept),
+    voidReason: null,
+    photoPath: document.chipPhotoPath,
+    mayGain: await findGain(services, card, kept),
+  };
 }
 
 export function choosePaper(

@@ -5,6 +5,8 @@ import type { VerifiedCard } from '../types';
 
 // Any change to the payload voids every card, unless the old version can still be written too.
 const PAYLOAD_VERSION = 1;
+// Without DG14, so that a card holds when a later read of the same chip adds that file.
+const PAYLOAD_FILES = ['DG1', 'DG15', 'DG2', 'SOD', 'portrait'];
 
 function hashOf(bytes: Uint8Array): string {
   return bytesToHex(sha256(bytes));
@@ -16,7 +18,7 @@ export function hashPayload(
   files: Record<string, Uint8Array>,
 ): string {
   const { holder } = facts;
-  const fileNames = Object.keys(files).sort();
+  const fileNames = PAYLOAD_FILES.filter((name) => name in files);
   const payload = {
     version: PAYLOAD_VERSION,
     issuedAt,

@@ -4,18 +4,18 @@ import type { IsoDate } from '@/lib/dates';
 import type { Requirement } from '../types';
 
 /** In the order to see to them: nobody should buy Pro for a passport that has expired. */
-export const REQUIREMENTS: Requirement[] = ['unexpired', 'pro', 'verified'];
+export const REQUIREMENTS: Requirement[] = ['inUse', 'unexpired', 'pro', 'verified'];
 
 export function missingRequirements(
-  { expiryDate, nfcVerified }: TravelDocument,
-  isPro: boolean,
+  { expiryDate, lostOn, replacedById }: TravelDocument,
+  { isPro, isVerified }: { isPro: boolean; isVerified: boolean },
   today: IsoDate,
 ): Requirement[] {
   const isMet: Record<Requirement, boolean> = {
+    inUse: lostOn === null && replacedById === null,
     unexpired: documentStatus(expiryDate, today) !== 'expired',
     pro: isPro,
-    // A kept read stays hidden without Pro.
-    verified: isPro && nfcVerified,
+    verified: isVerified,
   };
   return REQUIREMENTS.filter((requirement) => !isMet[requirement]);
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VerifiedBadge } from '@/features/chip';
 import {
   documentTitle,
   holderName,
@@ -8,12 +9,10 @@ import {
   TYPE_ICONS,
   TYPE_LABELS,
 } from '@/features/documents';
-import { useIsPro } from '@/features/subscription';
 import { daysBetween, formatDate, formatSpan, type IsoDate } from '@/lib/dates';
 import { countOf } from '@/lib/text';
 import { Badge, Seal, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
-import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
 
 import { strings } from '../strings';
@@ -42,7 +41,6 @@ function describeTime(
 
 export function DetailHero({ document }: { document: TravelDocument }): ReactNode {
   const today = useToday();
-  const isVerified = useIsPro() && document.type === 'passport' && document.nfcVerified;
   const { label, tone, figureTone } = standingOf(document, today);
   const { figure, note } = describeTime(document.expiryDate, today);
 
@@ -58,7 +56,7 @@ export function DetailHero({ document }: { document: TravelDocument }): ReactNod
           </Text>
           <View style={styles.badges}>
             <Badge label={label} tone={tone} />
-            {isVerified && <Badge label={strings.verified} tone="verified" icon={icons.chip} />}
+            <VerifiedBadge document={document} />
           </View>
         </View>
         <Seal

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ChipRow } from '@/features/chip';
+import { ChipDifferencesNotice, ChipRow } from '@/features/chip';
 import {
   DocumentReadOnlyNotice,
   PhotoStrip,
@@ -45,6 +45,7 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
       action={<TextButton label={strings.edit} onPress={edit} />}
     >
       <DetailHero document={document} />
+      <ChipDifferencesNotice document={document} />
       <DocumentReadOnlyNotice documentId={document.id} />
       {document.needsReview && (
         <Notice tone="expiring" title={strings.needsReview} message={strings.needsReviewMessage}>

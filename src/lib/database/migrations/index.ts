@@ -6,6 +6,7 @@ import { visits } from './4-visits';
 import { chip } from './5-chip';
 import { sharing } from './6-sharing';
 import { holders } from './7-holders';
+import { issuerSources } from './8-issuerSources';
 
 /** A script, or a function where SQL alone cannot convert the rows. */
 export type Migration = string | ((connection: SqlConnection) => Promise<void>);
@@ -19,4 +20,5 @@ export const MIGRATIONS: Migration[] = [
   chip,
   sharing,
   holders,
+  issuerSources,
 ];

@@ -1,8 +1,5 @@
-import { countOf } from '@/lib/text';
-
-import type { MasterListProblem } from './pki/readMasterList';
-import type { ChipStage } from './reader/types';
-import type { ReadFailure } from './types';
+import type { ChipStage } from '../reader/types';
+import type { OriginalChip, ReadFailure } from '../types';
 
 const stages: Record<ChipStage, string> = {
   searching: 'Looking for the chip',
@@ -35,17 +32,35 @@ const failures: Record<ReadFailure, { title: string; message: string }> = {
     title: 'The chip’s data didn’t pass its checks',
     message: 'This read verified nothing. If it happens again, the issuer can test the chip.',
   },
+  notProved: {
+    title: 'The chip didn’t prove itself',
+    message:
+      'This passport offers a check against copies, and the chip didn’t complete it. Try again, holding still.',
+  },
   otherPassport: {
     title: 'The chip doesn’t match this record',
     message: 'It holds another number or other dates, so this read verified nothing.',
   },
 };
 
-const listProblems: Record<MasterListProblem, string> = {
-  tooLarge: 'This file is over 8 MB, which is too large for a master list.',
-  notMasterList: 'This isn’t a master list. Pick a .ml file, and unzip it first if it came zipped.',
-  altered: 'This list’s signature doesn’t hold. Download it again from its publisher.',
-  unsupported: 'This list is signed in a way that Stampfold can’t check.',
+const COPY_CHECK_NOT_MADE = 'Copy check not made';
+
+const originalChip: Record<OriginalChip, { title: string; note: string }> = {
+  passed: { title: 'Original chip', note: 'It gave a proof that a copy can’t.' },
+  notOffered: {
+    title: 'Copy check not offered by this passport',
+    note: 'Many genuine passports don’t offer it.',
+  },
+  beyondPhone: {
+    title: 'Copy check not possible on this phone',
+    note: 'Its NFC can’t carry the long messages that this passport’s check takes.',
+  },
+  unsupported: {
+    title: COPY_CHECK_NOT_MADE,
+    note: 'This passport’s kind of key is new to Stampfold.',
+  },
+  notTried: { title: COPY_CHECK_NOT_MADE, note: 'Read the chip again to make it.' },
+  notChecked: { title: COPY_CHECK_NOT_MADE, note: 'The chip gave no answer to check.' },
 };
 
 export const strings = {
@@ -53,6 +68,8 @@ export const strings = {
   verify: 'Verify with NFC',
   verifyNote: 'Read the passport’s chip',
   verified: 'Chip verified',
+  badge: 'Verified',
+  needsNewRead: 'The last read didn’t prove the chip. Read it again.',
   chipPhoto: 'Photo from the chip',
   step: (step: number, count: number): string => `Step ${step} of ${count}`,
   seal: { chip: 'Passport chip', verified: 'Verified', notRead: 'Not read', nfc: 'NFC' },
@@ -108,20 +125,15 @@ export const strings = {
   intact: { title: 'Chip read, data unaltered', note: 'The data matches its digital signature.' },
   signedBy: (country: string): string => `Signed by ${country}`,
   issuerNotChecked: 'Issuer not checked',
+  importCertificates: 'Import',
   issuerNotes: {
     signed: 'The signature traces to a certificate that you imported.',
-    noCertificates: 'Import this country’s certificates to check.',
-    unknownSigner: 'Your list doesn’t have this signer. A newer one may.',
+    noCertificates: 'It takes this country’s certificates.',
+    unknownSigner: 'Your certificates lack this signer. A newer list may have it.',
   },
-  originalChip: {
-    passed: { title: 'Original chip', note: 'It answered a challenge that a copy can’t.' },
-    notOffered: {
-      title: 'Copy check not offered by this passport',
-      note: 'Many genuine passports don’t offer it.',
-    },
-    notChecked: { title: 'Copy check not made', note: 'The chip gave no answer to check.' },
-  },
+  originalChip,
   noPhoto: 'The chip’s photo can’t be shown',
+  earlierPhoto: 'This read gave no photo that can be shown, so the earlier one stays.',
   done: 'Done',
   toCard: 'Go to verified card',
   readAgain: 'Read again',
@@ -132,41 +144,9 @@ export const strings = {
   recordChanged: 'The passport’s details changed since this read. Read the chip again.',
   keptReadDamaged: 'The saved chip data can’t be opened. Read the chip again.',
 
-  correctionsTitle: 'The chip differs from your record',
-  correction: (field: string, onChip: string, recorded: string): string =>
+  differencesTitle: 'The chip differs from your record',
+  difference: (field: string, onChip: string, recorded: string): string =>
     recorded === '' ? `${field}: ${onChip}` : `${field}: ${onChip || 'none'}, not ${recorded}`,
-  takeCorrections: 'Use the chip’s details',
-  corrected: 'Details updated from the chip',
-
-  certificates: {
-    title: 'Issuer certificates',
-    rowNote: 'Check who signed a passport’s chip',
-    none: 'None',
-    seal: { top: 'Signed by', bottom: 'the issuer' },
-    emptyTitle: 'Know who signed a chip',
-    emptyMessage:
-      'A master list holds the certificates that countries sign passports with. Download one from a publisher you trust, such as ICAO or Germany’s BSI, and import its .ml file.',
-    pick: 'Import a master list',
-    pickAnother: 'Import another list',
-    problems: listProblems,
-    askTitle: 'Trust this list?',
-    replaces: 'It takes the place of the list you have now.',
-    trust: 'Trust and import',
-    imported: 'Certificates imported',
-    list: 'Master list',
-    signedBy: 'Signed by',
-    signedOn: 'Signed on',
-    holds: 'Holds',
-    notStated: 'Not stated',
-    fingerprint: 'Publisher’s fingerprint (SHA-256)',
-    fingerprintNote:
-      'Anyone can sign a list under any name. Compare the fingerprint with the one its publisher gives.',
-    countries: 'Countries',
-    countryCount: (count: number): string => countOf(count, 'country', 'countries'),
-    certificateCount: (count: number): string => countOf(count, 'certificate'),
-    remove: 'Remove list',
-    removeTitle: 'Remove this list?',
-    removeMessage:
-      'Reads will say “Issuer not checked”. Cards that say “Signed by” turn void until you issue them again.',
-  },
+  takeDetails: 'Use the chip’s details',
+  detailsTaken: 'Details updated from the chip',
 };

@@ -6,11 +6,10 @@ import { formatDate } from '@/lib/dates';
 import { Text } from '@/shared/components';
 import { space } from '@/shared/theme';
 
-import type { MasterListSummary } from '../services/issuerCertificates';
-import { strings } from '../strings';
+import type { SourceSummary } from '../services/issuerSources';
+import { certificateStrings as words } from '../strings/certificates';
+import { sourceSize } from '../utils/describeSource';
 import { formatFingerprint } from '../utils/formatFingerprint';
-
-const words = strings.certificates;
 
 interface FactProps {
   label: string;
@@ -19,38 +18,45 @@ interface FactProps {
 }
 
 function Fact({ label, value, mono }: FactProps): ReactNode {
+  if (!value) return null;
   return (
     <View style={styles.fact}>
       <Text variant="caption" tone="textQuiet">
         {label}
       </Text>
-      {value ? <Text mono={mono}>{value}</Text> : <Text tone="textQuiet">{words.notStated}</Text>}
+      <Text mono={mono}>{value}</Text>
     </View>
   );
 }
 
-/** Who signed a master list, when, and how much it holds. */
-export function MasterListFacts({ list }: { list: MasterListSummary }): ReactNode {
-  const { signer, signedOn, authorityFingerprint } = list;
-  const signerNames = [signer.commonName, signer.organisation, countryName(signer.country)];
-  const counts = Object.values(list.certificateCounts);
-  const total = counts.reduce((sum, count) => sum + count, 0);
+/** Who is behind a file of certificates, and how much it holds. */
+export function SourceFacts({ source }: { source: SourceSummary }): ReactNode {
+  const { kind, signer, signedOn, authorityFingerprint, fileName } = source;
+  const signerNames = signer && [
+    signer.commonName,
+    signer.organisation,
+    countryName(signer.country),
+  ];
 
   return (
     <View style={styles.facts}>
-      <Fact label={words.signedBy} value={signerNames.filter(Boolean).join(', ')} />
+      {signerNames ? (
+        <Fact
+          label={kind === 'certificate' ? words.belongsTo : words.signedBy}
+          value={signerNames.filter(Boolean).join(', ')}
+        />
+      ) : (
+        <Fact label={words.file} value={fileName} />
+      )}
       <Fact label={words.signedOn} value={signedOn && formatDate(signedOn)} />
-      <Fact
-        label={words.holds}
-        value={`${words.certificateCount(total)} · ${words.countryCount(counts.length)}`}
-      />
+      <Fact label={words.holds} value={sourceSize(source)} />
       <Fact
         label={words.fingerprint}
         value={authorityFingerprint && formatFingerprint(authorityFingerprint)}
         mono
       />
       <Text variant="caption" tone="textQuiet">
-        {words.fingerprintNote}
+        {authorityFingerprint ? words.fingerprintNote : words.noFingerprintNote}
       </Text>
     </View>
   );
