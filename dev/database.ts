@@ -1,11 +1,16 @@
 import { createConnection } from 'mysql2/promise';
+import { userInfo } from 'node:os';
 
-const LOCAL_DATABASE_URL = 'mysql://root@127.0.0.1:3306/stampfold';
+import { loginOptions } from '../server/database/login';
 
-/** The database for development. Tests make their own on the same MySQL server. */
-export function devDatabaseUrl(): string {
-  return process.env.DATABASE_URL || LOCAL_DATABASE_URL;
-}
+// Tried in turn: the login that ADD_LOGIN makes, a root with no password, and the socket by which
+// a new MariaDB on Debian or Ubuntu knows its administrator.
+const LOCAL_URLS = [
+  'mysql://stampfold:stampfold@127.0.0.1:3306/stampfold',
+  'mysql://root@127.0.0.1:3306/stampfold',
+  `mysql://${userInfo().username}@localhost/stampfold?socketPath=/run/mysqld/mysqld.sock`,
+];
+const ADD_LOGIN = 'sudo mysql < dev/login.sql';
 
 /** Runs a statement about the database that `url` names (`??`), which need not exist. */
 async function administer(url: string, statement: string): Promise<void> {
@@ -13,7 +18,8 @@ async function administer(url: string, statement: string): Promise<void> {
   const name = decodeURIComponent(address.pathname.slice(1));
   address.pathname = '/';
 
-  const connection = await createConnection(address.href);
+  const login = loginOptions({ ...process.env, DATABASE_URL: address.href });
+  const connection = await createConnection(login);
   try {
     await connection.query(statement, [name]);
   } finally {
@@ -21,16 +27,25 @@ async function administer(url: string, statement: string): Promise<void> {
   }
 }
 
-export function createDatabase(url: string): Promise<void> {
-  return administer(url, 'CREATE DATABASE IF NOT EXISTS ??');
+/** Makes the development database, or one called `name` beside it, and gives its address. */
+export async function createDatabase(name?: string): Promise<string> {
+  const failures: NodeJS.ErrnoException[] = [];
+  for (const url of process.env.DATABASE_URL ? [process.env.DATABASE_URL] : LOCAL_URLS) {
+    try {
+      const address = new URL(url);
+      if (name) address.pathname = `/${name}`;
+      await administer(address.href, 'CREATE DATABASE IF NOT EXISTS ??');
+      return address.href;
+    } catch (error) {
+      failures.push(error as NodeJS.ErrnoException);
+    }
+  }
+  const [{ message, code }] = failures;
+  throw new Error(
+    `MySQL is not usable (${message || code}). Start it and run "${ADD_LOGIN}" once, or set DATABASE_URL=mysql://user:password@host:3306/stampfold.`,
+  );
 }
 
 export function dropDatabase(url: string): Promise<void> {
   return administer(url, 'DROP DATABASE IF EXISTS ??');
-}
-
-/** One line for a `createDatabase` that failed: the cause, and what to set. */
-export function explainDatabaseError(error: unknown): string {
-  const { message, code } = error as NodeJS.ErrnoException;
-  return `MySQL is not reachable (${message || code}). Start it, or set DATABASE_URL=mysql://user:password@host:3306/stampfold.`;
 }

@@ -1,6 +1,6 @@
-import concurrently from 'concurrently';
+import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
-import { createDatabase, devDatabaseUrl, explainDatabaseError } from './database';
+import { createDatabase } from './database';
 import { copyVendorFiles, OFFLINE_EXPO } from './preview/prepare';
 
 const PORT = process.env.PORT ?? '3000';
@@ -11,25 +11,20 @@ const preview = {
   command: `expo start dev/preview --localhost --port ${Number(PREVIEW_PORT)}`,
   env: { ...OFFLINE_EXPO, PORT },
 };
-const server = {
-  name: 'server',
-  command: 'npm run --silent server',
-  env: { DATABASE_URL: devDatabaseUrl(), PORT },
-};
 
-async function hasDatabase(): Promise<boolean> {
+async function commandsToRun(): Promise<ConcurrentlyCommandInput[]> {
   try {
-    await createDatabase(devDatabaseUrl());
-    return true;
+    const env = { DATABASE_URL: await createDatabase(), PORT };
+    return [preview, { name: 'server', command: 'npm run --silent server', env }];
   } catch (error) {
-    console.warn(`${explainDatabaseError(error)} The app runs without its server.`);
-    return false;
+    console.warn(`${(error as Error).message} The app runs without its server.`);
+    return [preview];
   }
 }
 
 async function main(): Promise<void> {
   copyVendorFiles();
-  const commands = (await hasDatabase()) ? [preview, server] : [preview];
+  const commands = await commandsToRun();
   console.log(`Stampfold preview: http://localhost:${PREVIEW_PORT}`);
   await concurrently(commands).result.catch(() => (process.exitCode = 1));
 }

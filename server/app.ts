@@ -7,8 +7,10 @@ import Fastify, {
   type FastifyRequest,
   LogController,
 } from 'fastify';
-import type { Pool } from 'mysql2/promise';
 
+import type { Config } from './config';
+import type { Database } from './database/pool';
+import { aboutRoutes } from './page/aboutRoutes';
 import { STYLE_SOURCE } from './page/style';
 import { Refusal } from './refusal';
 import { pageRoute } from './shares/pageRoute';
@@ -16,7 +18,7 @@ import { shareRoutes } from './shares/routes';
 import { smartFillRoute } from './smartfill/route';
 
 const LARGEST_JSON_BYTES = 16 * 1024;
-const REQUEST_TIMEOUT_MS = 30_000;
+const TIMEOUT_CHECK_MS = 250;
 
 function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const status = error.statusCode ?? 500;
@@ -25,6 +27,7 @@ function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyR
     reply.code(500).send({ message: 'Something went wrong on the server. Try again.' });
     return;
   }
+  if (status === 503 && error.cause) request.log.error(error);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   reply.code(status).send({ message: error.message });
 }
@@ -39,12 +42,16 @@ async function logRequest(request: FastifyRequest, reply: FastifyReply): Promise
   });
 }
 
-/** `trustProxy` lists the proxies whose X-Forwarded-For is believed. */
-export async function buildApp(database: Pool, trustProxy?: string): Promise<FastifyInstance> {
+export async function buildApp(database: Database, config: Config): Promise<FastifyInstance> {
   const app = Fastify({
-    trustProxy,
+    trustProxy: config.TRUST_PROXY,
     bodyLimit: LARGEST_JSON_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: config.REQUEST_TIMEOUT_MS,
+    // Node goes by the longer of its two limits, and by default looks only every 30 seconds.
+    http: {
+      headersTimeout: config.REQUEST_TIMEOUT_MS,
+      connectionsCheckingInterval: TIMEOUT_CHECK_MS,
+    },
     // A link that a messenger has mangled should still end on our page.
     routerOptions: { ignoreTrailingSlash: true, maxParamLength: 2000 },
     logger: true,
@@ -74,15 +81,13 @@ export async function buildApp(database: Pool, trustProxy?: string): Promise<Fas
     throw new Refusal(404, 'There is nothing at this address.');
   });
 
-  app.get('/health', async (request) => {
-    await database.query('SELECT 1').catch((error: unknown) => {
-      request.log.error(error);
-      throw new Refusal(503, 'The database is not reachable.');
-    });
+  app.get('/health', async () => {
+    await database.query('SELECT 1');
     return { status: 'ok' };
   });
   await app.register(shareRoutes, { database });
   await app.register(pageRoute, { database });
+  await app.register(aboutRoutes, { supportEmail: config.SUPPORT_EMAIL });
   await app.register(smartFillRoute);
   return app;
 }

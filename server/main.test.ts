@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { connect } from 'node:net';
 
@@ -60,6 +61,16 @@ it('erases the fields of an expired link that nobody opens', async () => {
 
   const rows = await database.query('SELECT sealed_fields FROM shares');
   expect(rows).toEqual([{ sealed_fields: null }]);
+});
+
+it('erases a backlog of 2,500 expired links', async () => {
+  await start();
+  const rows = Array.from({ length: 2500 }, () => [randomBytes(32), randomBytes(32), 'fields', 1]);
+  await database.query('INSERT INTO shares VALUES ?', [rows]);
+
+  await start();
+
+  expect(await database.query('SELECT id FROM shares WHERE sealed_fields IS NOT NULL')).toEqual([]);
 });
 
 it('does not call a link ended when the database fails', async () => {

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { buildApp } from './app';
 import { readConfig } from './config';
-import { openDatabase } from './database';
+import { openDatabase } from './database/openDatabase';
 
 const SHUTDOWN_GRACE_MS = 5000;
 
@@ -15,8 +15,8 @@ async function shutDown(app: FastifyInstance): Promise<void> {
 
 async function main(): Promise<void> {
   const config = readConfig(process.env);
-  const database = await openDatabase(config.DATABASE_URL);
-  const app = await buildApp(database, config.TRUST_PROXY);
+  const database = await openDatabase(config);
+  const app = await buildApp(database, config);
 
   // Ctrl-C arrives twice under npm, from the terminal and from npm, so the handlers stay on.
   const stopRequested = new Promise((resolve) => {
@@ -26,7 +26,7 @@ async function main(): Promise<void> {
 
   await stopRequested;
   await shutDown(app);
-  await database.end();
+  await database.close();
 }
 
 main().catch((error: Error) => {

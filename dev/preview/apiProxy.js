@@ -4,6 +4,6 @@ const { createProxyMiddleware } = require('http-proxy-middleware');
 module.exports = function apiProxy(target) {
   return createProxyMiddleware({
     target,
-    pathFilter: (path) => /^\/(shares|s|smartfill)(\/|$)/.test(path),
+    pathFilter: (path) => /^\/(shares|s|smartfill|privacy|support)(\/|$)/.test(path),
   });
 };

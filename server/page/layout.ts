@@ -1,3 +1,5 @@
+import type { FastifyReply } from 'fastify';
+
 import { darkColors, lightColors } from '@/shared/theme/palette';
 
 import { STYLE } from './style';
@@ -30,19 +32,26 @@ ${middle}
 </svg>`;
 }
 
-/** The title is the same for every link, since messengers show it in their previews. */
-export function layout(content: string): string {
+interface Head {
+  title: string;
+  description: string;
+}
+
+// The same for every link, since messengers show it in their previews.
+const LINK_HEAD: Head = { title: 'Shared document', description: 'A private link from Stampfold.' };
+
+export function layout(content: string, { title, description }: Head = LINK_HEAD): string {
   return `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="robots" content="noindex, nofollow">
-<meta name="description" content="A private link from Stampfold.">
+<meta name="description" content="${description}">
 <meta name="format-detection" content="telephone=no, date=no, address=no">
 <meta name="theme-color" content="${lightColors.page}" media="(prefers-color-scheme: light)">
 <meta name="theme-color" content="${darkColors.page}" media="(prefers-color-scheme: dark)">
-<title>Shared document · Stampfold</title>
+<title>${title} · Stampfold</title>
 <style>${STYLE}</style>
 </head>
 <body>
@@ -50,4 +59,8 @@ export function layout(content: string): string {
 ${content}
 </body>
 </html>`;
+}
+
+export function sendPage(reply: FastifyReply, status: number, page: string): FastifyReply {
+  return reply.code(status).type('text/html; charset=utf-8').send(page);
 }

@@ -45,6 +45,11 @@ dd.number { font: 600 1.25rem/1.1 ui-monospace, Menlo, Consolas, monospace; lett
 .notice .seal { width: 136px; height: 136px; color: var(--textQuiet); }
 .notice h1 { margin: 24px 0 8px; }
 .notice p { max-width: 19rem; margin: 0 auto; text-wrap: balance; }
+section { padding: 24px 0; border-top: 1px solid var(--divider); }
+section h3 { margin-top: 16px; font-size: 1rem; font-weight: 600; }
+section p { margin-top: 8px; }
+section h3 + p { margin-top: 4px; }
+a { display: inline-block; padding: 12px 0; color: var(--text); font-weight: 600; text-underline-offset: 3px; }
 footer { margin-top: auto; padding-top: 40px; }
 @page { margin: 20mm; }
 @media print {

@@ -1,20 +1,21 @@
-import { addHours, addMinutes, min } from 'date-fns';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { LONGEST_SHARE_HOURS } from '@/features/sharing/contract';
+import { type CreateShareRequest, LONGEST_SHARE_HOURS } from '@/features/sharing/contract';
 
 import { Refusal } from '../refusal';
 
-// A phone whose clock runs ahead asks for a little more than the longest duration.
-const CLOCK_LEEWAY_MINUTES = 15;
+const LONGEST_LIFE_MS = LONGEST_SHARE_HOURS * millisecondsInHour;
+// Without `sentAt`, a device whose clock runs ahead seems to ask for a little more than that.
+const CLOCK_LEEWAY_MS = 15 * millisecondsInMinute;
 
 /** When a link ends, by the server's clock. */
-export function grantExpiry(requested: Date, now: Date): Date {
-  const latest = addHours(now, LONGEST_SHARE_HOURS);
-  if (requested <= now) {
+export function grantExpiry({ expiresAt, sentAt }: CreateShareRequest, now: Date): Date {
+  const life = Date.parse(expiresAt) - (sentAt ? Date.parse(sentAt) : now.getTime());
+  if (life <= 0) {
     throw new Refusal(400, 'expiresAt: has already passed. Check the device’s date and time.');
   }
-  if (requested > addMinutes(latest, CLOCK_LEEWAY_MINUTES)) {
+  if (life > LONGEST_LIFE_MS + CLOCK_LEEWAY_MS) {
     throw new Refusal(400, 'expiresAt: is over 7 days away. Check the device’s date and time.');
   }
-  return min([requested, latest]);
+  return new Date(now.getTime() + Math.min(life, LONGEST_LIFE_MS));
 }

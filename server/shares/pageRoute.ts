@@ -1,21 +1,23 @@
-import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { Pool } from 'mysql2/promise';
+import type { FastifyInstance } from 'fastify';
 
 import { sharePath } from '@/features/sharing/contract';
 
 import { createShareFinder } from './store';
+import type { Database } from '../database/pool';
+import { sendPage } from '../page/layout';
 import { GONE_PAGE, TRY_AGAIN_PAGE } from '../page/notices';
 import { sharePage } from '../page/sharePage';
 
 const DEAD_LINKS_PER_MINUTE = 300;
 
-function sendPage(reply: FastifyReply, status: number, page: string): FastifyReply {
-  return reply.code(status).type('text/html; charset=utf-8').send(page);
+/** Messengers often take the "." or ")" after a link, and what follows it, as part of the link. */
+function tokenIn(pathEnd: string): string {
+  return pathEnd.split(/[^0-9a-z]/i)[0];
 }
 
 export async function pageRoute(
   app: FastifyInstance,
-  { database }: { database: Pool },
+  { database }: { database: Database },
 ): Promise<void> {
   const findShare = createShareFinder(database);
   // Only dead links count, so a whole hotel or airport behind one address can open live ones.
@@ -34,7 +36,7 @@ export async function pageRoute(
     }
 
     const now = new Date();
-    const share = await findShare(request.params.token, now);
+    const share = await findShare(tokenIn(request.params.token), now);
     if (share) return sendPage(reply, 200, sharePage(share, now));
 
     await deadLinks(request);

@@ -1,5 +1,5 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Pool } from 'mysql2/promise';
 import { z } from 'zod';
 
 import {
@@ -7,17 +7,20 @@ import {
   serverIdOf,
   tokenSchema,
   type CreateShareResponse,
+  type ShareStatus,
 } from '@/features/sharing/contract';
 
+import type { Database } from '../database/pool';
 import { requireDeviceToken } from '../deviceToken';
 import { parseOrRefuse, Refusal } from '../refusal';
 import { grantExpiry } from './expiry';
-import { eraseExpiredShares, revokeShare, storeShare } from './store';
+import { eraseExpiredShares, findExpiry, revokeShare, storeShare } from './store';
 
-const WRITES_PER_MINUTE = 120;
+const CALLS_PER_MINUTE = 120;
 const SWEEP_INTERVAL_MS = 60_000;
+const ENDED = 'This link was revoked or has expired.';
 
-const revokeParamsSchema = z.object({ serverId: tokenSchema });
+const linkParamsSchema = z.object({ serverId: tokenSchema });
 
 /** Many clients call every request JSON, and Fastify would refuse such a revoke for its empty body. */
 async function ignoreContentType(request: FastifyRequest): Promise<void> {
@@ -26,22 +29,33 @@ async function ignoreContentType(request: FastifyRequest): Promise<void> {
 
 export async function shareRoutes(
   app: FastifyInstance,
-  { database }: { database: Pool },
+  { database }: { database: Database },
 ): Promise<void> {
   // Counted by address, since anyone can make up a device token.
-  const limited = { config: { rateLimit: { max: WRITES_PER_MINUTE } } };
+  const limited = { config: { rateLimit: { max: CALLS_PER_MINUTE } } };
 
   app.post('/shares', limited, async (request, reply): Promise<CreateShareResponse> => {
     const deviceToken = requireDeviceToken(request);
     const body = parseOrRefuse(createShareRequestSchema, request.body);
     const now = new Date();
-    const expiresAt = grantExpiry(new Date(body.expiresAt), now);
+    const expiresAt = grantExpiry(body, now);
 
     const outcome = await storeShare(database, { ...body, expiresAt, deviceToken }, now);
     if (outcome === 'taken') throw new Refusal(409, 'Another link already has this token.');
-    if (outcome === 'ended') throw new Refusal(410, 'This link was revoked or has expired.');
+    if (outcome === 'ended') throw new Refusal(410, ENDED);
     reply.code(201);
     return { serverId: serverIdOf(body.token) };
+  });
+
+  app.get('/shares/:serverId', limited, async (request): Promise<ShareStatus> => {
+    const deviceToken = requireDeviceToken(request);
+    const { serverId } = parseOrRefuse(linkParamsSchema, request.params);
+
+    const expiresAt = await findExpiry(database, serverId, deviceToken);
+    const now = new Date();
+    if (expiresAt === 'not_yours') throw new Refusal(403, 'Another device made this link.');
+    if (!expiresAt || expiresAt <= now) throw new Refusal(410, ENDED);
+    return { secondsLeft: differenceInSeconds(expiresAt, now) };
   });
 
   app.delete(
@@ -49,7 +63,7 @@ export async function shareRoutes(
     { ...limited, preParsing: ignoreContentType },
     async (request, reply) => {
       const deviceToken = requireDeviceToken(request);
-      const { serverId } = parseOrRefuse(revokeParamsSchema, request.params);
+      const { serverId } = parseOrRefuse(linkParamsSchema, request.params);
 
       if ((await revokeShare(database, serverId, deviceToken)) === 'not_yours') {
         throw new Refusal(403, 'Only the device that made a link can revoke it.');

@@ -1,12 +1,12 @@
-import { Semaphore } from 'async-mutex';
+import { Mutex } from 'async-mutex';
 
 import { Refusal } from '../refusal';
 
 type Enqueue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
-/** Runs `atOnce` jobs at a time, and refuses a job while `capacity` are running or waiting. */
-export function createBoundedQueue(capacity: number, atOnce: number = 1): Enqueue {
-  const turns = new Semaphore(atOnce);
+/** Runs one job at a time, and refuses a job while `capacity` are running or waiting. */
+export function createBoundedQueue(capacity: number): Enqueue {
+  const turns = new Mutex();
   let length = 0;
 
   return async (job) => {

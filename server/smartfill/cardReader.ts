@@ -6,6 +6,8 @@ import type { SmartFillResult } from '@/features/smart-fill/extract';
 import type { GreyImage } from './images';
 
 const READ_TIMEOUT_MS = 30_000;
+// With no extension, as it is TypeScript in the checkout and JavaScript in the build.
+const READER_ENTRY = path.join(__dirname, 'reader', 'main');
 
 export interface CardReader {
   /** One card at a time: the front, then perhaps the back. */
@@ -28,7 +30,7 @@ export function createCardReader(): CardReader {
   async function read(sides: GreyImage[]): Promise<SmartFillResult> {
     const reader = child?.connected
       ? child
-      : fork(path.join(__dirname, 'reader', 'main.ts'), { serialization: 'advanced' });
+      : fork(READER_ENTRY, { serialization: 'advanced' });
     child = reader;
 
     const timeout = setTimeout(close, READ_TIMEOUT_MS);

@@ -5,6 +5,7 @@ import type { SmartFillResult } from '@/features/smart-fill/extract';
 
 import { requireDeviceToken } from '../deviceToken';
 import { Refusal } from '../refusal';
+import { createUploadLimit } from '../uploadLimit';
 import { createBoundedQueue } from './boundedQueue';
 import { createCardReader } from './cardReader';
 import { decodeImage } from './images';
@@ -18,15 +19,15 @@ const UPLOADS_AT_ONCE = 16;
 
 export async function smartFillRoute(app: FastifyInstance): Promise<void> {
   await app.register(multipart);
-  const admit = createBoundedQueue(UPLOADS_AT_ONCE, UPLOADS_AT_ONCE);
+  const admit = createUploadLimit(UPLOADS_AT_ONCE);
   const enqueue = createBoundedQueue(QUEUE_CAPACITY);
   const reader = createCardReader();
   app.addHook('onClose', async () => reader.close());
 
   const limited = { config: { rateLimit: { max: CARDS_PER_MINUTE } } };
-  app.post('/smartfill', limited, async (request): Promise<SmartFillResult> => {
+  app.post('/smartfill', limited, async (request, reply): Promise<SmartFillResult> => {
     requireDeviceToken(request);
-    const uploads = await admit(() => receiveUploads(request));
+    const uploads = await admit(reply, () => receiveUploads(request));
 
     return enqueue(async () => {
       if (request.socket.destroyed) throw new Refusal(408, 'The device stopped waiting.');

@@ -1,24 +1,13 @@
 import { createPool, type RowDataPacket } from 'mysql2/promise';
 import { randomBytes } from 'node:crypto';
 
-import {
-  createDatabase,
-  devDatabaseUrl,
-  dropDatabase,
-  explainDatabaseError,
-} from '../../dev/database';
-
-export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
+import { createDatabase, dropDatabase } from '../../dev/database';
+import { loginOptions } from '../../server/database/login';
 
 /** An empty database of its own, on the MySQL server that development uses. */
 export async function createTestDatabase() {
-  const address = new URL(devDatabaseUrl());
-  address.pathname = `/stampfold_test_${randomBytes(6).toString('hex')}`;
-  const url = address.href;
-  await createDatabase(url).catch((error) => {
-    throw new Error(explainDatabaseError(error));
-  });
-  const pool = createPool(url);
+  const url = await createDatabase(`stampfold_test_${randomBytes(6).toString('hex')}`);
+  const pool = createPool(loginOptions({ ...process.env, DATABASE_URL: url }));
 
   return {
     url,

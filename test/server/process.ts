@@ -5,7 +5,6 @@ import { createTestDatabase } from './database';
 
 const ROOT = path.join(__dirname, '..', '..');
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Runs server/main.ts on a free loopback port. Rejects with its output if it does not start. */

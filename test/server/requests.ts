@@ -41,6 +41,10 @@ export function revokeLink(server: Server, token: string, headers = asDevice(DEV
   return fetch(`${server.url}/shares/${serverIdOf(token)}`, { method: 'DELETE', headers });
 }
 
+export function askAboutLink(server: Server, token: string, headers = asDevice(DEVICE_TOKEN)) {
+  return fetch(`${server.url}/shares/${serverIdOf(token)}`, { headers });
+}
+
 export async function openLink(server: Server, token: string, headers: Headers = {}) {
   const response = await fetch(server.url + sharePath(token), { headers });
   return { status: response.status, headers: response.headers, html: await response.text() };

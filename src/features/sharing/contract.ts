@@ -39,22 +39,29 @@ export const sharedFieldsSchema = z
   )
   .refine((fields) => Object.values(fields).some((text) => text.trim()), 'must hold a value');
 
+const instantSchema = z.iso.datetime({
+  offset: true,
+  error: 'must be an ISO instant, such as 2031-11-09T14:05:00Z',
+});
+
 export const createShareRequestSchema = z.strictObject({
   token: tokenSchema,
   fields: sharedFieldsSchema,
-  expiresAt: z.iso.datetime({
-    offset: true,
-    error: 'must be an ISO instant, such as 2031-11-09T14:05:00Z',
-  }),
+  expiresAt: instantSchema,
+  /** What the device's clock says. With it, a wrong clock cannot change how long the link lives. */
+  sentAt: instantSchema.optional(),
 });
 
 export const createShareResponseSchema = z.object({ serverId: tokenSchema });
+
+export const shareStatusSchema = z.object({ secondsLeft: z.int().min(0) });
 
 export type ShareableField = (typeof SHAREABLE_FIELDS)[number];
 export type ShareDurationHours = (typeof SHARE_DURATIONS_HOURS)[number];
 export type SharedFields = z.infer<typeof sharedFieldsSchema>;
 export type CreateShareRequest = z.infer<typeof createShareRequestSchema>;
 export type CreateShareResponse = z.infer<typeof createShareResponseSchema>;
+export type ShareStatus = z.infer<typeof shareStatusSchema>;
 
 /** The SHA-256 of the token's text, so the app can revoke a link whose create got no answer. */
 export function serverIdOf(token: string): string {
