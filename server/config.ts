@@ -10,7 +10,10 @@ const environmentSchema = z
   .object({
     DATABASE_URL: z
       .url({ protocol: /^mysql$/, abort: true, error: `must be an address like ${EXAMPLE_URL}` })
-      .refine((url) => new URL(url).pathname.length > 1, `must name a database, like ${EXAMPLE_URL}`),
+      .refine(
+        (url) => new URL(url).pathname.length > 1,
+        `must name a database, like ${EXAMPLE_URL}`,
+      ),
     DATABASE_TLS: z
       .enum(['verify-identity', 'verify-ca'], 'must be verify-identity or verify-ca')
       .optional(),

@@ -18,7 +18,7 @@ it.each([
 });
 
 // MariaDB has neither this login nor a certificate. CI sets this for the MySQL that it starts.
-const { MYSQL_CA_FILE } = process.env;
+const MYSQL_CA_FILE = process.env.MYSQL_CA_FILE;
 const describeOnMysql = MYSQL_CA_FILE ? describe : describe.skip;
 
 describeOnMysql('MySQL’s default login', () => {

@@ -27,7 +27,8 @@ export function loginOptions(settings: LoginSettings): ConnectionOptions {
     ssl: tlsOptions(settings),
     // Without TLS, MySQL's default login asks the database for a key to encrypt the password with.
     // Only on loopback can nobody else answer. An address that sets this itself has the last word.
-    allowPublicKeyRetrieval: LOOPBACK.test(hostname) && !searchParams.has('allowPublicKeyRetrieval'),
+    allowPublicKeyRetrieval:
+      LOOPBACK.test(hostname) && !searchParams.has('allowPublicKeyRetrieval'),
   };
 }
 

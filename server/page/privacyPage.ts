@@ -12,7 +12,8 @@ export function privacyPage(contactSection: string): string {
 <section>
 <h2>What stays on your phone</h2>
 <p>Documents, photos, plans and visits are stored encrypted on your phone. We have no copy and no key.</p>
-<p>Scanning, chip reading and search run on the phone. The camera and the chip reader are used only when you start them. Your phone checks your face or fingerprint, and Stampfold never sees either.</p>
+<p>Scanning, chip reading and search run on the phone. Printed text is read there by Apple’s Vision on iOS, and on Android by Google’s ML Kit, with its usage reporting removed.</p>
+<p>The camera and the chip reader are used only when you start them. Your phone checks your face or fingerprint, and Stampfold never sees either.</p>
 </section>
 <section>
 <h2>What reaches us, if you choose</h2>

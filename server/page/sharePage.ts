@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-import { FIELD_LABELS, formatField, holderName } from '@/features/documents/utils/labels';
+import { FIELD_LABELS, formatField, holderName } from '@/features/documents/headless';
 import {
   SHAREABLE_FIELDS,
   type ShareableField,

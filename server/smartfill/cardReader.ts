@@ -28,9 +28,7 @@ export function createCardReader(): CardReader {
   }
 
   async function read(sides: GreyImage[]): Promise<SmartFillResult> {
-    const reader = child?.connected
-      ? child
-      : fork(READER_ENTRY, { serialization: 'advanced' });
+    const reader = child?.connected ? child : fork(READER_ENTRY, { serialization: 'advanced' });
     child = reader;
 
     const timeout = setTimeout(close, READ_TIMEOUT_MS);

@@ -16,11 +16,13 @@ export class ApiRefusal extends Error {
 }
 
 interface ApiRequest {
-  method: 'POST' | 'DELETE';
+  method: 'GET' | 'POST' | 'DELETE';
   path: string;
   deviceToken: string;
   contentType?: string;
   body?: BodyInit;
+  /** The only status that counts as success. Without it, any 2xx does. */
+  expectedStatus?: number;
 }
 
 /** This install's random name, made on first use. There are no accounts. */
@@ -39,7 +41,7 @@ export async function loadDeviceToken({
 /** Gives the answer's JSON, or null when it has no body. */
 export async function callApi(
   apiUrl: string,
-  { method, path, deviceToken, contentType, body }: ApiRequest,
+  { method, path, deviceToken, contentType, body, expectedStatus }: ApiRequest,
 ): Promise<unknown> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
@@ -50,7 +52,8 @@ export async function callApi(
 
   try {
     const response = await fetch(apiUrl + path, { method, headers, body, signal: timeout.signal });
-    if (!response.ok) throw new ApiRefusal(response.status);
+    const isSuccess = expectedStatus ? response.status === expectedStatus : response.ok;
+    if (!isSuccess) throw new ApiRefusal(response.status);
     return response.status === 204 ? null : await response.json();
   } finally {
     clearTimeout(timer);

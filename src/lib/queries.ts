@@ -48,7 +48,7 @@ export function refreshOutdated(client: QueryClient): Promise<void> {
 
 export function useStored<Data>(
   query: StoredQuery<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'gcTime' | 'refetchOnMount'>,
+  options?: Pick<UseQueryOptions<Data>, 'gcTime' | 'refetchOnMount' | 'refetchInterval'>,
 ): UseQueryResult<Data> {
   const services = useServices();
   return useQuery({ queryKey: query.key, queryFn: watched(services, query), ...options });

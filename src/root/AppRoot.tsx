@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { RevokeRetries } from '@/features/sharing';
 import { CatchUpContext } from '@/lib/CatchUpContext';
 import type { Services } from '@/lib/services';
 import { ServicesContext } from '@/lib/ServicesContext';
@@ -29,7 +30,10 @@ function Providers({ app, children }: { app: OpenApp; children: ReactNode }): Re
   return (
     <ServicesContext value={app.services}>
       <CatchUpContext value={app.wake}>
-        <QueryClientProvider client={app.queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={app.queryClient}>
+          <RevokeRetries />
+          {children}
+        </QueryClientProvider>
       </CatchUpContext>
     </ServicesContext>
   );

@@ -5,7 +5,7 @@ import { holdersQuery } from '@/features/holders';
 import { appLockQuery } from '@/features/lock';
 import { ensureFirstProfile, profilesQuery } from '@/features/profiles';
 import { remindersStep } from '@/features/reminders';
-import { revokeLinksStep } from '@/features/sharing';
+import { shareLinksStep } from '@/features/sharing';
 import { isProQuery, refreshEntitlement } from '@/features/subscription';
 import { voiceAndWatchStep } from '@/features/voice-and-watch';
 import type { CatchUp } from '@/lib/catchUpStep';
@@ -24,7 +24,7 @@ export interface OpenApp {
   wake: CatchUp;
 }
 
-const STEPS = [remindersStep, revokeLinksStep, { run: sweepFiles }, voiceAndWatchStep];
+const STEPS = [remindersStep, shareLinksStep, { run: sweepFiles }, voiceAndWatchStep];
 const PRELOADED = [
   appLockQuery,
   todayQuery,

@@ -15,8 +15,17 @@ export interface ShareLink extends ServerShare {
   documentId: string | null;
   token: string;
   fields: ShareableField[];
+  /** By this phone's clock, which may be wrong: only the server can say that a link has ended. */
   expiresAt: IsoInstant;
-  /** True once the server has confirmed it. */
+  /** True once the server has said that the link no longer works. */
   revoked: boolean;
   revokePending: boolean;
+}
+
+/** `timeUp`: over by this phone's clock, which the server has yet to confirm. */
+export type LinkState = 'live' | 'timeUp' | 'revokePending' | 'ended';
+
+export interface ListedLink extends ShareLink {
+  state: LinkState;
+  listedAt: Date;
 }

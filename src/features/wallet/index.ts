@@ -1,2 +1,3 @@
-export * from './screens/DocumentScreen';
-export * from './screens/WalletScreen';
+export { DocumentScreen } from './screens/DocumentScreen';
+export { EditScreen } from './screens/EditScreen';
+export { WalletScreen } from './screens/WalletScreen';

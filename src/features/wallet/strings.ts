@@ -49,9 +49,7 @@ export const strings = {
   actions: 'Actions',
   delete: 'Delete',
   deleteTitle: (noun: string): string => `Delete this ${noun}?`,
-  deleteMessage:
-    'Its photos and reminders go with it, and its share links stop working. Its plans are kept.',
-  deleteVisaMessage:
-    'Its photos, visits and reminders go with it, and its share links stop working. Its plans are kept.',
+  deleteMessage: 'Its photos and reminders go with it. Its plans are kept.',
+  deleteVisaMessage: 'Its photos, visits and reminders go with it. Its plans are kept.',
   deleted: 'Document deleted',
 };

@@ -1,1 +1,1 @@
-export { EditDocumentScreen as default } from '@/features/documents';
+export { EditScreen as default } from '@/features/wallet';

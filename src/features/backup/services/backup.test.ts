@@ -1,12 +1,12 @@
 import { listDocuments } from '@/features/documents/headless';
-import { createLink } from '@/features/sharing/services/createLink';
-import { linkTable, listLiveLinks } from '@/features/sharing/services/linkStorage';
+import { linkTable, listLinks } from '@/features/sharing/services/linkStorage';
 import { retryRevokes, revokeLink } from '@/features/sharing/services/revokeLinks';
 import { readIsPro } from '@/features/subscription/headless';
 import { DATABASE_VERSION } from '@/lib/database';
 import { storeDocument, storeDocuments } from '@test/builders';
 import { fakeShareServer } from '@test/fakes/shareServer';
 import { createTestServices } from '@test/services';
+import { aSharingWallet } from '@test/sharingWallet';
 import { aFullWallet, backUp, contentsOf, restore } from '@test/wallets';
 
 import { createFrameWriter } from '../format/frames';
@@ -163,13 +163,6 @@ describe('a restore changes nothing', () => {
 });
 
 describe('a live link', () => {
-  async function aSharingWallet() {
-    const services = await createTestServices({ pro: true });
-    const document = await storeDocument(services);
-    const share = () => createLink(services, { document, fields: ['number'], hours: 24 });
-    return { services, document, share, server: fakeShareServer(services) };
-  }
-
   it('can be revoked from the new phone, in the name of the old one', async () => {
     const { services, share } = await aSharingWallet();
     await share();
@@ -203,6 +196,6 @@ describe('a live link', () => {
 
     await restore(services, backup);
 
-    expect(await listLiveLinks(services, document.id)).toEqual([]);
+    expect(await listLinks(services, document.id)).toMatchObject([{ state: 'ended' }]);
   });
 });

@@ -11,7 +11,13 @@ import { useDocuments, useIsDocumentReadOnly } from '../hooks/useDocuments';
 import { strings } from '../strings';
 import type { TravelDocument } from '../types';
 
-function EditDocument({ document }: { document: TravelDocument }): ReactNode {
+function EditDocument({
+  document,
+  notice,
+}: {
+  document: TravelDocument;
+  notice?: string;
+}): ReactNode {
   const wallet = useDocuments();
 
   if (useIsDocumentReadOnly(document.id)) {
@@ -25,12 +31,17 @@ function EditDocument({ document }: { document: TravelDocument }): ReactNode {
     <DocumentForm
       title={strings.editTitle}
       initial={document}
+      notice={notice}
       save={(services, input) => saveEdited(services, wallet, document, input)}
       onSaved={goBack}
     />
   );
 }
 
-export function EditDocumentScreen(): ReactNode {
-  return <RouteDocument>{(document) => <EditDocument document={document} />}</RouteDocument>;
+export function EditDocumentScreen({ notice }: { notice?: string }): ReactNode {
+  return (
+    <RouteDocument>
+      {(document) => <EditDocument document={document} notice={notice} />}
+    </RouteDocument>
+  );
 }

@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { formatInstant } from '@/lib/dates';
 import { useServices } from '@/lib/ServicesContext';
-import { Button, Sheet, showError, Text } from '@/shared/components';
+import { Button, Section, Sheet, showError, Text } from '@/shared/components';
 import { useCopy } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { lightColors, radius, space } from '@/shared/theme';
@@ -12,6 +12,7 @@ import { lightColors, radius, space } from '@/shared/theme';
 import { sharePath } from '../contract';
 import { strings } from '../strings';
 import type { ShareLink } from '../types';
+import { fieldNames } from '../utils/sharedFields';
 
 export function LinkSheet({ link, onClose }: { link: ShareLink; onClose(): void }): ReactNode {
   const { network, system } = useServices();
@@ -37,6 +38,9 @@ export function LinkSheet({ link, onClose }: { link: ShareLink; onClose(): void 
           {address}
         </Text>
       </View>
+      <Section label={strings.shares} note={strings.sharesNote}>
+        <Text variant="label">{fieldNames(link.fields)}</Text>
+      </Section>
       <View style={styles.group}>
         <Button
           label={strings.send}

@@ -11,23 +11,13 @@ import { NeedsProError } from '@/features/subscription';
 import { describeError } from '@/lib/errors';
 import { useWrite } from '@/lib/queries';
 import { useServices } from '@/lib/ServicesContext';
-import {
-  Button,
-  ChecksField,
-  ChoiceField,
-  Loaded,
-  Notice,
-  Screen,
-  Section,
-  Text,
-} from '@/shared/components';
+import { Button, ChecksField, ChoiceField, Notice, Screen, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 
+import { LinkList } from '../components/LinkList';
 import { LinkSheet } from '../components/LinkSheet';
-import { LiveLinkRow } from '../components/LiveLinkRow';
 import { RecipientPreview } from '../components/RecipientPreview';
 import type { ShareableField, ShareDurationHours } from '../contract';
-import { useLiveLinks } from '../hooks/useLiveLinks';
 import { createLink } from '../services/createLink';
 import { strings } from '../strings';
 import type { ShareLink } from '../types';
@@ -35,7 +25,6 @@ import { DEFAULT_FIELDS, filledFields } from '../utils/sharedFields';
 
 function Share({ document }: { document: TravelDocument }): ReactNode {
   const { network } = useServices();
-  const links = useLiveLinks(document.id);
   const canBeShared = isActive(documentStatus(document.expiryDate, useToday()));
   const [fields, setFields] = useState(filledFields(document, DEFAULT_FIELDS));
   const [hours, setHours] = useState<ShareDurationHours>(24);
@@ -68,17 +57,7 @@ function Share({ document }: { document: TravelDocument }): ReactNode {
   return (
     <Screen title={strings.title} footer={footer}>
       <Text tone="textSecondary">{strings.intro}</Text>
-      <Loaded query={links}>
-        {(live) =>
-          live.length > 0 && (
-            <Section label={strings.links}>
-              {live.map((link) => (
-                <LiveLinkRow key={link.id} link={link} onOpen={() => setOpenLink(link)} />
-              ))}
-            </Section>
-          )
-        }
-      </Loaded>
+      <LinkList documentId={document.id} onOpen={setOpenLink} />
       {canBeShared ? (
         <>
           <ChecksField<ShareableField>

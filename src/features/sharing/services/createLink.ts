@@ -1,5 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
 
 import { documentStatus, isActive, type TravelDocument } from '@/features/documents/headless';
 import { NeedsProError, readIsPro } from '@/features/subscription/headless';
@@ -31,12 +32,17 @@ function explain(error: unknown): string {
   return error.status === 429 || error.status >= 500 ? strings.busy : strings.refused;
 }
 
-async function upload(apiUrl: string, link: ShareLink, document: TravelDocument): Promise<void> {
+async function upload(
+  apiUrl: string,
+  link: ShareLink,
+  { document, hours }: LinkOrder,
+): Promise<void> {
   const { token, expiresAt, deviceToken } = link;
   const request: CreateShareRequest = {
     token,
     fields: sharedFields(document, link.fields),
     expiresAt,
+    sentAt: subHours(expiresAt, hours).toISOString(),
   };
   try {
     const answer = await callApi(apiUrl, {
@@ -84,7 +90,7 @@ export async function createLink(services: Services, order: LinkOrder): Promise<
   try {
     // Noted first: whatever goes wrong from here, even the app being killed, the link is revoked.
     await unansweredTable.put(database, { serverId, deviceToken });
-    await upload(network.apiUrl, link, order.document);
+    await upload(network.apiUrl, link, order);
     await database.transaction(async (sql) => {
       await linkTable.put(sql, link);
       await unansweredTable.remove(sql, serverId);

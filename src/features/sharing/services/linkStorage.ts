@@ -1,7 +1,7 @@
-import { defineTable } from '@/lib/database';
+import { defineTable, type Sql } from '@/lib/database';
 import type { Services } from '@/lib/services';
 
-import type { ServerShare, ShareLink } from '../types';
+import type { LinkState, ListedLink, ServerShare, ShareLink } from '../types';
 
 export const linkTable = defineTable<ShareLink>('shareLinks', {
   key: 'id',
@@ -14,14 +14,34 @@ export const unansweredTable = defineTable<ServerShare>('unansweredShares', { ke
 /** The server ids of links whose create is under way. */
 export const beingCreated = new Set<string>();
 
-/** Newest first. A link whose revoke is pending still works, so it is among them. */
-export function listLiveLinks(
+function stateOf(link: ShareLink, now: Date): LinkState {
+  if (link.revoked) return 'ended';
+  if (link.revokePending) return 'revokePending';
+  return hasTimeLeft(link, now) ? 'live' : 'timeUp';
+}
+
+export function hasTimeLeft({ expiresAt }: ShareLink, now: Date): boolean {
+  return new Date(expiresAt) > now;
+}
+
+/** Newest first. */
+export async function listLinks(
   { database, clock }: Pick<Services, 'database' | 'clock'>,
   documentId: string,
-): Promise<ShareLink[]> {
-  return linkTable.all(
-    database,
-    'WHERE documentId = ? AND NOT revoked AND expiresAt > ? ORDER BY rowid DESC',
-    [documentId, clock.now().toISOString()],
-  );
+): Promise<ListedLink[]> {
+  const links = await linkTable.all(database, 'WHERE documentId = ? ORDER BY rowid DESC', [
+    documentId,
+  ]);
+  const listedAt = clock.now();
+  return links.map((link) => ({ ...link, state: stateOf(link, listedAt), listedAt }));
+}
+
+/** Links that the user revoked, or whose document is gone, and that the server has yet to end. */
+export function listPendingRevokes(sql: Sql): Promise<ShareLink[]> {
+  return linkTable.all(sql, 'WHERE NOT revoked AND (revokePending OR documentId IS NULL)');
+}
+
+/** Links whose create got no answer, and so may be live although nobody has their address. */
+export async function listUnanswered(sql: Sql): Promise<ServerShare[]> {
+  return (await unansweredTable.all(sql)).filter(({ serverId }) => !beingCreated.has(serverId));
 }

@@ -2,7 +2,7 @@ import { callApi } from '@/lib/api';
 import type { Services } from '@/lib/services';
 
 import type { ServerShare, ShareLink } from '../types';
-import { beingCreated, linkTable, unansweredTable } from './linkStorage';
+import { linkTable, listPendingRevokes, listUnanswered, unansweredTable } from './linkStorage';
 
 type Revoker = Pick<Services, 'database' | 'network'>;
 
@@ -13,7 +13,13 @@ async function askToRevoke(
 ): Promise<boolean> {
   if (network.apiUrl === null || !(await network.isOnline())) return false;
   try {
-    await callApi(network.apiUrl, { method: 'DELETE', path: `/shares/${serverId}`, deviceToken });
+    // A proxy's holding page can answer 200 to anything.
+    await callApi(network.apiUrl, {
+      method: 'DELETE',
+      path: `/shares/${serverId}`,
+      deviceToken,
+      expectedStatus: 204,
+    });
     return true;
   } catch {
     return false;
@@ -32,15 +38,16 @@ export async function revokeLink(services: Revoker, link: ShareLink): Promise<bo
   return finishRevoke(services, link);
 }
 
-/** Revokes pending links, those of deleted documents, and those whose create got no answer. */
+async function revokeUnanswered(services: Revoker, share: ServerShare): Promise<void> {
+  if (!(await askToRevoke(services, share))) return;
+  await unansweredTable.remove(services.database, share.serverId);
+}
+
 export async function retryRevokes(services: Revoker): Promise<void> {
-  const { database } = services;
-
-  const pending = 'WHERE NOT revoked AND (revokePending OR documentId IS NULL)';
-  for (const link of await linkTable.all(database, pending)) await finishRevoke(services, link);
-
-  const unanswered = await unansweredTable.all(database);
-  for (const share of unanswered.filter(({ serverId }) => !beingCreated.has(serverId))) {
-    if (await askToRevoke(services, share)) await unansweredTable.remove(database, share.serverId);
-  }
+  const pending = await listPendingRevokes(services.database);
+  const unanswered = await listUnanswered(services.database);
+  await Promise.all([
+    ...pending.map((link) => finishRevoke(services, link)),
+    ...unanswered.map((share) => revokeUnanswered(services, share)),
+  ]);
 }

@@ -1,4 +1,4 @@
-import type { TravelDocument } from '@/features/documents/headless';
+import { FIELD_LABELS, type TravelDocument } from '@/features/documents/headless';
 
 import { SHAREABLE_FIELDS, type ShareableField, type SharedFields } from '../contract';
 
@@ -23,4 +23,9 @@ export function sharedFields(document: TravelDocument, fields: ShareableField[])
   return Object.fromEntries(
     filledFields(document, fields).map((field) => [field, document[field]]),
   );
+}
+
+/** "Type, Document number, Surname" */
+export function fieldNames(fields: ShareableField[]): string {
+  return fields.map((field) => FIELD_LABELS[field]).join(', ');
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProfileSwitcher, useCurrentProfile } from '@/features/profiles';
 import { WalletReminderNotices } from '@/features/reminders';
+import { PendingRevokesNotice } from '@/features/sharing';
 import {
   Button,
   EmptyState,
@@ -56,6 +57,15 @@ interface DocumentListProps {
 
 export function DocumentList({ list, selectedId, onOpen }: DocumentListProps): ReactNode {
   const today = useToday();
+  const notices = (
+    <>
+      <View style={styles.gutters}>
+        <PendingRevokesNotice />
+      </View>
+      <WalletReminderNotices onOpen={onOpen} />
+    </>
+  );
+
   return (
     <>
       <ProfileSwitcher />
@@ -71,7 +81,7 @@ export function DocumentList({ list, selectedId, onOpen }: DocumentListProps): R
         // Holding a row in place would hide a new search's first results above it.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={list.isFiltered ? null : <WalletReminderNotices onOpen={onOpen} />}
+        ListHeaderComponent={list.isFiltered ? null : notices}
         ListEmptyComponent={
           <View style={styles.empty}>
             <NothingShown list={list} />
@@ -93,5 +103,6 @@ export function DocumentList({ list, selectedId, onOpen }: DocumentListProps): R
 const styles = StyleSheet.create({
   search: { paddingHorizontal: size.gutter, paddingTop: space.sm, paddingBottom: space.xs },
   list: { paddingTop: space.xs, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  gutters: { paddingHorizontal: size.gutter },
   empty: { padding: size.gutter },
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { PendingRevokesNotice } from '@/features/sharing';
 import { Button, EmptyState } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { size } from '@/shared/theme';
@@ -12,6 +13,7 @@ import { OpenPassportArt } from './OpenPassportArt';
 export function EmptyWallet({ onAdd }: { onAdd(): void }): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.page}>
+      <PendingRevokesNotice />
       <EmptyState
         art={<OpenPassportArt />}
         title={strings.emptyTitle}

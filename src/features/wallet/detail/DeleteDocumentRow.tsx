@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { deleteDocument, type TravelDocument, TYPE_NOUNS } from '@/features/documents';
+import { useLinkWarnings } from '@/features/sharing';
 import { useCountedDaysWarning } from '@/features/visits';
 import { DeleteRow, showToast } from '@/shared/components';
 
@@ -13,6 +14,7 @@ interface DeleteDocumentRowProps {
 
 export function DeleteDocumentRow({ document, onDeleted }: DeleteDocumentRowProps): ReactNode {
   const countedDaysWarning = useCountedDaysWarning(document);
+  const { deleteWarning } = useLinkWarnings(document.id);
   const message = document.type === 'visa' ? strings.deleteVisaMessage : strings.deleteMessage;
 
   function finish(): void {
@@ -24,7 +26,7 @@ export function DeleteDocumentRow({ document, onDeleted }: DeleteDocumentRowProp
     <DeleteRow
       label={strings.delete}
       question={strings.deleteTitle(TYPE_NOUNS[document.type])}
-      consequences={countedDaysWarning ? `${message}\n\n${countedDaysWarning}` : message}
+      consequences={[message, countedDaysWarning, deleteWarning].filter(Boolean).join('\n\n')}
       remove={(services) => deleteDocument(services, document.id)}
       onRemoved={finish}
     />
