@@ -14,6 +14,7 @@ import { previewDisk, previewSecrets } from './standIns/disk';
 import { previewBiometrics, previewScreenPrivacy } from './standIns/lock';
 import { previewNetwork } from './standIns/network';
 import { previewNotifications } from './standIns/notifications';
+import { readPixels } from './standIns/photoPixels';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { previewSystem } from './standIns/system';
 import { previewTempFiles } from './standIns/tempFiles';
@@ -36,7 +37,7 @@ export async function openPreviewServices(): Promise<Services> {
     billing: await openDevBilling(storage.database),
     notifications: previewNotifications,
     calendars: previewCalendars,
-    photos: phonePhotos,
+    photos: { ...phonePhotos, readPixels },
     cameras: previewCameras,
     textRecognizer: previewTextRecognizer,
     chipTransport: createPreviewChip(storage.database),

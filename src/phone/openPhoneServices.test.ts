@@ -10,6 +10,7 @@ jest.mock('./chipTransport', () => ({}));
 jest.mock('./voiceAndWatch', () => ({}));
 jest.mock('./notifications', () => ({}));
 jest.mock('./PhoneDatePicker', () => ({}));
+jest.mock('./photoPixels', () => ({}));
 jest.mock('./security', () => ({}));
 jest.mock('./tempFiles', () => ({}));
 jest.mock('./textRecognizer', () => ({}));

@@ -13,6 +13,7 @@ import { phoneLifecycle, untilInForeground } from './lifecycle';
 import { createPhoneNetwork, httpsOnly } from './network';
 import { phoneNotifications } from './notifications';
 import { PhoneDatePicker } from './PhoneDatePicker';
+import { readPixels } from './photoPixels';
 import { phonePhotos } from './photos';
 import { sweepPlainCopies } from './plainCopies';
 import { phoneScreenPrivacy } from './screenPrivacy';
@@ -43,7 +44,7 @@ async function open(): Promise<Services> {
     billing: noStoreBilling,
     notifications: phoneNotifications,
     calendars: createPhoneCalendars(),
-    photos: phonePhotos,
+    photos: { ...phonePhotos, readPixels },
     cameras: phoneCameras,
     textRecognizer: phoneTextRecognizer,
     chipTransport: phoneChipTransport,

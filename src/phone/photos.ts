@@ -56,7 +56,7 @@ async function applyEdits(
   }
 }
 
-export const phonePhotos: Photos = {
+export const phonePhotos: Omit<Photos, 'readPixels'> = {
   async pick() {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
     return assets?.[0].uri ?? null;

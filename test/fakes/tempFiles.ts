@@ -3,7 +3,9 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import type { PhotoEdits, Photos } from '@/lib/services/photos';
 import type { PickedFile, TempFiles } from '@/lib/services/tempFiles';
 
+import { sceneIn } from './capture';
 import { FakeClock } from './system';
+import { drawZone } from '../mrz/drawZone';
 
 export class FakeTempFiles implements TempFiles {
   stored = new Map<string, Uint8Array>();
@@ -84,5 +86,11 @@ export class FakePhotos implements Photos {
     this.edits.push(edits);
     const copy = await this.tempFiles.write('edited.jpg', await this.tempFiles.read(uri));
     return { uri: copy, width: 1250, height: 880 };
+  }
+
+  /** Draws the machine-readable rows of the photo's scene, for the real reader to read. */
+  async readPixels(uri: string) {
+    const { rows } = sceneIn(await this.tempFiles.read(uri));
+    return drawZone(rows.filter((row) => /^[A-Z0-9<]{30,44}$/.test(row)));
   }
 }

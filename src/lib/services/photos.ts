@@ -1,3 +1,5 @@
+import type { Pixels } from '../pixels';
+
 /** A plain JPEG in the app's cache. Whoever gets one removes it with `TempFiles.remove`. */
 export interface Photo {
   uri: string;
@@ -29,4 +31,6 @@ export interface Photos {
   pick(): Promise<string | null>;
   /** Writes an upright copy without metadata such as GPS tags. */
   edit(uri: string, edits: PhotoEdits): Promise<Photo>;
+  /** Decodes a photo that `edit` wrote. Any other might be huge, or lie on its side. */
+  readPixels(uri: string): Promise<Pixels>;
 }

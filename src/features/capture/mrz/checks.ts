@@ -1,7 +1,13 @@
 import type { DocumentField } from '@/features/documents/headless';
 import { checkHolds } from '@/lib/checkDigit';
-
-import { LAYOUTS, type MrzFormat, type Part, positionsOf, textAt } from './formats';
+import {
+  LAYOUTS,
+  type MrzFormat,
+  numberPositions,
+  type Part,
+  positionsOf,
+  textAt,
+} from '@/lib/mrzFormats';
 
 /** Some characters of a zone, of which the last is the check digit of the others. */
 export interface Check {
@@ -12,15 +18,6 @@ export interface Check {
 }
 
 const IN_COMPOSITE: Part[] = ['number', 'birth', 'expiry', 'optional', 'personalNumber'];
-
-/** A filler in place of the check digit says that the number runs on into the optional data. */
-export function numberPositions(format: MrzFormat, zone: string): number[] {
-  const own = positionsOf(format, 'number');
-  if (!/^[^<]+<$/.test(textAt(zone, own))) return own;
-  const optional = positionsOf(format, 'optional', 'personalNumber');
-  const [runOn] = textAt(zone, optional).split('<');
-  return [...own, ...optional.slice(0, runOn.length)];
-}
 
 function compositePositions(format: MrzFormat): number[] {
   const { parts } = LAYOUTS[format];

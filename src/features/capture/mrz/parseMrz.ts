@@ -7,11 +7,18 @@ import {
 } from '@/features/documents/headless';
 import { findCountryCode, isCountryCode } from '@/lib/countries';
 import { isLikelyExpiry, type IsoDate, latestUpTo, nearestTo, type ShortDate } from '@/lib/dates';
+import {
+  formatOf,
+  type MrzFormat,
+  numberPositions,
+  type Part,
+  positionsOf,
+  textAt,
+} from '@/lib/mrzFormats';
 
-import { checksOf, failedFieldsOf, numberPositions } from './checks';
-import { formatOf, type MrzFormat, type Part, positionsOf, textAt } from './formats';
+import { checksOf, failedFieldsOf } from './checks';
 import { type NameField, parseFrenchNames, parseNames } from './parseNames';
-import { parseVisa } from './parseVisa';
+import { parseSchengenVisa } from './parseSchengenVisa';
 
 export interface MrzReading {
   format: MrzFormat;
@@ -108,14 +115,12 @@ export function parseMrz(lines: string[], today: IsoDate): MrzReading | null {
     issuingCountry,
     birthDate: latestUpTo(birthDate, today),
     sex: toSex(asWritten.sex, zone),
-    issueDate: null,
     expiryDate: nearestTo(expiryDate, today),
-    ...parseVisa(part('code'), issuingCountry, part('optional')),
   };
   const doubted = [...names.malformed, ...names.cut, ...unlikelyFields(fields, today)];
   return {
     format,
-    fields,
+    fields: { ...fields, ...parseSchengenVisa(fields, part('code'), part('optional'), today) },
     ...marksOf(failedFieldsOf(checksOf(format, zone)), doubted),
     cutNames: names.cut,
     asWritten,

@@ -7,7 +7,7 @@ import { candidatesIn } from './lineCandidates';
 import { isPrinted } from './nameCost';
 import { type PrintedZone, readPrintedZone } from './printedZone';
 import { readFrenchCard } from './readFrenchCard';
-import { readZone } from './readZone';
+import { readZone } from './readTextZone';
 import { suggestIssueDate } from './suggestIssueDate';
 import { toFields } from './toFields';
 import type { MrzReading, Part, Verdict, Zone } from './types';

@@ -1,84 +1,62 @@
+import type { DocumentField } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
+import { LAYOUTS, numberPositions, type Part } from '@/lib/mrzFormats';
 
-import { cutIntoParts } from './cutIntoParts';
-import type { FoundLines } from './findLines';
-import { FORMATS, type IcaoFormat, PATTERNS, THREE_LINES } from './layouts';
-import type { PrintedZone } from './printedZone';
-import { type CheckedParts, readCheckedParts } from './readCheckedParts';
-import { documentType, readCountry, readDocumentCode, readSex } from './readCodes';
-import { readName } from './readName';
-import type { Zone, ZoneParts } from './types';
-import { isSure, unsureIf } from './verdicts';
+import { decideText } from './decideText';
+import { marksOf, type MrzReading, parseMrz } from './parseMrz';
+import type { Zone } from './pixels/fitLayout';
 
-const CITIZENS_DOCUMENTS = ['passport', 'id_card'];
-
-function widthOf({ layout, texts }: FoundLines): number {
-  if (layout === THREE_LINES) return 30;
-  const lines = texts.flat();
-  return lines.filter((line) => line.length > 40).length >= lines.length / 2 ? 44 : 36;
+export interface ZoneReading {
+  reading: MrzReading;
+  /** Every field was plain to see, so a better image would change nothing. */
+  isClear: boolean;
 }
 
-function formatOf(code: string, width: number): IcaoFormat {
-  if (width === 30) return 'TD1';
-  if (code.startsWith('V')) return width === 44 ? 'MRV-A' : 'MRV-B';
-  return code.startsWith('P') || width === 44 ? 'TD3' : 'TD2';
+const FIELDS_IN: Partial<Record<Part, DocumentField[]>> = {
+  code: ['type'],
+  issuer: ['issuingCountry'],
+  nationality: ['nationality'],
+  birth: ['birthDate'],
+  sex: ['sex'],
+  expiry: ['expiryDate'],
+};
+const VISA_FIELDS_IN: Partial<Record<Part, DocumentField[]>> = {
+  code: ['visaCategory', 'visaKind'],
+  optional: ['entries', 'daysAllowed', 'validFrom'],
+};
+
+/** The fields that an unreadable character at this position could be a part of. */
+function fieldsAt(position: number, text: string, { format, fields }: MrzReading): DocumentField[] {
+  const { parts } = LAYOUTS[format];
+  const part = parts[position];
+  if (part === 'name' || part === 'givenNames') {
+    const before = text.slice(parts.indexOf(part), position);
+    if (before.includes('<<<')) return [];
+    if (format === 'French card') return [part === 'name' ? 'surname' : part];
+    return before.includes('<<') ? ['givenNames'] : ['surname', 'givenNames'];
+  }
+  if (numberPositions(format, text).includes(position)) return ['number'];
+  const visaFields = fields.isSchengen ? VISA_FIELDS_IN[part] : [];
+  return [...(FIELDS_IN[part] ?? []), ...(visaFields ?? [])];
 }
 
-/** The lines of the zone as it was understood. */
-function writeLines(format: IcaoFormat, parts: ZoneParts, checked: CheckedParts): string[] {
-  const { lines, lengths } = FORMATS[format];
-  const name = `${parts.surname.text}<<${parts.givenNames.text}`;
-  const rests = {
-    optional: checked.optional,
-    tail: checked.tail,
-    name: name.padEnd(lengths.name, '<').slice(0, lengths.name),
-  };
-  return lines.map(
-    ({ fixed, rest }) =>
-      fixed.map((part) => parts[part].text.slice(0, PATTERNS[part].length)).join('') + rests[rest],
-  );
+function differences({ fields }: MrzReading, other: MrzReading | null): DocumentField[] {
+  const names = Object.keys(fields) as DocumentField[];
+  return other ? names.filter((name) => other.fields[name] !== fields[name]) : [];
 }
 
-/** A part without a check digit may have been cut from the wrong place if its neighbour is unsure. */
-function withNeighboursDoubts(parts: ZoneParts, printed: PrintedZone): ZoneParts {
-  const isIssuerPrinted = printed.words.has(parts.issuer.text);
-  const issuer = unsureIf(!isSure(parts.code) && !isIssuerPrinted, parts.issuer);
-  return {
-    ...parts,
-    issuer,
-    code: unsureIf(!isSure(issuer), parts.code),
-    surname: unsureIf(!isSure(issuer), parts.surname),
-    sex: unsureIf(!isSure(parts.birth) && !isSure(parts.expiry), parts.sex),
-  };
-}
+/** The fields of a zone that was seen, with a mark on each that the image leaves in doubt. */
+export function readZone(zone: Zone, today: IsoDate): ZoneReading | null {
+  const line = new RegExp(`.{${LAYOUTS[zone.format].columns}}`, 'g');
+  const parse = (text: string): MrzReading | null => parseMrz(text.match(line) ?? [], today);
+  const { text, rivals, unreadable } = decideText(zone);
+  const reading = parse(text);
+  if (!reading) return null;
 
-/** Reads each part of an ICAO zone from what the frames show of it. */
-export function readZone(found: FoundLines, printed: PrintedZone, today: IsoDate): Zone {
-  const sightings = cutIntoParts(found);
-  const { issuer, nationality } = sightings;
-  const { isClean } = sightings.code;
-  const width = widthOf(found);
-  const code = readDocumentCode(sightings.code, width);
-  const format = formatOf(code.text, width);
-  const expectsCitizen = !isClean && CITIZENS_DOCUMENTS.includes(documentType(code.text));
-
-  const checked = readCheckedParts(sightings, format, printed, today);
-  const { surname, givenNames } = readName(sightings.name, FORMATS[format].lengths.name, printed);
-  const parts: ZoneParts = {
-    code,
-    issuer: readCountry(issuer, printed, expectsCitizen ? nationality.seen : []),
-    surname,
-    givenNames,
-    number: checked.number,
-    nationality: readCountry(nationality, printed, expectsCitizen ? issuer.seen : []),
-    birth: checked.birth,
-    sex: readSex(sightings.sex),
-    expiry: checked.expiry,
-  };
-  return {
-    format,
-    lines: writeLines(format, parts, checked),
-    frameCount: Math.min(...found.texts.map(({ length }) => length)),
-    ...(isClean ? parts : withNeighboursDoubts(parts, printed)),
-  };
+  const doubted = [
+    ...rivals.flatMap((rival) => differences(reading, parse(rival))),
+    ...unreadable.flatMap((position) => fieldsAt(position, text, reading)),
+  ];
+  const marks = marksOf(reading.failedFields, [...reading.unsureFields, ...doubted]);
+  return { reading: { ...reading, ...marks }, isClear: doubted.length === 0 };
 }

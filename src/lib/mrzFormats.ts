@@ -52,11 +52,24 @@ export const LAYOUTS: Record<MrzFormat, Layout> = {
 
 /** Where these parts stand in the joined lines, in order. */
 export function positionsOf(format: MrzFormat, ...parts: Part[]): number[] {
-  return LAYOUTS[format].parts.flatMap((part, position) => (parts.includes(part) ? position : []));
+  const positions: number[] = [];
+  LAYOUTS[format].parts.forEach((part, position) => {
+    if (parts.includes(part)) positions.push(position);
+  });
+  return positions;
 }
 
 export function textAt(zone: string, positions: number[]): string {
   return positions.map((position) => zone[position]).join('');
+}
+
+/** A filler in place of the check digit says that the number runs on into the optional data. */
+export function numberPositions(format: MrzFormat, zone: string): number[] {
+  const own = positionsOf(format, 'number');
+  if (!/^[^<]+<$/.test(textAt(zone, own))) return own;
+  const optional = positionsOf(format, 'optional', 'personalNumber');
+  const [runOn] = textAt(zone, optional).split('<');
+  return [...own, ...optional.slice(0, runOn.length)];
 }
 
 /** Null unless the lines have a zone's size and characters. */

@@ -1,0 +1,133 @@
+'worklet';
+
+import { LAYOUTS, type MrzFormat } from '@/lib/mrzFormats';
+import type { Pixels } from '@/lib/pixels';
+
+import { ALLOWED, FORMATS } from './allowed';
+import { type Cell, classify, isInView } from './classify';
+import { moved, type Point, rowAt } from './geometry';
+import { UNREADABLE } from './network';
+import type { Place } from './patch';
+import { endsOf, placeIn, type Row } from './traceRows';
+
+/** A machine-readable zone as it was seen, before any character is decided. */
+export interface Zone {
+  format: MrzFormat;
+  /** Line after line. */
+  cells: Cell[];
+  /** Its corners, clockwise from the first character's. */
+  outline: Point[];
+  /** About the number of its cells that plainly hold what the format allows there. */
+  fit: number;
+}
+
+/** Rows that lie one below another. Each cell is classified once, when it is first asked for. */
+interface Block {
+  placeAt(line: number, column: number): Place;
+  cellAt(line: number, column: number): Cell;
+}
+
+// What a cell takes off the fit, where a good one adds 1.
+const UNREADABLE_COST = 0.25;
+const FORBIDDEN_COST = 4;
+const PAST_THE_END_COST = 2;
+const MIN_FIT = 0.55;
+export const GOOD_FIT = 0.9;
+
+function blockOf(pixels: Pixels, traced: Row[]): Block {
+  // A row of letters and fillers is lower than the digits that the network measures by.
+  const height = Math.max(...traced.map((row) => row.height));
+  const rows = traced.map((row) => ({ ...row, height }));
+  const cells = rows.map(() => new Map<number, Cell>());
+
+  function placeAt(line: number, column: number): Place {
+    const { centre, across } = rowAt(rows[0].anchors, column);
+    const { x, y } = moved(rowAt(rows[rows.length - 1].anchors, column).centre, centre, -1);
+    return placeIn(
+      rows[line],
+      column,
+      (x * across.x + y * across.y) / (y * across.x - x * across.y),
+    );
+  }
+
+  function cellAt(line: number, column: number): Cell {
+    const cell = cells[line].get(column) ?? classify(pixels, placeAt(line, column));
+    cells[line].set(column, cell);
+    return cell;
+  }
+
+  return { placeAt, cellAt };
+}
+
+function fitOf({ probabilities }: Cell, allowed: number[]): number {
+  let good = 0;
+  for (let index = 0; index < allowed.length; index += 1) good += probabilities[allowed[index]];
+  const unreadable = probabilities[UNREADABLE];
+  const forbidden = 1 - good - unreadable;
+  // Squared, so that mere doubt between 0 and O costs little.
+  return 1 - unreadable * (1 + UNREADABLE_COST) - forbidden ** 2 * (1 + FORBIDDEN_COST);
+}
+
+function zoneAt(pixels: Pixels, block: Block, format: MrzFormat, first: number): Zone {
+  const { columns, rows } = LAYOUTS[format];
+  const last = first + columns - 1;
+  const cells = ALLOWED[format].map((_, position) =>
+    block.cellAt(Math.floor(position / columns), first + (position % columns)),
+  );
+  let fit = cells.reduce((sum, cell, position) => sum + fitOf(cell, ALLOWED[format][position]), 0);
+
+  // Only blank paper past both ends shows that 36 columns are not a part of 44.
+  for (let line = 0; line < rows; line += 1) {
+    for (const column of [first - 1, last + 1]) {
+      const mayGoOn = columns === 36 && !isInView(pixels, block.placeAt(line, column));
+      const blank = mayGoOn ? 0 : block.cellAt(line, column).probabilities[UNREADABLE];
+      fit -= (1 - blank) * PAST_THE_END_COST * (mayGoOn ? 1.5 : 1);
+    }
+  }
+
+  const corner = (line: number, column: number, downwards: number): Point => {
+    const { centre, down } = block.placeAt(line, column);
+    return moved(centre, down, downwards);
+  };
+  const outline = [
+    corner(0, first - 1, -1),
+    corner(0, last + 1, -1),
+    corner(rows - 1, last + 1, 1),
+    corner(rows - 1, first - 1, 1),
+  ];
+  return { format, cells, outline, fit };
+}
+
+/** Each format and first column that the rows could have, those that match their ends first. */
+function placings(rows: Row[]): { format: MrzFormat; first: number; mismatch: number }[] {
+  const seenFirst = Math.min(...rows.map((row) => endsOf(row).first));
+  const seenLast = Math.max(...rows.map((row) => endsOf(row).last));
+  return FORMATS.filter((format) => LAYOUTS[format].rows === rows.length)
+    .flatMap((format) => {
+      const firstByEnd = seenLast - LAYOUTS[format].columns + 1;
+      return Array.from({ length: Math.abs(firstByEnd - seenFirst) + 3 }, (_, step) => {
+        const first = Math.min(seenFirst, firstByEnd) - 1 + step;
+        return {
+          format,
+          first,
+          mismatch: Math.abs(first - seenFirst) + Math.abs(first - firstByEnd),
+        };
+      });
+    })
+    .sort((a, b) => a.mismatch - b.mismatch);
+}
+
+/** The zone that exactly these rows make. Null if no format fits them. */
+export function fitLayout(pixels: Pixels, rows: Row[]): Zone | null {
+  const block = blockOf(pixels, rows);
+  let best: Zone | null = null;
+  let bestMismatch = 0;
+  for (const { format, first, mismatch } of placings(rows)) {
+    if (best && best.fit >= best.cells.length * GOOD_FIT && mismatch > bestMismatch) break;
+    const zone = zoneAt(pixels, block, format, first);
+    if (best && best.fit >= zone.fit) continue;
+    best = zone;
+    bestMismatch = mismatch;
+  }
+  return best && best.fit >= best.cells.length * MIN_FIT ? best : null;
+}
