@@ -3,17 +3,24 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
+// The stores refuse an upload unless this is higher than the last one's.
+const BUILD_NUMBER = Number(process.env.BUILD_NUMBER ?? 2);
+
 const PAPER = '#F6F0E3';
 const NIGHT_PAPER = '#141B1C';
 const INK = '#1F3D3F';
 
 const CAMERA_REASON = 'Stampfold uses the camera to read your documents.';
 const FACE_ID_REASON = 'Stampfold uses Face ID to unlock your wallet.';
+// The App Store refuses a build without one, since vision-camera links the microphone's API.
+const MICROPHONE_REASON = 'Stampfold records no sound. Its camera library includes this feature.';
 
 const config: ExpoConfig = {
   name: 'Stampfold',
   slug: 'stampfold',
-  version: '1.0.0',
+  version,
   scheme: 'stampfold',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -21,12 +28,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.stampfold',
+    buildNumber: String(BUILD_NUMBER),
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
   },
   android: {
     package: 'app.stampfold',
-    // A restored database would arrive without the key that opens it.
+    versionCode: BUILD_NUMBER,
+    // This is the cloud's backup. From Android 12, the transfer to a new phone runs without it.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -40,6 +49,8 @@ const config: ExpoConfig = {
     // Changes are applied from the last plugin to the first, so this one has the last word.
     './plugins/withLeastAccess.ts',
     './plugins/withAndroidShortcuts.ts',
+    './plugins/withWalletTransfer.ts',
+    './plugins/withLaunchAction.ts',
     [
       'expo-quick-actions',
       {
@@ -51,20 +62,30 @@ const config: ExpoConfig = {
     ],
     '@bacons/apple-targets',
     ['expo-router', { sitemap: false }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-build-properties', {
+        // Built with Xcode 27, an app without scenes stops at launch on iOS 27.
+        ios: { enableSceneSupport: true },
+        android: {
+          minSdkVersion: 26,
+          enableMinifyInReleaseBuilds: true,
+          enableShrinkResourcesInReleaseBuilds: true,
+          // Expo finds the modules in native/ through this class, by its name.
+          extraProguardRules: '-keep class inline.modules.ExpoInlineModulesList { *; }',
+        },
+      }],
     ['expo-sqlite', { useSQLCipher: true }],
-    ['expo-secure-store', { faceIDPermission: FACE_ID_REASON }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_REASON, configureAndroidBackup: false }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
     [
       'expo-camera',
-      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
+      { cameraPermission: CAMERA_REASON, microphonePermission: MICROPHONE_REASON, recordAudioAndroid: false },
     ],
     [
       'expo-image-picker',
       {
         photosPermission: 'Stampfold reads the photos of documents that you choose.',
         cameraPermission: CAMERA_REASON,
-        microphonePermission: false,
+        microphonePermission: MICROPHONE_REASON,
       },
     ],
     [

@@ -8,6 +8,8 @@ import { after, before, describe, it } from 'node:test';
 
 const PLATFORMS = ['ios', 'android'];
 const NOT_FOR_RELEASE = /^\/(dev|test|server|bench)\/|^\/src\/.*\.test\.tsx?$/;
+// Hermes has no compiler for Linux on Arm.
+const HAS_HERMESC = process.platform !== 'linux' || process.arch === 'x64';
 
 const output = mkdtempSync(path.join(tmpdir(), 'stampfold-export-'));
 
@@ -28,8 +30,8 @@ function loadsWatchModule(platform: string): boolean {
 describe('expo export', () => {
   before(() => {
     const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-    // Hermes has no compiler for Linux on Arm.
-    const options = ['--no-bytecode', '--source-maps', '--output-dir', output];
+    const options = ['--source-maps', '--output-dir', output];
+    if (!HAS_HERMESC) options.push('--no-bytecode');
     execFileSync('npx', ['expo', 'export', ...platforms, ...options], {
       cwd: path.resolve(__dirname, '..'),
       stdio: ['ignore', 'ignore', 'inherit'],
@@ -37,12 +39,16 @@ describe('expo export', () => {
 
     for (const platform of PLATFORMS) {
       const megabytes = statSync(bundleFile(platform)).size / 1e6;
-      console.log(`${platform}: ${megabytes.toFixed(2)} MB of minified JavaScript`);
+      console.log(`${platform}: ${megabytes.toFixed(2)} MB of ${HAS_HERMESC ? 'Hermes bytecode' : 'JavaScript'}`);
     }
   });
   after(() => rmSync(output, { recursive: true }));
 
   for (const platform of PLATFORMS) {
+    it(`compiles the ${platform} bundle with hermesc`, { skip: !HAS_HERMESC }, () => {
+      assert.equal(path.extname(bundleFile(platform)), '.hbc');
+    });
+
     it(`bundles the app for ${platform}, and nothing from dev/, test/ or server/`, () => {
       const sources = sourcesOf(platform);
       const strays = sources.filter((source) => NOT_FOR_RELEASE.test(source));

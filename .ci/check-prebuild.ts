@@ -1,11 +1,9 @@
 // Generates the native projects in a temporary copy, and checks what would be built from them.
-import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
+import { XML } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
+
+import { allMatches, generateProjects, linkedAndroidLibraries, type Manifest, read, readManifests, removeProjects, xcodeTarget } from './nativeProjects';
 
 const ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE', // "Connect to create a link"
@@ -28,85 +26,21 @@ const IOS_USAGE_DESCRIPTIONS = [
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
   'NSLocalNetworkUsageDescription', // expo-dev-client strips it from a release
+  'NSMicrophoneUsageDescription', // vision-camera links the API
   'NSPhotoLibraryUsageDescription',
 ];
 const IOS_ENTITLEMENTS = ['com.apple.developer.nfc.readersession.formats'];
-
-const SOURCES = [
-  'package.json',
-  'app.config.ts',
-  'assets',
-  'intents',
-  'native',
-  'plugins',
-  'src',
-  'targets',
-];
-const repository = path.resolve(__dirname, '..');
-const copy = mkdtempSync(path.join(tmpdir(), 'stampfold-prebuild-'));
-
-type Manifest = AndroidConfig.Manifest.AndroidManifest['manifest'];
-
-interface XcodeTarget {
-  buildPhases: { comment: string }[];
-  fileSystemSynchronizedGroups: { comment: string }[];
-}
-
-function read(file: string): string {
-  return readFileSync(path.join(copy, file), 'utf8');
-}
-
-function allMatches(text: string, pattern: RegExp): string[] {
-  return [...text.matchAll(pattern)].map(([, match]) => match).sort();
-}
-
-function xcodeTarget(name: string): { phases: string[]; folders: string[] } {
-  const target: XcodeTarget = IOSConfig.XcodeUtils.getPbxproj(copy).pbxTargetByName(name);
-  assert.ok(target, `The Xcode project has no target named ${name}.`);
-  return {
-    phases: target.buildPhases.map(({ comment }) => comment),
-    folders: target.fileSystemSynchronizedGroups.map(({ comment }) => comment),
-  };
-}
-
-/** The folders of the Expo modules and the React Native libraries that Gradle will build. */
-function linkedAndroidLibraries(): string[] {
-  return ['resolve', 'react-native-config'].flatMap((command) => {
-    const json = execFileSync(
-      'npx',
-      ['expo-modules-autolinking', command, '--platform', 'android', '--json'],
-      { cwd: repository, encoding: 'utf8' },
-    );
-    return allMatches(json, /"sourceDir":"([^"]+)"/g).filter((folder) =>
-      folder.includes('node_modules'),
-    );
-  });
-}
-
-function readManifests(folders: string[]): Promise<Manifest[]> {
-  const files = folders.map((folder) => path.join(folder, 'src/main/AndroidManifest.xml'));
-  return Promise.all(
-    files
-      .filter(existsSync)
-      .map(async (file) => (await AndroidConfig.Manifest.readAndroidManifestAsync(file)).manifest),
-  );
-}
 
 describe('expo prebuild', () => {
   let libraries: string[];
   let manifests: Manifest[];
 
   before(async () => {
-    for (const name of SOURCES) {
-      cpSync(path.join(repository, name), path.join(copy, name), { recursive: true });
-    }
-    symlinkSync(path.join(repository, 'node_modules'), path.join(copy, 'node_modules'));
-    execFileSync('npx', ['expo', 'prebuild', '--no-install'], { cwd: copy, stdio: 'pipe' });
-
+    generateProjects();
     libraries = linkedAndroidLibraries();
-    manifests = await readManifests([path.join(copy, 'android/app'), ...libraries]);
+    manifests = await readManifests(libraries);
   });
-  after(() => rmSync(copy, { recursive: true }));
+  after(removeProjects);
 
   it('compiles the intents and the inline modules into the iOS app', () => {
     assert.deepEqual(xcodeTarget('Stampfold').folders, ['intents', 'native']);
@@ -207,7 +141,37 @@ describe('expo prebuild', () => {
     assert.match(read('ios/Podfile.properties.json'), /"expo\.sqlite\.useSQLCipher": "true"/);
   });
 
-  it('turns Android’s backup off', () => {
+  it('turns Android’s cloud backup off', () => {
     assert.match(read('android/app/src/main/AndroidManifest.xml'), /android:allowBackup="false"/);
+  });
+
+  it('sends the wallet’s folder, and nothing else, to a new Android phone', () => {
+    const rules = read('android/app/src/main/res/xml/wallet_transfer.xml');
+
+    assert.match(read('android/app/src/main/AndroidManifest.xml'), /dataExtractionRules="@xml\/wallet_transfer"/);
+    assert.match(rules, /<device-transfer>\s*<include domain="file" path="wallet\/" \/>\s*<\/device/);
+  });
+
+  it('starts iOS through a scene', () => {
+    assert.match(read('ios/Stampfold/Info.plist'), /EXExpoAppSceneDelegate/);
+    assert.doesNotMatch(read('ios/Stampfold/AppDelegate.swift'), /startReactNative/);
+  });
+
+  it('keeps the quick action of a cold start', () => {
+    assert.match(read('ios/Stampfold/AppDelegate.swift'), /LaunchAction\.id = shortcutItem\.type/);
+  });
+
+  it('gives the iOS app, its watch app and the Android app one build number', () => {
+    const [number] = allMatches(read('android/app/build.gradle'), /versionCode (\d+)/g);
+
+    assert.deepEqual(allMatches(read('ios/Stampfold/Info.plist'), /CFBundleVersion\S+\s*<string>(\d+)/g), [number]);
+    assert.ok(read('ios/Stampfold.xcodeproj/project.pbxproj').includes(`CURRENT_PROJECT_VERSION = ${number};`));
+  });
+
+  it('shrinks the Android release, and keeps its inline modules', () => {
+    const switchedOn = allMatches(read('android/gradle.properties'), /enable(\w+)InReleaseBuilds=true/g);
+
+    assert.ok(switchedOn.includes('Minify') && switchedOn.includes('ShrinkResources'));
+    assert.match(read('android/app/proguard-rules.pro'), /-keep class inline\.modules\./);
   });
 });

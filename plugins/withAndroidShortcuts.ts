@@ -1,12 +1,8 @@
-import {
-  AndroidConfig,
-  type ConfigPlugin,
-  withAndroidManifest,
-  withDangerousMod,
-} from 'expo/config-plugins';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { withAndroidResources } from './withAndroidResources';
 import { icons } from '../src/shared/icons';
 import { lightColors } from '../src/shared/theme/palette';
 
@@ -23,34 +19,17 @@ function shortcutIcon(icon: string): string {
 `;
 }
 
-async function shortcutResources(packageName: string): Promise<Record<string, string>> {
-  const shortcuts = await readFile(path.join(__dirname, 'shortcuts.xml'), 'utf8');
+function shortcutResources(packageName: string): Record<string, string> {
+  const shortcuts = readFileSync(path.join(__dirname, 'shortcuts.xml'), 'utf8');
   return {
     // Gradle fills this placeholder in a manifest, but not in a resource.
     'xml/shortcuts.xml': shortcuts.replaceAll('${applicationId}', packageName),
-    'values/shortcut_words.xml': await readFile(path.join(__dirname, 'shortcutWords.xml'), 'utf8'),
+    'values/shortcut_words.xml': readFileSync(path.join(__dirname, 'shortcutWords.xml'), 'utf8'),
     'drawable/shortcut_scan.xml': shortcutIcon(icons.scan),
     'drawable/shortcut_next.xml': shortcutIcon(icons.clock),
     'drawable/shortcut_expiry.xml': shortcutIcon(icons.calendar),
   };
 }
-
-const withResources: ConfigPlugin = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      const packageName = mod.android?.package;
-      if (!packageName) throw new Error('The shortcuts need android.package in the app config.');
-
-      const folder = await AndroidConfig.Paths.getResourceFolderAsync(mod.modRequest.projectRoot);
-      for (const [name, contents] of Object.entries(await shortcutResources(packageName))) {
-        const file = path.join(folder, name);
-        await mkdir(path.dirname(file), { recursive: true });
-        await writeFile(file, contents);
-      }
-      return mod;
-    },
-  ]);
 
 const withManifestEntry: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
@@ -63,6 +42,10 @@ const withManifestEntry: ConfigPlugin = (config) =>
   });
 
 /** Adds the launcher's shortcuts and the assistant's App Actions. All are stampfold:// links. */
-const withAndroidShortcuts: ConfigPlugin = (config) => withManifestEntry(withResources(config));
+const withAndroidShortcuts: ConfigPlugin = (config) => {
+  const packageName = config.android?.package;
+  if (!packageName) throw new Error('The shortcuts need android.package in the app config.');
+  return withManifestEntry(withAndroidResources(config, shortcutResources(packageName)));
+};
 
 export default withAndroidShortcuts;

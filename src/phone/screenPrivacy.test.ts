@@ -1,45 +1,52 @@
-import * as screenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import { phoneScreenPrivacy } from './screenPrivacy';
 
-jest.mock('expo-screen-capture', () => ({
-  allowScreenCaptureAsync: jest.fn(),
-  disableAppSwitcherProtectionAsync: jest.fn(),
-  enableAppSwitcherProtectionAsync: jest.fn(),
-  preventScreenCaptureAsync: jest.fn(),
+// Only the native half is faked, since the library's JavaScript has a memory of its own.
+const mockWindow = { isSecure: false, blur: 0 };
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  preventScreenCapture: async () => (mockWindow.isSecure = true),
+  allowScreenCapture: async () => (mockWindow.isSecure = false),
+  enableAppSwitcherProtection: async (blur) => (mockWindow.blur = blur),
+  disableAppSwitcherProtection: async () => (mockWindow.blur = 0),
 }));
 
 afterEach(() => jest.restoreAllMocks());
 
-it('blurs the app fully in the iOS app switcher', async () => {
-  jest.replaceProperty(Platform, 'OS', 'ios');
+describe('on iOS', () => {
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    await phoneScreenPrivacy.setPrivate(true);
+  });
 
-  await phoneScreenPrivacy.setPrivate(true);
+  it('blurs the app fully in the app switcher', () => {
+    expect(mockWindow.blur).toBe(1);
+  });
 
-  expect(screenCapture.enableAppSwitcherProtectionAsync).toHaveBeenCalledWith(1);
+  it('takes the blur away again', async () => {
+    await phoneScreenPrivacy.setPrivate(false);
+
+    expect(mockWindow.blur).toBe(0);
+  });
 });
 
-it('takes the iOS blur away again', async () => {
-  jest.replaceProperty(Platform, 'OS', 'ios');
+describe('on Android', () => {
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await phoneScreenPrivacy.setPrivate(true);
+  });
 
-  await phoneScreenPrivacy.setPrivate(false);
+  it('secures the new window that a change of text size brings', async () => {
+    mockWindow.isSecure = false;
 
-  expect(screenCapture.disableAppSwitcherProtectionAsync).toHaveBeenCalled();
-});
+    await phoneScreenPrivacy.setPrivate(true);
 
-it('marks the Android window as secure', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
+    expect(mockWindow.isSecure).toBe(true);
+  });
 
-  await phoneScreenPrivacy.setPrivate(true);
+  it('allows screenshots again', async () => {
+    await phoneScreenPrivacy.setPrivate(false);
 
-  expect(screenCapture.preventScreenCaptureAsync).toHaveBeenCalled();
-});
-
-it('takes the Android mark away again', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-
-  await phoneScreenPrivacy.setPrivate(false);
-
-  expect(screenCapture.allowScreenCaptureAsync).toHaveBeenCalled();
+    expect(mockWindow.isSecure).toBe(false);
+  });
 });
