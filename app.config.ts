@@ -62,7 +62,9 @@ const config: ExpoConfig = {
     ],
     '@bacons/apple-targets',
     ['expo-router', { sitemap: false }],
-    ['expo-build-properties', {
+    [
+      'expo-build-properties',
+      {
         // Built with Xcode 27, an app without scenes stops at launch on iOS 27.
         ios: { enableSceneSupport: true },
         android: {
@@ -72,13 +74,18 @@ const config: ExpoConfig = {
           // Expo finds the modules in native/ through this class, by its name.
           extraProguardRules: '-keep class inline.modules.ExpoInlineModulesList { *; }',
         },
-      }],
+      },
+    ],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_REASON, configureAndroidBackup: false }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
     [
       'expo-camera',
-      { cameraPermission: CAMERA_REASON, microphonePermission: MICROPHONE_REASON, recordAudioAndroid: false },
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: MICROPHONE_REASON,
+        recordAudioAndroid: false,
+      },
     ],
     [
       'expo-image-picker',

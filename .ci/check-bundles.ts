@@ -39,7 +39,9 @@ describe('expo export', () => {
 
     for (const platform of PLATFORMS) {
       const megabytes = statSync(bundleFile(platform)).size / 1e6;
-      console.log(`${platform}: ${megabytes.toFixed(2)} MB of ${HAS_HERMESC ? 'Hermes bytecode' : 'JavaScript'}`);
+      console.log(
+        `${platform}: ${megabytes.toFixed(2)} MB of ${HAS_HERMESC ? 'Hermes bytecode' : 'JavaScript'}`,
+      );
     }
   });
   after(() => rmSync(output, { recursive: true }));

@@ -3,7 +3,16 @@ import { XML } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 
-import { allMatches, generateProjects, linkedAndroidLibraries, type Manifest, read, readManifests, removeProjects, xcodeTarget } from './nativeProjects';
+import {
+  allMatches,
+  generateProjects,
+  linkedAndroidLibraries,
+  type Manifest,
+  read,
+  readManifests,
+  removeProjects,
+  xcodeTarget,
+} from './nativeProjects';
 
 const ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE', // "Connect to create a link"
@@ -148,8 +157,14 @@ describe('expo prebuild', () => {
   it('sends the wallet’s folder, and nothing else, to a new Android phone', () => {
     const rules = read('android/app/src/main/res/xml/wallet_transfer.xml');
 
-    assert.match(read('android/app/src/main/AndroidManifest.xml'), /dataExtractionRules="@xml\/wallet_transfer"/);
-    assert.match(rules, /<device-transfer>\s*<include domain="file" path="wallet\/" \/>\s*<\/device/);
+    assert.match(
+      read('android/app/src/main/AndroidManifest.xml'),
+      /dataExtractionRules="@xml\/wallet_transfer"/,
+    );
+    assert.match(
+      rules,
+      /<device-transfer>\s*<include domain="file" path="wallet\/" \/>\s*<\/device/,
+    );
   });
 
   it('starts iOS through a scene', () => {
@@ -164,12 +179,22 @@ describe('expo prebuild', () => {
   it('gives the iOS app, its watch app and the Android app one build number', () => {
     const [number] = allMatches(read('android/app/build.gradle'), /versionCode (\d+)/g);
 
-    assert.deepEqual(allMatches(read('ios/Stampfold/Info.plist'), /CFBundleVersion\S+\s*<string>(\d+)/g), [number]);
-    assert.ok(read('ios/Stampfold.xcodeproj/project.pbxproj').includes(`CURRENT_PROJECT_VERSION = ${number};`));
+    assert.deepEqual(
+      allMatches(read('ios/Stampfold/Info.plist'), /CFBundleVersion\S+\s*<string>(\d+)/g),
+      [number],
+    );
+    assert.ok(
+      read('ios/Stampfold.xcodeproj/project.pbxproj').includes(
+        `CURRENT_PROJECT_VERSION = ${number};`,
+      ),
+    );
   });
 
   it('shrinks the Android release, and keeps its inline modules', () => {
-    const switchedOn = allMatches(read('android/gradle.properties'), /enable(\w+)InReleaseBuilds=true/g);
+    const switchedOn = allMatches(
+      read('android/gradle.properties'),
+      /enable(\w+)InReleaseBuilds=true/g,
+    );
 
     assert.ok(switchedOn.includes('Minify') && switchedOn.includes('ShrinkResources'));
     assert.match(read('android/app/proguard-rules.pro'), /-keep class inline\.modules\./);

@@ -26,11 +26,11 @@ interface XcodeTarget {
 }
 
 export function generateProjects(): void {
-    for (const name of SOURCES) {
-      cpSync(path.join(repository, name), path.join(copy, name), { recursive: true });
-    }
-    symlinkSync(path.join(repository, 'node_modules'), path.join(copy, 'node_modules'));
-    execFileSync('npx', ['expo', 'prebuild', '--no-install'], { cwd: copy, stdio: 'pipe' });
+  for (const name of SOURCES) {
+    cpSync(path.join(repository, name), path.join(copy, name), { recursive: true });
+  }
+  symlinkSync(path.join(repository, 'node_modules'), path.join(copy, 'node_modules'));
+  execFileSync('npx', ['expo', 'prebuild', '--no-install'], { cwd: copy, stdio: 'pipe' });
 }
 
 export function removeProjects(): void {
@@ -78,4 +78,3 @@ export function readManifests(libraries: string[]): Promise<Manifest[]> {
       .map(async (file) => (await AndroidConfig.Manifest.readAndroidManifestAsync(file)).manifest),
   );
 }
-

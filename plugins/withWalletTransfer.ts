@@ -3,7 +3,17 @@ import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/conf
 import { withAndroidResources } from './withAndroidResources';
 
 // A section without rules copies everything, so the cloud's has to name each of these.
-const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external', 'device_root', 'device_file', 'device_database', 'device_sharedpref'];
+const DOMAINS = [
+  'root',
+  'file',
+  'database',
+  'sharedpref',
+  'external',
+  'device_root',
+  'device_file',
+  'device_database',
+  'device_sharedpref',
+];
 
 const RULES = `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>

@@ -5,8 +5,11 @@ import { updateApplicationContext, watchEvents } from 'react-native-watch-connec
 import { createPhoneVoiceAndWatch } from './voiceAndWatch';
 
 const mockSaveForSiri = jest.fn();
-jest.mock('expo', () => ({ requireNativeModule: () => ({ save: mockSaveForSiri }) }));
-jest.mock('expo-quick-actions', () => ({ initial: { id: 'scan' }, addListener: jest.fn() }));
+jest.mock('expo', () => ({
+  requireNativeModule: () => ({ save: mockSaveForSiri }),
+  requireOptionalNativeModule: () => ({ readId: () => 'scan' }),
+}));
+jest.mock('expo-quick-actions', () => ({ addListener: jest.fn() }));
 jest.mock('react-native-watch-connectivity', () => ({
   updateApplicationContext: jest.fn(),
   watchEvents: { addListener: jest.fn() },

@@ -1,17 +1,19 @@
-import { requireNativeModule } from 'expo';
+import { requireNativeModule, requireOptionalNativeModule } from 'expo';
 import * as QuickActions from 'expo-quick-actions';
-import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Platform } from 'react-native';
 // On Android these two are undefined, and the library loads no native code.
 import { updateApplicationContext, watchEvents } from 'react-native-watch-connectivity';
 
 import type { VoiceAndWatch } from '@/lib/services/voiceAndWatch';
 
-const CHOICE_KEY = 'summaryChoice';
-
 /** intents/VoiceSummary.swift */
 interface VoiceSummary {
   save(json: string): Promise<void>;
+}
+
+/** native/LaunchAction.swift. Android's shortcuts are links, and need no such module. */
+interface LaunchAction {
+  readId(): string | null;
 }
 
 function createWatchSender(): (json: string) => void {
@@ -48,7 +50,7 @@ function createApplePublisher(): VoiceAndWatch['publish'] {
 }
 
 function listenForQuickActions(): VoiceAndWatch['onQuickAction'] {
-  let unheardId = QuickActions.initial?.id ?? null;
+  let unheardId = requireOptionalNativeModule<LaunchAction>('LaunchAction')?.readId() ?? null;
   let listener: ((id: string) => void) | null = null;
 
   QuickActions.addListener(({ id }) => {
@@ -71,11 +73,6 @@ export function createPhoneVoiceAndWatch(): VoiceAndWatch {
   return {
     needsSummary,
     publish: needsSummary ? createApplePublisher() : async () => undefined,
-    async readChoice() {
-      const stored = await getItemAsync(CHOICE_KEY);
-      return stored === null ? null : JSON.parse(stored);
-    },
-    saveChoice: (choice) => setItemAsync(CHOICE_KEY, JSON.stringify(choice)),
     onQuickAction: listenForQuickActions(),
   };
 }

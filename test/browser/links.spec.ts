@@ -31,13 +31,13 @@ test('a stale link has a way back to the Wallet', async ({ page }) => {
   await expect(page.getByTestId('document-card').first()).toBeVisible();
 });
 
-test('turning Voice and watch off empties the summary', async ({ page }) => {
+test('turning Voice and watch on fills the summary', async ({ page }) => {
   await tap(page, 'Settings', 'tab');
-  await expect(page.getByRole('switch', { name: 'Voice and watch' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Voice and watch' })).not.toBeChecked();
 
   await tap(page, 'Voice and watch', 'switch');
 
   await tap(page, 'Dev panel');
   await tap(page, 'Show the summary');
-  await expect(shown(page, 'The summary is empty.')).toBeVisible();
+  await expect(shown(page, /Maya · passport · Canada/)).toBeVisible();
 });

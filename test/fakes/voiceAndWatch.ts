@@ -1,11 +1,10 @@
-import type { VoiceAndWatch, DocumentSummary, SummaryChoice } from '@/lib/services/voiceAndWatch';
+import type { VoiceAndWatch, DocumentSummary } from '@/lib/services/voiceAndWatch';
 
 export class FakeVoiceAndWatch implements VoiceAndWatch {
   needsSummary = true;
   /** Null until one is published. */
   summary: DocumentSummary[] | null = null;
 
-  private choice: SummaryChoice | null = null;
   private listener: ((id: string) => void) | null = null;
   private unheardId: string | null = null;
 
@@ -16,14 +15,6 @@ export class FakeVoiceAndWatch implements VoiceAndWatch {
 
   async publish(summary: DocumentSummary[]) {
     this.summary = summary;
-  }
-
-  async readChoice() {
-    return this.choice;
-  }
-
-  async saveChoice(choice: SummaryChoice) {
-    this.choice = choice;
   }
 
   onQuickAction(listener: (id: string) => void) {

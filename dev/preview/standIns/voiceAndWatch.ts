@@ -2,8 +2,6 @@ import type { VoiceAndWatch, DocumentSummary } from '@/lib/services/voiceAndWatc
 
 import type { DevSection } from '../../panel/devSection';
 
-const CHOICE_KEY = 'summaryChoice';
-
 let published: DocumentSummary[] = [];
 let quickActionListener: ((id: string) => void) | null = null;
 
@@ -12,8 +10,6 @@ export const previewVoiceAndWatch: VoiceAndWatch = {
   async publish(summary) {
     published = summary;
   },
-  readChoice: async () => JSON.parse(localStorage.getItem(CHOICE_KEY) ?? 'null'),
-  saveChoice: async (choice) => localStorage.setItem(CHOICE_KEY, JSON.stringify(choice)),
   onQuickAction(listener) {
     quickActionListener = listener;
     return () => {

@@ -1,8 +1,7 @@
-export * from './components/AfterUnlock';
-export * from './components/AppLockRow';
-export * from './components/LockGate';
+export { AfterUnlock } from './components/AfterUnlock';
+export { AppLockRow } from './components/AppLockRow';
+export { LockGate } from './components/LockGate';
 export { appLockQuery } from './hooks/useAppLock';
 export { useIsLocked } from './hooks/useIsLocked';
-export * from './headless';
-export * from './screens/AppLockScreen';
-export * from './screens/PinScreen';
+export { AppLockScreen } from './screens/AppLockScreen';
+export { PinScreen } from './screens/PinScreen';

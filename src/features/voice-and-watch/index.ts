@@ -1,5 +1,5 @@
-export * from './components/VoiceAndWatchSettingsRow';
-export * from './hooks/useQuickActions';
-export * from './screens/ExpiryScreen';
-export * from './services/receiveLink';
+export { VoiceAndWatchSettingsRow } from './components/VoiceAndWatchSettingsRow';
+export { useQuickActions } from './hooks/useQuickActions';
+export { ExpiryScreen } from './screens/ExpiryScreen';
+export { receiveLink } from './services/receiveLink';
 export { voiceAndWatchStep } from './services/summary';

@@ -4,7 +4,7 @@ import { EXPIRING_WITHIN_DAYS, TYPE_NOUNS } from '@/features/documents/headless'
 import { storeDocument } from '@test/builders';
 import { createTestServices } from '@test/services';
 
-import { voiceAndWatchStep } from './services/summary';
+import { setSummaryOn, voiceAndWatchStep } from './services/summary';
 
 // Siri and the watch run without JavaScript, so their Swift repeats a few of the app's facts.
 const summarySource = readFileSync('targets/watch/_shared/DocumentSummary.swift', 'utf8');
@@ -13,6 +13,7 @@ const expirySource = readFileSync('targets/watch/_shared/Expiry.swift', 'utf8');
 async function firstEntry() {
   const services = await createTestServices();
   await storeDocument(services);
+  await setSummaryOn(services, true);
   await voiceAndWatchStep.run(services, 'change');
   return services.voiceAndWatch.summary[0];
 }

@@ -1,13 +1,15 @@
 import type { z } from 'zod';
 
 import type { TravelDocument } from '@/features/documents/headless';
+import type { Holder } from '@/features/holders/headless';
 import type { Profile } from '@/features/profiles/headless';
 
 import type { questionSchema } from './schema';
 
 export type Question = z.infer<typeof questionSchema>;
 
-export interface HeldDocument {
-  document: TravelDocument;
+export interface HeldDocument<Facts = TravelDocument> {
+  document: Facts;
+  holder: Holder;
   profile: Profile;
 }

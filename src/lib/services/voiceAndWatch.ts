@@ -9,21 +9,12 @@ export interface DocumentSummary {
   expiryDate: string | null;
 }
 
-export interface SummaryChoice {
-  isOn: boolean;
-  /** The app lock that was on when the user chose, if any. */
-  lockId: string | null;
-}
-
 /** The voice assistant, the watch and the app icon's quick actions. */
 export interface VoiceAndWatch {
   /** False on Android, whose assistant opens the app for every answer. */
   needsSummary: boolean;
   /** Replaces the summary that they hold. */
   publish(summary: DocumentSummary[]): Promise<void>;
-  /** Kept outside the database, so that restoring a backup cannot change it. */
-  readChoice(): Promise<SummaryChoice | null>;
-  saveChoice(choice: SummaryChoice): Promise<void>;
   /** An action chosen while nobody listens is kept for the next listener. */
   onQuickAction(listener: (id: string) => void): () => void;
 }

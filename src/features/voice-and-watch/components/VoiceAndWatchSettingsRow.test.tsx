@@ -18,15 +18,16 @@ async function flip(isOn: boolean) {
   await settle();
 }
 
-it('is on in a new wallet, which publishes its summary at launch', async () => {
+it('is off in a new install, which publishes no document', async () => {
   await launchApp(services, '/settings');
 
-  expect(theSwitch()).toBeChecked();
-  expect(services.voiceAndWatch.summary).toHaveLength(1);
+  expect(theSwitch()).not.toBeChecked();
+  expect(services.voiceAndWatch.summary).toEqual([]);
 });
 
 it('empties the summary as soon as it is turned off', async () => {
   await launchApp(services, '/settings');
+  await flip(true);
 
   await flip(false);
 

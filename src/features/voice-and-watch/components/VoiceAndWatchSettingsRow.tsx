@@ -4,13 +4,13 @@ import { type StoredQuery, usePhoneChange, useStored } from '@/lib/queries';
 import { useServices } from '@/lib/ServicesContext';
 import { SwitchRow } from '@/shared/components';
 
-import { setSummaryOn, settleSummaryChoice } from '../services/summary';
+import { setSummaryOn, checkSummaryOn } from '../services/summary';
 import { strings } from '../strings';
 
 const WATCH_ICON =
   'M9.5 6h5a3 3 0 0 1 3 3v6a3 3 0 0 1-3 3h-5a3 3 0 0 1-3-3V9a3 3 0 0 1 3-3zM9 6l.6-3.5h4.8L15 6M9 18l.6 3.5h4.8L15 18M12 9.3V12l1.8 1.2';
 
-const isOnQuery: StoredQuery<boolean> = { key: ['voiceAndWatch'], load: settleSummaryChoice };
+const isOnQuery: StoredQuery<boolean> = { key: ['voiceAndWatch'], load: checkSummaryOn };
 
 export function VoiceAndWatchSettingsRow(): ReactNode {
   const { voiceAndWatch } = useServices();

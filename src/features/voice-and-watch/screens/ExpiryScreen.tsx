@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useDocuments } from '@/features/documents';
+import { useHolders } from '@/features/holders';
 import { useProfiles } from '@/features/profiles';
 import { NotFound } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
@@ -25,7 +26,7 @@ function quote({ person, country, type, q }: Question): string {
 export function ExpiryScreen(): ReactNode {
   const parameters = useLocalSearchParams();
   const question = questionSchema.parse(parameters);
-  const candidates = heldDocuments(useDocuments(), useProfiles());
+  const candidates = heldDocuments(useDocuments(), useHolders(), useProfiles());
   const matches = matchDocuments(candidates, question);
   const answers = narrowToNext(matches, question, useToday());
 

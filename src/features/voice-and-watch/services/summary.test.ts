@@ -2,6 +2,7 @@ import { deleteDocument, DOCUMENT_TYPES } from '@/features/documents/headless';
 import { changePin, turnOffLock, turnOnLock } from '@/features/lock/services/lockStorage';
 import { storeDocument, storeDocuments, storeProfile } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';
+import { backUp, moveToNewPhone, restore } from '@test/wallets';
 
 import { voiceAndWatchStep, setSummaryOn } from './summary';
 
@@ -16,6 +17,8 @@ async function publish() {
 }
 
 describe('the summary', () => {
+  beforeEach(() => setSummaryOn(services, true));
+
   it('holds id, profile name, type, country and expiry, and nothing else', async () => {
     const profile = await storeProfile(services, { name: 'Mimi' });
     const { id } = await storeDocument(services, { profileId: profile.id });
@@ -57,6 +60,30 @@ describe('the summary', () => {
     expect(await publish()).toMatchObject([{ id }]);
   });
 
+  it('leaves out a lost passport, and the electronic visa that ended with it', async () => {
+    const { id } = await storeDocument(services, { lostOn: '2027-01-01' });
+    await storeDocument(services, { type: 'visa', isElectronic: true, passportId: id });
+
+    expect(await publish()).toEqual([]);
+  });
+
+  it('ends an electronic visa when its passport expires', async () => {
+    const { id } = await storeDocument(services, { expiryDate: '2027-06-01' });
+    await storeDocument(services, { type: 'visa', isElectronic: true, passportId: id });
+
+    expect((await publish()).map(({ expiryDate }) => expiryDate)).toEqual([
+      '2027-06-01',
+      '2027-06-01',
+    ]);
+  });
+
+  it('gives first names where a family shares a profile', async () => {
+    await storeDocument(services, { givenNames: 'ANNA KATHARINA' });
+    await storeDocument(services, { givenNames: 'TOM' });
+
+    expect(await publish()).toMatchObject([{ person: 'Anna' }, { person: 'Tom' }]);
+  });
+
   it('stops at 200 documents', async () => {
     await storeDocuments(services, 201);
 
@@ -73,8 +100,20 @@ describe('the summary', () => {
 describe('the switch', () => {
   beforeEach(() => storeDocument(services));
 
-  it('empties the summary when turned off', async () => {
+  it('is off on a new phone', async () => {
+    await setSummaryOn(services, true);
+
+    services = await moveToNewPhone(services);
+
+    expect(await publish()).toEqual([]);
+  });
+
+  it('is not turned back on by a restore', async () => {
+    await setSummaryOn(services, true);
+    const backup = await backUp(services);
     await setSummaryOn(services, false);
+
+    await restore(services, backup);
 
     expect(await publish()).toEqual([]);
   });

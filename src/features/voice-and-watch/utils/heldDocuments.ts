@@ -1,20 +1,35 @@
-import { bySoonestExpiry, type TravelDocument, TYPE_NOUNS } from '@/features/documents/headless';
+import {
+  byId,
+  bySoonestExpiry,
+  type DocumentFacts,
+  documentNoun,
+  lifeOf,
+} from '@/features/documents/headless';
+import type { Holder } from '@/features/holders/headless';
 import { possessive, type Profile } from '@/features/profiles/headless';
 
 import type { HeldDocument } from '../types';
 
-/** The documents that no renewal has replaced, each with its profile, soonest expiry first. */
-export function heldDocuments(documents: TravelDocument[], profiles: Profile[]): HeldDocument[] {
-  return documents
-    .filter(({ replacedById }) => replacedById === null)
-    .sort(bySoonestExpiry)
-    .flatMap((document) => {
-      const profile = profiles.find(({ id }) => id === document.profileId);
-      return profile ? [{ document, profile }] : [];
-    });
+/** The documents still in use, each with the date on which it really ends, soonest first. */
+export function heldDocuments<Facts extends DocumentFacts>(
+  documents: Facts[],
+  holders: Holder[],
+  profiles: Profile[],
+): HeldDocument<Facts>[] {
+  const [wallet, holdersById, profilesById] = [byId(documents), byId(holders), byId(profiles)];
+  const inUse = documents.flatMap((document) => {
+    const { isInUse, expiryDate } = lifeOf(document, wallet);
+    return isInUse ? [{ ...document, expiryDate }] : [];
+  });
+
+  return inUse.sort(bySoonestExpiry).flatMap((document) => {
+    const holder = holdersById.get(document.holderId);
+    const profile = profilesById.get(document.profileId);
+    return holder && profile ? [{ document, holder, profile }] : [];
+  });
 }
 
 /** "Maya’s passport" */
-export function heldDocumentName({ document, profile }: HeldDocument): string {
-  return `${possessive(profile)} ${TYPE_NOUNS[document.type]}`;
+export function heldDocumentName({ document, holder }: HeldDocument): string {
+  return `${possessive(holder)} ${documentNoun(document)}`;
 }

@@ -1,4 +1,4 @@
-import { aDocument, aProfile } from '@test/builders';
+import { aDocument, aHolder, aProfile } from '@test/builders';
 
 import { questionSchema } from '../schema';
 import { heldDocuments } from './heldDocuments';
@@ -38,7 +38,7 @@ const documents = [
 
 function ask(parameters, today = '2027-01-07') {
   const question = questionSchema.parse(parameters);
-  const matches = matchDocuments(heldDocuments(documents, profiles), question);
+  const matches = matchDocuments(heldDocuments(documents, [aHolder()], profiles), question);
   return narrowToNext(matches, question, today).map(({ document }) => document.id);
 }
 
