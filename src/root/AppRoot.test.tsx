@@ -97,3 +97,21 @@ it('drops a question when a notification opens another document', async () => {
 
   expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });
+
+describe('an export', () => {
+  async function exportsAfterLeavingFor(minutes) {
+    const services = await createTestServices();
+    await launchApp(services);
+    await services.tempFiles.write('Family.csv', Uint8Array.of(1));
+    await leaveAppFor(services, minutes * 60_000);
+    return services.tempFiles.stored.size;
+  }
+
+  it('stays while the app that got it may be reading it', async () => {
+    expect(await exportsAfterLeavingFor(1)).toBe(1);
+  });
+
+  it('is removed on a later return', async () => {
+    expect(await exportsAfterLeavingFor(11)).toBe(0);
+  });
+});

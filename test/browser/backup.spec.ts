@@ -22,3 +22,19 @@ test('a backup brings the family to a new phone', async ({ page, browser }) => {
 
   await expect(shown(newPhone, 'Maya Raman')).toBeVisible();
 });
+
+test('a transferred wallet opens with the recovery key', async ({ page }) => {
+  await openApp(page, '/recovery-key');
+  await devAction(page, 'Add the sample family');
+  await tap(page, 'Copy key');
+  const key = await page.evaluate(() => navigator.clipboard.readText());
+  await tap(page, 'I’ve kept this key');
+  await expect(shown(page, 'Maya Raman')).toBeVisible();
+
+  await devAction(page, 'Move to a new phone');
+  await typeInto(page, 'Recovery key', key);
+  await tap(page, 'Open the wallet');
+  await tap(page, 'Done');
+
+  await expect(shown(page, 'Maya Raman')).toBeVisible();
+});

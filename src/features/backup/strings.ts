@@ -12,15 +12,15 @@ export const strings = {
     // Neither platform says whether its share sheet was used or cancelled.
     return `Last ${automatic === 'on' ? 'made' : 'prepared'} on ${formatInstant(lastBackupAt)}`;
   },
-  headline: 'Your whole wallet in one encrypted file',
+  headline: 'Your wallet in one encrypted file',
   intro: 'Documents, photos, visits and plans. Keep the file somewhere other than this phone.',
   recoveryKey: 'Recovery key',
   keySeal: 'Keep safe',
   keyTitle: 'For your next phone',
   keyMessage:
-    'Your wallet moves there encrypted, and this key opens it. Nobody can reset it for you.',
+    'Your wallet moves there encrypted, and this key opens it. It can’t be reset.',
   keyNote:
-    'Write it down, or keep it in a password manager. It opens this wallet and its backups on any phone.',
+    'Write it down, or keep it in a password manager. It opens this wallet and all its backups.',
   copyKey: 'Copy key',
   keptKey: 'I’ve kept this key',
   make: 'Make a backup',

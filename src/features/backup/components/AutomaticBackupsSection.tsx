@@ -31,6 +31,11 @@ export function AutomaticBackupsSection({
 
   return (
     <>
+      {setting?.isFailing && (
+        <Notice tone="expired" title={strings.failingTitle} message={strings.failingMessage}>
+          <TextButton label={strings.chooseFolder} onPress={() => switching.mutate(true)} />
+        </Notice>
+      )}
       <Section note={strings.automaticNote(KEPT_COPIES)}>
         <SwitchRow
           title={strings.automatic}
@@ -40,11 +45,6 @@ export function AutomaticBackupsSection({
           disabled={!hasRecoveryKey || switching.isPending}
         />
       </Section>
-      {setting?.isFailing && (
-        <Notice tone="expired" title={strings.failingTitle} message={strings.failingMessage}>
-          <TextButton label={strings.chooseFolder} onPress={() => switching.mutate(true)} />
-        </Notice>
-      )}
       {unreadableFiles > 0 && <Notice tone="expiring" message={strings.leftOut(unreadableFiles)} />}
     </>
   );
