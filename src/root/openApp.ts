@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { recoveryKeyStep } from '@/features/backup';
 import { documentsQuery } from '@/features/documents';
 import { holdersQuery } from '@/features/holders';
 import { appLockQuery } from '@/features/lock';
@@ -9,6 +10,7 @@ import { shareLinksStep } from '@/features/sharing';
 import { isProQuery, refreshEntitlement } from '@/features/subscription';
 import { voiceAndWatchStep } from '@/features/voice-and-watch';
 import type { CatchUp } from '@/lib/catchUpStep';
+import { sweepExportsStep } from '@/lib/files/sweepExports';
 import { sweepFiles } from '@/lib/files/sweepFiles';
 import { preload, refreshOutdated } from '@/lib/queries';
 import type { Services } from '@/lib/services';
@@ -24,7 +26,14 @@ export interface OpenApp {
   wake: CatchUp;
 }
 
-const STEPS = [remindersStep, shareLinksStep, { run: sweepFiles }, voiceAndWatchStep];
+const STEPS = [
+  remindersStep,
+  shareLinksStep,
+  { run: sweepFiles },
+  sweepExportsStep,
+  recoveryKeyStep,
+  voiceAndWatchStep,
+];
 const PRELOADED = [
   appLockQuery,
   todayQuery,

@@ -17,8 +17,7 @@ export const strings = {
   recoveryKey: 'Recovery key',
   keySeal: 'Keep safe',
   keyTitle: 'For your next phone',
-  keyMessage:
-    'Your wallet moves there encrypted, and this key opens it. It can’t be reset.',
+  keyMessage: 'Your wallet moves there encrypted, and this key opens it. It can’t be reset.',
   keyNote:
     'Write it down, or keep it in a password manager. It opens this wallet and all its backups.',
   copyKey: 'Copy key',
