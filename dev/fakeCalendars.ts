@@ -125,6 +125,7 @@ export class FakeCalendars implements Calendars {
         (event) => event.startsAt <= lastFetched || (isAndroid && event.addedBy === this.phoneId),
       )
       .map((event) => ({
+        id: String(calendar.events.indexOf(event)),
         notes: event.notes,
         update: (changed) =>
           this.change(() => Object.assign(event, stored(changed, event.addedBy))),

@@ -97,6 +97,7 @@ async function open({ account, title }: CalendarName): Promise<OpenCalendar | nu
     async listEvents(from, to) {
       const lists = await Promise.all(calendars.map((calendar) => calendar.listEvents(from, to)));
       return lists.flat().map((listed) => ({
+        id: listed.id,
         // Null when it has none, whatever the library's types say.
         notes: listed.notes ?? '',
         update: (event) => listed.update(toDetails(event)),

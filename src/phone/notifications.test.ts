@@ -1,11 +1,13 @@
+import { requireNativeModule } from 'expo';
 import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { setTimeZone } from '@test/timeZone';
+import { flyWithTheAppOpen, setTimeZone } from '@test/timeZone';
 
 import { createPhoneNotifications } from './notifications';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), requireNativeModule: jest.fn() }));
 jest.mock('expo-application', () => ({ applicationId: 'app.stampfold' }));
 jest.mock('expo-intent-launcher', () => ({
   ...jest.requireActual('expo-intent-launcher'),
@@ -29,9 +31,8 @@ const library = jest.mocked(Notifications);
 const { NONE, HIGH } = Notifications.AndroidImportance;
 const AT = new Date(2031, 4, 13, 9);
 
-function on(system: 'ios' | 'android', version = 34) {
+function on(system: 'ios' | 'android') {
   jest.replaceProperty(Platform, 'OS', system);
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
   return createPhoneNotifications();
 }
 
@@ -95,38 +96,25 @@ describe('scheduling', () => {
   });
 });
 
-describe('on Android, after a flight with the app still running', () => {
-  function landedIn(timeZone: string) {
-    const options = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
-    setTimeZone('Europe/Berlin');
-    options.mockReturnValueOnce({ timeZone: 'Europe/Berlin' }).mockReturnValue({ timeZone });
-    return on('android');
-  }
+it('gives iOS the time of day in the new zone, after a flight with the app still running', async () => {
+  setTimeZone('Europe/Berlin');
+  flyWithTheAppOpen('Asia/Tokyo');
 
-  afterEach(() => jest.restoreAllMocks());
+  await on('ios').schedule(new Date('2031-05-13T09:00+09:00'), 'Title', 'Body');
 
-  it('sets 09:00 in the new zone', async () => {
-    await landedIn('Asia/Tokyo').schedule(new Date(2031, 4, 13, 9), 'Title', 'Body');
-
-    expect(lastRequest().trigger).toMatchObject({ date: new Date('2031-05-13T09:00+09:00') });
-  });
-
-  it('keeps the old zone’s 09:00 where the new one’s has passed', async () => {
-    jest.setSystemTime(new Date('2031-05-13T11:00+09:00'));
-
-    await landedIn('Asia/Tokyo').schedule(new Date(2031, 4, 13, 9), 'Title', 'Body');
-
-    expect(lastRequest().trigger).toMatchObject({ date: new Date('2031-05-13T09:00+02:00') });
-  });
+  expect(lastRequest().trigger).toMatchObject({ day: 13, hour: 9 });
 });
 
-describe('what each system does', () => {
-  it.each([
-    ['ios', 26, { pendingLimit: 64, losesAlarmsWhenStopped: false, pausesUnusedApps: false }],
-    ['android', 30, { pendingLimit: 450, losesAlarmsWhenStopped: true, pausesUnusedApps: false }],
-    ['android', 31, { pendingLimit: 450, losesAlarmsWhenStopped: true, pausesUnusedApps: true }],
-  ] as const)('is known for %s %d', (system, version, traits) => {
-    expect(on(system, version)).toMatchObject(traits);
+describe('the pause of unused apps', () => {
+  it.each([true, false])('is read from Android’s own switch: %s', (isOn) => {
+    jest.mocked(requireNativeModule).mockReturnValue({ isOn: () => isOn });
+
+    expect(on('android').willPauseIfUnused()).toBe(isOn);
+  });
+
+  it('is not looked for on iOS, which has no such module', () => {
+    expect(on('ios').willPauseIfUnused()).toBe(false);
+    expect(requireNativeModule).not.toHaveBeenCalled();
   });
 });
 

@@ -1,8 +1,16 @@
+import { deviceTimeZone, firstReminderDay } from '@/lib/dates';
+import type { Clock } from '@/lib/services/system';
+
 import type { OpenApp } from './openApp';
 
-const DATE_CHECK_MS = 15_000;
+const CLOCK_CHECK_MS = 15_000;
 
-/** Wakes the app now, and on each return, reconnection and new day. Gives a function that stops. */
+/** Changes at midnight, at the reminder hour and in a new zone. */
+function partOfDay(clock: Clock): string {
+  return [clock.today(), firstReminderDay(clock.now()), deviceTimeZone()].join();
+}
+
+/** Wakes the app now, and on each return, reconnection and part of day. Gives a function that stops. */
 export function wakeOnOutsideChanges({ services, wake }: OpenApp): () => void {
   const { clock, lifecycle, network } = services;
   wake('launch');
@@ -13,16 +21,16 @@ export function wakeOnOutsideChanges({ services, wake }: OpenApp): () => void {
   const stopNetwork = network.onReconnect(() => wake('reconnect'));
 
   // Asked for rather than timed, since the clock or the zone can change at any moment.
-  let date = clock.today();
-  const dateCheck = setInterval(() => {
-    const today = clock.today();
-    if (today !== date) wake('foreground');
-    date = today;
-  }, DATE_CHECK_MS);
+  let lastPart = partOfDay(clock);
+  const clockCheck = setInterval(() => {
+    const part = partOfDay(clock);
+    if (part !== lastPart) wake('foreground');
+    lastPart = part;
+  }, CLOCK_CHECK_MS);
 
   return () => {
     stopLifecycle();
     stopNetwork();
-    clearInterval(dateCheck);
+    clearInterval(clockCheck);
   };
 }

@@ -18,8 +18,6 @@ export class FakeNotifications implements NotificationScheduler {
   pendingLimit = 64;
   losesAlarmsWhenStopped = false;
   pausesUnusedApps = false;
-  installTime = Date.UTC(2027, 0, 1);
-  timeZone = 'Europe/London';
 
   permission: NotificationPermission = 'granted';
   /** What the user says when the system asks. */
@@ -85,12 +83,8 @@ export class FakeNotifications implements NotificationScheduler {
     return this.listed().map(({ id }) => id);
   }
 
-  async getInstallTime() {
-    return this.installTime;
-  }
-
-  getTimeZone() {
-    return this.timeZone;
+  willPauseIfUnused() {
+    return this.pausesUnusedApps;
   }
 
   async getPermission() {

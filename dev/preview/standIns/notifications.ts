@@ -18,6 +18,7 @@ const PERMISSION_KEY = 'notifications.permission';
 
 let tapListener: ((link: string) => void) | null = null;
 let isFailing = false;
+let pausesUnusedApps = false;
 
 /** Soonest first. One whose time has come counts as shown. */
 function readPending(): Pending[] {
@@ -40,9 +41,7 @@ function setPermission(permission: NotificationPermission): void {
 export const previewNotifications: NotificationScheduler = {
   pendingLimit: 64,
   losesAlarmsWhenStopped: false,
-  pausesUnusedApps: false,
-  getInstallTime: async () => 0,
-  getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  willPauseIfUnused: () => pausesUnusedApps,
   async schedule(at, title, body, { link, replaces } = {}) {
     const id = replaces ?? crypto.randomUUID();
     replacePending(id, [{ id, at: at.toISOString(), title, body, link }]);
@@ -83,7 +82,8 @@ export const notificationsSection: DevSection = {
     'Grant notifications': () => setPermission('granted'),
     'Deny notifications': () => setPermission('denied'),
     'Mute the channel': () => setPermission('muted'),
-    'Pause unused apps': () => (previewNotifications.pausesUnusedApps = true),
+    'Pause unused apps': () => (pausesUnusedApps = true),
+    'Never pause this app': () => (pausesUnusedApps = false),
     'Scheduling fails': () => (isFailing = true),
     'Scheduling works': () => (isFailing = false),
   },

@@ -1,64 +1,117 @@
 import { countOf, listOf } from '@/lib/text';
 
+const OPEN_SETTINGS = 'Open Settings';
+const NOT_IN_STEP = 'Not in step';
+
+export const problemWords = {
+  undecided: {
+    title: 'Get reminded in time',
+    message: 'Allow notifications to be told before a document expires.',
+    action: 'Turn on reminders',
+    status: 'Off',
+  },
+  denied: {
+    title: 'Notifications are off',
+    message: 'Stampfold can’t notify you until you allow them.',
+    action: OPEN_SETTINGS,
+    status: 'Off',
+  },
+  muted: {
+    title: 'Reminders are muted',
+    message: 'They’re turned off in your phone’s notification settings.',
+    action: OPEN_SETTINGS,
+    status: 'Muted',
+  },
+  failed: {
+    title: 'Some reminders aren’t set',
+    message: 'They couldn’t all be scheduled.',
+    action: 'Try again',
+    status: 'Not all set',
+  },
+  willPause: {
+    title: 'Android will pause Stampfold',
+    message: 'After a few unopened months, its notifications stop. Turn off “Pause app activity if unused”.',
+    action: OPEN_SETTINGS,
+    status: 'At risk',
+  },
+  calendarLeftBehind: {
+    title: 'Your calendar isn’t kept in step',
+    message: 'It has your earlier events. Turn it on for this phone, so that it follows your changes.',
+    action: 'Set up the calendar',
+    status: NOT_IN_STEP,
+  },
+  calendarRefused: {
+    title: 'Your calendar isn’t kept in step',
+    message: 'Stampfold no longer has access to it.',
+    action: 'Set up the calendar',
+    status: NOT_IN_STEP,
+  },
+  calendarMissing: {
+    title: 'Your calendar can’t be found',
+    message: 'It was hidden, renamed or removed, or no longer syncs.',
+    action: 'Set up the calendar',
+    status: NOT_IN_STEP,
+  },
+  calendarFailed: {
+    title: 'Your calendar isn’t up to date',
+    message: 'It refused some changes.',
+    action: 'Try again',
+    status: NOT_IN_STEP,
+  },
+};
+
 export const strings = {
   title: 'Reminders',
 
   documentName: (whose: string, noun: string, country: string): string =>
     `${whose} ${noun} (${country})`,
-  expiryBody: (span: string, date: string): string => `It expires in ${span}, on ${date}.`,
   planName: (whose: string): string => `${whose} document plan`,
-  planBody: {
-    renewal: 'Time to renew it.',
-    standalone: 'Time for the next step.',
-  },
+  stayName: (whose: string, place: string): string => `${whose} stay in ${place}`,
+  inSpan: (span: string): string => `in ${span}`,
+  onTheDay: 'today',
+  expiryBody: (when: string, date: string): string => `It expires ${when}, on ${date}.`,
+  endsWithPassport: 'It ends with its passport.',
+  leaveByBody: (when: string, date: string): string => `Leave by ${date}, ${when}.`,
+  timeToRenew: 'Time to renew it.',
+  timeForNextStep: 'Time for the next step.',
   planTarget: (date: string): string => `Target: ${date}.`,
   noteTitle: 'Open Stampfold to keep your reminders coming',
   noteBody: 'Your phone holds only so many at a time. Opening the app sets the next ones.',
 
-  obstacles: {
-    undecided: {
-      title: 'Get reminded in time',
-      message: 'Allow notifications to be told before a document expires.',
-      action: 'Turn on reminders',
-      status: 'Off',
-    },
-    denied: {
-      title: 'Notifications are off',
-      message: 'No reminder can reach you until you allow them.',
-      action: 'Open Settings',
-      status: 'Off',
-    },
-    muted: {
-      title: 'Reminders are muted',
-      message: 'They’re turned off in your phone’s notification settings.',
-      action: 'Open Settings',
-      status: 'Muted',
-    },
-    failed: {
-      title: 'Some reminders aren’t set',
-      message: 'They couldn’t all be scheduled.',
-      action: 'Try again',
-      status: 'Not all set',
-    },
-  },
+  expiryEvent: (name: string, when: string): string => `${name} expires ${when}`,
+  planEvent: (name: string): string => `${name}: time for the next step`,
+  leaveByEvent: (name: string, date: string): string => `${name}: leave by ${date}`,
+  eventOrigin: 'From Stampfold. Change its dates in the app.',
+
+  openSettings: OPEN_SETTINGS,
+  off: 'Off',
   on: 'On',
   allSet: 'All set',
   nextOn: (date: string): string => `Next on ${date}`,
   nothingComing: 'No reminders to come',
-  nothingComingMessage: 'Add a document with an expiry date, and its reminders appear here.',
+  whyNothingComing: {
+    noDates: 'Add a document with an expiry date, and its reminders appear here.',
+    muted: 'Reminders are turned off for a document. Open it to turn them back on.',
+    allPast: 'Your documents’ reminder days have all passed.',
+  },
   overLimit:
     'Your phone holds only so many reminders at a time. Later ones are set whenever you open Stampfold, and it tells you when that’s needed.',
   showMore: 'Show more',
 
-  pauseTitle: 'Android pauses unused apps',
-  pauseMessage: 'That stops reminders. Turn off “Pause app activity if unused” for Stampfold.',
-  openSettings: 'Open Settings',
-  gotIt: 'Got it',
-
   nextSummary: (date: string, days: number): string =>
     `Next on ${date}, ${countOf(days, 'day')} before`,
   nextDetail: (days: number): string => `At 09:00, ${countOf(days, 'day')} before it expires`,
-  silences: {
+  whyNone: {
+    lost: {
+      summary: 'None, as it is lost or stolen',
+      title: 'No reminders',
+      message: 'It is marked as lost or stolen.',
+    },
+    passportEnded: {
+      summary: 'None, as it ended with its passport',
+      title: 'No reminders',
+      message: 'It ended with the passport that it was issued for.',
+    },
     replaced: {
       summary: 'None, as it has been replaced',
       title: 'No reminders',
@@ -115,17 +168,19 @@ export const strings = {
   useDefault: 'Use the default',
   mute: 'Turn off',
 
-  addToCalendar: 'Add to calendar',
-  calendarNote: 'A copy that outlives this phone',
+  shareFile: 'Share a calendar file',
+  shareFileNote: 'A copy that doesn’t follow your changes',
   calendarFile: 'Stampfold expiry dates.ics',
-  calendarEvent: (name: string): string => `${name} expires`,
-  nothingForCalendar: 'There is no expiry date to add.',
+  nothingForCalendar: 'There is no date ahead to add.',
 
-  callOutReasons: { fellDue: 'Reminder due', addedTooLate: 'Too late for reminders' },
+  callOutReasons: { due: 'Reminder due', tooLate: 'Too late for reminders' },
   expiresIn: (span: string): string => `expires in ${span}`,
   expiresToday: 'expires today',
-  expiredAgo: (span: string): string => `expired ${span} ago`,
-  callOuts: (count: number): string => `${count} documents need a look`,
+  expiredAgo: (span: string): string => `Expired ${span} ago`,
+  planDue: (date: string, detail: string): string => `Reminder of ${date}. ${detail}`,
+  tenYears: (date: string, isPast: boolean): string =>
+    `Schengen ${isPast ? 'accepted' : 'accepts'} it only until ${date}, ten years from its issue`,
+  callOuts: (count: number): string => `${count} dates need a look`,
   andMore: (name: string, count: number): string => `${name} and ${count} more`,
   dismiss: 'Dismiss reminder',
   dismissAll: 'Dismiss all',

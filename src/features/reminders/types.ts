@@ -1,6 +1,8 @@
-import type { TravelDocument } from '@/features/documents/headless';
+import type { DocumentFacts } from '@/features/documents/headless';
+import type { Holder } from '@/features/holders/headless';
 import type { Plan } from '@/features/plans/headless';
 import type { Profile } from '@/features/profiles/headless';
+import type { LeaveDate } from '@/features/visits/headless';
 import type { IsoDate, IsoInstant } from '@/lib/dates';
 
 export interface ReminderSetting {
@@ -18,57 +20,73 @@ export interface Timing {
   overrides: Partial<Record<string, number[]>>;
 }
 
-/** As much of a document as its reminders depend on. */
-export type DocumentFacts = Pick<
-  TravelDocument,
-  'id' | 'profileId' | 'type' | 'issuingCountry' | 'expiryDate' | 'replacedById' | 'createdAt'
->;
-
 /** Everything that decides which reminders there are. */
 export interface ReminderSources {
   documents: DocumentFacts[];
-  plans: Plan[];
+  holders: Holder[];
   profiles: Profile[];
+  plans: Plan[];
+  leaveDates: LeaveDate[];
   timing: Timing;
 }
 
-/** A document that gets reminders, with no more of it than may be shown outside the lock. */
-export interface Expiry {
-  documentId: string;
+/** A date to warn of, in no more words than may be shown outside the lock. */
+export interface Deadline {
+  kind: 'expiry' | 'plan' | 'leaveBy' | 'tenYears';
+  /** The id of its document, plan or visit. */
+  subjectId: string;
+  documentId: string | null;
+  planId: string | null;
+  profileId: string;
   /** "Maya’s passport (Canada)" */
   name: string;
-  expiryDate: IsoDate;
+  /** A sentence more, where the name and date do not say it all. */
+  detail?: string;
+  date: IsoDate;
+  /** The largest comes first. */
   offsetsDays: number[];
-  addedAt: Date;
-}
-
-export interface ReminderWords {
-  title: string;
-  body: string;
+  link: string;
 }
 
 export interface Reminder {
+  deadline: Deadline;
+  daysBefore: number;
+  /** Its day as `toDayNumber` gives it. Writing dates out is slow, and most are never shown. */
+  dayNumber: number;
+}
+
+export interface ReminderNotification {
   /** The same from one pass to the next, and in any zone. */
   id: string;
   documentId: string | null;
   planId: string | null;
-  at: Date;
+  day: IsoDate;
+  title: string;
+  body: string;
   link: string;
-  /** On demand: writing out dates is slow, and few of a large wallet's reminders are near. */
-  words(): ReminderWords;
 }
 
-/** A reminder that was handed to the system. */
+/** A notification that was handed to the system. */
 export interface ScheduledReminder {
   id: string;
   documentId: string | null;
   planId: string | null;
   fireAt: IsoInstant;
   osNotificationId: string;
-  /** The zone and words that the system is known to hold it in. Null while that is in doubt. */
+  /** The zone, day and words that the system is known to hold. Null while that is in doubt. */
   armedWith: string | null;
 }
 
-export interface CallOut extends Expiry {
-  reason: 'fellDue' | 'addedTooLate';
+/** A reminder as the user's calendar and the calendar file have it. */
+export interface ReminderEvent {
+  id: string;
+  day: IsoDate;
+  title: string;
+  notes: string;
+  hasAlarm: boolean;
+}
+
+export interface CallOut extends Deadline {
+  /** `tooLate`: the date was entered after its last reminder day. */
+  reason: 'due' | 'tooLate' | 'passed';
 }

@@ -19,6 +19,8 @@ export interface CalendarEvent {
 
 /** Any event of the user's, ours or not. */
 export interface ListedEvent {
+  /** Holds on this phone only. */
+  id: string;
   notes: string;
   update(event: CalendarEvent): Promise<void>;
   remove(): Promise<void>;

@@ -14,14 +14,10 @@ export interface NotificationScheduler {
   pendingLimit: number;
   /** Whether a force stop disarms notifications that are still listed as pending. */
   losesAlarmsWhenStopped: boolean;
-  /** Whether the system silences an app that goes unopened for some months. */
-  pausesUnusedApps: boolean;
-  /** When the app was installed on this phone, which is when its system settings began. */
-  getInstallTime(): Promise<number>;
-  /** The phone's zone now. After a flight, `Date` keeps the old one until the app restarts. */
-  getTimeZone(): string;
+  /** Whether the system is set to silence this app once it goes unopened for some months. */
+  willPauseIfUnused(): boolean;
 
-  /** Sets it for the date and time of day that `at` reads. Gives the notification's id. */
+  /** Gives the notification's id. On iOS it keeps its time of day when the phone changes zone. */
   schedule(at: Date, title: string, body: string, options?: ScheduleOptions): Promise<string>;
   cancel(id: string): Promise<void>;
   /** The ids of the notifications that have yet to be shown. */

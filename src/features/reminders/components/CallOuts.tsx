@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatSpan, type IsoDate } from '@/lib/dates';
+import { formatDate, formatSpan, type IsoDate } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
 import { Button, Icon, IconButton, Row, Section, Sheet, Tappable, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
@@ -12,15 +13,15 @@ import { markSeen } from '../services/callOutStorage';
 import { strings } from '../strings';
 import type { CallOut } from '../types';
 import { Paged } from './Paged';
+import { markId } from '../utils/callOuts';
 
-function timeLeft(expiryDate: IsoDate, today: IsoDate): string {
-  if (expiryDate === today) return strings.expiresToday;
-  if (expiryDate < today) return strings.expiredAgo(formatSpan(expiryDate, today));
-  return strings.expiresIn(formatSpan(today, expiryDate));
-}
+function explain({ kind, reason, date, detail = '' }: CallOut, today: IsoDate): string {
+  if (kind === 'plan') return strings.planDue(formatDate(date), detail);
+  if (kind === 'tenYears') return strings.tenYears(formatDate(date), date < today);
+  if (reason === 'passed' || date < today) return strings.expiredAgo(formatSpan(date, today));
 
-function explain({ reason, expiryDate }: CallOut, today: IsoDate): string {
-  return `${strings.callOutReasons[reason]}: ${timeLeft(expiryDate, today)}`;
+  const timeLeft = date === today ? strings.expiresToday : strings.expiresIn(formatSpan(today, date));
+  return `${strings.callOutReasons[reason]}: ${timeLeft}`;
 }
 
 interface BannerProps {
@@ -65,10 +66,11 @@ export function CallOuts({ callOuts, onOpen }: CallOutsProps): ReactNode {
   const [isListing, setIsListing] = useState(false);
   const [first, ...others] = callOuts;
 
-  function open({ documentId }: CallOut): void {
+  function open(callOut: CallOut): void {
     setIsListing(false);
-    dismiss([documentId]);
-    onOpen(documentId);
+    dismiss([callOut]);
+    if (callOut.documentId) onOpen(callOut.documentId);
+    else router.navigate(callOut.link);
   }
 
   if (others.length === 0) {
@@ -83,7 +85,7 @@ export function CallOuts({ callOuts, onOpen }: CallOutsProps): ReactNode {
             size={18}
             tone="textSecondary"
             label={strings.dismiss}
-            onPress={() => dismiss([first.documentId])}
+            onPress={() => dismiss([first])}
           />
         }
       />
@@ -105,7 +107,7 @@ export function CallOuts({ callOuts, onOpen }: CallOutsProps): ReactNode {
               <Section>
                 {shown.map((callOut) => (
                   <Row
-                    key={callOut.documentId}
+                    key={markId(callOut)}
                     title={callOut.name}
                     subtitle={explain(callOut, today)}
                     onPress={() => open(callOut)}
@@ -117,7 +119,7 @@ export function CallOuts({ callOuts, onOpen }: CallOutsProps): ReactNode {
           <Button
             label={strings.dismissAll}
             variant="quiet"
-            onPress={() => dismiss(callOuts.map(({ documentId }) => documentId))}
+            onPress={() => dismiss(callOuts)}
           />
         </Sheet>
       )}

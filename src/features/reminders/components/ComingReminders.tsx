@@ -1,35 +1,36 @@
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDate, fromDayNumber } from '@/lib/dates';
 import { Icon, Section, Tappable, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { size, themedStyles } from '@/shared/theme';
 
 import type { Reminder } from '../types';
 import { Paged } from './Paged';
+import { reminderId, toNotification } from '../utils/listReminders';
 
 function byMonth(reminders: Reminder[]): [string, Reminder[]][] {
   const months = new Map<string, Reminder[]>();
   for (const reminder of reminders) {
-    const month = format(reminder.at, 'MMMM yyyy');
+    const month = formatDate(fromDayNumber(reminder.dayNumber), 'MMMM yyyy');
     months.set(month, [...(months.get(month) ?? []), reminder]);
   }
   return [...months];
 }
 
-function ReminderRow({ reminder: { at, link, words } }: { reminder: Reminder }): ReactNode {
+function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const styles = useStyles();
-  const { title, body } = words();
+  const { day, title, body, link } = toNotification(reminder);
   return (
     <Tappable onPress={() => router.push(link)} style={styles.row}>
       <View style={styles.day}>
         <Text variant="heading" tabular>
-          {at.getDate()}
+          {formatDate(day, 'd')}
         </Text>
         <Text variant="caption" tone="textQuiet">
-          {format(at, 'EEE')}
+          {formatDate(day, 'EEE')}
         </Text>
       </View>
       <View style={styles.words}>
@@ -51,7 +52,7 @@ export function ComingReminders({ reminders }: { reminders: Reminder[] }): React
         byMonth(shown).map(([month, inMonth]) => (
           <Section key={month} label={month}>
             {inMonth.map((reminder) => (
-              <ReminderRow key={reminder.id} reminder={reminder} />
+              <ReminderRow key={reminderId(reminder)} reminder={reminder} />
             ))}
           </Section>
         ))

@@ -1,20 +1,34 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDate, toIsoDate } from '@/lib/dates';
+import { formatDate, fromDayNumber, type IsoDate } from '@/lib/dates';
 import { Seal, Text } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
 
-import { useObstacle } from '../hooks/useObstacle';
+import { useReminderProblems } from '../hooks/useReminderProblems';
 import { strings } from '../strings';
-import type { Reminder } from '../types';
-import { ObstacleNotice } from './ObstacleNotice';
+import type { Deadline, Reminder } from '../types';
+import { ProblemNotice } from './ProblemNotice';
+
+function whyNothingComing(deadlines: Deadline[], today: IsoDate): string {
+  const expiries = deadlines.filter(({ kind }) => kind === 'expiry');
+  if (expiries.length === 0) return strings.whyNothingComing.noDates;
+  const hasMuted = expiries.some(({ date, offsetsDays }) => date >= today && offsetsDays.length === 0);
+  return hasMuted ? strings.whyNothingComing.muted : strings.whyNothingComing.allPast;
+}
+
+interface HealthProps {
+  deadlines: Deadline[];
+  next: Reminder | undefined;
+}
 
 /** All set, or what keeps reminders from arriving. */
-export function Health({ next }: { next: Reminder | undefined }): ReactNode {
-  const obstacle = useObstacle();
-  if (obstacle) return <ObstacleNotice obstacle={obstacle} />;
+export function Health({ deadlines, next }: HealthProps): ReactNode {
+  const today = useToday();
+  const problems = useReminderProblems();
+  if (problems.length > 0) return problems.map((problem) => <ProblemNotice key={problem} problem={problem} />);
 
   return (
     <View style={styles.health}>
@@ -23,7 +37,7 @@ export function Health({ next }: { next: Reminder | undefined }): ReactNode {
           {next ? strings.allSet : strings.nothingComing}
         </Text>
         <Text variant="label" tone="textSecondary">
-          {next ? strings.nextOn(formatDate(toIsoDate(next.at))) : strings.nothingComingMessage}
+          {next ? strings.nextOn(formatDate(fromDayNumber(next.dayNumber))) : whyNothingComing(deadlines, today)}
         </Text>
       </View>
       <Seal

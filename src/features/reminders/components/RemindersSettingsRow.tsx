@@ -4,16 +4,16 @@ import type { ReactNode } from 'react';
 import { Row } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
-import { useObstacle } from '../hooks/useObstacle';
-import { strings } from '../strings';
+import { useReminderProblems } from '../hooks/useReminderProblems';
+import { problemWords, strings } from '../strings';
 
 export function RemindersSettingsRow(): ReactNode {
-  const obstacle = useObstacle();
+  const problem = useReminderProblems().at(0);
   return (
     <Row
       icon={icons.bell}
       title={strings.title}
-      value={obstacle ? strings.obstacles[obstacle].status : strings.on}
+      value={problem ? problemWords[problem].status : strings.on}
       onPress={() => router.push('/reminders')}
     />
   );

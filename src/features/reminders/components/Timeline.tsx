@@ -7,7 +7,7 @@ import { icons } from '@/shared/icons';
 import { radius, themedStyles, type Tone, useColors } from '@/shared/theme';
 
 import { strings } from '../strings';
-import type { TimelineStop } from '../utils/outlook';
+import type { TimelineStop } from '../utils/documentTimeline';
 
 const MARK_SIZE = 28;
 

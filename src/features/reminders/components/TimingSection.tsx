@@ -13,7 +13,7 @@ import { changeOffsets, type OffsetsChange } from '../services/timingStorage';
 import { strings } from '../strings';
 import type { Timing } from '../types';
 import { TypedOffsetForm } from './TypedOffsetForm';
-import { offsetsFor } from '../utils/expiries';
+import { offsetsFor } from '../utils/offsets';
 
 const PRESET_DAYS = [365, 270, 180, 90, 60, 30, 14, 7, 1];
 

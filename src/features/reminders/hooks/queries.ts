@@ -1,18 +1,27 @@
-import { toIsoDate } from '@/lib/dates';
+import { firstReminderDay, type IsoDate } from '@/lib/dates';
 import type { StoredQuery } from '@/lib/queries';
 import type { NotificationPermission } from '@/lib/services/notifications';
 
+import { type CalendarStatus, readCalendarStatus } from '../services/calendarSettings';
 import { listCallOuts } from '../services/callOutStorage';
 import { readSources } from '../services/readSources';
 import { readTiming } from '../services/timingStorage';
-import type { CallOut, Reminder, Timing } from '../types';
-import { listReminders } from '../utils/listReminders';
+import type { CallOut, Deadline, Timing } from '../types';
+import { listDeadlines } from '../utils/deadlines';
 
 export const REMINDERS_KEY = 'reminders';
 
-export const permissionQuery: StoredQuery<NotificationPermission> = {
-  key: [REMINDERS_KEY, 'permission'],
-  load: ({ notifications }) => notifications.getPermission(),
+export const deliveryQuery: StoredQuery<{ permission: NotificationPermission; willPause: boolean }> = {
+  key: [REMINDERS_KEY, 'delivery'],
+  load: async ({ notifications }) => ({
+    permission: await notifications.getPermission(),
+    willPause: notifications.willPauseIfUnused(),
+  }),
+};
+
+export const calendarQuery: StoredQuery<CalendarStatus> = {
+  key: [REMINDERS_KEY, 'calendar'],
+  load: readCalendarStatus,
 };
 
 /** With the time of day, which decides whether today's reminder is past. */
@@ -21,14 +30,12 @@ export const timingQuery: StoredQuery<{ timing: Timing; now: Date }> = {
   load: async ({ database, clock }) => ({ timing: await readTiming(database), now: clock.now() }),
 };
 
-export const comingQuery: StoredQuery<Reminder[]> = {
-  key: [REMINDERS_KEY, 'coming'],
-  async load({ database, clock, notifications }) {
-    const sources = await readSources(database);
-    const now = clock.now();
-    const reminders = listReminders(sources, toIsoDate(now), notifications.pendingLimit);
-    return reminders.filter(({ at }) => at > now);
-  },
+export const deadlinesQuery: StoredQuery<{ deadlines: Deadline[]; firstDay: IsoDate }> = {
+  key: [REMINDERS_KEY, 'deadlines'],
+  load: async (services) => ({
+    deadlines: listDeadlines(await readSources(services)),
+    firstDay: firstReminderDay(services.clock.now()),
+  }),
 };
 
 export const callOutsQuery: StoredQuery<CallOut[]> = {

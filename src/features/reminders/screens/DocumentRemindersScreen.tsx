@@ -2,25 +2,26 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RouteDocument, type TravelDocument } from '@/features/documents';
-import { useProfiles } from '@/features/profiles';
+import { possessives, useHolders } from '@/features/holders';
 import { formatDate } from '@/lib/dates';
 import { useStored } from '@/lib/queries';
 import { EmptyState, Loaded, Screen, Seal, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
-import { CalendarRow } from '../components/CalendarRow';
-import { ObstacleNotice } from '../components/ObstacleNotice';
+import { CalendarFileRow, CalendarRow } from '../components/CalendarRows';
+import { ProblemNotice } from '../components/ProblemNotice';
 import { Timeline } from '../components/Timeline';
 import { TimingSection } from '../components/TimingSection';
 import { timingQuery } from '../hooks/queries';
-import { useObstacle } from '../hooks/useObstacle';
+import { useDocumentTimeline } from '../hooks/useDocumentTimeline';
+import { useReminderProblems } from '../hooks/useReminderProblems';
 import { strings } from '../strings';
 import type { Timing } from '../types';
-import { documentName, offsetsFor } from '../utils/expiries';
-import { type NextReminder, outlookFor } from '../utils/outlook';
+import { documentName } from '../utils/deadlines';
+import type { NextReminder } from '../utils/documentTimeline';
 
 function headline(next: NextReminder): { title: string; message: string } {
-  if ('silence' in next) return strings.silences[next.silence];
+  if ('whyNone' in next) return strings.whyNone[next.whyNone];
   return {
     title: strings.nextOn(formatDate(next.date)),
     message: strings.nextDetail(next.daysBefore),
@@ -34,9 +35,9 @@ interface DocumentRemindersProps {
 }
 
 function DocumentReminders({ document, timing, now }: DocumentRemindersProps): ReactNode {
-  const profiles = useProfiles();
-  const obstacle = useObstacle();
-  const { next, stops } = outlookFor(document, offsetsFor(timing, document.id), now);
+  const whose = possessives(useHolders());
+  const problem = useReminderProblems().at(0);
+  const { next, stops } = useDocumentTimeline(document, timing, now);
   const { title, message } = headline(next);
 
   if (stops.length === 0) {
@@ -47,7 +48,7 @@ function DocumentReminders({ document, timing, now }: DocumentRemindersProps): R
   return (
     <>
       <View>
-        <Text strong>{documentName(document, profiles)}</Text>
+        <Text strong>{documentName(document, whose(document))}</Text>
         <Text role="heading" variant="title">
           {title}
         </Text>
@@ -55,11 +56,14 @@ function DocumentReminders({ document, timing, now }: DocumentRemindersProps): R
           {message}
         </Text>
       </View>
-      {obstacle && <ObstacleNotice obstacle={obstacle} />}
+      {problem && <ProblemNotice problem={problem} />}
       {/* Above the line, whose changing length would move the chips from under a finger. */}
       <TimingSection timing={timing} documentId={document.id} />
       <Timeline stops={stops} />
-      <CalendarRow documentId={document.id} />
+      <View>
+<CalendarRow />
+<CalendarFileRow documentId={document.id} />
+</View>
     </>
   );
 }

@@ -5,31 +5,32 @@ import { useStored } from '@/lib/queries';
 import { useServices } from '@/lib/ServicesContext';
 import { Loaded, Screen, Text } from '@/shared/components';
 
-import { CalendarRow } from '../components/CalendarRow';
+import { CalendarRow } from '../components/CalendarRows';
 import { ComingReminders } from '../components/ComingReminders';
 import { Health } from '../components/Health';
-import { PauseRow } from '../components/PauseNotice';
 import { TimingSection } from '../components/TimingSection';
-import { comingQuery, timingQuery } from '../hooks/queries';
+import { deadlinesQuery, timingQuery } from '../hooks/queries';
 import { strings } from '../strings';
+import { listReminders } from '../utils/listReminders';
 
 export function RemindersScreen(): ReactNode {
   const { pendingLimit } = useServices().notifications;
-  const coming = useStored(comingQuery);
+  const coming = useStored(deadlinesQuery);
   const settings = useStored(timingQuery);
 
   return (
     <Screen title={strings.title}>
       <Loaded query={coming}>
-        {(reminders) => (
+        {({ deadlines, firstDay }) => {
+const reminders = listReminders(deadlines, firstDay);
+return (
           <>
-            <Health next={reminders.at(0)} />
+            <Health deadlines={deadlines} next={reminders.at(0)} />
             <View>
               <Loaded query={settings}>
                 {({ timing }) => <TimingSection timing={timing} documentId={null} />}
               </Loaded>
-              <CalendarRow documentId={null} />
-              <PauseRow />
+              <CalendarRow />
             </View>
             <ComingReminders reminders={reminders} />
             {reminders.length > pendingLimit && (
@@ -38,7 +39,7 @@ export function RemindersScreen(): ReactNode {
               </Text>
             )}
           </>
-        )}
+        );}}
       </Loaded>
     </Screen>
   );

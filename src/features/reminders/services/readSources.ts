@@ -1,23 +1,24 @@
+import { listDocumentFacts } from '@/features/documents/headless';
+import { listHolders } from '@/features/holders/headless';
 import { listPlans } from '@/features/plans/headless';
 import { listProfiles } from '@/features/profiles/headless';
-import type { Sql } from '@/lib/database';
+import { listLeaveDates } from '@/features/visits/headless';
+import type { Services } from '@/lib/services';
 
-import type { DocumentFacts, ReminderSources } from '../types';
+import type { ReminderSources } from '../types';
 import { readTiming } from './timingStorage';
 
-// This runs after every write, and whole documents take several times as long to read.
-function listDocumentFacts(sql: Sql): Promise<DocumentFacts[]> {
-  return sql.all(`
-    SELECT id, profileId, type, issuingCountry, expiryDate, replacedById, createdAt
-    FROM documents ORDER BY rowid`);
-}
-
-export async function readSources(sql: Sql): Promise<ReminderSources> {
-  const [documents, plans, profiles, timing] = await Promise.all([
-    listDocumentFacts(sql),
-    listPlans(sql),
-    listProfiles(sql),
-    readTiming(sql),
+export async function readSources({
+  database,
+  clock,
+}: Pick<Services, 'database' | 'clock'>): Promise<ReminderSources> {
+  const [documents, holders, profiles, plans, leaveDates, timing] = await Promise.all([
+    listDocumentFacts(database),
+    listHolders(database),
+    listProfiles(database),
+    listPlans(database),
+    listLeaveDates(database, clock.today()),
+    readTiming(database),
   ]);
-  return { documents, plans, profiles, timing };
+  return { documents, holders, profiles, plans, leaveDates, timing };
 }

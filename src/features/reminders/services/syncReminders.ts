@@ -2,18 +2,20 @@ import { subHours } from 'date-fns/subHours';
 
 import type { CatchUpTrigger } from '@/lib/catchUpStep';
 import { defineTable } from '@/lib/database';
-import { toIsoDate } from '@/lib/dates';
+import { deviceTimeZone, firstReminderDay, type IsoDate, momentAt, REMINDER_HOUR, toDayNumber } from '@/lib/dates';
 import type { Services } from '@/lib/services';
 
-import type { Reminder, ReminderWords, ScheduledReminder } from '../types';
+import type { Deadline, ReminderNotification, ScheduledReminder } from '../types';
 import { readSources } from './readSources';
-import { listReminders } from '../utils/listReminders';
+import { listDeadlines } from '../utils/deadlines';
+import { listReminders, reminderId } from '../utils/listReminders';
 import { remindersToSchedule } from '../utils/remindersToSchedule';
+import { runAll } from '../utils/runAll';
 
 type Scheduling = Pick<Services, 'database' | 'clock' | 'notifications'>;
 
 interface Arming {
-  reminder: Reminder;
+  notification: ReminderNotification;
   /** The notification that the system already holds for it. */
   replaces?: string;
 }
@@ -30,62 +32,64 @@ const LONGEST_DELAY_HOURS = 24;
 
 export const scheduledTable = defineTable<ScheduledReminder>('scheduledReminders', { key: 'id' });
 
-function armedWith({ title, body }: ReminderWords, timeZone: string): string {
-  return [timeZone, title, body].join('\n');
+function armedWith({ day, title, body }: ReminderNotification, timeZone: string): string {
+  return [timeZone, day, title, body].join('\n');
 }
 
-function isArmedFor(row: ScheduledReminder, reminder: Reminder, timeZone: string): boolean {
+function isArmedFor(row: ScheduledReminder, wanted: ReminderNotification, timeZone: string): boolean {
   return (
-    row.armedWith === armedWith(reminder.words(), timeZone) &&
-    row.fireAt === reminder.at.toISOString() &&
-    row.documentId === reminder.documentId &&
-    row.planId === reminder.planId
+    row.armedWith === armedWith(wanted, timeZone) &&
+    row.documentId === wanted.documentId &&
+    row.planId === wanted.planId
   );
 }
 
-/** Those that are due but not shown yet. Cancelling one would lose it. */
-function stillOnTheirWay(held: ScheduledReminder[], reminders: Reminder[], now: Date): string[] {
-  const dueIds = new Set(reminders.filter(({ at }) => at <= now).map(({ id }) => id));
-  const lostUpTo = subHours(now, LONGEST_DELAY_HOURS).toISOString();
-  return held.filter(({ id, fireAt }) => dueIds.has(id) && fireAt > lostUpTo).map(({ id }) => id);
+function listDueIds(deadlines: Deadline[], firstDay: IsoDate): Set<string> {
+  const firstDayNumber = toDayNumber(firstDay);
+  const due = listReminders(deadlines).filter(({ dayNumber }) => dayNumber < firstDayNumber);
+  return new Set(due.map(reminderId));
 }
 
-async function findWork({ database, clock, notifications }: Scheduling): Promise<Work> {
+async function findWork(services: Scheduling, timeZone: string): Promise<Work> {
+  const { database, clock, notifications } = services;
   const { pendingLimit } = notifications;
-  const sources = await readSources(database);
+  const deadlines = listDeadlines(await readSources(services));
   const rows = await scheduledTable.all(database);
   const pendingIds = new Set(await notifications.listPending());
-  const timeZone = notifications.getTimeZone();
-  const now = clock.now();
-
-  const reminders = listReminders(sources, toIsoDate(now), pendingLimit);
   const held = rows.filter((row) => pendingIds.has(row.osNotificationId));
-  // They never take the last slot, which the note to open the app may need.
-  const lateIds = stillOnTheirWay(held, reminders, now).slice(0, pendingLimit - 1);
-  const wanted = remindersToSchedule(reminders, now, pendingLimit - lateIds.length);
+  const firstDay = firstReminderDay(clock.now());
 
-  const keptIds = new Set([...lateIds, ...wanted.map(({ id }) => id)]);
+  // Cancelling one that is due but not shown yet would lose it. They never take the last slot,
+  // which the note to open the app may need.
+  const dueIds = listDueIds(deadlines, firstDay);
+  const lostUpTo = subHours(clock.now(), LONGEST_DELAY_HOURS).toISOString();
+  const late = held
+    .filter(({ id, fireAt }) => dueIds.has(id) && fireAt > lostUpTo)
+    .slice(0, pendingLimit - 1);
+  const wanted = remindersToSchedule(deadlines, firstDay, pendingLimit - late.length);
+
+  const keptIds = new Set([...late, ...wanted].map(({ id }) => id));
   const kept = new Map(held.filter(({ id }) => keptIds.has(id)).map((row) => [row.id, row]));
   const keptNotificationIds = new Set([...kept.values()].map((row) => row.osNotificationId));
 
   return {
     strayNotificationIds: [...pendingIds].filter((id) => !keptNotificationIds.has(id)),
     staleRowIds: rows.map(({ id }) => id).filter((id) => !kept.has(id)),
-    toArm: wanted.flatMap((reminder) => {
-      const row = kept.get(reminder.id);
-      if (row && isArmedFor(row, reminder, timeZone)) return [];
-      return { reminder, replaces: row?.osNotificationId };
+    toArm: wanted.flatMap((notification) => {
+      const row = kept.get(notification.id);
+      if (row && isArmedFor(row, notification, timeZone)) return [];
+      return { notification, replaces: row?.osNotificationId };
     }),
   };
 }
 
 async function arm(
   { database, notifications }: Scheduling,
-  { reminder, replaces }: Arming,
+  { notification, replaces }: Arming,
+  timeZone: string,
 ): Promise<void> {
-  const { id, documentId, planId, at, link } = reminder;
-  const { title, body } = reminder.words();
-  const timeZone = notifications.getTimeZone();
+  const { id, documentId, planId, day, title, body, link } = notification;
+  const at = momentAt(day, REMINDER_HOUR, timeZone);
   // Should the pass stop midway, the row must not vouch for what the system used to hold.
   if (replaces) await scheduledTable.update(database, id, { armedWith: null });
 
@@ -96,15 +100,8 @@ async function arm(
     planId,
     fireAt: at.toISOString(),
     osNotificationId,
-    armedWith: armedWith({ title, body }, timeZone),
+    armedWith: armedWith(notification, timeZone),
   });
-}
-
-/** One failure must not cost the other reminders, so it is thrown only at the end. */
-async function runAll(tasks: (() => Promise<void>)[]): Promise<void> {
-  const errors: unknown[] = [];
-  for (const task of tasks) await task().catch((error: unknown) => errors.push(error));
-  if (errors.length > 0) throw errors[0];
 }
 
 /**
@@ -120,11 +117,12 @@ export async function syncReminders(services: Scheduling, trigger: CatchUpTrigge
   // Without permission, what is set stays set: it may be given back without the app being opened.
   const permission = await notifications.getPermission();
   const mayArm = permission === 'granted' || permission === 'muted';
-  const { strayNotificationIds, staleRowIds, toArm } = await findWork(services);
+  const timeZone = deviceTimeZone();
+  const { strayNotificationIds, staleRowIds, toArm } = await findWork(services, timeZone);
 
   await runAll([
     ...strayNotificationIds.map((id) => () => notifications.cancel(id)),
     ...staleRowIds.map((id) => () => scheduledTable.remove(database, id)),
-    ...(mayArm ? toArm : []).map((arming) => () => arm(services, arming)),
+    ...(mayArm ? toArm : []).map((arming) => () => arm(services, arming, timeZone)),
   ]);
 }

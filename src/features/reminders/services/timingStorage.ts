@@ -5,7 +5,7 @@ import { parseOrRefuse } from '@/shared/schemas';
 
 import { documentOffsetsSchema, globalOffsetsSchema } from '../schema';
 import type { ReminderSetting, Timing } from '../types';
-import { offsetsFor } from '../utils/expiries';
+import { offsetsFor } from '../utils/offsets';
 
 /** Gives the new offsets from those in force, or null to go back to the default. */
 export type OffsetsChange = (offsetsDays: number[]) => number[] | null;

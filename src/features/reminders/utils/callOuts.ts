@@ -1,33 +1,59 @@
-import { daysBetween, type IsoDate, toIsoDate } from '@/lib/dates';
+import { byId } from '@/features/documents/headless';
+import { addDays, daysBetween, deviceTimeZone, firstReminderDay, type IsoDate, type IsoInstant } from '@/lib/dates';
 
-import type { CallOut, Expiry } from '../types';
-import { reminderTimes } from './reminderTimes';
+import type { CallOut, Deadline, ReminderSources } from '../types';
+import { expiryDeadlines, planDeadlines, tenYearDeadlines } from './deadlines';
 
-function hasReachedAReminderDay({ expiryDate, offsetsDays }: Expiry, today: IsoDate): boolean {
-  const daysLeft = daysBetween(today, expiryDate);
-  return offsetsDays.some((days) => daysLeft <= days);
+/** The user has seen a deadline's warnings from before a day. It ends if the date changes. */
+export interface SeenMark extends Pick<Deadline, 'documentId' | 'planId' | 'date'> {
+  id: string;
+  seenBefore: IsoDate;
 }
 
-function reasonFor(
-  { expiryDate, offsetsDays, addedAt }: Expiry,
-  seenAt: Date | undefined,
-  now: Date,
-): CallOut['reason'] | null {
-  const firstUnseen = reminderTimes(expiryDate, offsetsDays, seenAt ?? addedAt).at(0);
-  if (firstUnseen) return firstUnseen <= now ? 'fellDue' : null;
+const DAY_AFTER = -1;
 
-  const wasAddedExpired = expiryDate < toIsoDate(addedAt);
-  return seenAt || wasAddedExpired ? null : 'addedTooLate';
+export function markId({ kind, subjectId }: Deadline): string {
+  return `${kind}/${subjectId}`;
 }
 
-/** The documents whose notification may have been lost, or never had one. Soonest expiry first. */
-export function findCallOuts(expiries: Expiry[], seenAt: Map<string, Date>, now: Date): CallOut[] {
-  const today = toIsoDate(now);
-  return expiries
-    .filter((expiry) => hasReachedAReminderDay(expiry, today))
-    .flatMap((expiry) => {
-      const reason = reasonFor(expiry, seenAt.get(expiry.documentId), now);
-      return reason ? { ...expiry, reason } : [];
+/** The latest that has come of its reminder days and the day after its date. */
+function latestWarningDay({ kind, date, offsetsDays }: Deadline, firstDay: IsoDate): IsoDate | null {
+  const canLapse = kind !== 'plan' && offsetsDays.length > 0;
+  const daysLeft = daysBetween(firstDay, date);
+  const warnings = canLapse ? [...offsetsDays, DAY_AFTER] : offsetsDays;
+  const daysBefore = warnings.filter((days) => days > daysLeft).at(-1);
+  return daysBefore === undefined ? null : addDays(date, -daysBefore);
+}
+
+/** What has fallen due unseen, as a notification may be lost or swiped away. Soonest date first. */
+export function findCallOuts(sources: ReminderSources, marks: SeenMark[], now: Date): CallOut[] {
+  const timeZone = deviceTimeZone();
+  const firstDay = firstReminderDay(now, timeZone);
+  const documents = byId(sources.documents);
+  // A flight west takes the date back by a day. A later mark was made by a wrong clock.
+  const soundMarks = byId(marks.filter(({ seenBefore }) => seenBefore <= addDays(firstDay, 1)));
+
+  function reasonFor(deadline: Deadline, warningDay: IsoDate): CallOut['reason'] | null {
+    const mark = soundMarks.get(markId(deadline));
+    if (mark?.date === deadline.date && mark.seenBefore > warningDay) return null;
+
+    // A moment in the future was stored by a wrong clock too, and tells nothing.
+    const isAfterWarning = (moment: IsoInstant): boolean =>
+      new Date(moment) <= now && firstReminderDay(new Date(moment), timeZone) > warningDay;
+
+    const document = deadline.kind === 'expiry' && documents.get(deadline.subjectId);
+    const isLastReminder = daysBetween(warningDay, deadline.date) === deadline.offsetsDays.at(-1);
+    if (document && isLastReminder && isAfterWarning(document.updatedAt)) return 'tooLate';
+    if (document && isAfterWarning(document.createdAt)) return null;
+    return warningDay > deadline.date ? 'passed' : 'due';
+  }
+
+  const expiries = expiryDeadlines(sources);
+  return [...expiries, ...tenYearDeadlines(expiries, sources.documents), ...planDeadlines(sources)]
+    .flatMap((deadline) => {
+      const warningDay = latestWarningDay(deadline, firstDay);
+      const reason = warningDay === null ? null : reasonFor(deadline, warningDay);
+      return reason ? { ...deadline, reason } : [];
     })
-    .sort((a, b) => daysBetween(b.expiryDate, a.expiryDate));
+    .sort((a, b) => daysBetween(b.date, a.date));
 }

@@ -1,46 +1,46 @@
-import { subDays } from 'date-fns/subDays';
-import { subMinutes } from 'date-fns/subMinutes';
+import { fromDayNumber, type IsoDate } from '@/lib/dates';
 
 import { strings } from '../strings';
-import type { Reminder } from '../types';
+import type { Deadline, Reminder, ReminderNotification } from '../types';
+import { listReminders, toNotification } from './listReminders';
 
-const OPEN_THE_APP: Omit<Reminder, 'at'> = {
-  id: 'open-the-app',
-  documentId: null,
-  planId: null,
-  link: '/reminders',
-  words: () => ({ title: strings.noteTitle, body: strings.noteBody }),
-};
+// The first of these that is still ahead is used.
+const NOTE_DAYS_BEFORE = [7, 1];
 
-/** Each document's and plan's next reminder, then the others. Both groups stay in date order. */
+/** Each deadline's next reminder, then the others. Both groups stay in date order. */
 function nextOnesFirst(coming: Reminder[]): Reminder[] {
-  const served = new Set<string | null>();
+  const served = new Set<Deadline>();
   const next: Reminder[] = [];
   const later: Reminder[] = [];
   for (const reminder of coming) {
-    const owner = reminder.documentId ?? reminder.planId;
-    (served.has(owner) ? later : next).push(reminder);
-    served.add(owner);
+    (served.has(reminder.deadline) ? later : next).push(reminder);
+    served.add(reminder.deadline);
   }
   return [...next, ...later];
 }
 
-/** A week before the first one left out, or with as much warning as there is still time for. */
-function noteBefore(leftOut: Reminder[], now: Date): Reminder[] {
-  for (const { at } of leftOut) {
-    const noteAt = [subDays(at, 7), subDays(at, 1), subMinutes(at, 1)].find((time) => time > now);
-    if (noteAt) return [{ ...OPEN_THE_APP, at: noteAt }];
-  }
-  return [];
+function noteToOpenTheApp(firstLeftOut: Reminder, firstDay: IsoDate): ReminderNotification {
+  const days = NOTE_DAYS_BEFORE.map((before) => fromDayNumber(firstLeftOut.dayNumber - before));
+  return {
+    id: 'open-the-app',
+    documentId: null,
+    planId: null,
+    day: days.find((day) => day >= firstDay) ?? firstDay,
+    title: strings.noteTitle,
+    body: strings.noteBody,
+    link: '/reminders',
+  };
 }
 
-/** What the system should hold, most needed first, given all reminders in date order. */
-export function remindersToSchedule(reminders: Reminder[], now: Date, limit: number): Reminder[] {
-  const coming = reminders.filter(({ at }) => at > now);
-  const ranked = nextOnesFirst(coming);
-  if (ranked.length <= limit) return ranked;
+/** What a system with `limit` slots should hold from `firstDay` on, most needed first. */
+export function remindersToSchedule(
+  deadlines: Deadline[],
+  firstDay: IsoDate,
+  limit: number,
+): ReminderNotification[] {
+  const ranked = nextOnesFirst(listReminders(deadlines, firstDay));
+  if (ranked.length <= limit) return ranked.map(toNotification);
 
-  const chosen = new Set(ranked.slice(0, limit - 1));
-  const leftOut = coming.filter((reminder) => !chosen.has(reminder));
-  return [...noteBefore(leftOut, now), ...chosen];
+  const [firstLeftOut] = ranked.slice(limit - 1).sort((a, b) => a.dayNumber - b.dayNumber);
+  return [noteToOpenTheApp(firstLeftOut, firstDay), ...ranked.slice(0, limit - 1).map(toNotification)];
 }

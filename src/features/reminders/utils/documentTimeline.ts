@@ -1,13 +1,14 @@
-import type { TravelDocument } from '@/features/documents/headless';
-import { addDays, daysBetween, type IsoDate, toIsoDate } from '@/lib/dates';
+import type { DocumentLife, TravelDocument } from '@/features/documents/headless';
+import { addDays, addMonths, daysBetween, firstReminderDay, type IsoDate, toIsoDate } from '@/lib/dates';
 
 import { strings } from '../strings';
-import { reminderTime, reminderTimes, underSixMonthsFrom } from './reminderTimes';
+import { reminderTimes } from './reminderTimes';
 
-/** Why a document has no reminder to come. */
-export type Silence = keyof typeof strings.silences;
+const MONTHS_ASKED_AT_BORDERS = 6;
 
-export type NextReminder = { date: IsoDate; daysBefore: number } | { silence: Silence };
+export type NextReminder =
+  | { date: IsoDate; daysBefore: number }
+  | { whyNone: keyof typeof strings.whyNone };
 
 export interface TimelineStop {
   kind: 'today' | 'reminder' | 'sixMonths' | 'expiry';
@@ -17,36 +18,42 @@ export interface TimelineStop {
 }
 
 /** What lies ahead for one document. */
-export interface Outlook {
+export interface DocumentTimeline {
   next: NextReminder;
   /** In order. Empty for a document with no expiry ahead of it. */
   stops: TimelineStop[];
 }
 
+/** The first day on which a passport has less than six months left. */
+function underSixMonthsFrom(expiryDate: IsoDate): IsoDate {
+  return addDays(addMonths(expiryDate, -MONTHS_ASKED_AT_BORDERS), 1);
+}
+
 function nextReminder(expiryDate: IsoDate, offsetsDays: number[], now: Date): NextReminder {
-  if (offsetsDays.length === 0) return { silence: 'muted' };
+  if (offsetsDays.length === 0) return { whyNone: 'muted' };
   const time = reminderTimes(expiryDate, offsetsDays, now).at(0);
-  if (!time) return { silence: 'allPast' };
+  if (!time) return { whyNone: 'allPast' };
 
   const date = toIsoDate(time);
   return { date, daysBefore: daysBetween(date, expiryDate) };
 }
 
-export function outlookFor(
-  { type, expiryDate, replacedById }: TravelDocument,
+export function documentTimeline(
+  { type, expiryDate, ending }: DocumentLife & Pick<TravelDocument, 'type'>,
   offsetsDays: number[],
   now: Date,
-): Outlook {
+): DocumentTimeline {
   const today = toIsoDate(now);
-  if (replacedById !== null) return { next: { silence: 'replaced' }, stops: [] };
-  if (expiryDate === null) return { next: { silence: 'noExpiry' }, stops: [] };
-  if (expiryDate < today) return { next: { silence: 'expired' }, stops: [] };
+  if (ending !== null) return { next: { whyNone: ending }, stops: [] };
+  if (expiryDate === null) return { next: { whyNone: 'noExpiry' }, stops: [] };
+  if (expiryDate < today) return { next: { whyNone: 'expired' }, stops: [] };
 
+  const firstDay = firstReminderDay(now);
   const marks = offsetsDays.map<TimelineStop>((days) => ({
     kind: 'reminder',
     label: strings.daysBefore(days),
     date: addDays(expiryDate, -days),
-    isPast: reminderTime(expiryDate, days) <= now,
+    isPast: addDays(expiryDate, -days) < firstDay,
   }));
   if (type === 'passport') {
     const date = underSixMonthsFrom(expiryDate);

@@ -1,0 +1,28 @@
+import { countOf } from '@/lib/text';
+
+export const calendarStrings = {
+  title: 'Calendar',
+  rowNote: 'Reminders that outlive this phone',
+  headline: 'Reminders that outlive this phone',
+  intro:
+    'Each reminder and expiry is an event in your own calendar. It alerts you on any phone, even if you never open Stampfold again.',
+  wordsLabel: 'What your calendar gets',
+  wordsNote:
+    'Its provider can read a first name, the kind of document, a country and dates. Never a number or a photo. No other event is changed.',
+  turnOn: 'Add to my calendar',
+  turnedOn: (title: string): string => `Reminders now go to “${title}”`,
+  turnOff: 'Turn off and remove events',
+  decline: 'Leave it as it is',
+  refused: 'Stampfold needs full access to your calendar, to find and move its own events.',
+  noneSynced:
+    'No calendar here syncs to an account, so none would outlive this phone. Share the calendar file instead.',
+  choose: 'Which calendar?',
+  chooseNote: 'Anyone who shares that calendar sees the events.',
+  usedBefore: 'Used before',
+  events: (count: number): string => countOf(count, 'event'),
+  leftOver: (count: number): string =>
+    `Your calendar may still hold ${countOf(count, 'event')}. Search it for “Stampfold” to find them.`,
+  unchecked: (count: number): string =>
+    `This phone can’t yet see ${countOf(count, 'later event')}, added earlier. If your calendar’s website lacks them too, add them again.`,
+  addAgain: 'Add them again',
+};

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { useAction, usePhoneChange } from '@/lib/queries';
+import { Button, Notice, Row, Section, Sheet, showToast, TextButton } from '@/shared/components';
+import { icons } from '@/shared/icons';
+import { goBack } from '@/shared/navigation';
+
+import { offerCalendars, turnCalendarOn } from '../services/calendarSettings';
+import { strings } from '../strings';
+import { calendarStrings } from '../calendarStrings';
+
+/** The user's consent. It asks for access, and for a calendar where there is a choice. */
+export function TurnOnCalendar(): ReactNode {
+  const openSettings = useAction(({ system }) => system.openSettings());
+  const turnOn = usePhoneChange(turnCalendarOn, {
+    onSuccess(_, { title }) {
+      showToast(calendarStrings.turnedOn(title));
+      goBack();
+    },
+  });
+  const offer = usePhoneChange(offerCalendars, {
+    onSuccess(offers) {
+      if (offers?.at(0)?.isOwn) turnOn.mutate(offers[0]);
+    },
+  });
+  const offers = offer.data;
+
+  return (
+    <>
+      {offers === null && (
+        <Notice tone="expiring" message={calendarStrings.refused}>
+          <TextButton label={strings.openSettings} onPress={openSettings.mutate} />
+        </Notice>
+      )}
+      {offers?.length === 0 && <Notice tone="expiring" message={calendarStrings.noneSynced} />}
+      <Button label={calendarStrings.turnOn} isBusy={offer.isPending || turnOn.isPending} onPress={offer.mutate} />
+      {offers?.at(0)?.isOwn === false && !turnOn.isSuccess && (
+        <Sheet title={calendarStrings.choose} onClose={offer.reset}>
+          <Section note={calendarStrings.chooseNote}>
+            {offers.map((calendar) => (
+              <Row
+                key={`${calendar.account} ${calendar.title}`}
+                icon={icons.calendar}
+                title={calendar.title}
+                subtitle={calendar.account}
+                value={calendar.wasUsed ? calendarStrings.usedBefore : undefined}
+                disabled={turnOn.isPending}
+                onPress={() => turnOn.mutate(calendar)}
+              />
+            ))}
+          </Section>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { addMonths, deviceTimeZone, firstReminderDay, momentAt, REMINDER_HOUR } from '@/lib/dates';
+import type { Services } from '@/lib/services';
+import type { CalendarName, ListedEvent, OpenCalendar } from '@/lib/services/calendars';
+
+import type { Deadline, ReminderEvent } from '../types';
+import { type LedgerEntry, listCalendarsInUse, listEntries, putEntries } from './calendarLedger';
+import { calendarChoice } from './calendarSettings';
+import { findOurEvents } from './findOurEvents';
+import { readSources } from './readSources';
+import { EVENT_MINUTES, listCalendarReminders, toEvent } from '../utils/calendarEvents';
+import { listDeadlines } from '../utils/deadlines';
+import { reminderId } from '../utils/listReminders';
+import { runAll } from '../utils/runAll';
+
+type Syncing = Pick<Services, 'database' | 'clock' | 'secrets' | 'calendars'>;
+
+interface Change {
+  /** What the ledger says once it is made. */
+  entry: LedgerEntry;
+  make(): Promise<void>;
+}
+
+// A new Android phone may fetch only a year ahead. An event that is missing later than this may
+// well be in the account, and writing it again would double it.
+const MONTHS_SURELY_FETCHED = 11;
+
+function writtenAs({ title, notes, hasAlarm }: ReminderEvent, timeZone: string): string {
+  return [timeZone, title, notes, hasAlarm].join('\n');
+}
+
+async function removeAll(events: ListedEvent[]): Promise<void> {
+  for (const event of events) await event.remove();
+}
+
+function removal(entry: LedgerEntry, copies: ListedEvent[]): Change {
+  return { entry: { ...entry, state: 'removed', writtenAs: null }, make: () => removeAll(copies) };
+}
+
+/** Leaves exactly one copy of the event, with its present time and words. */
+function writing(calendar: OpenCalendar, event: ReminderEvent, copies: ListedEvent[], timeZone: string): Change {
+  const { id, day, ...words } = event;
+  return {
+    entry: { reminderId: id, day, state: 'written', writtenAs: writtenAs(event, timeZone) },
+    async make() {
+      const startsAt = momentAt(day, REMINDER_HOUR, timeZone);
+      const details = { ...words, startsAt, minutes: EVENT_MINUTES, timeZone };
+      if (copies.length === 0) return calendar.addEvent(details);
+      await copies[0].update(details);
+      await removeAll(copies.slice(1));
+    },
+  };
+}
+
+/** Makes one calendar hold these deadlines' events. Gives how many are too far ahead to check. */
+async function syncOne(services: Syncing, name: CalendarName, deadlines: Deadline[]): Promise<number> {
+  const { database, clock, calendars } = services;
+  const calendar = await calendars.open(name);
+  if (!calendar) return 0;
+
+  const timeZone = deviceTimeZone();
+  const coming = listCalendarReminders(deadlines, firstReminderDay(clock.now())).map(toEvent);
+  // A past event stays for as long as its deadline does.
+  const currentIds = new Set(listCalendarReminders(deadlines).map(reminderId));
+  const entries = (await listEntries(database, name)).filter(({ state }) => state !== 'removed');
+  const retired = entries.filter((entry) => !currentIds.has(entry.reminderId));
+  const written = new Map(entries.map((entry) => [entry.reminderId, entry.writtenAs]));
+  const found = await findOurEvents(calendar, [...coming, ...retired].map(({ day }) => day));
+
+  const lastFetchedDay = addMonths(clock.today(), MONTHS_SURELY_FETCHED);
+  const unchecked = entries
+    .filter(({ day }) => calendars.mayLackFarEvents && day > lastFetchedDay)
+    .filter((entry) => entry.state === 'written' && !found.has(entry.reminderId));
+  const uncheckedIds = new Set(unchecked.map((entry) => entry.reminderId));
+
+  const copiesOf = (id: string): ListedEvent[] => found.get(id) ?? [];
+  const isInStep = (event: ReminderEvent): boolean =>
+    copiesOf(event.id).length === 1 && written.get(event.id) === writtenAs(event, timeZone);
+  const changes = [
+    ...coming
+      .filter((event) => !isInStep(event))
+      .map((event) => writing(calendar, event, copiesOf(event.id), timeZone)),
+    ...retired.map((entry) => removal(entry, copiesOf(entry.reminderId))),
+  ].filter(({ entry }) => !uncheckedIds.has(entry.reminderId));
+
+  // Should the pass stop midway, the ledger must know of these events and vouch for none.
+  const doubts = changes.map(({ entry }): LedgerEntry => ({ ...entry, state: 'unsure', writtenAs: null }));
+  await putEntries(database, name, doubts);
+  await runAll(
+    changes.map(({ entry, make }) => async () => {
+      await make();
+      await putEntries(database, name, [entry]);
+    }),
+  );
+  return unchecked.length;
+}
+
+/**
+ * Keeps the chosen calendar in step, and takes Stampfold's events out of any other. It touches only
+ * events that carry the id of one of this wallet's reminders. It can stop anywhere and be run
+ * again, but must not overlap itself. Gives how many events are too far ahead to check.
+ */
+export async function syncCalendar(services: Syncing): Promise<number> {
+  const choice = await calendarChoice.read(services.secrets);
+  if (choice === 'unasked' || choice === 'declined') return 0;
+  if ((await services.calendars.getPermission()) !== 'granted') return 0;
+
+  const chosen = choice === 'turnedOff' ? null : choice;
+  const uncheckedCount = chosen ? await syncOne(services, chosen, listDeadlines(await readSources(services))) : 0;
+  for (const name of await listCalendarsInUse(services.database)) {
+    const isChosen = name.account === chosen?.account && name.title === chosen.title;
+    if (!isChosen) await syncOne(services, name, []);
+  }
+  return uncheckedCount;
+}
