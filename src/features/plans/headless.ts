@@ -1,3 +1,4 @@
 export { addPlan, listPlans, planTable, setPlanStatus } from './services/planStorage';
 export type { FullPlan, Plan, PlanInput } from './types';
 export { blankPlan, findOpenRenewal, renewalDraft } from './utils/drafts';
+export { planReminderDay } from './utils/planReminderDay';

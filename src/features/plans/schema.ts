@@ -27,7 +27,7 @@ export const planInputSchema = z
     title: textOfAtMost(100).min(1, 'Enter a title'),
     targetDate: dateSchema.nullable(),
     /** 09:00 local time on the chosen day. It fires only while the plan is open. */
-    remindAt: z.iso.datetime().nullable(),
+    remindAt: z.iso.date().nullable(),
     notes: textOfAtMost(5000),
     steps: z.array(stepSchema).transform((steps) => steps.filter(({ text }) => text !== '')),
     attachments: z.array(attachmentSchema),

@@ -31,7 +31,7 @@ export const strings = {
   timeOver: (span: string): string => `${span} overdue`,
   by: (date: string): string => `By ${date}`,
   target: (date: string): string => `Target date ${date}`,
-  reminder: (moment: string): string => `Reminder ${moment}`,
+  reminder: (date: string): string => `Reminder ${date}, 09:00`,
   notificationsOff: 'This reminder can’t reach you while notifications are off.',
   turnOn: 'Turn on notifications',
   progress: (done: number, total: number): string =>

@@ -1,6 +1,6 @@
 import { flyWithTheAppOpen, setTimeZone } from '@test/timeZone';
 
-import { formatInstant, momentAt, toIsoDate } from '.';
+import { firstReminderDay, formatInstant, momentAt, toIsoDate } from '.';
 
 it('takes the local day of a moment late in the evening', () => {
   expect(toIsoDate(new Date(2027, 0, 7, 23, 59))).toBe('2027-01-07');
@@ -15,6 +15,11 @@ it.each([
   ['Asia/Kathmandu', '2036-02-29', '+05:45'],
 ])('finds 09:00 in %s on %s', (timeZone, date, offset) => {
   expect(momentAt(date, 9, timeZone)).toEqual(new Date(`${date}T09:00${offset}`));
+});
+
+it('has today’s reminders ahead only until 09:00', () => {
+  expect(firstReminderDay(new Date(2027, 0, 7, 8, 59))).toBe('2027-01-07');
+  expect(firstReminderDay(new Date(2027, 0, 7, 9, 0))).toBe('2027-01-08');
 });
 
 describe('after a flight from Toronto to Tokyo that Date has not noticed', () => {

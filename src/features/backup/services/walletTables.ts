@@ -16,6 +16,8 @@ const PHONE_TABLES = ['entitlement', 'scheduledReminders', 'unansweredShares'];
 const MERGED_TABLES: Record<string, string> = {
   // So that each link can be revoked, and a revoked one does not look live again.
   shareLinks: 'ON CONFLICT (id) DO UPDATE SET documentId = excluded.documentId',
+  // This phone knows better than an older backup what it has written to the calendar, or removed.
+  calendarEvents: 'ON CONFLICT (id) DO NOTHING',
 };
 
 const ROWS_PER_PAGE = 250;

@@ -38,14 +38,14 @@ export type DocumentFacts = LifeFacts &
     | 'title'
     | 'issuingCountry'
     | 'issueDate'
-    | 'createdAt'
+    | 'createdAt' | 'updatedAt' | 'nationality'
   >;
 
 /** Oldest first. For work that follows each write, as whole documents take far longer to read. */
 export async function listDocumentFacts(sql: Sql): Promise<DocumentFacts[]> {
   const rows = await sql.all<DocumentFacts>(`
     SELECT id, profileId, holderId, type, title, issuingCountry, issueDate, expiryDate, createdAt,
-      replacedById, lostOn, isElectronic, passportId, passportEndedOn
+      updatedAt, nationality, replacedById, lostOn, isElectronic, passportId, passportEndedOn
     FROM documents ${OLDEST_FIRST}`);
   for (const row of rows) row.isElectronic = Boolean(row.isElectronic);
   return rows;

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDate, formatInstant, toIsoDate } from '@/lib/dates';
+import { byId, useDocuments } from '@/features/documents';
+import { formatDate } from '@/lib/dates';
 import { Seal, SealLanding, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
@@ -11,6 +12,7 @@ import { usePlanSubject } from '../hooks/usePlanSubject';
 import { strings } from '../strings';
 import type { Plan } from '../types';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
+import { planReminderDay } from '../utils/planReminderDay';
 import { describeTimeLeft, isOverdue, standingOf } from '../utils/standing';
 
 function PlanSeal({ plan, icon }: { plan: Plan; icon: string }): ReactNode {
@@ -33,9 +35,10 @@ function PlanSeal({ plan, icon }: { plan: Plan; icon: string }): ReactNode {
 
 function PlanDates({ plan }: { plan: Plan }): ReactNode {
   const today = useToday();
-  const { targetDate, remindAt } = plan;
+  const { targetDate } = plan;
+  const reminderDay = planReminderDay(plan, byId(useDocuments()));
   const isOpen = plan.status === 'open';
-  const reminds = isOpen && remindAt !== null && toIsoDate(new Date(remindAt)) >= today;
+  const reminds = reminderDay !== null && reminderDay >= today;
   if (targetDate === null && !reminds) return null;
 
   return (
@@ -53,7 +56,7 @@ function PlanDates({ plan }: { plan: Plan }): ReactNode {
       {reminds && (
         <View style={styles.reminder}>
           <Text variant="label" tone="textSecondary">
-            {strings.reminder(formatInstant(remindAt))}
+            {strings.reminder(formatDate(reminderDay))}
           </Text>
           <NotificationsOffNotice />
         </View>

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { toIsoDate } from '@/lib/dates';
+import { firstReminderDay } from '@/lib/dates';
 import { useServices } from '@/lib/ServicesContext';
 import { DateField } from '@/shared/components';
 
 import { strings } from '../strings';
 import { usePlanField } from './usePlanField';
-import { firstReminderDate, reminderOn } from '../utils/reminderDates';
 
 export function DateFields(): ReactNode {
   const target = usePlanField('targetDate');
   const reminder = usePlanField('remindAt');
-  const firstDate = firstReminderDate(useServices().clock.now());
+  const firstDate = firstReminderDay(useServices().clock.now());
 
   return (
     <>
@@ -23,10 +22,9 @@ export function DateFields(): ReactNode {
       <DateField
         label={strings.fields.remindAt}
         hint={strings.reminderHint}
-        value={reminder.value && toIsoDate(new Date(reminder.value))}
+        {...reminder}
         minDate={firstDate}
         startAt={firstDate}
-        onChange={(date) => reminder.onChange(reminderOn(date))}
         onClear={() => reminder.onChange(null)}
       />
     </>

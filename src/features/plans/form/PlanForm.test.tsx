@@ -45,7 +45,7 @@ describe('a new plan', () => {
       kind: 'standalone',
       title: 'Visa for Japan',
       targetDate: '2027-03-01',
-      remindAt: new Date(2027, 1, 1, 9).toISOString(),
+      remindAt: '2027-02-01',
       steps: [{ text: 'Book flights' }],
       notes: 'Counter 4',
       attachments: [{ name: 'letter.pdf', sizeBytes: 3 }],

@@ -4,13 +4,12 @@ import { launchApp, settle, tap } from '@test/app';
 import { storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
 
-import { reminderOn } from '../utils/reminderDates';
 
 let services: TestServices;
 
 beforeEach(async () => {
   services = await createTestServices();
-  await storeFullPlan(services, { id: 'japan', remindAt: reminderOn('2027-02-01') });
+  await storeFullPlan(services, { id: 'japan', remindAt: '2027-02-01' });
 });
 
 it('schedules a plan’s reminder for 09:00 on its day', async () => {

@@ -6,7 +6,6 @@ import { createTestServices, type TestServices } from '@test/services';
 
 import { addPlan, addStep, deletePlan, editPlan, listFullPlans, tickStep } from './planStorage';
 import { renewalDraft } from '../utils/drafts';
-import { reminderOn } from '../utils/reminderDates';
 
 let services: TestServices;
 
@@ -58,7 +57,7 @@ describe('saving a plan', () => {
     [{ kind: 'renewal' }, 'Pick the document to renew'],
     [{ kind: 'renewal', documentId: 'deleted' }, 'That document has been deleted'],
     [{ targetDate: '2027-02-30' }, 'This is not a real date'],
-    [{ remindAt: reminderOn('2027-01-07') }, '09:00 on the reminder date has passed'],
+    [{ remindAt: '2027-01-07' }, '09:00 on the reminder date has passed'],
   ] as const)('refuses %j', async (changes, message) => {
     const plan = await storeFullPlan(services);
 
@@ -66,7 +65,7 @@ describe('saving a plan', () => {
   });
 
   it('still takes changes after the reminder has fired', async () => {
-    const plan = await storeFullPlan(services, { remindAt: reminderOn('2026-12-20') });
+    const plan = await storeFullPlan(services, { remindAt: '2026-12-20' });
 
     await editPlan(services, plan.id, { title: 'Visa for Korea' });
 

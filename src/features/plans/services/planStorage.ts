@@ -1,6 +1,7 @@
 import { documentTable } from '@/features/documents/headless';
 import { hasRoom, limitOf, NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { defineTable, type Sql } from '@/lib/database';
+import { firstReminderDay } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import { parseOrRefuse } from '@/shared/schemas';
@@ -67,7 +68,7 @@ async function checked(
   const input = parseOrRefuse(planInputSchema, given);
 
   const newReminder = input.remindAt === before?.remindAt ? null : input.remindAt;
-  if (newReminder && new Date(newReminder) <= now) throw new UserError(strings.reminderPast);
+  if (newReminder && newReminder < firstReminderDay(now)) throw new UserError(strings.reminderPast);
 
   const isPro = await readIsPro(sql);
   const turnsStandalone = input.kind === 'standalone' && before?.kind !== 'standalone';

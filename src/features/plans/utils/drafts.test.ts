@@ -4,7 +4,6 @@ import { nodeRandom } from '@test/fakes/security';
 import { FakeClock } from '@test/fakes/system';
 
 import { broughtForward, renewalDraft } from './drafts';
-import { firstReminderDate, reminderOn } from './reminderDates';
 
 function draftFor(changes: Partial<TravelDocument>, neededBy?: string) {
   return renewalDraft({ clock: new FakeClock(), random: nodeRandom }, aDocument(changes), neededBy);
@@ -46,11 +45,11 @@ describe('a renewal started on 7 January 2027', () => {
   });
 
   it('suggests a reminder at 09:00, 90 days before the target', () => {
-    expect(draftFor({}, '2027-06-01').remindAt).toBe(new Date(2027, 2, 3, 9).toISOString());
+    expect(draftFor({}, '2027-06-01').remindAt).toBe('2027-03-03');
   });
 
   it('suggests a reminder a week before a target that is near', () => {
-    expect(draftFor({}, '2027-02-04').remindAt).toBe(reminderOn('2027-01-28'));
+    expect(draftFor({}, '2027-02-04').remindAt).toBe('2027-01-28');
   });
 
   it('suggests no reminder for a target within a week', () => {
@@ -64,23 +63,18 @@ describe('a renewal started on 7 January 2027', () => {
 
 describe('bringing a target forward to 1 March', () => {
   it('keeps a reminder that still comes before it', () => {
-    const plan = { remindAt: reminderOn('2027-02-10') };
+    const plan = { remindAt: '2027-02-10' };
 
     expect(broughtForward(plan, '2027-03-01', '2027-01-07').remindAt).toBe(plan.remindAt);
   });
 
   it('moves a reminder that would come after it', () => {
     const moved = broughtForward(
-      { remindAt: reminderOn('2027-05-01') },
+      { remindAt: '2027-05-01' },
       '2027-03-01',
       '2027-01-07',
     );
 
-    expect(moved.remindAt).toBe(reminderOn('2027-01-30'));
+    expect(moved.remindAt).toBe('2027-01-30');
   });
-});
-
-it('offers today for a reminder only until 09:00', () => {
-  expect(firstReminderDate(new Date(2027, 0, 7, 8, 59))).toBe('2027-01-07');
-  expect(firstReminderDate(new Date(2027, 0, 7, 9, 0))).toBe('2027-01-08');
 });

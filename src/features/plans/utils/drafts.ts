@@ -1,9 +1,8 @@
 import { type TravelDocument, TYPE_NOUNS } from '@/features/documents/headless';
-import { addDays, addMonths, type IsoDate, type IsoInstant } from '@/lib/dates';
+import { addDays, addMonths, type IsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
 
 import type { Plan, PlanInput } from '../types';
-import { reminderOn } from './reminderDates';
 import { RENEWAL_TEMPLATES } from './renewalTemplates';
 
 // The time allowed for a renewal that should have begun already.
@@ -41,10 +40,9 @@ function usualTarget({ type, expiryDate }: TravelDocument, today: IsoDate): IsoD
   return later(inGoodTime, earlier(soon, expiryDate));
 }
 
-function usualReminder(targetDate: IsoDate, today: IsoDate): IsoInstant | null {
+function usualReminder(targetDate: IsoDate, today: IsoDate): IsoDate | null {
   const dates = REMINDER_DAYS_BEFORE_TARGET.map((days) => addDays(targetDate, -days));
-  const firstAhead = dates.find((date) => date > today);
-  return firstAhead ? reminderOn(firstAhead) : null;
+  return dates.find((date) => date > today) ?? null;
 }
 
 /** A renewal to start from. `neededBy`, such as a trip's first day, brings its target forward. */
@@ -78,7 +76,7 @@ export function broughtForward(
   targetDate: IsoDate,
   today: IsoDate,
 ): Pick<Plan, 'targetDate' | 'remindAt'> {
-  const isTooLate = remindAt !== null && remindAt >= reminderOn(targetDate);
+  const isTooLate = remindAt !== null && remindAt >= targetDate;
   return { targetDate, remindAt: isTooLate ? usualReminder(targetDate, today) : remindAt };
 }
 
