@@ -5,7 +5,13 @@ export { RemindersSettingsRow } from './components/RemindersSettingsRow';
 export { WalletReminderNotices } from './components/WalletReminderNotices';
 export { copyReminderOverride } from './headless';
 export { useCallOuts } from './hooks/useCallOuts';
-export { type ReminderProblem, type ReminderStatus, useRemedy, useReminderProblems, useReminderStatus } from './hooks/useReminderProblems';
+export {
+  type ReminderProblem,
+  type ReminderStatus,
+  useRemedy,
+  useReminderProblems,
+  useReminderStatus,
+} from './hooks/useReminderProblems';
 export { useReminderTaps } from './hooks/useReminderTaps';
 export { CalendarScreen } from './screens/CalendarScreen';
 export { DocumentRemindersScreen } from './screens/DocumentRemindersScreen';

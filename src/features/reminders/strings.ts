@@ -30,13 +30,15 @@ export const problemWords = {
   },
   willPause: {
     title: 'Android will pause Stampfold',
-    message: 'After a few unopened months, its notifications stop. Turn off “Pause app activity if unused”.',
+    message:
+      'After a few unopened months, its notifications stop. Turn off “Pause app activity if unused”.',
     action: OPEN_SETTINGS,
     status: 'At risk',
   },
   calendarLeftBehind: {
     title: 'Your calendar isn’t kept in step',
-    message: 'It has your earlier events. Turn it on for this phone, so that it follows your changes.',
+    message:
+      'It has your earlier events. Turn it on for this phone, so that it follows your changes.',
     action: 'Set up the calendar',
     status: NOT_IN_STEP,
   },

@@ -2,7 +2,6 @@ import type { DocumentFacts } from '@/features/documents/headless';
 import type { Holder } from '@/features/holders/headless';
 import type { Plan } from '@/features/plans/headless';
 import type { Profile } from '@/features/profiles/headless';
-import type { LeaveDate } from '@/features/visits/headless';
 import type { IsoDate, IsoInstant } from '@/lib/dates';
 
 export interface ReminderSetting {
@@ -26,7 +25,6 @@ export interface ReminderSources {
   holders: Holder[];
   profiles: Profile[];
   plans: Plan[];
-  leaveDates: LeaveDate[];
   timing: Timing;
 }
 

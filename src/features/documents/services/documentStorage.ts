@@ -38,7 +38,9 @@ export type DocumentFacts = LifeFacts &
     | 'title'
     | 'issuingCountry'
     | 'issueDate'
-    | 'createdAt' | 'updatedAt' | 'nationality'
+    | 'createdAt'
+    | 'updatedAt'
+    | 'nationality'
   >;
 
 /** Oldest first. For work that follows each write, as whole documents take far longer to read. */

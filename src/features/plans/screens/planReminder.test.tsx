@@ -4,7 +4,6 @@ import { launchApp, settle, tap } from '@test/app';
 import { storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
 
-
 let services: TestServices;
 
 beforeEach(async () => {

@@ -69,11 +69,7 @@ describe('bringing a target forward to 1 March', () => {
   });
 
   it('moves a reminder that would come after it', () => {
-    const moved = broughtForward(
-      { remindAt: '2027-05-01' },
-      '2027-03-01',
-      '2027-01-07',
-    );
+    const moved = broughtForward({ remindAt: '2027-05-01' }, '2027-03-01', '2027-01-07');
 
     expect(moved.remindAt).toBe('2027-01-30');
   });

@@ -20,7 +20,8 @@ function explain({ kind, reason, date, detail = '' }: CallOut, today: IsoDate): 
   if (kind === 'tenYears') return strings.tenYears(formatDate(date), date < today);
   if (reason === 'passed' || date < today) return strings.expiredAgo(formatSpan(date, today));
 
-  const timeLeft = date === today ? strings.expiresToday : strings.expiresIn(formatSpan(today, date));
+  const timeLeft =
+    date === today ? strings.expiresToday : strings.expiresIn(formatSpan(today, date));
   return `${strings.callOutReasons[reason]}: ${timeLeft}`;
 }
 
@@ -116,11 +117,7 @@ export function CallOuts({ callOuts, onOpen }: CallOutsProps): ReactNode {
               </Section>
             )}
           </Paged>
-          <Button
-            label={strings.dismissAll}
-            variant="quiet"
-            onPress={() => dismiss(callOuts)}
-          />
+          <Button label={strings.dismissAll} variant="quiet" onPress={() => dismiss(callOuts)} />
         </Sheet>
       )}
     </>

@@ -15,7 +15,9 @@ import { ProblemNotice } from './ProblemNotice';
 function whyNothingComing(deadlines: Deadline[], today: IsoDate): string {
   const expiries = deadlines.filter(({ kind }) => kind === 'expiry');
   if (expiries.length === 0) return strings.whyNothingComing.noDates;
-  const hasMuted = expiries.some(({ date, offsetsDays }) => date >= today && offsetsDays.length === 0);
+  const hasMuted = expiries.some(
+    ({ date, offsetsDays }) => date >= today && offsetsDays.length === 0,
+  );
   return hasMuted ? strings.whyNothingComing.muted : strings.whyNothingComing.allPast;
 }
 
@@ -28,7 +30,8 @@ interface HealthProps {
 export function Health({ deadlines, next }: HealthProps): ReactNode {
   const today = useToday();
   const problems = useReminderProblems();
-  if (problems.length > 0) return problems.map((problem) => <ProblemNotice key={problem} problem={problem} />);
+  if (problems.length > 0)
+    return problems.map((problem) => <ProblemNotice key={problem} problem={problem} />);
 
   return (
     <View style={styles.health}>
@@ -37,7 +40,9 @@ export function Health({ deadlines, next }: HealthProps): ReactNode {
           {next ? strings.allSet : strings.nothingComing}
         </Text>
         <Text variant="label" tone="textSecondary">
-          {next ? strings.nextOn(formatDate(fromDayNumber(next.dayNumber))) : whyNothingComing(deadlines, today)}
+          {next
+            ? strings.nextOn(formatDate(fromDayNumber(next.dayNumber)))
+            : whyNothingComing(deadlines, today)}
         </Text>
       </View>
       <Seal

@@ -33,7 +33,11 @@ export function TurnOnCalendar(): ReactNode {
         </Notice>
       )}
       {offers?.length === 0 && <Notice tone="expiring" message={calendarStrings.noneSynced} />}
-      <Button label={calendarStrings.turnOn} isBusy={offer.isPending || turnOn.isPending} onPress={offer.mutate} />
+      <Button
+        label={calendarStrings.turnOn}
+        isBusy={offer.isPending || turnOn.isPending}
+        onPress={offer.mutate}
+      />
       {offers?.at(0)?.isOwn === false && !turnOn.isSuccess && (
         <Sheet title={calendarStrings.choose} onClose={offer.reset}>
           <Section note={calendarStrings.chooseNote}>

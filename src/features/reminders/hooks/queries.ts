@@ -11,7 +11,10 @@ import { listDeadlines } from '../utils/deadlines';
 
 export const REMINDERS_KEY = 'reminders';
 
-export const deliveryQuery: StoredQuery<{ permission: NotificationPermission; willPause: boolean }> = {
+export const deliveryQuery: StoredQuery<{
+  permission: NotificationPermission;
+  willPause: boolean;
+}> = {
   key: [REMINDERS_KEY, 'delivery'],
   load: async ({ notifications }) => ({
     permission: await notifications.getPermission(),

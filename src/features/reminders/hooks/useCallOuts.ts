@@ -22,7 +22,8 @@ export function useSeenOnOpen(documentId: string): void {
   const isLocked = useIsLocked();
   const { mutate: mark } = useWrite(markSeen);
   const callOut = useCallOuts().find(
-    ({ kind, subjectId, reason }) => kind === 'expiry' && subjectId === documentId && reason !== 'tooLate',
+    ({ kind, subjectId, reason }) =>
+      kind === 'expiry' && subjectId === documentId && reason !== 'tooLate',
   );
 
   useEffect(() => {

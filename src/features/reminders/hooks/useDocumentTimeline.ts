@@ -4,7 +4,11 @@ import type { Timing } from '../types';
 import { type DocumentTimeline, documentTimeline } from '../utils/documentTimeline';
 import { offsetsFor } from '../utils/offsets';
 
-export function useDocumentTimeline(document: TravelDocument, timing: Timing, now: Date): DocumentTimeline {
+export function useDocumentTimeline(
+  document: TravelDocument,
+  timing: Timing,
+  now: Date,
+): DocumentTimeline {
   const life = lifeOf(document, byId(useDocuments()));
   return documentTimeline({ type: document.type, ...life }, offsetsFor(timing, document.id), now);
 }

@@ -28,7 +28,8 @@ export function useReminderStatus(): ReminderStatus | undefined {
   const schedulingProblem = notificationsFailed ? 'failed' : null;
   const syncProblem = calendarFailed || calendarStatus.isError ? 'calendarFailed' : null;
   return {
-    notificationProblem: delivery.permission === 'granted' ? schedulingProblem : delivery.permission,
+    notificationProblem:
+      delivery.permission === 'granted' ? schedulingProblem : delivery.permission,
     willPause: delivery.willPause,
     calendar: calendarStatus.data?.calendar ?? null,
     calendarProblem: calendarStatus.data?.problem ?? syncProblem,
@@ -50,7 +51,9 @@ export function useRemedy(): (problem: ReminderProblem) => void {
   const catchUp = useCatchUp();
   const { mutate: ask } = usePhoneChange(({ notifications }) => notifications.requestPermission());
   const { mutate: openSettings } = useAction(({ system }) => system.openSettings());
-  const { mutate: openChannel } = useAction(({ notifications }) => notifications.openChannelSettings());
+  const { mutate: openChannel } = useAction(({ notifications }) =>
+    notifications.openChannelSettings(),
+  );
   const tryAgain = (): unknown => catchUp('change');
   const openCalendar = (): void => router.navigate('/calendar');
 

@@ -2,7 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePhoneChange, useStored, useWrite } from '@/lib/queries';
-import { Button, Loaded, Notice, Row, Screen, Section, Text, TextButton } from '@/shared/components';
+import {
+  Button,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  Section,
+  Text,
+  TextButton,
+} from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { goBack } from '@/shared/navigation';
 import { space } from '@/shared/theme';
@@ -19,7 +28,11 @@ import { problemWords } from '../strings';
 import { calendarStrings } from '../calendarStrings';
 import { listCalendarReminders } from '../utils/calendarEvents';
 
-function StatusNotice({ status: { calendar, problem, eventCount } }: { status: CalendarStatus }): ReactNode {
+function StatusNotice({
+  status: { calendar, problem, eventCount },
+}: {
+  status: CalendarStatus;
+}): ReactNode {
   const { calendarFailed, uncheckedEventCount } = useLastPass();
   const addAgain = useWrite(({ database }) => doubtLedger(database));
 
@@ -46,7 +59,12 @@ function Buttons({ status: { calendar, problem } }: { status: CalendarStatus }):
     <>
       {(!calendar || problem) && <TurnOnCalendar />}
       {calendar && (
-        <Button label={calendarStrings.turnOff} variant="outline" isBusy={turnOff.isPending} onPress={turnOff.mutate} />
+        <Button
+          label={calendarStrings.turnOff}
+          variant="outline"
+          isBusy={turnOff.isPending}
+          onPress={turnOff.mutate}
+        />
       )}
       {problem === 'calendarLeftBehind' && (
         <Button label={calendarStrings.decline} variant="quiet" onPress={decline.mutate} />

@@ -61,9 +61,9 @@ function DocumentReminders({ document, timing, now }: DocumentRemindersProps): R
       <TimingSection timing={timing} documentId={document.id} />
       <Timeline stops={stops} />
       <View>
-<CalendarRow />
-<CalendarFileRow documentId={document.id} />
-</View>
+        <CalendarRow />
+        <CalendarFileRow documentId={document.id} />
+      </View>
     </>
   );
 }

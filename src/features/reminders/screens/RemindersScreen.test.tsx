@@ -4,6 +4,8 @@ import { launchApp, tap } from '@test/app';
 import { storeDocument, storeDocuments } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';
 
+import { changeOffsets } from '../services/timingStorage';
+
 let services: TestServices;
 
 beforeEach(async () => {
@@ -16,6 +18,23 @@ it('opens from Settings, and says what to do while nothing is coming', async () 
   await tap(/^Reminders/);
 
   expect(screen.getByText(/^Add a document with an expiry date/)).toBeOnTheScreen();
+});
+
+it('says why nothing is coming for an expired document', async () => {
+  await storeDocument(services, { expiryDate: '2026-01-01' });
+
+  await launchApp(services, '/reminders');
+
+  expect(screen.getByText('Your documents’ reminder days have all passed.')).toBeOnTheScreen();
+});
+
+it('says why nothing is coming for a muted document', async () => {
+  const { id } = await storeDocument(services);
+  await changeOffsets(services, id, () => []);
+
+  await launchApp(services, '/reminders');
+
+  expect(screen.getByText(/^Reminders are turned off for a document/)).toBeOnTheScreen();
 });
 
 it('lists what is coming by month, under "All set"', async () => {
@@ -68,7 +87,8 @@ it('hands a calendar file to the share sheet', async () => {
   await storeDocument(services);
   await launchApp(services, '/reminders');
 
-  await tap(/^Add to calendar/);
+  await tap(/^Calendar/);
+  await tap(/^Share a calendar file/);
 
   expect(services.system.sharedFiles).toEqual([
     { uri: expect.stringMatching(/\.ics$/), mime: 'text/calendar' },

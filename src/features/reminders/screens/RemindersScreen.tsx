@@ -22,24 +22,25 @@ export function RemindersScreen(): ReactNode {
     <Screen title={strings.title}>
       <Loaded query={coming}>
         {({ deadlines, firstDay }) => {
-const reminders = listReminders(deadlines, firstDay);
-return (
-          <>
-            <Health deadlines={deadlines} next={reminders.at(0)} />
-            <View>
-              <Loaded query={settings}>
-                {({ timing }) => <TimingSection timing={timing} documentId={null} />}
-              </Loaded>
-              <CalendarRow />
-            </View>
-            <ComingReminders reminders={reminders} />
-            {reminders.length > pendingLimit && (
-              <Text variant="caption" tone="textQuiet">
-                {strings.overLimit}
-              </Text>
-            )}
-          </>
-        );}}
+          const reminders = listReminders(deadlines, firstDay);
+          return (
+            <>
+              <Health deadlines={deadlines} next={reminders.at(0)} />
+              <View>
+                <Loaded query={settings}>
+                  {({ timing }) => <TimingSection timing={timing} documentId={null} />}
+                </Loaded>
+                <CalendarRow />
+              </View>
+              <ComingReminders reminders={reminders} />
+              {reminders.length > pendingLimit && (
+                <Text variant="caption" tone="textQuiet">
+                  {strings.overLimit}
+                </Text>
+              )}
+            </>
+          );
+        }}
       </Loaded>
     </Screen>
   );

@@ -23,7 +23,11 @@ export function listEntries(sql: Sql, { account, title }: CalendarName): Promise
   return table.all(sql, 'WHERE account = ? AND title = ?', [account, title]);
 }
 
-export function putEntries(sql: Sql, { account, title }: CalendarName, entries: LedgerEntry[]): Promise<void> {
+export function putEntries(
+  sql: Sql,
+  { account, title }: CalendarName,
+  entries: LedgerEntry[],
+): Promise<void> {
   const rows = entries.map((entry) => ({
     ...entry,
     id: JSON.stringify([account, title, entry.reminderId]),
@@ -48,5 +52,7 @@ export async function countEventsFrom(sql: Sql, day: IsoDate): Promise<number> {
 
 /** Has the next pass write every event that it cannot find, however far ahead. */
 export function doubtLedger(sql: Sql): Promise<void> {
-  return sql.run("UPDATE calendarEvents SET state = 'unsure', writtenAs = NULL WHERE state = 'written'");
+  return sql.run(
+    "UPDATE calendarEvents SET state = 'unsure', writtenAs = NULL WHERE state = 'written'",
+  );
 }

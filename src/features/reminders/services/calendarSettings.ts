@@ -31,7 +31,8 @@ export async function readCalendarStatus({
   }
 
   const status = { calendar: choice, eventCount };
-  if ((await calendars.getPermission()) !== 'granted') return { ...status, problem: 'calendarRefused' };
+  if ((await calendars.getPermission()) !== 'granted')
+    return { ...status, problem: 'calendarRefused' };
   return { ...status, problem: (await calendars.open(choice)) ? null : 'calendarMissing' };
 }
 
@@ -60,6 +61,9 @@ export async function offerCalendars({
   return own ? [{ ...own, wasUsed: false, isOwn: true }] : offers;
 }
 
-export function turnCalendarOn({ secrets }: Pick<Services, 'secrets'>, { account, title }: CalendarName): Promise<void> {
+export function turnCalendarOn(
+  { secrets }: Pick<Services, 'secrets'>,
+  { account, title }: CalendarName,
+): Promise<void> {
   return calendarChoice.write(secrets, { account, title });
 }

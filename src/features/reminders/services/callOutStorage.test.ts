@@ -1,5 +1,8 @@
+import { editDocument } from '@/features/documents/headless';
 import { storeDocument } from '@test/builders';
+import { storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
+import { flyWithTheAppOpen, setTimeZone } from '@test/timeZone';
 
 import { listCallOuts, markSeen } from './callOutStorage';
 import { changeOffsets } from './timingStorage';
@@ -15,9 +18,9 @@ async function reasonsAt(moment = services.clock.now()) {
   return (await listCallOuts(services)).map(({ reason }) => reason);
 }
 
-async function seeAt(moment: Date, documentId: string) {
+async function dismissAt(moment: Date) {
   services.clock.set(moment);
-  await markSeen(services, [documentId]);
+  await markSeen(services, await listCallOuts(services));
 }
 
 it('does not call out a reminder from before the document was added', async () => {
@@ -29,34 +32,34 @@ it('does not call out a reminder from before the document was added', async () =
 it('calls out a document from the moment its 90-day reminder falls due', async () => {
   await storeDocument(services, { expiryDate: '2027-04-17' });
 
-  expect(await reasonsAt(new Date(2027, 0, 17, 9))).toEqual(['fellDue']);
+  expect(await reasonsAt(new Date(2027, 0, 17, 9))).toEqual(['due']);
 });
 
 it('keeps calling out a document that expired unseen', async () => {
   await storeDocument(services, { expiryDate: '2027-04-17' });
 
-  expect(await reasonsAt(new Date(2027, 5, 1))).toEqual(['fellDue']);
+  expect(await reasonsAt(new Date(2027, 5, 1))).toEqual(['passed']);
 });
 
 it('is quiet about a document that was seen, until its next reminder', async () => {
-  const { id } = await storeDocument(services, { expiryDate: '2027-04-17' });
-  await seeAt(new Date(2027, 0, 20), id);
+  await storeDocument(services, { expiryDate: '2027-04-17' });
+  await dismissAt(new Date(2027, 0, 20));
 
   expect(await reasonsAt(new Date(2027, 2, 18, 8))).toEqual([]);
-  expect(await reasonsAt(new Date(2027, 2, 18, 9))).toEqual(['fellDue']);
+  expect(await reasonsAt(new Date(2027, 2, 18, 9))).toEqual(['due']);
 });
 
 it('is not silenced by a look taken while the clock was a year ahead', async () => {
-  const { id } = await storeDocument(services, { expiryDate: '2027-04-17' });
-  await seeAt(new Date(2028, 0, 7), id);
+  await storeDocument(services, { expiryDate: '2027-04-17' });
+  await dismissAt(new Date(2028, 0, 7));
 
-  expect(await reasonsAt(new Date(2027, 0, 20))).toEqual(['fellDue']);
+  expect(await reasonsAt(new Date(2027, 0, 20))).toEqual(['due']);
 });
 
 it('calls out a document added with 5 days left, too late for any reminder', async () => {
   await storeDocument(services, { expiryDate: '2027-01-12' });
 
-  expect(await reasonsAt()).toEqual(['addedTooLate']);
+  expect(await reasonsAt()).toEqual(['tooLate']);
 });
 
 it('does not call out an old document that was added after it expired', async () => {
@@ -77,4 +80,48 @@ it('does not call out a replaced document', async () => {
   await storeDocument(services, { expiryDate: '2027-01-12', replacedById: id });
 
   expect(await reasonsAt()).toEqual([]);
+});
+
+it('calls out a lapse after the 7-day call-out was dismissed', async () => {
+  await storeDocument(services, { expiryDate: '2027-04-17' });
+  await dismissAt(new Date(2027, 3, 11));
+
+  expect(await reasonsAt(new Date(2027, 3, 17, 23))).toEqual([]);
+  expect(await reasonsAt(new Date(2027, 3, 18, 9))).toEqual(['passed']);
+});
+
+it('calls out an expiry that was corrected to next week after a dismissal', async () => {
+  const { id } = await storeDocument(services, { expiryDate: '2027-04-17' });
+  await dismissAt(new Date(2027, 0, 20, 12));
+
+  await editDocument(services, id, { expiryDate: '2027-01-26' });
+
+  expect(await reasonsAt()).toEqual(['tooLate']);
+});
+
+it('calls out a document that was added while the clock was years ahead', async () => {
+  await storeDocument(services, {
+    expiryDate: '2027-04-17',
+    createdAt: '2035-01-01T12:00:00.000Z',
+  });
+
+  expect(await reasonsAt(new Date(2027, 0, 17, 9))).toEqual(['due']);
+});
+
+it('stays quiet about what was dismissed before a flight back across 09:00', async () => {
+  setTimeZone('Asia/Tokyo');
+  await storeDocument(services, { expiryDate: '2027-04-17' });
+  await dismissAt(new Date(2027, 2, 20, 10));
+
+  flyWithTheAppOpen('America/Vancouver');
+
+  expect(await reasonsAt()).toEqual([]);
+});
+
+it('calls out a plan’s missed reminder until it is dismissed', async () => {
+  await storeFullPlan(services, { remindAt: '2027-01-20' });
+
+  expect(await reasonsAt(new Date(2027, 2, 1))).toEqual(['due']);
+  await dismissAt(new Date(2027, 2, 1));
+  expect(await reasonsAt(new Date(2027, 5, 1))).toEqual([]);
 });

@@ -17,7 +17,10 @@ function spansByMonth(days: IsoDate[]): { first: IsoDate; last: IsoDate }[] {
  * Stampfold's events on and between these days, by reminder id. Whole years would bring thousands
  * of the user's own repeating events across.
  */
-export async function findOurEvents(calendar: OpenCalendar, days: IsoDate[]): Promise<Map<string, ListedEvent[]>> {
+export async function findOurEvents(
+  calendar: OpenCalendar,
+  days: IsoDate[],
+): Promise<Map<string, ListedEvent[]>> {
   const found = new Map<string, ListedEvent[]>();
   for (const { first, last } of spansByMonth(days)) {
     // Wide enough for any zone, so two spans can list one event.

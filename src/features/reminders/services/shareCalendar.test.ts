@@ -1,3 +1,4 @@
+import { editDocument } from '@/features/documents/headless';
 import { storeDocument, storeProfile } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';
 
@@ -16,47 +17,54 @@ async function share(documentId: string | null = null) {
   return new TextDecoder().decode(await services.tempFiles.read(uri));
 }
 
-it('writes an all-day event with an alarm at 09:00, 90 days before, and nothing private', async () => {
-  const createdAt = '2027-01-07T12:00:00.000Z';
-  await storeDocument(services, { id: 'passport', expiryDate: '2027-04-30', createdAt });
-  await changeOffsets(services, null, () => [90]);
-  services.clock.set(new Date(createdAt));
+const documentIdsIn = (file: string) => [...new Set(file.match(/(?<=UID:stampfold-expiry-)\w+/g))];
 
-  expect((await share()).split('\r\n')).toEqual([
+it('writes a reminder as an event at 09:00 with its own alarm, and nothing private', async () => {
+  await storeDocument(services, { id: 'passport', expiryDate: '2027-04-30' });
+  services.clock.set(new Date('2027-01-07T12:00Z'));
+
+  const [firstEvent] = (await share()).replaceAll('\r\n ', '').split('END:VEVENT');
+
+  expect(firstEvent.trim().split('\r\n')).toEqual([
     'BEGIN:VCALENDAR',
     'VERSION:2.0',
     'PRODID:-//Stampfold//Expiry dates//EN',
     'BEGIN:VEVENT',
-    'UID:stampfold-expiry-passport',
-    'SEQUENCE:0',
+    'UID:stampfold-expiry-passport-90',
+    expect.stringMatching(/^SEQUENCE:\d+$/),
     'DTSTAMP:20270107T120000Z',
-    'DTSTART;VALUE=DATE:20270430',
-    'DTEND;VALUE=DATE:20270501',
-    'SUMMARY:Your passport (Canada) expires',
+    'DTSTART:20270130T090000',
+    'DURATION:PT15M',
+    'SUMMARY:Your passport (Canada) expires in 90 days',
+    String.raw`DESCRIPTION:It expires in 90 days\, on 30 Apr 2027.\n\nFrom Stampfold. Change its dates in the app.\nstampfold-id:passport/2027-04-30/90`,
     'TRANSP:TRANSPARENT',
     'BEGIN:VALARM',
     'ACTION:DISPLAY',
-    'DESCRIPTION:Your passport (Canada) expires',
-    'TRIGGER:-P89DT15H',
+    'DESCRIPTION:Your passport (Canada) expires in 90 days',
+    'TRIGGER:PT0S',
     'END:VALARM',
-    'END:VEVENT',
-    'END:VCALENDAR',
-    '',
   ]);
 });
 
-it('gives an alarm for each offset', async () => {
-  await storeDocument(services);
-  await changeOffsets(services, null, () => [3650, 8, 1]);
+it('warns on every reminder day in a calendar that drops alarms over four weeks early', async () => {
+  await storeDocument(services, { expiryDate: '2031-11-09' });
 
-  expect((await share()).match(/(?<=TRIGGER:).+/g)).toEqual(['-P3649DT15H', '-P7DT15H', '-PT15H']);
+  const days = (await share()).match(/(?<=DTSTART:)\d+/g);
+
+  expect(days).toEqual(['20310513', '20310811', '20311010', '20311102', '20311109']);
 });
 
-it('gives a later copy the same id and a higher sequence', async () => {
-  await storeDocument(services, { id: 'passport' });
+it('gives a copy made after an edit the same ids and a higher sequence', async () => {
+  const { id } = await storeDocument(services);
+  const first = await share();
   services.clock.advance(60_000);
+  await editDocument(services, id, { expiryDate: '2032-01-01' });
 
-  expect(await share()).toContain('UID:stampfold-expiry-passport\r\nSEQUENCE:60\r\n');
+  const second = await share();
+
+  const sequence = (file: string) => Number(/SEQUENCE:(\d+)/.exec(file)[1]);
+  expect(second.match(/UID:.+/g)).toEqual(first.match(/UID:.+/g));
+  expect(sequence(second)).toBeGreaterThan(sequence(first));
 });
 
 it('keeps a name with a calendar’s own punctuation as text', async () => {
@@ -82,16 +90,16 @@ it('leaves out documents that are expired, replaced or have no expiry date', asy
   await storeDocument(services, { replacedById: 'current' });
   await storeDocument(services, { expiryDate: null });
 
-  expect((await share()).match(/UID:.+/g)).toEqual(['UID:stampfold-expiry-current']);
+  expect(documentIdsIn(await share())).toEqual(['current']);
 });
 
 it('shares one document alone when asked to', async () => {
   await storeDocument(services, { id: 'passport' });
   await storeDocument(services, { id: 'visa' });
 
-  expect((await share('visa')).match(/UID:.+/g)).toEqual(['UID:stampfold-expiry-visa']);
+  expect(documentIdsIn(await share('visa'))).toEqual(['visa']);
 });
 
 it('says so when there is nothing to share', async () => {
-  await expect(share()).rejects.toThrow('There is no expiry date to add.');
+  await expect(share()).rejects.toThrow('There is no date ahead to add.');
 });

@@ -37,7 +37,12 @@ function removal(entry: LedgerEntry, copies: ListedEvent[]): Change {
 }
 
 /** Leaves exactly one copy of the event, with its present time and words. */
-function writing(calendar: OpenCalendar, event: ReminderEvent, copies: ListedEvent[], timeZone: string): Change {
+function writing(
+  calendar: OpenCalendar,
+  event: ReminderEvent,
+  copies: ListedEvent[],
+  timeZone: string,
+): Change {
   const { id, day, ...words } = event;
   return {
     entry: { reminderId: id, day, state: 'written', writtenAs: writtenAs(event, timeZone) },
@@ -52,7 +57,11 @@ function writing(calendar: OpenCalendar, event: ReminderEvent, copies: ListedEve
 }
 
 /** Makes one calendar hold these deadlines' events. Gives how many are too far ahead to check. */
-async function syncOne(services: Syncing, name: CalendarName, deadlines: Deadline[]): Promise<number> {
+async function syncOne(
+  services: Syncing,
+  name: CalendarName,
+  deadlines: Deadline[],
+): Promise<number> {
   const { database, clock, calendars } = services;
   const calendar = await calendars.open(name);
   if (!calendar) return 0;
@@ -64,7 +73,10 @@ async function syncOne(services: Syncing, name: CalendarName, deadlines: Deadlin
   const entries = (await listEntries(database, name)).filter(({ state }) => state !== 'removed');
   const retired = entries.filter((entry) => !currentIds.has(entry.reminderId));
   const written = new Map(entries.map((entry) => [entry.reminderId, entry.writtenAs]));
-  const found = await findOurEvents(calendar, [...coming, ...retired].map(({ day }) => day));
+  const found = await findOurEvents(
+    calendar,
+    [...coming, ...retired].map(({ day }) => day),
+  );
 
   const lastFetchedDay = addMonths(clock.today(), MONTHS_SURELY_FETCHED);
   const unchecked = entries
@@ -83,7 +95,11 @@ async function syncOne(services: Syncing, name: CalendarName, deadlines: Deadlin
   ].filter(({ entry }) => !uncheckedIds.has(entry.reminderId));
 
   // Should the pass stop midway, the ledger must know of these events and vouch for none.
-  const doubts = changes.map(({ entry }): LedgerEntry => ({ ...entry, state: 'unsure', writtenAs: null }));
+  const doubts = changes.map(({ entry }): LedgerEntry => ({
+    ...entry,
+    state: 'unsure',
+    writtenAs: null,
+  }));
   await putEntries(database, name, doubts);
   await runAll(
     changes.map(({ entry, make }) => async () => {
@@ -105,7 +121,9 @@ export async function syncCalendar(services: Syncing): Promise<number> {
   if ((await services.calendars.getPermission()) !== 'granted') return 0;
 
   const chosen = choice === 'turnedOff' ? null : choice;
-  const uncheckedCount = chosen ? await syncOne(services, chosen, listDeadlines(await readSources(services))) : 0;
+  const uncheckedCount = chosen
+    ? await syncOne(services, chosen, listDeadlines(await readSources(services)))
+    : 0;
   for (const name of await listCalendarsInUse(services.database)) {
     const isChosen = name.account === chosen?.account && name.title === chosen.title;
     if (!isChosen) await syncOne(services, name, []);

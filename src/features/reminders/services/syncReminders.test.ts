@@ -6,7 +6,7 @@ import type { CatchUpTrigger } from '@/lib/catchUpStep';
 import { addDays, toIsoDate } from '@/lib/dates';
 import { storeDocument } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';
-import { setTimeZone } from '@test/timeZone';
+import { flyWithTheAppOpen, setTimeZone } from '@test/timeZone';
 
 import { scheduledTable, syncReminders } from './syncReminders';
 
@@ -91,23 +91,16 @@ describe('after a change', () => {
     expect(rows.map(({ documentId }) => documentId)).toEqual(Array(3).fill(passport.id));
   });
 
-  it('moves the reminders to 09:00 in a new time zone', async () => {
+  it('moves the reminders to 09:00 in a new zone, even one that Date has not noticed', async () => {
     setTimeZone('Europe/London');
     await sync();
-    setTimeZone('Asia/Tokyo');
+    flyWithTheAppOpen('Asia/Tokyo');
 
     await sync('foreground');
 
     expect(phone.pending.map(({ at }) => at.toISOString())).toEqual(
       ITS_REMINDER_DAYS.map((day) => `${day}T00:00:00.000Z`),
     );
-  });
-
-  it('sets them again in a new zone that only the phone has noticed', async () => {
-    await sync();
-    phone.timeZone = 'Asia/Tokyo';
-
-    expect(await sync('foreground')).toEqual(['schedule', 'schedule', 'schedule']);
   });
 });
 

@@ -2,7 +2,14 @@ import { subHours } from 'date-fns/subHours';
 
 import type { CatchUpTrigger } from '@/lib/catchUpStep';
 import { defineTable } from '@/lib/database';
-import { deviceTimeZone, firstReminderDay, type IsoDate, momentAt, REMINDER_HOUR, toDayNumber } from '@/lib/dates';
+import {
+  deviceTimeZone,
+  firstReminderDay,
+  type IsoDate,
+  momentAt,
+  REMINDER_HOUR,
+  toDayNumber,
+} from '@/lib/dates';
 import type { Services } from '@/lib/services';
 
 import type { Deadline, ReminderNotification, ScheduledReminder } from '../types';
@@ -36,7 +43,11 @@ function armedWith({ day, title, body }: ReminderNotification, timeZone: string)
   return [timeZone, day, title, body].join('\n');
 }
 
-function isArmedFor(row: ScheduledReminder, wanted: ReminderNotification, timeZone: string): boolean {
+function isArmedFor(
+  row: ScheduledReminder,
+  wanted: ReminderNotification,
+  timeZone: string,
+): boolean {
   return (
     row.armedWith === armedWith(wanted, timeZone) &&
     row.documentId === wanted.documentId &&

@@ -1,8 +1,15 @@
 import { byId } from '@/features/documents/headless';
-import { addDays, daysBetween, deviceTimeZone, firstReminderDay, type IsoDate, type IsoInstant } from '@/lib/dates';
+import {
+  addDays,
+  daysBetween,
+  deviceTimeZone,
+  firstReminderDay,
+  type IsoDate,
+  type IsoInstant,
+} from '@/lib/dates';
 
 import type { CallOut, Deadline, ReminderSources } from '../types';
-import { expiryDeadlines, planDeadlines, tenYearDeadlines } from './deadlines';
+import { expiryDeadlines, planDeadlines } from './deadlines';
 
 /** The user has seen a deadline's warnings from before a day. It ends if the date changes. */
 export interface SeenMark extends Pick<Deadline, 'documentId' | 'planId' | 'date'> {
@@ -17,7 +24,10 @@ export function markId({ kind, subjectId }: Deadline): string {
 }
 
 /** The latest that has come of its reminder days and the day after its date. */
-function latestWarningDay({ kind, date, offsetsDays }: Deadline, firstDay: IsoDate): IsoDate | null {
+function latestWarningDay(
+  { kind, date, offsetsDays }: Deadline,
+  firstDay: IsoDate,
+): IsoDate | null {
   const canLapse = kind !== 'plan' && offsetsDays.length > 0;
   const daysLeft = daysBetween(firstDay, date);
   const warnings = canLapse ? [...offsetsDays, DAY_AFTER] : offsetsDays;
@@ -49,7 +59,7 @@ export function findCallOuts(sources: ReminderSources, marks: SeenMark[], now: D
   }
 
   const expiries = expiryDeadlines(sources);
-  return [...expiries, ...tenYearDeadlines(expiries, sources.documents), ...planDeadlines(sources)]
+  return [...expiries, ...planDeadlines(sources)]
     .flatMap((deadline) => {
       const warningDay = latestWarningDay(deadline, firstDay);
       const reason = warningDay === null ? null : reasonFor(deadline, warningDay);

@@ -1,5 +1,12 @@
 import type { DocumentLife, TravelDocument } from '@/features/documents/headless';
-import { addDays, addMonths, daysBetween, firstReminderDay, type IsoDate, toIsoDate } from '@/lib/dates';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  firstReminderDay,
+  type IsoDate,
+  toIsoDate,
+} from '@/lib/dates';
 
 import { strings } from '../strings';
 import { reminderTimes } from './reminderTimes';
@@ -7,8 +14,7 @@ import { reminderTimes } from './reminderTimes';
 const MONTHS_ASKED_AT_BORDERS = 6;
 
 export type NextReminder =
-  | { date: IsoDate; daysBefore: number }
-  | { whyNone: keyof typeof strings.whyNone };
+  { date: IsoDate; daysBefore: number } | { whyNone: keyof typeof strings.whyNone };
 
 export interface TimelineStop {
   kind: 'today' | 'reminder' | 'sixMonths' | 'expiry';

@@ -1,4 +1,11 @@
-import { addDays, formatDate, formatSpan, fromDayNumber, type IsoDate, toDayNumber } from '@/lib/dates';
+import {
+  addDays,
+  formatDate,
+  formatSpan,
+  fromDayNumber,
+  type IsoDate,
+  toDayNumber,
+} from '@/lib/dates';
 
 import { strings } from '../strings';
 import type { Deadline, Reminder, ReminderNotification } from '../types';

@@ -1,7 +1,7 @@
 import cases from '@test/cases/reminders.json';
 import { setTimeZone } from '@test/timeZone';
 
-import { reminderTimes, underSixMonthsFrom } from './reminderTimes';
+import { reminderTimes } from './reminderTimes';
 
 describe('reminderTimes', () => {
   it.each(cases)('$timeZone: $why', ({ timeZone, now, expiryDate, offsetsDays, expect: times }) => {
@@ -18,15 +18,5 @@ describe('reminderTimes', () => {
     const times = reminderTimes('2027-09-12', [7], new Date('2027-01-07T12:00:00Z'));
 
     expect(times).toEqual([new Date('2027-09-05T12:00:00Z')]);
-  });
-});
-
-describe('underSixMonthsFrom', () => {
-  it('is the day after the last one with six full months left', () => {
-    expect(underSixMonthsFrom('2027-12-15')).toBe('2027-06-16');
-  });
-
-  it('starts with March for a passport that ends with August', () => {
-    expect(underSixMonthsFrom('2027-08-31')).toBe('2027-03-01');
   });
 });

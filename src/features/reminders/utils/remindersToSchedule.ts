@@ -42,5 +42,8 @@ export function remindersToSchedule(
   if (ranked.length <= limit) return ranked.map(toNotification);
 
   const [firstLeftOut] = ranked.slice(limit - 1).sort((a, b) => a.dayNumber - b.dayNumber);
-  return [noteToOpenTheApp(firstLeftOut, firstDay), ...ranked.slice(0, limit - 1).map(toNotification)];
+  return [
+    noteToOpenTheApp(firstLeftOut, firstDay),
+    ...ranked.slice(0, limit - 1).map(toNotification),
+  ];
 }
