@@ -7,6 +7,7 @@ import { chip } from './5-chip';
 import { sharing } from './6-sharing';
 import { holders } from './7-holders';
 import { issuerSources } from './8-issuerSources';
+import { reminderDays } from './9-reminderDays';
 
 /** A script, or a function where SQL alone cannot convert the rows. */
 export type Migration = string | ((connection: SqlConnection) => Promise<void>);
@@ -21,4 +22,5 @@ export const MIGRATIONS: Migration[] = [
   sharing,
   holders,
   issuerSources,
+  reminderDays,
 ];
