@@ -6,7 +6,8 @@ import type { TestServices } from '../services';
 
 export function makeAndroid({ calendars, notifications }: TestServices) {
   calendars.system = 'android';
-  if (calendars.synced.length === 0) calendars.synced.push(aGoogleCalendar(), aGoogleCalendar('Family'));
+  if (calendars.synced.length === 0)
+    calendars.synced.push(aGoogleCalendar(), aGoogleCalendar('Family'));
   notifications.pendingLimit = 450;
   notifications.losesAlarmsWhenStopped = true;
 }

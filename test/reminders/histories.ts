@@ -12,7 +12,8 @@ import { setTier, type TestServices } from '../services';
 export class Notebook {
   isPro = true;
   globalOffsets: number[] | null = null;
-  documents: { id: string; expiry: string | null; offsets: number[] | null; isLost: boolean }[] = [];
+  documents: { id: string; expiry: string | null; offsets: number[] | null; isLost: boolean }[] =
+    [];
   plans: { id: string; day: string }[] = [];
 
   /** By the specification: whose reminder, of which date, on which day. */
@@ -87,11 +88,15 @@ export const edits = fc.oneof(
     notebook.documents = notebook.documents.filter((other) => other !== noted);
     return deleteDocument(services, noted.id);
   }),
-  toADocument('own offsets', fc.oneof(offsets, fc.constant([]), fc.constant(null)), async (services, { isPro }, { noted, value }) => {
-    if (!isPro) return;
-    noted.offsets = value && [...value];
-    await changeOffsets(services, noted.id, () => noted.offsets);
-  }),
+  toADocument(
+    'own offsets',
+    fc.oneof(offsets, fc.constant([]), fc.constant(null)),
+    async (services, { isPro }, { noted, value }) => {
+      if (!isPro) return;
+      noted.offsets = value && [...value];
+      await changeOffsets(services, noted.id, () => noted.offsets);
+    },
+  ),
   happening('global offsets', offsets, async (services, notebook, days) => {
     if (!notebook.isPro) return;
     notebook.globalOffsets = days;

@@ -5,10 +5,10 @@ import { useAction } from '@/lib/queries';
 import { Row } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
+import { calendarStrings } from '../calendarStrings';
 import { type ReminderStatus, useReminderStatus } from '../hooks/useReminderProblems';
 import { shareCalendar } from '../services/shareCalendar';
 import { problemWords, strings } from '../strings';
-import { calendarStrings } from '../calendarStrings';
 
 function describe({ calendar, calendarProblem }: ReminderStatus): string {
   if (calendarProblem) return problemWords[calendarProblem].status;

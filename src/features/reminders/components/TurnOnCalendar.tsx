@@ -5,9 +5,9 @@ import { Button, Notice, Row, Section, Sheet, showToast, TextButton } from '@/sh
 import { icons } from '@/shared/icons';
 import { goBack } from '@/shared/navigation';
 
+import { calendarStrings } from '../calendarStrings';
 import { offerCalendars, turnCalendarOn } from '../services/calendarSettings';
 import { strings } from '../strings';
-import { calendarStrings } from '../calendarStrings';
 
 /** The user's consent. It asks for access, and for a calendar where there is a choice. */
 export function TurnOnCalendar(): ReactNode {

@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
+
 import { useCatchUp } from '@/lib/CatchUpContext';
 import { useAction, usePhoneChange, useStored } from '@/lib/queries';
 import type { CalendarName } from '@/lib/services/calendars';
-import { router } from 'expo-router';
 
 import { calendarQuery, deliveryQuery } from './queries';
 import { useLastPass } from '../services/catchUpSteps';

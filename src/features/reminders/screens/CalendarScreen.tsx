@@ -16,6 +16,7 @@ import { icons } from '@/shared/icons';
 import { goBack } from '@/shared/navigation';
 import { space } from '@/shared/theme';
 
+import { calendarStrings } from '../calendarStrings';
 import { CalendarFileRow } from '../components/CalendarRows';
 import { EventPreview } from '../components/EventPreview';
 import { ProblemNotice } from '../components/ProblemNotice';
@@ -25,7 +26,6 @@ import { doubtLedger } from '../services/calendarLedger';
 import { calendarChoice, type CalendarStatus } from '../services/calendarSettings';
 import { useLastPass } from '../services/catchUpSteps';
 import { problemWords } from '../strings';
-import { calendarStrings } from '../calendarStrings';
 import { listCalendarReminders } from '../utils/calendarEvents';
 
 function StatusNotice({

@@ -3,7 +3,6 @@ import { storeDocument, storeProfile } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';
 
 import { shareCalendar } from './shareCalendar';
-import { changeOffsets } from './timingStorage';
 
 let services: TestServices;
 

@@ -7,7 +7,12 @@ import { setTimeZone } from '@test/timeZone';
 import { backUp, moveToNewPhone, restore } from '@test/wallets';
 
 import { doubtLedger } from './calendarLedger';
-import { calendarChoice, offerCalendars, readCalendarStatus, turnCalendarOn } from './calendarSettings';
+import {
+  calendarChoice,
+  offerCalendars,
+  readCalendarStatus,
+  turnCalendarOn,
+} from './calendarSettings';
 import { syncCalendar } from './syncCalendar';
 import { changeOffsets } from './timingStorage';
 
@@ -156,7 +161,10 @@ describe('on a new Android phone, which fetches only a year ahead', () => {
     await syncCalendar(phone);
 
     expect(eventDays()).toEqual(ITS_DAYS);
-    expect(await readCalendarStatus(phone)).toMatchObject({ calendar: null, problem: 'calendarLeftBehind' });
+    expect(await readCalendarStatus(phone)).toMatchObject({
+      calendar: null,
+      problem: 'calendarLeftBehind',
+    });
   });
 
   it('doubles no event in the calendar used before, and counts those that it cannot see', async () => {

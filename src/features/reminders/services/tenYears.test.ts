@@ -43,10 +43,11 @@ function histories(system: keyof typeof ZONES) {
   return fc.tuple(addingDocuments(6), fc.tuple(phone, phone, phone));
 }
 
-/** The user opens the app, follows its notice about the calendar, and makes their edits. */
+/** The user opens the app, turns the calendar on if need be, and makes their edits. */
 async function openTheApp(phone: TestServices, notebook: Notebook, { zone, edits, refusal }) {
   setTimeZone(zone);
-  if ((await readCalendarStatus(phone)).problem) await agreeToCalendar(phone);
+  const { calendar, problem } = await readCalendarStatus(phone);
+  if (!calendar || problem) await agreeToCalendar(phone);
 
   if (refusal) phone.calendars.failAfter(refusal.after, refusal);
   for (const { happen } of edits) {
@@ -62,13 +63,17 @@ function stayAwayUntil(end: Date, phone: TestServices, notebook: Notebook) {
   const start = phone.clock.now();
   const isMeanwhile = (moment: Date) => moment > start && moment <= end;
   phone.clock.set(end);
-  const isPaused = phone.calendars.system === 'android' && end - start > DAYS_UNTIL_PAUSED * millisecondsInDay;
+  const isPaused =
+    phone.calendars.system === 'android' && end - start > DAYS_UNTIL_PAUSED * millisecondsInDay;
   if (isPaused) phone.calendars.permission = 'undecided';
 
   return {
     rang: phone.calendars.events
       .filter(({ startsAt, hasAlarm }) => hasAlarm && isMeanwhile(new Date(startsAt)))
-      .map(({ startsAt, notes }) => `${new Date(startsAt).toDateString()} ${/id:(.+)\/\d+$/.exec(notes)[1]}`),
+      .map(
+        ({ startsAt, notes }) =>
+          `${new Date(startsAt).toDateString()} ${/id:(.+)\/\d+$/.exec(notes)[1]}`,
+      ),
     due: notebook
       .reminders({ withExpiryDays: true })
       .filter(({ day }) => isMeanwhile(nineOn(day)))
@@ -86,7 +91,8 @@ async function live(system: keyof typeof ZONES, [firstDocuments, phones]) {
 
   const absences = [];
   for (const [index, { arrivesBy, openings }] of phones.entries()) {
-    if (index > 0) phone = await (arrivesBy === 'backup' ? restoreOnNewPhone : moveToNewPhone)(phone);
+    if (index > 0)
+      phone = await (arrivesBy === 'backup' ? restoreOnNewPhone : moveToNewPhone)(phone);
     for (const opening of openings) {
       await openTheApp(phone, notebook, opening);
       const back = new Date(phone.clock.now().getTime() + opening.hoursAway * millisecondsInHour);
@@ -100,7 +106,8 @@ async function live(system: keyof typeof ZONES, [firstDocuments, phones]) {
   };
 }
 
-const SEEDED = { seed: 20270108, numRuns: 40 };
+// Shrinking a failed history takes minutes.
+const SEEDED = { seed: 20270108, numRuns: 40, endOnFailure: true };
 
 it('over three iPhones, the calendar rings each reminder once on its day, and nothing else', async () => {
   const property = fc.asyncProperty(histories('ios'), async (history) => {

@@ -3,7 +3,7 @@ import { storeDocument } from '@test/builders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
 import { changeOffsets, copyReminderOverride, readTiming } from './timingStorage';
-import { offsetsFor } from '../utils/expiries';
+import { offsetsFor } from '../utils/offsets';
 
 const GLOBAL = null;
 let services: TestServices;
