@@ -2,7 +2,6 @@ export { CallOuts } from './components/CallOuts';
 export { DocumentRemindersSection } from './components/DocumentRemindersSection';
 export { ProblemNotice } from './components/ProblemNotice';
 export { RemindersSettingsRow } from './components/RemindersSettingsRow';
-export { WalletReminderNotices } from './components/WalletReminderNotices';
 export { copyReminderOverride } from './headless';
 export { useCallOuts } from './hooks/useCallOuts';
 export {
