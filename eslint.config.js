@@ -11,7 +11,7 @@ const FEATURE_LINES = [
   ['capture'],
   ['plans', 'visits', 'chip', 'sharing', 'csv'],
   ['smart-fill', 'reminders', 'verified-cards', 'trip-check', 'backup', 'voice-and-watch'],
-  ['replacement'],
+  ['replacement', 'protection'],
   ['wallet', 'settings'],
 ];
 

@@ -1,3 +1,5 @@
+import { closeFirstStep } from '@/features/protection/services/firstStep';
+
 import { switchTier } from './billingSection';
 import type { DevSection } from './devSection';
 import { addSampleFamily } from '../samples/family';
@@ -12,6 +14,7 @@ export const samplesSection: DevSection = {
       const documents = await addSampleFamily(services);
       await addSampleVisits(services, documents);
       await addSamplePlans(services, documents);
+      await closeFirstStep(services);
     },
   },
 };

@@ -5,7 +5,7 @@ import { documentsQuery } from '@/features/documents';
 import { holdersQuery } from '@/features/holders';
 import { appLockQuery } from '@/features/lock';
 import { ensureFirstProfile, profilesQuery } from '@/features/profiles';
-import { remindersStep } from '@/features/reminders';
+import { calendarStep, remindersStep } from '@/features/reminders';
 import { shareLinksStep } from '@/features/sharing';
 import { isProQuery, refreshEntitlement } from '@/features/subscription';
 import { voiceAndWatchStep } from '@/features/voice-and-watch';
@@ -28,6 +28,7 @@ export interface OpenApp {
 
 const STEPS = [
   remindersStep,
+  calendarStep,
   shareLinksStep,
   { run: sweepFiles },
   sweepExportsStep,

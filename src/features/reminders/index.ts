@@ -1,3 +1,4 @@
+export { CalendarRow } from './components/CalendarRows';
 export { CallOuts } from './components/CallOuts';
 export { DocumentRemindersSection } from './components/DocumentRemindersSection';
 export { ProblemNotice } from './components/ProblemNotice';
@@ -17,3 +18,4 @@ export { DocumentRemindersScreen } from './screens/DocumentRemindersScreen';
 export { RemindersScreen } from './screens/RemindersScreen';
 export { calendarStep, remindersStep } from './services/catchUpSteps';
 export { problemWords } from './strings';
+export { WalletReminderNotices } from './components/WalletReminderNotices';

@@ -45,6 +45,11 @@ export const strings = {
       title: 'Private cloud smart fill',
       subtitle: 'Off until you turn it on. The photos are read and not kept.',
     },
+    calendar: {
+      title: 'Calendar events',
+      subtitle:
+        'Off until you turn them on. Your calendar’s provider gets the words of each reminder.',
+    },
     voiceAndWatch: {
       title: 'Voice assistant and watch',
       subtitle: 'Off until you turn it on. They get the same few details as a reminder.',

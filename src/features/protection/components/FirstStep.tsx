@@ -43,7 +43,11 @@ function OpenStep(): ReactNode {
       {safeguards.map((safeguard) => (
         <SafeguardRow key={safeguard.title} safeguard={safeguard} />
       ))}
-      <Button label={isComplete ? strings.finish : strings.skip} variant="quiet" onPress={close.mutate} />
+      <Button
+        label={isComplete ? strings.finish : strings.skip}
+        variant="quiet"
+        onPress={close.mutate}
+      />
     </View>
   );
 }

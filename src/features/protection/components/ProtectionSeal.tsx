@@ -6,7 +6,13 @@ import { icons } from '@/shared/icons';
 import { strings } from '../strings';
 
 /** Grey until everything is in place, and then stamped in green. */
-export function ProtectionSeal({ isComplete, size }: { isComplete: boolean; size: number }): ReactNode {
+export function ProtectionSeal({
+  isComplete,
+  size,
+}: {
+  isComplete: boolean;
+  size: number;
+}): ReactNode {
   const [wasComplete] = useState(isComplete);
   const seal = (
     <Seal

@@ -1,6 +1,12 @@
 import { router } from 'expo-router';
 
-import { problemWords, type ReminderProblem, type ReminderStatus, useRemedy, useReminderStatus } from '@/features/reminders';
+import {
+  problemWords,
+  type ReminderProblem,
+  type ReminderStatus,
+  useRemedy,
+  useReminderStatus,
+} from '@/features/reminders';
 import { formatDate, toIsoDate } from '@/lib/dates';
 import { type StoredQuery, useStored } from '@/lib/queries';
 import { icons } from '@/shared/icons';
@@ -19,7 +25,10 @@ export interface Safeguard {
 
 type BackupFacts = Awaited<ReturnType<typeof readBackupGap>>;
 
-const backupQuery: StoredQuery<BackupFacts> = { key: ['protection', 'backup'], load: readBackupGap };
+const backupQuery: StoredQuery<BackupFacts> = {
+  key: ['protection', 'backup'],
+  load: readBackupGap,
+};
 
 function forReminders(
   { notificationProblem, willPause, calendar, calendarProblem }: ReminderStatus,
@@ -42,7 +51,8 @@ function forReminders(
       title: strings.notifications.title,
       detail: notificationProblem ? whyOff(notificationProblem) : strings.notifications.on,
       isInPlace: !notificationProblem,
-      open: () => (notificationProblem ? remedy(notificationProblem) : router.navigate('/reminders')),
+      open: () =>
+        notificationProblem ? remedy(notificationProblem) : router.navigate('/reminders'),
     },
     ...(willPause ? [pausing] : []),
     {

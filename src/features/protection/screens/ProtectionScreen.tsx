@@ -46,7 +46,9 @@ function Overview({ safeguards }: { safeguards: Safeguard[] }): ReactNode {
 
 export function ProtectionScreen(): ReactNode {
   const safeguards = useSafeguards()?.all;
-  return <Screen title={strings.title}>{safeguards && <Overview safeguards={safeguards} />}</Screen>;
+  return (
+    <Screen title={strings.title}>{safeguards && <Overview safeguards={safeguards} />}</Screen>
+  );
 }
 
 const styles = StyleSheet.create({

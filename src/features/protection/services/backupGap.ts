@@ -1,6 +1,10 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 
-import { type BackupStatus, hasChangedSinceBackup, readBackupStatus } from '@/features/backup/headless';
+import {
+  type BackupStatus,
+  hasChangedSinceBackup,
+  readBackupStatus,
+} from '@/features/backup/headless';
 import type { IsoInstant } from '@/lib/dates';
 import { definePhoneSetting } from '@/lib/phoneSettings';
 import type { Services } from '@/lib/services';
@@ -20,11 +24,16 @@ function isWithin(days: number, moment: IsoInstant | null, now: Date): boolean {
   return moment !== null && Math.abs(differenceInDays(now, moment)) <= days;
 }
 
-export async function readBackupGap(services: Services): Promise<BackupStatus & { gap: BackupGap | null }> {
+export async function readBackupGap(
+  services: Services,
+): Promise<BackupStatus & { gap: BackupGap | null }> {
   const status = await readBackupStatus(services);
   if (status.automatic === 'failing') return { ...status, gap: 'failing' };
   if (status.lastBackupAt === null) return { ...status, gap: 'never' };
-  if (status.automatic === 'on' || isWithin(RECENT_DAYS, status.lastBackupAt, services.clock.now())) {
+  if (
+    status.automatic === 'on' ||
+    isWithin(RECENT_DAYS, status.lastBackupAt, services.clock.now())
+  ) {
     return { ...status, gap: null };
   }
 
@@ -43,7 +52,8 @@ async function isWorthABackup({ database, clock }: Services): Promise<boolean> {
 
 /** Why the Wallet should ask for a backup now, if it should. */
 export async function readBackupRequest(services: Services): Promise<BackupGap | null> {
-  if (isWithin(RECENT_DAYS, await putOffAt.read(services.secrets), services.clock.now())) return null;
+  if (isWithin(RECENT_DAYS, await putOffAt.read(services.secrets), services.clock.now()))
+    return null;
   return (await isWorthABackup(services)) ? (await readBackupGap(services)).gap : null;
 }
 

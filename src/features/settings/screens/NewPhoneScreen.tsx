@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { BackupRow } from '@/features/backup';
 import { AppLockRow } from '@/features/lock';
-import { RemindersSettingsRow } from '@/features/reminders';
+import { CalendarRow, RemindersSettingsRow } from '@/features/reminders';
 import { VoiceAndWatchSettingsRow } from '@/features/voice-and-watch';
 import { Button, EmptyState, Screen, Seal, Section } from '@/shared/components';
 import { icons } from '@/shared/icons';
@@ -29,6 +29,7 @@ export function NewPhoneScreen(): ReactNode {
       <Section label={words.setUpAgain}>
         <AppLockRow />
         <RemindersSettingsRow />
+        <CalendarRow />
         <BackupRow />
         <VoiceAndWatchSettingsRow />
       </Section>

@@ -17,6 +17,7 @@ export function PrivacyScreen(): ReactNode {
       <Section label={strings.leavesLabel}>
         <Row icon={icons.link} {...strings.leaves.links} />
         <Row icon={icons.sparkle} {...strings.leaves.smartFill} />
+        <Row icon={icons.calendar} {...strings.leaves.calendar} />
         <Row icon={icons.clock} {...strings.leaves.voiceAndWatch} />
         <Row icon={icons.share} {...strings.leaves.exports} />
       </Section>

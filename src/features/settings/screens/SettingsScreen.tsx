@@ -8,6 +8,7 @@ import { IssuerCertificatesRow } from '@/features/chip';
 import { CsvSettingsRows } from '@/features/csv';
 import { AppLockRow } from '@/features/lock';
 import { ProfileSettingsRows } from '@/features/profiles';
+import { ProtectionRow } from '@/features/protection';
 import { RemindersSettingsRow } from '@/features/reminders';
 import { SmartFillSettingsRow } from '@/features/smart-fill';
 import { SubscriptionRow } from '@/features/subscription';
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactNode {
         <Section label={strings.sections.wallet}>
           <ProfileSettingsRows />
           <RemindersSettingsRow />
+          <ProtectionRow />
           <IssuerCertificatesRow />
         </Section>
         <Section label={strings.sections.privacy}>

@@ -5,9 +5,6 @@ import { BackupRequest, useBackupRequest } from '@/features/protection';
 import { CallOuts, ProblemNotice, useCallOuts, useReminderProblems } from '@/features/reminders';
 import { size, space } from '@/shared/theme';
 
-
-
-
 /** What needs the user, above the Wallet's list. */
 export function WalletNotices({ onOpen }: { onOpen(documentId: string): void }): ReactNode {
   const callOuts = useCallOuts();
