@@ -3,14 +3,17 @@ import path from 'node:path';
 
 import { createTestDatabase } from './database';
 
-const ROOT = path.join(__dirname, '..', '..');
+const FROM_SOURCE = {
+  folder: path.join(__dirname, '..', '..'),
+  nodeArguments: ['--import', 'tsx', 'server/main.ts'],
+};
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** Runs server/main.ts on a free loopback port. Rejects with its output if it does not start. */
-export async function startServerProcess(settings: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
-    cwd: ROOT,
+/** Runs the server on a free loopback port. Rejects with its output if it does not start. */
+export async function startServerProcess(settings: Record<string, string>, program = FROM_SOURCE) {
+  const child = spawn(process.execPath, program.nodeArguments, {
+    cwd: program.folder,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', TRUST_PROXY: '', ...settings },
   });
   let output = '';
@@ -42,14 +45,18 @@ export async function startServerProcess(settings: Record<string, string>) {
 }
 
 /** The real server on a database of its own. `stop` removes both. */
-export async function startTestServer(settings: Record<string, string> = {}) {
+export async function startTestServer(
+  settings: Record<string, string> = {},
+  program = FROM_SOURCE,
+) {
   const database = await createTestDatabase();
-  const server = await startServerProcess({ DATABASE_URL: database.url, ...settings }).catch(
-    async (error) => {
-      await database.drop();
-      throw error;
-    },
-  );
+  const server = await startServerProcess(
+    { DATABASE_URL: database.url, ...settings },
+    program,
+  ).catch(async (error) => {
+    await database.drop();
+    throw error;
+  });
 
   return {
     ...server,
