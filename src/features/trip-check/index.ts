@@ -1,1 +1,1 @@
-export * from './screens/TripCheckScreen';
+export { TripCheckScreen } from './screens/TripCheckScreen';

@@ -6,13 +6,20 @@ import { countrySchema, dateSchema } from '@/shared/schemas';
 import { strings } from './strings';
 import type { TripInput } from './types';
 
-const pickedDateSchema = z.string().min(1, strings.pickDate).pipe(dateSchema);
+export interface TripFormValues {
+  holderIds: string[];
+  country: string;
+  entryDate: IsoDate | null;
+  exitDate: IsoDate | null;
+}
 
-export function tripSchema(today: IsoDate): z.ZodType<TripInput, TripInput> {
+const pickedDateSchema = z.string().nullable().pipe(dateSchema);
+
+export function tripSchema(today: IsoDate): z.ZodType<TripInput, TripFormValues> {
   return z
     .object({
-      travellerIds: z.array(z.string()).min(1, strings.pickSomeone),
-      destination: countrySchema,
+      holderIds: z.array(z.string()).min(1, strings.pickSomeone),
+      country: countrySchema,
       entryDate: pickedDateSchema.refine((date) => date >= today, strings.inThePast),
       exitDate: pickedDateSchema,
     })

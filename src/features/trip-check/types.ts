@@ -1,36 +1,29 @@
 import type { TravelDocument } from '@/features/documents/headless';
-import type { TravelLog } from '@/features/visits/headless';
+import type { Journey, RuleOwner, Traveller, Visit } from '@/features/visits/headless';
 import type { IsoDate } from '@/lib/dates';
 
-export interface Trip {
-  destination: string;
-  entryDate: IsoDate;
+export interface Trip extends Journey {
   exitDate: IsoDate;
 }
 
 export interface TripInput extends Trip {
-  travellerIds: string[];
-}
-
-export interface Traveller {
-  id: string;
-  name: string;
-  documents: TravelDocument[];
+  holderIds: string[];
 }
 
 export interface TripContext {
+  /** Without the saved copy of this trip. */
+  traveller: Traveller;
   trip: Trip;
-  log: TravelLog;
   today: IsoDate;
-  isPro: boolean;
 }
 
-export type Verdict = 'fine' | 'look' | 'stop';
+export type Verdict = 'fine' | 'unchecked' | 'look' | 'stop';
 
-export interface NextStep {
-  kind: 'renew' | 'edit' | 'visits';
-  document: TravelDocument;
-}
+export type NextStep =
+  | { kind: 'renew' | 'edit'; documentId: string }
+  | { kind: 'setRule'; owner: RuleOwner }
+  | { kind: 'openVisit'; visitId: string }
+  | { kind: 'addPassport' | 'markVisaFree' | 'getPro' | 'seeDays' };
 
 export interface Finding {
   verdict: Verdict;
@@ -38,10 +31,13 @@ export interface Finding {
   nextStep?: NextStep;
 }
 
-export interface TravellerCheck {
+export interface TripCheck {
+  traveller: Traveller;
   verdict: Verdict;
   /** Gravest first. */
   findings: Finding[];
-  /** The visa to log the trip on, or the passport of a visitor who holds none. */
-  logOn: TravelDocument | null;
+  /** The document to log the trip on. */
+  logOn: TravelDocument | undefined;
+  /** The planned visit that this trip is, or is a change of. */
+  saved: Visit | undefined;
 }

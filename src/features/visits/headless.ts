@@ -1,21 +1,43 @@
+export { visitSchema } from './schema';
 export { setEesDate } from './services/eesStorage';
-export { saveStayRule, stayRuleTable } from './services/stayRuleStorage';
-export { readTravelLog } from './services/travelLog';
-export { addVisaFreeVisit } from './services/visaFreeStorage';
-export { addVisit, addVisits, listVisits, visitTable } from './services/visitStorage';
-export type * from './types';
+export { markVisaFree, saveStayRule, stayRuleTable } from './services/stayRuleStorage';
+export { type LeaveDate, listLeaveDates, readTravellers } from './services/travelLog';
+export { listVisits, overlapMessage, saveVisits, visitTable } from './services/visitStorage';
+export { limitNames } from './strings';
+export type {
+  Journey,
+  Permission,
+  RollingLimit,
+  RuleOwner,
+  Traveller,
+  Visit,
+  VisitDates,
+  VisitFields,
+  VisitInput,
+} from './types';
+export { countedVisits } from './utils/countedDays';
+export { currentStay } from './utils/currentStay';
+export { deadlinesOf, earliest, visaDeadlines } from './utils/deadlines';
 export { eesSummary } from './utils/ees';
 export { formatVisitDates } from './utils/labels';
-export { stayAllowance } from './utils/stayAllowance';
-export { SCHENGEN_LIMIT } from './utils/stayUsage';
-export { isVisaFree } from './utils/visaFree';
+export { findOverstays } from './utils/overstays';
+export { placeInSentence, placeOf, SCHENGEN } from './utils/places';
+export { proposeDocument } from './utils/proposeDocument';
 export {
-  effectiveRule,
-  entriesAllowed,
-  entriesUsed,
-  isSamePerson,
-  isShortStaySchengen,
-  validityOf,
-  visitsOn,
-} from './utils/visas';
-export { visitLength } from './utils/visitDates';
+  admitsTo,
+  hasDates,
+  isCitizen,
+  isEuropeanIdCard,
+  isValidOn,
+  movesFreely,
+  nationalityOn,
+  residencesOn,
+  visaFreeRuleOn,
+} from './utils/rights';
+export { earliestStart, stayAllowance } from './utils/stayAllowance';
+export { entriesBeyond, stayWith } from './utils/stays';
+export { SCHENGEN_LIMIT, stayUsage } from './utils/stayUsage';
+export { lastSchengenEntryDate, schengenAcceptsUntil } from './utils/tenYearRule';
+export { draftVisit, termsOf } from './utils/terms';
+export { withVisit } from './utils/travellers';
+export { findOverlap, lastDateOf, visitLength } from './utils/visitDates';

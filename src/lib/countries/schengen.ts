@@ -7,11 +7,27 @@ export const SCHENGEN_STATES: ReadonlySet<string> = new Set([
   'LIE', 'LTU', 'LUX', 'MLT', 'NLD', 'NOR', 'POL', 'PRT', 'ROU', 'SVK', 'SVN', 'ESP', 'SWE', 'CHE',
 ]);
 
-/** Nationals of these states are not registered, nor held to the rules for visitors. */
-export const EES_EXEMPT_STATES: ReadonlySet<string> = new Set([
+const MICROSTATES = ['AND', 'MCO', 'SMR', 'VAT'];
+
+/**
+ * Where days count towards 90 in 180. The microstates are reached through Schengen, and EUE, the
+ * issuer of an ETIAS, stands for somewhere in it.
+ */
+export const SCHENGEN_AREA: ReadonlySet<string> = new Set([
   ...SCHENGEN_STATES,
-  ...['IRL', 'CYP', 'AND', 'MCO', 'SMR', 'VAT'],
+  ...MICROSTATES,
+  'EUE',
 ]);
+
+/** The states that joined since the 90/180 rule began. Earlier days there do not count. */
+export const SCHENGEN_JOINING_DATES: Partial<Record<string, IsoDate>> = {
+  HRV: '2023-01-01',
+  BGR: '2024-03-31',
+  ROU: '2024-03-31',
+};
+
+/** Nationals of these states are not registered, nor held to the rules for visitors. */
+export const EES_EXEMPT_STATES: ReadonlySet<string> = new Set([...SCHENGEN_AREA, 'IRL', 'CYP']);
 
 /** From this day some crossings were recorded (Regulation 2025/1534). */
 export const EES_START_DATE: IsoDate = '2025-10-12';

@@ -1,1 +1,1 @@
-export { StayRuleScreen as default } from '@/features/visits';
+export { VisaRuleScreen as default } from '@/features/visits';

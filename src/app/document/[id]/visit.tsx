@@ -1,1 +1,1 @@
-export { NewVisitScreen as default } from '@/features/visits';
+export { NewVisitOnDocumentScreen as default } from '@/features/visits';

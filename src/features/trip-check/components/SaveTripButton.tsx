@@ -1,40 +1,42 @@
 import type { ReactNode } from 'react';
 
-import type { TravelDocument } from '@/features/documents';
-import { openVisits, visitsOn } from '@/features/visits';
+import { openVisits } from '@/features/visits';
+import { saveVisits } from '@/features/visits/headless';
 import { useWrite } from '@/lib/queries';
-import { TextButton } from '@/shared/components';
+import { Button } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
-import { saveTrip } from '../services/saveTrip';
 import { strings } from '../strings';
-import type { TripContext } from '../types';
-import { isThisTrip } from '../utils/checkTraveller';
+import type { Trip, TripCheck } from '../types';
+import { hasTripsDates } from '../utils/checkTrip';
 
 interface SaveTripButtonProps {
-  logOn: TravelDocument;
-  context: TripContext;
+  checks: TripCheck[];
+  trip: Trip;
+  onSaved(visitIds: string[]): void;
 }
 
-export function SaveTripButton({ logOn, context: { trip, log } }: SaveTripButtonProps): ReactNode {
-  const saving = useWrite((services) => saveTrip(services, trip, logOn));
+/** Logs the trip for all who are going. A visit that was planned already takes the new dates. */
+export function SaveTripButton({ checks, trip, onSaved }: SaveTripButtonProps): ReactNode {
+  const { country, entryDate, exitDate } = trip;
+  const saving = useWrite(saveVisits, { onSuccess: (visits) => onSaved(visits.map(({ id }) => id)) });
+  const unsaved = checks.flatMap(({ logOn, saved }) => {
+    if (!logOn || hasTripsDates(saved, trip)) return [];
+    return { id: saved?.id, documentId: logOn.id, country, entryDate, exitDate, allowedUntil: null, note: saved?.note ?? '' };
+  });
 
-  if (visitsOn([logOn], log).some((visit) => isThisTrip(visit, trip))) {
+  if (unsaved.length > 0) {
     return (
-      <TextButton
-        icon={icons.check}
-        tone="planned"
-        label={strings.saved}
-        onPress={() => openVisits(logOn)}
+      <Button
+        icon={icons.stamp}
+        label={unsaved.some(({ id }) => id) ? strings.update : strings.save}
+        isBusy={saving.isPending}
+        onPress={() => saving.mutate(unsaved)}
       />
     );
   }
-  return (
-    <TextButton
-      icon={icons.stamp}
-      label={logOn.type === 'visa' ? strings.saveVisit : strings.saveVisaFree}
-      disabled={saving.isPending}
-      onPress={saving.mutate}
-    />
-  );
+
+  const first = checks.find(({ saved }) => saved)?.traveller;
+  if (!first) return null;
+  return <Button variant="outline" icon={icons.check} label={strings.saved} onPress={() => openVisits(first.holder)} />;
 }

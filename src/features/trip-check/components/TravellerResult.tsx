@@ -6,28 +6,27 @@ import { Seal, SealLanding, Text } from '@/shared/components';
 import { space, themedStyles } from '@/shared/theme';
 
 import { strings } from '../strings';
-import type { TravellerCheck, TripContext } from '../types';
+import type { Trip, TripCheck } from '../types';
 import { FindingLine, VERDICT_LOOKS } from './FindingLine';
-import { SaveTripButton } from './SaveTripButton';
 
 interface TravellerResultProps {
-  name: string;
-  check: TravellerCheck;
-  context: TripContext;
+  check: TripCheck;
+  trip: Trip;
   tilt: number;
 }
 
-export function TravellerResult({ name, check, context, tilt }: TravellerResultProps): ReactNode {
+export function TravellerResult({ check, trip, tilt }: TravellerResultProps): ReactNode {
   const styles = useStyles();
+  const { holder } = check.traveller;
   const look = VERDICT_LOOKS[check.verdict];
   const verdict = strings.verdicts[check.verdict];
 
   return (
-    <View testID={`traveller-${name}`} style={styles.result}>
+    <View testID={`traveller-${holder.name}`} style={styles.result}>
       <View style={styles.top}>
         <View style={styles.words}>
           <Text role="heading" variant="heading">
-            {name}
+            {holder.name}
           </Text>
           <Text strong tone={look.tone}>
             {verdict}
@@ -37,16 +36,15 @@ export function TravellerResult({ name, check, context, tilt }: TravellerResultP
           <Seal
             {...look}
             size={84}
-            top={countryName(context.trip.destination)}
+            top={countryName(trip.country)}
             bottom={verdict}
             tilt={tilt}
           />
         </SealLanding>
       </View>
       {check.findings.map((finding) => (
-        <FindingLine key={finding.reason} finding={finding} trip={context.trip} />
+        <FindingLine key={finding.reason} finding={finding} holder={holder} trip={trip} />
       ))}
-      {check.logOn && <SaveTripButton logOn={check.logOn} context={context} />}
     </View>
   );
 }

@@ -1,66 +1,65 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { openPaywall, ProBadge } from '@/features/subscription';
-import { formatVisitDates } from '@/features/visits';
-import { countryName, SCHENGEN_STATES } from '@/lib/countries';
-import { Row, Text } from '@/shared/components';
+import { findOverlap, formatVisitDates, type Traveller } from '@/features/visits/headless';
+import { countryName } from '@/lib/countries';
+import { Button, Notice, Screen, Text, TextButton } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
 
 import { strings } from '../strings';
-import type { Traveller, TripContext } from '../types';
+import type { TripInput } from '../types';
+import { SaveTripButton } from './SaveTripButton';
 import { TravellerResult } from './TravellerResult';
-import { checkTraveller } from '../utils/checkTraveller';
+import { checkTrip, hasTripsDates } from '../utils/checkTrip';
 import { gravestFirst, verdictOf } from '../utils/findings';
 
 interface TripResultProps {
   travellers: Traveller[];
-  context: TripContext;
+  trip: TripInput;
+  /** The planned visits that this trip was saved as, or opened from. */
+  visitIds: string[];
+  onVisitIds(visitIds: string[]): void;
+  onChangeTrip(): void;
 }
 
 const TILTS = [7, -6, 3, -8];
 
-export function TripResult({ travellers, context }: TripResultProps): ReactNode {
-  const { trip, isPro } = context;
-  const checks = gravestFirst(
-    travellers.map(({ id, name, documents }) => ({
-      id,
-      name,
-      ...checkTraveller(documents, context),
-    })),
-  );
-  const hasSchengenVisitor =
-    SCHENGEN_STATES.has(trip.destination) && checks.some(({ logOn }) => logOn !== null);
+export function TripResult({ travellers, trip, visitIds, onVisitIds, onChangeTrip }: TripResultProps): ReactNode {
+  const today = useToday();
+  const checks = useMemo(() => {
+    const goingIds = new Set(trip.holderIds);
+    const going = travellers.filter(({ holder }) => goingIds.has(holder.id));
+    return gravestFirst(going.map((traveller) => checkTrip(traveller, trip, today, visitIds)));
+  }, [travellers, trip, today, visitIds]);
+  const moved = checks.find(({ saved }) => saved && !hasTripsDates(saved, trip))?.saved;
 
   return (
-    <>
+    <Screen
+      title={strings.title}
+      footer={
+        <>
+          <SaveTripButton checks={checks} trip={trip} onSaved={onVisitIds} />
+          <Button label={strings.change} variant="quiet" onPress={onChangeTrip} />
+        </>
+      }
+    >
       <View>
         <Text role="heading" variant="title">
-          {strings.headlines[verdictOf(checks.flatMap(({ findings }) => findings))]}
+          {strings.headlines[verdictOf(checks)]}
         </Text>
-        <Text tone="textSecondary">
-          {`${countryName(trip.destination)} · ${formatVisitDates(trip)}`}
-        </Text>
+        <Text tone="textSecondary">{`${countryName(trip.country)} · ${formatVisitDates(trip)}`}</Text>
       </View>
-      {checks.map(({ id, name, ...check }, index) => (
-        <TravellerResult
-          key={id}
-          name={name}
-          check={check}
-          context={context}
-          tilt={TILTS[index % TILTS.length]}
-        />
-      ))}
-      {!isPro && hasSchengenVisitor && (
-        <Row
-          title={strings.countDays}
-          subtitle={strings.countDaysNote}
-          trailing={<ProBadge />}
-          onPress={() => openPaywall('stayRules')}
-        />
+      {moved && (
+        <Notice message={strings.inPlaceOf(formatVisitDates(moved))}>
+          {!findOverlap([moved], trip, today) && <TextButton label={strings.countBoth} onPress={() => onVisitIds([])} />}
+        </Notice>
       )}
+      {checks.map((check, index) => (
+        <TravellerResult key={check.traveller.holder.id} check={check} trip={trip} tilt={TILTS[index % TILTS.length]} />
+      ))}
       <Text variant="caption" tone="textQuiet">
         {strings.scope}
       </Text>
-    </>
+    </Screen>
   );
 }

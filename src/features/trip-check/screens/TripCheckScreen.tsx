@@ -1,48 +1,47 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { useDocuments } from '@/features/documents';
-import { useProfiles } from '@/features/profiles';
-import { useIsPro } from '@/features/subscription';
-import { LoadedLog } from '@/features/visits';
-import { Button, Screen } from '@/shared/components';
+import { NoPassport, ScreenWithTravellers } from '@/features/visits';
+import type { Traveller } from '@/features/visits/headless';
+import { Screen } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 
 import { TripForm } from '../components/TripForm';
 import { TripResult } from '../components/TripResult';
+import { tripSchema } from '../schema';
 import { strings } from '../strings';
-import type { TripInput } from '../types';
-import { listTravellers } from '../utils/travellers';
 
-export function TripCheckScreen(): ReactNode {
-  const travellers = listTravellers(useProfiles(), useDocuments());
+function TripCheck({ travellers }: { travellers: Traveller[] }): ReactNode {
   const today = useToday();
-  const isPro = useIsPro();
-  const [isEditing, setIsEditing] = useState(true);
-  const [trip, setTrip] = useState<TripInput>({
-    travellerIds: travellers.map(({ id }) => id),
-    destination: '',
-    entryDate: '',
-    exitDate: '',
-  });
+  const { holderIds, visitId, ...linked } = useLocalSearchParams<Record<string, string>>();
+  const [trip, setTrip] = useState(() => tripSchema(today).safeParse({ ...linked, holderIds: holderIds?.split(',') }).data);
+  const [visitIds, setVisitIds] = useState(visitId ? [visitId] : []);
+  const [isChanging, setIsChanging] = useState(false);
 
-  function check(input: TripInput): void {
-    setTrip(input);
-    setIsEditing(false);
+  if (travellers.length === 0) {
+    return (
+      <Screen title={strings.title}>
+        <NoPassport />
+      </Screen>
+    );
   }
 
-  if (isEditing) return <TripForm travellers={travellers} initial={trip} onCheck={check} />;
+  if (!trip || isChanging || !travellers.some(({ holder }) => trip.holderIds.includes(holder.id))) {
+    const everyone = travellers.map(({ holder }) => holder.id);
+    return (
+      <TripForm
+        travellers={travellers}
+        initial={trip ?? { holderIds: everyone, country: '', entryDate: null, exitDate: null }}
+        onCheck={(checked) => {
+          setTrip(checked);
+          setIsChanging(false);
+        }}
+      />
+    );
+  }
+  return <TripResult travellers={travellers} trip={trip} visitIds={visitIds} onVisitIds={setVisitIds} onChangeTrip={() => setIsChanging(true)} />;
+}
 
-  const going = travellers.filter(({ id }) => trip.travellerIds.includes(id));
-  return (
-    <Screen
-      title={strings.title}
-      footer={
-        <Button label={strings.change} variant="outline" onPress={() => setIsEditing(true)} />
-      }
-    >
-      <LoadedLog>
-        {(log) => <TripResult travellers={going} context={{ trip, log, today, isPro }} />}
-      </LoadedLog>
-    </Screen>
-  );
+export function TripCheckScreen(): ReactNode {
+  return <ScreenWithTravellers>{(travellers) => <TripCheck travellers={travellers} />}</ScreenWithTravellers>;
 }

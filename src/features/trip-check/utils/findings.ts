@@ -3,42 +3,40 @@ import { countryName } from '@/lib/countries';
 
 import type { Finding, Verdict } from '../types';
 
-export interface CheckedDocument {
-  document: TravelDocument;
+export interface Checked<Item> {
+  item: Item;
   findings: Finding[];
 }
 
-const GRAVITY: Record<Verdict, number> = { fine: 0, look: 1, stop: 2 };
+const GRAVITY: Record<Verdict, number> = { fine: 0, unchecked: 1, look: 2, stop: 3 };
 
 export function gravestFirst<Judged extends { verdict: Verdict }>(items: Judged[]): Judged[] {
   return [...items].sort((a, b) => GRAVITY[b.verdict] - GRAVITY[a.verdict]);
 }
 
-export function verdictOf(findings: Finding[]): Verdict {
-  return gravestFirst(findings).at(0)?.verdict ?? 'fine';
+export function verdictOf(items: { verdict: Verdict }[]): Verdict {
+  return gravestFirst(items).at(0)?.verdict ?? 'fine';
 }
 
-/** The document that fares best. Of equals, the first. */
-export function bestOf(
-  documents: TravelDocument[],
-  check: (document: TravelDocument) => Finding[],
-): CheckedDocument | undefined {
-  return documents
-    .map((document) => ({ document, findings: check(document) }))
-    .sort((a, b) => GRAVITY[verdictOf(a.findings)] - GRAVITY[verdictOf(b.findings)])
-    .at(0);
+/** The one that fares best. Of equals, the first. */
+export function bestOf<Item>(items: Item[], check: (item: Item) => Finding[]): Checked<Item> | undefined {
+  let best: Checked<Item> | undefined;
+  for (const item of items) {
+    const findings = check(item);
+    if (verdictOf(findings) === 'fine') return { item, findings };
+    if (!best || GRAVITY[verdictOf(findings)] < GRAVITY[verdictOf(best.findings)]) {
+      best = { item, findings };
+    }
+  }
+  return best;
 }
 
-export function needsRenewal(verdict: Verdict, document: TravelDocument, reason: string): Finding {
-  return { verdict, reason, nextStep: { kind: 'renew', document } };
+export function needsRenewal(verdict: Verdict, { id }: TravelDocument, reason: string): Finding {
+  return { verdict, reason, nextStep: { kind: 'renew', documentId: id } };
 }
 
-export function seeVisits(
-  verdict: Verdict,
-  visa: TravelDocument | undefined,
-  reason: string,
-): Finding {
-  return { verdict, reason, nextStep: visa && { kind: 'visits', document: visa } };
+export function needsEdit(verdict: Verdict, { id }: TravelDocument, reason: string): Finding {
+  return { verdict, reason, nextStep: { kind: 'edit', documentId: id } };
 }
 
 export function nameOf({ type, issuingCountry }: TravelDocument): string {

@@ -1,39 +1,27 @@
 import type { TravelDocument } from '@/features/documents/headless';
-import { EES_EXEMPT_STATES, SCHENGEN_STATES } from '@/lib/countries';
-import { addMonths, addYears, type IsoDate } from '@/lib/dates';
+import {
+  isEuropeanIdCard,
+  lastSchengenEntryDate,
+  movesFreely,
+  nationalityOn,
+  type Permission,
+} from '@/features/visits/headless';
+import { SCHENGEN_AREA } from '@/lib/countries';
+import { addMonths, type IsoDate } from '@/lib/dates';
 
 import { reasons } from '../strings';
 import type { Finding, Trip, TripContext } from '../types';
-import { nameOf, needsRenewal } from './findings';
+import { bestOf, type Checked, nameOf, needsEdit, needsRenewal, verdictOf } from './findings';
+
+type CheckedPassport = Checked<TravelDocument | undefined>;
+
+/** What a destination asks of a passport, beyond lasting the trip. */
+type Demands = (passport: TravelDocument, expiryDate: IsoDate, trip: Trip) => Finding[];
 
 const SCHENGEN_MONTHS_AFTER_LEAVING = 3;
-const SCHENGEN_OLDEST_YEARS = 10;
 const USUAL_MONTHS_LEFT = 6;
 
-/** A national of the destination, or a European who moves freely in Europe. */
-export function isCitizenOn(document: TravelDocument, destination: string): boolean {
-  const nationality = document.nationality || document.issuingCountry;
-  return (
-    nationality === destination ||
-    (EES_EXEMPT_STATES.has(nationality) && EES_EXEMPT_STATES.has(destination))
-  );
-}
-
-/** A national ID card, which within Europe is a travel document. */
-export function isEuropeanIdCard(document: TravelDocument, destination: string): boolean {
-  return (
-    document.type === 'id_card' &&
-    EES_EXEMPT_STATES.has(document.issuingCountry) &&
-    EES_EXEMPT_STATES.has(destination) &&
-    isCitizenOn(document, destination)
-  );
-}
-
-function needsDate(document: TravelDocument, reason: string): Finding {
-  return { verdict: 'look', reason, nextStep: { kind: 'edit', document } };
-}
-
-function schengenProblems(passport: TravelDocument, expiryDate: IsoDate, trip: Trip): Finding[] {
+function schengenDemands(passport: TravelDocument, expiryDate: IsoDate, trip: Trip): Finding[] {
   const name = nameOf(passport);
   const problems: Finding[] = [];
 
@@ -43,39 +31,94 @@ function schengenProblems(passport: TravelDocument, expiryDate: IsoDate, trip: T
   }
 
   if (passport.issueDate === null) {
-    problems.push(needsDate(passport, reasons.issueDateUnknown(name)));
-  } else if (addYears(passport.issueDate, SCHENGEN_OLDEST_YEARS) <= trip.entryDate) {
+    problems.push(needsEdit('look', passport, reasons.issueDateUnknown(name)));
+  } else if (lastSchengenEntryDate(passport.issueDate) < trip.entryDate) {
     problems.push(needsRenewal('stop', passport, reasons.tenYears(name)));
   }
   return problems;
 }
 
-function usualProblems(passport: TravelDocument, expiryDate: IsoDate, trip: Trip): Finding[] {
+function usualDemands(passport: TravelDocument, expiryDate: IsoDate, trip: Trip): Finding[] {
   if (expiryDate >= addMonths(trip.exitDate, USUAL_MONTHS_LEFT)) return [];
   return [needsRenewal('look', passport, reasons.sixMonths(nameOf(passport)))];
 }
 
-/** Schengen's passport rules are for short stays, so not for someone who `livesThere`. */
-export function checkPassport(
-  passport: TravelDocument,
-  { trip, today }: TripContext,
-  livesThere: boolean = false,
-): Finding[] {
-  const { expiryDate } = passport;
-  const name = nameOf(passport);
-  if (expiryDate === null) return [needsDate(passport, reasons.noExpiry(name))];
-  if (expiryDate < today)
-    return [needsRenewal('stop', passport, reasons.expired(name, expiryDate))];
+function checkDocument(document: TravelDocument, { trip, today }: TripContext, demands?: Demands): Finding[] {
+  const { expiryDate, lostOn } = document;
+  const name = nameOf(document);
+  if (lostOn) return [needsRenewal('stop', document, reasons.lost(name))];
+  if (expiryDate === null) return [needsEdit('look', document, reasons.noExpiry(name))];
+  if (expiryDate < today) return [needsRenewal('stop', document, reasons.expired(name, expiryDate))];
   if (expiryDate < trip.exitDate) {
-    return [needsRenewal('stop', passport, reasons.endsTooSoon(name, expiryDate))];
+    return [needsRenewal('stop', document, reasons.endsTooSoon(name, expiryDate))];
   }
 
-  const serves: Finding = { verdict: 'fine', reason: reasons.serves(name, expiryDate) };
-  if (isCitizenOn(passport, trip.destination)) return [serves];
+  const problems = demands?.(document, expiryDate, trip) ?? [];
+  return problems.length > 0 ? problems : [{ verdict: 'fine', reason: reasons.serves(name, expiryDate) }];
+}
 
-  const problems =
-    SCHENGEN_STATES.has(trip.destination) && !livesThere
-      ? schengenProblems(passport, expiryDate, trip)
-      : usualProblems(passport, expiryDate, trip);
-  return problems.length > 0 ? problems : [serves];
+/** Newest first, so that of two that fare alike the later is named. A lost one comes last. */
+function passportsOf({ traveller }: TripContext): TravelDocument[] {
+  return traveller.documents
+    .filter(({ type, replacedById }) => type === 'passport' && !replacedById)
+    .reverse()
+    .sort((a, b) => Number(a.lostOn !== null) - Number(b.lostOn !== null));
+}
+
+function canBeUsed(checked: Checked<TravelDocument> | undefined): boolean {
+  return checked !== undefined && verdictOf(checked.findings) !== 'stop';
+}
+
+const NO_PASSPORT: CheckedPassport = {
+  item: undefined,
+  findings: [{ verdict: 'look', reason: reasons.noPassport, nextStep: { kind: 'addPassport' } }],
+};
+
+export function checkCitizensPassport(context: TripContext): CheckedPassport {
+  const { country } = context.trip;
+  const check = (document: TravelDocument): Finding[] => checkDocument(document, context);
+  const passports = passportsOf(context);
+  const ownPassports = passports.filter((passport) => movesFreely(nationalityOn(passport), country));
+  const idCards = context.traveller.documents.filter(
+    (document) => !document.replacedById && isEuropeanIdCard(document, country),
+  );
+
+  const own = bestOf([...ownPassports, ...idCards], check);
+  const other = bestOf(passports, check);
+  if (!own || !other || canBeUsed(own) || !canBeUsed(other)) return own ?? other ?? NO_PASSPORT;
+
+  const warning = needsRenewal('look', own.item, reasons.ownPassportLapsed(nameOf(own.item)));
+  return { item: other.item, findings: [...other.findings, warning] };
+}
+
+/** Some countries let in Europeans with an ID card. The only sign of that is an earlier visit. */
+function idCardUsedBefore(context: TripContext): CheckedPassport | undefined {
+  const { traveller, trip } = context;
+  const visits = traveller.visits.filter(({ country }) => country === trip.country);
+  const usedIds = new Set(visits.map(({ documentId }) => documentId));
+  const idCards = traveller.documents.filter(
+    ({ id, type, replacedById }) => type === 'id_card' && !replacedById && usedIds.has(id),
+  );
+  const best = bestOf(idCards, (idCard) => checkDocument(idCard, context));
+  if (!best || !canBeUsed(best)) return undefined;
+  const reason = reasons.idCardOutsideEurope(nameOf(best.item));
+  return { item: best.item, findings: [{ verdict: 'look', reason }] };
+}
+
+export function checkVisitorsPassport(context: TripContext, permission?: Permission): CheckedPassport {
+  const { country } = context.trip;
+  const visa = permission?.document;
+  // Schengen's demands are for short stays, so not for someone who lives there.
+  const livesThere = permission?.isResidence && visa?.issuingCountry === country;
+  const demands = SCHENGEN_AREA.has(country) && !livesThere ? schengenDemands : usualDemands;
+
+  const passports = passportsOf(context);
+  const named = passports.filter(({ id }) => id === visa?.passportId);
+  const choices = visa?.isElectronic && named.length > 0 ? named : [...named, ...passports];
+  const best = bestOf(choices, (passport) => checkDocument(passport, context, demands));
+  if (!best || !canBeUsed(best)) return idCardUsedBefore(context) ?? best ?? NO_PASSPORT;
+  if (!visa?.passportId || visa.passportId === best.item.id) return best;
+
+  const carryBoth: Finding = { verdict: 'look', reason: reasons.inOtherPassport(nameOf(visa)) };
+  return { item: best.item, findings: [...best.findings, carryBoth] };
 }

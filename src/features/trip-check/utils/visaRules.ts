@@ -1,100 +1,70 @@
 import {
-  isLongStayVisa,
-  looksLikeSchengenVisa,
-  type TravelDocument,
-} from '@/features/documents/headless';
-import {
-  entriesAllowed,
-  entriesUsed,
-  isVisaFree,
-  validityOf,
-  visitsOn,
+  draftVisit,
+  entriesBeyond,
+  type Permission,
+  placeOf,
+  SCHENGEN,
+  visaDeadlines,
+  withVisit,
 } from '@/features/visits/headless';
-import { SCHENGEN_STATES } from '@/lib/countries';
-import type { IsoDate } from '@/lib/dates';
 
 import { reasons } from '../strings';
 import type { Finding, TripContext } from '../types';
-import { bestOf, type CheckedDocument, nameOf, needsRenewal, seeVisits } from './findings';
+import { nameOf, needsRenewal } from './findings';
 
-export function grantsResidence(document: TravelDocument): boolean {
-  return document.type === 'residence_permit' || isLongStayVisa(document);
-}
+function checkDates(permission: Permission, { traveller, trip, today }: TripContext): Finding {
+  const { document, validFrom, validTo, isResidence } = permission;
+  const name = nameOf(document);
+  // Only a short-stay visa shows that its holder may not visit without one.
+  const shortfall = isResidence ? 'look' : 'stop';
 
-function admitsTo(destination: string, document: TravelDocument): boolean {
-  if (document.replacedById || (document.type !== 'visa' && !grantsResidence(document)))
-    return false;
-  if (document.issuingCountry === destination) return true;
-
-  const isSchengenResidence =
-    grantsResidence(document) && SCHENGEN_STATES.has(document.issuingCountry);
-  return SCHENGEN_STATES.has(destination) && (document.isSchengen || isSchengenResidence);
-}
-
-function checkVisa(visa: TravelDocument, { trip, log }: TripContext): Finding[] {
-  const { validFrom, validTo } = validityOf(visa, log);
-  const name = nameOf(visa);
-
-  if (validTo && validTo < trip.exitDate) {
-    return [needsRenewal('stop', visa, reasons.endsTooSoon(name, validTo))];
-  }
   if (validFrom && validFrom > trip.entryDate) {
-    return [{ verdict: 'stop', reason: reasons.startsTooLate(name, validFrom) }];
+    return { verdict: shortfall, reason: reasons.startsTooLate(name, validFrom) };
   }
-  if (entriesUsed(visa, log, trip.entryDate) >= entriesAllowed(visa)) {
-    return [needsRenewal('stop', visa, reasons.noEntriesLeft(name))];
-  }
-  if (visitsOn([visa], log).length >= entriesAllowed(visa)) {
-    return [seeVisits('look', visa, reasons.entryNeededLater(name))];
-  }
-  if (isVisaFree(visa)) return [];
+  if (!validTo || validTo >= trip.exitDate) return { verdict: 'fine', reason: reasons.covers(name) };
 
-  if (grantsResidence(visa) && visa.issuingCountry !== trip.destination) {
-    return [{ verdict: 'fine', reason: reasons.coversOtherStates(name) }];
+  const endsTooSoon = needsRenewal(shortfall, document, reasons.endsTooSoon(name, validTo));
+  if (validTo < trip.entryDate) return endsTooSoon;
+
+  const permissions = traveller.permissions.filter(({ ending }) => !ending);
+  const deadlines = visaDeadlines({ ...traveller, permissions }, permission, trip, today);
+  if (deadlines.every(({ kind, date }) => kind === 'length' || date >= trip.exitDate)) {
+    return { verdict: 'fine', reason: reasons.coversWithNext(name) };
   }
-  return [{ verdict: 'fine', reason: reasons.covers(name) }];
+  if (permission.place === SCHENGEN || isResidence) return endsTooSoon;
+  return needsRenewal('look', document, reasons.endsDuringTrip(name, validTo));
 }
 
-function isCurrent({ expiryDate, replacedById }: TravelDocument, today: IsoDate): boolean {
-  return !replacedById && (expiryDate === null || expiryDate >= today);
+function checkEntries(visa: Permission, { traveller, trip }: TripContext): Finding[] {
+  const name = nameOf(visa.document);
+  const visit = draftVisit(trip, visa.document.id);
+  const beyond = entriesBeyond(visa, withVisit(traveller, visit).visits);
+
+  if (beyond.includes(visit)) {
+    const before = traveller.visits.filter(({ entryDate }) => entryDate <= trip.entryDate).at(-1);
+    const canStayOn =
+      visa.place === SCHENGEN && before?.exitDate === null && placeOf(before.country) === SCHENGEN;
+    if (canStayOn) return [{ verdict: 'look', reason: reasons.lastEntryInUse(name) }];
+    return [needsRenewal('stop', visa.document, reasons.noEntriesLeft(name))];
+  }
+  if (beyond.length > entriesBeyond(visa, traveller.visits).length) {
+    return [{ verdict: 'look', reason: reasons.entryNeededLater(name), nextStep: { kind: 'seeDays' } }];
+  }
+  if (trip.country === 'AND' && visa.document.entries === 'single') {
+    return [{ verdict: 'look', reason: reasons.backFromAndorra(name) }];
+  }
+  return [];
 }
 
-/** Passed over in silence, such a visa could end before the trip under "No problem found". */
-function unmarkedSchengenVisa(
-  documents: TravelDocument[],
-  { trip, today }: TripContext,
-): CheckedDocument | undefined {
-  const visa = documents.find((other) => looksLikeSchengenVisa(other) && isCurrent(other, today));
-  if (!visa || !SCHENGEN_STATES.has(trip.destination)) return undefined;
+/** Holds one visa or permit against the trip. */
+export function checkVisa(permission: Permission, context: TripContext): Finding[] {
+  const { document } = permission;
+  const dates = checkDates(permission, context);
+  if (dates.verdict === 'stop') return [dates];
 
-  const reason = reasons.notMarkedSchengen(nameOf(visa));
-  return { document: visa, findings: [seeVisits('look', visa, reason)] };
-}
+  const passport = context.traveller.documents.find(({ id }) => id === document.passportId);
+  if (passport?.lostOn) return [needsRenewal('stop', document, reasons.inLostPassport(nameOf(document)))];
 
-/** An old visa is only a hint that one is needed: the rules may have changed since. */
-function lastEndedVisa(ended: TravelDocument[]): CheckedDocument | undefined {
-  const lastDate = ended
-    .map(({ expiryDate }) => expiryDate)
-    .sort()
-    .at(-1);
-  const visa = ended.find(({ expiryDate }) => expiryDate === lastDate);
-  if (!visa || !lastDate) return undefined;
-
-  const reason = reasons.ended(nameOf(visa), lastDate);
-  return { document: visa, findings: [needsRenewal('look', visa, reason)] };
-}
-
-/** The best of the visas and permits that someone holds for the destination, if there are any. */
-export function checkVisas(
-  documents: TravelDocument[],
-  context: TripContext,
-): CheckedDocument | undefined {
-  const held = documents.filter((document) => admitsTo(context.trip.destination, document));
-  const current = held.filter((visa) => isCurrent(visa, context.today)).reverse();
-  const permitsFirst = [...current.filter(grantsResidence), ...current];
-  return (
-    bestOf(permitsFirst, (visa) => checkVisa(visa, context)) ??
-    unmarkedSchengenVisa(documents, context) ??
-    lastEndedVisa(held)
-  );
+  const entries = checkEntries(permission, context);
+  return dates.verdict === 'fine' && entries.length > 0 ? entries : [dates, ...entries];
 }

@@ -1,73 +1,49 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { TravelDocument } from '@/features/documents';
-import { useHolder } from '@/features/holders';
+import { type TravelDocument, useIsDocumentReadOnly } from '@/features/documents';
+import { openPaywall } from '@/features/subscription';
 import { formatDate } from '@/lib/dates';
-import { countOf } from '@/lib/text';
-import { Badge, CopyRow, Row, Section } from '@/shared/components';
-import { useToday } from '@/shared/hooks';
+import { CopyRow, Row, Section } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
-import { useAddVisit } from '../hooks/useAddVisit';
-import { openVisits } from '../hooks/useVisaChoice';
+import { useTraveller } from '../hooks/useTravellers';
+import { openPlace, openVisits } from '../navigation';
 import { eesStrings, strings } from '../strings';
-import type { Visit } from '../types';
-import { LoadedLog } from './LoadedLog';
-import { formatVisitDates } from '../utils/labels';
-import { visitsOn } from '../utils/visas';
-import { visitLength, visitState } from '../utils/visitDates';
+import { VisitRow } from './VisitRow';
 
 const MOST_LISTED = 6;
 
-const STATE_BADGES = {
-  past: undefined,
-  current: <Badge label={strings.hereNow} tone="valid" />,
-  planned: <Badge label={strings.planned} tone="planned" />,
-};
-
-function VisitRow({ visit }: { visit: Visit }): ReactNode {
-  const today = useToday();
-  return (
-    <Row
-      title={formatVisitDates(visit)}
-      subtitle={[countOf(visitLength(visit, today), 'day'), visit.note].filter(Boolean).join(' · ')}
-      trailing={STATE_BADGES[visitState(visit, today)]}
-      onPress={() => router.push(`/visit/${visit.id}`)}
-    />
-  );
-}
-
-function VisitRows({ visa, visits }: { visa: TravelDocument; visits: Visit[] }): ReactNode {
-  const addVisit = useAddVisit(visa);
-  const latest = visits.slice(-MOST_LISTED).reverse();
-  return (
-    <>
-      {latest.map((visit) => (
-        <VisitRow key={visit.id} visit={visit} />
-      ))}
-      <Row icon={icons.plus} title={strings.addVisit} onPress={addVisit} />
-      <Row
-        icon={icons.stamp}
-        title={
-          visits.length > latest.length ? strings.allVisits(visits.length) : strings.openInVisits
-        }
-        onPress={() => openVisits(visa)}
-      />
-    </>
-  );
-}
-
+/** On every visa, and on any other document that has visits. */
 export function DocumentVisitsSection({ document }: { document: TravelDocument }): ReactNode {
-  const eesFirstDate = useHolder(document.holderId)?.eesFirstDate ?? null;
+  const traveller = useTraveller(document.holderId);
+  const isReadOnly = useIsDocumentReadOnly(document.id);
+  const visits = traveller?.visits.filter(({ documentId }) => documentId === document.id) ?? [];
+  if (!traveller || (document.type !== 'visa' && visits.length === 0)) return null;
+
+  const { holder, permissions } = traveller;
+  const place = permissions.find((held) => held.document.id === document.id)?.place;
+
+  function addVisit(): void {
+    if (isReadOnly) openPaywall('readOnly');
+    else router.push(`/document/${document.id}/visit`);
+  }
+
   return (
     <Section label={strings.title}>
-      {document.isSchengen && eesFirstDate !== null && (
-        <CopyRow label={eesStrings.date} value={formatDate(eesFirstDate)} />
+      {document.isSchengen && holder.eesFirstDate !== null && (
+        <CopyRow label={eesStrings.date} value={formatDate(holder.eesFirstDate)} />
       )}
-      <LoadedLog>
-        {(log) => <VisitRows visa={document} visits={visitsOn([document], log)} />}
-      </LoadedLog>
+      {visits.slice(-MOST_LISTED).reverse().map((visit) => (
+        <VisitRow key={visit.id} visit={visit} />
+      ))}
+      {visits.length > MOST_LISTED && (
+        <Row icon={icons.stamp} title={strings.allVisits(visits.length)} onPress={() => openVisits(holder)} />
+      )}
+      <Row icon={icons.plus} title={strings.addVisit} onPress={addVisit} />
+      {place !== undefined && (
+        <Row icon={icons.calendar} title={strings.daysAndRule} onPress={() => openPlace(holder.id, place)} />
+      )}
     </Section>
   );
 }

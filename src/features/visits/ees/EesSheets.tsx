@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { TravelDocument } from '@/features/documents';
+import type { Holder } from '@/features/holders';
+import { countryName } from '@/lib/countries';
 import { formatDate } from '@/lib/dates';
 import { useServices } from '@/lib/ServicesContext';
 import { Button, Row, Section, Sheet, showError, Text } from '@/shared/components';
@@ -9,24 +10,24 @@ import { icons } from '@/shared/icons';
 
 import { DIRECTION_ICONS } from '../icons';
 import { eesStrings } from '../strings';
-import { EraMark } from './EraMark';
+import { RecordMark } from './RecordMark';
 import { type Crossing, crossingsText } from '../utils/ees';
 
 interface CrossingsSheetProps {
-  visa: TravelDocument;
+  holder: Holder;
   crossings: Crossing[];
   onClose(): void;
 }
 
-export function CrossingsSheet({ visa, crossings, onClose }: CrossingsSheetProps): ReactNode {
+export function CrossingsSheet({ holder, crossings, onClose }: CrossingsSheetProps): ReactNode {
   const { system } = useServices();
-  const rows = crossings.map(({ date, direction, era }, index) => (
+  const rows = crossings.map(({ date, direction, country, record }, index) => (
     <Row
       key={index}
       icon={DIRECTION_ICONS[direction]}
-      title={formatDate(date)}
-      subtitle={`${eesStrings.directions[direction]} · ${eesStrings.eras[era]}`}
-      trailing={<EraMark era={era} />}
+      title={`${formatDate(date)} · ${countryName(country)}`}
+      subtitle={`${eesStrings.directions[direction]} · ${eesStrings.records[record]}`}
+      trailing={<RecordMark record={record} />}
     />
   ));
 
@@ -35,7 +36,7 @@ export function CrossingsSheet({ visa, crossings, onClose }: CrossingsSheetProps
       <Button
         label={eesStrings.share}
         icon={icons.share}
-        onPress={() => system.shareText(crossingsText(visa, crossings)).catch(showError)}
+        onPress={() => system.shareText(crossingsText(holder, crossings)).catch(showError)}
       />
       <Section>{rows.reverse()}</Section>
     </Sheet>

@@ -1,51 +1,60 @@
-import { useIsFetching } from '@tanstack/react-query';
-import { type ReactNode, useEffect } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { ProfileSwitcher, useCurrentProfile } from '@/features/profiles';
-import { TabScreen } from '@/shared/components';
-import { useToday } from '@/shared/hooks';
+import { ProfileSwitcher, useCurrentProfile, useProfiles } from '@/features/profiles';
+import { Chip, ChipStrip, TabScreen, TextButton } from '@/shared/components';
+import { icons } from '@/shared/icons';
+import { size } from '@/shared/theme';
 
-import { LoadedLog } from '../components/LoadedLog';
-import { NoVisas } from '../components/NoVisas';
-import { VisaStrip } from '../components/VisaStrip';
-import { VisaVisits } from '../components/VisaVisits';
-import { visitsQuery } from '../hooks/useTravelLog';
-import { chooseVisa, useChosenVisaId } from '../hooks/useVisaChoice';
+import { LoadedTravellers } from '../components/LoadedTravellers';
+import { NoPassport } from '../components/NoVisits';
+import { chooseHolder, useChosenHolderId } from '../hooks/useChosenHolder';
+import { PersonVisits } from '../overview/PersonVisits';
 import { strings } from '../strings';
-import type { TravelLog } from '../types';
-import { likeliestVisa } from '../utils/likeliestVisa';
+import type { Traveller } from '../types';
+import { canHoldVisits } from '../utils/proposeDocument';
 
-function ProfileVisits({ profileId, log }: { profileId: string; log: TravelLog }): ReactNode {
-  const today = useToday();
-  const chosenId = useChosenVisaId(profileId);
-  const visas = log.documents.filter(
-    (document) => document.type === 'visa' && document.profileId === profileId,
+function ProfileVisits({ everyone }: { everyone: Traveller[] }): ReactNode {
+  const profile = useCurrentProfile();
+  const chosenId = useChosenHolderId();
+  const people = everyone.filter(
+    ({ holder, documents, visits }) => holder.profileId === profile.id && (visits.length > 0 || documents.some(canHoldVisits)),
   );
-  const visa = visas.find(({ id }) => id === chosenId) ?? likeliestVisa(visas, log, today);
+  const shown = people.find(({ holder }) => holder.id === chosenId) ?? people.at(0);
 
-  // After a restore, the visas arrive a moment before their visits.
-  const awaitsVisits = useIsFetching({ queryKey: visitsQuery.key }) > 0;
-
-  // The first visa shown stays chosen, though an edit may make another the likelier one.
-  useEffect(() => {
-    if (visa && !chosenId && !awaitsVisits) chooseVisa(visa);
-  }, [visa, chosenId, awaitsVisits]);
-
-  if (!visa) return <NoVisas />;
+  if (!shown) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        <NoPassport />
+      </ScrollView>
+    );
+  }
   return (
     <>
-      <VisaStrip visas={visas} shown={visa} />
-      <VisaVisits key={visa.id} visa={visa} log={log} />
+      {people.length > 1 && (
+        <ChipStrip>
+          {people.map(({ holder: { id, name } }) => (
+            <Chip key={id} role="radio" label={name} isSelected={id === shown.holder.id} onPress={() => chooseHolder(id)} />
+          ))}
+        </ChipStrip>
+      )}
+      <PersonVisits key={shown.holder.id} traveller={shown} />
     </>
   );
 }
 
 export function VisitsScreen(): ReactNode {
-  const { id } = useCurrentProfile();
+  const hasProfiles = useProfiles().length > 1;
+  const tripCheck = <TextButton icon={icons.suitcase} label={strings.tripCheck} onPress={() => router.navigate('/trip-check')} />;
   return (
-    <TabScreen title={strings.title}>
-      <ProfileSwitcher onePerson />
-      <LoadedLog>{(log) => <ProfileVisits key={id} profileId={id} log={log} />}</LoadedLog>
+    <TabScreen title={strings.title} action={tripCheck}>
+      {hasProfiles && <ProfileSwitcher onePerson />}
+      <LoadedTravellers>{(everyone) => <ProfileVisits everyone={everyone} />}</LoadedTravellers>
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, paddingHorizontal: size.gutter },
+});

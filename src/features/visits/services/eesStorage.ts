@@ -1,24 +1,19 @@
 import { holderTable } from '@/features/holders/headless';
-import { type IsoDate, toIsoDate } from '@/lib/dates';
-import { UserError } from '@/lib/errors';
+import type { IsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
 import { parseOrRefuse } from '@/shared/schemas';
 
 import { eesDateSchema } from '../schema';
-import { eesStrings } from '../strings';
-import { findEditableVisa } from './guards';
+import { refuseReadOnlyHolder } from './guards';
 
-/** Sets or clears the date of the visa's holder. */
 export function setEesDate(
   { database, clock }: Pick<Services, 'database' | 'clock'>,
-  documentId: string,
+  holderId: string,
   date: IsoDate | null,
 ): Promise<void> {
-  const now = clock.now();
   return database.transaction(async (sql) => {
-    const visa = await findEditableVisa(sql, documentId);
-    if (!visa.isSchengen) throw new UserError(eesStrings.notSchengen);
-    const eesFirstDate = parseOrRefuse(eesDateSchema(toIsoDate(now)), date);
-    await holderTable.update(sql, visa.holderId, { eesFirstDate });
+    await refuseReadOnlyHolder(sql, holderId);
+    const eesFirstDate = parseOrRefuse(eesDateSchema(clock.today()), date);
+    await holderTable.update(sql, holderId, { eesFirstDate });
   });
 }

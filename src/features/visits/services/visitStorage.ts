@@ -1,20 +1,22 @@
 import type { TravelDocument } from '@/features/documents/headless';
+import { firstName } from '@/features/holders/headless';
 import { countryName } from '@/lib/countries';
 import { defineTable, type Sql } from '@/lib/database';
-import { type IsoDate } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import { parseOrRefuse } from '@/shared/schemas';
 
-import { type VisitFields, visitSchema } from '../schema';
+import { visitSchema } from '../schema';
 import { strings } from '../strings';
-import type { Visit, VisitDates, VisitInput } from '../types';
-import { findEditableVisa } from './guards';
-import { listHoldersVisas } from './holdersVisas';
+import type { Journey, Visit, VisitInput } from '../types';
+import { findEditableDocument } from './guards';
 import { formatVisitDates } from '../utils/labels';
-import { byDates, visitsOverlap } from '../utils/visitDates';
+import { canHoldVisits } from '../utils/proposeDocument';
+import { byDates, findOverlap, lastDateOf } from '../utils/visitDates';
 
 type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
+
+const OF_HOLDER = 'WHERE documentId IN (SELECT id FROM documents WHERE holderId = ?)';
 
 export const visitTable = defineTable<Visit>('visits', { key: 'id' });
 
@@ -23,70 +25,71 @@ export async function listVisits(sql: Sql): Promise<Visit[]> {
   return (await visitTable.all(sql)).sort(byDates);
 }
 
-function overlapMessage(other: Visit, visa: TravelDocument): string {
-  const country = countryName(visa.issuingCountry);
+async function findVisit(sql: Sql, id: string): Promise<Visit> {
+  const visit = await visitTable.find(sql, id);
+  if (!visit) throw new UserError(strings.visitGone);
+  return visit;
+}
+
+export function overlapMessage(other: Journey): string {
+  const country = countryName(other.country);
   if (other.exitDate === null) return strings.overlapsOpen(country, other.entryDate);
   return strings.overlaps(country, formatVisitDates(other));
 }
 
-/** Throws if the visit shares a day with another by the person who holds `document`. */
-export async function refuseOverlap(
-  sql: Sql,
-  document: TravelDocument,
-  visit: VisitDates & { id?: string },
-  today: IsoDate,
-): Promise<void> {
-  for (const visa of await listHoldersVisas(sql, document)) {
-    const logged = await visitTable.all(sql, 'WHERE documentId = ?', [visa.id]);
-    const overlapped = logged.find(
-      (other) => other.id !== visit.id && visitsOverlap(visit, other, today),
-    );
-    if (overlapped) throw new UserError(overlapMessage(overlapped, visa));
-  }
+async function findTravelDocument(sql: Sql, id: string): Promise<TravelDocument> {
+  const document = await findEditableDocument(sql, id);
+  if (!canHoldVisits(document)) throw new UserError(strings.notATravelDocument);
+  return document;
 }
 
-async function putVisit(sql: Sql, input: Visit, today: IsoDate): Promise<Visit> {
-  const visa = await findEditableVisa(sql, input.documentId);
-  const visit = { id: input.id, documentId: visa.id, ...parseOrRefuse(visitSchema(today), input) };
-  await refuseOverlap(sql, visa, visit, today);
-
-  await visitTable.put(sql, visit);
-  return visit;
-}
-
-/** Adds all of them, or none if one is refused. */
-export function addVisits(
+/** Stores all of them, or none if one is refused. One with an id takes that visit's place. */
+export function saveVisits(
   { database, clock, random }: Storage,
-  inputs: VisitInput[],
+  inputs: (VisitInput & { id?: string })[],
 ): Promise<Visit[]> {
   const today = clock.today();
+  const schema = visitSchema(today);
+
   return database.transaction(async (sql) => {
-    const added: Visit[] = [];
-    for (const input of inputs)
-      added.push(await putVisit(sql, { ...input, id: random.id() }, today));
-    return added;
+    const documents = new Map<string, TravelDocument>();
+    const byHolder = new Map<string, { name: string; visits: Visit[] }>();
+    const saved: Visit[] = [];
+
+    for (const { id, documentId, ...fields } of inputs) {
+      if (id) await findVisit(sql, id);
+      const document = documents.get(documentId) ?? (await findTravelDocument(sql, documentId));
+      const person = byHolder.get(document.holderId) ?? { name: firstName(document), visits: [] };
+      const visit = { id: id ?? random.id(), documentId, ...parseOrRefuse(schema, fields) };
+      documents.set(documentId, document);
+      byHolder.set(document.holderId, person);
+      person.visits.push(visit);
+      saved.push(visit);
+    }
+    await visitTable.putAll(sql, saved);
+
+    // Checked against what is now stored, so that a refusal rolls all of it back.
+    for (const [holderId, { name, visits }] of byHolder) {
+      const theirs = await visitTable.all(sql, OF_HOLDER, [holderId]);
+      for (const visit of visits) {
+        const other = findOverlap(theirs, visit, today);
+        if (!other) continue;
+        throw new UserError(`${byHolder.size > 1 ? `${name}: ` : ''}${overlapMessage(other)}`);
+      }
+    }
+    return saved;
   });
 }
 
-export async function addVisit(services: Storage, input: VisitInput): Promise<Visit> {
-  const [visit] = await addVisits(services, [input]);
-  return visit;
-}
-
-export function editVisit(
-  { database, clock }: Storage,
-  id: string,
-  changes: Partial<VisitFields>,
-): Promise<Visit> {
+/** It works past Free's caps too, or the Wallet would ask for ever whether they have left. */
+export function leaveToday({ database, clock }: Storage, ids: string[]): Promise<void> {
   return database.transaction(async (sql) => {
-    const stored = await visitTable.find(sql, id);
-    if (!stored) throw new UserError(strings.visitGone);
-    return putVisit(sql, { ...stored, ...changes }, clock.today());
+    for (const id of ids) {
+      const { entryDate } = await findVisit(sql, id);
+      const exitDate = lastDateOf({ entryDate, exitDate: null }, clock.today());
+      await visitTable.update(sql, id, { exitDate });
+    }
   });
-}
-
-export function leaveToday(services: Storage, id: string): Promise<Visit> {
-  return editVisit(services, id, { exitDate: services.clock.today() });
 }
 
 export function deleteVisit({ database }: Storage, id: string): Promise<void> {

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Text } from 'react-native-svg';
 
-import { type IsoDate, toDayNumber } from '@/lib/dates';
+import { formatDate, type IsoDate, toDayNumber } from '@/lib/dates';
 import { Seal, SEAL_FONT } from '@/shared/components';
 import { type Tone, useColors } from '@/shared/theme';
-
-import { formatAs } from '../utils/labels';
 
 interface DatedSealProps {
   date: IsoDate;
@@ -40,10 +38,10 @@ export function DatedSeal({ date, drawing, isTinted, ...seal }: DatedSealProps):
       />
       <G fill={ink} fontFamily={SEAL_FONT} fontWeight="700" textAnchor="middle">
         <Text x={50} y={66} fontSize={9.5}>
-          {formatAs(date, 'd MMM').toUpperCase()}
+          {formatDate(date, 'd MMM').toUpperCase()}
         </Text>
         <Text x={50} y={75} fontSize={7.5} letterSpacing={0.5}>
-          {formatAs(date, 'yyyy')}
+          {formatDate(date, 'yyyy')}
         </Text>
       </G>
       <Circle

@@ -6,20 +6,20 @@ import { SealLanding } from '@/shared/components';
 
 export const EES_STAMP_ID = 'ees';
 
-const useFreshStamp = create<{ id: string | null }>(() => ({ id: null }));
+const useFreshStamps = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-export function markFreshStamp(id: string): void {
-  useFreshStamp.setState({ id });
+export function markFreshStamps(ids: string[]): void {
+  useFreshStamps.setState({ ids });
 }
 
 /** Lands the stamp that was just made, once, when its page is in front. */
 export function FreshInk({ id, children }: { id: string; children: ReactNode }): ReactNode {
-  const isFresh = useFreshStamp((fresh) => fresh.id === id);
+  const isFresh = useFreshStamps(({ ids }) => ids.includes(id));
   const isLanding = useIsFocused() && isFresh;
 
   useEffect(() => {
     if (!isLanding) return;
-    return () => useFreshStamp.setState((fresh) => (fresh.id === id ? { id: null } : fresh));
+    return () => useFreshStamps.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id, isLanding]);
 
   return isLanding ? <SealLanding>{children}</SealLanding> : children;

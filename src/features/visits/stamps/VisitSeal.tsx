@@ -1,38 +1,29 @@
 import type { ReactNode } from 'react';
 
-import type { TravelDocument } from '@/features/documents';
 import { countryName } from '@/lib/countries';
 import { countOf } from '@/lib/text';
 import { useToday } from '@/shared/hooks';
 
-import type { VisitFields } from '../schema';
 import { strings } from '../strings';
+import type { Journey } from '../types';
 import { DatedSeal } from './DatedSeal';
-import { sceneFor } from './scenes';
-import { isShortStaySchengen } from '../utils/visas';
+import { drawingFor, inkFor } from './scenes';
 import { visitLength, visitState } from '../utils/visitDates';
 
-// Letters are set on the arc one by one, which would break emoji and joined scripts.
-const FITS_ON_ARC = /^[ -\u024f\u0370-\u04ff’]{1,15}$/;
-
-export function isNoteOnSeal(note: string): boolean {
-  return FITS_ON_ARC.test(note);
-}
-
 interface VisitSealProps {
-  visit: VisitFields;
-  visa: TravelDocument;
+  visit: Journey;
   size: number;
   isOverLimit?: boolean;
 }
 
-export function VisitSeal({ visit, visa, size, isOverLimit }: VisitSealProps): ReactNode {
+export function VisitSeal({ visit, size, isOverLimit }: VisitSealProps): ReactNode {
   const today = useToday();
+  const { country, entryDate } = visit;
   const state = visitState(visit, today);
-  const { drawing, ink } = sceneFor(visit.entryDate);
-  const place = isShortStaySchengen(visa) ? strings.schengen : countryName(visa.issuingCountry);
+  // In the editor, the exit can for a moment be before the entry.
+  const days = Math.max(0, visitLength(visit, today));
   const looks = {
-    past: { tone: ink, bottom: countOf(visitLength(visit, today), 'day') },
+    past: { tone: inkFor(entryDate), bottom: countOf(days, 'day') },
     current: { tone: 'valid', bottom: strings.hereNow },
     planned: { tone: 'planned', bottom: strings.planned },
     over: { tone: 'expired', bottom: strings.overLimit },
@@ -41,10 +32,10 @@ export function VisitSeal({ visit, visa, size, isOverLimit }: VisitSealProps): R
   return (
     <DatedSeal
       {...looks[isOverLimit ? 'over' : state]}
-      date={visit.entryDate}
-      drawing={drawing}
+      date={entryDate}
+      drawing={drawingFor(country, entryDate)}
       size={size}
-      top={isNoteOnSeal(visit.note) ? visit.note : place}
+      top={country ? countryName(country) : undefined}
       isTinted={state === 'current'}
     />
   );

@@ -1,13 +1,6 @@
 import type { IsoDate } from '@/lib/dates';
 import type { Tone } from '@/shared/theme';
 
-export interface Scene {
-  /** An SVG path in the upper half of a seal's grid of 100. */
-  drawing: string;
-  /** The ink of a past visit. Purple is kept for plans, and red for days over the limit. */
-  ink: Tone;
-}
-
 const GROUND = 'M26 54h48';
 const WAVES = 'M27.5 53.4q2.5 1.8 5 0t5 0t5 0t5 0t5 0t5 0t5 0t5 0t5 0';
 
@@ -24,6 +17,7 @@ function fir(x: number, top: number): string {
   return `M${x} ${top}l3.6 6h-1.8l3.4 6h-10.4l3.4-6h-1.8zM${x} ${top + 12}V54`;
 }
 
+/** SVG paths in the upper half of a seal's grid of 100. */
 // prettier-ignore
 const DRAWINGS = {
   peaks: [GROUND, 'M28 54l15-25 15 25M52.6 45l6.4-9 13 18M38.2 37l2.8 2.6 2.2-3 2.3 3 2.3-2.6', disc(56, 28.5, 2.4)],
@@ -38,27 +32,57 @@ const DRAWINGS = {
   dome: [GROUND, 'M41 41c0-7 4-10.5 9-12c5 1.5 9 5 9 12M50 29c-3 3-4 7-4 12M50 29c3 3 4 7 4 12M50 29v-4.5M39.5 41h21M41 41v13M59 41v13M47.5 54v-5a2.5 2.5 0 0 1 5 0v5', 'M30 54v-6l11-3M34 50.5v.5M37.5 50.5v.5M63 54V39l3-4.5 3 4.5v15M66 41v2.5M66 47v2.5'],
   skyline: [GROUND, 'M30 54V43h7M37 54V34l8-2.5V54M56 54V37h8v17M64 45h6v9M41 37v1M41 42v1M41 47v1M60 41v1M60 46v1M33.5 47v1', 'M49 54l1.5-19L52 54M50.5 29.6V23.5', disc(50.5, 32.3, 2.6), bird(58, 31)],
   cabin: [GROUND, 'M38 44l12-12 12 12M40.5 41.5V54M59.5 41.5V54M47.5 54v-7.5h5V54M55 37v-4.5h3V40', disc(50, 40.5, 1.6), fir(32, 39), fir(68, 39), 'M38 31v.1M44 27v.1M51 25v.1M57 27.5v.1M63 31.5v.1M41.5 34v.1'],
+  ironTower: [GROUND, 'M39.5 54q8.5-11 9.7-27h1.6q1.2 16 9.7 27M50 27v-4M44.5 54a5.5 5.5 0 0 1 11 0M43 45.5h14M46 38h8M47.3 38l7 7.5M52.7 38l-7 7.5', bird(60, 36), bird(33, 41)],
+  clockTower: [GROUND, 'M41 54V40h-1v-9h10v9h-1v14M40 31l5-7 5 7M41 40h8M45 34v1.6h1.4M43.7 43v8M46.3 43v8', 'M49 45h21v9M54 45v-3M60 45v-3M66 45v-3M53 48v3M57.3 48v3M61.7 48v3M66 48v3', disc(45, 35.5, 3), bird(56, 34)],
+  arena: [GROUND, 'M31 54V35q12-4 24-3l4 7q6 .5 10 2v13M31 41q14-3 28-2M31 47q19-3 38 0', 'M35 54v-3a2 2 0 0 1 4 0v3M43.5 54v-4a2 2 0 0 1 4 0v4M52.5 54v-4a2 2 0 0 1 4 0v4M61 54v-3a2 2 0 0 1 4 0v3M37 42v1.6M43.5 41.2v1.6M50 41v1.6M56.5 41.2v1.6M63 42v1.6M37 36v1.3M43.5 35v1.3M50 34.7v1.3'],
+  windmill: [GROUND, 'M44 54l2.3-13M56 54l-2.3-13M48.3 54v-3a1.7 1.7 0 0 1 3.4 0v3', 'M42 27l16 16M58 27L42 43M42 27l-2.3 2.3 6 6L48 33M58 27l-2.3-2.3-6 6L52 33M58 43l2.3-2.3-6-6L52 37M42 43l2.3 2.3 6-6L48 37', 'M33 54v-4m-1.5-3v1.5a1.5 1.5 0 0 0 3 0V47M67 54v-4m-1.5-3v1.5a1.5 1.5 0 0 0 3 0V47'],
+  gate: [WAVES, 'M35 30q15 3.5 30 0l-1.3 3.6q-13.7 2.4-27.4 0zM37 40h26M42 34.5L41 51M45 34.8L44.3 51M58 34.5L59 51M55 34.8l.7 16.2M50 35v5'],
+  pagoda: [GROUND, 'M50 23.5v3q-2 4.5-7.5 5h15q-5.5-.5-7.5-5M46 31.5v3q-2 3.8-7.5 4.5h23q-5.5-.7-7.5-4.5v-3M44 39v3q-3 4-9.5 5h31q-6.5-1-9.5-5v-3M42 47v7M58 47v7M48 54v-2.5a2 2 0 0 1 4 0V54'],
+  palace: [GROUND, 'M44.5 41c-5-6 2-9 5.5-13c3.5 4 10.5 7 5.5 13M50 28v-3.5M39 54V41h22v13M46.5 54v-6q1-2.5 3.5-3.7q2.5 1.2 3.5 3.7v6M42.7 46v4M57.3 46v4', 'M31 54l.6-14 1.4-2.5 1.4 2.5.6 14M65 54l.6-14 1.4-2.5 1.4 2.5.6 14M30.5 44h5M64.5 44h5'],
+  pyramids: [GROUND, 'M29 54l16-23 16 23M45 31l5 23M55.5 46l6-7 10 15M61.5 39l3 15', disc(56.5, 30, 2.6)],
 };
 
-const SCENES_BY_MONTH: [keyof typeof DRAWINGS, Tone][] = [
-  ['peaks', 'verified'],
-  ['train', 'valid'],
-  ['balloon', 'textSecondary'],
-  ['gables', 'expiring'],
-  ['bridge', 'textSecondary'],
-  ['sailboat', 'valid'],
-  ['palm', 'expiring'],
-  ['lighthouse', 'valid'],
-  ['temple', 'verified'],
-  ['dome', 'expiring'],
-  ['skyline', 'textSecondary'],
-  ['cabin', 'valid'],
-];
+type Scene = keyof typeof DRAWINGS;
 
-/** Each month has its drawing and its ink, so a page is varied and a stamp never changes. */
-export function sceneFor(date: IsoDate): Scene {
-  const [name, ink] = SCENES_BY_MONTH[Number(date.slice(5, 7)) - 1];
-  return { drawing: DRAWINGS[name].join(''), ink };
+const COUNTRIES_BY_SCENE: Partial<Record<Scene, string>> = {
+  peaks: 'AUT CHE LIE AND SVN SVK NPL NZL CHL PER ARG GEO',
+  gables: 'DEU BEL DNK POL CZE LUX EST LVA LTU',
+  bridge: 'HUN BIH',
+  sailboat: 'AUS HRV MLT MCO MNE ESP',
+  palm: 'BRA IDN PHL MDV LKA CUB DOM JAM CRI MUS SYC FJI KEN TZA',
+  lighthouse: 'PRT IRL ISL ZAF',
+  temple: 'GRC CYP',
+  dome: 'TUR VAT BGR SRB UKR ISR',
+  skyline: 'USA SGP ARE HKG MYS QAT',
+  cabin: 'CAN NOR SWE FIN',
+  ironTower: 'FRA',
+  clockTower: 'GBR',
+  arena: 'ITA',
+  windmill: 'NLD',
+  gate: 'JPN',
+  pagoda: 'CHN THA KOR VNM TWN KHM LAO MMR',
+  palace: 'IND PAK BGD MAR OMN SAU UZB IRN',
+  pyramids: 'EGY MEX SDN GTM',
+};
+
+const SCENES = Object.keys(DRAWINGS) as Scene[];
+
+/** Purple is kept for plans, and red for days over the limit. */
+const INKS: Tone[] = ['verified', 'expiring', 'valid', 'textSecondary'];
+
+function monthOf(date: IsoDate): number {
+  return Number(date.slice(5, 7));
+}
+
+/** A country's own drawing, or else one of travel itself. */
+export function drawingFor(country: string, date: IsoDate): string {
+  const ownScene = SCENES.find((scene) => COUNTRIES_BY_SCENE[scene]?.split(' ').includes(country));
+  return DRAWINGS[ownScene ?? (monthOf(date) % 2 === 0 ? 'train' : 'balloon')].join('');
+}
+
+/** By the month, so that a page is varied and a stamp never changes. */
+export function inkFor(date: IsoDate): Tone {
+  return INKS[monthOf(date) % INKS.length];
 }
 
 export const FINGERPRINT: string = [

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { countOf } from '@/lib/text';
-import { Text } from '@/shared/components';
+import { Notice, Text } from '@/shared/components';
 import { radius, space, themedStyles, type Tone, useColors } from '@/shared/theme';
 
 import { stayStrings } from '../strings';
-import type { StayPanel } from '../utils/stayPanel';
+import type { StayUsage } from '../utils/stayUsage';
 
 function Figure({ label, days, tone }: { label: string; days: number; tone: Tone }): ReactNode {
   return (
@@ -21,42 +21,41 @@ function Figure({ label, days, tone }: { label: string; days: number; tone: Tone
   );
 }
 
-function usedTone({ used, rule, isNearLimit }: StayPanel): Tone {
-  if (used > rule.maxDays) return 'expired';
-  return isNearLimit ? 'expiring' : 'text';
+interface StayFiguresProps {
+  usage: StayUsage;
+  maxDays: number;
+  /** The days of the answer above, so that the screen never gives two. */
+  remaining: number;
 }
 
-function projectedTone(panel: StayPanel): Tone {
-  if (panel.projected > panel.rule.maxDays) return 'expired';
-  return panel.projected > panel.used ? 'planned' : usedTone(panel);
-}
-
-/** Used, remaining and projected days, under a bar whose whole length is the limit. */
-export function StayFigures({ panel }: { panel: StayPanel }): ReactNode {
+/** Used, remaining and, with a plan, projected days, under a bar whose length is the limit. */
+export function StayFigures({ usage, maxDays, remaining }: StayFiguresProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { used, remaining, projected, rule } = panel;
+  const { used, projected, isNearLimit } = usage;
+  const toneOf = (days: number, tone: Tone): Tone => (days > maxDays ? 'expired' : tone);
+  const usedTone = toneOf(used, isNearLimit ? 'expiring' : 'text');
+  const projectedTone = toneOf(projected, 'planned');
 
   function bar(days: number, tone: Tone, opacity: number): ReactNode {
-    const percent = Math.min(1, days / rule.maxDays) * 100;
-    return (
-      <View
-        style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone], opacity }]}
-      />
-    );
+    const percent = Math.min(1, days / maxDays) * 100;
+    return <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone], opacity }]} />;
   }
 
   return (
     <View style={styles.block}>
       <View style={styles.track}>
-        {bar(projected, projectedTone(panel), 0.45)}
-        {bar(used, usedTone(panel), 1)}
+        {bar(projected, projectedTone, 0.45)}
+        {bar(used, usedTone, 1)}
       </View>
       <View style={styles.figures}>
-        <Figure label={stayStrings.used} days={used} tone={usedTone(panel)} />
+        <Figure label={stayStrings.used} days={used} tone={usedTone} />
         <Figure label={stayStrings.remaining} days={remaining} tone="text" />
-        <Figure label={stayStrings.projected} days={projected} tone={projectedTone(panel)} />
+        {projected > used && <Figure label={stayStrings.projected} days={projected} tone={projectedTone} />}
       </View>
+      {isNearLimit && used <= maxDays && (
+        <Notice tone="expiring" title={stayStrings.nearLimit} message={stayStrings.usedOf(used, maxDays)} />
+      )}
     </View>
   );
 }

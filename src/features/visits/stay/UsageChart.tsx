@@ -15,10 +15,10 @@ import Svg, {
 import { SEAL_FONT } from '@/shared/components';
 import { radius, space, useColors } from '@/shared/theme';
 
-import { Key } from '../components/Key';
 import { useMeasuredWidth } from '../hooks/useMeasuredWidth';
 import { stayStrings } from '../strings';
 import { areaPath, CHART, type ChartScale, chartScale, linePath, monthTicks } from './chartLayout';
+import { Key } from './Key';
 import type { ChartPoint, StayChart } from '../utils/stayChart';
 
 const SERIES = [

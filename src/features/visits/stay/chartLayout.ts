@@ -1,7 +1,6 @@
-import { addMonths, fromDayNumber, toDayNumber } from '@/lib/dates';
+import { addMonths, formatDate, fromDayNumber, toDayNumber } from '@/lib/dates';
 
 import type { DaySpan } from '../utils/daySpans';
-import { formatAs } from '../utils/labels';
 import type { ChartPoint, StayChart } from '../utils/stayChart';
 
 /** Distances from the top of the drawing. */
@@ -45,10 +44,10 @@ export function monthTicks(range: DaySpan, width: number): { day: number; label:
     MONTH_STEPS.find((months) => months >= monthsALabel) ?? Math.ceil(monthsALabel / 12) * 12;
 
   const ticks = [];
-  let date = formatAs(fromDayNumber(range.first), 'yyyy-01-01');
+  let date = formatDate(fromDayNumber(range.first), 'yyyy-01-01');
   for (; toDayNumber(date) < range.last - daysALabel / 3; date = addMonths(date, step)) {
     const isJanuary = date.endsWith('-01-01');
-    ticks.push({ day: toDayNumber(date), label: formatAs(date, isJanuary ? 'yyyy' : 'MMM') });
+    ticks.push({ day: toDayNumber(date), label: formatDate(date, isJanuary ? 'yyyy' : 'MMM') });
   }
   return ticks.filter(({ day }) => day > range.first + daysALabel / 3);
 }

@@ -7,23 +7,25 @@ const FULL = formatDate(EES_FULL_DATE);
 export const eesStrings = {
   section: 'Entry/Exit System',
   date: 'First EES registration',
-  dateHint: 'The day a border first registered you. It goes on all your Schengen visas.',
+  dateHint: 'The day a border first registered this person, on any passport or visa.',
   tooEarly: `EES began on ${START}. Pick that day or a later one.`,
   inFuture: 'This day is still to come. Add the date once you have been registered.',
-  notSchengen: 'Only a Schengen visa has an EES date.',
   earlierCrossing: (date: IsoDate): string =>
     `Check this date: the crossing on ${formatDate(date)} should already be on record.`,
   suggestion: (date: IsoDate): string =>
     `Your first logged crossing since EES began was on ${formatDate(date)}. Were you registered then?`,
   useSuggestion: (date: IsoDate): string => `Use ${formatDate(date)}`,
-  seal: { top: 'EES', bottom: 'Registered', caption: 'First in EES' },
+  seal: { top: 'EES', bottom: 'Registered' },
 
   keptUntil: 'File kept until about',
-  keptUntilReason: 'Three years and a day from the last exit',
+  keptUntilReasons: {
+    exit: 'Three years and a day from the last exit',
+    noExit: 'With no exit, five years from the end of the allowed stay',
+  },
   notes: {
-    exemptNational:
+    citizen:
       'Probably exempt: EES does not register EU, EEA or Swiss nationals, or those of Europe’s microstates.',
-    exemptResident:
+    resident:
       'Probably exempt: EES does not register holders of a Schengen residence permit or long-stay visa.',
     newPassport:
       'A passport was issued since the last crossing. It joins the same EES file at the next one, and the days used carry over.',
@@ -34,7 +36,7 @@ export const eesStrings = {
   crossings: 'Crossings',
   crossingsSubtitle: 'To check against the official record',
   directions: { entry: 'Entry', exit: 'Exit' },
-  eras: { before: 'Before EES', phaseIn: 'EES phase-in', recorded: 'Should be on record' },
+  records: { before: 'Before EES', phaseIn: 'EES phase-in', recorded: 'Should be on record', exempt: 'Exempt from EES' },
   share: 'Share as text',
   sharedTitle: (name: string): string => `Schengen border crossings of ${name}`,
   sharedSource: 'From the traveller’s own log, not from EES.',

@@ -1,3 +1,4 @@
-export * from './ees';
-export * from './stays';
-export * from './visits';
+export { eesStrings } from './ees';
+export { limitNames, ruleStrings } from './rules';
+export { stayStrings } from './stays';
+export { strings } from './visits';

@@ -34,6 +34,10 @@ export function clipSpans(spans: DaySpan[], from: number, to: number): DaySpan[]
     .map(({ first, last }) => ({ first: Math.max(first, from), last: Math.min(last, to) }));
 }
 
+export function daysIn(spans: DaySpan[]): number {
+  return spans.reduce((days, { first, last }) => days + last - first + 1, 0);
+}
+
 /** The largest count up to `most` that holds, where none holds after one that fails. */
 function largestHolding(most: number, holds: (count: number) => boolean): number {
   let good = 0;

@@ -1,115 +1,122 @@
-import {
-  documentStatus,
-  holderName,
-  isLongStayVisa,
-  type TravelDocument,
-} from '@/features/documents/headless';
-import { EES_EXEMPT_STATES, EES_FULL_DATE, EES_START_DATE, SCHENGEN_STATES } from '@/lib/countries';
+import { type Holder, holderName } from '@/features/holders/headless';
+import { countryName, EES_FULL_DATE, EES_START_DATE } from '@/lib/countries';
 import { addDays, addYears, formatDate, type IsoDate } from '@/lib/dates';
 
 import { eesStrings } from '../strings';
-import type { TravelLog, VisitDates } from '../types';
-import { isSamePerson, shortStaySchengenVisas, visitsOn } from './visas';
-import { currentVisit } from './visitDates';
+import type { Traveller, Visit } from '../types';
+import { currentStay } from './currentStay';
+import { exemptionIn } from './nextStay';
+import { placeOf, SCHENGEN } from './places';
+import { isCitizen, residencesOn } from './rights';
+import { isMadeOn, listStays } from './stays';
 
 // Regulation 2017/2226, articles 34 and 17.
-const YEARS_KEPT = 3;
+const YEARS_KEPT_AFTER_EXIT = 3;
+const YEARS_KEPT_WITHOUT_EXIT = 5;
 const FINGERPRINT_AGE = 12;
 
-export type EesEra = keyof typeof eesStrings.eras;
+/** How likely a crossing is to be in EES. */
+export type EesRecord = keyof typeof eesStrings.records;
 export type EesNote = keyof typeof eesStrings.notes;
 
 export interface Crossing {
   date: IsoDate;
   direction: 'entry' | 'exit';
-  era: EesEra;
+  country: string;
+  record: EesRecord;
 }
 
 export interface EesSummary {
-  /** Those that have happened, earliest first. */
+  /** Those of the area's outer border that have happened, earliest first. */
   crossings: Crossing[];
   /** Offered while no date is set. */
   suggestedDate: IsoDate | null;
   /** A crossing that should be on record, yet comes before the date that is set. */
   earlierRecordedDate: IsoDate | null;
-  keptUntil: IsoDate | null;
+  keptUntil: { date: IsoDate; reason: keyof typeof eesStrings.keptUntilReasons } | null;
   note: EesNote | null;
 }
 
-function eraOf(date: IsoDate): EesEra {
+function recordOf(traveller: Traveller, visit: Visit, date: IsoDate): EesRecord {
   if (date < EES_START_DATE) return 'before';
+  if (residencesOn(traveller, visit.country, date).length > 0) return 'exempt';
+
+  // A visit on a visa was made before its holder became a citizen.
+  const madeOn = traveller.permissions.find((held) => isMadeOn(held, visit));
+  if (!madeOn && isCitizen(traveller, SCHENGEN)) return 'exempt';
   return date < EES_FULL_DATE ? 'phaseIn' : 'recorded';
 }
 
-export function crossingsOf({ entryDate, exitDate }: VisitDates, today: IsoDate): Crossing[] {
-  const crossings: Crossing[] = [{ date: entryDate, direction: 'entry', era: eraOf(entryDate) }];
-  if (exitDate) crossings.push({ date: exitDate, direction: 'exit', era: eraOf(exitDate) });
-  return crossings.filter(({ date }) => date <= today);
-}
+function listCrossings(traveller: Traveller, today: IsoDate): Crossing[] {
+  const crossings: Crossing[] = [];
 
-// By nationality, since a state also issues passports to refugees, who are not its nationals.
-function showsExemptNationality({ type, nationality, issuingCountry }: TravelDocument): boolean {
-  return type === 'passport' && EES_EXEMPT_STATES.has(nationality || issuingCountry);
-}
+  function add(direction: Crossing['direction'], visit: Visit, date: IsoDate | null): void {
+    if (date === null || date > today || placeOf(visit.country) !== SCHENGEN) return;
+    const record = recordOf(traveller, visit, date);
+    crossings.push({ date, direction, country: visit.country, record });
+  }
 
-function givesResidence(document: TravelDocument, today: IsoDate): boolean {
-  return (
-    (document.type === 'residence_permit' || isLongStayVisa(document)) &&
-    SCHENGEN_STATES.has(document.issuingCountry) &&
-    documentStatus(document.expiryDate, today) !== 'expired'
-  );
+  for (const stay of listStays(traveller.visits)) {
+    const [firstLeg, lastLeg] = [stay[0], stay[stay.length - 1]];
+    add('entry', firstLeg, firstLeg.entryDate);
+    add('exit', lastLeg, lastLeg.exitDate);
+  }
+  return crossings;
 }
 
 /** The one note that matters most. `lastSeen` is when EES last had a chance to record the person. */
-function noteFor(held: TravelDocument[], lastSeen: IsoDate | null, today: IsoDate): EesNote | null {
-  if (held.some(showsExemptNationality)) return 'exemptNational';
-  if (held.some((document) => givesResidence(document, today))) return 'exemptResident';
-  if (!lastSeen) return null;
+function noteFor(traveller: Traveller, lastSeen: IsoDate | null, today: IsoDate): EesNote | null {
+  const exemption = exemptionIn(traveller, SCHENGEN, today);
+  if (exemption || !lastSeen) return exemption;
 
+  const { documents, holder } = traveller;
   const isSince = (date: IsoDate | null): boolean =>
     date !== null && date > lastSeen && date <= today;
-  if (held.some(({ type, issueDate }) => type === 'passport' && isSince(issueDate))) {
+  if (documents.some(({ type, issueDate }) => type === 'passport' && isSince(issueDate))) {
     return 'newPassport';
   }
-  const birthDate = held.find((document) => document.birthDate)?.birthDate;
-  return birthDate && isSince(addYears(birthDate, FINGERPRINT_AGE)) ? 'turnedTwelve' : null;
+  const hasTurnedTwelve = holder.birthDate && isSince(addYears(holder.birthDate, FINGERPRINT_AGE));
+  return hasTurnedTwelve ? 'turnedTwelve' : null;
 }
 
-function keptUntil(firstDate: IsoDate | null, lastExit: Crossing | undefined): IsoDate | null {
-  if (!firstDate || !lastExit || lastExit.date < firstDate) return null;
-  return addDays(addYears(lastExit.date, YEARS_KEPT), 1);
+function keptUntil(traveller: Traveller, last: Crossing | undefined, today: IsoDate): EesSummary['keptUntil'] {
+  const { eesFirstDate } = traveller.holder;
+  if (!eesFirstDate || !last || last.date < eesFirstDate) return null;
+  if (last.direction === 'exit') {
+    return { date: addDays(addYears(last.date, YEARS_KEPT_AFTER_EXIT), 1), reason: 'exit' };
+  }
+
+  const stay = currentStay(traveller, today);
+  if (!stay?.isOverdue || !stay.leaveBy || placeOf(stay.visit.country) !== SCHENGEN) return null;
+  return { date: addYears(stay.leaveBy.date, YEARS_KEPT_WITHOUT_EXIT), reason: 'noExit' };
 }
 
-type VisaWithEesDate = TravelDocument & { eesFirstDate?: IsoDate | null };
-
-export function eesSummary(visa: VisaWithEesDate, log: TravelLog, today: IsoDate): EesSummary {
-  const { eesFirstDate = null } = visa;
-  const visits = visitsOn(shortStaySchengenVisas(visa, log), log);
-  const crossings = visits.flatMap((visit) => crossingsOf(visit, today));
-  const sinceStart = crossings.filter(({ era }) => era !== 'before');
-  const earlierRecorded = crossings.find(
-    ({ era, date }) => era === 'recorded' && eesFirstDate !== null && date < eesFirstDate,
+export function eesSummary(traveller: Traveller, today: IsoDate): EesSummary {
+  const { eesFirstDate } = traveller.holder;
+  const crossings = listCrossings(traveller, today);
+  const seen = crossings.filter(({ record }) => record === 'phaseIn' || record === 'recorded');
+  const earlierRecorded = seen.find(
+    ({ record, date }) => record === 'recorded' && eesFirstDate !== null && date < eesFirstDate,
   );
-  const lastSeen = [eesFirstDate, sinceStart.at(-1)?.date].filter(Boolean).sort().at(-1) ?? null;
-  const held = log.documents.filter((document) => isSamePerson(visa, document));
+  const lastSeen = [eesFirstDate, seen.at(-1)?.date].filter(Boolean).sort().at(-1) ?? null;
 
   return {
     crossings,
-    suggestedDate: eesFirstDate ? null : (sinceStart.at(0)?.date ?? null),
+    suggestedDate: eesFirstDate ? null : (seen.at(0)?.date ?? null),
     earlierRecordedDate: earlierRecorded?.date ?? null,
-    keptUntil: currentVisit(visits, today) ? null : keptUntil(eesFirstDate, crossings.at(-1)),
-    note: noteFor(held, lastSeen, today),
+    keptUntil: keptUntil(traveller, seen.at(-1), today),
+    note: noteFor(traveller, lastSeen, today),
   };
 }
 
 /** For a request to see or correct the official record. Notes and numbers stay out of it. */
-export function crossingsText(visa: VisaWithEesDate, crossings: Crossing[]): string {
-  const heading = [eesStrings.sharedTitle(holderName(visa))];
-  if (visa.eesFirstDate) heading.push(`${eesStrings.date}: ${formatDate(visa.eesFirstDate)}`);
+export function crossingsText(holder: Holder, crossings: Crossing[]): string {
+  const heading = [eesStrings.sharedTitle(holderName(holder))];
+  if (holder.eesFirstDate) heading.push(`${eesStrings.date}: ${formatDate(holder.eesFirstDate)}`);
 
   const lines = crossings.map(
-    ({ date, direction, era }) =>
-      `${formatDate(date)}: ${eesStrings.directions[direction]} (${eesStrings.eras[era]})`,
+    ({ date, direction, country, record }) =>
+      `${formatDate(date)}: ${eesStrings.directions[direction]}, ${countryName(country)} (${eesStrings.records[record]})`,
   );
   return [...heading, '', ...lines, '', eesStrings.sharedSource].join('\n');
 }

@@ -1,67 +1,43 @@
-import {
-  documentStatus,
-  holderName,
-  maskedNumber,
-  type TravelDocument,
-} from '@/features/documents/headless';
+import { documentTitle, maskedNumber, type TravelDocument } from '@/features/documents/headless';
 import { countryName } from '@/lib/countries';
-import { formatDate, type IsoDate } from '@/lib/dates';
+import { daysBetween, formatDate, type IsoDate } from '@/lib/dates';
 
 import { strings } from '../strings';
-import type { VisitDates } from '../types';
-import { isVisaFree, VISA_FREE_CATEGORY } from './visaFree';
-import { isSamePerson, isShortStaySchengen } from './visas';
+import type { Journey, VisitDates } from '../types';
 
-export function formatAs(date: IsoDate, pattern: string): string {
-  return formatDate(date, pattern);
-}
+// Further off than this, a day without its year could be taken for the wrong one.
+const DAYS_WITHOUT_YEAR = 300;
 
 /** "3–14 Mar", "27 Feb – 3 Mar" or "Since 27 Dec", for where the year is shown beside it. */
 export function shortVisitDates({ entryDate, exitDate }: VisitDates): string {
-  const entry = formatAs(entryDate, 'd MMM');
+  const entry = formatDate(entryDate, 'd MMM');
   if (exitDate === null) return strings.since(entry);
   if (exitDate === entryDate) return entry;
 
-  const exit = formatAs(exitDate, 'd MMM');
-  const isOneMonth = formatAs(entryDate, 'yyyy-MM') === formatAs(exitDate, 'yyyy-MM');
-  return isOneMonth ? `${formatAs(entryDate, 'd')}–${exit}` : `${entry} – ${exit}`;
+  const exit = formatDate(exitDate, 'd MMM');
+  const isOneMonth = formatDate(entryDate, 'yyyy-MM') === formatDate(exitDate, 'yyyy-MM');
+  return isOneMonth ? `${formatDate(entryDate, 'd')}–${exit}` : `${entry} – ${exit}`;
 }
 
 /** "3–14 Mar 2026" or "27 Dec 2026 – 3 Jan 2027" */
 export function formatVisitDates(visit: VisitDates): string {
   const { entryDate, exitDate } = visit;
-  const year = formatAs(entryDate, 'yyyy');
+  const year = formatDate(entryDate, 'yyyy');
   if (exitDate === null || exitDate.startsWith(year)) return `${shortVisitDates(visit)} ${year}`;
   return `${formatDate(entryDate)} – ${formatDate(exitDate)}`;
 }
 
-/** Where a visa lets one go. */
-export function placeOf(visa: TravelDocument): string {
-  return isShortStaySchengen(visa) ? strings.schengenArea : countryName(visa.issuingCountry);
+/** "France, 3–14 Mar 2026" */
+export function describeVisit(visit: Journey): string {
+  return `${countryName(visit.country)}, ${formatVisitDates(visit)}`;
 }
 
-function visaName(visa: TravelDocument): string {
-  if (isVisaFree(visa)) return `${placeOf(visa)} · ${VISA_FREE_CATEGORY}`;
-  return countryName(visa.issuingCountry);
+/** A coming day, in a pattern without the year for as long as that is clear. */
+export function formatComingDay(date: IsoDate, today: IsoDate, pattern: string): string {
+  return daysBetween(today, date) > DAYS_WITHOUT_YEAR ? formatDate(date) : formatDate(date, pattern);
 }
 
-function visaLabel(visa: TravelDocument, namesakes: TravelDocument[], today: IsoDate): string {
-  const twins = namesakes.filter((other) => other !== visa);
-  return [
-    visaName(visa),
-    twins.some((twin) => !isSamePerson(visa, twin)) && holderName(visa).split(' ')[0],
-    twins.some((twin) => isSamePerson(visa, twin)) && maskedNumber(visa.number),
-    documentStatus(visa.expiryDate, today) === 'expired' && strings.expiredVisa,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
-
-/** Each visa's name, with as much more as tells it from the others. */
-export function visaLabels(visas: TravelDocument[], today: IsoDate): string[] {
-  const names = visas.map(visaName);
-  return visas.map((visa, index) => {
-    const namesakes = visas.filter((_, other) => names[other] === names[index]);
-    return visaLabel(visa, namesakes, today);
-  });
+/** "Visa · France · •••• 8273" */
+export function describeDocument(document: TravelDocument): string {
+  return `${documentTitle(document)} · ${maskedNumber(document.number)}`;
 }

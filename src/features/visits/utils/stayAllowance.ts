@@ -1,6 +1,6 @@
-import { addDays, fromDayNumber, type IsoDate, toDayNumber } from '@/lib/dates';
+import { fromDayNumber, type IsoDate, toDayNumber } from '@/lib/dates';
 
-import type { RollingLimit, Validity, VisitDates } from '../types';
+import type { RollingLimit, VisitDates } from '../types';
 import {
   clipSpans,
   type DaySpan,
@@ -9,22 +9,13 @@ import {
   longestStayFrom,
   overageIn,
 } from './daySpans';
-import { validDaysFrom } from './stayUsage';
-
-export type StayLimit = 'rule' | 'plans' | 'visaStart' | 'visaEnd' | 'entries';
 
 export interface StayAllowance {
   /** How long a stay from the date can last, that day included. */
   days: number;
-  /** What keeps it from being longer. */
-  limit: StayLimit;
-  /** Where planned trips set the limit: the last day if they were given up. */
-  lastDateWithoutPlans: IsoDate | null;
-  /** Where no day is left: the earliest entry that the visa allows, if there is one. */
-  returnDate: IsoDate | null;
+  /** The same if later trips were given up. */
+  daysWithoutPlans: number;
 }
-
-type Terms = RollingLimit & Validity;
 
 /** A plan that is over the limit already has its own warning. Only its lawful days are protected. */
 function withLawfulPlans(limit: RollingLimit, earlier: DaySpan[], plans: DaySpan[]): DaySpan[] {
@@ -40,21 +31,9 @@ function withLawfulPlans(limit: RollingLimit, earlier: DaySpan[], plans: DaySpan
   return spans;
 }
 
-function earliestEntry(terms: Terms, spans: DaySpan[], from: number): IsoDate | null {
-  const firstDay = terms.validFrom ? Math.max(from, toDayNumber(terms.validFrom)) : from;
-  const lastDay = terms.validTo ? toDayNumber(terms.validTo) : Infinity;
-
-  // It ends within two windows: by then the old days have dropped out, or a lawful plan has begun.
-  for (let day = firstDay; day <= lastDay; day += 1) {
-    const nearby = clipSpans(spans, day - terms.windowDays, day + terms.windowDays);
-    if (hasRoomFor(terms, nearby, { first: day, last: day })) return fromDayNumber(day);
-  }
-  return null;
-}
-
 /** How long one may stay from `date`. A visit that covers that date gives way to the answer. */
 export function stayAllowance(
-  terms: Terms,
+  limit: RollingLimit,
   visits: VisitDates[],
   date: IsoDate,
   today: IsoDate,
@@ -62,23 +41,48 @@ export function stayAllowance(
   const day = toDayNumber(date);
   const begun = visits.filter(({ entryDate }) => entryDate <= date);
   const planned = visits.filter(({ entryDate }) => entryDate > date);
-  const earlier = clipSpans(daysPresent(begun, today), day - terms.windowDays, day - 1);
-  const withPlans = withLawfulPlans(terms, earlier, daysPresent(planned, today));
+  const earlier = clipSpans(daysPresent(begun, today), day - limit.windowDays, day - 1);
+  const withPlans = withLawfulPlans(limit, earlier, daysPresent(planned, today));
+  return {
+    days: longestStayFrom(limit, withPlans, day),
+    daysWithoutPlans: longestStayFrom(limit, earlier, day),
+  };
+}
 
-  const byVisa = validDaysFrom(terms, date);
-  const withoutPlans = Math.min(byVisa, longestStayFrom(terms, earlier, day));
-  const days = Math.min(byVisa, longestStayFrom(terms, withPlans, day));
+/** One person's limit in a place, the visits that count towards it, and all of their visits. */
+export interface DayCount {
+  limit: RollingLimit;
+  counted: VisitDates[];
+  visits: VisitDates[];
+}
 
-  function limit(): StayLimit {
-    if (terms.validFrom && date < terms.validFrom) return 'visaStart';
-    if (days === byVisa) return 'visaEnd';
-    return days === withoutPlans ? 'rule' : 'plans';
+/**
+ * The first day on which everyone can begin a stay of `days`, clear of their other
+ * trips and leaving those lawful. Null for a stay longer than a limit.
+ */
+export function earliestStart(counts: DayCount[], days: number, today: IsoDate, from: IsoDate = today): IsoDate | null {
+  if (counts.some(({ limit }) => days > limit.maxDays)) return null;
+
+  let first = toDayNumber(from);
+  const allVisits = counts.flatMap(({ visits }) => visits);
+  const away = clipSpans(daysPresent(allVisits, today), first, Infinity);
+  const recent = counts.map(({ limit, counted }) => ({
+    limit,
+    spans: clipSpans(daysPresent(counted, today), first - limit.windowDays, Infinity),
+  }));
+
+  function isRoomFor(stay: DaySpan): boolean {
+    return recent.every(({ limit, spans }) => {
+      const nearby = clipSpans(spans, stay.first - limit.windowDays, stay.last + limit.windowDays - 1);
+      return hasRoomFor(limit, nearby, stay);
+    });
   }
 
-  return {
-    days,
-    limit: limit(),
-    lastDateWithoutPlans: days < withoutPlans ? addDays(date, withoutPlans - 1) : null,
-    returnDate: days === 0 ? earliestEntry(terms, withPlans, day) : null,
-  };
+  // It ends at the latest one window after the last trip, when every day has dropped out.
+  for (;;) {
+    const stay = { first, last: first + days - 1 };
+    const clash = away.find((trip) => trip.first < stay.last && trip.last > stay.first);
+    if (!clash && isRoomFor(stay)) return fromDayNumber(first);
+    first = clash ? clash.last : first + 1;
+  }
 }

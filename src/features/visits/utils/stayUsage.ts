@@ -36,7 +36,7 @@ export function stayUsage(rule: RollingLimit, visits: VisitDates[], today: IsoDa
 }
 
 /** The days from an entry to the end of a validity, or 0 for an entry outside it. */
-export function validDaysFrom(
+function validDaysFrom(
   { validFrom, validTo }: Partial<Validity>,
   entryDate: IsoDate,
 ): number {

@@ -1,10 +1,11 @@
 import { daysBetween, type IsoDate } from '@/lib/dates';
 
-import type { VisitDates, VisitState } from '../types';
+import type { Visit, VisitDates, VisitState } from '../types';
 
 export function visitState({ entryDate, exitDate }: VisitDates, today: IsoDate): VisitState {
+  if (exitDate === null) return 'current';
   if (entryDate > today) return 'planned';
-  return exitDate !== null && exitDate <= today ? 'past' : 'current';
+  return exitDate <= today ? 'past' : 'current';
 }
 
 /** Of visits in order, the latest: one that was left open may have been overtaken by a plan. */
@@ -36,9 +37,18 @@ export function isUnderWayOn(visit: VisitDates, date: IsoDate, today: IsoDate): 
 }
 
 /** One may leave and enter again on one day. Any other shared day is an overlap, as is a copy. */
-export function visitsOverlap(a: VisitDates, b: VisitDates, today: IsoDate): boolean {
+function visitsOverlap(a: VisitDates, b: VisitDates, today: IsoDate): boolean {
   if (a.entryDate === b.entryDate && a.exitDate === b.exitDate) return true;
   return !isOverBy(a, b.entryDate, today) && !isOverBy(b, a.entryDate, today);
+}
+
+/** Another of a person's visits that shares a day with this one. */
+export function findOverlap(
+  visits: Visit[],
+  visit: VisitDates & { id?: string },
+  today: IsoDate,
+): Visit | undefined {
+  return visits.find((other) => other.id !== visit.id && visitsOverlap(visit, other, today));
 }
 
 /** For sorting, earliest first. */

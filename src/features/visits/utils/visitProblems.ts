@@ -1,55 +1,26 @@
-import type { TravelDocument } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
 
-import type { TravelLog, Visit } from '../types';
-import { entriesAllowed, isSamePerson, pooledVisits, validityOf, visitsOn } from './visas';
-import { lastDateOf, visitsOverlap } from './visitDates';
+import type { Permission, Traveller, Visit } from '../types';
+import { isValidOn } from './rights';
+import { entriesBeyond, isMadeOn, listStays } from './stays';
+import { findOverlap } from './visitDates';
 
 export interface VisitProblem {
-  kind: 'missingExit' | 'beforeValidity' | 'afterValidity' | 'beyondEntries';
-  /** Earliest first, and never empty. */
-  visits: Visit[];
-}
-
-/** Whether a visit shares a day with another by the holder of `visa`. */
-export function isOverlapping(
-  visit: Visit,
-  visa: TravelDocument,
-  log: TravelLog,
-  today: IsoDate,
-): boolean {
-  const held = log.documents.filter((other) => other.type === 'visa' && isSamePerson(visa, other));
-  return visitsOn(held, log).some(
-    (other) => other.id !== visit.id && visitsOverlap(visit, other, today),
-  );
-}
-
-/** Open visits that a planned one has caught up with. */
-function overtakenVisits(visa: TravelDocument, log: TravelLog, today: IsoDate): Visit[] {
-  return pooledVisits(visa, log).filter(
-    (visit) => visit.exitDate === null && isOverlapping(visit, visa, log, today),
-  );
+  kind: 'missingExit' | 'outsideValidity' | 'beyondEntries';
+  visit: Visit;
 }
 
 /** What may be saved, since it may be what happened, but deserves a warning. */
-export function visitProblems(
-  visa: TravelDocument,
-  log: TravelLog,
-  today: IsoDate,
-): VisitProblem[] {
-  const visits = visitsOn([visa], log);
-  const { validFrom, validTo } = validityOf(visa, log);
-  const problems: VisitProblem[] = [
-    { kind: 'missingExit', visits: overtakenVisits(visa, log, today) },
-    {
-      kind: 'beforeValidity',
-      visits: visits.filter(({ entryDate }) => validFrom && entryDate < validFrom),
-    },
-    {
-      kind: 'afterValidity',
-      visits: visits.filter((visit) => validTo && lastDateOf(visit, today) > validTo),
-    },
-    { kind: 'beyondEntries', visits: visits.slice(entriesAllowed(visa)) },
+export function visitProblems({ visits, permissions }: Traveller, today: IsoDate): VisitProblem[] {
+  const visas = permissions.filter(({ document }) => document.type === 'visa');
+  const entries = listStays(visits).map(([firstLeg]) => firstLeg);
+  const invalidEntries = (visa: Permission): Visit[] =>
+    entries.filter((visit) => isMadeOn(visa, visit) && !isValidOn(visa, visit.entryDate));
+
+  const found: [VisitProblem['kind'], Visit[]][] = [
+    ['missingExit', visits.filter((visit) => !visit.exitDate && findOverlap(visits, visit, today))],
+    ['outsideValidity', visas.flatMap(invalidEntries)],
+    ['beyondEntries', visas.flatMap((visa) => entriesBeyond(visa, visits))],
   ];
-  return problems.filter((problem) => problem.visits.length > 0);
+  return found.flatMap(([kind, affected]) => affected.map((visit) => ({ kind, visit })));
 }

@@ -1,0 +1,1 @@
+export { VisaFreeRuleScreen as default } from '@/features/visits';

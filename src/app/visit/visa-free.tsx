@@ -1,1 +1,0 @@
-export { VisaFreeScreen as default } from '@/features/visits';

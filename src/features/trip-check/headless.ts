@@ -1,0 +1,2 @@
+export type { Trip, TripCheck, Verdict } from './types';
+export { checkTrip } from './utils/checkTrip';

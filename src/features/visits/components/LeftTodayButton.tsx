@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { useWrite } from '@/lib/queries';
+import { showToast, TextButton } from '@/shared/components';
+
+import { DIRECTION_ICONS } from '../icons';
+import { leaveToday } from '../services/visitStorage';
+import { markFreshStamps } from '../stamps/FreshInk';
+import { strings } from '../strings';
+
+export function LeftTodayButton({ visitIds }: { visitIds: string[] }): ReactNode {
+  const leave = useWrite(leaveToday, {
+    onSuccess(_, ids) {
+      markFreshStamps(ids);
+      showToast(strings.exitLogged);
+    },
+  });
+  return (
+    <TextButton
+      label={strings.leftToday}
+      icon={DIRECTION_ICONS.exit}
+      disabled={leave.isPending}
+      onPress={() => leave.mutate(visitIds)}
+    />
+  );
+}

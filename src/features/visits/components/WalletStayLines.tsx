@@ -1,0 +1,83 @@
+import { type ReactNode, useMemo } from 'react';
+
+import type { Holder } from '@/features/holders';
+import { useSelectedProfile } from '@/features/profiles';
+import type { IsoDate } from '@/lib/dates';
+import { listOf } from '@/lib/text';
+import { Notice, Row, TextButton } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
+import { icons } from '@/shared/icons';
+
+import { useTravellers } from '../hooks/useTravellers';
+import { openVisit, openVisits } from '../navigation';
+import { stayStrings } from '../strings';
+import type { Traveller } from '../types';
+import { LeftTodayButton } from './LeftTodayButton';
+import { type CurrentStay, currentStay } from '../utils/currentStay';
+import { formatComingDay } from '../utils/labels';
+import { placeInSentence } from '../utils/places';
+
+/** People who are in one country with one day to leave by. */
+interface Party {
+  stay: CurrentStay;
+  holders: Holder[];
+  visitIds: string[];
+}
+
+function listParties(travellers: Traveller[], today: IsoDate): Party[] {
+  const parties = new Map<string, Party>();
+  for (const traveller of travellers) {
+    const stay = currentStay(traveller, today);
+    if (!stay || (stay.status !== 'visitor' && !stay.leaveBy)) continue;
+
+    const key = `${stay.visit.country} ${stay.leaveBy?.date ?? stay.entryDate}`;
+    const party = parties.get(key) ?? { stay, holders: [], visitIds: [] };
+    party.holders.push(traveller.holder);
+    party.visitIds.push(stay.visit.id);
+    parties.set(key, party);
+  }
+  return [...parties.values()];
+}
+
+function lineFor(stay: CurrentStay, today: IsoDate): string {
+  const { visit, leaveBy } = stay;
+  const { wallet } = stayStrings;
+  const place = stayStrings.inPlace(placeInSentence(visit.country));
+  if (!leaveBy) return `${place} · ${wallet.day(stay.day)}`;
+
+  const day = formatComingDay(leaveBy.date, today, 'd MMM');
+  return `${place} · ${leaveBy.kind === 'entryEnd' ? wallet.visaEnds(day) : wallet.leaveBy(day)}`;
+}
+
+function StayLine({ party, isNamed }: { party: Party; isNamed: boolean }): ReactNode {
+  const today = useToday();
+  const { stay, holders, visitIds } = party;
+  const names = isNamed ? listOf(holders.map(({ name }) => name)) : undefined;
+
+  if (!stay.leaveBy || !stay.isOverdue) {
+    return <Row icon={icons.stamp} title={lineFor(stay, today)} subtitle={names} onPress={() => openVisits(holders[0])} />;
+  }
+  return (
+    <Notice
+      tone="expired"
+      title={stayStrings.wallet.haveYouLeft(placeInSentence(stay.visit.country))}
+      message={stayStrings.wallet.lastDayWas(stay.leaveBy.date, names)}
+    >
+      <LeftTodayButton visitIds={visitIds} />
+      <TextButton label={stayStrings.changeDates} onPress={() => openVisit(stay.visit.id)} />
+    </Notice>
+  );
+}
+
+/** One line for each stay that is under way. Past its last day, it asks whether they have left. */
+export function WalletStayLines(): ReactNode {
+  const today = useToday();
+  const travellers = useTravellers();
+  const profileId = useSelectedProfile()?.id;
+  const shown = useMemo(
+    () => (travellers ?? []).filter(({ holder }) => !profileId || holder.profileId === profileId),
+    [travellers, profileId],
+  );
+  const parties = useMemo(() => listParties(shown, today), [shown, today]);
+  return parties.map((party) => <StayLine key={party.visitIds[0]} party={party} isNamed={shown.length > 1} />);
+}

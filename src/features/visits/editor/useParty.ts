@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { useToday } from '@/shared/hooks';
+
+import type { Journey, Traveller } from '../types';
+import { canHoldVisits, proposeDocument } from '../utils/proposeDocument';
+
+export interface PartyStart {
+  holderIds: string[];
+  /** The first person's document, where it is known already. */
+  documentId?: string;
+  /** The visit that is being edited, if one is. */
+  visitId?: string;
+}
+
+export interface Party {
+  /** Everyone who can be ticked. */
+  travellers: Traveller[];
+  holderIds: string[];
+  members: { traveller: Traveller; documentId: string }[];
+  setHolderIds(holderIds: string[]): void;
+  chooseDocument(holderId: string, documentId: string): void;
+}
+
+/** Who goes on a journey, each on the document that the user chose or else the one proposed. */
+export function useParty(everyone: Traveller[], start: PartyStart, journey: Journey): Party {
+  const today = useToday();
+  // Kept from the start, so that a visit which has just been saved is not weighed against itself.
+  const [travellers] = useState(() =>
+    everyone
+      .filter(({ documents }) => documents.some(canHoldVisits))
+      .map((each) => ({ ...each, visits: each.visits.filter(({ id }) => id !== start.visitId) })),
+  );
+  const [holderIds, setHolderIds] = useState(start.holderIds);
+  const [chosenIds, setChosenIds] = useState({ [start.holderIds[0]]: start.documentId });
+
+  const members = travellers
+    .filter(({ holder }) => holderIds.includes(holder.id))
+    .flatMap((traveller) => {
+      const documentId = chosenIds[traveller.holder.id] ?? proposeDocument(traveller, journey, today)?.id;
+      return documentId ? { traveller, documentId } : [];
+    });
+
+  return {
+    travellers,
+    holderIds,
+    members,
+    setHolderIds,
+    chooseDocument: (holderId, documentId) => setChosenIds({ ...chosenIds, [holderId]: documentId }),
+  };
+}

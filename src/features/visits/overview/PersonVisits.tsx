@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
+import { size, space } from '@/shared/theme';
+
+import { NoVisits } from '../components/NoVisits';
+import { VisitWarnings } from '../components/VisitWarnings';
+import { openNewVisit } from '../navigation';
+import { StampYears } from '../stamps/StampYears';
+import { CurrentStayAnswer } from '../stay/CurrentStayAnswer';
+import { strings } from '../strings';
+import type { Traveller } from '../types';
+import { BetweenTrips } from './BetweenTrips';
+import { PlaceStrip } from './PlaceStrip';
+import { currentStay } from '../utils/currentStay';
+import { findOverstays } from '../utils/overstays';
+import { listWarnings } from '../utils/warnings';
+
+/** Where someone is now, the places that they go to, and all of their trips. */
+export function PersonVisits({ traveller }: { traveller: Traveller }): ReactNode {
+  const today = useToday();
+  const { holder, visits } = traveller;
+  const stay = currentStay(traveller, today);
+  const overstays = findOverstays(traveller, today);
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        {stay ? <CurrentStayAnswer stay={stay} /> : <BetweenTrips visits={visits} />}
+        <VisitWarnings warnings={listWarnings(traveller, overstays, today)} />
+        <PlaceStrip traveller={traveller} />
+        {visits.length === 0 && <NoVisits />}
+        <StampYears holder={holder} visits={visits} overstays={overstays} />
+      </ScrollView>
+      <FloatingButton label={strings.addVisit} onPress={() => openNewVisit(holder.id)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: size.gutter,
+    paddingTop: 12,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+});

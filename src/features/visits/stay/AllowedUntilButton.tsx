@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from 'react';
+
+import type { IsoDate } from '@/lib/dates';
+import { useWrite } from '@/lib/queries';
+import { useServices } from '@/lib/ServicesContext';
+import { TextButton } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
+import { icons } from '@/shared/icons';
+import { LATEST_DATE } from '@/shared/schemas';
+
+import { saveVisits } from '../services/visitStorage';
+import { stayStrings, strings } from '../strings';
+import type { Visit } from '../types';
+
+export function AllowedUntilButton({ visit }: { visit: Visit }): ReactNode {
+  const { DatePicker } = useServices();
+  const today = useToday();
+  const [isPicking, setIsPicking] = useState(false);
+  const save = useWrite(saveVisits);
+
+  function pick(allowedUntil: IsoDate): void {
+    setIsPicking(false);
+    save.mutate([{ ...visit, allowedUntil }]);
+  }
+
+  return (
+    <>
+      <TextButton icon={icons.calendar} label={stayStrings.addAllowedUntil} onPress={() => setIsPicking(true)} />
+      {isPicking && (
+        <DatePicker
+          title={strings.allowedUntil}
+          initialDate={today}
+          minDate={visit.entryDate}
+          maxDate={LATEST_DATE}
+          onPick={pick}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

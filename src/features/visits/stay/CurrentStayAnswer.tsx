@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { daysBetween, type IsoDate } from '@/lib/dates';
+import { Text, TextButton } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
+import { icons } from '@/shared/icons';
+import { space } from '@/shared/theme';
+
+import { Headline } from '../components/Headline';
+import { LeftTodayButton } from '../components/LeftTodayButton';
+import { openVisit } from '../navigation';
+import { stayStrings } from '../strings';
+import { AllowedUntilButton } from './AllowedUntilButton';
+import type { CurrentStay } from '../utils/currentStay';
+import { formatComingDay } from '../utils/labels';
+import { placeInSentence, placeOf, SCHENGEN } from '../utils/places';
+
+function answerFor(stay: CurrentStay, today: IsoDate): { figure: string; detail: string } {
+  const { leaveBy, status, isLengthKnown, visit } = stay;
+  const unknown = placeOf(visit.country) === SCHENGEN ? stayStrings.schengenUncounted : stayStrings.lengthUnknown;
+  const withoutLength = status === 'visitor' ? unknown : stayStrings.noLimit[status];
+  if (!leaveBy) return { figure: stayStrings.dayOfStay(stay.day), detail: withoutLength };
+
+  const daysLeft = daysBetween(today, leaveBy.date);
+  const day = formatComingDay(leaveBy.date, today, 'd MMMM');
+  if (daysLeft < 0) return { figure: stayStrings.daysOver(-daysLeft), detail: stayStrings.lastDayWas(leaveBy) };
+  if (leaveBy.kind === 'entryEnd') return { figure: stayStrings.visaEnds(day), detail: stayStrings.mayLimitOnlyEntry };
+  return {
+    figure: daysLeft === 0 ? stayStrings.leaveToday : stayStrings.leaveBy(day),
+    detail: isLengthKnown
+      ? stayStrings.moreDays(daysLeft, leaveBy.setBy)
+      : `${stayStrings.atTheLatest(leaveBy.setBy)} ${withoutLength}`,
+  };
+}
+
+/** Where someone is, and the one day that matters there. */
+export function CurrentStayAnswer({ stay }: { stay: CurrentStay }): ReactNode {
+  const { visit, isOverdue, needsAllowedUntil } = stay;
+  return (
+    <View>
+      <Headline {...answerFor(stay, useToday())} tone={isOverdue ? 'expired' : 'text'}>
+        <View style={styles.line}>
+          <Text strong tone={isOverdue ? 'expired' : 'valid'} style={styles.place}>
+            {stayStrings.inPlace(placeInSentence(visit.country))}
+          </Text>
+          <LeftTodayButton visitIds={[visit.id]} />
+        </View>
+      </Headline>
+      {isOverdue && <TextButton icon={icons.edit} label={stayStrings.changeDates} onPress={() => openVisit(visit.id)} />}
+      {needsAllowedUntil && !isOverdue && <AllowedUntilButton visit={visit} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  place: { flex: 1 },
+});

@@ -1,0 +1,121 @@
+import { addDays, addMonths, type IsoDate, toDayNumber } from '@/lib/dates';
+
+import { limitNames } from '../strings';
+import type { Deadline, Journey, Permission, StayRule, Traveller, Visit } from '../types';
+import { clipSpans, daysIn, daysPresent } from './daySpans';
+import { SCHENGEN } from './places';
+import { admitsTo, hasDates, isCitizen, isValidOn, residencesOn, visaFreeRuleOn } from './rights';
+import { isMadeOn, type Stay } from './stays';
+import { SCHENGEN_LIMIT } from './stayUsage';
+import { termsOf } from './terms';
+
+/** Of equals, the first. */
+export function earliest(deadlines: Deadline[]): Deadline | null {
+  return deadlines.reduce<Deadline | null>(
+    (first, deadline) => (first && first.date <= deadline.date ? first : deadline),
+    null,
+  );
+}
+
+/** The day before the same date, or the last day of a month that has no such date. */
+function lastDateOfMonths(entryDate: IsoDate, months: number): IsoDate {
+  const later = addMonths(entryDate, months);
+  return later.slice(-2) === entryDate.slice(-2) ? addDays(later, -1) : later;
+}
+
+function eachVisitDeadline(rule: StayRule | undefined, entryDate: IsoDate): Deadline | null {
+  if (rule?.daysPerVisit) {
+    const date = addDays(entryDate, rule.daysPerVisit - 1);
+    return { date, kind: 'length', setBy: limitNames.eachVisit(rule) };
+  }
+  if (rule?.monthsPerVisit) {
+    const date = lastDateOfMonths(entryDate, rule.monthsPerVisit);
+    return { date, kind: 'length', setBy: limitNames.eachVisit(rule) };
+  }
+  return null;
+}
+
+/** A Schengen visa that says 90 means 90 in any 180, however many years it runs. */
+function totalDaysAllowed({ document: { daysAllowed }, place }: Permission): number | null {
+  return place === SCHENGEN && (daysAllowed ?? 0) >= SCHENGEN_LIMIT.maxDays ? null : daysAllowed;
+}
+
+function ownDeadlines(visa: Permission, visits: Visit[], from: IsoDate, today: IsoDate): Deadline[] {
+  const deadlines: Deadline[] = [];
+  const allowed = totalDaysAllowed(visa);
+  if (allowed !== null) {
+    const onVisa = daysPresent(visits.filter((visit) => isMadeOn(visa, visit)), today);
+    const left = allowed - daysIn(clipSpans(onVisa, -Infinity, toDayNumber(from) - 1));
+    const date = addDays(from, Math.max(0, left) - 1);
+    deadlines.push({ date, kind: 'length', setBy: limitNames.visaDays(allowed) });
+  }
+  if (visa.validTo !== null) {
+    deadlines.push({
+      date: visa.validTo,
+      kind: visa.place === SCHENGEN ? 'documentEnd' : 'entryEnd',
+      setBy: visa.document.type === 'visa' ? limitNames.visaEnd : limitNames.permitEnd,
+    });
+  }
+  return deadlines;
+}
+
+/** The limits of a visa, or of the last of those that take over from it without a day's gap. */
+export function visaDeadlines(
+  { permissions, visits }: Traveller,
+  visa: Permission,
+  { country, entryDate }: Journey,
+  today: IsoDate,
+): Deadline[] {
+  const used = new Set<Permission>();
+
+  function canTakeOver(next: Permission, date: IsoDate): boolean {
+    const isAtHand = next.ending === null || next.ending === 'replaced';
+    const needsNoEntry = next.place === SCHENGEN || next.isResidence;
+    return (
+      isValidOn(next, date) && isAtHand && needsNoEntry && hasDates(next) && admitsTo(next, country)
+    );
+  }
+
+  function deadlinesFrom(from: IsoDate, current: Permission): Deadline[] {
+    used.add(current);
+    const deadlines = ownDeadlines(current, visits, from, today);
+    const lastDate = earliest(deadlines)?.date;
+    if (!lastDate || used.size === permissions.length) return deadlines;
+
+    const nextDate = lastDate < from ? from : addDays(lastDate, 1);
+    const next = permissions.find((held) => !used.has(held) && canTakeOver(held, nextDate));
+    return next ? deadlinesFrom(nextDate, next) : deadlines;
+  }
+
+  return deadlinesFrom(entryDate, visa);
+}
+
+/** Every limit on one leg of a stay, but for a rolling count and the passport. */
+export function deadlinesOf(
+  traveller: Traveller,
+  stay: Stay,
+  visit: Visit,
+  today: IsoDate,
+): Deadline[] {
+  if (isCitizen(traveller, visit.country)) return [];
+  const allowedUntil = stay.flatMap((leg) => leg.allowedUntil ?? []).at(-1);
+  if (allowedUntil) return [{ date: allowedUntil, kind: 'length', setBy: limitNames.allowedUntil }];
+
+  const { permission, rule } = termsOf(traveller, visit);
+  const deadlines = permission ? visaDeadlines(traveller, permission, visit, today) : [];
+  const eachVisit = eachVisitDeadline(rule, stay[0].entryDate);
+  if (eachVisit) deadlines.unshift(eachVisit);
+  if (!permission && rule?.validTo) {
+    deadlines.push({ date: rule.validTo, kind: 'documentEnd', setBy: limitNames.ruleEnd });
+  }
+
+  function canStayOn({ date }: Deadline): boolean {
+    if (!traveller.permissions.some(({ isResidence }) => isResidence)) return false;
+    const nextDate = addDays(date, 1);
+    if (residencesOn(traveller, visit.country, nextDate).length > 0) return true;
+    // A former resident who needs no visa has become a visitor.
+    const hasMovedOut = permission?.isResidence === true && date < today;
+    return hasMovedOut && visaFreeRuleOn(traveller, permission.place, nextDate) !== undefined;
+  }
+  return deadlines.filter((deadline) => !canStayOn(deadline));
+}
