@@ -1,18 +1,14 @@
 import type { TravelDocument } from '@/features/documents/headless';
-import {
-  SCHENGEN_LIMIT,
-  type StayRule,
-  stayRuleTable,
-  type TravelLog,
-  type Visit,
-  visitTable,
-} from '@/features/visits/headless';
+import { SCHENGEN_LIMIT, stayRuleTable, type Visit, visitTable } from '@/features/visits/headless';
+import type { StayRule } from '@/features/visits/types';
+import { listTravellers } from '@/features/visits/utils/travellers';
 import type { Services } from '@/lib/services';
 
-import { aDocument, storeDocument } from '../builders';
+import { aDocument, aHolder, storeDocument } from '../builders';
 import { nodeRandom } from '../fakes/security';
 
-export type Dates = [entryDate: string, exitDate: string | null];
+/** To France, unless a country is given. */
+export type Dates = [entryDate: string, exitDate: string | null, country?: string];
 
 const FRENCH_VISA = {
   type: 'visa',
@@ -27,26 +23,33 @@ export function aVisa(changes: Partial<TravelDocument> = {}) {
   return aDocument({ ...FRENCH_VISA, ...changes });
 }
 
-export function aVisit(visa: TravelDocument, [entryDate, exitDate]: Dates): Visit {
-  return { id: nodeRandom.id(), documentId: visa.id, entryDate, exitDate, note: '' };
+export function aVisit(document: TravelDocument, [entryDate, exitDate, country = 'FRA']: Dates): Visit {
+  return { id: nodeRandom.id(), documentId: document.id, country, entryDate, exitDate, allowedUntil: null, note: '' };
 }
 
 /** 90 days in 180. */
 export function aRule(visa: TravelDocument, changes: Partial<StayRule> = {}): StayRule {
-  return { documentId: visa.id, ...SCHENGEN_LIMIT, validFrom: null, validTo: null, ...changes };
+  const owner = { id: visa.id, documentId: visa.id, holderId: null, place: null };
+  const unset = { daysPerVisit: null, monthsPerVisit: null, validFrom: null, validTo: null };
+  return { ...owner, ...SCHENGEN_LIMIT, ...unset, ...changes };
 }
 
-/** One visa under the 90/180 rule, with its visits in order and any other documents. */
-export function aLog(
-  visa: TravelDocument,
-  visits: Dates[],
-  others: TravelDocument[] = [],
-): TravelLog {
-  return {
-    documents: [visa, ...others],
-    visits: visits.map((dates) => aVisit(visa, dates)),
-    rules: [aRule(visa)],
-  };
+/** Maya Raman on Pro, with her visits in order, all on the first of her documents. */
+export function aTraveller(documents: TravelDocument[], visits: Dates[] = [], holder = aHolder()) {
+  const [traveller] = listTravellers({
+    holders: [holder],
+    documents,
+    visits: visits.map((dates) => aVisit(documents[0], dates)),
+    rules: [],
+    isPro: true,
+  });
+  return traveller;
+}
+
+export async function storeVisits({ database }: Pick<Services, 'database'>, document: TravelDocument, dates: Dates[]) {
+  const visits = dates.map((each) => aVisit(document, each));
+  await visitTable.putAll(database, visits);
+  return visits;
 }
 
 export async function storeVisa(
@@ -55,7 +58,7 @@ export async function storeVisa(
   visits: Dates[] = [],
 ) {
   const visa = await storeDocument(services, { ...FRENCH_VISA, ...changes });
-  await visitTable.putAll(services.database, aLog(visa, visits).visits);
+  await storeVisits(services, visa, visits);
   return visa;
 }
 

@@ -20,6 +20,7 @@ export { currentStay } from './utils/currentStay';
 export { deadlinesOf, earliest, visaDeadlines } from './utils/deadlines';
 export { eesSummary } from './utils/ees';
 export { formatVisitDates } from './utils/labels';
+export { dayCountIn } from './utils/nextStay';
 export { findOverstays } from './utils/overstays';
 export { placeInSentence, placeOf, SCHENGEN } from './utils/places';
 export { proposeDocument } from './utils/proposeDocument';
