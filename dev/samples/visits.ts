@@ -35,27 +35,41 @@ function visitsOf(traveller: Traveller, today: IsoDate): VisitInput[] {
   const [name] = traveller.holder.givenNames.toUpperCase().split(' ');
   return TRIPS.flatMap(([country, entry, days, note, who]) => {
     const entryDate = addDays(today, entry);
-    const journey = { country, entryDate, exitDate: days === null ? null : addDays(entryDate, days - 1) };
+    const journey = {
+      country,
+      entryDate,
+      exitDate: days === null ? null : addDays(entryDate, days - 1),
+    };
     const document = proposeDocument(traveller, journey, today);
     if (!document || !who.toUpperCase().split(' ').includes(name)) return [];
     return { ...journey, documentId: document.id, allowedUntil: null, note };
   });
 }
 
-export async function addSampleVisits(services: Services, documents: { holderId: string }[]): Promise<void> {
+export async function addSampleVisits(
+  services: Services,
+  documents: { holderId: string }[],
+): Promise<void> {
   const today = services.clock.today();
 
   async function readFamily(): Promise<Traveller[]> {
     const everyone = await readTravellers(services.database);
-    return everyone.filter(({ holder }) => documents.some(({ holderId }) => holderId === holder.id));
+    return everyone.filter(({ holder }) =>
+      documents.some(({ holderId }) => holderId === holder.id),
+    );
   }
 
-  await saveVisits(services, (await readFamily()).flatMap((traveller) => visitsOf(traveller, today)));
+  await saveVisits(
+    services,
+    (await readFamily()).flatMap((traveller) => visitsOf(traveller, today)),
+  );
 
   for (const traveller of await readFamily()) {
     const holderId = traveller.holder.id;
     await setEesDate(services, holderId, eesSummary(traveller, today).suggestedDate);
-    if (traveller.nationalities.join() === 'CAN') await markVisaFree(services, { holderId, place: SCHENGEN });
-    if (traveller.holder.name === 'Jonas') await saveStayRule(services, { holderId, place: 'JPN' }, { daysPerVisit: 90 });
+    if (traveller.nationalities.join() === 'CAN')
+      await markVisaFree(services, { holderId, place: SCHENGEN });
+    if (traveller.holder.name === 'Jonas')
+      await saveStayRule(services, { holderId, place: 'JPN' }, { daysPerVisit: 90 });
   }
 }

@@ -3,7 +3,14 @@ import { play } from './play';
 const DANA = { givenNames: 'Dana', surname: 'Ortiz', birthDate: '1991-02-04' };
 
 function document(key, type, issuingCountry, fields) {
-  return { ...DANA, key, type, issuingCountry, number: (fields.key ?? key).toUpperCase(), ...fields };
+  return {
+    ...DANA,
+    key,
+    type,
+    issuingCountry,
+    number: (fields.key ?? key).toUpperCase(),
+    ...fields,
+  };
 }
 
 /** Its key is `passport`, and it runs from 2022 to 2032. */
@@ -18,7 +25,12 @@ export function idCard(country, changes = {}) {
 
 /** Its key is `visa`, and it is for any number of entries. */
 export function visa(country, issueDate, expiryDate, changes = {}) {
-  return document('visa', 'visa', country, { issueDate, expiryDate, entries: 'multiple', ...changes });
+  return document('visa', 'visa', country, {
+    issueDate,
+    expiryDate,
+    entries: 'multiple',
+    ...changes,
+  });
 }
 
 export function schengenVisa(issueDate, expiryDate, changes = {}) {
@@ -46,5 +58,7 @@ export function trip(destination, entryDate = '2027-03-20', exitDate = '2027-03-
 export async function live(life) {
   const { people, reminds, ...answers } = await play({ today: '2027-01-08', pro: true, ...life });
   const [[key]] = people;
-  return Object.fromEntries(Object.entries(answers).map(([question, byKey]) => [question, byKey[key]]));
+  return Object.fromEntries(
+    Object.entries(answers).map(([question, byKey]) => [question, byKey[key]]),
+  );
 }

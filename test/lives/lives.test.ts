@@ -1,5 +1,5 @@
-import lives from '../cases/lives.json';
 import { play } from './play';
+import lives from '../cases/lives.json';
 
 it.each(lives)('$id: $why', async ({ expect: { people, ...expected }, ...life }) => {
   const answers = await play(life);

@@ -33,10 +33,21 @@ import { createTestServices, setTier, type TestServices } from '../services';
 export interface Life {
   today: string;
   pro: boolean;
-  documents: (Partial<DocumentFields> & { key: string; passport?: string; replacedBy?: string; isLost?: boolean })[];
+  documents: (Partial<DocumentFields> & {
+    key: string;
+    passport?: string;
+    replacedBy?: string;
+    isLost?: boolean;
+  })[];
   /** One on a passport says that no visa is needed, and may leave out the limit. */
   rules?: (Partial<StayRuleFields> & { on: string; country: string })[];
-  visits?: { on: string; country: string; entryDate: string; exitDate: string | null; allowedUntil?: string }[];
+  visits?: {
+    on: string;
+    country: string;
+    entryDate: string;
+    exitDate: string | null;
+    allowedUntil?: string;
+  }[];
   trip?: { destination: string; entryDate: string; exitDate: string };
 }
 
@@ -59,7 +70,11 @@ async function addDocuments(services: TestServices, { documents }: Life) {
   return wallet;
 }
 
-async function addTravel(services: TestServices, wallet: Wallet, { rules = [], visits = [] }: Life) {
+async function addTravel(
+  services: TestServices,
+  wallet: Wallet,
+  { rules = [], visits = [] }: Life,
+) {
   for (const { on, country, ...limit } of rules) {
     const { id, holderId, type } = wallet[on];
     const visaFree = { holderId, place: placeOf(country) };
@@ -67,7 +82,9 @@ async function addTravel(services: TestServices, wallet: Wallet, { rules = [], v
     else await saveStayRule(services, type === 'visa' ? { documentId: id } : visaFree, limit);
   }
   for (const { on, ...visit } of visits) {
-    await saveVisits(services, [{ allowedUntil: null, note: '', ...visit, documentId: wallet[on].id }]);
+    await saveVisits(services, [
+      { allowedUntil: null, note: '', ...visit, documentId: wallet[on].id },
+    ]);
   }
 }
 
@@ -91,19 +108,30 @@ export async function play(life: Life) {
 
   const travellers = await readTravellers(services.database);
   const scheduled = await scheduledTable.all(services.database);
-  const leaveByNotices = services.notifications.pending.filter(({ link }) => link?.startsWith('/visit/'));
-  const expiryReminders = scheduled.filter((row) => !leaveByNotices.some(({ id }) => id === row.osNotificationId));
-  const keysOf = ({ holder }: Traveller) => Object.keys(wallet).filter((key) => wallet[key].holderId === holder.id).sort();
+  const leaveByNotices = services.notifications.pending.filter(({ link }) =>
+    link?.startsWith('/visit/'),
+  );
+  const expiryReminders = scheduled.filter(
+    (row) => !leaveByNotices.some(({ id }) => id === row.osNotificationId),
+  );
+  const keysOf = ({ holder }: Traveller) =>
+    Object.keys(wallet)
+      .filter((key) => wallet[key].holderId === holder.id)
+      .sort();
 
   function byKey<Answer>(answer: (traveller: Traveller, key: string) => Answer) {
     return Object.fromEntries(
-      travellers.flatMap((traveller) => keysOf(traveller).map((key) => [key, answer(traveller, key)])),
+      travellers.flatMap((traveller) =>
+        keysOf(traveller).map((key) => [key, answer(traveller, key)]),
+      ),
     );
   }
 
   return {
     people: travellers.map(keysOf).sort(),
-    verdict: byKey((traveller) => (trip ? checkTrip(traveller, { ...trip, country: trip.destination }, today).verdict : null)),
+    verdict: byKey((traveller) =>
+      trip ? checkTrip(traveller, { ...trip, country: trip.destination }, today).verdict : null,
+    ),
     used: byKey((traveller) => schengenDaysUsed(traveller, today)),
     leaveBy: byKey((traveller) => currentStay(traveller, today)?.leaveBy?.date ?? null),
     overstay: byKey(
@@ -112,8 +140,12 @@ export async function play(life: Life) {
         findOverstays(traveller, today).some(({ firstDate }) => firstDate <= today),
     ),
     leaveReminders: byKey(({ visits }) =>
-      leaveByNotices.filter(({ link }) => visits.some(({ id }) => link === `/visit/${id}`)).map(({ at }) => toIsoDate(at)),
+      leaveByNotices
+        .filter(({ link }) => visits.some(({ id }) => link === `/visit/${id}`))
+        .map(({ at }) => toIsoDate(at)),
     ),
-    reminds: byKey((_, key) => expiryReminders.some(({ documentId }) => documentId === wallet[key].id)),
+    reminds: byKey((_, key) =>
+      expiryReminders.some(({ documentId }) => documentId === wallet[key].id),
+    ),
   };
 }

@@ -1,4 +1,14 @@
-import { idCard, live, passport, permit, schengenVisa, trip, visa, visaFree, visit } from './builders';
+import {
+  idCard,
+  live,
+  passport,
+  permit,
+  schengenVisa,
+  trip,
+  visa,
+  visaFree,
+  visit,
+} from './builders';
 
 const AMERICAN = passport('USA');
 const INDIAN = passport('IND');

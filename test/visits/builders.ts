@@ -23,8 +23,19 @@ export function aVisa(changes: Partial<TravelDocument> = {}) {
   return aDocument({ ...FRENCH_VISA, ...changes });
 }
 
-export function aVisit(document: TravelDocument, [entryDate, exitDate, country = 'FRA']: Dates): Visit {
-  return { id: nodeRandom.id(), documentId: document.id, country, entryDate, exitDate, allowedUntil: null, note: '' };
+export function aVisit(
+  document: TravelDocument,
+  [entryDate, exitDate, country = 'FRA']: Dates,
+): Visit {
+  return {
+    id: nodeRandom.id(),
+    documentId: document.id,
+    country,
+    entryDate,
+    exitDate,
+    allowedUntil: null,
+    note: '',
+  };
 }
 
 /** 90 days in 180. */
@@ -46,7 +57,11 @@ export function aTraveller(documents: TravelDocument[], visits: Dates[] = [], ho
   return traveller;
 }
 
-export async function storeVisits({ database }: Pick<Services, 'database'>, document: TravelDocument, dates: Dates[]) {
+export async function storeVisits(
+  { database }: Pick<Services, 'database'>,
+  document: TravelDocument,
+  dates: Dates[],
+) {
   const visits = dates.map((each) => aVisit(document, each));
   await visitTable.putAll(database, visits);
   return visits;

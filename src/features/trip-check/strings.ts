@@ -48,7 +48,8 @@ export const strings = {
 export const reasons = {
   noPassport: 'There is no passport for this person. Add it, then check again.',
   lost: (name: string): string => `${name} is marked lost or stolen.`,
-  serves: (name: string, expiry: IsoDate): string => `${name} is valid until ${formatDate(expiry)}.`,
+  serves: (name: string, expiry: IsoDate): string =>
+    `${name} is valid until ${formatDate(expiry)}.`,
   citizen: 'The rules for visitors don’t apply to this citizenship.',
   ownPassportLapsed: (name: string): string =>
     `${name} can’t be used for this trip, and some countries make their citizens enter on it.`,
@@ -71,7 +72,8 @@ export const reasons = {
     `The right to enter wasn’t checked: there is no visa or permit here for ${place}.`,
   visaFree: (place: string): string => `You said that no visa is needed for ${place}.`,
   covers: (name: string): string => `${name} covers these dates.`,
-  coversWithNext: (name: string): string => `${name} and the one that follows it cover these dates.`,
+  coversWithNext: (name: string): string =>
+    `${name} and the one that follows it cover these dates.`,
   ended: (name: string, end: IsoDate): string =>
     `${name} ended on ${formatDate(end)}. A new one may be needed.`,
   endsDuringTrip: (name: string, end: IsoDate): string =>

@@ -34,7 +34,11 @@ interface FindingLineProps {
   trip: Trip;
 }
 
-function StepButton({ step, holder, trip }: { step: NextStep } & Omit<FindingLineProps, 'finding'>): ReactNode {
+function StepButton({
+  step,
+  holder,
+  trip,
+}: { step: NextStep } & Omit<FindingLineProps, 'finding'>): ReactNode {
   const today = useToday();
   const planRenewal = usePlanRenewal();
   const addDocument = useAddDocument();
@@ -66,7 +70,10 @@ function StepButton({ step, holder, trip }: { step: NextStep } & Omit<FindingLin
   return <TextButton label={strings.steps[step.kind]} onPress={take} />;
 }
 
-export function FindingLine({ finding: { verdict, reason, nextStep }, ...about }: FindingLineProps): ReactNode {
+export function FindingLine({
+  finding: { verdict, reason, nextStep },
+  ...about
+}: FindingLineProps): ReactNode {
   return (
     <View style={styles.line}>
       <Icon {...VERDICT_LOOKS[verdict]} size={20} />

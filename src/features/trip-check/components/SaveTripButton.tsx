@@ -19,10 +19,20 @@ interface SaveTripButtonProps {
 /** Logs the trip for all who are going. A visit that was planned already takes the new dates. */
 export function SaveTripButton({ checks, trip, onSaved }: SaveTripButtonProps): ReactNode {
   const { country, entryDate, exitDate } = trip;
-  const saving = useWrite(saveVisits, { onSuccess: (visits) => onSaved(visits.map(({ id }) => id)) });
+  const saving = useWrite(saveVisits, {
+    onSuccess: (visits) => onSaved(visits.map(({ id }) => id)),
+  });
   const unsaved = checks.flatMap(({ logOn, saved }) => {
     if (!logOn || hasTripsDates(saved, trip)) return [];
-    return { id: saved?.id, documentId: logOn.id, country, entryDate, exitDate, allowedUntil: null, note: saved?.note ?? '' };
+    return {
+      id: saved?.id,
+      documentId: logOn.id,
+      country,
+      entryDate,
+      exitDate,
+      allowedUntil: null,
+      note: saved?.note ?? '',
+    };
   });
 
   if (unsaved.length > 0) {
@@ -38,5 +48,12 @@ export function SaveTripButton({ checks, trip, onSaved }: SaveTripButtonProps): 
 
   const first = checks.find(({ saved }) => saved)?.traveller;
   if (!first) return null;
-  return <Button variant="outline" icon={icons.check} label={strings.saved} onPress={() => openVisits(first.holder)} />;
+  return (
+    <Button
+      variant="outline"
+      icon={icons.check}
+      label={strings.saved}
+      onPress={() => openVisits(first.holder)}
+    />
+  );
 }

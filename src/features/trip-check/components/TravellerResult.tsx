@@ -33,13 +33,7 @@ export function TravellerResult({ check, trip, tilt }: TravellerResultProps): Re
           </Text>
         </View>
         <SealLanding>
-          <Seal
-            {...look}
-            size={84}
-            top={countryName(trip.country)}
-            bottom={verdict}
-            tilt={tilt}
-          />
+          <Seal {...look} size={84} top={countryName(trip.country)} bottom={verdict} tilt={tilt} />
         </SealLanding>
       </View>
       {check.findings.map((finding) => (

@@ -21,19 +21,29 @@ interface TripFormProps {
 
 export function TripForm({ travellers, initial, onCheck }: TripFormProps): ReactNode {
   const today = useToday();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(tripSchema(today)), defaultValues: initial });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(tripSchema(today)),
+    defaultValues: initial,
+  });
   const going = useFormField(control, 'holderIds');
   const country = useFormField(control, 'country');
   const entry = useFormField(control, 'entryDate');
   const exit = useFormField(control, 'exitDate');
 
   return (
-    <Screen title={strings.title} footer={<Button label={strings.check} onPress={handleSubmit(onCheck)} />}>
+    <Screen
+      title={strings.title}
+      footer={<Button label={strings.check} onPress={handleSubmit(onCheck)} />}
+    >
       <View style={styles.fields}>
         <CountryField {...country} label={strings.destination} />
         <RecentCountries {...country} travellers={travellers} />
         <PeopleField {...going} label={strings.travellers} travellers={travellers} />
-        <DateRangeField first={{ ...entry, label: strings.arrival }} last={{ ...exit, label: strings.departure }} minDate={today} />
+        <DateRangeField
+          first={{ ...entry, label: strings.arrival }}
+          last={{ ...exit, label: strings.departure }}
+          minDate={today}
+        />
       </View>
       <Text variant="caption" tone="textQuiet">
         {strings.scope}

@@ -24,7 +24,13 @@ interface TripResultProps {
 
 const TILTS = [7, -6, 3, -8];
 
-export function TripResult({ travellers, trip, visitIds, onVisitIds, onChangeTrip }: TripResultProps): ReactNode {
+export function TripResult({
+  travellers,
+  trip,
+  visitIds,
+  onVisitIds,
+  onChangeTrip,
+}: TripResultProps): ReactNode {
   const today = useToday();
   const checks = useMemo(() => {
     const goingIds = new Set(trip.holderIds);
@@ -51,11 +57,18 @@ export function TripResult({ travellers, trip, visitIds, onVisitIds, onChangeTri
       </View>
       {moved && (
         <Notice message={strings.inPlaceOf(formatVisitDates(moved))}>
-          {!findOverlap([moved], trip, today) && <TextButton label={strings.countBoth} onPress={() => onVisitIds([])} />}
+          {!findOverlap([moved], trip, today) && (
+            <TextButton label={strings.countBoth} onPress={() => onVisitIds([])} />
+          )}
         </Notice>
       )}
       {checks.map((check, index) => (
-        <TravellerResult key={check.traveller.holder.id} check={check} trip={trip} tilt={TILTS[index % TILTS.length]} />
+        <TravellerResult
+          key={check.traveller.holder.id}
+          check={check}
+          trip={trip}
+          tilt={TILTS[index % TILTS.length]}
+        />
       ))}
       <Text variant="caption" tone="textQuiet">
         {strings.scope}

@@ -14,7 +14,9 @@ import { strings } from '../strings';
 function TripCheck({ travellers }: { travellers: Traveller[] }): ReactNode {
   const today = useToday();
   const { holderIds, visitId, ...linked } = useLocalSearchParams<Record<string, string>>();
-  const [trip, setTrip] = useState(() => tripSchema(today).safeParse({ ...linked, holderIds: holderIds?.split(',') }).data);
+  const [trip, setTrip] = useState(
+    () => tripSchema(today).safeParse({ ...linked, holderIds: holderIds?.split(',') }).data,
+  );
   const [visitIds, setVisitIds] = useState(visitId ? [visitId] : []);
   const [isChanging, setIsChanging] = useState(false);
 
@@ -39,9 +41,21 @@ function TripCheck({ travellers }: { travellers: Traveller[] }): ReactNode {
       />
     );
   }
-  return <TripResult travellers={travellers} trip={trip} visitIds={visitIds} onVisitIds={setVisitIds} onChangeTrip={() => setIsChanging(true)} />;
+  return (
+    <TripResult
+      travellers={travellers}
+      trip={trip}
+      visitIds={visitIds}
+      onVisitIds={setVisitIds}
+      onChangeTrip={() => setIsChanging(true)}
+    />
+  );
 }
 
 export function TripCheckScreen(): ReactNode {
-  return <ScreenWithTravellers>{(travellers) => <TripCheck travellers={travellers} />}</ScreenWithTravellers>;
+  return (
+    <ScreenWithTravellers>
+      {(travellers) => <TripCheck travellers={travellers} />}
+    </ScreenWithTravellers>
+  );
 }

@@ -37,7 +37,9 @@ function checkVisitor(context: TripContext): DestinationCheck {
   // Entering a visa-free limit says that no visa is needed, so that question comes first.
   const mayEnter = entry.item !== undefined || verdictOf(entry.findings) === 'fine';
   const shownDays = days.map((finding) =>
-    finding.nextStep?.kind === 'setRule' && !mayEnter ? { ...finding, nextStep: undefined } : finding,
+    finding.nextStep?.kind === 'setRule' && !mayEnter
+      ? { ...finding, nextStep: undefined }
+      : finding,
   );
   return { logOn, findings: [...passport.findings, ...entry.findings, ...shownDays] };
 }
@@ -45,7 +47,11 @@ function checkVisitor(context: TripContext): DestinationCheck {
 /** Someone who lives abroad needs their permit to get home again. */
 function checkWayBack({ traveller, trip, today }: TripContext): Finding[] {
   const homes = traveller.permissions.filter(
-    (held) => held.isResidence && held.ending !== 'replaced' && held.place !== placeOf(trip.country) && isValidOn(held, today),
+    (held) =>
+      held.isResidence &&
+      held.ending !== 'replaced' &&
+      held.place !== placeOf(trip.country) &&
+      isValidOn(held, today),
   );
   const byCountry = new Map(homes.map((home) => [home.document.issuingCountry, home]));
 
@@ -53,7 +59,8 @@ function checkWayBack({ traveller, trip, today }: TripContext): Finding[] {
     const canReturn = residencesOn(traveller, country, trip.exitDate).some((held) => !held.ending);
     if (canReturn || isCitizen(traveller, country)) return [];
     const name = nameOf(document);
-    const reason = validTo && !ending ? reasons.endsWhileAway(name, validTo) : reasons.lostForReturn(name);
+    const reason =
+      validTo && !ending ? reasons.endsWhileAway(name, validTo) : reasons.lostForReturn(name);
     return needsRenewal('look', document, reason);
   });
 }
@@ -76,14 +83,22 @@ export function checkTrip(
   movedVisitIds: string[] = [],
 ): TripCheck {
   const planned = traveller.visits.filter(
-    ({ country, entryDate, exitDate }) => country === trip.country && entryDate >= today && exitDate !== null,
+    ({ country, entryDate, exitDate }) =>
+      country === trip.country && entryDate >= today && exitDate !== null,
   );
   const saved =
-    planned.find(({ id }) => movedVisitIds.includes(id)) ?? findOverlap(planned, draftVisit(trip), today);
+    planned.find(({ id }) => movedVisitIds.includes(id)) ??
+    findOverlap(planned, draftVisit(trip), today);
   const visits = traveller.visits.filter((visit) => visit !== saved);
   const context = { traveller: { ...traveller, visits }, trip, today };
 
   const there = isCitizen(traveller, trip.country) ? checkCitizen(context) : checkVisitor(context);
   const findings = [...there.findings, ...checkWayBack(context), ...checkOtherTrips(context)];
-  return { traveller, verdict: verdictOf(findings), findings: gravestFirst(findings), logOn: there.logOn, saved };
+  return {
+    traveller,
+    verdict: verdictOf(findings),
+    findings: gravestFirst(findings),
+    logOn: there.logOn,
+    saved,
+  };
 }

@@ -28,21 +28,37 @@ import { gravestFirst } from './findings';
 
 function aboutDays(verdict: Verdict, ...sentences: (string | null)[]): Finding {
   const reason = sentences.filter(Boolean).join(' ');
-  return verdict === 'fine' ? { verdict, reason } : { verdict, reason, nextStep: { kind: 'seeDays' } };
+  return verdict === 'fine'
+    ? { verdict, reason }
+    : { verdict, reason, nextStep: { kind: 'seeDays' } };
 }
 
-function checkRollingLimit(limit: RollingLimit, counted: VisitDates[], context: TripContext): Finding {
+function checkRollingLimit(
+  limit: RollingLimit,
+  counted: VisitDates[],
+  context: TripContext,
+): Finding {
   const { traveller, trip, today } = context;
   const name = limitNames.rolling(limit);
   const needed = visitLength(trip, today);
   const { days, daysWithoutPlans } = stayAllowance(limit, counted, trip.entryDate, today);
 
   if (needed > daysWithoutPlans) {
-    const start = earliestStart([{ limit, counted, visits: traveller.visits }], needed, today, trip.entryDate);
-    return aboutDays('stop', reasons.tooFewDays(name, daysWithoutPlans, needed), start && reasons.fitsFrom(start));
+    const start = earliestStart(
+      [{ limit, counted, visits: traveller.visits }],
+      needed,
+      today,
+      trip.entryDate,
+    );
+    return aboutDays(
+      'stop',
+      reasons.tooFewDays(name, daysWithoutPlans, needed),
+      start && reasons.fitsFrom(start),
+    );
   }
   if (needed > days) return aboutDays('look', reasons.crowdsLaterTrip);
-  if (counted.every(({ exitDate }) => exitDate !== null)) return aboutDays('fine', reasons.daysLeft(name, days));
+  if (counted.every(({ exitDate }) => exitDate !== null))
+    return aboutDays('fine', reasons.daysLeft(name, days));
 
   const daysIfStayingOn = stayAllowance(limit, counted, today, today).daysWithoutPlans;
   const lastDate = addDays(today, daysIfStayingOn - 1);
@@ -56,10 +72,16 @@ function checkSchengenUncounted(counted: VisitDates[], { trip, today }: TripCont
   const { maxDays, windowDays } = SCHENGEN_LIMIT;
   const needed = visitLength(trip, today);
   if (needed > maxDays) {
-    return { verdict: 'stop', reason: reasons.tooFewDays(limitNames.rolling(SCHENGEN_LIMIT), maxDays, needed) };
+    return {
+      verdict: 'stop',
+      reason: reasons.tooFewDays(limitNames.rolling(SCHENGEN_LIMIT), maxDays, needed),
+    };
   }
 
-  const [from, to] = [addDays(trip.entryDate, 1 - windowDays), addDays(trip.exitDate, windowDays - 1)];
+  const [from, to] = [
+    addDays(trip.entryDate, 1 - windowDays),
+    addDays(trip.exitDate, windowDays - 1),
+  ];
   return counted.some((visit) => visit.entryDate <= to && lastDateOf(visit, today) >= from)
     ? { verdict: 'unchecked', reason: reasons.notCounted, nextStep: { kind: 'getPro' } }
     : { verdict: 'fine', reason: reasons.noOtherDays };
@@ -72,10 +94,14 @@ function checkResidentElsewhere({ document }: Permission, context: TripContext):
     ({ country }) => placeOf(country) === SCHENGEN && country !== document.issuingCountry,
   );
   const uncounted = checkSchengenUncounted(elsewhere, context);
-  if (uncounted.verdict === 'stop' || (uncounted.verdict === 'unchecked' && !traveller.isPro)) return uncounted;
+  if (uncounted.verdict === 'stop' || (uncounted.verdict === 'unchecked' && !traveller.isPro))
+    return uncounted;
 
   const { days } = stayAllowance(SCHENGEN_LIMIT, elsewhere, trip.entryDate, today);
-  return { verdict: visitLength(trip, today) > days ? 'look' : 'fine', reason: reasons.residentElsewhere };
+  return {
+    verdict: visitLength(trip, today) > days ? 'look' : 'fine',
+    reason: reasons.residentElsewhere,
+  };
 }
 
 function checkCount(limit: RollingLimit | null, context: TripContext): Finding | undefined {
@@ -110,11 +136,15 @@ export function checkDays(visit: Visit, context: TripContext): Finding[] {
     return isAtHome ? [] : [checkResidentElsewhere(permission, context)];
   }
 
-  const findings = [checkLength(visit, context), checkCount(rollingLimit, context)].flatMap((finding) => finding ?? []);
+  const findings = [checkLength(visit, context), checkCount(rollingLimit, context)].flatMap(
+    (finding) => finding ?? [],
+  );
   if (findings.length > 0) return gravestFirst(findings).slice(0, 1);
 
   const place = placeOf(trip.country);
-  const owner = permission ? { documentId: permission.document.id } : { holderId: traveller.holder.id, place };
+  const owner = permission
+    ? { documentId: permission.document.id }
+    : { holderId: traveller.holder.id, place };
   return [
     {
       verdict: 'unchecked',

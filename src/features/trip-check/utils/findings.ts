@@ -19,7 +19,10 @@ export function verdictOf(items: { verdict: Verdict }[]): Verdict {
 }
 
 /** The one that fares best. Of equals, the first. */
-export function bestOf<Item>(items: Item[], check: (item: Item) => Finding[]): Checked<Item> | undefined {
+export function bestOf<Item>(
+  items: Item[],
+  check: (item: Item) => Finding[],
+): Checked<Item> | undefined {
   let best: Checked<Item> | undefined;
   for (const item of items) {
     const findings = check(item);

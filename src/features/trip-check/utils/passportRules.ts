@@ -43,18 +43,25 @@ function usualDemands(passport: TravelDocument, expiryDate: IsoDate, trip: Trip)
   return [needsRenewal('look', passport, reasons.sixMonths(nameOf(passport)))];
 }
 
-function checkDocument(document: TravelDocument, { trip, today }: TripContext, demands?: Demands): Finding[] {
+function checkDocument(
+  document: TravelDocument,
+  { trip, today }: TripContext,
+  demands?: Demands,
+): Finding[] {
   const { expiryDate, lostOn } = document;
   const name = nameOf(document);
   if (lostOn) return [needsRenewal('stop', document, reasons.lost(name))];
   if (expiryDate === null) return [needsEdit('look', document, reasons.noExpiry(name))];
-  if (expiryDate < today) return [needsRenewal('stop', document, reasons.expired(name, expiryDate))];
+  if (expiryDate < today)
+    return [needsRenewal('stop', document, reasons.expired(name, expiryDate))];
   if (expiryDate < trip.exitDate) {
     return [needsRenewal('stop', document, reasons.endsTooSoon(name, expiryDate))];
   }
 
   const problems = demands?.(document, expiryDate, trip) ?? [];
-  return problems.length > 0 ? problems : [{ verdict: 'fine', reason: reasons.serves(name, expiryDate) }];
+  return problems.length > 0
+    ? problems
+    : [{ verdict: 'fine', reason: reasons.serves(name, expiryDate) }];
 }
 
 /** Newest first, so that of two that fare alike the later is named. A lost one comes last. */
@@ -78,7 +85,9 @@ export function checkCitizensPassport(context: TripContext): CheckedPassport {
   const { country } = context.trip;
   const check = (document: TravelDocument): Finding[] => checkDocument(document, context);
   const passports = passportsOf(context);
-  const ownPassports = passports.filter((passport) => movesFreely(nationalityOn(passport), country));
+  const ownPassports = passports.filter((passport) =>
+    movesFreely(nationalityOn(passport), country),
+  );
   const idCards = context.traveller.documents.filter(
     (document) => !document.replacedById && isEuropeanIdCard(document, country),
   );
@@ -105,7 +114,10 @@ function idCardUsedBefore(context: TripContext): CheckedPassport | undefined {
   return { item: best.item, findings: [{ verdict: 'look', reason }] };
 }
 
-export function checkVisitorsPassport(context: TripContext, permission?: Permission): CheckedPassport {
+export function checkVisitorsPassport(
+  context: TripContext,
+  permission?: Permission,
+): CheckedPassport {
   const { country } = context.trip;
   const visa = permission?.document;
   // Schengen's demands are for short stays, so not for someone who lives there.

@@ -34,7 +34,10 @@ function checkCutShort(held: Permission[], today: IsoDate): Finding | undefined 
 
 /** An old visa is only a hint that one is needed: the rules may have changed since. */
 function checkExpired(held: Permission[]): Finding | undefined {
-  const validTo = held.map((visa) => visa.validTo ?? '').sort().at(-1);
+  const validTo = held
+    .map((visa) => visa.validTo ?? '')
+    .sort()
+    .at(-1);
   const last = held.find((visa) => visa.validTo === validTo);
   if (!last || !validTo) return undefined;
 
@@ -48,7 +51,10 @@ function checkUnmarked({ traveller, trip, today }: TripContext): Finding | undef
   if (placeOf(trip.country) !== SCHENGEN) return undefined;
   const visa = traveller.permissions.find(
     (held) =>
-      !held.ending && isUnexpired(held, today) && looksLikeSchengenVisa(held.document) && !admitsTo(held, trip.country),
+      !held.ending &&
+      isUnexpired(held, today) &&
+      looksLikeSchengenVisa(held.document) &&
+      !admitsTo(held, trip.country),
   )?.document;
   return visa && needsEdit('look', visa, reasons.notMarkedSchengen(nameOf(visa)));
 }
@@ -64,25 +70,40 @@ export function checkRightToEnter(context: TripContext): Checked<Permission | un
 
   const residences = current.filter(({ isResidence }) => isResidence);
   const atHome = residences.filter(({ document }) => document.issuingCountry === trip.country);
-  const best = bestOf([...new Set([...atHome, ...residences, ...current])], (each) => checkVisa(each, context));
-  if (best && verdictOf(best.findings) !== 'stop' && isValidOn(best.item, trip.entryDate)) return best;
+  const best = bestOf([...new Set([...atHome, ...residences, ...current])], (each) =>
+    checkVisa(each, context),
+  );
+  if (best && verdictOf(best.findings) !== 'stop' && isValidOn(best.item, trip.entryDate))
+    return best;
 
   const shortfall = best?.findings[0] ?? checkCutShort(held, today) ?? checkUnmarked(context);
-  const isVisaFree = [trip.entryDate, trip.exitDate].every((date) => visaFreeRuleOn(traveller, place, date));
+  const isVisaFree = [trip.entryDate, trip.exitDate].every((date) =>
+    visaFreeRuleOn(traveller, place, date),
+  );
   if (isVisaFree) {
     // Visa-free travellers are the very ones who need an ESTA or an ETA.
-    const doubt = shortfall ?? checkExpired(expired.filter(({ document }) => document.isElectronic));
-    const findings: Finding[] = [{ verdict: 'fine', reason: reasons.visaFree(placeInSentence(place)) }];
+    const doubt =
+      shortfall ?? checkExpired(expired.filter(({ document }) => document.isElectronic));
+    const findings: Finding[] = [
+      { verdict: 'fine', reason: reasons.visaFree(placeInSentence(place)) },
+    ];
     if (doubt) findings.push({ ...doubt, verdict: 'look' });
     return { item: undefined, findings };
   }
-  if (best) return { item: isValidOn(best.item, trip.entryDate) ? best.item : undefined, findings: best.findings };
+  if (best)
+    return {
+      item: isValidOn(best.item, trip.entryDate) ? best.item : undefined,
+      findings: best.findings,
+    };
   if (shortfall) return { item: undefined, findings: [shortfall] };
 
   const undated = inUse.find((each) => !hasDates(each));
   if (undated) {
     const { document } = undated;
-    return { item: undated, findings: [needsEdit('unchecked', document, reasons.noExpiry(nameOf(document)))] };
+    return {
+      item: undated,
+      findings: [needsEdit('unchecked', document, reasons.noExpiry(nameOf(document)))],
+    };
   }
   const noVisa: Finding = {
     verdict: 'unchecked',

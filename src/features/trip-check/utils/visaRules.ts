@@ -21,7 +21,8 @@ function checkDates(permission: Permission, { traveller, trip, today }: TripCont
   if (validFrom && validFrom > trip.entryDate) {
     return { verdict: shortfall, reason: reasons.startsTooLate(name, validFrom) };
   }
-  if (!validTo || validTo >= trip.exitDate) return { verdict: 'fine', reason: reasons.covers(name) };
+  if (!validTo || validTo >= trip.exitDate)
+    return { verdict: 'fine', reason: reasons.covers(name) };
 
   const endsTooSoon = needsRenewal(shortfall, document, reasons.endsTooSoon(name, validTo));
   if (validTo < trip.entryDate) return endsTooSoon;
@@ -48,7 +49,9 @@ function checkEntries(visa: Permission, { traveller, trip }: TripContext): Findi
     return [needsRenewal('stop', visa.document, reasons.noEntriesLeft(name))];
   }
   if (beyond.length > entriesBeyond(visa, traveller.visits).length) {
-    return [{ verdict: 'look', reason: reasons.entryNeededLater(name), nextStep: { kind: 'seeDays' } }];
+    return [
+      { verdict: 'look', reason: reasons.entryNeededLater(name), nextStep: { kind: 'seeDays' } },
+    ];
   }
   if (trip.country === 'AND' && visa.document.entries === 'single') {
     return [{ verdict: 'look', reason: reasons.backFromAndorra(name) }];
@@ -63,7 +66,8 @@ export function checkVisa(permission: Permission, context: TripContext): Finding
   if (dates.verdict === 'stop') return [dates];
 
   const passport = context.traveller.documents.find(({ id }) => id === document.passportId);
-  if (passport?.lostOn) return [needsRenewal('stop', document, reasons.inLostPassport(nameOf(document)))];
+  if (passport?.lostOn)
+    return [needsRenewal('stop', document, reasons.inLostPassport(nameOf(document)))];
 
   const entries = checkEntries(permission, context);
   return dates.verdict === 'fine' && entries.length > 0 ? entries : [dates, ...entries];

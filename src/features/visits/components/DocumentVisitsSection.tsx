@@ -34,15 +34,26 @@ export function DocumentVisitsSection({ document }: { document: TravelDocument }
       {document.isSchengen && holder.eesFirstDate !== null && (
         <CopyRow label={eesStrings.date} value={formatDate(holder.eesFirstDate)} />
       )}
-      {visits.slice(-MOST_LISTED).reverse().map((visit) => (
-        <VisitRow key={visit.id} visit={visit} />
-      ))}
+      {visits
+        .slice(-MOST_LISTED)
+        .reverse()
+        .map((visit) => (
+          <VisitRow key={visit.id} visit={visit} />
+        ))}
       {visits.length > MOST_LISTED && (
-        <Row icon={icons.stamp} title={strings.allVisits(visits.length)} onPress={() => openVisits(holder)} />
+        <Row
+          icon={icons.stamp}
+          title={strings.allVisits(visits.length)}
+          onPress={() => openVisits(holder)}
+        />
       )}
       <Row icon={icons.plus} title={strings.addVisit} onPress={addVisit} />
       {place !== undefined && (
-        <Row icon={icons.calendar} title={strings.daysAndRule} onPress={() => openPlace(holder.id, place)} />
+        <Row
+          icon={icons.calendar}
+          title={strings.daysAndRule}
+          onPress={() => openPlace(holder.id, place)}
+        />
       )}
     </Section>
   );

@@ -22,7 +22,12 @@ function ThreeStamps(): ReactNode {
     <View style={styles.art}>
       {ART.map(({ country, months, left, down, ...seal }) => (
         <View key={country} style={[styles.seal, { left, top: down }]}>
-          <DatedSeal {...seal} date={addMonths(today, months)} drawing={drawingFor(country, today)} size={112} />
+          <DatedSeal
+            {...seal}
+            date={addMonths(today, months)}
+            drawing={drawingFor(country, today)}
+            size={112}
+          />
         </View>
       ))}
     </View>
@@ -30,13 +35,23 @@ function ThreeStamps(): ReactNode {
 }
 
 export function NoVisits(): ReactNode {
-  return <EmptyState art={<ThreeStamps />} title={strings.emptyTitle} message={strings.noVisitsMessage} />;
+  return (
+    <EmptyState
+      art={<ThreeStamps />}
+      title={strings.emptyTitle}
+      message={strings.noVisitsMessage}
+    />
+  );
 }
 
 export function NoPassport(): ReactNode {
   const addDocument = useAddDocument();
   return (
-    <EmptyState art={<ThreeStamps />} title={strings.emptyTitle} message={strings.noPassportMessage}>
+    <EmptyState
+      art={<ThreeStamps />}
+      title={strings.emptyTitle}
+      message={strings.noPassportMessage}
+    >
       <Button label={strings.addPassport} onPress={() => addDocument({ type: 'passport' })} />
     </EmptyState>
   );

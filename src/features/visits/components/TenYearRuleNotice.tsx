@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { documentStatus, type TravelDocument, useDocumentLife, useDocuments } from '@/features/documents';
+import {
+  documentStatus,
+  type TravelDocument,
+  useDocumentLife,
+  useDocuments,
+} from '@/features/documents';
 import { Notice } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 

@@ -19,7 +19,11 @@ const STATE_BADGES = {
 
 export function VisitRow({ visit }: { visit: Visit }): ReactNode {
   const today = useToday();
-  const details = [countryName(visit.country), countOf(visitLength(visit, today), 'day'), visit.note];
+  const details = [
+    countryName(visit.country),
+    countOf(visitLength(visit, today), 'day'),
+    visit.note,
+  ];
   return (
     <Row
       title={formatVisitDates(visit)}

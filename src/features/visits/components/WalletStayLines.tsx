@@ -55,7 +55,14 @@ function StayLine({ party, isNamed }: { party: Party; isNamed: boolean }): React
   const names = isNamed ? listOf(holders.map(({ name }) => name)) : undefined;
 
   if (!stay.leaveBy || !stay.isOverdue) {
-    return <Row icon={icons.stamp} title={lineFor(stay, today)} subtitle={names} onPress={() => openVisits(holders[0])} />;
+    return (
+      <Row
+        icon={icons.stamp}
+        title={lineFor(stay, today)}
+        subtitle={names}
+        onPress={() => openVisits(holders[0])}
+      />
+    );
   }
   return (
     <Notice
@@ -79,5 +86,7 @@ export function WalletStayLines(): ReactNode {
     [travellers, profileId],
   );
   const parties = useMemo(() => listParties(shown, today), [shown, today]);
-  return parties.map((party) => <StayLine key={party.visitIds[0]} party={party} isNamed={shown.length > 1} />);
+  return parties.map((party) => (
+    <StayLine key={party.visitIds[0]} party={party} isNamed={shown.length > 1} />
+  ));
 }

@@ -17,7 +17,12 @@ interface DocumentFieldProps {
 }
 
 /** Which of a person's documents the visit is logged on. */
-export function DocumentField({ traveller, isNamed, value, onChange }: DocumentFieldProps): ReactNode {
+export function DocumentField({
+  traveller,
+  isNamed,
+  value,
+  onChange,
+}: DocumentFieldProps): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
   const documents = traveller.documents.filter(canHoldVisits);
   const chosen = documents.find(({ id }) => id === value);
@@ -44,7 +49,12 @@ export function DocumentField({ traveller, isNamed, value, onChange }: DocumentF
                 key={document.id}
                 icon={TYPE_ICONS[document.type]}
                 title={documentTitle(document)}
-                subtitle={[maskedNumber(document.number), document.expiryDate && strings.until(formatDate(document.expiryDate))].filter(Boolean).join(' · ')}
+                subtitle={[
+                  maskedNumber(document.number),
+                  document.expiryDate && strings.until(formatDate(document.expiryDate)),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
                 isSelected={document.id === value}
                 onPress={() => pick(document.id)}
               />

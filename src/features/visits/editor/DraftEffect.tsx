@@ -21,7 +21,14 @@ export function DraftEffect({ draft, traveller, isNamed }: DraftEffectProps): Re
   if (!visitSchema(today).safeParse(draft).success) return null;
   if (findOverlap(traveller.visits, draft, today)) return null;
 
-  return warningsAfterSaving(traveller, { ...draft, id: '' }, today).map(({ tone, title, message }) => (
-    <Notice key={title} tone={tone} title={isNamed ? `${traveller.holder.name}: ${title}` : title} message={message} />
-  ));
+  return warningsAfterSaving(traveller, { ...draft, id: '' }, today).map(
+    ({ tone, title, message }) => (
+      <Notice
+        key={title}
+        tone={tone}
+        title={isNamed ? `${traveller.holder.name}: ${title}` : title}
+        message={message}
+      />
+    ),
+  );
 }

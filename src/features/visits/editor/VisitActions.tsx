@@ -24,7 +24,11 @@ export function VisitActions({ visit, holder, onDeleted }: VisitActionsProps): R
   return (
     <Section>
       {isPlanned && (
-        <Row icon={icons.suitcase} title={strings.checkTrip} onPress={() => openTripCheck([holder.id], visit, visit.id)} />
+        <Row
+          icon={icons.suitcase}
+          title={strings.checkTrip}
+          onPress={() => openTripCheck([holder.id], visit, visit.id)}
+        />
       )}
       <DeleteRow
         label={strings.deleteVisit}

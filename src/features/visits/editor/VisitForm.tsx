@@ -6,7 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { DocumentReadOnlyNotice } from '@/features/documents';
 import type { IsoDate } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
-import { Button, CountryField, DateField, Notice, Screen, Section, TextField } from '@/shared/components';
+import {
+  Button,
+  CountryField,
+  DateField,
+  Notice,
+  Screen,
+  Section,
+  TextField,
+} from '@/shared/components';
 import { useFormField, useLeaveGuard, useToday } from '@/shared/hooks';
 import { goBack } from '@/shared/navigation';
 import { space } from '@/shared/theme';
@@ -36,7 +44,13 @@ interface VisitFormProps {
 
 export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps): ReactNode {
   const today = useToday();
-  const blank = { country: start.country ?? '', entryDate: today, exitDate: null, allowedUntil: null, note: '' };
+  const blank = {
+    country: start.country ?? '',
+    entryDate: today,
+    exitDate: null,
+    allowedUntil: null,
+    note: '',
+  };
   const { control, handleSubmit, clearErrors, formState } = useForm<VisitFields>({
     resolver: zodResolver(visitSchema(today)),
     defaultValues: stored ?? blank,
@@ -82,7 +96,9 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
 
   const footer = (
     <>
-      {refusal !== undefined && <Notice tone="expired" title={strings.notSaved} message={refusal} />}
+      {refusal !== undefined && (
+        <Notice tone="expired" title={strings.notSaved} message={refusal} />
+      )}
       <Button
         label={strings.save}
         isBusy={save.isPending}
@@ -112,14 +128,23 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
         />
         <DateRangeField
           first={{ ...entry, label: strings.entryDate, onChange: changeEntry }}
-          last={{ ...exit, label: strings.exitDate, placeholder: entry.value <= today ? strings.stillThere : undefined }}
+          last={{
+            ...exit,
+            label: strings.exitDate,
+            placeholder: entry.value <= today ? strings.stillThere : undefined,
+          }}
           startAt={start.month}
           startsWithLast={stored?.exitDate === null}
         />
       </View>
       <Section spaced>
         {party.members.map(({ traveller }, index) => (
-          <DraftEffect key={traveller.holder.id} traveller={traveller} draft={drafts[index]} isNamed={isGroup} />
+          <DraftEffect
+            key={traveller.holder.id}
+            traveller={traveller}
+            draft={drafts[index]}
+            isNamed={isGroup}
+          />
         ))}
         <DateField
           {...allowedUntil}

@@ -37,7 +37,8 @@ export function useParty(everyone: Traveller[], start: PartyStart, journey: Jour
   const members = travellers
     .filter(({ holder }) => holderIds.includes(holder.id))
     .flatMap((traveller) => {
-      const documentId = chosenIds[traveller.holder.id] ?? proposeDocument(traveller, journey, today)?.id;
+      const documentId =
+        chosenIds[traveller.holder.id] ?? proposeDocument(traveller, journey, today)?.id;
       return documentId ? { traveller, documentId } : [];
     });
 
@@ -46,6 +47,7 @@ export function useParty(everyone: Traveller[], start: PartyStart, journey: Jour
     holderIds,
     members,
     setHolderIds,
-    chooseDocument: (holderId, documentId) => setChosenIds({ ...chosenIds, [holderId]: documentId }),
+    chooseDocument: (holderId, documentId) =>
+      setChosenIds({ ...chosenIds, [holderId]: documentId }),
   };
 }

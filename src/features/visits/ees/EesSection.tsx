@@ -21,7 +21,10 @@ export function EesSection({ traveller }: { traveller: Traveller }): ReactNode {
   const today = useToday();
   const { holder } = traveller;
   const [sheet, setSheet] = useState<'crossings' | 'about' | null>(null);
-  const { crossings, suggestedDate, earlierRecordedDate, keptUntil, note } = eesSummary(traveller, today);
+  const { crossings, suggestedDate, earlierRecordedDate, keptUntil, note } = eesSummary(
+    traveller,
+    today,
+  );
   const save = useWrite((services, date: IsoDate | null) => setEesDate(services, holder.id, date), {
     onSuccess: () => markFreshStamps([EES_STAMP_ID]),
     onError: showInPlace,
@@ -39,7 +42,11 @@ export function EesSection({ traveller }: { traveller: Traveller }): ReactNode {
               label={eesStrings.date}
               hint={eesStrings.dateHint}
               error={refusal && `${strings.notSaved}. ${refusal}`}
-              caution={earlierRecordedDate ? { text: eesStrings.earlierCrossing(earlierRecordedDate), tone: 'expiring' } : undefined}
+              caution={
+                earlierRecordedDate
+                  ? { text: eesStrings.earlierCrossing(earlierRecordedDate), tone: 'expiring' }
+                  : undefined
+              }
               value={holder.eesFirstDate}
               startAt={suggestedDate ?? today}
               onChange={save.mutate}
@@ -48,20 +55,34 @@ export function EesSection({ traveller }: { traveller: Traveller }): ReactNode {
           </View>
           {holder.eesFirstDate !== null && (
             <FreshInk id={EES_STAMP_ID}>
-              <DatedSeal {...eesStrings.seal} date={holder.eesFirstDate} drawing={FINGERPRINT} tone="verified" size={96} isTinted />
+              <DatedSeal
+                {...eesStrings.seal}
+                date={holder.eesFirstDate}
+                drawing={FINGERPRINT}
+                tone="verified"
+                size={96}
+                isTinted
+              />
             </FreshInk>
           )}
         </View>
       )}
       {suggestedDate !== null && (
         <Notice message={eesStrings.suggestion(suggestedDate)}>
-          <TextButton label={eesStrings.useSuggestion(suggestedDate)} onPress={() => save.mutate(suggestedDate)} />
+          <TextButton
+            label={eesStrings.useSuggestion(suggestedDate)}
+            onPress={() => save.mutate(suggestedDate)}
+          />
         </Notice>
       )}
       {note !== null && <Notice message={eesStrings.notes[note]} />}
       <View>
         {keptUntil !== null && (
-          <Row title={eesStrings.keptUntil} subtitle={eesStrings.keptUntilReasons[keptUntil.reason]} value={formatDate(keptUntil.date)} />
+          <Row
+            title={eesStrings.keptUntil}
+            subtitle={eesStrings.keptUntilReasons[keptUntil.reason]}
+            value={formatDate(keptUntil.date)}
+          />
         )}
         {crossings.length > 0 && (
           <Row
@@ -73,13 +94,21 @@ export function EesSection({ traveller }: { traveller: Traveller }): ReactNode {
         )}
         <Row title={eesStrings.whatIs} onPress={() => setSheet('about')} />
       </View>
-      {sheet === 'crossings' && <CrossingsSheet holder={holder} crossings={crossings} onClose={() => setSheet(null)} />}
+      {sheet === 'crossings' && (
+        <CrossingsSheet holder={holder} crossings={crossings} onClose={() => setSheet(null)} />
+      )}
       {sheet === 'about' && <AboutEesSheet onClose={() => setSheet(null)} />}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  date: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: space.md },
+  date: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: space.md,
+  },
   field: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 });

@@ -27,7 +27,13 @@ interface DateRangeFieldProps {
 }
 
 /** Two taps on one calendar pick both dates. Each also has its own field, for a day far off. */
-export function DateRangeField({ first, last, minDate, startAt, startsWithLast = false }: DateRangeFieldProps): ReactNode {
+export function DateRangeField({
+  first,
+  last,
+  minDate,
+  startAt,
+  startsWithLast = false,
+}: DateRangeFieldProps): ReactNode {
   const today = useToday();
   const [month, setMonth] = useState(startAt ?? first.value ?? today);
   const [awaitsLast, setAwaitsLast] = useState(startsWithLast);
@@ -62,10 +68,22 @@ export function DateRangeField({ first, last, minDate, startAt, startsWithLast =
           />
         </View>
         <View style={styles.end}>
-          <DateField {...last} minDate={minDate} startAt={first.value ?? today} onChange={changeLast} />
+          <DateField
+            {...last}
+            minDate={minDate}
+            startAt={first.value ?? today}
+            onChange={changeLast}
+          />
         </View>
       </View>
-      <RangeCalendar month={month} first={first.value} last={last.value} minDate={minDate} onTurnTo={setMonth} onPick={pick} />
+      <RangeCalendar
+        month={month}
+        first={first.value}
+        last={last.value}
+        minDate={minDate}
+        onTurnTo={setMonth}
+        onPick={pick}
+      />
     </View>
   );
 }

@@ -15,7 +15,12 @@ interface PeopleFieldProps {
 }
 
 /** A tick for each person, and one for all of them. It is left out where there is only one. */
-export function PeopleField({ travellers, value, onChange, ...field }: PeopleFieldProps): ReactNode {
+export function PeopleField({
+  travellers,
+  value,
+  onChange,
+  ...field
+}: PeopleFieldProps): ReactNode {
   const holders = travellers.map(({ holder }) => holder);
   const allIds = holders.map(({ id }) => id);
   const ticked = new Set(value);
@@ -26,14 +31,20 @@ export function PeopleField({ travellers, value, onChange, ...field }: PeopleFie
     <Field {...field}>
       <ChipGroup>
         {holders.length > 2 && (
-          <Chip label={strings.everyone} isSelected={isEveryone} onPress={() => onChange(isEveryone ? [] : allIds)} />
+          <Chip
+            label={strings.everyone}
+            isSelected={isEveryone}
+            onPress={() => onChange(isEveryone ? [] : allIds)}
+          />
         )}
         {holders.map(({ id, name }) => (
           <Chip
             key={id}
             label={name}
             isSelected={ticked.has(id)}
-            onPress={() => onChange(ticked.has(id) ? value.filter((other) => other !== id) : [...value, id])}
+            onPress={() =>
+              onChange(ticked.has(id) ? value.filter((other) => other !== id) : [...value, id])
+            }
           />
         ))}
       </ChipGroup>

@@ -14,7 +14,13 @@ const MARK_SIZE = 38;
 // A larger figure would not fit in a seventh of the screen.
 const MOST_TEXT_SCALE = 1.3;
 
-function Day({ day, onPick }: { day: CalendarDayMetadata; onPick(date: IsoDate): void }): ReactNode {
+function Day({
+  day,
+  onPick,
+}: {
+  day: CalendarDayMetadata;
+  onPick(date: IsoDate): void;
+}): ReactNode {
   const styles = useStyles();
   const { id, displayLabel, state, isDisabled, isRangeValid, isStartOfRange, isEndOfRange } = day;
   const isToday = id === useToday();
@@ -33,7 +39,9 @@ function Day({ day, onPick }: { day: CalendarDayMetadata; onPick(date: IsoDate):
       style={styles.cell}
     >
       {isChosen && isRangeValid && (
-        <View style={[styles.band, isStartOfRange && styles.bandStart, isEndOfRange && styles.bandEnd]} />
+        <View
+          style={[styles.band, isStartOfRange && styles.bandStart, isEndOfRange && styles.bandEnd]}
+        />
       )}
       <View style={[styles.mark, isToday && styles.today, isEnd && styles.end]}>
         <Text
@@ -61,7 +69,14 @@ interface RangeCalendarProps {
 }
 
 /** The library lays out the month. Its own day cells have no spoken date, so these are ours. */
-export function RangeCalendar({ month, first, last, minDate, onTurnTo, onPick }: RangeCalendarProps): ReactNode {
+export function RangeCalendar({
+  month,
+  first,
+  last,
+  minDate,
+  onTurnTo,
+  onPick,
+}: RangeCalendarProps): ReactNode {
   const styles = useStyles();
   const { weeksList, weekDaysList } = useCalendar({
     calendarMonthId: month,
@@ -73,7 +88,12 @@ export function RangeCalendar({ month, first, last, minDate, onTurnTo, onPick }:
 
   function turnButton(label: string, icon: string, months: number): ReactNode {
     return (
-      <Tappable aria-label={label} repeats onPress={() => onTurnTo(addMonths(month, months))} style={styles.cell}>
+      <Tappable
+        aria-label={label}
+        repeats
+        onPress={() => onTurnTo(addMonths(month, months))}
+        style={styles.cell}
+      >
         <Icon icon={icon} size={20} />
       </Tappable>
     );
@@ -112,7 +132,13 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 5 },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  band: { position: 'absolute', left: 0, right: 0, height: MARK_SIZE, backgroundColor: colors.well },
+  band: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: MARK_SIZE,
+    backgroundColor: colors.well,
+  },
   bandStart: { left: '50%' },
   bandEnd: { right: '50%' },
   mark: {

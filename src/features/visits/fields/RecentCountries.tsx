@@ -24,7 +24,13 @@ export function RecentCountries({ travellers, value, onChange }: RecentCountries
     <View style={styles.edgeToEdge}>
       <ChipStrip>
         {countries.map((country) => (
-          <Chip key={country} role="radio" label={countryName(country)} isSelected={country === value} onPress={() => onChange(country)} />
+          <Chip
+            key={country}
+            role="radio"
+            label={countryName(country)}
+            isSelected={country === value}
+            onPress={() => onChange(country)}
+          />
         ))}
       </ChipStrip>
     </View>

@@ -3,7 +3,13 @@ import type { Holder } from '@/features/holders';
 import { selectProfile } from '@/features/profiles';
 import { openPaywall } from '@/features/subscription';
 
-function detailsOf({ givenNames, surname, birthDate, nationality, sex }: Holder): Partial<DocumentFields> {
+function detailsOf({
+  givenNames,
+  surname,
+  birthDate,
+  nationality,
+  sex,
+}: Holder): Partial<DocumentFields> {
   return { givenNames, surname, birthDate, nationality, sex };
 }
 

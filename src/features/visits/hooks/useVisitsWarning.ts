@@ -18,7 +18,8 @@ function countedDaysOn(traveller: Traveller, documentId: string, today: IsoDate)
     const count = dayCountIn({ ...traveller, isPro: true }, place, today);
     if (!count) continue;
     const left = countedVisits({ ...traveller, visits }, place, today);
-    days += stayUsage(count.limit, count.counted, today).used - stayUsage(count.limit, left, today).used;
+    days +=
+      stayUsage(count.limit, count.counted, today).used - stayUsage(count.limit, left, today).used;
   }
   return days;
 }
@@ -38,5 +39,7 @@ export function useVisitsWarning({ id, holderId, type }: TravelDocument): string
   }
 
   const days = countedDaysOn(traveller, id, today);
-  return [strings.visitsGo(visits.length), days > 0 && strings.countedDaysLost(days)].filter(Boolean).join(' ');
+  return [strings.visitsGo(visits.length), days > 0 && strings.countedDaysLost(days)]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -20,7 +20,10 @@ interface Words {
 }
 
 function aboutNext(next: Visit, today: IsoDate): Words {
-  const when = next.entryDate === addDays(today, 1) ? stayStrings.tomorrow : stayStrings.inTime(formatSpan(today, next.entryDate));
+  const when =
+    next.entryDate === addDays(today, 1)
+      ? stayStrings.tomorrow
+      : stayStrings.inTime(formatSpan(today, next.entryDate));
   return {
     figure: `${countryName(next.country)} ${when}`,
     detail: `${formatVisitDates(next)} · ${countOf(visitLength(next, today), 'day')}`,

@@ -15,11 +15,18 @@ import { dayCountIn } from '../utils/nextStay';
 import { knownPlaces, placeName, placeOf } from '../utils/places';
 import { stayUsage } from '../utils/stayUsage';
 
-function captionFor(traveller: Traveller, place: Place, today: IsoDate): { text: string; tone: Tone } {
+function captionFor(
+  traveller: Traveller,
+  place: Place,
+  today: IsoDate,
+): { text: string; tone: Tone } {
   const count = dayCountIn(traveller, place, today);
   if (count) {
     const { used, isNearLimit } = stayUsage(count.limit, count.counted, today);
-    return { text: stayStrings.usedShort(used, count.limit.maxDays), tone: isNearLimit ? 'expiring' : 'textQuiet' };
+    return {
+      text: stayStrings.usedShort(used, count.limit.maxDays),
+      tone: isNearLimit ? 'expiring' : 'textQuiet',
+    };
   }
   const visits = traveller.visits.filter(({ country }) => placeOf(country) === place).length;
   return { text: visits > 0 ? countOf(visits, 'visit') : strings.noVisitsYet, tone: 'textQuiet' };
@@ -35,7 +42,12 @@ export function PlaceStrip({ traveller }: { traveller: Traveller }): ReactNode {
         {knownPlaces(traveller).map((place) => {
           const { text, tone } = captionFor(traveller, place, today);
           return (
-            <Tappable key={place} aria-label={`${placeName(place)}, ${text}`} onPress={() => openPlace(traveller.holder.id, place)} style={styles.place}>
+            <Tappable
+              key={place}
+              aria-label={`${placeName(place)}, ${text}`}
+              onPress={() => openPlace(traveller.holder.id, place)}
+              style={styles.place}
+            >
               <View>
                 <Text variant="label" strong>
                   {placeName(place)}

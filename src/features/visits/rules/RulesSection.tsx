@@ -27,21 +27,37 @@ function describeLimit(rule: StayRule | undefined, place: Place): string {
   return ruleStrings.limitInWords(rule ?? {}) ?? known ?? ruleStrings.noLimit;
 }
 
-function PermissionRow({ permission, isPro }: { permission: Permission; isPro: boolean }): ReactNode {
+function PermissionRow({
+  permission,
+  isPro,
+}: {
+  permission: Permission;
+  isPro: boolean;
+}): ReactNode {
   const { document, isResidence, rule, place, validTo } = permission;
   const takesRule = isPro && document.type === 'visa' && !(isResidence && place === SCHENGEN);
-  const details = [takesRule && describeLimit(rule, place), validTo && strings.until(formatDate(validTo))];
+  const details = [
+    takesRule && describeLimit(rule, place),
+    validTo && strings.until(formatDate(validTo)),
+  ];
   return (
     <Row
       icon={TYPE_ICONS[document.type]}
       title={describeDocument(document)}
       subtitle={details.filter(Boolean).join(' · ')}
-      onPress={() => (takesRule ? openStayRule({ documentId: document.id }) : router.push(`/document/${document.id}`))}
+      onPress={() =>
+        takesRule
+          ? openStayRule({ documentId: document.id })
+          : router.push(`/document/${document.id}`)
+      }
     />
   );
 }
 
-function VisaFreeRows({ traveller: { holder, visaFreeRules, isPro }, place }: RulesSectionProps): ReactNode {
+function VisaFreeRows({
+  traveller: { holder, visaFreeRules, isPro },
+  place,
+}: RulesSectionProps): ReactNode {
   const owner = { holderId: holder.id, place };
   const rule = visaFreeRules.find((each) => each.place === place);
   const mark = useWrite(markVisaFree);
@@ -87,10 +103,18 @@ export function RulesSection({ traveller, place }: RulesSectionProps): ReactNode
   return (
     <Section label={ruleStrings.section}>
       {permissions.reverse().map((permission) => (
-        <PermissionRow key={permission.document.id} permission={permission} isPro={traveller.isPro} />
+        <PermissionRow
+          key={permission.document.id}
+          permission={permission}
+          isPro={traveller.isPro}
+        />
       ))}
       <VisaFreeRows traveller={traveller} place={place} />
-      <Row icon={icons.plus} title={ruleStrings.addVisa} onPress={() => addDocument({ type: 'visa', ...newVisa }, traveller.holder)} />
+      <Row
+        icon={icons.plus}
+        title={ruleStrings.addVisa}
+        onPress={() => addDocument({ type: 'visa', ...newVisa }, traveller.holder)}
+      />
     </Section>
   );
 }

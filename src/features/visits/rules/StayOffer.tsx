@@ -41,7 +41,11 @@ export function StayOffer(): ReactNode {
           {ruleStrings.offerMessage}
         </Text>
       </View>
-      <Button variant="outline" label={ruleStrings.seePro} onPress={() => openPaywall('stayRules')} />
+      <Button
+        variant="outline"
+        label={ruleStrings.seePro}
+        onPress={() => openPaywall('stayRules')}
+      />
     </View>
   );
 }

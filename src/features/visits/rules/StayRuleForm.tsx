@@ -6,7 +6,16 @@ import type { TravelDocument } from '@/features/documents';
 import { useIsPro } from '@/features/subscription';
 import { formatDate, type IsoDate } from '@/lib/dates';
 import { useWrite } from '@/lib/queries';
-import { Button, ChoiceField, DateField, DeleteRow, Screen, Section, Text, TextField } from '@/shared/components';
+import {
+  Button,
+  ChoiceField,
+  DateField,
+  DeleteRow,
+  Screen,
+  Section,
+  Text,
+  TextField,
+} from '@/shared/components';
 import { useFormField, useLeaveGuard } from '@/shared/hooks';
 import { goBack } from '@/shared/navigation';
 
@@ -26,7 +35,13 @@ interface StayRuleFormProps {
   visa?: TravelDocument;
 }
 
-export function StayRuleForm({ owner, subject, place, stored, visa }: StayRuleFormProps): ReactNode {
+export function StayRuleForm({
+  owner,
+  subject,
+  place,
+  stored,
+  visa,
+}: StayRuleFormProps): ReactNode {
   const isPro = useIsPro();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(ruleFormSchema),
@@ -34,7 +49,9 @@ export function StayRuleForm({ owner, subject, place, stored, visa }: StayRuleFo
   });
   const kind = useFormField(control, 'kind');
   const markSaved = useLeaveGuard(formState.isDirty);
-  const save = useWrite((services, rule: StayRuleFields) => saveStayRule(services, owner, rule), { onSuccess: leave });
+  const save = useWrite((services, rule: StayRuleFields) => saveStayRule(services, owner, rule), {
+    onSuccess: leave,
+  });
 
   function leave(): void {
     markSaved();
@@ -91,7 +108,13 @@ export function StayRuleForm({ owner, subject, place, stored, visa }: StayRuleFo
   return (
     <Screen
       title={ruleStrings.title}
-      footer={<Button label={strings.save} isBusy={save.isPending} onPress={handleSubmit((rule) => save.mutate(rule))} />}
+      footer={
+        <Button
+          label={strings.save}
+          isBusy={save.isPending}
+          onPress={handleSubmit((rule) => save.mutate(rule))}
+        />
+      }
     >
       <Text role="heading" variant="heading">
         {subject}
@@ -101,7 +124,11 @@ export function StayRuleForm({ owner, subject, place, stored, visa }: StayRuleFo
         {countField(kind.value)}
         {kind.value === 'maxDays' && countField('windowDays')}
       </Section>
-      <Section label={ruleStrings.validitySection} note={ruleStrings.validityNotes[visa ? 'visa' : 'visaFree']} spaced>
+      <Section
+        label={ruleStrings.validitySection}
+        note={ruleStrings.validityNotes[visa ? 'visa' : 'visaFree']}
+        spaced
+      >
         {validityField('validFrom', visa?.validFrom ?? visa?.issueDate)}
         {validityField('validTo', visa?.expiryDate)}
       </Section>

@@ -28,8 +28,13 @@ export const ruleFormSchema = z
 
 type RuleFormValues = z.input<typeof ruleFormSchema>;
 
-export function ruleFormValues(stored: StayRule | undefined, place: Place | undefined): RuleFormValues {
-  const storedKind = (['maxDays', 'monthsPerVisit', 'daysPerVisit'] as const).find((kind) => stored?.[kind]);
+export function ruleFormValues(
+  stored: StayRule | undefined,
+  place: Place | undefined,
+): RuleFormValues {
+  const storedKind = (['maxDays', 'monthsPerVisit', 'daysPerVisit'] as const).find(
+    (kind) => stored?.[kind],
+  );
   const known = place === SCHENGEN ? SCHENGEN_LIMIT : undefined;
   return {
     kind: storedKind ?? (known ? 'maxDays' : 'daysPerVisit'),

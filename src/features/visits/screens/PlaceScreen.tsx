@@ -72,7 +72,9 @@ export function PlaceScreen(): ReactNode {
   const { holderId, place } = useLocalSearchParams<{ holderId: string; place: Place }>();
   return (
     <ScreenWithTraveller holderId={holderId}>
-      {(traveller, everyone) => <PlaceDetail traveller={traveller} everyone={everyone} place={place} />}
+      {(traveller, everyone) => (
+        <PlaceDetail traveller={traveller} everyone={everyone} place={place} />
+      )}
     </ScreenWithTraveller>
   );
 }

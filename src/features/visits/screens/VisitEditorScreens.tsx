@@ -31,14 +31,17 @@ export function NewVisitScreen(): ReactNode {
   const { holderId, country } = useLocalSearchParams<{ holderId: string; country?: string }>();
   const today = useToday();
   const last = useLastLogged();
-  const start = last.on === today && last.holderIds.includes(holderId) ? last : { holderIds: [holderId] };
+  const start =
+    last.on === today && last.holderIds.includes(holderId) ? last : { holderIds: [holderId] };
   return (
     <ScreenWithTraveller holderId={holderId}>
       {(traveller, everyone) => (
         <VisitForm
           travellers={everyone}
           start={{ ...start, country: country ?? onlyCountry(traveller) }}
-          onSaved={(holderIds, { entryDate }) => useLastLogged.setState({ on: today, holderIds, month: entryDate })}
+          onSaved={(holderIds, { entryDate }) =>
+            useLastLogged.setState({ on: today, holderIds, month: entryDate })
+          }
         />
       )}
     </ScreenWithTraveller>
@@ -53,7 +56,11 @@ export function NewVisitOnDocumentScreen(): ReactNode {
           {(everyone) => (
             <VisitForm
               travellers={everyone}
-              start={{ holderIds: [holderId], documentId: id, country: type === 'visa' ? issuingCountry : undefined }}
+              start={{
+                holderIds: [holderId],
+                documentId: id,
+                country: type === 'visa' ? issuingCountry : undefined,
+              }}
             />
           )}
         </ScreenWithTravellers>
@@ -70,10 +77,16 @@ export function EditVisitScreen(): ReactNode {
       {(everyone) => {
         const traveller = everyone.find(({ visits }) => visits.some(({ id }) => id === visitId));
         const visit = traveller?.visits.find(({ id }) => id === visitId);
-        if (!traveller || !visit) return <NotFound title={strings.visitGoneTitle} message={strings.visitGone} />;
+        if (!traveller || !visit)
+          return <NotFound title={strings.visitGoneTitle} message={strings.visitGone} />;
 
         const month = visit.exitDate === null ? today : visit.entryDate;
-        const start = { holderIds: [traveller.holder.id], documentId: visit.documentId, visitId, month };
+        const start = {
+          holderIds: [traveller.holder.id],
+          documentId: visit.documentId,
+          visitId,
+          month,
+        };
         return <VisitForm key={visitId} travellers={[traveller]} start={start} stored={visit} />;
       }}
     </ScreenWithTravellers>

@@ -19,7 +19,8 @@ function ProfileVisits({ everyone }: { everyone: Traveller[] }): ReactNode {
   const profile = useCurrentProfile();
   const chosenId = useChosenHolderId();
   const people = everyone.filter(
-    ({ holder, documents, visits }) => holder.profileId === profile.id && (visits.length > 0 || documents.some(canHoldVisits)),
+    ({ holder, documents, visits }) =>
+      holder.profileId === profile.id && (visits.length > 0 || documents.some(canHoldVisits)),
   );
   const shown = people.find(({ holder }) => holder.id === chosenId) ?? people.at(0);
 
@@ -35,7 +36,13 @@ function ProfileVisits({ everyone }: { everyone: Traveller[] }): ReactNode {
       {people.length > 1 && (
         <ChipStrip>
           {people.map(({ holder: { id, name } }) => (
-            <Chip key={id} role="radio" label={name} isSelected={id === shown.holder.id} onPress={() => chooseHolder(id)} />
+            <Chip
+              key={id}
+              role="radio"
+              label={name}
+              isSelected={id === shown.holder.id}
+              onPress={() => chooseHolder(id)}
+            />
           ))}
         </ChipStrip>
       )}
@@ -46,7 +53,13 @@ function ProfileVisits({ everyone }: { everyone: Traveller[] }): ReactNode {
 
 export function VisitsScreen(): ReactNode {
   const hasProfiles = useProfiles().length > 1;
-  const tripCheck = <TextButton icon={icons.suitcase} label={strings.tripCheck} onPress={() => router.navigate('/trip-check')} />;
+  const tripCheck = (
+    <TextButton
+      icon={icons.suitcase}
+      label={strings.tripCheck}
+      onPress={() => router.navigate('/trip-check')}
+    />
+  );
   return (
     <TabScreen title={strings.title} action={tripCheck}>
       {hasProfiles && <ProfileSwitcher onePerson />}

@@ -35,8 +35,12 @@ async function ruleOf(sql: Sql, owner: RuleOwner, newId: string): Promise<StayRu
 
   const { holderId } = owner;
   await refuseReadOnlyHolder(sql, holderId);
-  const place = owner.place === SCHENGEN ? SCHENGEN : placeOf(parseOrRefuse(countrySchema, owner.place));
-  const [stored] = await stayRuleTable.all(sql, 'WHERE holderId = ? AND place = ?', [holderId, place]);
+  const place =
+    owner.place === SCHENGEN ? SCHENGEN : placeOf(parseOrRefuse(countrySchema, owner.place));
+  const [stored] = await stayRuleTable.all(sql, 'WHERE holderId = ? AND place = ?', [
+    holderId,
+    place,
+  ]);
   return stored ?? { ...blank, holderId, place };
 }
 
@@ -54,7 +58,9 @@ export function saveStayRule(
 
 /** Someone who needed no visa under the rule still needs none. */
 export function removeStayRule({ database }: Storage, { id, holderId }: StayRule): Promise<void> {
-  return holderId ? stayRuleTable.update(database, id, NO_LIMIT) : stayRuleTable.remove(database, id);
+  return holderId
+    ? stayRuleTable.update(database, id, NO_LIMIT)
+    : stayRuleTable.remove(database, id);
 }
 
 /** The user says that someone needs no visa for a place. It is a fact, so Free can store it. */
@@ -65,6 +71,9 @@ export function markVisaFree({ database, random }: Storage, owner: VisaFreePlace
   });
 }
 
-export function unmarkVisaFree({ database }: Storage, { holderId, place }: VisaFreePlace): Promise<void> {
+export function unmarkVisaFree(
+  { database }: Storage,
+  { holderId, place }: VisaFreePlace,
+): Promise<void> {
   return database.run('DELETE FROM stayRules WHERE holderId = ? AND place = ?', [holderId, place]);
 }

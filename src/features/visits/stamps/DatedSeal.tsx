@@ -10,7 +10,7 @@ interface DatedSealProps {
   drawing: string;
   tone: Tone;
   size: number;
-  top: string;
+  top?: string;
   bottom: string;
   /** Washes the seal with its ink, to stand out on the page. */
   isTinted?: boolean;

@@ -19,7 +19,8 @@ export function FreshInk({ id, children }: { id: string; children: ReactNode }):
 
   useEffect(() => {
     if (!isLanding) return;
-    return () => useFreshStamps.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+    return () =>
+      useFreshStamps.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id, isLanding]);
 
   return isLanding ? <SealLanding>{children}</SealLanding> : children;

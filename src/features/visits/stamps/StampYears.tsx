@@ -43,7 +43,8 @@ export function StampYears({ holder, visits, overstays }: StampYearsProps): Reac
   const shown = visits.slice(-mostShown);
   const years = yearsTravelled(visits, today).filter((year) => year >= yearOf(shown[0].entryDate));
   const overLimit = new Set(overstays.map(({ visit }) => visit));
-  const pageOf = (visit: Visit): number => yearOf(visitState(visit, today) === 'current' ? today : visit.entryDate);
+  const pageOf = (visit: Visit): number =>
+    yearOf(visitState(visit, today) === 'current' ? today : visit.entryDate);
 
   function page(year: number): ReactNode {
     const stamps = shown.filter((visit) => pageOf(visit) === year).reverse();
@@ -70,7 +71,11 @@ export function StampYears({ holder, visits, overstays }: StampYearsProps): Reac
         </View>
       ))}
       {shown.length < visits.length && (
-        <Button variant="quiet" label={strings.showEarlier} onPress={() => setMostShown(mostShown + STAMPS_AT_A_TIME)} />
+        <Button
+          variant="quiet"
+          label={strings.showEarlier}
+          onPress={() => setMostShown(mostShown + STAMPS_AT_A_TIME)}
+        />
       )}
     </View>
   );

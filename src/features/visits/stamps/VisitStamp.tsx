@@ -31,7 +31,11 @@ export function VisitStamp(props: VisitStampProps): ReactNode {
   ];
 
   return (
-    <Tappable aria-label={spoken.filter(Boolean).join(', ')} onPress={() => openVisit(visit.id)} style={styles.stamp}>
+    <Tappable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => openVisit(visit.id)}
+      style={styles.stamp}
+    >
       <FreshInk id={visit.id}>
         <VisitSeal {...props} />
       </FreshInk>

@@ -46,7 +46,12 @@ function DaysSheet({ year, holder, visits, onClose }: YearProps & { onClose(): v
         ))}
       </Section>
       {lines.length > 0 && (
-        <Button variant="outline" icon={icons.share} label={strings.shareDays} onPress={() => system.shareText(text).catch(showError)} />
+        <Button
+          variant="outline"
+          icon={icons.share}
+          label={strings.shareDays}
+          onPress={() => system.shareText(text).catch(showError)}
+        />
       )}
     </Sheet>
   );
@@ -59,7 +64,11 @@ export function YearHeading(props: YearProps): ReactNode {
       <Text role="heading" variant="heading" tabular>
         {props.year}
       </Text>
-      <Tappable aria-label={`${strings.daysByCountry}, ${props.year}`} onPress={() => setIsOpen(true)} style={styles.link}>
+      <Tappable
+        aria-label={`${strings.daysByCountry}, ${props.year}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.link}
+      >
         <Text variant="label" tone="textQuiet">
           {strings.daysByCountry}
         </Text>
@@ -71,6 +80,11 @@ export function YearHeading(props: YearProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

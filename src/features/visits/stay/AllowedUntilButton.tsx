@@ -25,7 +25,11 @@ export function AllowedUntilButton({ visit }: { visit: Visit }): ReactNode {
 
   return (
     <>
-      <TextButton icon={icons.calendar} label={stayStrings.addAllowedUntil} onPress={() => setIsPicking(true)} />
+      <TextButton
+        icon={icons.calendar}
+        label={stayStrings.addAllowedUntil}
+        onPress={() => setIsPicking(true)}
+      />
       {isPicking && (
         <DatePicker
           title={strings.allowedUntil}

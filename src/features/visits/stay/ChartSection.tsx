@@ -15,11 +15,17 @@ export function ChartSection({ count: { limit, counted } }: { count: DayCount })
   const today = useToday();
   const spans = daysPresent(counted, today);
   const { used, projected, projectedDate } = stayUsage(limit, counted, today);
-  const sentences = [stayStrings.chartNow(used, limit), projected > used && stayStrings.chartPeak(projected, projectedDate)];
+  const sentences = [
+    stayStrings.chartNow(used, limit),
+    projected > used && stayStrings.chartPeak(projected, projectedDate),
+  ];
 
   return (
     <Section label={stayStrings.chartTitle} note={stayStrings.disclaimer} spaced>
-      <UsageChart chart={stayChart(limit, spans, findOverages(limit, spans), toDayNumber(today))} maxDays={limit.maxDays} />
+      <UsageChart
+        chart={stayChart(limit, spans, findOverages(limit, spans), toDayNumber(today))}
+        maxDays={limit.maxDays}
+      />
       <Text variant="label" tone="textSecondary">
         {sentences.filter(Boolean).join(' ')}
       </Text>

@@ -18,14 +18,17 @@ import { placeInSentence, placeOf, SCHENGEN } from '../utils/places';
 
 function answerFor(stay: CurrentStay, today: IsoDate): { figure: string; detail: string } {
   const { leaveBy, status, isLengthKnown, visit } = stay;
-  const unknown = placeOf(visit.country) === SCHENGEN ? stayStrings.schengenUncounted : stayStrings.lengthUnknown;
+  const unknown =
+    placeOf(visit.country) === SCHENGEN ? stayStrings.schengenUncounted : stayStrings.lengthUnknown;
   const withoutLength = status === 'visitor' ? unknown : stayStrings.noLimit[status];
   if (!leaveBy) return { figure: stayStrings.dayOfStay(stay.day), detail: withoutLength };
 
   const daysLeft = daysBetween(today, leaveBy.date);
   const day = formatComingDay(leaveBy.date, today, 'd MMMM');
-  if (daysLeft < 0) return { figure: stayStrings.daysOver(-daysLeft), detail: stayStrings.lastDayWas(leaveBy) };
-  if (leaveBy.kind === 'entryEnd') return { figure: stayStrings.visaEnds(day), detail: stayStrings.mayLimitOnlyEntry };
+  if (daysLeft < 0)
+    return { figure: stayStrings.daysOver(-daysLeft), detail: stayStrings.lastDayWas(leaveBy) };
+  if (leaveBy.kind === 'entryEnd')
+    return { figure: stayStrings.visaEnds(day), detail: stayStrings.mayLimitOnlyEntry };
   return {
     figure: daysLeft === 0 ? stayStrings.leaveToday : stayStrings.leaveBy(day),
     detail: isLengthKnown
@@ -47,7 +50,13 @@ export function CurrentStayAnswer({ stay }: { stay: CurrentStay }): ReactNode {
           <LeftTodayButton visitIds={[visit.id]} />
         </View>
       </Headline>
-      {isOverdue && <TextButton icon={icons.edit} label={stayStrings.changeDates} onPress={() => openVisit(visit.id)} />}
+      {isOverdue && (
+        <TextButton
+          icon={icons.edit}
+          label={stayStrings.changeDates}
+          onPress={() => openVisit(visit.id)}
+        />
+      )}
       {needsAllowedUntil && !isOverdue && <AllowedUntilButton visit={visit} />}
     </View>
   );

@@ -26,7 +26,11 @@ function answerFor(lastDay: LastDay, entryDate: IsoDate): { figure: string; deta
 }
 
 /** Between visits: how long a stay from a chosen day can be. */
-export function NextStayAnswer({ entryDate, lastDay, onPickEntry }: NextStayAnswerProps): ReactNode {
+export function NextStayAnswer({
+  entryDate,
+  lastDay,
+  onPickEntry,
+}: NextStayAnswerProps): ReactNode {
   const { DatePicker } = useServices();
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
@@ -38,7 +42,11 @@ export function NextStayAnswer({ entryDate, lastDay, onPickEntry }: NextStayAnsw
 
   return (
     <Headline {...answerFor(lastDay, entryDate)}>
-      <Tappable aria-label={`${stayStrings.enterOn}, ${formatDate(entryDate)}`} onPress={() => setIsPicking(true)} style={styles.line}>
+      <Tappable
+        aria-label={`${stayStrings.enterOn}, ${formatDate(entryDate)}`}
+        onPress={() => setIsPicking(true)}
+        style={styles.line}
+      >
         <Icon icon={icons.calendar} tone="textQuiet" size={18} />
         <Text variant="label" tone="textSecondary">
           {stayStrings.enterOn}{' '}

@@ -31,18 +31,28 @@ export function PlaceAnswer({ traveller, place, count }: PlaceAnswerProps): Reac
     return (
       <View style={styles.answer}>
         {answer}
-        {usage && <StayFigures usage={usage} maxDays={count.limit.maxDays} remaining={Math.max(0, daysLeft ?? usage.remaining)} />}
+        {usage && (
+          <StayFigures
+            usage={usage}
+            maxDays={count.limit.maxDays}
+            remaining={Math.max(0, daysLeft ?? usage.remaining)}
+          />
+        )}
       </View>
     );
   }
 
   const stay = currentStay(traveller, today);
   if (stay && placeOf(stay.visit.country) === place) {
-    return withFigures(<CurrentStayAnswer stay={stay} />, stay.leaveBy && daysBetween(today, stay.leaveBy.date));
+    return withFigures(
+      <CurrentStayAnswer stay={stay} />,
+      stay.leaveBy && daysBetween(today, stay.leaveBy.date),
+    );
   }
   if (!traveller.isPro) return null;
 
-  const entryDate = pickedDate && pickedDate >= today ? pickedDate : likeliestEntry(traveller, place, today);
+  const entryDate =
+    pickedDate && pickedDate >= today ? pickedDate : likeliestEntry(traveller, place, today);
   const lastDay = lastDayFrom(traveller, place, entryDate, today);
   return withFigures(
     <NextStayAnswer entryDate={entryDate} lastDay={lastDay} onPickEntry={setPickedDate} />,

@@ -27,12 +27,17 @@ export function Planner({ traveller, everyone, place }: PlannerProps): ReactNode
   const [length, setLength] = useState(FIRST_LENGTH);
   const [companionIds, setCompanionIds] = useState<string[]>([]);
   const people = useMemo(
-    () => everyone.map((person) => ({ person, count: dayCountIn(person, place, today) })).filter(({ count }) => count),
+    () =>
+      everyone
+        .map((person) => ({ person, count: dayCountIn(person, place, today) }))
+        .filter(({ count }) => count),
     [everyone, place, today],
   );
 
   const holderIds = [...new Set([traveller.holder.id, ...companionIds])];
-  const counts = people.flatMap(({ person, count }) => (count && holderIds.includes(person.holder.id) ? count : []));
+  const counts = people.flatMap(({ person, count }) =>
+    count && holderIds.includes(person.holder.id) ? count : [],
+  );
   const mostDays = Math.min(...counts.map(({ limit }) => limit.maxDays));
   const days = Number(length);
   const isPossible = Number.isInteger(days) && days >= 1 && days <= mostDays;
@@ -41,7 +46,11 @@ export function Planner({ traveller, everyone, place }: PlannerProps): ReactNode
   function startRow(title: string, stayDays: number): ReactNode {
     const entryDate = earliestStart(counts, stayDays, today);
     if (!entryDate) return null;
-    const trip = { country: likeliestCountry(traveller, place) ?? '', entryDate, exitDate: addDays(entryDate, stayDays - 1) };
+    const trip = {
+      country: likeliestCountry(traveller, place) ?? '',
+      entryDate,
+      exitDate: addDays(entryDate, stayDays - 1),
+    };
     return (
       <Row
         title={entryDate === today ? stayStrings.startToday : stayStrings.startFrom(entryDate)}
@@ -64,7 +73,12 @@ export function Planner({ traveller, everyone, place }: PlannerProps): ReactNode
         error={isPossible || length === '' ? undefined : ruleStrings.badCount(mostDays)}
         inputMode="numeric"
       />
-      <PeopleField label={strings.whoIsGoing} travellers={people.map(({ person }) => person)} value={holderIds} onChange={setCompanionIds} />
+      <PeopleField
+        label={strings.whoIsGoing}
+        travellers={people.map(({ person }) => person)}
+        value={holderIds}
+        onChange={setCompanionIds}
+      />
       <View aria-live="polite">
         {isPossible && days < mostDays && startRow(stayStrings.forDays(days), days)}
         {startRow(stayStrings.allBack(mostDays), mostDays)}

@@ -39,7 +39,11 @@ export function StayFigures({ usage, maxDays, remaining }: StayFiguresProps): Re
 
   function bar(days: number, tone: Tone, opacity: number): ReactNode {
     const percent = Math.min(1, days / maxDays) * 100;
-    return <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone], opacity }]} />;
+    return (
+      <View
+        style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone], opacity }]}
+      />
+    );
   }
 
   return (
@@ -51,10 +55,16 @@ export function StayFigures({ usage, maxDays, remaining }: StayFiguresProps): Re
       <View style={styles.figures}>
         <Figure label={stayStrings.used} days={used} tone={usedTone} />
         <Figure label={stayStrings.remaining} days={remaining} tone="text" />
-        {projected > used && <Figure label={stayStrings.projected} days={projected} tone={projectedTone} />}
+        {projected > used && (
+          <Figure label={stayStrings.projected} days={projected} tone={projectedTone} />
+        )}
       </View>
       {isNearLimit && used <= maxDays && (
-        <Notice tone="expiring" title={stayStrings.nearLimit} message={stayStrings.usedOf(used, maxDays)} />
+        <Notice
+          tone="expiring"
+          title={stayStrings.nearLimit}
+          message={stayStrings.usedOf(used, maxDays)}
+        />
       )}
     </View>
   );

@@ -36,7 +36,12 @@ export const eesStrings = {
   crossings: 'Crossings',
   crossingsSubtitle: 'To check against the official record',
   directions: { entry: 'Entry', exit: 'Exit' },
-  records: { before: 'Before EES', phaseIn: 'EES phase-in', recorded: 'Should be on record', exempt: 'Exempt from EES' },
+  records: {
+    before: 'Before EES',
+    phaseIn: 'EES phase-in',
+    recorded: 'Should be on record',
+    exempt: 'Exempt from EES',
+  },
   share: 'Share as text',
   sharedTitle: (name: string): string => `Schengen border crossings of ${name}`,
   sharedSource: 'From the traveller’s own log, not from EES.',

@@ -3,7 +3,12 @@ import { countOf } from '@/lib/text';
 import type { RollingLimit, StayLimit } from '../types';
 
 /** Null for a rule without a limit. */
-function limitInWords({ maxDays, windowDays, daysPerVisit, monthsPerVisit }: Partial<StayLimit>): string | null {
+function limitInWords({
+  maxDays,
+  windowDays,
+  daysPerVisit,
+  monthsPerVisit,
+}: Partial<StayLimit>): string | null {
   if (maxDays) return `${countOf(maxDays, 'day')} in any ${windowDays}`;
   if (daysPerVisit) return `${countOf(daysPerVisit, 'day')} each visit`;
   return monthsPerVisit ? `${countOf(monthsPerVisit, 'month')} each visit` : null;
@@ -38,9 +43,19 @@ export const ruleStrings = {
   seePro: 'Get stay rules with Pro',
 
   kind: 'Kind of limit',
-  kinds: { daysPerVisit: 'Days each visit', monthsPerVisit: 'Months each visit', maxDays: 'Days in a window' },
-  limitNote: 'Limits change often, so take the number from the country’s own advice. Entry and exit days both count.',
-  counts: { daysPerVisit: 'Days allowed', monthsPerVisit: 'Months allowed', maxDays: 'Days allowed', windowDays: 'Window in days' },
+  kinds: {
+    daysPerVisit: 'Days each visit',
+    monthsPerVisit: 'Months each visit',
+    maxDays: 'Days in a window',
+  },
+  limitNote:
+    'Limits change often, so take the number from the country’s own advice. Entry and exit days both count.',
+  counts: {
+    daysPerVisit: 'Days allowed',
+    monthsPerVisit: 'Months allowed',
+    maxDays: 'Days allowed',
+    windowDays: 'Window in days',
+  },
   validitySection: 'Validity',
   validityNotes: {
     visa: 'Only needed where a stay must start later or end sooner than the visa’s own dates.',

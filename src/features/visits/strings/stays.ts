@@ -34,7 +34,9 @@ export const stayStrings = {
   addAllowedUntil: 'Add the date given at the border',
   changeDates: 'Change the dates',
   reminderReason: ({ kind, setBy }: Deadline): string =>
-    kind === 'entryEnd' ? `The visa ends then. ${MAY_LIMIT_ONLY_ENTRY}` : `The day is set by ${setBy}.`,
+    kind === 'entryEnd'
+      ? `The visa ends then. ${MAY_LIMIT_ONLY_ENTRY}`
+      : `The day is set by ${setBy}.`,
 
   nextTrip: 'Next trip',
   tomorrow: 'tomorrow',
@@ -49,7 +51,7 @@ export const stayStrings = {
     day: (day: number): string => `day ${day}`,
     haveYouLeft: (place: string): string => `Have you left ${place}?`,
     lastDayWas: (date: IsoDate, names?: string): string =>
- `${names ? `${names}: the` : 'The'} last day was ${formatDate(date)}.`,
+      `${names ? `${names}: the` : 'The'} last day was ${formatDate(date)}.`,
   },
 
   enterOn: 'Enter on',
@@ -60,8 +62,14 @@ export const stayStrings = {
   noLastDay: {
     citizen: { figure: 'No limit', detail: 'Citizens have no limit here.' },
     resident: { figure: 'No limit', detail: 'A resident’s days aren’t counted.' },
-    noVisa: { figure: 'No visa for this day', detail: 'No visa here is both valid on this date and has an entry left.' },
-    unknown: { figure: 'Limit not known', detail: 'Enter it below, and Stampfold gives the day to leave by.' },
+    noVisa: {
+      figure: 'No visa for this day',
+      detail: 'No visa here is both valid on this date and has an entry left.',
+    },
+    unknown: {
+      figure: 'Limit not known',
+      detail: 'Enter it below, and Stampfold gives the day to leave by.',
+    },
   },
 
   planner: 'When can I go?',
@@ -77,11 +85,13 @@ export const stayStrings = {
   usedOf: (used: number, maxDays: number): string => `${used} of ${maxDays} days are used.`,
   comingOverage: {
     title: (date: IsoDate): string => `Over the limit from ${formatDate(date)}`,
-    message: (visit: string, setBy: string): string => `${visit}, runs past ${setBy}. Shorten or move a trip.`,
+    message: (visit: string, setBy: string): string =>
+      `${visit}, runs past ${setBy}. Shorten or move a trip.`,
   },
   pastOverage: {
     title: (date: IsoDate): string => `Overstay from ${formatDate(date)}`,
-    message: (visit: string, setBy: string): string => `${visit}, ran past ${setBy}. Check its dates.`,
+    message: (visit: string, setBy: string): string =>
+      `${visit}, ran past ${setBy}. Check its dates.`,
   },
 
   chartTitle: 'Days used over time',

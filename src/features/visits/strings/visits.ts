@@ -14,6 +14,7 @@ export const strings = {
   leftToday: 'Left today',
   exitLogged: 'Exit logged for today',
   showEarlier: 'Show earlier visits',
+  noVisitsYet: 'No visits yet',
   allVisits: (count: number): string => `See all ${count} visits`,
   daysAndRule: 'Days and stay rule',
   daysByCountry: 'Days by country',

@@ -7,7 +7,11 @@ import { admitsTo, isCitizen } from './rights';
 import { lastDateOf } from './visitDates';
 
 /** What is left of a visit before a period and after it. */
-function outside({ validFrom, validTo }: Validity, dates: VisitDates, today: IsoDate): VisitDates[] {
+function outside(
+  { validFrom, validTo }: Validity,
+  dates: VisitDates,
+  today: IsoDate,
+): VisitDates[] {
   const lastDate = lastDateOf(dates, today);
   if ((validFrom && validFrom > lastDate) || (validTo && validTo < dates.entryDate)) return [dates];
 

@@ -48,9 +48,15 @@ function rollingDeadlines(traveller: Traveller, visit: Visit, today: IsoDate): D
 }
 
 /** The expiry of the passport that lasts longest. One that ran out before the entry was not used. */
-export function passportDeadlines({ documents }: Traveller, visit: Visit, entryDate: IsoDate): Deadline[] {
+export function passportDeadlines(
+  { documents }: Traveller,
+  visit: Visit,
+  entryDate: IsoDate,
+): Deadline[] {
   const expiryDates = documents
-    .filter(({ type, id }) => type === 'passport' || (type === 'id_card' && id === visit.documentId))
+    .filter(
+      ({ type, id }) => type === 'passport' || (type === 'id_card' && id === visit.documentId),
+    )
     .filter(({ replacedById, lostOn }) => !replacedById && !lostOn)
     .map(({ expiryDate }) => expiryDate);
   const date = expiryDates.includes(null) ? null : expiryDates.sort().at(-1);
@@ -84,13 +90,13 @@ export function currentStay(traveller: Traveller, today: IsoDate): CurrentStay |
   const isLengthKnown = atHome.length > 0 || deadlines.some(({ kind }) => kind === 'length');
 
   // Where the length is unknown, a document that ends far off would give a day that is far too late.
-  const tooFarOff =
-    isInSchengen
-      ? addDays(entryDate, SCHENGEN_LIMIT.maxDays)
-      : addDays(today, EXPIRING_WITHIN_DAYS);
+  const tooFarOff = isInSchengen
+    ? addDays(entryDate, SCHENGEN_LIMIT.maxDays)
+    : addDays(today, EXPIRING_WITHIN_DAYS);
   const leaveBy = earliest(
     deadlines.filter(({ kind, date }) =>
- date < today ? kind !== 'entryEnd' : isLengthKnown || date < tooFarOff),
+      date < today ? kind !== 'entryEnd' : isLengthKnown || date < tooFarOff,
+    ),
   );
 
   const residentStatus = atHome.length > 0 ? 'resident' : 'residentElsewhere';
@@ -100,6 +106,7 @@ export function currentStay(traveller: Traveller, today: IsoDate): CurrentStay |
     leaveBy,
     isLengthKnown,
     isOverdue: leaveBy !== null && leaveBy.date < today,
-    needsAllowedUntil: !isInSchengen && (!isLengthKnown || earliest(deadlines)?.kind === 'entryEnd'),
+    needsAllowedUntil:
+      !isInSchengen && (!isLengthKnown || earliest(deadlines)?.kind === 'entryEnd'),
   };
 }

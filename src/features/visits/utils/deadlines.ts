@@ -40,11 +40,19 @@ function totalDaysAllowed({ document: { daysAllowed }, place }: Permission): num
   return place === SCHENGEN && (daysAllowed ?? 0) >= SCHENGEN_LIMIT.maxDays ? null : daysAllowed;
 }
 
-function ownDeadlines(visa: Permission, visits: Visit[], from: IsoDate, today: IsoDate): Deadline[] {
+function ownDeadlines(
+  visa: Permission,
+  visits: Visit[],
+  from: IsoDate,
+  today: IsoDate,
+): Deadline[] {
   const deadlines: Deadline[] = [];
   const allowed = totalDaysAllowed(visa);
   if (allowed !== null) {
-    const onVisa = daysPresent(visits.filter((visit) => isMadeOn(visa, visit)), today);
+    const onVisa = daysPresent(
+      visits.filter((visit) => isMadeOn(visa, visit)),
+      today,
+    );
     const left = allowed - daysIn(clipSpans(onVisa, -Infinity, toDayNumber(from) - 1));
     const date = addDays(from, Math.max(0, left) - 1);
     deadlines.push({ date, kind: 'length', setBy: limitNames.visaDays(allowed) });

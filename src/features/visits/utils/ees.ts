@@ -79,7 +79,11 @@ function noteFor(traveller: Traveller, lastSeen: IsoDate | null, today: IsoDate)
   return hasTurnedTwelve ? 'turnedTwelve' : null;
 }
 
-function keptUntil(traveller: Traveller, last: Crossing | undefined, today: IsoDate): EesSummary['keptUntil'] {
+function keptUntil(
+  traveller: Traveller,
+  last: Crossing | undefined,
+  today: IsoDate,
+): EesSummary['keptUntil'] {
   const { eesFirstDate } = traveller.holder;
   if (!eesFirstDate || !last || last.date < eesFirstDate) return null;
   if (last.direction === 'exit') {

@@ -34,7 +34,9 @@ export function describeVisit(visit: Journey): string {
 
 /** A coming day, in a pattern without the year for as long as that is clear. */
 export function formatComingDay(date: IsoDate, today: IsoDate, pattern: string): string {
-  return daysBetween(today, date) > DAYS_WITHOUT_YEAR ? formatDate(date) : formatDate(date, pattern);
+  return daysBetween(today, date) > DAYS_WITHOUT_YEAR
+    ? formatDate(date)
+    : formatDate(date, pattern);
 }
 
 /** "Visa · France · •••• 8273" */

@@ -29,7 +29,11 @@ function visitOn(traveller: Traveller, place: Place, date: IsoDate, today: IsoDa
 }
 
 /** Why someone's days in a place are not counted, if they are not. */
-export function exemptionIn(traveller: Traveller, place: Place, date: IsoDate): 'citizen' | 'resident' | null {
+export function exemptionIn(
+  traveller: Traveller,
+  place: Place,
+  date: IsoDate,
+): 'citizen' | 'resident' | null {
   if (isCitizen(traveller, place)) return 'citizen';
   const country = likeliestCountry(traveller, place) ?? ANYWHERE_IN_SCHENGEN;
   return residencesOn(traveller, country, date).length > 0 ? 'resident' : null;

@@ -22,7 +22,8 @@ export function findOverstays(traveller: Traveller, today: IsoDate): Overstay[] 
   const spansByPlace = new Map<Place, DaySpan[]>();
 
   function spansIn(place: Place): DaySpan[] {
-    const spans = spansByPlace.get(place) ?? daysPresent(countedVisits(traveller, place, today), today);
+    const spans =
+      spansByPlace.get(place) ?? daysPresent(countedVisits(traveller, place, today), today);
     spansByPlace.set(place, spans);
     return spans;
   }
@@ -31,7 +32,9 @@ export function findOverstays(traveller: Traveller, today: IsoDate): Overstay[] 
     const limit = termsOf(traveller, visit).rollingLimit;
     if (!limit) return [];
     return countedPartsOf(traveller, visit, today)
-      .flatMap((part) => overageIn(limit, spansIn(placeOf(visit.country)), spanOf(part, today)) ?? [])
+      .flatMap(
+        (part) => overageIn(limit, spansIn(placeOf(visit.country)), spanOf(part, today)) ?? [],
+      )
       .map(({ first }) => ({
         date: fromDayNumber(first - 1),
         kind: 'length',
@@ -46,7 +49,8 @@ export function findOverstays(traveller: Traveller, today: IsoDate): Overstay[] 
       const deadline = earliest(deadlines.filter(({ kind }) => kind !== 'entryEnd'));
       if (!deadline || deadline.date >= lastDateOf(visit, today)) continue;
 
-      const firstDate = deadline.date < visit.entryDate ? visit.entryDate : addDays(deadline.date, 1);
+      const firstDate =
+        deadline.date < visit.entryDate ? visit.entryDate : addDays(deadline.date, 1);
       overstays.push({ visit, firstDate, setBy: deadline.setBy });
     }
   }

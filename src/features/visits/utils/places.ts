@@ -6,7 +6,8 @@ import type { Place, Traveller } from '../types';
 export const SCHENGEN: Place = 'SCHENGEN';
 
 // The names that English puts "the" before.
-const TAKES_ARTICLE = /^(United |Schengen|Netherlands|Philippines|Bahamas|Maldives)|(Republic|Islands)$/;
+const TAKES_ARTICLE =
+  /^(United |Schengen|Netherlands|Philippines|Bahamas|Maldives)|(Republic|Islands)$/;
 
 export function placeOf(country: string): Place {
   return SCHENGEN_AREA.has(country) ? SCHENGEN : country;

@@ -28,7 +28,11 @@ function bestOf<Item>(items: Item[], wishes: ((item: Item) => boolean)[]): Item 
   return best.at(-1);
 }
 
-function bestPermission(traveller: Traveller, journey: Journey, today: IsoDate): TravelDocument | undefined {
+function bestPermission(
+  traveller: Traveller,
+  journey: Journey,
+  today: IsoDate,
+): TravelDocument | undefined {
   const { country, entryDate } = journey;
   const usable = traveller.permissions
     .filter((held) => admitsTo(held, country) && isValidOn(held, entryDate))
@@ -47,13 +51,17 @@ function bestPermission(traveller: Traveller, journey: Journey, today: IsoDate):
   ])?.document;
 }
 
-function bestIdentity({ documents, visits }: Traveller, journey: Journey): TravelDocument | undefined {
+function bestIdentity(
+  { documents, visits }: Traveller,
+  journey: Journey,
+): TravelDocument | undefined {
   const { country, entryDate } = journey;
   const lastThere = visits.filter((visit) => placeOf(visit.country) === placeOf(country)).at(-1);
   const identities = documents.filter(({ type }) => type === 'passport' || type === 'id_card');
   return bestOf(identities, [
     (document) => document.type === 'passport' || isEuropeanIdCard(document, country),
-    ({ issueDate, expiryDate }) => isValidOn({ validFrom: issueDate, validTo: expiryDate }, entryDate),
+    ({ issueDate, expiryDate }) =>
+      isValidOn({ validFrom: issueDate, validTo: expiryDate }, entryDate),
     ({ replacedById, lostOn }) => !replacedById && !lostOn,
     (document) => movesFreely(nationalityOn(document), country),
     ({ id }) => id === lastThere?.documentId,

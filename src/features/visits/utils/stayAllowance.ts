@@ -60,7 +60,12 @@ export interface DayCount {
  * The first day on which everyone can begin a stay of `days`, clear of their other
  * trips and leaving those lawful. Null for a stay longer than a limit.
  */
-export function earliestStart(counts: DayCount[], days: number, today: IsoDate, from: IsoDate = today): IsoDate | null {
+export function earliestStart(
+  counts: DayCount[],
+  days: number,
+  today: IsoDate,
+  from: IsoDate = today,
+): IsoDate | null {
   if (counts.some(({ limit }) => days > limit.maxDays)) return null;
 
   let first = toDayNumber(from);
@@ -73,7 +78,11 @@ export function earliestStart(counts: DayCount[], days: number, today: IsoDate, 
 
   function isRoomFor(stay: DaySpan): boolean {
     return recent.every(({ limit, spans }) => {
-      const nearby = clipSpans(spans, stay.first - limit.windowDays, stay.last + limit.windowDays - 1);
+      const nearby = clipSpans(
+        spans,
+        stay.first - limit.windowDays,
+        stay.last + limit.windowDays - 1,
+      );
       return hasRoomFor(limit, nearby, stay);
     });
   }

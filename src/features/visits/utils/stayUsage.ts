@@ -36,10 +36,7 @@ export function stayUsage(rule: RollingLimit, visits: VisitDates[], today: IsoDa
 }
 
 /** The days from an entry to the end of a validity, or 0 for an entry outside it. */
-function validDaysFrom(
-  { validFrom, validTo }: Partial<Validity>,
-  entryDate: IsoDate,
-): number {
+function validDaysFrom({ validFrom, validTo }: Partial<Validity>, entryDate: IsoDate): number {
   if (validFrom && entryDate < validFrom) return 0;
   return validTo ? Math.max(0, daysBetween(entryDate, validTo) + 1) : Infinity;
 }

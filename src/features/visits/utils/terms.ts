@@ -12,7 +12,10 @@ export interface Terms {
 }
 
 /** A visit that is not stored, to see what it would be held to. */
-export function draftVisit({ country, entryDate, exitDate }: Journey, documentId: string = ''): Visit {
+export function draftVisit(
+  { country, entryDate, exitDate }: Journey,
+  documentId: string = '',
+): Visit {
   return { id: '', documentId, country, entryDate, exitDate, allowedUntil: null, note: '' };
 }
 
@@ -23,7 +26,8 @@ function permissionUsed(traveller: Traveller, visit: Visit): Permission | undefi
 
   // A visit that was logged before its visa was added must not escape the visa's limits.
   return traveller.permissions.find(
-    (held) => !held.ending && hasDates(held) && admitsTo(held, country) && isValidOn(held, entryDate),
+    (held) =>
+      !held.ending && hasDates(held) && admitsTo(held, country) && isValidOn(held, entryDate),
   );
 }
 
@@ -36,7 +40,11 @@ export function termsOf(traveller: Traveller, visit: Visit): Terms {
   // Schengen holds everyone to one rule. Elsewhere a visa is how people get a longer stay.
   const rule = permission?.rule ?? (place === SCHENGEN || !permission ? visaFreeRule : undefined);
   if (rule?.maxDays && rule.windowDays) {
-    return { permission, rule, rollingLimit: { maxDays: rule.maxDays, windowDays: rule.windowDays } };
+    return {
+      permission,
+      rule,
+      rollingLimit: { maxDays: rule.maxDays, windowDays: rule.windowDays },
+    };
   }
   return { permission, rule, rollingLimit: place === SCHENGEN ? SCHENGEN_LIMIT : null };
 }

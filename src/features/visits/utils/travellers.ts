@@ -28,13 +28,27 @@ function permissionOf(
 }
 
 /** Shares the log out among its holders, in one pass. */
-export function listTravellers({ holders, documents, visits, rules, isPro }: TravelLog): Traveller[] {
+export function listTravellers({
+  holders,
+  documents,
+  visits,
+  rules,
+  isPro,
+}: TravelLog): Traveller[] {
   const wallet = byId(documents);
   const visaRules = new Map(rules.map((rule) => [rule.documentId, rule]));
   const travellers = new Map<string | null | undefined, Traveller>(
     holders.map((holder) => [
       holder.id,
-      { holder, documents: [], nationalities: [], permissions: [], visits: [], visaFreeRules: [], isPro },
+      {
+        holder,
+        documents: [],
+        nationalities: [],
+        permissions: [],
+        visits: [],
+        visaFreeRules: [],
+        isPro,
+      },
     ]),
   );
 
@@ -45,7 +59,8 @@ export function listTravellers({ holders, documents, visits, rules, isPro }: Tra
       traveller?.permissions.push(permissionOf(document, wallet, visaRules.get(document.id)));
     }
   }
-  for (const visit of visits) travellers.get(wallet.get(visit.documentId)?.holderId)?.visits.push(visit);
+  for (const visit of visits)
+    travellers.get(wallet.get(visit.documentId)?.holderId)?.visits.push(visit);
   for (const rule of rules) travellers.get(rule.holderId)?.visaFreeRules.push(rule);
   for (const traveller of travellers.values()) {
     traveller.nationalities = nationalitiesOf(traveller.documents);

@@ -53,16 +53,24 @@ export function listWarnings(
 }
 
 /** What saving a visit would bring on it, or on a later one. `traveller` does not have it yet. */
-export function warningsAfterSaving(traveller: Traveller, draft: Visit, today: IsoDate): VisitWarning[] {
+export function warningsAfterSaving(
+  traveller: Traveller,
+  draft: Visit,
+  today: IsoDate,
+): VisitWarning[] {
   const after = withVisit(traveller, draft);
 
-  function added<Found extends { visit: Visit }>(find: (person: Traveller, today: IsoDate) => Found[]): Found[] {
+  function added<Found extends { visit: Visit }>(
+    find: (person: Traveller, today: IsoDate) => Found[],
+  ): Found[] {
     const before = new Set(find(traveller, today).map(({ visit }) => visit));
     return find(after, today).filter(({ visit }) => !before.has(visit));
   }
 
   return [
-    ...added(findOverstays).slice(0, 1).map((overstay) => overstayWarning(overstay, today)),
+    ...added(findOverstays)
+      .slice(0, 1)
+      .map((overstay) => overstayWarning(overstay, today)),
     ...added(visitProblems).map(problemWarning),
   ];
 }

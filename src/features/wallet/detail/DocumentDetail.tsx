@@ -14,7 +14,7 @@ import { HandoverNotices } from '@/features/replacement';
 import { ShareRow } from '@/features/sharing';
 import { openPaywall } from '@/features/subscription';
 import { VerifiedCardRow } from '@/features/verified-cards';
-import { DocumentVisitsSection } from '@/features/visits';
+import { DocumentVisitsSection, TenYearRuleNotice } from '@/features/visits';
 import { Notice, Screen, Section, TextButton } from '@/shared/components';
 
 import { strings } from '../strings';
@@ -53,6 +53,7 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
         </Notice>
       )}
       <HandoverNotices document={document} />
+      <TenYearRuleNotice document={document} />
       <DocumentRemindersSection document={document} />
       <DetailFields document={document} />
       {document.images.length > 0 && (
@@ -60,7 +61,7 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
           <PhotoStrip names={document.images} />
         </Section>
       )}
-      {document.type === 'visa' && <DocumentVisitsSection document={document} />}
+      <DocumentVisitsSection document={document} />
       <DocumentPlansSection document={document} />
       <Section label={strings.actions}>
         {document.type === 'passport' && <ChipRow document={document} />}
