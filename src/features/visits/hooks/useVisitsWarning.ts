@@ -24,19 +24,27 @@ function countedDaysOn(traveller: Traveller, documentId: string, today: IsoDate)
   return days;
 }
 
+/** As the database's trigger visitsOutliveTheirDocument has it. */
+function takesVisitsOf(
+  { id, type, issuingCountry }: TravelDocument,
+  other: TravelDocument,
+): boolean {
+  if (other.id === id) return false;
+  if (type === 'residence_permit')
+    return other.type === type && other.issuingCountry === issuingCountry;
+  return (type === 'passport' || type === 'id_card') && ['passport', type].includes(other.type);
+}
+
 /** What the confirmation says of a document's visits before it is deleted. */
-export function useVisitsWarning({ id, holderId, type }: TravelDocument): string | null {
+export function useVisitsWarning(document: TravelDocument): string | null {
+  const { id, holderId } = document;
   const today = useToday();
   const traveller = useTraveller(holderId);
   const visits = traveller?.visits.filter(({ documentId }) => documentId === id) ?? [];
   if (!traveller || visits.length === 0) return null;
 
-  // The database's trigger visitsOutliveTheirPassport does the moving.
-  const isIdentity = type === 'passport' || type === 'id_card';
-  const others = traveller.documents.filter((other) => other.id !== id);
-  if (isIdentity && others.some((other) => other.type === 'passport' || other.type === type)) {
-    return strings.visitsMove(visits.length);
-  }
+  const areKept = traveller.documents.some((other) => takesVisitsOf(document, other));
+  if (areKept) return strings.visitsMove(visits.length);
 
   const days = countedDaysOn(traveller, id, today);
   return [strings.visitsGo(visits.length), days > 0 && strings.countedDaysLost(days)]

@@ -100,7 +100,7 @@ export const strings = {
     },
   },
   visitsMove: (count: number): string =>
-    `Its ${countOf(count, 'visit')} will move to this person’s other passport or ID card.`,
+    `Its ${countOf(count, 'visit')} will be kept, on another of this person’s documents.`,
   visitsGo: (count: number): string => `Its ${countOf(count, 'visit')} will be deleted too.`,
   countedDaysLost: (days: number): string =>
     `${countOf(days, 'day')} that still ${days === 1 ? 'counts' : 'count'} towards the stay limit will go with it.`,

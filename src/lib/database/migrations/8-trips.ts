@@ -34,12 +34,15 @@ const RESHAPE = `
   SELECT documentId, documentId, maxDays, windowDays, validFrom, validTo FROM oldStayRules;
   DROP TABLE oldStayRules;
 
-  CREATE TRIGGER visitsOutliveTheirPassport BEFORE DELETE ON documents
-  WHEN OLD.type IN ('passport', 'id_card')
+  CREATE TRIGGER visitsOutliveTheirDocument BEFORE DELETE ON documents
+  WHEN OLD.type IN ('passport', 'id_card', 'residence_permit')
   BEGIN
     UPDATE visits SET documentId = coalesce((
       SELECT id FROM documents
-      WHERE holderId = OLD.holderId AND id <> OLD.id AND type IN ('passport', OLD.type)
+      WHERE holderId = OLD.holderId AND id <> OLD.id AND CASE OLD.type
+        WHEN 'residence_permit' THEN type = OLD.type AND issuingCountry = OLD.issuingCountry
+        ELSE type IN ('passport', OLD.type)
+      END
       ORDER BY replacedById IS NOT NULL OR lostOn IS NOT NULL, expiryDate DESC LIMIT 1
     ), OLD.id) WHERE documentId = OLD.id;
   END;
