@@ -2,7 +2,7 @@ import { addDays } from '@/lib/dates';
 import cases from '@test/cases/stays.json';
 
 import type { RollingLimit, VisitDates } from '../types';
-import { stayAllowance } from './stayAllowance';
+import { earliestStart } from './stayAllowance';
 import { longestStay, SCHENGEN_LIMIT, stayUsage } from './stayUsage';
 
 const TODAY = '2027-01-07';
@@ -127,9 +127,9 @@ describe('against a day-by-day count of 1,000 seeded histories', () => {
     for (const { rule, visits, present, entry } of lockouts) {
       let day = entry;
       while (!isLawful(rule, present, day, 1)) day += 1;
-      const terms = { ...rule, validFrom: null, validTo: null };
+      const count = { limit: rule, counted: visits, visits: [] };
 
-      expect(stayAllowance(terms, visits, dateOf(entry), TODAY).returnDate).toBe(dateOf(day));
+      expect(earliestStart([count], 1, TODAY, dateOf(entry))).toBe(dateOf(day));
     }
   });
 });
