@@ -6,7 +6,7 @@ import { countedVisits } from './countedDays';
 import { passportDeadlines } from './currentStay';
 import { deadlinesOf, earliest } from './deadlines';
 import { likeliestCountry, placeOf } from './places';
-import { proposeDocument } from './proposeDocument';
+import { hasEntryFor, proposeDocument } from './proposeDocument';
 import { isCitizen, isValidOn, residencesOn, visaFreeRuleOn } from './rights';
 import { type DayCount, stayAllowance } from './stayAllowance';
 import { isMadeOn } from './stays';
@@ -72,7 +72,9 @@ export function lastDayFrom(
 
   const visit = visitOn(traveller, place, date, today);
   const visas = traveller.permissions.filter((held) => held.place === place);
-  const hasVisa = visas.some((held) => isMadeOn(held, visit) && isValidOn(held, date));
+  const hasVisa = visas.some(
+    (held) => isMadeOn(held, visit) && isValidOn(held, date) && hasEntryFor(traveller, held, visit),
+  );
   if (visas.length > 0 && !hasVisa && !visaFreeRuleOn(traveller, place, date)) return 'noVisa';
 
   const deadlines = deadlinesOf(traveller, [visit], visit, today);

@@ -1,7 +1,7 @@
 import type { DocumentType, TravelDocument } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
 
-import type { Journey, Traveller } from '../types';
+import type { Journey, Permission, Traveller, Visit } from '../types';
 import { placeOf } from './places';
 import {
   admitsTo,
@@ -22,6 +22,11 @@ export function canHoldVisits({ type }: Pick<TravelDocument, 'type'>): boolean {
   return TRAVEL_TYPES.includes(type);
 }
 
+export function hasEntryFor(traveller: Traveller, visa: Permission, visit: Visit): boolean {
+  const isLimited = visa.document.entries === 'single' || visa.document.entries === 'double';
+  return !isLimited || !entriesBeyond(visa, withVisit(traveller, visit).visits).includes(visit);
+}
+
 /** Narrows the choice by each wish in turn, passing over one that nothing left fulfils. */
 function bestOf<Item>(items: Item[], wishes: ((item: Item) => boolean)[]): Item | undefined {
   const best = wishes.reduce((left, wish) => (left.some(wish) ? left.filter(wish) : left), items);
@@ -38,11 +43,7 @@ function bestPermission(
     .filter((held) => admitsTo(held, country) && isValidOn(held, entryDate))
     // What has since been lost or replaced may well have served for an earlier trip.
     .filter(({ ending }) => !ending || entryDate < today)
-    .filter((held) => {
-      const draft = draftVisit(journey, held.document.id);
-      const isLimited = held.document.entries === 'single' || held.document.entries === 'double';
-      return !isLimited || !entriesBeyond(held, withVisit(traveller, draft).visits).includes(draft);
-    });
+    .filter((held) => hasEntryFor(traveller, held, draftVisit(journey, held.document.id)));
   return bestOf(usable, [
     ({ isResidence }) => isResidence,
     ({ ending }) => !ending,
