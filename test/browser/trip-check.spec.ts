@@ -13,5 +13,5 @@ test('the trip check finds the one passport in the family that will not last', a
   await tap(page, 'Check the trip');
 
   await expect(page.getByTestId('traveller-Maya')).toContainText('Will not work');
-  await expect(page.getByTestId('traveller-Theo')).toContainText('Passport (Germany) serves');
+  await expect(page.getByTestId('traveller-Theo')).toContainText('Passport (Germany) is valid');
 });

@@ -7,8 +7,21 @@ test.beforeEach(async ({ page }) => {
   await devAction(page, 'Add the sample family');
 });
 
+test('a trip for the whole family takes six taps', async ({ page }) => {
+  await tap(page, 'Add visit');
+  await tap(page, 'France', 'radio');
+  await tap(page, 'Everyone', 'checkbox');
+  await tap(page, 'Friday 22 January 2027', 'checkbox');
+  await tap(page, 'Sunday 24 January 2027', 'checkbox');
+  await tap(page, 'Save');
+
+  await tap(page, 'Theo', 'radio');
+  await expect(page.getByRole('button', { name: /France, 22–24 Jan 2027/ })).toBeVisible();
+});
+
 test('a trip that is too long is warned of, and stamped as over the limit', async ({ page }) => {
   await tap(page, 'Add visit');
+  await tap(page, 'Spain', 'radio');
   await pickDate(page, 'Entry date', '2027-01-20');
   await pickDate(page, 'Exit date', '2027-04-15');
   await expect(shown(page, 'Over the limit from 3 Apr 2027')).toBeVisible();
@@ -21,17 +34,19 @@ test('a trip that is too long is warned of, and stamped as over the limit', asyn
 });
 
 test('leaving today gives an estimate of how long the EES file is kept', async ({ page }) => {
-  await tap(page, 'I left today');
+  await tap(page, /^Schengen area/);
+  await tap(page, 'Left today');
 
   await expect(shown(page, '8 Jan 2030')).toBeVisible();
 });
 
 test('a changed EES date is still there after a restart', async ({ page }) => {
-  const seal = page.getByRole('img', { name: 'First EES registration, 19 Feb 2026' });
+  const field = page.getByRole('button', { name: 'First EES registration, 19 Feb 2026' });
+  await tap(page, /^Schengen area/);
   await pickDate(page, 'First EES registration', '2026-02-19');
-  await expect(seal).toBeVisible();
+  await expect(field).toBeVisible();
 
   await page.reload();
 
-  await expect(seal).toBeVisible();
+  await expect(field).toBeVisible();
 });
