@@ -31,7 +31,7 @@ export const strings = {
     renew: 'Plan renewal',
     edit: 'Edit the document',
     addPassport: 'Add a passport',
-    markVisaFree: 'No visa is needed',
+    markVisaFree: 'Mark as visa-free',
     setRule: 'Enter the limit',
     getPro: 'Count the days with Pro',
     openVisit: 'Open that visit',

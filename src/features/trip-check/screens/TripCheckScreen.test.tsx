@@ -39,7 +39,7 @@ it('stays grey until the user says that no visa is needed', async () => {
   await checkEightyDaysInSpain();
   expect(headline('Not everything was checked')).toBeOnTheScreen();
 
-  await tap('No visa is needed');
+  await tap('Mark as visa-free');
 
   expect(headline('No problem found')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../database';
 import { documents } from './1-documents';
+import { trips } from './10-trips';
 import { plans } from './2-plans';
 import { reminders } from './3-reminders';
 import { visits } from './4-visits';
@@ -23,4 +24,5 @@ export const MIGRATIONS: Migration[] = [
   holders,
   issuerSources,
   reminderDays,
+  trips,
 ];
