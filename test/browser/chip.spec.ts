@@ -1,7 +1,10 @@
 import { expect, type Page, test } from '@playwright/test';
+import { zipSync } from 'fflate';
 import sharp from 'sharp';
 
-import { devAction, openApp, shown, tap } from './support/app';
+import { testMasterList } from '@dev/chip/issuer/testIssuer';
+
+import { devAction, openApp, pickFile, shown, tap } from './support/app';
 
 async function readPassport(page: Page, scenario: string) {
   await openApp(page);
@@ -26,6 +29,24 @@ test('a chip that the details do not open is refused with the reason', async ({ 
   await readPassport(page, 'Access denied');
 
   await expect(shown(page, 'Access denied – check number/dates')).toBeVisible();
+});
+
+test('a copy that leaves out its key is not verified', async ({ page }) => {
+  await readPassport(page, 'Copy: leaves out DG15');
+
+  await expect(shown(page, 'The chip didn’t prove itself')).toBeVisible();
+});
+
+test('a zipped list is imported from “Issuer not checked”', async ({ page }) => {
+  const buffer = Buffer.from(zipSync({ 'list.ml': testMasterList(['DEU', 'CAN']) }));
+  await readPassport(page, 'Reads: Chip Authentication');
+
+  await tap(page, /^Issuer not checked/);
+  await pickFile(page, 'Import a file', { name: 'list.zip', mimeType: 'application/zip', buffer });
+  await tap(page, 'Trust and import');
+  await tap(page, 'Back');
+
+  await expect(shown(page, 'Signed by Canada')).toBeVisible();
 });
 
 test('a card is exported as an image on the chosen paper', async ({ page }) => {
