@@ -3,8 +3,14 @@ import { bytesToHex } from '@noble/curves/utils.js';
 
 import type { IsoDate } from '@/lib/dates';
 
-import { type Certificate, type CertificateName, readCertificate } from './certificate';
-import { readMasterList } from './readMasterList';
+import {
+  type Certificate,
+  type CertificateName,
+  findAuthority,
+  readCertificate,
+  readCertificates,
+} from './certificate';
+import { type MasterList, readMasterList } from './readMasterList';
 import { TooLargeError, unpackIssuerFile } from './unpackIssuerFile';
 import { ChipDataError, nullIfUnreadable } from '../ber/errors';
 import { HASHES } from '../crypto/hashes';
@@ -35,72 +41,79 @@ export type IssuerFileProblem =
 export type IssuerFileResult =
   { ok: true; file: IssuerFile } | { ok: false; problem: IssuerFileProblem };
 
-interface Entry {
-  publisher: Publisher;
-  certificates: Certificate[];
-  skippedCount: number;
-}
-
-const COLLECTION: Publisher = {
-  kind: 'collection',
-  signer: null,
-  signedOn: null,
-  authorityFingerprint: null,
-};
+type Part = { list: MasterList } | { certificate: Certificate };
 
 function fingerprintOf({ encoded }: Certificate): string {
   return bytesToHex(HASHES.sha256.digest(encoded));
 }
 
-function readEntry(bytes: Uint8Array): Entry | IssuerFileProblem {
+function readPart(bytes: Uint8Array): Part | IssuerFileProblem {
   const certificate = nullIfUnreadable(() => readCertificate(bytes));
-  if (certificate) {
-    const signer = certificate.subject;
-    const authorityFingerprint = fingerprintOf(certificate);
+  if (certificate) return { certificate };
+  const result = readMasterList(bytes);
+  if (result.ok) return { list: result.list };
+  return result.problem === 'notMasterList' ? 'noCertificates' : result.problem;
+}
+
+function publisherOf([part, ...others]: Part[], certificates: Certificate[]): Publisher {
+  if (others.length > 0) {
+    return { kind: 'collection', signer: null, signedOn: null, authorityFingerprint: null };
+  }
+  if ('certificate' in part) {
+    const authorityFingerprint = fingerprintOf(part.certificate);
     return {
-      publisher: { kind: 'certificate', signer, signedOn: null, authorityFingerprint },
-      certificates: [certificate],
-      skippedCount: 0,
+      kind: 'certificate',
+      signer: part.certificate.subject,
+      signedOn: null,
+      authorityFingerprint,
     };
   }
 
-  const result = readMasterList(bytes);
-  if (!result.ok) return result.problem === 'notMasterList' ? 'noCertificates' : result.problem;
-  const { signer, signedOn, authority, certificates, skippedCount } = result.list;
+  const { signer, signedOn, signerChain } = part.list;
+  const compatriots = [...signerChain, ...certificates].filter(
+    ({ subject }) => subject.country === signer.subject.country,
+  );
+  const authority = findAuthority(signer, compatriots);
   const authorityFingerprint = authority ? fingerprintOf(authority) : null;
-  return {
-    publisher: { kind: 'list', signer, signedOn, authorityFingerprint },
-    certificates,
-    skippedCount,
-  };
+  return { kind: 'list', signer: signer.subject, signedOn, authorityFingerprint };
+}
+
+/** The lists of a collection mostly repeat each other, and reading a certificate is the slow part. */
+function distinctEntries(parts: Part[]): Uint8Array[] {
+  const entries = parts.flatMap((part) =>
+    'list' in part ? part.list.entries : [part.certificate.encoded],
+  );
+  return [...new Map(entries.map((entry) => [toBase64(entry), entry])).values()];
 }
 
 function groupByCountry(certificates: Certificate[]): IssuerFile['certificatesByCountry'] {
   const groups = new Map<string, Set<string>>();
   for (const { subject, encoded } of certificates) {
-    if (subject.country === '') continue;
     const group = groups.get(subject.country) ?? new Set();
     groups.set(subject.country, group.add(toBase64(encoded)));
   }
   return groups;
 }
 
-function joinEntries(results: (Entry | IssuerFileProblem)[]): IssuerFileResult {
-  const entries = results.filter((result) => typeof result !== 'string');
+function joinParts(results: (Part | IssuerFileProblem)[]): IssuerFileResult {
+  const parts = results.filter((result) => typeof result !== 'string');
   const problems = results.filter((result) => typeof result === 'string');
-  const certificatesByCountry = groupByCountry(entries.flatMap(({ certificates }) => certificates));
-  if (certificatesByCountry.size === 0)
-    return { ok: false, problem: problems[0] ?? 'noCertificates' };
+  const entries = distinctEntries(parts);
+  const certificates = readCertificates(entries).filter(({ subject }) => subject.country !== '');
+  if (certificates.length === 0) return { ok: false, problem: problems[0] ?? 'noCertificates' };
 
-  const publisher = entries.length === 1 ? entries[0].publisher : COLLECTION;
-  const skippedCount = entries.reduce((sum, entry) => sum + entry.skippedCount, problems.length);
-  return { ok: true, file: { ...publisher, certificatesByCountry, skippedCount } };
+  const file = {
+    ...publisherOf(parts, certificates),
+    certificatesByCountry: groupByCountry(certificates),
+    skippedCount: problems.length + entries.length - certificates.length,
+  };
+  return { ok: true, file };
 }
 
 /** Reads issuers' certificates in any of the forms in which they are published. */
 export function readIssuerFile(bytes: Uint8Array): IssuerFileResult {
   try {
-    return joinEntries(unpackIssuerFile(bytes).map(readEntry));
+    return joinParts(unpackIssuerFile(bytes).map(readPart));
   } catch (error) {
     if (error instanceof TooLargeError) return { ok: false, problem: 'tooLarge' };
     if (error instanceof ChipDataError) return { ok: false, problem: 'damaged' };

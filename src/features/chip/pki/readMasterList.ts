@@ -1,11 +1,6 @@
 import type { IsoDate } from '@/lib/dates';
 
-import {
-  type Certificate,
-  type CertificateName,
-  findAuthority,
-  readCertificates,
-} from './certificate';
+import type { Certificate } from './certificate';
 import {
   CMS_OIDS,
   findAttribute,
@@ -21,13 +16,12 @@ import { readDate } from '../ber/values';
 export const MASTER_LIST_OID = '2.23.136.1.1.2';
 
 export interface MasterList {
-  signer: CertificateName;
+  signer: Certificate;
   signedOn: IsoDate | null;
-  /** The certificate that vouches for the signer, where the list has it. */
-  authority: Certificate | undefined;
-  certificates: Certificate[];
-  /** Entries that are not readable certificates, and were left out. */
-  skippedCount: number;
+  /** The certificates that come with the signature. They are not part of the list. */
+  signerChain: Certificate[];
+  /** The list's certificates as DER, not yet read. */
+  entries: Uint8Array[];
 }
 
 export type MasterListProblem = 'notMasterList' | 'altered' | 'unsupported';
@@ -37,18 +31,12 @@ export type MasterListResult =
 
 function describeList(signedData: SignedData): MasterList {
   const entries = childrenOf(descend(readBer(signedData.content), TAG.set));
-  const certificates = readCertificates(entries.map(({ encoded }) => encoded));
-  const { signer } = signedData;
-  const compatriots = [...signedData.certificates, ...certificates].filter(
-    ({ subject }) => subject.country === signer.subject.country,
-  );
   const signingTime = findAttribute(signedData, CMS_OIDS.signingTime);
   return {
-    signer: signer.subject,
+    signer: signedData.signer,
     signedOn: signingTime ? readDate(signingTime) : null,
-    authority: findAuthority(signer, compatriots),
-    certificates,
-    skippedCount: entries.length - certificates.length,
+    signerChain: signedData.certificates,
+    entries: entries.map(({ encoded }) => encoded),
   };
 }
 
