@@ -66,6 +66,12 @@ describe('on a phone without extended APDUs', () => {
     expect(transport.commands.filter(isExtendedApdu)).toEqual([]);
   });
 
+  it('still refuses a chip that turns down the short commands too', async () => {
+    const behaviour = { ...offering({ key: LONG_KEY, cipher: 'aes128' }), refusesCopyCheck: true };
+
+    expect(await copyCheckOf({ ...behaviour, phoneHasOnlyShortLengths: true })).toBe('notProved');
+  });
+
   it('blames the phone where the chip takes that key only whole', async () => {
     const offer = { key: LONG_KEY, cipher: 'tripleDes', takesOnly: 'keyAgreementTemplate' };
 

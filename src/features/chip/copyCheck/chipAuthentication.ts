@@ -17,8 +17,8 @@ export const KEY_TAG = { protocol: 0x80, readerKey: 0x80, keyId: 0x84, templateK
 const SET_KEY_AGREEMENT_TEMPLATE: Command['header'] = [0x00, 0x22, 0x41, 0xa6];
 const SET_AUTHENTICATION_TEMPLATE: Command['header'] = [0x00, 0x22, 0x41, 0xa4];
 
-function fitsShortApdus(commands: Command[]): boolean {
-  return commands.every(({ data }) => (data?.length ?? 0) <= MAX_PROTECTED_LENGTH);
+function fitsShortApdu({ data }: Command): boolean {
+  return (data?.length ?? 0) <= MAX_PROTECTED_LENGTH;
 }
 
 function inChainedParts(data: Uint8Array): Command[] {
@@ -47,14 +47,7 @@ function waysToSend(key: ChipKey, cipher: CipherName, readerKey: Uint8Array): Co
   const whole = [setProtocol, generalAuthenticate(data, { isLast: true })];
 
   const unchained = cipher === 'tripleDes' ? [[setKey], whole] : [whole];
-  return fitsShortApdus(whole) ? unchained : [chained, ...unchained];
-}
-
-async function acceptsAll(channel: SecureChannel, commands: Command[]): Promise<boolean> {
-  for (const command of commands) {
-    if ((await channel.send(command)).status !== STATUS.ok) return false;
-  }
-  return true;
+  return whole.every(fitsShortApdu) ? unchained : [chained, ...unchained];
 }
 
 /**
@@ -72,13 +65,18 @@ export async function checkByKeyAgreement(
   const secret = group.toSecret(group.multiply(element, privateKey));
   const keys = deriveKeys(CIPHER_SUITES[cipher], secret);
 
+  /** Null if the chip refuses the key in this form. */
+  async function sendKey(channel: SecureChannel, commands: Command[]): Promise<CopyCheck | null> {
+    for (const command of commands) {
+      if (!phoneHasExtendedLengths && !fitsShortApdu(command)) return 'beyondPhone';
+      if ((await channel.send(command)).status !== STATUS.ok) return null;
+    }
+    const hasKeys = await channel.switchKeys(keys, selectFile(CHIP_FILES.mrz.id));
+    return hasKeys ? 'passed' : 'notProved';
+  }
+
   for (const commands of waysToSend(key, cipher, readerKey)) {
-    if (!phoneHasExtendedLengths && !fitsShortApdus(commands)) return 'beyondPhone';
-    const outcome = await session.inOneGo(async (channel) => {
-      if (!(await acceptsAll(channel, commands))) return null;
-      const hasKeys = await channel.switchKeys(keys, selectFile(CHIP_FILES.mrz.id));
-      return hasKeys ? 'passed' : 'notProved';
-    });
+    const outcome = await session.inOneGo((channel) => sendKey(channel, commands));
     if (outcome) return outcome;
   }
   return 'notProved';

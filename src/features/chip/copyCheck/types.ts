@@ -10,7 +10,7 @@ import type { ChipSession } from '../reader/ChipSession';
  * - `unsupported`: the signed key is of a kind that this reader lacks.
  * - `notOffered`: the signed data holds no key.
  *
- * The last three follow from the signed data and the phone, so a copy cannot choose them.
+ * The last three need the signed data or the phone to be so, which a copy cannot arrange.
  */
 export type CopyCheck = 'passed' | 'notProved' | 'beyondPhone' | 'unsupported' | 'notOffered';
 
