@@ -68,7 +68,7 @@ export const strings = {
   fingerprint: (digits: string): string => `Fingerprint ${digits}`,
   fingerprintNote: 'Checked each time the card opens. It also draws the pattern.',
   delete: 'Delete card',
-  deleteTitle: 'Delete this card?',
+  deleteTitle: (name: string): string => `Delete ${name}’s card?`,
   deleteMessage: 'The passport and its chip verification stay as they are.',
   deleted: 'Card deleted',
 

@@ -11,10 +11,11 @@ import { space } from '@/shared/theme';
 import { useNfcAvailability } from '../hooks/useNfcAvailability';
 import { useVerification } from '../hooks/useVerification';
 import { strings } from '../strings';
+import { isContradicted } from '../utils/differences';
 
 export function ChipRow({ document }: { document: TravelDocument }): ReactNode {
   const { data: nfc = 'missing' } = useNfcAvailability();
-  const { verifiedAt, needsNewRead } = useVerification(document);
+  const { verifiedAt, holder, needsNewRead } = useVerification(document);
   const { id, chipPhotoPath } = document;
   const row = { icon: icons.chip, onPress: () => router.push(`/document/${id}/chip`) };
 
@@ -22,12 +23,14 @@ export function ChipRow({ document }: { document: TravelDocument }): ReactNode {
     const note = needsNewRead ? strings.needsNewRead : strings.verifyNote;
     return nfc !== 'missing' && <Row {...row} title={strings.verify} subtitle={note} />;
   }
+  const time = formatInstant(verifiedAt);
+  const differs = holder !== null && isContradicted(document, holder);
   return (
     <Row
       {...row}
-      tone="verified"
+      tone={differs ? 'expiring' : 'verified'}
       title={strings.verified}
-      subtitle={formatInstant(verifiedAt)}
+      subtitle={differs ? strings.readThatDiffers(time) : time}
       trailing={
         chipPhotoPath === null ? undefined : (
           <SealedImage name={chipPhotoPath} label={strings.chipPhoto} style={styles.photo} />

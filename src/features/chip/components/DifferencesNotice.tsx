@@ -7,7 +7,7 @@ import { Notice, showToast, TextButton } from '@/shared/components';
 import type { ChipHolder } from '../files/readHolder';
 import { useVerification } from '../hooks/useVerification';
 import { strings } from '../strings';
-import { editTaking, findDifferences } from '../utils/differences';
+import { editTaking, findDifferences, isContradicted } from '../utils/differences';
 
 interface DifferencesNoticeProps {
   document: TravelDocument;
@@ -39,7 +39,6 @@ export function DifferencesNotice({ document, holder }: DifferencesNoticeProps):
 /** For Document Detail, where a field that is only blank is no reason for a warning. */
 export function ChipDifferencesNotice({ document }: { document: TravelDocument }): ReactNode {
   const { holder } = useVerification(document);
-  const isContradicted =
-    holder && findDifferences(document, holder).some((field) => document[field]);
-  return isContradicted && <DifferencesNotice document={document} holder={holder} />;
+  if (!holder || !isContradicted(document, holder)) return null;
+  return <DifferencesNotice document={document} holder={holder} />;
 }

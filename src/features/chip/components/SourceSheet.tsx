@@ -23,7 +23,7 @@ export function SourceSheet({ source, onClose }: SourceSheetProps): ReactNode {
       <SourceFacts source={source} />
       <DeleteRow
         label={words.remove}
-        question={words.removeTitle}
+        question={words.removeTitle(sourceTitle(source))}
         consequences={words.removeMessage}
         remove={(services) => removeIssuerSource(services, source.id)}
       />

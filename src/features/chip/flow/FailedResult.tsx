@@ -48,7 +48,7 @@ export function FailedResult({
             tone="expiring"
             size={132}
             top={seal.chip}
-            bottom={seal.notRead}
+            bottom={failure === 'notProved' ? seal.notProved : seal.notRead}
             icon={icons.chip}
           />
         }

@@ -65,7 +65,7 @@ export const certificateStrings = {
   countryCount: (count: number): string => countOf(count, 'country', 'countries'),
   certificateCount: (count: number): string => countOf(count, 'certificate'),
   remove: 'Remove',
-  removeTitle: 'Remove these certificates?',
+  removeTitle: (source: string): string => `Remove “${source}”?`,
   removeMessage:
-    'A card that says “Signed by” on their word alone turns void until you issue it again.',
+    'A card that says “Signed by” on its word alone turns void until you issue it again.',
 };

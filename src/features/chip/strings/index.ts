@@ -72,7 +72,13 @@ export const strings = {
   needsNewRead: 'The last read didn’t prove the chip. Read it again.',
   chipPhoto: 'Photo from the chip',
   step: (step: number, count: number): string => `Step ${step} of ${count}`,
-  seal: { chip: 'Passport chip', verified: 'Verified', notRead: 'Not read', nfc: 'NFC' },
+  seal: {
+    chip: 'Passport chip',
+    verified: 'Verified',
+    notRead: 'Not read',
+    notProved: 'Not proved',
+    nfc: 'NFC',
+  },
 
   passportsOnlyTitle: 'Only for passports',
   passportsOnly: 'Stampfold reads the chips of passports, and of no other documents.',
@@ -128,7 +134,7 @@ export const strings = {
   importCertificates: 'Import',
   issuerNotes: {
     signed: 'The signature traces to a certificate that you imported.',
-    noCertificates: 'It takes this country’s certificates.',
+    noCertificates: 'This needs the country’s certificates.',
     unknownSigner: 'Your certificates lack this signer. A newer list may have it.',
   },
   originalChip,
@@ -147,6 +153,7 @@ export const strings = {
   differencesTitle: 'The chip differs from your record',
   difference: (field: string, onChip: string, recorded: string): string =>
     recorded === '' ? `${field}: ${onChip}` : `${field}: ${onChip || 'none'}, not ${recorded}`,
+  readThatDiffers: (time: string): string => `${time} · Your record differs`,
   takeDetails: 'Use the chip’s details',
   detailsTaken: 'Details updated from the chip',
 };

@@ -54,6 +54,11 @@ export function findDifferences(record: DocumentFields, holder: ChipHolder): Com
   );
 }
 
+/** A field that the record only leaves blank is no contradiction. */
+export function isContradicted(record: DocumentFields, holder: ChipHolder): boolean {
+  return findDifferences(record, holder).some((field) => record[field]);
+}
+
 /** The record's marks, without those of the fields that the chip bears out. */
 export function marksLeftBy(record: DocumentInput, holder: ChipHolder): ReviewMarks {
   const confirmed = ['number', ...COMPARED_FIELDS.filter((field) => agrees(record, holder, field))];

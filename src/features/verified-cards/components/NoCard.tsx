@@ -31,6 +31,8 @@ export function NoCard({
 }): ReactNode {
   const missing = useMissingRequirements(document);
   const nextStep = useNextStep(document, issuing, strings.issue);
+  // That a passport is in use goes without saying.
+  const listed = REQUIREMENTS.filter((name) => name !== 'inUse' || missing.includes(name));
 
   return (
     <Screen title={strings.title} footer={nextStep && <Button {...nextStep} />}>
@@ -40,7 +42,7 @@ export function NoCard({
         message={strings.introMessage}
       />
       <Section label={strings.needs}>
-        {REQUIREMENTS.map((name) => (
+        {listed.map((name) => (
           <RequirementRow key={name} name={name} isMet={!missing.includes(name)} />
         ))}
       </Section>

@@ -110,7 +110,7 @@ export function ValidCard({ card, issuing }: { card: OpenCard; issuing: Issuing 
           disabled={issuing.isPending}
           onPress={issueAgain}
         />
-        <DeleteCardRow documentId={documentId} />
+        <DeleteCardRow card={card} />
       </Section>
       {isFullScreen && (
         <FullScreenCard card={card} shows={shows} onClose={() => setIsFullScreen(false)} />

@@ -32,7 +32,7 @@ export function VoidCard({ document, card, reason, issuing }: VoidCardProps): Re
       <Section>
         {/* The kept files may be what is damaged, and only a new read mends that. */}
         {reason === 'hashDiffers' && <ChipRow document={document} />}
-        <DeleteCardRow documentId={document.id} />
+        <DeleteCardRow card={card} />
       </Section>
     </Screen>
   );
