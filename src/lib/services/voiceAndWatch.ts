@@ -1,7 +1,7 @@
 /** All that voice and the watch know of a document. DocumentSummary.swift reads the same fields. */
 export interface DocumentSummary {
   id: string;
-  /** The profile's name. */
+  /** The profile's name, or the holder's first name where several share it. */
   person: string;
   type: string;
   /** The issuing country's name. */

@@ -17,6 +17,7 @@ export function BackupScreen(): ReactNode {
   const status = useBackupStatus();
   const [progress, setProgress] = useState(0);
   const keeping = useWrite(setRecoveryKeyKept);
+  const isKeyKept = keeping.isPending ? keeping.variables : Boolean(status?.hasRecoveryKey);
   const making = useWrite(makeBackup);
   const unreadableFiles = making.data?.unreadableFiles ?? 0;
   useAnnouncement(making.isSuccess ? strings.checkTitle : undefined);
@@ -27,7 +28,7 @@ export function BackupScreen(): ReactNode {
       <Button
         label={strings.make}
         isBusy={making.isPending}
-        disabled={!status?.hasRecoveryKey}
+        disabled={!isKeyKept}
         onPress={() => making.mutate(setProgress)}
       />
       <Text variant="caption" tone="textQuiet" centered>
@@ -49,7 +50,7 @@ export function BackupScreen(): ReactNode {
         {status?.lastBackupAt === null && (
           <SwitchRow
             title={strings.keptKey}
-            value={keeping.isPending ? keeping.variables : status.hasRecoveryKey}
+            value={isKeyKept}
             onChange={(isKept) => keeping.mutate(isKept)}
           />
         )}
