@@ -2,6 +2,7 @@ import type { DocumentFacts } from '@/features/documents/headless';
 import type { Holder } from '@/features/holders/headless';
 import type { Plan } from '@/features/plans/headless';
 import type { Profile } from '@/features/profiles/headless';
+import type { LeaveDate } from '@/features/visits/headless';
 import type { IsoDate, IsoInstant } from '@/lib/dates';
 
 export interface ReminderSetting {
@@ -25,6 +26,7 @@ export interface ReminderSources {
   holders: Holder[];
   profiles: Profile[];
   plans: Plan[];
+  leaveDates: LeaveDate[];
   timing: Timing;
 }
 

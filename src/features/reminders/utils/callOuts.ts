@@ -9,7 +9,7 @@ import {
 } from '@/lib/dates';
 
 import type { CallOut, Deadline, ReminderSources } from '../types';
-import { expiryDeadlines, planDeadlines } from './deadlines';
+import { expiryDeadlines, planDeadlines, tenYearDeadlines } from './deadlines';
 
 /** The user has seen a deadline's warnings from before a day. It ends if the date changes. */
 export interface SeenMark extends Pick<Deadline, 'documentId' | 'planId' | 'date'> {
@@ -59,7 +59,7 @@ export function findCallOuts(sources: ReminderSources, marks: SeenMark[], now: D
   }
 
   const expiries = expiryDeadlines(sources);
-  return [...expiries, ...planDeadlines(sources)]
+  return [...expiries, ...tenYearDeadlines(expiries, sources.documents), ...planDeadlines(sources)]
     .flatMap((deadline) => {
       const warningDay = latestWarningDay(deadline, firstDay);
       const reason = warningDay === null ? null : reasonFor(deadline, warningDay);

@@ -2,12 +2,13 @@ import { byId, type DocumentFacts, documentNoun, lifeOf } from '@/features/docum
 import { possessives } from '@/features/holders/headless';
 import { type Plan, planReminderDay } from '@/features/plans/headless';
 import { possessive } from '@/features/profiles/headless';
+import { type LeaveDate, schengenAcceptsUntil } from '@/features/visits/headless';
 import { countryName } from '@/lib/countries';
-import { formatDate } from '@/lib/dates';
+import { daysBetween, formatDate } from '@/lib/dates';
 
 import { strings } from '../strings';
 import type { Deadline, ReminderSources } from '../types';
-import { offsetsFor } from './offsets';
+import { LEAVE_BY_OFFSETS_DAYS, offsetsFor, STANDARD_OFFSETS_DAYS } from './offsets';
 
 export function documentName(document: DocumentFacts, whose: string): string {
   return strings.documentName(whose, documentNoun(document), countryName(document.issuingCountry));
@@ -32,6 +33,23 @@ export function expiryDeadlines({ documents, holders, timing }: ReminderSources)
       offsetsDays: offsetsFor(timing, document.id),
       link: `/document/${document.id}`,
     };
+  });
+}
+
+/** Of these expiries, the passports that Schengen stops accepting before their first reminder. */
+export function tenYearDeadlines(expiries: Deadline[], documents: DocumentFacts[]): Deadline[] {
+  const wallet = byId(documents);
+  const byHolder = new Map<string, DocumentFacts[]>(
+    documents.map(({ holderId }) => [holderId, []]),
+  );
+  for (const document of documents) byHolder.get(document.holderId)?.push(document);
+
+  return expiries.flatMap((expiry) => {
+    const document = wallet.get(expiry.subjectId);
+    const date = document && schengenAcceptsUntil(document, byHolder.get(document.holderId) ?? []);
+    const isMuted = expiry.offsetsDays.length === 0;
+    if (!date || isMuted || daysBetween(date, expiry.date) < expiry.offsetsDays[0]) return [];
+    return { ...expiry, kind: 'tenYears', date, offsetsDays: STANDARD_OFFSETS_DAYS };
   });
 }
 
@@ -72,7 +90,26 @@ export function planDeadlines(sources: ReminderSources): Deadline[] {
   return [...deadlines.values()];
 }
 
+function leaveByDeadline(stay: LeaveDate): Deadline {
+  return {
+    kind: 'leaveBy',
+    subjectId: stay.visitId,
+    documentId: stay.documentId,
+    planId: null,
+    profileId: stay.holder.profileId,
+    name: strings.stayName(possessive(stay.holder), stay.placeName),
+    detail: stay.reason,
+    date: stay.leaveBy,
+    offsetsDays: LEAVE_BY_OFFSETS_DAYS,
+    link: stay.link,
+  };
+}
+
 /** All that gets notifications and calendar events. */
 export function listDeadlines(sources: ReminderSources): Deadline[] {
-  return [...expiryDeadlines(sources), ...planDeadlines(sources)];
+  return [
+    ...expiryDeadlines(sources),
+    ...planDeadlines(sources),
+    ...sources.leaveDates.map(leaveByDeadline),
+  ];
 }

@@ -9,6 +9,7 @@ import {
   useIsDocumentReadOnly,
 } from '@/features/documents';
 import { DocumentPlansSection } from '@/features/plans';
+import { FirstStep } from '@/features/protection';
 import { DocumentRemindersSection } from '@/features/reminders';
 import { HandoverNotices } from '@/features/replacement';
 import { ShareRow } from '@/features/sharing';
@@ -54,6 +55,7 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
       )}
       <HandoverNotices document={document} />
       <TenYearRuleNotice document={document} />
+      <FirstStep />
       <DocumentRemindersSection document={document} />
       <DetailFields document={document} />
       {document.images.length > 0 && (
