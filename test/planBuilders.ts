@@ -1,4 +1,4 @@
-import { type FullPlan, planTable } from '@/features/plans/headless';
+import { type FullPlan, type Plan, planTable } from '@/features/plans/headless';
 import { replaceContents } from '@/features/plans/services/planContents';
 import { listProfiles } from '@/features/profiles/headless';
 import type { Services } from '@/lib/services';
@@ -28,7 +28,11 @@ export function someAttachments(count: number) {
 /** Stores an open plan past any cap, in the first profile. With a document, it is a renewal. */
 export async function storeFullPlan(
   { database }: Pick<Services, 'database'>,
-  { steps = [], attachments = [], ...changes }: Partial<Omit<FullPlan, 'isReadOnly'>> = {},
+  {
+    steps = [],
+    attachments = [],
+    ...changes
+  }: Partial<Plan & Pick<FullPlan, 'steps' | 'attachments'>> = {},
 ) {
   const [owner] = await listProfiles(database);
   const plan = {

@@ -54,7 +54,7 @@ const FAMILY: SamplePerson[] = [
       ['driver_licence', 'CAN', 'M9241-40788-40902', 603, 5],
       ['visa', 'IND', 'VK7710352', 1240, 5, { visaCategory: 'Entry', entries: 'multiple' }],
       ['visa', 'CHN', 'M3098812', 275, 1, { visaCategory: 'M', entries: 'double' }],
-      ['other', 'USA', '980417263', 1490, 5, { extra: { Programme: 'NEXUS' } }],
+      ['other', 'USA', '980417263', 1490, 5, { title: 'NEXUS card' }],
     ],
   },
   {
@@ -64,8 +64,8 @@ const FAMILY: SamplePerson[] = [
       ['passport', 'CAN', 'AT204817', 100, 5],
       ['visa', 'IND', 'VK7710353', 1240, 5, { visaCategory: 'Entry', entries: 'multiple' }],
       ['id_card', 'CAN', '552-KD38-91024', 1410, 5],
-      ['other', 'USA', '980417265', 1490, 5, { extra: { Programme: 'NEXUS' } }],
-      ['other', 'CAN', 'K7731902', null, 0, { extra: { Kind: 'Birth certificate' } }],
+      ['other', 'USA', '980417265', 1490, 5, { title: 'NEXUS card' }],
+      ['other', 'CAN', 'K7731902', null, 0, { title: 'Birth certificate' }],
     ],
   },
   {
@@ -75,8 +75,8 @@ const FAMILY: SamplePerson[] = [
       ['passport', 'CAN', 'AV918346', 880, 5],
       ['passport', 'DEU', 'C9PX30L57', 1310, 6, { nationality: 'DEU' }],
       ['visa', 'IND', 'VK7710354', 1240, 5, { visaCategory: 'Entry', entries: 'multiple' }],
-      ['other', 'USA', '980417266', 1490, 5, { extra: { Programme: 'NEXUS' } }],
-      ['other', 'CAN', 'K8804417', null, 0, { extra: { Kind: 'Birth certificate' } }],
+      ['other', 'USA', '980417266', 1490, 5, { title: 'NEXUS card' }],
+      ['other', 'CAN', 'K8804417', null, 0, { title: 'Birth certificate' }],
     ],
   },
 ];

@@ -1,1 +1,1 @@
-export { ProfilesScreen as default } from '@/features/profiles';
+export { ProfilesAndPeopleScreen as default } from '@/features/holders';

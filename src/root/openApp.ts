@@ -49,7 +49,7 @@ export async function openApp(services: Services): Promise<OpenApp> {
   const catchUp = createCatchUp(STEPS, services, () => refreshOutdated(queryClient));
 
   async function checkTier(): Promise<void> {
-    if (!(await refreshEntitlement(services))) return;
+    if (!(await refreshEntitlement(services))) return catchUp('write');
     await Promise.all([queryClient.invalidateQueries(), catchUp('change')]);
   }
 

@@ -10,6 +10,8 @@ const VERSIONS = readdirSync(__dirname).filter((name) => /^\d/.test(name));
 
 /** By released table, where a migration moved its values: a query that gives the released rows. */
 const MOVED = {
+  preferences:
+    "SELECT * FROM preferences WHERE name IN ('recoveryKey', 'lastBackupAt') ORDER BY rowid",
   plans: "SELECT *, remindAt || 'T09:00:00.000Z' AS remindAt FROM plans ORDER BY rowid",
   documents: `
     SELECT documents.*, iif(isSchengen, eesFirstDate, NULL) AS eesFirstDate

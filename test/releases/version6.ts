@@ -1,7 +1,7 @@
 import { createFrameWriter } from '@/features/backup/format/frames';
 import { SALT_BYTES, sealingFor } from '@/features/backup/format/header';
 import { forEachPage, replaceRows } from '@/features/backup/services/walletTables';
-import { createSchema, inTransaction, type SqlConnection, type SqlValue } from '@/lib/database';
+import { createSchema, inTransaction, type SqlConnection } from '@/lib/database';
 import { openStorage } from '@/lib/openStorage';
 
 import { createTestServices, setTier } from '../services';
@@ -9,7 +9,7 @@ import { restore } from '../wallets';
 
 /** Rows as SQLite holds them, by table. Each file that they name holds its own name as text. */
 export interface Version6Wallet {
-  tables: Record<string, Record<string, SqlValue>[]>;
+  tables: Record<string, Record<string, string | number | null>[]>;
   files?: string[];
 }
 

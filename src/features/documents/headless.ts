@@ -9,5 +9,7 @@ export * from './utils/duplicates';
 export * from './utils/labels';
 export { byId, type DocumentLife, type Ending, type LifeFacts, lifeOf } from './utils/life';
 export * from './utils/records';
+export { couldRenew } from './utils/renewals';
 export * from './utils/status';
+export { mergedDocument } from './utils/updates';
 export * from './utils/visas';

@@ -7,3 +7,4 @@ export * from './headless';
 export * from './screens/EditDocumentScreen';
 export * from './screens/ReviewScreen';
 export * from './utils/appearance';
+export { documentRow } from './utils/documentRow';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { IsoDate } from '@/lib/dates';
 import { countrySchema, dateSchema, textOfAtMost } from '@/shared/schemas';
 
 export const DOCUMENT_TYPES = [
@@ -61,3 +62,13 @@ export const documentFieldsSchema = z
     path: ['issueDate'],
     error: 'The issue date is before the date of birth',
   });
+
+export type DocumentRules = typeof documentFieldsSchema;
+
+/** The same, with the one rule that depends on the day. */
+export function documentFieldsSchemaOn(today: IsoDate): DocumentRules {
+  return documentFieldsSchema.refine(({ birthDate }) => !(birthDate && birthDate > today), {
+    path: ['birthDate'],
+    error: 'This day is still to come',
+  });
+}

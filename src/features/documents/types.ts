@@ -37,6 +37,8 @@ export interface DocumentInput extends DocumentFields {
   reviewMarks: ReviewMarks;
 }
 
+export type DocumentChanges = Partial<DocumentInput & Pick<TravelDocument, 'lostOn'>>;
+
 /** A stored document. `Document` is taken by the DOM's types. */
 export interface TravelDocument extends DocumentInput {
   id: string;

@@ -1,3 +1,6 @@
+export { OwnProfilesOffer } from './components/OwnProfilesOffer';
 export { holdersQuery, useHolder, useHolders } from './hooks/useHolders';
+export { ProfilesAndPeopleScreen } from './screens/ProfilesAndPeopleScreen';
 export type { Holder } from './types';
-export { firstName, holderName, possessives } from './utils/holderNames';
+export { confirmSamePerson } from './utils/confirmSamePerson';
+export { firstName, holderLabels, holderName, possessives } from './utils/holderNames';

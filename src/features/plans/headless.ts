@@ -1,3 +1,9 @@
+export {
+  dropLossPlan,
+  finishPlansOfReplaced,
+  openLossPlan,
+  reopenPlansOfReplaced,
+} from './services/documentPlans';
 export { addPlan, listPlans, planTable, setPlanStatus } from './services/planStorage';
 export type { FullPlan, Plan, PlanInput } from './types';
 export { blankPlan, findOpenRenewal, renewalDraft } from './utils/drafts';

@@ -19,8 +19,15 @@ export interface Plan extends Omit<PlanInput, keyof PlanContents> {
   createdAt: IsoInstant;
   /** When a renewal lost its document. The database sets it. */
   unlinkedAt?: IsoInstant | null;
+  /** It was opened by marking its document as lost or stolen. */
+  isAfterLoss?: boolean;
+  /** `replaced`: it was open when its document was. `renewedInPlace`: the document got later dates. */
+  outcome?: 'replaced' | 'renewedInPlace' | null;
 }
 
 export interface FullPlan extends Plan, PlanContents {
+  countsTowardsCap: boolean;
   isReadOnly: boolean;
+  /** How many of its steps can be changed. Null with Pro. */
+  stepLimit: number | null;
 }

@@ -3,7 +3,7 @@ import { countOf } from '@/lib/text';
 export const strings = {
   firstProfileName: 'Me',
   title: 'Profiles',
-  intro: 'A profile keeps one person’s documents, plans and visits together.',
+  intro: 'A profile keeps documents, plans and visits together.',
   profile: 'Profile',
   all: 'All',
   manage: 'Manage profiles',

@@ -1,1 +1,2 @@
-export { markLost, markReplaced } from './services/replacementStorage';
+export { markLost } from './services/lossStorage';
+export { markReplaced } from './services/replacementStorage';

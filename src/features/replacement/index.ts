@@ -1,2 +1,4 @@
-export * from './components/HandoverNotices';
-export * from './screens/RenewedScreen';
+export { LostRow } from './components/LostRow';
+export { ReplacedRow } from './components/ReplacedRow';
+export { ReplacementNotices } from './components/ReplacementNotices';
+export { RenewedScreen } from './screens/RenewedScreen';

@@ -1,4 +1,4 @@
-import { countOf, listOf } from '@/lib/text';
+import { countOf } from '@/lib/text';
 
 export const strings = {
   renewed: 'Renewed',
@@ -8,6 +8,8 @@ export const strings = {
   scan: (noun: string): string => `Scan the new ${noun}`,
   typeIn: 'Type it in',
   notNow: 'Not now',
+  walletFull: (noun: string): string =>
+    `Your Free wallet is full. Deleting the old ${noun} makes room, and you’ll be asked when you save.`,
   alreadyAdded: (noun: string): string => `A newer ${noun} is already in your wallet.`,
 
   offerOnNewer: {
@@ -22,21 +24,64 @@ export const strings = {
       `There is a newer one: ${newer}. Once replaced, this one stops reminding you.`,
     accept: 'Mark as replaced',
   },
-  expiry: (date: string): string => `Expiry ${date}`,
-  noExpiry: 'No expiry',
   keepBoth: 'Keep both',
+
+  replacedBy: 'Replaced by another',
+  pickTitle: 'What replaced it?',
+  addNew: (noun: string): string => `Add the new ${noun}`,
+  marked: 'Marked as replaced',
 
   replacedTitle: (noun: string): string => `Replaced by a newer ${noun}`,
   replacedMessage: 'This one is kept for your records.',
   openNew: 'Open the new one',
   replacesTitle: (noun: string): string => `Replaces an older ${noun}`,
-  finishPlan: 'Mark its plan as done',
-  planFinished: 'Plan marked as done',
   undo: 'Undo',
 
-  visasTitle: 'Keep the old passport',
-  visasMessage: (count: number, countries: string[]): string =>
-    `${countOf(count, 'valid visa')} may be in it: ${listOf(countries)}. Carry both passports, or ask the consulate about a transfer.`,
+  lost: {
+    action: 'Lost or stolen',
+    title: (name: string): string => `Was ${name} lost or stolen?`,
+    message: 'It will stay readable, but stop reminding you and leave the trip check.',
+    confirm: 'Mark as lost or stolen',
+    since: (date: string): string => `Marked as lost or stolen on ${date}`,
+    kept: 'Its details are kept here for the police and the issuer.',
+    plan: 'What to do',
+  },
+  found: {
+    action: 'It’s not lost',
+    title: (name: string): string => `Use ${name} again?`,
+    message: 'If you reported it, it has been cancelled. Don’t travel on it, even if it turned up.',
+    confirm: 'Use it again',
+  },
+
+  visas: {
+    electronic: {
+      title: 'Apply again before you travel',
+      lead: (count: number, isSure: boolean): string =>
+        `${countOf(count, 'electronic visa')} ${isSure ? 'ended' : 'may have ended'} with the old passport`,
+      advice: 'These don’t pass to a new one.',
+    },
+    inOld: {
+      title: 'Keep the old passport',
+      lead: (count: number, isSure: boolean): string =>
+        isSure
+          ? `It holds ${countOf(count, 'valid visa')}`
+          : `${countOf(count, 'valid visa')} may be in it`,
+      advice: 'Carry both passports, or ask the consulate about a transfer.',
+    },
+    inLost: {
+      title: 'Visas in the lost passport',
+      lead: (count: number, isSure: boolean): string =>
+        `It ${isSure ? 'held' : 'may have held'} ${countOf(count, 'valid visa')}`,
+      advice: 'Ask the consulate for a new one before you travel.',
+    },
+  },
+  onVisa: {
+    passport: 'Its passport',
+    ended: 'This electronic visa ended with its passport. Apply again with the new one.',
+    endsEarly: 'This electronic visa ends early, when its passport expires.',
+    inLost: 'This visa is in a lost passport. Ask the consulate for a new one before you travel.',
+    inOld: 'This visa is in an old passport. Carry both passports.',
+  },
 
   stale: 'These documents have changed since. Have another look.',
 };

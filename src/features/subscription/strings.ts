@@ -22,6 +22,10 @@ export const strings = {
   subscription: 'Subscription',
   subscriptionNote: 'See Pro, or restore a purchase',
   reasons,
+  waysToMakeRoom: {
+    documents: 'Deleting an old or replaced one makes room too.',
+    standalonePlans: 'A done or archived one counts, and deleting it makes room too.',
+  },
   pitch: 'For families, and for people who are often away.',
   thanks: 'You have Pro. Thank you for supporting Stampfold.',
   benefits: {

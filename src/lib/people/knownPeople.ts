@@ -26,6 +26,8 @@ interface KnownHolder {
   birthDates: Set<IsoDate>;
 }
 
+type Index = Map<string, Set<KnownHolder>>;
+
 function hasGivenNames({ names }: KnownHolder, name: PlainName): boolean {
   return name.given !== '' && names.some(({ given }) => given === name.given);
 }
@@ -43,6 +45,23 @@ function hasSurname({ names }: KnownHolder, name: PlainName): boolean {
   return names.some((known) => surnamesAgree(known, name));
 }
 
+function isUndated({ birthDates }: KnownHolder): boolean {
+  return birthDates.size === 0;
+}
+
+/** Any two names that agree share one of these, so a long import need not compare every pair. */
+function keysOf({ givenWords, given, surname }: PlainName): string[] {
+  return [givenWords[0], given, surname, given + surname].filter(Boolean);
+}
+
+function file(index: Index, keys: string[], holder: KnownHolder): void {
+  for (const key of keys) index.set(key, (index.get(key) ?? new Set()).add(holder));
+}
+
+function lookUp(index: Index, keys: string[]): KnownHolder[] {
+  return [...new Set(keys.flatMap((key) => [...(index.get(key) ?? [])]))];
+}
+
 function theOnly(holders: KnownHolder[]): string | null {
   return holders.length === 1 ? holders[0].id : null;
 }
@@ -50,8 +69,9 @@ function theOnly(holders: KnownHolder[]): string | null {
 /** The people that these documents name. Review, import and the migration all ask it. */
 export function knownPeople(documents: HeldDocument[]): KnownPeople {
   const holders = new Map<string, KnownHolder>();
-  const byBirthDate = new Map<IsoDate, Set<KnownHolder>>();
-  const undated = new Set<KnownHolder>();
+  const byBirthDate: Index = new Map();
+  const byName: Index = new Map();
+  const undatedByName: Index = new Map();
   const seen = new Set<string>();
 
   function add(document: HeldDocument): void {
@@ -62,39 +82,41 @@ export function knownPeople(documents: HeldDocument[]): KnownPeople {
 
     const holder = holders.get(id) ?? { id, profileId, names: [], birthDates: new Set() };
     holders.set(id, holder);
-    holder.names.push(plainName(document));
-    if (birthDate) {
-      holder.birthDates.add(birthDate);
-      byBirthDate.set(birthDate, (byBirthDate.get(birthDate) ?? new Set()).add(holder));
-    }
-    if (holder.birthDates.size === 0) undated.add(holder);
-    else undated.delete(holder);
+    const name = plainName(document);
+    holder.names.push(name);
+    file(byName, keysOf(name), holder);
+    if (!birthDate) return file(undatedByName, keysOf(name), holder);
+    holder.birthDates.add(birthDate);
+    file(byBirthDate, [birthDate], holder);
+  }
+
+  function findMatches(
+    name: PlainName,
+    birthDate: IsoDate | null,
+    profileId?: string,
+  ): KnownHolder[] {
+    const isNamesake = (holder: KnownHolder): boolean =>
+      (!profileId || holder.profileId === profileId) && answersTo(holder, name);
+
+    // Surnames change, so with the same birth date the given names are enough.
+    const bornThen = lookUp(byBirthDate, birthDate ? [birthDate] : []).filter(isNamesake);
+    if (bornThen.length > 0) return bornThen;
+
+    const notRuledOut = birthDate
+      ? lookUp(undatedByName, keysOf(name)).filter(isUndated)
+      : lookUp(byName, keysOf(name));
+    return notRuledOut.filter((holder) => hasSurname(holder, name) && isNamesake(holder));
   }
 
   function suggestHolder(person: Person, withinProfileId?: string): string | null {
     const name = plainName(person);
-    const namesakesAmong = (candidates: Iterable<KnownHolder>): KnownHolder[] =>
-      [...candidates].filter(
-        (holder) =>
-          holder.profileId === (withinProfileId ?? holder.profileId) && answersTo(holder, name),
-      );
-
-    // Surnames change, so with the same birth date the given names are enough.
-    const bornThen = person.birthDate
-      ? namesakesAmong(byBirthDate.get(person.birthDate) ?? [])
-      : [];
-    const matches =
-      bornThen.length > 0
-        ? bornThen
-        : namesakesAmong(person.birthDate ? undated : holders.values()).filter((holder) =>
-            hasSurname(holder, name),
-          );
+    const matches = findMatches(name, person.birthDate, withinProfileId);
     const exact = matches.filter(({ names }) =>
       names.some(({ given, surname }) => given === name.given && surname === name.surname),
     );
-    return (
-      theOnly(matches) ?? theOnly(exact) ?? theOnly(exact.filter((holder) => undated.has(holder)))
-    );
+    // Without a birth date, there is no choosing between a father and son of one name.
+    const closest = exact.find((holder) => person.birthDate !== null || isUndated(holder));
+    return theOnly(matches) ?? theOnly(exact) ?? closest?.id ?? null;
   }
 
   function nearMisses(person: Person): string[] {

@@ -46,7 +46,8 @@ export function surnamesAgree(one: PlainName, other: PlainName): boolean {
 export function givenNamesAgree(one: PlainName, other: PlainName): boolean {
   const [shorter, longer] = one.given.length <= other.given.length ? [one, other] : [other, one];
   if (shorter.given === '') {
-    return [longer.surname, longer.given + longer.surname].includes(shorter.surname);
+    const { surname } = shorter;
+    return surname !== '' && [longer.surname, longer.given + longer.surname].includes(surname);
   }
   if (shorter.given === longer.given) return true;
   if (shorter.mayBeCutOff && longer.given.startsWith(shorter.given)) return true;

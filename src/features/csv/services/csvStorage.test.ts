@@ -19,7 +19,10 @@ const ROW = {
 /** Imports a file with one row for each set of changes to Maya's passport. */
 async function importRows(services: TestServices, rows: object[], { updatesExisting = true } = {}) {
   const lines = [Object.keys(ROW), ...rows.map((row) => Object.values({ ...ROW, ...row }))];
-  const contents = readDocumentsCsv(new TextEncoder().encode(lines.join('\n')));
+  const contents = readDocumentsCsv(
+    new TextEncoder().encode(lines.join('\n')),
+    services.clock.today(),
+  );
   const [{ id }] = await listProfiles(services.database);
   const plan = await importDocuments(services, {
     contents,
@@ -28,6 +31,28 @@ async function importRows(services: TestServices, rows: object[], { updatesExist
   });
   return { ...plan, stored: await listDocuments(services.database) };
 }
+
+it('gives rows of one person one holder, and another person another', async () => {
+  const rows = [
+    { number: 'A1', surname: 'Müller' },
+    { number: 'A2', surname: 'MUELLER' },
+    { number: 'A3' },
+  ];
+
+  const { stored } = await importRows(await createTestServices(), rows);
+
+  expect(stored.map(({ holderId }) => holderId === stored[0].holderId)).toEqual([
+    true,
+    true,
+    false,
+  ]);
+});
+
+it('skips a row with a birth date in the future', async () => {
+  const { skipped } = await importRows(await createTestServices(), [{ birthDate: '2090-04-23' }]);
+
+  expect(skipped).toEqual([{ line: 2, reason: 'Date of birth: This day is still to come.' }]);
+});
 
 describe('a document that is already in the wallet', () => {
   async function walletWith(changes = {}) {
@@ -212,10 +237,10 @@ describe('picking a file', () => {
   });
 
   it('leaves no plain copy, even of a refused file', async () => {
-    const { tempFiles } = await createTestServices();
+    const { tempFiles, clock } = await createTestServices();
     await tempFiles.willPick('header.csv', new TextEncoder().encode(Object.keys(ROW).join()));
 
-    await expect(pickCsvFile({ tempFiles })).rejects.toThrow('no documents under it');
+    await expect(pickCsvFile({ tempFiles, clock })).rejects.toThrow('no documents under it');
 
     expect(tempFiles.stored.size).toBe(0);
   });

@@ -17,14 +17,15 @@ type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
 /** Gives null when the picker is cancelled. */
 export async function pickCsvFile({
   tempFiles,
-}: Pick<Services, 'tempFiles'>): Promise<CsvFile | null> {
+  clock,
+}: Pick<Services, 'tempFiles' | 'clock'>): Promise<CsvFile | null> {
   const picked = await tempFiles.pick();
   if (!picked) return null;
 
   try {
     // Before reading, since a video picked by mistake may not fit in memory.
     checkFileSize(picked.sizeBytes);
-    const contents = readDocumentsCsv(await tempFiles.read(picked.uri));
+    const contents = readDocumentsCsv(await tempFiles.read(picked.uri), clock.today());
     if (contents.rows.length + contents.skipped.length === 0)
       throw new UserError(strings.file.noRows);
     return { ...contents, name: picked.name };

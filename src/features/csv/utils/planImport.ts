@@ -1,5 +1,6 @@
 import {
   blankInput,
+  documentFieldsSchemaOn,
   type DocumentInput,
   duplicateKey,
   mergedDocument,
@@ -65,6 +66,7 @@ export function planImport(
     differingDuplicates: 0,
   };
   const profileIds = new Map(profiles.map(({ id, name }) => [name.toLowerCase(), id]));
+  const rules = documentFieldsSchemaOn(sources.clock.today());
   const people = knownPeople(documents);
   const known = new Map<string, Known>(
     documents.map((document, olderCount) => [
@@ -126,7 +128,7 @@ export function planImport(
     if (match.isReadOnly) return skipWithoutPro(row, strings.row.readOnly);
 
     // A row that is sound alone can still clash with a date that the document keeps.
-    const clash = brokenRule(document);
+    const clash = brokenRule(document, rules);
     if (clash) return skip(row, clash);
 
     plan.differingDuplicates += 1;

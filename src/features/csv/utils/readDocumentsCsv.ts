@@ -1,5 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
+import { documentFieldsSchemaOn } from '@/features/documents/headless';
+import type { IsoDate } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 
 import { strings } from '../strings';
@@ -82,7 +84,7 @@ function isSkipped(result: object): result is SkippedRow {
 }
 
 /** Throws a UserError for a file that cannot be read at all. A bad row is only skipped. */
-export function readDocumentsCsv(bytes: Uint8Array): CsvContents {
+export function readDocumentsCsv(bytes: Uint8Array, today: IsoDate): CsvContents {
   checkFileSize(bytes.length);
   const text = legacyHookDecode(bytes);
   const lines = text.split(/\r\n|\r|\n/);
@@ -103,12 +105,13 @@ export function readDocumentsCsv(bytes: Uint8Array): CsvContents {
     ),
   );
 
+  const rules = documentFieldsSchemaOn(today);
   const contents: CsvContents = { rows: [], skipped: [], unusedColumns: unusedHeadings(header) };
   for (const record of records) {
     // A row with only a note, or only its place in a numbered list, is no document.
     if (!isSkipped(record) && COLUMNS.every((column) => record[column] === '')) continue;
 
-    const result = isSkipped(record) ? record : readRow(record, order);
+    const result = isSkipped(record) ? record : readRow(record, order, rules);
     if (isSkipped(result)) contents.skipped.push(result);
     else contents.rows.push(result);
   }

@@ -1,3 +1,5 @@
+import { documentFieldsSchema } from '@/features/documents/headless';
+
 import { readRow } from './readRow';
 
 const TEXTS = {
@@ -32,7 +34,9 @@ it.each([
   ['surname', 'Null', 'Null'],
   ['surname', 'Åström-Ñúñez O’Šťastný', 'Åström-Ñúñez O’Šťastný'],
 ])('reads the %s "%s" as %p', (column, text, value) => {
-  expect(readRow({ ...TEXTS, [column]: text }, null)).toMatchObject({ [column]: value });
+  expect(readRow({ ...TEXTS, [column]: text }, null, documentFieldsSchema)).toMatchObject({
+    [column]: value,
+  });
 });
 
 it.each([
@@ -56,7 +60,7 @@ it.each([
   ['expiryDate', '3031-11-09', 'Expiry date: Check the year.'],
   ['profile', 'M'.repeat(41), 'Profile: Use at most 40 characters.'],
 ])('skips a row whose %s is "%s"', (column, text, reason) => {
-  expect(readRow({ ...TEXTS, [column]: text }, null)).toEqual({
+  expect(readRow({ ...TEXTS, [column]: text }, null, documentFieldsSchema)).toEqual({
     line: 2,
     reason: expect.stringContaining(reason),
   });

@@ -1,7 +1,7 @@
 import {
   BLANK_FIELDS,
   type DocumentFields,
-  documentFieldsSchema,
+  type DocumentRules,
 } from '@/features/documents/headless';
 import { profileInputSchema } from '@/features/profiles/headless';
 import { findCountryCode } from '@/lib/countries';
@@ -22,8 +22,8 @@ const NUMBER_AS_FIGURE = /^\d([.,]\d+E[+-]?|E\+)\d+$|^\d{5,}[.,]00?$|^\d{1,3}(,\
 const NO_VALUE = /^([-–—]*|n\/a|n\.a\.|none|null|never|no expiry|indefinite|permanent)$/i;
 
 /** What a document's own rules hold against these fields, or null. */
-export function brokenRule(fields: DocumentFields): string | null {
-  const [issue] = documentFieldsSchema.safeParse(fields).error?.issues ?? [];
+export function brokenRule(fields: DocumentFields, rules: DocumentRules): string | null {
+  const [issue] = rules.safeParse(fields).error?.issues ?? [];
   return issue ? `${COLUMN_LABELS[issue.path[0] as Column]}: ${issue.message}.` : null;
 }
 
@@ -34,7 +34,11 @@ function brokenProfileRule(name: string): string | null {
 }
 
 /** The document that a row describes, or the first reason why it describes none. */
-export function readRow(texts: RowTexts, order: DateOrder | null): CsvRow | SkippedRow {
+export function readRow(
+  texts: RowTexts,
+  order: DateOrder | null,
+  rules: DocumentRules,
+): CsvRow | SkippedRow {
   const problems: string[] = [];
 
   function refuse(column: Column, problem: string): null {
@@ -74,6 +78,6 @@ export function readRow(texts: RowTexts, order: DateOrder | null): CsvRow | Skip
     expiryDate: date('expiryDate'),
   };
   const reason =
-    problems[0] ?? brokenRule({ ...BLANK_FIELDS, ...row }) ?? brokenProfileRule(row.profile);
+    problems[0] ?? brokenRule({ ...BLANK_FIELDS, ...row }, rules) ?? brokenProfileRule(row.profile);
   return reason ? { line: row.line, reason } : row;
 }

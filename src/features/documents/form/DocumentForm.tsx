@@ -5,7 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useWrite } from '@/lib/queries';
 import type { Services } from '@/lib/services';
 import { Notice, SaveFooter, Screen } from '@/shared/components';
-import { useLeaveGuard } from '@/shared/hooks';
+import { useLeaveGuard, useToday } from '@/shared/hooks';
 
 import { strings } from '../strings';
 import type { DocumentInput, TravelDocument } from '../types';
@@ -19,14 +19,19 @@ import {
 } from './formValues';
 import { HolderSection } from './HolderSection';
 import { MarksNotice } from './MarksNotice';
+import { NearMissNotice } from './NearMissNotice';
 import { PhotosAtHand } from './PhotosAtHand';
 import { PhotosSection } from './PhotosSection';
+import { useLateValues } from './useLateValues';
 import { VisaSection } from './VisaSection';
 import { FIELD_LABELS } from '../utils/labels';
 
 interface DocumentFormProps {
   title: string;
   initial: DocumentInput;
+  /** The document that is being edited, if it is not a new one. */
+  stored?: TravelDocument;
+  later?: Promise<Partial<DocumentInput>>;
   notice?: string;
   /** True where the initial values are worth keeping too, as a scan's are. */
   startsUnsaved?: boolean;
@@ -40,15 +45,18 @@ const LABELS = { ...FIELD_LABELS, extra: strings.sections.extra };
 export function DocumentForm({
   title,
   initial,
+  stored,
+  later,
   notice,
   startsUnsaved = false,
   save,
   onSaved,
 }: DocumentFormProps): ReactNode {
   const form = useForm<DocumentFormValues>({
-    resolver: zodResolver(documentFormSchema),
+    resolver: zodResolver(documentFormSchema(useToday())),
     defaultValues: toFormValues(initial),
   });
+  useLateValues(form, later);
   const markSaved = useLeaveGuard(form.formState.isDirty || startsUnsaved);
   const saving = useWrite(save, {
     onSuccess(document) {
@@ -58,6 +66,8 @@ export function DocumentForm({
     },
   });
 
+  // Beside what was just typed, or else where it is seen without scrolling.
+  const isTyped = initial.source === 'manual';
   const footer = (
     <SaveFooter
       labels={LABELS}
@@ -72,10 +82,12 @@ export function DocumentForm({
       <Screen title={title} footer={footer}>
         {notice !== undefined && <Notice message={notice} />}
         <MarksNotice />
+        {!isTyped && <NearMissNotice />}
         <PhotosSection />
         <DocumentSection />
-        <VisaSection />
-        <HolderSection />
+        <HolderSection stored={stored} />
+        {isTyped && <NearMissNotice />}
+        <VisaSection stored={stored} />
         <ExtraSection />
       </Screen>
     </FormProvider>

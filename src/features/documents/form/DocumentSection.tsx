@@ -8,6 +8,7 @@ import { TYPE_LABELS } from '../utils/labels';
 
 export function DocumentSection(): ReactNode {
   const type = useDocumentField('type');
+  const title = useDocumentField('title');
   const number = useDocumentField('number');
   const issuingCountry = useDocumentField('issuingCountry');
   const expiryDate = useDocumentField('expiryDate');
@@ -16,6 +17,9 @@ export function DocumentSection(): ReactNode {
   return (
     <Section label={strings.sections.document} spaced>
       <ChoiceField {...type} options={TYPE_LABELS} />
+      {type.value === 'other' && (
+        <TextField {...title} value={title.value ?? ''} placeholder={strings.titleExample} />
+      )}
       <TextField {...number} mono autoCapitalize="characters" autoCorrect={false} />
       <CountryField {...issuingCountry} />
       <DateField

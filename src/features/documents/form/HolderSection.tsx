@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 
-import { ProfileField } from '@/features/profiles';
 import { ChoiceField, CountryField, DateField, Section, TextField } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 
 import { strings } from '../strings';
-import type { DocumentFormValues } from './formValues';
+import type { TravelDocument } from '../types';
+import { HolderFields } from './HolderFields';
 import { useDocumentField } from './useDocumentField';
 import { SEX_LABELS } from '../utils/labels';
 
-export function HolderSection(): ReactNode {
+export function HolderSection({ stored }: { stored?: TravelDocument }): ReactNode {
   const today = useToday();
-  const profile = useController<DocumentFormValues, 'profileId'>({ name: 'profileId' }).field;
   const surname = useDocumentField('surname');
   const givenNames = useDocumentField('givenNames');
   const nationality = useDocumentField('nationality');
@@ -21,7 +19,7 @@ export function HolderSection(): ReactNode {
 
   return (
     <Section label={strings.sections.holder} spaced>
-      <ProfileField value={profile.value} onChange={profile.onChange} />
+      <HolderFields storedHolderId={stored?.holderId ?? null} />
       <TextField {...surname} autoCapitalize="words" autoCorrect={false} />
       <TextField {...givenNames} autoCapitalize="words" autoCorrect={false} />
       <CountryField {...nationality} onClear={() => nationality.onChange('')} />

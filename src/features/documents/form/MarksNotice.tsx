@@ -8,12 +8,12 @@ import { DOCUMENT_FIELDS, FIELD_LABELS } from '../utils/labels';
 
 /** Names the marked fields at the top, since some are far down the form. */
 export function MarksNotice(): ReactNode {
-  const { marks, clearMark } = useReviewMarks();
+  const { marks, confirmField } = useReviewMarks();
 
   if (marks.mrzRaw) {
     return (
       <Notice tone="expired" message={strings.wholeScanFailed}>
-        <TextButton label={strings.confirmAll} onPress={() => clearMark('mrzRaw')} />
+        <TextButton label={strings.confirmAll} onPress={() => confirmField('mrzRaw')} />
       </Notice>
     );
   }

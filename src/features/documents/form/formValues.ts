@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import type { IsoDate } from '@/lib/dates';
 import { textOfAtMost } from '@/shared/schemas';
 
-import { documentFieldsSchema } from '../schema';
+import { documentFieldsSchemaOn } from '../schema';
 import { strings } from '../strings';
-import type { DocumentInput, DocumentSource, ReviewMarks } from '../types';
+import type { DocumentFields, DocumentInput, DocumentSource, ReviewMarks } from '../types';
+import { remainingMarks } from '../utils/reviewMarks';
 
 const extraRowsSchema = z
   .array(z.object({ name: textOfAtMost(60), value: textOfAtMost(500) }))
@@ -20,7 +22,7 @@ const extraRowsSchema = z
     });
   });
 
-export const documentFormSchema = documentFieldsSchema.safeExtend({
+const UNPRINTED_FIELDS = {
   profileId: z.string(),
   holderId: z.string().nullable(),
   passportId: z.string().nullable(),
@@ -29,18 +31,34 @@ export const documentFormSchema = documentFieldsSchema.safeExtend({
   extra: extraRowsSchema,
   source: z.custom<DocumentSource>(),
   reviewMarks: z.custom<ReviewMarks>(),
-});
+  asRead: z.custom<DocumentFields>(),
+};
 
-export type DocumentFormValues = z.infer<typeof documentFormSchema>;
-
-export function toFormValues(input: DocumentInput): DocumentFormValues {
-  return { ...input, extra: Object.entries(input.extra).map(([name, value]) => ({ name, value })) };
+export interface DocumentFormValues extends Omit<DocumentInput, 'extra'> {
+  extra: z.infer<typeof extraRowsSchema>;
+  /** The values that the marks were put on. */
+  asRead: DocumentFields;
 }
 
-export function fromFormValues(values: DocumentFormValues): DocumentInput {
+export function documentFormSchema(
+  today: IsoDate,
+): z.ZodType<DocumentFormValues, DocumentFormValues> {
+  return documentFieldsSchemaOn(today).safeExtend(UNPRINTED_FIELDS);
+}
+
+export function toFormValues(input: DocumentInput): DocumentFormValues {
+  return {
+    ...input,
+    asRead: input,
+    extra: Object.entries(input.extra).map(([name, value]) => ({ name, value })),
+  };
+}
+
+export function fromFormValues({ asRead, ...values }: DocumentFormValues): DocumentInput {
   const namedRows = values.extra.filter(({ name }) => name !== '');
   return {
     ...values,
+    reviewMarks: remainingMarks(asRead, values),
     extra: Object.fromEntries(namedRows.map(({ name, value }) => [name, value])),
   };
 }

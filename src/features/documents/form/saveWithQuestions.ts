@@ -1,71 +1,101 @@
-import { holderName } from '@/features/holders';
+import { firstName, holderName, suggestHolder } from '@/features/holders/headless';
+import { profileTable } from '@/features/profiles';
+import { hasRoom, NeedsProError, readIsPro } from '@/features/subscription';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import { confirm } from '@/shared/components';
+import { parseOrRefuse } from '@/shared/schemas';
 
-import { addDocument, editDocument, mergeIntoDocument } from '../services/documentStorage';
+import { documentFieldsSchema } from '../schema';
+import { addDocument, addInPlaceOf, editDocument } from '../services/documentStorage';
 import { strings } from '../strings';
-import type { DocumentFields, DocumentInput, TravelDocument } from '../types';
-import { describeChanges } from '../utils/changes';
-import { findDuplicate, mergedDocument } from '../utils/duplicates';
-import { TYPE_NOUNS } from '../utils/labels';
+import type { DocumentChanges, DocumentFields, DocumentInput, TravelDocument } from '../types';
+import { findDuplicate } from '../utils/duplicates';
+import { documentNoun, identify } from '../utils/labels';
 import { losesVerification } from '../utils/records';
+import { couldRenew } from '../utils/renewals';
+import { bySoonestExpiry } from '../utils/status';
 
-async function mayUnverify(document: TravelDocument, changed: DocumentFields): Promise<boolean> {
-  if (!losesVerification(document, changed)) return true;
+async function mayUnverify(stored: TravelDocument, changed: DocumentFields): Promise<boolean> {
+  if (!losesVerification(stored, changed)) return true;
   return confirm({
     title: strings.resetTitle,
-    message: strings.resetMessage,
+    message: strings.resetMessage(holderName(stored)),
     confirmLabel: strings.saveAnyway,
   });
 }
 
-async function mayChangeType(document: TravelDocument, changed: DocumentFields): Promise<boolean> {
-  if (document.type !== 'visa' || changed.type === 'visa') return true;
+async function mayChangeType(stored: TravelDocument, changed: DocumentFields): Promise<boolean> {
+  if (stored.type !== 'visa' || changed.type === 'visa') return true;
   return confirm({
     title: strings.notVisaTitle,
-    message: strings.notVisaMessage,
+    message: strings.notVisaMessage(holderName(stored)),
     confirmLabel: strings.saveAnyway,
   });
 }
 
-function wantsUpdate(existing: TravelDocument, merged: DocumentFields): Promise<boolean> {
-  const lead = strings.duplicateMessage(TYPE_NOUNS[existing.type], holderName(existing));
-  const changes = describeChanges(existing, merged).join('\n');
+/** Another profile takes the whole person, which someone who meant one document would not expect. */
+async function mayMoveHolder(
+  { database }: Services,
+  wallet: TravelDocument[],
+  stored: TravelDocument,
+  { holderId, profileId }: DocumentInput,
+): Promise<boolean> {
+  const count = wallet.filter((document) => document.holderId === stored.holderId).length;
+  if (holderId !== stored.holderId || profileId === stored.profileId || count === 1) return true;
+
+  const profile = await profileTable.find(database, profileId);
   return confirm({
-    title: strings.duplicateTitle,
-    message: changes === '' ? lead : `${lead}\n\n${changes}`,
-    confirmLabel: strings.duplicateConfirm,
+    title: strings.moveTitle(firstName(stored), profile?.name ?? ''),
+    message: strings.moveMessage(count),
+    confirmLabel: strings.moveConfirm,
   });
 }
 
-/** Adds the document, or offers to update its duplicate. Gives null when the user declines. */
-export async function saveReviewed(
+/** Gives null when the user thinks better of it. */
+export async function saveChanges(
   services: Services,
   wallet: TravelDocument[],
-  input: DocumentInput,
+  stored: TravelDocument,
+  changes: DocumentChanges,
 ): Promise<TravelDocument | null> {
-  const existing = findDuplicate(wallet, input);
-  if (!existing) return addDocument(services, input);
+  const changed = { ...stored, ...changes };
+  // Taking only some of a duplicate's dates can put them out of order.
+  parseOrRefuse(documentFieldsSchema, changed);
 
-  const merged = mergedDocument(existing, input, services.clock.now());
-  if (!(await wantsUpdate(existing, merged))) return null;
-  if (!(await mayUnverify(existing, merged))) return null;
-  return mergeIntoDocument(services, existing.id, input);
-}
-
-/** Gives null when the user would rather keep the chip verification. */
-export async function saveEdited(
-  services: Services,
-  wallet: TravelDocument[],
-  document: TravelDocument,
-  input: DocumentInput,
-): Promise<TravelDocument | null> {
-  const others = wallet.filter(({ id }) => id !== document.id);
-  const duplicate = findDuplicate(others, input);
+  const others = wallet.filter(({ id }) => id !== stored.id);
+  const duplicate = findDuplicate(others, changed);
   if (duplicate) throw new UserError(strings.numberTaken(holderName(duplicate)));
 
-  if (!(await mayChangeType(document, input))) return null;
-  if (!(await mayUnverify(document, input))) return null;
-  return editDocument(services, document.id, input);
+  if (!(await mayChangeType(stored, changed))) return null;
+  if (!(await mayUnverify(stored, changed))) return null;
+  if (!(await mayMoveHolder(services, wallet, stored, changed))) return null;
+  return editDocument(services, stored.id, changes);
+}
+
+/** In a full wallet, a renewed document can take the old one's place. Null if that is declined. */
+export async function saveNew(
+  services: Services,
+  wallet: TravelDocument[],
+  input: DocumentInput,
+): Promise<TravelDocument | null> {
+  const { database } = services;
+  if (hasRoom('documents', wallet.length, await readIsPro(database))) {
+    return addDocument(services, input);
+  }
+
+  const holderId = input.holderId ?? (await suggestHolder(database, input, input.profileId));
+  const [older] = wallet
+    .filter((document) => couldRenew(document, { ...input, holderId }))
+    .sort(bySoonestExpiry);
+  if (!older) throw new NeedsProError('documents');
+
+  const noun = documentNoun(older);
+  const isAgreed = await confirm({
+    title: strings.makeRoom.title(firstName(older), noun),
+    message: `${identify(older)}\n\n${older.type === 'visa' ? strings.makeRoom.visa : strings.makeRoom.other}`,
+    confirmLabel: strings.makeRoom.confirm,
+    isDestructive: true,
+  });
+  return isAgreed ? addInPlaceOf(services, older.id, input) : null;
 }

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { type FieldProps, TextButton } from '@/shared/components';
 
@@ -7,14 +7,19 @@ import type { DocumentField, DocumentFields, MarkedField, ReviewMarks } from '..
 import type { DocumentFormValues } from './formValues';
 import { MARK_TONES } from '../utils/appearance';
 import { FIELD_LABELS } from '../utils/labels';
+import { remainingMarks } from '../utils/reviewMarks';
 
-export function useReviewMarks(): { marks: ReviewMarks; clearMark(field: MarkedField): void } {
-  const { field } = useController<DocumentFormValues, 'reviewMarks'>({ name: 'reviewMarks' });
+/** The marks of the fields that have been neither corrected nor confirmed. */
+export function useReviewMarks(): { marks: ReviewMarks; confirmField(field: MarkedField): void } {
+  const { getValues, setValue } = useFormContext<DocumentFormValues>();
+  const marks = useWatch({
+    compute: (values: DocumentFormValues) => remainingMarks(values.asRead, values),
+  });
   return {
-    marks: field.value,
-    clearMark(name) {
-      const { [name]: mark, ...others } = field.value;
-      if (mark) field.onChange(others);
+    marks,
+    confirmField(name) {
+      const { [name]: mark, ...others } = getValues('reviewMarks');
+      if (mark) setValue('reviewMarks', others, { shouldDirty: true });
     },
   };
 }
@@ -24,12 +29,12 @@ interface BoundField<Value> extends FieldProps {
   onChange(value: Value): void;
 }
 
-/** The props of one field of the form. Editing or confirming the field clears its mark. */
+/** The props of one field of the form. */
 export function useDocumentField<Name extends DocumentField>(
   name: Name,
 ): BoundField<DocumentFields[Name]> {
   const { field, fieldState } = useController<DocumentFields>({ name });
-  const { marks, clearMark } = useReviewMarks();
+  const { marks, confirmField } = useReviewMarks();
   const label = FIELD_LABELS[name];
   const mark = marks[name];
 
@@ -44,13 +49,10 @@ export function useDocumentField<Name extends DocumentField>(
         <TextButton
           label={strings.confirm}
           spokenLabel={strings.confirmField(label)}
-          onPress={() => clearMark(name)}
+          onPress={() => confirmField(name)}
         />
       ),
     },
-    onChange(value) {
-      field.onChange(value);
-      clearMark(name);
-    },
+    onChange: field.onChange,
   };
 }

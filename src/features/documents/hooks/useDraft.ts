@@ -8,6 +8,8 @@ export interface Draft {
   values: Partial<DocumentInput>;
   /** Shown above the form: what to know about how it was filled in. */
   notice?: string;
+  /** What a slower reading finds. Review does not wait for it, and it never rejects. */
+  later?: Promise<Partial<DocumentInput>>;
 }
 
 const EMPTY: Draft = { values: {} };

@@ -6,7 +6,7 @@ import { goBack } from '@/shared/navigation';
 import { DocumentReadOnlyNotice } from '../components/DocumentReadOnlyNotice';
 import { RouteDocument } from '../components/RouteDocument';
 import { DocumentForm } from '../form/DocumentForm';
-import { saveEdited } from '../form/saveWithQuestions';
+import { saveChanges } from '../form/saveWithQuestions';
 import { useDocuments, useIsDocumentReadOnly } from '../hooks/useDocuments';
 import { strings } from '../strings';
 import type { TravelDocument } from '../types';
@@ -31,8 +31,9 @@ function EditDocument({
     <DocumentForm
       title={strings.editTitle}
       initial={document}
+      stored={document}
       notice={notice}
-      save={(services, input) => saveEdited(services, wallet, document, input)}
+      save={(services, input) => saveChanges(services, wallet, document, input)}
       onSaved={goBack}
     />
   );

@@ -1,29 +1,70 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { useCurrentProfile } from '@/features/profiles';
+import { firstName, holderName, useHolders } from '@/features/holders';
+import { useProfiles } from '@/features/profiles';
+import type { Services } from '@/lib/services';
 
 import { DocumentForm } from '../form/DocumentForm';
-import { saveReviewed } from '../form/saveWithQuestions';
+import { saveChanges, saveNew } from '../form/saveWithQuestions';
+import { type UpdateQuestion, UpdateSheet } from '../form/UpdateSheet';
 import { useDocuments } from '../hooks/useDocuments';
 import { useDraft } from '../hooks/useDraft';
+import { useInitialInput } from '../hooks/useInitialInput';
 import { strings } from '../strings';
-import { blankInput } from '../utils/records';
+import type { DocumentInput, TravelDocument } from '../types';
+import { findDuplicate } from '../utils/duplicates';
+import { combineUpdates, listUpdates, type Update } from '../utils/updates';
 
 export function ReviewScreen(): ReactNode {
-  const { values, notice } = useDraft();
+  const { values, notice, later } = useDraft();
+  const initial = useInitialInput(values);
   const wallet = useDocuments();
-  const initial = { ...blankInput(useCurrentProfile().id), ...values };
+  const holders = useHolders();
+  const profiles = useProfiles();
+  const [question, setQuestion] = useState<UpdateQuestion | null>(null);
   const isCaptured = initial.source !== 'manual' || initial.images.length > 0;
 
+  /** The line for another person or profile than the stored document's, if the form has one. */
+  function moves(stored: TravelDocument, { holderId, profileId }: DocumentInput): Update[] {
+    if (holderId !== null && holderId !== stored.holderId) {
+      const holder = holders.find(({ id }) => id === holderId);
+      const name = holder ? holderName(holder) : strings.someoneElse;
+      const description = strings.change(strings.sections.holder, holderName(stored), name);
+      return [{ description, changes: { holderId, profileId } }];
+    }
+    const profile = profiles.find(({ id }) => id === profileId && id !== stored.profileId);
+    if (!profile) return [];
+    const description = strings.updates.profile(firstName(stored), profile.name);
+    return [{ description, changes: { profileId }, needsTick: profileId === initial.profileId }];
+  }
+
+  async function save(services: Services, input: DocumentInput): Promise<TravelDocument | null> {
+    const stored = findDuplicate(wallet, input);
+    if (!stored) return saveNew(services, wallet, input);
+
+    const updates = [...listUpdates(stored, input), ...moves(stored, input)];
+    const accepted = await new Promise<Update[] | null>((answer) =>
+      setQuestion({ stored, updates, answer }),
+    );
+    setQuestion(null);
+    return (
+      accepted && saveChanges(services, wallet, stored, combineUpdates(stored, input, accepted))
+    );
+  }
+
   return (
-    <DocumentForm
-      title={isCaptured ? strings.reviewTitle : strings.newTitle}
-      initial={initial}
-      notice={notice}
-      startsUnsaved={isCaptured}
-      save={(services, input) => saveReviewed(services, wallet, input)}
-      onSaved={({ id }) => router.replace(`/document/${id}`)}
-    />
+    <>
+      <DocumentForm
+        title={isCaptured ? strings.reviewTitle : strings.newTitle}
+        initial={initial}
+        later={later}
+        notice={notice}
+        startsUnsaved={isCaptured}
+        save={save}
+        onSaved={({ id }) => router.replace(`/document/${id}`)}
+      />
+      {question && <UpdateSheet {...question} />}
+    </>
   );
 }

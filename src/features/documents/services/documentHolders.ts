@@ -56,7 +56,7 @@ export async function moveDocument(
   if (known?.id === stored.holderId) return moveHolder(sql, known.id, wanted.profileId);
 
   if (await isOnlyDocument(sql, stored)) {
-    if (known) return mergeHolders(sql, stored.holderId, known);
+    if (known) return mergeHolders(sql, stored.holderId, known.id);
     return moveHolder(sql, stored.holderId, wanted.profileId);
   }
 

@@ -1,13 +1,7 @@
 import { aDocument, storeDocuments } from '@test/builders';
 import { createTestServices } from '@test/services';
 
-import {
-  addDocument,
-  deleteDocument,
-  editDocument,
-  listDocuments,
-  mergeIntoDocument,
-} from './documentStorage';
+import { addDocument, deleteDocument, editDocument, listDocuments } from './documentStorage';
 
 it('refuses an eleventh document on Free', async () => {
   const services = await createTestServices();
@@ -31,7 +25,7 @@ it('updates an existing document at the cap', async () => {
   const services = await createTestServices();
   const [{ id }] = await storeDocuments(services, 10);
 
-  const updated = await mergeIntoDocument(services, id, aDocument({ expiryDate: '2033-01-01' }));
+  const updated = await editDocument(services, id, { expiryDate: '2033-01-01' });
 
   expect(updated).toMatchObject({ id, expiryDate: '2033-01-01' });
 });

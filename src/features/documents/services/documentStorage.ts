@@ -6,9 +6,8 @@ import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 
 import { strings } from '../strings';
-import type { DocumentInput, TravelDocument } from '../types';
+import type { DocumentChanges, DocumentInput, TravelDocument } from '../types';
 import { moveDocument, placeNewDocument } from './documentHolders';
-import { mergedDocument } from '../utils/duplicates';
 import type { LifeFacts } from '../utils/life';
 import { editedDocument, newDocument } from '../utils/records';
 import { documentStatus } from '../utils/status';
@@ -62,15 +61,28 @@ export async function refuseReadOnly(sql: Sql, id: string): Promise<void> {
   if (isPastCap('documents', await listIds(sql), id, false)) throw new NeedsProError('readOnly');
 }
 
+async function insertDocument(
+  sql: Sql,
+  services: Storage,
+  input: DocumentInput,
+): Promise<TravelDocument> {
+  const place = await placeNewDocument(sql, services.random, input);
+  const document = newDocument(services, { ...input, ...place });
+  await documentTable.put(sql, document);
+  return document;
+}
+
+async function refuseFullWallet(sql: Sql, { leaving }: { leaving: number }): Promise<void> {
+  const [{ count }] = await sql.all<{ count: number }>('SELECT count(*) AS count FROM documents');
+  if (!hasRoom('documents', count - leaving, await readIsPro(sql))) {
+    throw new NeedsProError('documents');
+  }
+}
+
 export function addDocument(services: Storage, input: DocumentInput): Promise<TravelDocument> {
   return services.database.transaction(async (sql) => {
-    const count = (await listIds(sql)).length;
-    if (!hasRoom('documents', count, await readIsPro(sql))) throw new NeedsProError('documents');
-
-    const place = await placeNewDocument(sql, services.random, input);
-    const document = newDocument(services, { ...input, ...place });
-    await documentTable.put(sql, document);
-    return document;
+    await refuseFullWallet(sql, { leaving: 0 });
+    return insertDocument(sql, services, input);
   });
 }
 
@@ -84,7 +96,7 @@ export async function findDocument(sql: Sql, id: string): Promise<TravelDocument
 export function editDocument(
   { database, clock, random }: Storage,
   id: string,
-  changes: Partial<DocumentInput>,
+  changes: DocumentChanges,
 ): Promise<TravelDocument> {
   return database.transaction(async (sql) => {
     const stored = await findDocument(sql, id);
@@ -97,15 +109,6 @@ export function editDocument(
     }
     return findDocument(sql, id);
   });
-}
-
-export async function mergeIntoDocument(
-  services: Storage,
-  id: string,
-  input: DocumentInput,
-): Promise<TravelDocument> {
-  const stored = await findDocument(services.database, id);
-  return editDocument(services, id, mergedDocument(stored, input, services.clock.now()));
 }
 
 /** What ended with a document, or before it, must not come back into use when it is deleted. */
@@ -122,12 +125,31 @@ async function keepEndings(sql: Sql, document: TravelDocument, today: IsoDate): 
 }
 
 /** Foreign keys see to what hangs on the document, and the catch-up pass to what is outside. */
+async function removeDocument(sql: Sql, document: TravelDocument, today: IsoDate): Promise<void> {
+  await keepEndings(sql, document, today);
+  await documentTable.remove(sql, document.id);
+  await removeHolderWithoutDocuments(sql, document.holderId);
+}
+
 export function deleteDocument({ database, clock }: Storage, id: string): Promise<void> {
   return database.transaction(async (sql) => {
     const document = await documentTable.find(sql, id);
-    if (!document) return;
-    await keepEndings(sql, document, clock.today());
-    await documentTable.remove(sql, id);
-    await removeHolderWithoutDocuments(sql, document.holderId);
+    if (document) await removeDocument(sql, document, clock.today());
+  });
+}
+
+/** Adds before it deletes, so that the holder, their EES date and a passport's visits carry over. */
+export function addInPlaceOf(
+  services: Storage,
+  olderId: string,
+  input: DocumentInput,
+): Promise<TravelDocument> {
+  return services.database.transaction(async (sql) => {
+    await refuseFullWallet(sql, { leaving: 1 });
+    const older = await findDocument(sql, olderId);
+    const newer = await insertDocument(sql, services, { ...input, holderId: older.holderId });
+    const replacedById = older.replacedById ?? newer.id;
+    await removeDocument(sql, { ...older, replacedById }, services.clock.today());
+    return newer;
   });
 }

@@ -121,3 +121,9 @@ export function documentTitle(document: Titled & Pick<DocumentFields, 'issuingCo
 export function maskedNumber(number: string): string {
   return number === '' ? '' : `•••• ${number.replace(/[\s-]/g, '').slice(-4)}`;
 }
+
+/** "•••• 4817 · Expiry 17 Apr 2027" */
+export function identify({ number, expiryDate }: DocumentFields): string {
+  const expiry = expiryDate ? `Expiry ${formatDate(expiryDate)}` : STATUS_LABELS.no_expiry;
+  return [maskedNumber(number), expiry].filter(Boolean).join(' · ');
+}

@@ -1,6 +1,6 @@
 import type { Services } from '@/lib/services';
 
-import type { DocumentFields, DocumentInput, TravelDocument } from '../types';
+import type { DocumentChanges, DocumentFields, DocumentInput, TravelDocument } from '../types';
 import { suggestVisaKind } from './visas';
 
 const NO_VISA_FIELDS = {
@@ -92,7 +92,7 @@ export function losesVerification(document: TravelDocument, changed: DocumentFie
 /** It keeps its holder and profile, which only `moveDocument` changes. */
 export function editedDocument(
   document: TravelDocument,
-  changes: Partial<DocumentInput>,
+  changes: DocumentChanges,
   now: Date,
 ): TravelDocument {
   const { holderId, profileId } = document;

@@ -16,7 +16,9 @@ export function isActive(status: DocumentStatus): boolean {
 
 const NEVER = '9999-12-31';
 
-export function bySoonestExpiry(a: TravelDocument, b: TravelDocument): number {
+type Expiring = Pick<TravelDocument, 'expiryDate'>;
+
+export function bySoonestExpiry(a: Expiring, b: Expiring): number {
   const [first, second] = [a.expiryDate ?? NEVER, b.expiryDate ?? NEVER];
   return Number(first > second) - Number(first < second);
 }

@@ -1,8 +1,10 @@
 import { defineTable, type Sql } from '@/lib/database';
+import { UserError } from '@/lib/errors';
 import { type HeldDocument, knownPeople, type Person } from '@/lib/people';
 
+import { strings } from '../strings';
 import type { Holder, StoredHolder } from '../types';
-import { firstName } from '../utils/holderNames';
+import { withOwnNames } from '../utils/holderNames';
 
 export const holderTable = defineTable<StoredHolder>('holders', { key: 'id' });
 
@@ -10,12 +12,6 @@ export const holderTable = defineTable<StoredHolder>('holders', { key: 'id' });
 const MAIN_DOCUMENT_FIRST = `
   givenNames = '', replacedById IS NOT NULL, type <> 'passport', type <> 'id_card',
   issueDate DESC, rowid`;
-
-function countBy<Item>(items: Item[], keyOf: (item: Item) => string): (item: Item) => number {
-  const counts = new Map<string, number>();
-  for (const key of items.map(keyOf)) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return (item) => counts.get(keyOf(item)) ?? 0;
-}
 
 /** In the order in which their first documents were added. */
 export async function listHolders(sql: Sql): Promise<Holder[]> {
@@ -28,13 +24,7 @@ export async function listHolders(sql: Sql): Promise<Holder[]> {
     JOIN documents AS main ON main.id = (
       SELECT id FROM documents WHERE holderId = holders.id ORDER BY ${MAIN_DOCUMENT_FIRST} LIMIT 1)
     ORDER BY (SELECT min(rowid) FROM documents WHERE holderId = holders.id)`);
-
-  const inProfile = countBy(holders, ({ profileId }) => profileId);
-  const namesakes = countBy(holders, (holder) => `${holder.profileId} ${firstName(holder)}`);
-  return holders.map((holder) => {
-    if (inProfile(holder) === 1) return holder;
-    return { ...holder, name: firstName(holder, namesakes(holder) === 1 ? 1 : 2) };
-  });
+  return withOwnNames(holders);
 }
 
 /** The holder in this profile that a document seems to be for, or null for someone new. */
@@ -51,8 +41,12 @@ export async function suggestHolder(
   return knownPeople(documents).suggestHolder(person);
 }
 
-/** Two people are one: `kept` gets all that was the other's, and the earlier EES date. */
-export async function mergeHolders(sql: Sql, mergedId: string, kept: StoredHolder): Promise<void> {
+/** Two people are one: the kept one gets all that was the other's, and the earlier EES date. */
+export async function mergeHolders(sql: Sql, mergedId: string, keptId: string): Promise<void> {
+  if (mergedId === keptId) return;
+  const kept = await holderTable.find(sql, keptId);
+  if (!kept) throw new UserError(strings.gone);
+
   await sql.run(
     `UPDATE holders SET eesFirstDate = (SELECT min(eesFirstDate) FROM holders WHERE id IN (?, ?))
      WHERE id = ?`,
@@ -61,6 +55,10 @@ export async function mergeHolders(sql: Sql, mergedId: string, kept: StoredHolde
   await sql.run('UPDATE documents SET holderId = ?, profileId = ? WHERE holderId = ?', [
     kept.id,
     kept.profileId,
+    mergedId,
+  ]);
+  await sql.run('UPDATE OR IGNORE stayRules SET holderId = ? WHERE holderId = ?', [
+    kept.id,
     mergedId,
   ]);
   await holderTable.remove(sql, mergedId);
@@ -72,8 +70,7 @@ export async function moveHolder(sql: Sql, id: string, profileId: string): Promi
   if (!holder || holder.profileId === profileId) return;
 
   const sameId = await suggestHolder(sql, holder, profileId);
-  const same = sameId && (await holderTable.find(sql, sameId));
-  if (same) return mergeHolders(sql, id, same);
+  if (sameId) return mergeHolders(sql, id, sameId);
 
   await holderTable.update(sql, id, { profileId });
   await sql.run('UPDATE documents SET profileId = ? WHERE holderId = ?', [profileId, id]);

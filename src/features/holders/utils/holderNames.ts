@@ -1,4 +1,5 @@
 import { possessive } from '@/features/profiles/headless';
+import { formatDate } from '@/lib/dates';
 import type { Named } from '@/lib/people';
 
 import type { Holder } from '../types';
@@ -23,4 +24,39 @@ export function firstName({ givenNames, surname }: Named, words: number = 1): st
 export function possessives(holders: Holder[]): (document: { holderId: string }) => string {
   const byHolder = new Map(holders.map((holder) => [holder.id, possessive(holder)]));
   return ({ holderId }) => byHolder.get(holderId) ?? '';
+}
+
+function countBy<Item>(items: Item[], keyOf: (item: Item) => string): (item: Item) => number {
+  const counts = new Map<string, number>();
+  for (const key of items.map(keyOf)) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return (item) => counts.get(keyOf(item)) ?? 0;
+}
+
+/** By id, the shortest label that tells each of these people from the others. */
+export function holderLabels(holders: Holder[]): Record<string, string> {
+  const namesakes = countBy(holders, (holder) => firstName(holder));
+  return Object.fromEntries(
+    holders.map((holder) => {
+      const fullLabel = [holderName(holder), holder.birthDate && formatDate(holder.birthDate)];
+      return [
+        holder.id,
+        namesakes(holder) === 1 ? firstName(holder) : fullLabel.filter(Boolean).join(', '),
+      ];
+    }),
+  );
+}
+
+export function sharingAProfile(holders: Holder[]): Holder[] {
+  const inProfile = countBy(holders, ({ profileId }) => profileId);
+  return holders.filter((holder) => inProfile(holder) > 1);
+}
+
+/** Those who share a profile go by their first name, and by a second where that is shared too. */
+export function withOwnNames(holders: Holder[]): Holder[] {
+  const sharing = new Set(sharingAProfile(holders));
+  const namesakes = countBy(holders, (holder) => `${holder.profileId} ${firstName(holder)}`);
+  return holders.map((holder) => {
+    if (!sharing.has(holder)) return holder;
+    return { ...holder, name: firstName(holder, namesakes(holder) === 1 ? 1 : 2) || holder.name };
+  });
 }

@@ -11,13 +11,13 @@ import { usePlanSubject } from '../hooks/usePlanSubject';
 import { strings } from '../strings';
 import type { FullPlan } from '../types';
 import { ProgressRing } from './ProgressRing';
-import { isOverdue, progressOf, standingOf } from '../utils/standing';
+import { isOverdue, progressOf, statusBadge } from '../utils/planStatus';
 
 export function PlanCard({ plan }: { plan: FullPlan }): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const subject = usePlanSubject(plan);
-  const standing = standingOf(plan, today);
+  const badge = statusBadge(plan, today);
   const progress = progressOf(plan.steps);
   const isLate = isOverdue(plan, today);
 
@@ -30,14 +30,14 @@ export function PlanCard({ plan }: { plan: FullPlan }): ReactNode {
       <ProgressRing
         fraction={plan.status === 'done' ? 1 : progress.fraction}
         icon={subject.icon}
-        tone={standing.tone}
+        tone={badge.tone}
       />
       <View style={styles.words}>
         <View style={styles.line}>
           <Text strong numberOfLines={2} style={styles.title}>
             {plan.title}
           </Text>
-          {(isLate || plan.status !== 'open') && <Badge {...standing} />}
+          {(isLate || plan.status !== 'open') && <Badge {...badge} />}
         </View>
         <Text variant="caption" tone="textSecondary">
           {plan.isReadOnly ? `${subject.label} · ${strings.readOnly}` : subject.label}

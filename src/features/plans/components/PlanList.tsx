@@ -10,7 +10,7 @@ import { size } from '@/shared/theme';
 import { strings } from '../strings';
 import type { FullPlan, PlanStatus } from '../types';
 import { PlanCard } from './PlanCard';
-import { soonestFirst } from '../utils/standing';
+import { soonestFirst } from '../utils/planStatus';
 
 const STATUSES: PlanStatus[] = ['open', 'done', 'archived'];
 

@@ -1,20 +1,27 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { hasRoom, limitOf, openPaywall, useIsPro } from '@/features/subscription';
+import { hasRoom, openPaywall, useIsPro } from '@/features/subscription';
 import { useWrite } from '@/lib/queries';
 import { useServices } from '@/lib/ServicesContext';
-import { Icon, Section, Tappable, Text, TextButton } from '@/shared/components';
+import {
+  Icon,
+  Section,
+  Tappable,
+  Text,
+  TextButton,
+  TICK_SIZE,
+  TickMark,
+} from '@/shared/components';
 import { useLeaveGuard } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { size, space } from '@/shared/theme';
 
 import { StepInput, StepLine } from '../components/StepLine';
-import { TICK_SIZE, TickMark } from '../components/TickMark';
 import { addStep, tickStep } from '../services/planStorage';
 import { strings } from '../strings';
 import type { FullPlan, Step } from '../types';
-import { progressOf } from '../utils/standing';
+import { progressOf } from '../utils/planStatus';
 
 interface StepRowProps {
   planId: string;
@@ -79,7 +86,7 @@ function NewStepRow({ plan }: { plan: FullPlan }): ReactNode {
 }
 
 export function Checklist({ plan }: { plan: FullPlan }): ReactNode {
-  const limit = limitOf('planSteps', useIsPro());
+  const limit = plan.stepLimit ?? Infinity;
   const { steps, isReadOnly } = plan;
   if (steps.length === 0 && isReadOnly) return null;
 

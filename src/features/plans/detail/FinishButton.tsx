@@ -7,7 +7,7 @@ import { icons } from '@/shared/icons';
 import { setPlanStatus } from '../services/planStorage';
 import { strings } from '../strings';
 import type { FullPlan } from '../types';
-import { progressOf } from '../utils/standing';
+import { progressOf } from '../utils/planStatus';
 
 interface FinishButtonProps {
   plan: FullPlan;

@@ -5,6 +5,7 @@ import { DeleteRow, Row, Section, showToast } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { goBack } from '@/shared/navigation';
 
+import { usePlanSubject } from '../hooks/usePlanSubject';
 import { deletePlan, setPlanStatus } from '../services/planStorage';
 import { strings } from '../strings';
 import type { FullPlan } from '../types';
@@ -17,6 +18,7 @@ function leaveDeleted(): void {
 }
 
 export function PlanActions({ plan }: { plan: FullPlan }): ReactNode {
+  const subject = usePlanSubject(plan);
   const reopen = useWrite((services) => setPlanStatus(services, plan.id, 'open'));
   const archive = useWrite((services) => setPlanStatus(services, plan.id, 'archived'), {
     onSuccess: () => showToast(strings.archived),
@@ -32,8 +34,8 @@ export function PlanActions({ plan }: { plan: FullPlan }): ReactNode {
       )}
       <DeleteRow
         label={strings.delete}
-        question={strings.deleteTitle}
-        consequences={strings.deleteMessage}
+        question={strings.deleteTitle(plan.title)}
+        consequences={`${subject.label}\n\n${strings.deleteMessage}`}
         remove={(services) => deletePlan(services, plan.id)}
         onRemoved={leaveDeleted}
       />

@@ -13,10 +13,10 @@ import { strings } from '../strings';
 import type { Plan } from '../types';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 import { planReminderDay } from '../utils/planReminderDay';
-import { describeTimeLeft, isOverdue, standingOf } from '../utils/standing';
+import { describeTimeLeft, isOverdue, statusBadge } from '../utils/planStatus';
 
 function PlanSeal({ plan, icon }: { plan: Plan; icon: string }): ReactNode {
-  const { label, tone } = standingOf(plan, useToday());
+  const { label, tone } = statusBadge(plan, useToday());
   const [firstStatus] = useState(plan.status);
   const isDone = plan.status === 'done';
   const seal = (

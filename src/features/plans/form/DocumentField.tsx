@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 
 import {
+  documentRow,
   documentTitle,
   holderName,
   type TravelDocument,
@@ -14,8 +15,7 @@ import { OptionRow, PickerField, Sheet, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
 import { strings } from '../strings';
-import { documentRow } from '../utils/documentRow';
-import { soonestFirst } from '../utils/standing';
+import { soonestFirst } from '../utils/planStatus';
 
 interface DocumentFieldProps {
   value: string | null;

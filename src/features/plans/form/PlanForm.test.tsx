@@ -6,7 +6,7 @@ import { storeDocument } from '@test/builders';
 import { someSteps, storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
 
-import { listFullPlans } from '../services/planStorage';
+import { listFullPlans } from '../services/fullPlans';
 import { MEGABYTE } from '../utils/fileSizes';
 
 let services: TestServices;

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, Tappable, Text } from '@/shared/components';
+import { IconButton, Tappable, Text, TickMark } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
 
 import { StepInput, StepLine } from '../components/StepLine';
-import { TickMark } from '../components/TickMark';
 import { strings } from '../strings';
 import type { Step } from '../types';
 

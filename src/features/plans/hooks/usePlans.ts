@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { hasRoom, useIsPro } from '@/features/subscription';
 import { type StoredQuery, useStored } from '@/lib/queries';
 
-import { listFullPlans } from '../services/planStorage';
+import { listFullPlans } from '../services/fullPlans';
 import type { FullPlan } from '../types';
 
 const plansQuery: StoredQuery<FullPlan[]> = {
@@ -18,6 +18,6 @@ export function usePlans(): UseQueryResult<FullPlan[]> {
 
 export function useHasRoomForStandalone(): boolean {
   const { data: plans = [] } = usePlans();
-  const count = plans.filter(({ kind }) => kind === 'standalone').length;
+  const count = plans.filter(({ countsTowardsCap }) => countsTowardsCap).length;
   return hasRoom('standalonePlans', count, useIsPro());
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { TYPE_NOUNS, useDocument } from '@/features/documents';
+import { documentNoun, documentRow, useDocument } from '@/features/documents';
 import { ReadOnlyNotice } from '@/features/subscription';
 import { Button, Row, Screen, Section, Text, TextButton } from '@/shared/components';
 
@@ -14,21 +14,20 @@ import { PlanAttachments } from '../detail/PlanAttachments';
 import { PlanHero } from '../detail/PlanHero';
 import { strings } from '../strings';
 import type { FullPlan } from '../types';
-import { documentRow } from '../utils/documentRow';
 
 function PlanDetail({ plan }: { plan: FullPlan }): ReactNode {
   const document = useDocument(plan.documentId);
-  const toReplace = document?.replacedById ? null : document;
+  const toReplace = document?.replacedById || plan.outcome === 'renewedInPlace' ? null : document;
 
-  function offerHandover(): void {
+  function askForNewDocument(): void {
     if (toReplace) router.navigate(`/document/${toReplace.id}/renewed`);
   }
 
   function footer(): ReactNode {
     if (plan.isReadOnly) return null;
-    if (plan.status === 'open') return <FinishButton plan={plan} onFinished={offerHandover} />;
+    if (plan.status === 'open') return <FinishButton plan={plan} onFinished={askForNewDocument} />;
     if (plan.status === 'archived' || !toReplace) return null;
-    return <Button label={strings.addNew(TYPE_NOUNS[toReplace.type])} onPress={offerHandover} />;
+    return <Button label={strings.addNew(documentNoun(toReplace))} onPress={askForNewDocument} />;
   }
 
   const edit = (

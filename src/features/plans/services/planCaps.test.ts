@@ -3,18 +3,18 @@ import { storeDocument } from '@test/builders';
 import { someAttachments, someSteps, storeFullPlan } from '@test/planBuilders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
+import { listFullPlans } from './fullPlans';
 import {
   addAttachment,
   addPlan,
   addStep,
   deletePlan,
   editPlan,
-  listFullPlans,
   removeAttachment,
   setPlanStatus,
   tickStep,
 } from './planStorage';
-import { renewalDraft } from '../utils/drafts';
+import { blankPlan, renewalDraft } from '../utils/drafts';
 
 let services: TestServices;
 
@@ -89,6 +89,30 @@ describe('on Free', () => {
 
     expect(await stored(renewal)).toMatchObject({ isReadOnly: true });
     expect(await stored(standalone)).toMatchObject({ isReadOnly: false });
+  });
+});
+
+describe('on Free, a finished renewal whose passport was deleted', () => {
+  let finished;
+  let application;
+
+  beforeEach(async () => {
+    const passport = await storeDocument(services);
+    finished = await storeFullPlan(services, { documentId: passport.id, status: 'done' });
+    application = { ...blankPlan(passport.profileId), title: 'Visa for Japan' };
+    await deleteDocument(services, passport.id);
+  });
+
+  it('leaves room for the one standalone plan', async () => {
+    expect(await stored(await addPlan(services, application))).toMatchObject({ isReadOnly: false });
+  });
+
+  it('cannot be reopened beside that plan', async () => {
+    await addPlan(services, application);
+
+    const reopening = setPlanStatus(services, finished.id, 'open');
+
+    await expect(reopening).rejects.toMatchObject({ reason: 'standalonePlans' });
   });
 });
 

@@ -2,7 +2,7 @@ import { defineTable, type Sql } from '@/lib/database';
 
 import type { Attachment, PlanContents, Step } from '../types';
 
-const stepTable = defineTable<Step & { planId: string; order: number }>('planSteps', {
+export const stepTable = defineTable<Step & { planId: string; order: number }>('planSteps', {
   key: 'id',
   booleans: ['done'],
 });
@@ -10,28 +10,6 @@ const stepTable = defineTable<Step & { planId: string; order: number }>('planSte
 export const attachmentTable = defineTable<Attachment & { planId: string }>('attachments', {
   key: 'id',
 });
-
-/** Gives each plan its steps and attachments, in their order. */
-export async function withContents<Row extends { id: string }>(
-  sql: Sql,
-  plans: Row[],
-): Promise<(Row & PlanContents)[]> {
-  const filled = new Map<string, Row & PlanContents>(
-    plans.map((plan) => [plan.id, { ...plan, steps: [], attachments: [] }]),
-  );
-  const ofThesePlans = 'WHERE planId IN (SELECT value FROM json_each(?))';
-  const ids = [JSON.stringify([...filled.keys()])];
-  const steps = await stepTable.all(sql, `${ofThesePlans} ORDER BY "order"`, ids);
-  const attachments = await attachmentTable.all(sql, `${ofThesePlans} ORDER BY rowid`, ids);
-
-  for (const { planId, id, text, done } of steps) {
-    filled.get(planId)?.steps.push({ id, text, done });
-  }
-  for (const { planId, ...attachment } of attachments) {
-    filled.get(planId)?.attachments.push(attachment);
-  }
-  return [...filled.values()];
-}
 
 export async function replaceContents(
   sql: Sql,

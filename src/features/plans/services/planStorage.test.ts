@@ -4,7 +4,8 @@ import { storeDocument, storeProfile } from '@test/builders';
 import { someAttachments, someSteps, storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
 
-import { addPlan, addStep, deletePlan, editPlan, listFullPlans, tickStep } from './planStorage';
+import { listFullPlans } from './fullPlans';
+import { addPlan, addStep, deletePlan, editPlan, tickStep } from './planStorage';
 import { renewalDraft } from '../utils/drafts';
 
 let services: TestServices;

@@ -1,5 +1,5 @@
 import { documentTable } from '@/features/documents/headless';
-import { hasRoom, limitOf, NeedsProError, readIsPro } from '@/features/subscription/headless';
+import { hasRoom, NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { defineTable, type Sql } from '@/lib/database';
 import { firstReminderDay } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
@@ -9,45 +9,32 @@ import { parseOrRefuse } from '@/shared/schemas';
 import { planInputSchema } from '../schema';
 import { strings } from '../strings';
 import type { Attachment, FullPlan, Plan, PlanContents, PlanInput, PlanStatus } from '../types';
-import { attachmentTable, replaceContents, withContents } from './planContents';
+import { countStandalone, findFullPlan } from './fullPlans';
+import { attachmentTable, replaceContents, stepTable } from './planContents';
 import { checkFreeCaps } from '../utils/caps';
 
 type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
 
 const NO_CONTENTS: PlanContents = { steps: [], attachments: [] };
 
-export const planTable = defineTable<Plan>('plans', { key: 'id' });
+export const planTable = defineTable<Plan>('plans', { key: 'id', booleans: ['isAfterLoss'] });
 
 /** Oldest first. */
 export function listPlans(sql: Sql): Promise<Plan[]> {
   return planTable.all(sql, 'ORDER BY createdAt, rowid');
 }
 
-// A renewal that loses its document joins the end, so that it locks no plan that was editable.
-function listStandalone(sql: Sql): Promise<{ id: string }[]> {
-  return sql.all(
-    `SELECT id FROM plans WHERE kind = 'standalone' ORDER BY coalesce(unlinkedAt, createdAt), rowid`,
-  );
-}
-
-async function toFullPlans(sql: Sql, plans: Plan[]): Promise<FullPlan[]> {
-  const limit = limitOf('standalonePlans', await readIsPro(sql));
-  const pastCap = new Set((await listStandalone(sql)).slice(limit).map(({ id }) => id));
-  const marked = plans.map((plan) => ({ ...plan, isReadOnly: pastCap.has(plan.id) }));
-  return withContents(sql, marked);
-}
-
-/** Oldest first. */
-export async function listFullPlans(sql: Sql): Promise<FullPlan[]> {
-  return toFullPlans(sql, await listPlans(sql));
-}
-
 async function findEditable(sql: Sql, id: string): Promise<FullPlan> {
-  const stored = await planTable.find(sql, id);
-  if (!stored) throw new UserError(strings.gone);
-  const [plan] = await toFullPlans(sql, [stored]);
+  const plan = await findFullPlan(sql, id);
+  if (!plan) throw new UserError(strings.gone);
   if (plan.isReadOnly) throw new NeedsProError('readOnly');
   return plan;
+}
+
+async function refuseAnotherStandalone(sql: Sql): Promise<void> {
+  if (!hasRoom('standalonePlans', await countStandalone(sql), await readIsPro(sql))) {
+    throw new NeedsProError('standalonePlans');
+  }
 }
 
 /** A renewal belongs to its document's profile, and a standalone plan has no document. */
@@ -70,12 +57,9 @@ async function checked(
   const newReminder = input.remindAt === before?.remindAt ? null : input.remindAt;
   if (newReminder && newReminder < firstReminderDay(now)) throw new UserError(strings.reminderPast);
 
-  const isPro = await readIsPro(sql);
-  const turnsStandalone = input.kind === 'standalone' && before?.kind !== 'standalone';
-  if (turnsStandalone && !hasRoom('standalonePlans', (await listStandalone(sql)).length, isPro)) {
-    throw new NeedsProError('standalonePlans');
-  }
-  if (!isPro) checkFreeCaps(before ?? NO_CONTENTS, input);
+  if (input.kind === 'standalone' && before?.kind !== 'standalone')
+    await refuseAnotherStandalone(sql);
+  if (!(await readIsPro(sql))) checkFreeCaps(before ?? NO_CONTENTS, input);
   return withOwner(sql, input);
 }
 
@@ -119,14 +103,17 @@ export function addStep(services: Storage, planId: string, text: string): Promis
 }
 
 export function tickStep(
-  services: Storage,
+  { database }: Storage,
   planId: string,
   stepId: string,
   done: boolean,
 ): Promise<void> {
-  return changePlan(services, planId, ({ steps }) => ({
-    steps: steps.map((step) => (step.id === stepId ? { ...step, done } : step)),
-  }));
+  return database.transaction(async (sql) => {
+    const { steps, stepLimit } = await findEditable(sql, planId);
+    const position = steps.findIndex(({ id }) => id === stepId);
+    if (position >= (stepLimit ?? Infinity)) throw new NeedsProError('readOnly');
+    await stepTable.update(sql, stepId, { done });
+  });
 }
 
 export function addAttachment(services: Storage, planId: string, added: Attachment): Promise<void> {
@@ -146,7 +133,9 @@ export function setPlanStatus(
   status: PlanStatus,
 ): Promise<void> {
   return database.transaction(async (sql) => {
-    await findEditable(sql, id);
+    const { kind, countsTowardsCap } = await findEditable(sql, id);
+    if (status === 'open' && kind === 'standalone' && !countsTowardsCap)
+      await refuseAnotherStandalone(sql);
     await planTable.update(sql, id, { status });
   });
 }

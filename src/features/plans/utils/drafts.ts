@@ -1,4 +1,4 @@
-import { type TravelDocument, TYPE_NOUNS } from '@/features/documents/headless';
+import { documentNoun, type TravelDocument } from '@/features/documents/headless';
 import { addDays, addMonths, type IsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
 
@@ -59,7 +59,7 @@ export function renewalDraft(
     ...blankPlan(document.profileId),
     kind: 'renewal',
     documentId: document.id,
-    title: `Renew ${TYPE_NOUNS[document.type]}`,
+    title: `Renew ${documentNoun(document)}`,
     targetDate,
     remindAt: usualReminder(targetDate, today),
     steps: RENEWAL_TEMPLATES[document.type].steps.map((text) => ({

@@ -1,11 +1,11 @@
 import { type LifeFacts, lifeOf } from '@/features/documents/headless';
-import { type IsoDate, toIsoDate } from '@/lib/dates';
+import type { IsoDate } from '@/lib/dates';
 
 import type { Plan } from '../types';
 
 /**
  * The day on which a plan reminds, if it does. A document that is out of use needs no renewal, but
- * a plan made since its loss says what to do until it is replaced.
+ * the plan opened by its loss says what to do until it is replaced.
  */
 export function planReminderDay(
   plan: Plan,
@@ -13,7 +13,6 @@ export function planReminderDay(
 ): IsoDate | null {
   if (plan.status !== 'open') return null;
   const document = wallet.get(plan.documentId ?? '');
-  if (!document || lifeOf(document, wallet).isInUse) return plan.remindAt;
-  if (document.lostOn === null || document.replacedById !== null) return null;
-  return toIsoDate(new Date(plan.createdAt)) >= document.lostOn ? plan.remindAt : null;
+  const isNeeded = !document || plan.isAfterLoss || lifeOf(document, wallet).isInUse;
+  return isNeeded ? plan.remindAt : null;
 }

@@ -15,7 +15,8 @@ const contentsQuery: StoredQuery<ProfileContents[]> = {
   load: ({ database }) => listProfileContents(database),
 };
 
-export function ProfilesScreen(): ReactNode {
+/** `children` go under the profiles. */
+export function ProfilesScreen({ children }: { children: ReactNode }): ReactNode {
   const profiles = useProfiles();
   const isPro = useIsPro();
   const contents = new Map(useStored(contentsQuery).data?.map((entry) => [entry.id, entry]));
@@ -46,6 +47,7 @@ export function ProfilesScreen(): ReactNode {
           />
         ))}
       </Section>
+      {children}
       {isAdding && <ProfileSheet profile={null} onClose={() => setIsAdding(false)} />}
       {edited && !isReadOnly && (
         <ProfileSheet profile={edited} onClose={() => setEditedId(null)}>

@@ -129,7 +129,7 @@ describe('a plan’s reminder', () => {
     await storeFullPlan(services, {
       documentId,
       remindAt,
-      createdAt: services.clock.now().toISOString(),
+      isAfterLoss: true,
     });
 
     expect(await scheduled()).toMatchObject([{ body: 'Time for the next step.' }]);

@@ -3,45 +3,50 @@ import type { ReactNode } from 'react';
 
 import {
   type DocumentInput,
+  documentNoun,
   startReview,
   type TravelDocument,
-  TYPE_NOUNS,
   useHasRoomForDocument,
 } from '@/features/documents';
 import { selectProfile, useCurrentProfile } from '@/features/profiles';
 import { openPaywall } from '@/features/subscription';
-import { Button } from '@/shared/components';
+import { Button, Notice } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
 import { strings } from '../strings';
 
 /** What a renewal seldom changes. */
 function lastingDetails(older: TravelDocument): Partial<DocumentInput> {
-  const { profileId, surname, givenNames, nationality, birthDate, sex } = older;
-  const { type, issuingCountry, visaCategory, isSchengen } = older;
-  const holder = { profileId, surname, givenNames, nationality, birthDate, sex };
-  return { ...holder, type, issuingCountry, visaCategory, isSchengen };
+  const { holderId, profileId, surname, givenNames, nationality, birthDate, sex } = older;
+  const { type, title, issuingCountry, visaCategory, visaKind, isSchengen, isElectronic } = older;
+  const holder = { holderId, profileId, surname, givenNames, nationality, birthDate, sex };
+  const visa = { visaCategory, visaKind, isSchengen, isElectronic };
+  return { ...holder, ...visa, type, title, issuingCountry };
 }
 
 export function AddNewButtons({ older }: { older: TravelDocument }): ReactNode {
   const hasRoom = useHasRoomForDocument();
+  const hasRoomWithoutOlder = useHasRoomForDocument({ leaving: 1 });
   const current = useCurrentProfile();
+  const noun = documentNoun(older);
 
   function scan(): void {
-    if (!hasRoom) return openPaywall('documents');
+    if (!hasRoomWithoutOlder) return openPaywall('documents');
     // Review puts a scan in the current profile.
     if (current.id !== older.profileId) selectProfile(older.profileId);
-    router.replace(older.type === 'passport' || older.type === 'visa' ? '/scan' : '/smart-fill');
+    const pathname = older.type === 'passport' || older.type === 'visa' ? '/scan' : '/smart-fill';
+    router.replace({ pathname, params: { renews: older.id } });
   }
 
   function typeIn(): void {
-    if (!hasRoom) return openPaywall('documents');
+    if (!hasRoomWithoutOlder) return openPaywall('documents');
     startReview({ values: lastingDetails(older) }, 'replace');
   }
 
   return (
     <>
-      <Button label={strings.scan(TYPE_NOUNS[older.type])} icon={icons.scan} onPress={scan} />
+      {!hasRoom && hasRoomWithoutOlder && <Notice message={strings.walletFull(noun)} />}
+      <Button label={strings.scan(noun)} icon={icons.scan} onPress={scan} />
       <Button label={strings.typeIn} variant="outline" onPress={typeIn} />
     </>
   );

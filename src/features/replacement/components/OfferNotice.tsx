@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { type TravelDocument, TYPE_NOUNS, useDocuments } from '@/features/documents';
+import { documentNoun, identify, type TravelDocument, useDocuments } from '@/features/documents';
 import { useWrite } from '@/lib/queries';
 import { Notice, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
@@ -8,7 +8,6 @@ import { icons } from '@/shared/icons';
 import { useRenewalFacts } from '../hooks/useRenewalFacts';
 import { markReplaced, keepBoth } from '../services/replacementStorage';
 import { strings } from '../strings';
-import { identify } from '../utils/identify';
 import { findOffers } from '../utils/offers';
 
 /** Asks, on either of two documents, whether the newer replaces the older. */
@@ -20,7 +19,7 @@ export function OfferNotice({ document }: { document: TravelDocument }): ReactNo
   const offer = facts && findOffers(document, wallet, facts).at(0);
   if (!offer) return null;
 
-  const noun = TYPE_NOUNS[document.type];
+  const noun = documentNoun(document);
   const isNewer = offer.newer.id === document.id;
   const words = isNewer ? strings.offerOnNewer : strings.offerOnOlder;
   const other = isNewer ? offer.older : offer.newer;

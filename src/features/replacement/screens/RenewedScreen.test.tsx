@@ -86,11 +86,35 @@ it('keeps the offer on the finished plan after "Not now"', async () => {
   expect(screen.getByRole('button', { name: 'Add the new passport' })).toBeOnTheScreen();
 });
 
-it('opens the Paywall before the scan when the free wallet is full', async () => {
+it('stops asking for a renewed card that kept its number', async () => {
+  await finishRenewalOf({ type: 'driver_licence', number: 'ZK770412' });
+  await typeInTheNewOne();
+  await tap('Update existing');
+
+  await tap('Back');
+
+  expect(screen.getByText('Renewal plan')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Add the new/ })).toBeNull();
+});
+
+it('lets the new passport take the old one’s place in a full Free wallet', async () => {
   await storeDocuments(services, 9);
-  await finishRenewalOf({ type: 'visa' });
+  await finishRenewalOf({ givenNames: 'THEO' });
+  await typeInTheNewOne();
 
-  await tap('Scan the new visa');
+  await tap('Delete it and save');
 
-  expect(screen.getByText(/the 10 documents that Free holds/)).toBeOnTheScreen();
+  const wallet = await listDocuments(services.database);
+  expect(wallet.filter(({ givenNames }) => givenNames === 'THEO')).toMatchObject([
+    { number: 'ZK770412' },
+  ]);
+});
+
+it('opens the scanner for a renewal in a full Free wallet', async () => {
+  await storeDocuments(services, 9);
+  const app = await finishRenewalOf({ givenNames: 'THEO' });
+
+  await tap('Scan the new passport');
+
+  expect(app.getPathname()).toBe('/scan');
 });

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import {
+  documentNoun,
   RouteDocument,
   type TravelDocument,
   TYPE_LABELS,
-  TYPE_NOUNS,
   useDocuments,
 } from '@/features/documents';
 import { Button, EmptyState, Loaded, Screen, Seal, SealLanding } from '@/shared/components';
@@ -21,7 +21,7 @@ import { findOffers } from '../utils/offers';
 function Renewed({ older, facts }: { older: TravelDocument; facts: RenewalFacts }): ReactNode {
   const offers = findOffers(older, useDocuments(), facts);
   const newerId = older.replacedById ?? offers.find((offer) => offer.older === older)?.newer.id;
-  const noun = TYPE_NOUNS[older.type];
+  const noun = documentNoun(older);
 
   return (
     <EmptyState

@@ -1,8 +1,10 @@
 import { deleteDocument, documentTable, type TravelDocument } from '@/features/documents/headless';
+import { listPlans } from '@/features/plans/headless';
 import { syncReminders } from '@/features/reminders/services/syncReminders';
 import { changeOffsets } from '@/features/reminders/services/timingStorage';
 import { toIsoDate } from '@/lib/dates';
 import { storeDocument, storeDocuments } from '@test/builders';
+import { storeFullPlan } from '@test/planBuilders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
 import { markReplaced, undoReplacement } from './replacementStorage';
@@ -57,6 +59,27 @@ it('reminds of the old document again when the new one is deleted', async () => 
   expect(await reminderDates()).toEqual(['2027-04-07']);
 });
 
+it('finishes the old document’s open plan', async () => {
+  await storeFullPlan(services, { documentId: older.id });
+
+  await markReplaced(services, { older, newer });
+
+  expect(await listPlans(services.database)).toMatchObject([{ status: 'done' }]);
+});
+
+it('reopens on Undo only the plan that it finished', async () => {
+  await storeFullPlan(services, { documentId: older.id });
+  await storeFullPlan(services, { documentId: older.id, status: 'done' });
+  await markReplaced(services, { older, newer });
+
+  await undoReplacement(services, { older, newer });
+
+  expect(await listPlans(services.database)).toMatchObject([
+    { status: 'open' },
+    { status: 'done' },
+  ]);
+});
+
 it('refuses to make two documents replace each other', async () => {
   await markReplaced(services, { older, newer });
 
@@ -77,7 +100,7 @@ it('needs Pro to replace a document that is read-only', async () => {
   const eleventh = (await storeDocuments(services, 9))[8];
   await setTier(services, { pro: false });
 
-  const handing = markReplaced(services, { older: eleventh, newer });
+  const marking = markReplaced(services, { older: eleventh, newer });
 
-  await expect(handing).rejects.toMatchObject({ reason: 'readOnly' });
+  await expect(marking).rejects.toMatchObject({ reason: 'readOnly' });
 });

@@ -1,4 +1,6 @@
-import { documentTable, refuseReadOnly } from '@/features/documents/headless';
+import { documentTable, findDocument, refuseReadOnly } from '@/features/documents/headless';
+import { mergeHolders } from '@/features/holders/headless';
+import { finishPlansOfReplaced, reopenPlansOfReplaced } from '@/features/plans/headless';
 import { copyReminderOverride } from '@/features/reminders/headless';
 import { definePreference } from '@/lib/database';
 import { UserError } from '@/lib/errors';
@@ -12,22 +14,23 @@ type Storage = Pick<Services, 'database' | 'clock'>;
 
 export const declinedOffers = definePreference<string[]>('declinedReplacements', []);
 
+/** Only a person's own document can replace theirs, so two holders become one. */
 export function markReplaced(
   { database, clock }: Storage,
-  { older, newer }: Replacement,
+  replacement: Replacement,
 ): Promise<void> {
   return database.transaction(async (sql) => {
-    // Handing over to a replaced document could leave a circle of them, none of which reminds.
-    const inUse = await documentTable.all(sql, 'WHERE id IN (?, ?) AND replacedById IS NULL', [
-      older.id,
-      newer.id,
-    ]);
-    if (inUse.length < 2) throw new UserError(strings.stale);
+    const older = await findDocument(sql, replacement.older.id);
+    const newer = await findDocument(sql, replacement.newer.id);
+    // A circle of replaced documents would leave none of them reminding.
+    if (older.replacedById || newer.replacedById) throw new UserError(strings.stale);
     await refuseReadOnly(sql, older.id);
 
     const updatedAt = clock.now().toISOString();
     await documentTable.update(sql, older.id, { replacedById: newer.id, updatedAt });
     await copyReminderOverride(sql, older.id, newer.id);
+    await finishPlansOfReplaced(sql, older.id);
+    await mergeHolders(sql, older.holderId, newer.holderId);
   });
 }
 
@@ -36,17 +39,15 @@ export function undoReplacement(
   { database, clock }: Storage,
   { older }: Replacement,
 ): Promise<void> {
-  const updatedAt = clock.now().toISOString();
-  return documentTable.update(database, older.id, { replacedById: null, updatedAt });
+  return database.transaction(async (sql) => {
+    const updatedAt = clock.now().toISOString();
+    await documentTable.update(sql, older.id, { replacedById: null, updatedAt });
+    await reopenPlansOfReplaced(sql, older.id);
+  });
 }
 
 export function keepBoth({ database }: Storage, offer: Replacement): Promise<void> {
   return database.transaction(async (sql) => {
     await declinedOffers.write(sql, [...(await declinedOffers.read(sql)), offerKey(offer)]);
   });
-}
-
-export function markLost({ database, clock }: Storage, id: string): Promise<void> {
-  const updatedAt = clock.now().toISOString();
-  return documentTable.update(database, id, { lostOn: clock.today(), updatedAt });
 }

@@ -1,28 +1,47 @@
-import type { TravelDocument } from '@/features/documents/headless';
+import { couldRenew, type TravelDocument } from '@/features/documents/headless';
 import type { Plan } from '@/features/plans/headless';
+import type { IsoDate } from '@/lib/dates';
 
-import type { Replacement, RenewalFacts } from '../types';
-import { isSamePerson } from './samePerson';
+import type { RenewalFacts, Replacement } from '../types';
 
 export function offerKey({ older, newer }: Replacement): string {
   return `${older.id} ${newer.id}`;
 }
 
-function haveSameIssuer({ older, newer }: Replacement): boolean {
-  // The next Schengen visa may come from another member state.
-  return older.issuingCountry === newer.issuingCountry || (older.isSchengen && newer.isSchengen);
+function dayAdded({ createdAt }: TravelDocument): IsoDate {
+  return createdAt.slice(0, 10);
 }
 
-function isRenewal({ older, newer }: Replacement, plans: Plan[]): boolean {
-  const finished = plans.find((plan) => plan.documentId === older.id && plan.status === 'done');
+/** By issue date, as an emergency passport expires before the one that was lost. Null if unknown. */
+function wasIssuedLater({ older, newer }: Replacement): boolean | null {
+  // A document was issued, at the latest, on the day that it was added.
+  if (newer.issueDate && newer.issueDate > (older.issueDate ?? dayAdded(older))) return true;
+  if (older.issueDate && older.issueDate > (newer.issueDate ?? dayAdded(newer))) return false;
+  return null;
+}
+
+function seemsLater({ older, newer }: Replacement, finished?: Plan): boolean {
+  if (older.lostOn) return (newer.expiryDate ?? older.lostOn) >= older.lostOn;
   if (older.expiryDate === null || newer.expiryDate === null) {
     return finished !== undefined && newer.createdAt > finished.createdAt;
   }
-  // People hold several visas or cards of one country, so these need a finished plan as well.
-  return newer.expiryDate > older.expiryDate && (older.type === 'passport' || Boolean(finished));
+  const mayBeStopgap = dayAdded(older) > dayAdded(newer) && older.expiryDate >= dayAdded(older);
+  return newer.expiryDate > older.expiryDate && !mayBeStopgap;
 }
 
-/** The replacements that a document could be part of, as the older or the newer. */
+function isLikely(replacement: Replacement, plans: Plan[]): boolean {
+  const { older, newer } = replacement;
+  const finished = plans.find((plan) => plan.documentId === older.id && plan.status === 'done');
+  // People hold several visas or cards of one country, so these need a loss or a finished plan.
+  const isExpected = older.type === 'passport' || older.lostOn !== null || finished !== undefined;
+  return (
+    isExpected &&
+    !newer.lostOn &&
+    (wasIssuedLater(replacement) ?? seemsLater(replacement, finished))
+  );
+}
+
+/** The replacements that a document is likely to be part of, as the older or the newer. */
 export function findOffers(
   document: TravelDocument,
   wallet: TravelDocument[],
@@ -32,11 +51,27 @@ export function findOffers(
 
   return wallet
     .filter((other) => other.id !== document.id && !other.replacedById)
-    .filter((other) => other.type === document.type && isSamePerson(other, document))
+    .filter((other) => couldRenew(other, document))
     .flatMap((other) => [
       { older: other, newer: document },
       { older: document, newer: other },
     ])
-    .filter((replacement) => haveSameIssuer(replacement) && isRenewal(replacement, plans))
-    .filter((replacement) => !declinedKeys.includes(offerKey(replacement)));
+    .filter((offer) => isLikely(offer, plans) && !declinedKeys.includes(offerKey(offer)));
+}
+
+/**
+ * What the user can pick as a document's replacement, likeliest first. After a change of name the
+ * new one may have gone to a new holder, so those of its type in the profile are listed too.
+ */
+export function possibleReplacements(
+  older: TravelDocument,
+  wallet: TravelDocument[],
+): TravelDocument[] {
+  const others = wallet
+    .filter(({ id, replacedById, lostOn }) => id !== older.id && !replacedById && !lostOn)
+    .filter(({ profileId }) => profileId === older.profileId)
+    .reverse();
+  const own = others.filter(({ holderId }) => holderId === older.holderId);
+  const ofItsType = ({ type }: TravelDocument): boolean => type === older.type;
+  return [...new Set([...own.filter(ofItsType), ...own, ...others.filter(ofItsType)])];
 }

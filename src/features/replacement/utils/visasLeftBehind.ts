@@ -1,26 +1,34 @@
-import { documentStatus, isActive, type TravelDocument } from '@/features/documents/headless';
+import { documentStatus, type TravelDocument } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
 
-import type { Replacement } from '../types';
-import { isSamePerson } from './samePerson';
-
-function couldBeInOlder(visa: TravelDocument, { older, newer }: Replacement): boolean {
-  if (visa.issueDate && newer.issueDate && visa.issueDate > newer.issueDate) return false;
+/** For a visa that names no passport. `leftUseOn` is when the passport was lost or replaced. */
+function couldBeOn(
+  visa: TravelDocument,
+  passport: TravelDocument,
+  leftUseOn: IsoDate | null,
+): boolean {
+  const { issueDate, nationality } = visa;
+  if (issueDate && leftUseOn && issueDate > leftUseOn) return false;
+  if (issueDate && passport.issueDate && issueDate < passport.issueDate) return false;
   // A dual national's visa is in the passport whose nationality it names.
-  if (visa.nationality && older.nationality && visa.nationality !== older.nationality) return false;
-  return isSamePerson(visa, older);
+  if (nationality && passport.nationality && nationality !== passport.nationality) return false;
+  return visa.holderId === passport.holderId && visa.passportEndedOn === null;
 }
 
-/** The holder's valid visas that may be stuck in a replaced passport. */
+/** The unexpired visas that were, or may have been, issued on a lost or replaced passport. */
 export function visasLeftBehind(
-  replacement: Replacement,
+  passport: TravelDocument,
   wallet: TravelDocument[],
   today: IsoDate,
 ): TravelDocument[] {
-  if (replacement.older.type !== 'passport') return [];
+  if (passport.type !== 'passport') return [];
+  const newer = wallet.find(({ id }) => id === passport.replacedById);
+  const leftUseOn = passport.lostOn ?? newer?.issueDate ?? null;
 
   return wallet
-    .filter(({ type, replacedById }) => type === 'visa' && !replacedById)
-    .filter((visa) => isActive(documentStatus(visa.expiryDate, today)))
-    .filter((visa) => couldBeInOlder(visa, replacement));
+    .filter(({ type, replacedById, lostOn }) => type === 'visa' && !replacedById && !lostOn)
+    .filter((visa) =>
+      visa.passportId ? visa.passportId === passport.id : couldBeOn(visa, passport, leftUseOn),
+    )
+    .filter((visa) => documentStatus(visa.expiryDate, today) !== 'expired');
 }

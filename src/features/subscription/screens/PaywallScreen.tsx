@@ -20,6 +20,7 @@ const BENEFITS = [
   { icon: icons.checklist, title: strings.benefits.plans },
 ];
 const REASONS = new Map(Object.entries(strings.reasons));
+const WAYS_TO_MAKE_ROOM = new Map(Object.entries(strings.waysToMakeRoom));
 
 export function PaywallScreen(): ReactNode {
   const { reason = '' } = useLocalSearchParams<{ reason?: string }>();
@@ -35,6 +36,11 @@ export function PaywallScreen(): ReactNode {
           <Text tone="textSecondary">
             {isPro ? strings.thanks : (REASONS.get(reason) ?? strings.pitch)}
           </Text>
+          {!isPro && WAYS_TO_MAKE_ROOM.has(reason) && (
+            <Text variant="caption" tone="textQuiet">
+              {WAYS_TO_MAKE_ROOM.get(reason)}
+            </Text>
+          )}
         </View>
         <Seal
           tone="verified"

@@ -1,5 +1,5 @@
 import { defineTable, type Sql } from '@/lib/database';
-import type { IsoInstant } from '@/lib/dates';
+import { type IsoInstant, toIsoDate } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import type { BillingStatus } from '@/lib/services/billing';
@@ -18,6 +18,9 @@ const PRO_PRODUCT_ID = 'stampfold.pro';
 const ONLY_ROW = 'current';
 const entitlementTable = defineTable<Entitlement>('entitlement', { key: 'id', booleans: ['pro'] });
 
+/** `readIsPro` as an expression, for use inside another statement. */
+export const IS_PRO_SQL = 'EXISTS (SELECT 1 FROM entitlement WHERE pro)';
+
 export async function readIsPro(sql: Sql): Promise<boolean> {
   return (await entitlementTable.find(sql, ONLY_ROW))?.pro ?? false;
 }
@@ -35,9 +38,12 @@ export async function refreshEntitlement(services: Billing): Promise<boolean> {
   const status = await services.billing.getEntitlement().catch(() => null);
   if (!status) return false;
 
-  const wasPro = await readIsPro(services.database);
-  await saveEntitlement(services, status);
-  return status.pro !== wasPro;
+  const cached = await entitlementTable.find(services.database, ONLY_ROW);
+  const hasChanged = status.pro !== (cached?.pro ?? false);
+  // Whatever reads the tier runs again after it is written, so the same answer is noted once a day.
+  const wasNotedToday = cached && toIsoDate(new Date(cached.checkedAt)) === services.clock.today();
+  if (hasChanged || !wasNotedToday) await saveEntitlement(services, status);
+  return hasChanged;
 }
 
 export async function unlockPro(services: Billing, how: 'purchase' | 'restore'): Promise<void> {

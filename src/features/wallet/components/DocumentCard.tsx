@@ -7,13 +7,14 @@ import {
   maskedNumber,
   type TravelDocument,
   TYPE_ICONS,
+  useDocumentLife,
 } from '@/features/documents';
 import { formatSpan, type IsoDate } from '@/lib/dates';
 import { Badge, Icon, Tappable, Text } from '@/shared/components';
 import { radius, size, space, themedStyles, useColors } from '@/shared/theme';
 
 import { strings } from '../strings';
-import { standingOf } from '../utils/standing';
+import { statusAppearance } from '../utils/statusAppearance';
 
 interface DocumentCardProps {
   document: TravelDocument;
@@ -41,9 +42,10 @@ export const DocumentCard = memo(function DocumentCard({
   onOpen,
 }: DocumentCardProps): ReactNode {
   const styles = useStyles();
-  const { label, tone, figureTone } = standingOf(document, today);
+  const life = useDocumentLife(document);
+  const { label, tone, figureTone } = statusAppearance(life, today);
   const ring = { borderColor: useColors()[tone] };
-  const timeLeft = document.expiryDate && timeLeftLines(document.expiryDate, today);
+  const timeLeft = life.isInUse && life.expiryDate && timeLeftLines(life.expiryDate, today);
 
   return (
     <Tappable

@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OwnProfilesOffer } from '@/features/holders';
 import { ProfileSwitcher, useCurrentProfile } from '@/features/profiles';
-import { WalletReminderNotices } from '@/features/reminders';
 import { PendingRevokesNotice } from '@/features/sharing';
 import {
   Button,
@@ -20,6 +20,7 @@ import type { WalletList } from '../hooks/useWalletList';
 import { strings } from '../strings';
 import { DocumentCard } from './DocumentCard';
 import { FilterChips } from './FilterChips';
+import { WalletNotices } from './WalletNotices';
 
 function NothingShown({ list }: { list: WalletList }): ReactNode {
   const profile = useCurrentProfile();
@@ -62,7 +63,8 @@ export function DocumentList({ list, selectedId, onOpen }: DocumentListProps): R
       <View style={styles.gutters}>
         <PendingRevokesNotice />
       </View>
-      <WalletReminderNotices onOpen={onOpen} />
+      <WalletNotices onOpen={onOpen} />
+      <OwnProfilesOffer style={styles.offer} />
     </>
   );
 
@@ -104,5 +106,6 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: size.gutter, paddingTop: space.sm, paddingBottom: space.xs },
   list: { paddingTop: space.xs, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   gutters: { paddingHorizontal: size.gutter },
+  offer: { paddingHorizontal: size.gutter, paddingVertical: space.sm },
   empty: { padding: size.gutter },
 });

@@ -1,8 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { deleteDocument, type TravelDocument, TYPE_NOUNS } from '@/features/documents';
+import {
+  deleteDocument,
+  identify,
+  type TravelDocument,
+  useDocumentName,
+  useDocuments,
+} from '@/features/documents';
+import { useHolder } from '@/features/holders';
 import { useLinkWarnings } from '@/features/sharing';
 import { useCountedDaysWarning } from '@/features/visits';
+import { countryName } from '@/lib/countries';
 import { DeleteRow, showToast } from '@/shared/components';
 
 import { strings } from '../strings';
@@ -13,9 +21,20 @@ interface DeleteDocumentRowProps {
 }
 
 export function DeleteDocumentRow({ document, onDeleted }: DeleteDocumentRowProps): ReactNode {
+  const name = useDocumentName(document);
+  const hasEesDate = Boolean(useHolder(document.holderId)?.eesFirstDate);
+  const isHoldersLast =
+    useDocuments().filter(({ holderId }) => holderId === document.holderId).length === 1;
   const countedDaysWarning = useCountedDaysWarning(document);
   const { deleteWarning } = useLinkWarnings(document.id);
   const message = document.type === 'visa' ? strings.deleteVisaMessage : strings.deleteMessage;
+  const consequences = [
+    `${countryName(document.issuingCountry)} · ${identify(document)}`,
+    message,
+    countedDaysWarning,
+    hasEesDate && isHoldersLast && strings.deleteEesDate,
+    deleteWarning,
+  ];
 
   function finish(): void {
     showToast(strings.deleted);
@@ -25,8 +44,8 @@ export function DeleteDocumentRow({ document, onDeleted }: DeleteDocumentRowProp
   return (
     <DeleteRow
       label={strings.delete}
-      question={strings.deleteTitle(TYPE_NOUNS[document.type])}
-      consequences={[message, countedDaysWarning, deleteWarning].filter(Boolean).join('\n\n')}
+      question={strings.deleteTitle(name)}
+      consequences={consequences.filter(Boolean).join('\n\n')}
       remove={(services) => deleteDocument(services, document.id)}
       onRemoved={finish}
     />

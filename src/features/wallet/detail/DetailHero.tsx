@@ -8,6 +8,7 @@ import {
   type TravelDocument,
   TYPE_ICONS,
   TYPE_LABELS,
+  useDocumentLife,
 } from '@/features/documents';
 import { daysBetween, formatDate, formatSpan, type IsoDate } from '@/lib/dates';
 import { countOf } from '@/lib/text';
@@ -16,7 +17,7 @@ import { useToday } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 
 import { strings } from '../strings';
-import { standingOf } from '../utils/standing';
+import { statusAppearance } from '../utils/statusAppearance';
 
 function describeTime(
   expiryDate: IsoDate | null,
@@ -41,8 +42,9 @@ function describeTime(
 
 export function DetailHero({ document }: { document: TravelDocument }): ReactNode {
   const today = useToday();
-  const { label, tone, figureTone } = standingOf(document, today);
-  const { figure, note } = describeTime(document.expiryDate, today);
+  const life = useDocumentLife(document);
+  const { label, tone, figureTone } = statusAppearance(life, today);
+  const { figure, note } = describeTime(life.expiryDate, today);
 
   return (
     <View style={styles.hero}>
@@ -68,14 +70,16 @@ export function DetailHero({ document }: { document: TravelDocument }): ReactNod
           tilt={7}
         />
       </View>
-      <View>
-        <Text variant="figure" tone={figureTone}>
-          {figure}
-        </Text>
-        <Text variant="label" tone="textSecondary">
-          {note}
-        </Text>
-      </View>
+      {life.isInUse && (
+        <View>
+          <Text variant="figure" tone={figureTone}>
+            {figure}
+          </Text>
+          <Text variant="label" tone="textSecondary">
+            {note}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import {
 import { DocumentPlansSection } from '@/features/plans';
 import { FirstStep } from '@/features/protection';
 import { DocumentRemindersSection } from '@/features/reminders';
-import { HandoverNotices } from '@/features/replacement';
+import { LostRow, ReplacedRow, ReplacementNotices } from '@/features/replacement';
 import { ShareRow } from '@/features/sharing';
 import { openPaywall } from '@/features/subscription';
 import { VerifiedCardRow } from '@/features/verified-cards';
@@ -53,7 +53,7 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
           <TextButton label={strings.reviewNow} onPress={edit} />
         </Notice>
       )}
-      <HandoverNotices document={document} />
+      <ReplacementNotices document={document} />
       <TenYearRuleNotice document={document} />
       <FirstStep />
       <DocumentRemindersSection document={document} />
@@ -69,6 +69,8 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
         {document.type === 'passport' && <ChipRow document={document} />}
         {document.type === 'passport' && <VerifiedCardRow document={document} />}
         <ShareRow document={document} />
+        <ReplacedRow document={document} />
+        <LostRow document={document} />
         <DeleteDocumentRow document={document} onDeleted={() => onClose?.()} />
       </Section>
     </Screen>

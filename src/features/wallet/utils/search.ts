@@ -1,8 +1,12 @@
 import {
+  byId,
   bySoonestExpiry,
+  type DocumentLife,
   type DocumentStatus,
   documentStatus,
   type DocumentType,
+  ENDING_LABELS,
+  lifeOf,
   STATUS_LABELS,
   type TravelDocument,
   TYPE_LABELS,
@@ -17,6 +21,7 @@ import { strings } from '../strings';
 /** A document with what the list sorts, filters and searches it by. */
 export interface WalletEntry {
   document: TravelDocument;
+  life: DocumentLife;
   status: DocumentStatus;
   searchText: string;
 }
@@ -33,7 +38,7 @@ const OTHER_TYPE_WORDS: Partial<Record<DocumentType, string>> = {
   driver_licence: 'driving license',
 };
 
-function searchTextOf(document: TravelDocument, status: DocumentStatus, profile?: string): string {
+function searchTextOf(document: TravelDocument, statusLabel: string, profile?: string): string {
   const fields = [
     document.givenNames,
     document.surname,
@@ -46,8 +51,8 @@ function searchTextOf(document: TravelDocument, status: DocumentStatus, profile?
     countryName(document.nationality),
     TYPE_LABELS[document.type],
     OTHER_TYPE_WORDS[document.type],
-    STATUS_LABELS[status],
-    document.replacedById ? strings.replaced : '',
+    document.title,
+    statusLabel,
     document.needsReview ? strings.needsReview : '',
     document.visaCategory,
     document.isSchengen ? 'Schengen' : '',
@@ -57,22 +62,26 @@ function searchTextOf(document: TravelDocument, status: DocumentStatus, profile?
   return spellings(fields.join(' ')).join(' ');
 }
 
-function inListOrder(a: TravelDocument, b: TravelDocument): number {
-  return Number(a.replacedById !== null) - Number(b.replacedById !== null) || bySoonestExpiry(a, b);
+function inListOrder({ life: a }: WalletEntry, { life: b }: WalletEntry): number {
+  return Number(b.isInUse) - Number(a.isInUse) || bySoonestExpiry(a, b);
 }
 
-/** Soonest expiry first, then documents with none, then replaced ones. */
+/** Soonest expiry first, then documents with none, then those out of use. */
 export function walletEntries(
   documents: TravelDocument[],
   profiles: Profile[],
   today: IsoDate,
 ): WalletEntry[] {
   const profileNames = new Map(profiles.map(({ id, name }) => [id, name]));
-  return [...documents].sort(inListOrder).map((document) => {
-    const status = documentStatus(document.expiryDate, today);
-    const searchText = searchTextOf(document, status, profileNames.get(document.profileId));
-    return { document, status, searchText };
+  const wallet = byId(documents);
+  const entries = documents.map((document) => {
+    const life = lifeOf(document, wallet);
+    const status = documentStatus(life.expiryDate, today);
+    const statusLabel = life.ending ? ENDING_LABELS[life.ending] : STATUS_LABELS[status];
+    const searchText = searchTextOf(document, statusLabel, profileNames.get(document.profileId));
+    return { document, life, status, searchText };
   });
+  return entries.sort(inListOrder);
 }
 
 function hasCountry({ document }: WalletEntry, code: string | null): boolean {
@@ -110,7 +119,7 @@ export function filterEntries(
     (entry) =>
       (!profileId || entry.document.profileId === profileId) &&
       (!type || entry.document.type === type) &&
-      (!status || entry.status === status) &&
+      (!status || (entry.life.isInUse && entry.status === status)) &&
       matches(entry),
   );
 }

@@ -42,6 +42,18 @@ const ADD_COLUMNS = `
   CREATE INDEX documentsByPassport ON documents (passportId);
 
   ALTER TABLE plans ADD COLUMN isAfterLoss INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE plans ADD COLUMN outcome TEXT;
+
+  -- A renewal that keeps its number arrives as an edit, a scan or a row of a CSV file.
+  CREATE TRIGGER documentRenewedInPlace AFTER UPDATE OF issueDate, expiryDate ON documents
+  WHEN NEW.expiryDate > date(OLD.expiryDate, '+1 month') OR NEW.issueDate > date(OLD.issueDate, '+1 month')
+  BEGIN
+    UPDATE plans SET outcome = 'renewedInPlace' WHERE documentId = NEW.id AND outcome IS NULL;
+  END;
+  UPDATE plans SET outcome = 'renewedInPlace' FROM documents
+  WHERE documents.id = documentId AND status = 'done' AND updatedAt > plans.createdAt
+    AND (issueDate >= date(plans.createdAt) OR expiryDate > date(targetDate, '+1 year'));
+
   UPDATE preferences SET name = 'declinedReplacements' WHERE name = 'declinedHandovers';
 `;
 

@@ -24,7 +24,7 @@ test('the old passport is marked as replaced, with a note on the visa in it', as
   await expect(shown(page, '1 valid visa may be in it: India')).toBeVisible();
 });
 
-test('a handover is undone', async ({ page }) => {
+test('a replacement is undone', async ({ page }) => {
   await tap(page, 'Replace it');
   await tap(page, /^Replaces an older passport/);
 

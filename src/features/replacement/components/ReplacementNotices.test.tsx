@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { TravelDocument } from '@/features/documents';
-import { listPlans } from '@/features/plans';
+import { listHolders } from '@/features/holders/headless';
 import { launchApp, tap } from '@test/app';
 import { storeDocument } from '@test/builders';
-import { storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
 
 let services: TestServices;
@@ -79,12 +78,42 @@ it('mentions the valid visas that may be in the old passport', async () => {
   expect(screen.getByText(/2 valid visas may be in it: India and Japan/)).toBeOnTheScreen();
 });
 
-it('offers to finish a renewal plan that is still open', async () => {
-  await storeFullPlan(services, { documentId: older.id });
+it('does not ask to keep the old passport for an ESTA that ended with it', async () => {
+  await storeDocument(services, { type: 'visa', isElectronic: true, passportId: older.id });
   await open(newer);
+
   await tap('Replace it');
 
-  await tap('Mark its plan as done');
+  expect(screen.getByText(/1 electronic visa ended with the old passport/)).toBeOnTheScreen();
+  expect(screen.queryByText('Keep the old passport')).toBeNull();
+});
 
-  expect(await listPlans(services.database)).toMatchObject([{ status: 'done' }]);
+it('marks a replacement by hand after "Keep both"', async () => {
+  await open(older);
+  await tap('Keep both');
+
+  await tap('Replaced by another');
+  await tap(/0412/);
+
+  expect(screen.getByText('Replaced by a newer passport')).toBeOnTheScreen();
+});
+
+it('makes one person of two when the new passport has a changed name', async () => {
+  await storeDocument(services, { givenNames: 'MAX' });
+  await open(older);
+
+  await tap('Replaced by another');
+  await tap(/Max Raman/);
+  await tap('Same person');
+
+  expect(await listHolders(services.database)).toHaveLength(1);
+});
+
+it('opens a plan of what to do when a passport is marked as lost', async () => {
+  await open(newer);
+
+  await tap('Lost or stolen');
+  await tap('Mark as lost or stolen');
+
+  expect(screen.getByText(/ask the consulate for an emergency passport/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { describeTimeLeft, isOverdue, soonestFirst } from './standing';
+import { describeTimeLeft, isOverdue, soonestFirst } from './planStatus';
 
 const TODAY = '2027-01-07';
 

@@ -17,7 +17,7 @@ export function isOverdue({ status, targetDate }: Timing, today: IsoDate): boole
   return status === 'open' && targetDate !== null && targetDate < today;
 }
 
-export function standingOf(plan: Timing, today: IsoDate): { label: string; tone: Tone } {
+export function statusBadge(plan: Timing, today: IsoDate): { label: string; tone: Tone } {
   if (isOverdue(plan, today)) return { label: strings.overdue, tone: 'expired' };
   return { label: strings.statuses[plan.status], tone: STATUS_TONES[plan.status] };
 }

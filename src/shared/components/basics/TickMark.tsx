@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { radius, themedStyles } from '@/shared/theme';
+
+import { Icon } from './Icon';
 
 export const TICK_SIZE = 24;
 
