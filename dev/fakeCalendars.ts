@@ -119,13 +119,14 @@ export class FakeCalendars implements Calendars {
     const isAndroid = this.system === 'android';
     const limit = isAndroid ? addYears(this.clock.now(), 1) : addYears(from, IOS_RANGE_YEARS);
     const [first, last, lastFetched] = [from, to, limit].map((moment) => moment.toISOString());
-    return calendar.events
-      .filter(({ startsAt }) => startsAt >= first && startsAt <= last)
+    return [...calendar.events.entries()]
+      .filter(([, { startsAt }]) => startsAt >= first && startsAt <= last)
       .filter(
-        (event) => event.startsAt <= lastFetched || (isAndroid && event.addedBy === this.phoneId),
+        ([, event]) =>
+          event.startsAt <= lastFetched || (isAndroid && event.addedBy === this.phoneId),
       )
-      .map((event) => ({
-        id: String(calendar.events.indexOf(event)),
+      .map(([index, event]) => ({
+        id: String(index),
         notes: event.notes,
         update: (changed) =>
           this.change(() => Object.assign(event, stored(changed, event.addedBy))),

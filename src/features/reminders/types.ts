@@ -79,7 +79,6 @@ export interface ScheduledReminder {
 
 /** A reminder as the user's calendar and the calendar file have it. */
 export interface ReminderEvent {
-  id: string;
   day: IsoDate;
   title: string;
   notes: string;

@@ -19,8 +19,13 @@ const table = defineTable<LedgerEntry & CalendarName & { id: string }>('calendar
   key: 'id',
 });
 
+/** Those whose events may still be in the calendar. */
 export function listEntries(sql: Sql, { account, title }: CalendarName): Promise<LedgerEntry[]> {
-  return table.all(sql, 'WHERE account = ? AND title = ?', [account, title]);
+  return sql.all(
+    `SELECT reminderId, day, state, writtenAs FROM calendarEvents
+     WHERE account = ? AND title = ? AND state <> 'removed'`,
+    [account, title],
+  );
 }
 
 export function putEntries(

@@ -125,3 +125,27 @@ it('calls out a plan’s missed reminder until it is dismissed', async () => {
   await dismissAt(new Date(2027, 2, 1));
   expect(await reasonsAt(new Date(2027, 5, 1))).toEqual([]);
 });
+
+describe('a passport that Schengen stops accepting nine months before its expiry', () => {
+  beforeEach(() =>
+    storeDocument(services, {
+      nationality: 'GBR',
+      issuingCountry: 'GBR',
+      issueDate: '2017-10-01',
+      expiryDate: '2028-07-01',
+    }),
+  );
+
+  it('is called out from 180 days before that date', async () => {
+    expect(await reasonsAt(new Date(2027, 3, 3, 8))).toEqual([]);
+
+    services.clock.set(new Date(2027, 3, 3, 9));
+    expect(await listCallOuts(services)).toMatchObject([{ kind: 'tenYears', date: '2027-09-30' }]);
+  });
+
+  it('is called out only for its lapse once it has expired', async () => {
+    services.clock.set(new Date(2028, 7, 1));
+
+    expect(await listCallOuts(services)).toMatchObject([{ kind: 'expiry' }]);
+  });
+});

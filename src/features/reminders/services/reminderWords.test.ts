@@ -1,7 +1,9 @@
+import { visitTable } from '@/features/visits/headless';
 import { storeDocument } from '@test/builders';
 import { storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
 import { flyWithTheAppOpen, setTimeZone } from '@test/timeZone';
+import { storeVisits } from '@test/visits/builders';
 
 import { syncReminders } from './syncReminders';
 import { changeOffsets } from './timingStorage';
@@ -133,5 +135,36 @@ describe('a plan’s reminder', () => {
     });
 
     expect(await scheduled()).toMatchObject([{ body: 'Time for the next step.' }]);
+  });
+});
+
+describe('a stay’s reminders', () => {
+  async function arriveInThailand() {
+    const passport = await storeDocument(services);
+    const [{ id }] = await storeVisits(services, passport, [['2027-01-01', null, 'THA']]);
+    await visitTable.update(services.database, id, { allowedUntil: '2027-02-05' });
+    return id;
+  }
+
+  it('come 14, 7 and 1 days before the day to leave', async () => {
+    await arriveInThailand();
+
+    expect(await scheduled('/visit')).toMatchObject([
+      { at: new Date(2027, 0, 22, 9), title: 'Your stay in Thailand' },
+      {
+        at: new Date(2027, 0, 29, 9),
+        body: expect.stringMatching(/^Leave by 5 Feb 2027, in 7 days/),
+      },
+      { at: new Date(2027, 1, 4, 9) },
+    ]);
+  });
+
+  it('end once the exit is logged', async () => {
+    const id = await arriveInThailand();
+    await scheduled();
+
+    await visitTable.update(services.database, id, { exitDate: '2027-01-07' });
+
+    expect(await scheduled('/visit')).toEqual([]);
   });
 });

@@ -1,9 +1,11 @@
 import { deleteDocument, editDocument } from '@/features/documents/headless';
 import { toIsoDate } from '@/lib/dates';
 import { storeDocument } from '@test/builders';
+import { storeFullPlan } from '@test/planBuilders';
 import { agreeToCalendar, makeAndroid } from '@test/reminders/calendar';
 import { createTestServices, type TestServices } from '@test/services';
-import { setTimeZone } from '@test/timeZone';
+import { flyWithTheAppOpen, setTimeZone } from '@test/timeZone';
+import { storeVisa } from '@test/visits/builders';
 import { backUp, moveToNewPhone, restore } from '@test/wallets';
 
 import { doubtLedger } from './calendarLedger';
@@ -75,6 +77,36 @@ describe('once it is on', () => {
     await syncCalendar(phone);
 
     expect(eventDays()).toEqual(['2027-01-21', '2027-02-13', '2027-02-20']);
+  });
+
+  it('moves the events to a new zone, but lets today’s ring late where 09:00 has passed', async () => {
+    phone.clock.set(new Date('2031-05-13T10:00+12:00'));
+    flyWithTheAppOpen('Pacific/Auckland');
+
+    await syncCalendar(phone);
+
+    expect(phone.calendars.events.slice(0, 2).map(({ startsAt }) => new Date(startsAt))).toEqual([
+      new Date('2031-05-13T09:00+09:00'),
+      new Date('2031-08-11T09:00+12:00'),
+    ]);
+  });
+
+  it('has a plan’s reminder, and the days before and on which to leave', async () => {
+    await storeFullPlan(phone, { remindAt: '2027-01-20' });
+    await storeVisa(phone, {}, [['2027-01-01', null]]);
+
+    await syncCalendar(phone);
+
+    expect(eventDays().slice(0, 5)).toEqual([
+      '2027-01-20',
+      '2027-03-17',
+      '2027-03-24',
+      '2027-03-30',
+      '2027-03-31',
+    ]);
+    expect(phone.calendars.events[1].title).toBe(
+      'Your stay in the Schengen area: leave by 31 Mar 2027',
+    );
   });
 
   it('puts the first name in once a second person shares the profile', async () => {

@@ -1,15 +1,21 @@
-import { addMonths, deviceTimeZone, firstReminderDay, momentAt, REMINDER_HOUR } from '@/lib/dates';
+import {
+  addMonths,
+  deviceTimeZone,
+  firstReminderDay,
+  fromDayNumber,
+  momentAt,
+  REMINDER_HOUR,
+} from '@/lib/dates';
 import type { Services } from '@/lib/services';
 import type { CalendarName, ListedEvent, OpenCalendar } from '@/lib/services/calendars';
 
-import type { Deadline, ReminderEvent } from '../types';
+import type { Deadline, Reminder } from '../types';
 import { type LedgerEntry, listCalendarsInUse, listEntries, putEntries } from './calendarLedger';
 import { calendarChoice } from './calendarSettings';
 import { findOurEvents } from './findOurEvents';
 import { readSources } from './readSources';
-import { EVENT_MINUTES, listCalendarReminders, toEvent } from '../utils/calendarEvents';
+import { EVENT_MINUTES, eventId, listCalendarReminders, toEvent } from '../utils/calendarEvents';
 import { listDeadlines } from '../utils/deadlines';
-import { reminderId } from '../utils/listReminders';
 import { runAll } from '../utils/runAll';
 
 type Syncing = Pick<Services, 'database' | 'clock' | 'secrets' | 'calendars'>;
@@ -24,8 +30,9 @@ interface Change {
 // well be in the account, and writing it again would double it.
 const MONTHS_SURELY_FETCHED = 11;
 
-function writtenAs({ title, notes, hasAlarm }: ReminderEvent, timeZone: string): string {
-  return [timeZone, title, notes, hasAlarm].join('\n');
+/** All that can change about an event while its id stays the same. */
+function writtenAs({ deadline: { name, detail } }: Reminder, timeZone: string): string {
+  return [timeZone, name, detail].join('\n');
 }
 
 async function removeAll(events: ListedEvent[]): Promise<void> {
@@ -39,13 +46,18 @@ function removal(entry: LedgerEntry, copies: ListedEvent[]): Change {
 /** Leaves exactly one copy of the event, with its present time and words. */
 function writing(
   calendar: OpenCalendar,
-  event: ReminderEvent,
+  reminder: Reminder,
   copies: ListedEvent[],
   timeZone: string,
 ): Change {
-  const { id, day, ...words } = event;
+  const { day, ...words } = toEvent(reminder);
   return {
-    entry: { reminderId: id, day, state: 'written', writtenAs: writtenAs(event, timeZone) },
+    entry: {
+      reminderId: eventId(reminder),
+      day,
+      state: 'written',
+      writtenAs: writtenAs(reminder, timeZone),
+    },
     async make() {
       const startsAt = momentAt(day, REMINDER_HOUR, timeZone);
       const details = { ...words, startsAt, minutes: EVENT_MINUTES, timeZone };
@@ -67,16 +79,16 @@ async function syncOne(
   if (!calendar) return 0;
 
   const timeZone = deviceTimeZone();
-  const coming = listCalendarReminders(deadlines, firstReminderDay(clock.now())).map(toEvent);
+  const coming = listCalendarReminders(deadlines, firstReminderDay(clock.now()));
   // A past event stays for as long as its deadline does.
-  const currentIds = new Set(listCalendarReminders(deadlines).map(reminderId));
-  const entries = (await listEntries(database, name)).filter(({ state }) => state !== 'removed');
+  const currentIds = new Set(listCalendarReminders(deadlines).map(eventId));
+  const entries = await listEntries(database, name);
   const retired = entries.filter((entry) => !currentIds.has(entry.reminderId));
   const written = new Map(entries.map((entry) => [entry.reminderId, entry.writtenAs]));
-  const found = await findOurEvents(
-    calendar,
-    [...coming, ...retired].map(({ day }) => day),
-  );
+  const found = await findOurEvents(calendar, [
+    ...coming.map(({ dayNumber }) => fromDayNumber(dayNumber)),
+    ...retired.map(({ day }) => day),
+  ]);
 
   const lastFetchedDay = addMonths(clock.today(), MONTHS_SURELY_FETCHED);
   const unchecked = entries
@@ -85,12 +97,13 @@ async function syncOne(
   const uncheckedIds = new Set(unchecked.map((entry) => entry.reminderId));
 
   const copiesOf = (id: string): ListedEvent[] => found.get(id) ?? [];
-  const isInStep = (event: ReminderEvent): boolean =>
-    copiesOf(event.id).length === 1 && written.get(event.id) === writtenAs(event, timeZone);
+  const isInStep = (reminder: Reminder): boolean =>
+    copiesOf(eventId(reminder)).length === 1 &&
+    written.get(eventId(reminder)) === writtenAs(reminder, timeZone);
   const changes = [
     ...coming
-      .filter((event) => !isInStep(event))
-      .map((event) => writing(calendar, event, copiesOf(event.id), timeZone)),
+      .filter((reminder) => !isInStep(reminder))
+      .map((reminder) => writing(calendar, reminder, copiesOf(eventId(reminder)), timeZone)),
     ...retired.map((entry) => removal(entry, copiesOf(entry.reminderId))),
   ].filter(({ entry }) => !uncheckedIds.has(entry.reminderId));
 

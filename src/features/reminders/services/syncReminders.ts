@@ -5,7 +5,6 @@ import { defineTable } from '@/lib/database';
 import {
   deviceTimeZone,
   firstReminderDay,
-  type IsoDate,
   momentAt,
   REMINDER_HOUR,
   toDayNumber,
@@ -55,10 +54,19 @@ function isArmedFor(
   );
 }
 
-function listDueIds(deadlines: Deadline[], firstDay: IsoDate): Set<string> {
-  const firstDayNumber = toDayNumber(firstDay);
-  const due = listReminders(deadlines).filter(({ dayNumber }) => dayNumber < firstDayNumber);
-  return new Set(due.map(reminderId));
+/** Those that are due but not shown yet. Cancelling one would lose it. */
+function stillOnTheirWay(
+  held: ScheduledReminder[],
+  deadlines: Deadline[],
+  now: Date,
+): ScheduledReminder[] {
+  const ownerIds = new Set(held.map(({ documentId, planId }) => documentId ?? planId));
+  const theirs = deadlines.filter(({ documentId, planId }) => ownerIds.has(documentId ?? planId));
+  const firstDayNumber = toDayNumber(firstReminderDay(now));
+  const due = listReminders(theirs).filter(({ dayNumber }) => dayNumber < firstDayNumber);
+  const dueIds = new Set(due.map(reminderId));
+  const lostUpTo = subHours(now, LONGEST_DELAY_HOURS).toISOString();
+  return held.filter(({ id, fireAt }) => dueIds.has(id) && fireAt > lostUpTo);
 }
 
 async function findWork(services: Scheduling, timeZone: string): Promise<Work> {
@@ -68,16 +76,11 @@ async function findWork(services: Scheduling, timeZone: string): Promise<Work> {
   const rows = await scheduledTable.all(database);
   const pendingIds = new Set(await notifications.listPending());
   const held = rows.filter((row) => pendingIds.has(row.osNotificationId));
-  const firstDay = firstReminderDay(clock.now());
+  const now = clock.now();
 
-  // Cancelling one that is due but not shown yet would lose it. They never take the last slot,
-  // which the note to open the app may need.
-  const dueIds = listDueIds(deadlines, firstDay);
-  const lostUpTo = subHours(clock.now(), LONGEST_DELAY_HOURS).toISOString();
-  const late = held
-    .filter(({ id, fireAt }) => dueIds.has(id) && fireAt > lostUpTo)
-    .slice(0, pendingLimit - 1);
-  const wanted = remindersToSchedule(deadlines, firstDay, pendingLimit - late.length);
+  // They never take the last slot, which the note to open the app may need.
+  const late = stillOnTheirWay(held, deadlines, now).slice(0, pendingLimit - 1);
+  const wanted = remindersToSchedule(deadlines, firstReminderDay(now), pendingLimit - late.length);
 
   const keptIds = new Set([...late, ...wanted].map(({ id }) => id));
   const kept = new Map(held.filter(({ id }) => keptIds.has(id)).map((row) => [row.id, row]));

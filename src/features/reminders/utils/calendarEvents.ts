@@ -2,7 +2,7 @@ import { formatDate, type IsoDate } from '@/lib/dates';
 
 import { strings } from '../strings';
 import type { Deadline, Reminder, ReminderEvent } from '../types';
-import { listReminders, timeLeft, toNotification } from './listReminders';
+import { listReminders, reminderId, timeLeft, toNotification } from './listReminders';
 
 export const EVENT_MINUTES = 15;
 
@@ -28,16 +28,23 @@ function titleOf(reminder: Reminder): string {
   return strings.expiryEvent(name, timeLeft(reminder));
 }
 
+/** A muted document keeps only its expiry, without an alarm. */
+function isSilent({ deadline: { kind, offsetsDays } }: Reminder): boolean {
+  return kind === 'expiry' && offsetsDays.every((days) => days === 0);
+}
+
+/** A silent event has an id of its own, so that unmuting need not find it to add the alarm. */
+export function eventId(reminder: Reminder): string {
+  return isSilent(reminder) ? `${reminderId(reminder)}/silent` : reminderId(reminder);
+}
+
 export function toEvent(reminder: Reminder): ReminderEvent {
-  const { id, day, body } = toNotification(reminder);
-  const { kind, offsetsDays } = reminder.deadline;
-  const isMuted = kind === 'expiry' && offsetsDays.every((days) => days === 0);
+  const { day, body } = toNotification(reminder);
   return {
-    id,
     day,
     title: titleOf(reminder),
-    notes: `${body}\n\n${strings.eventOrigin}\n${ID_LABEL}${id}`,
-    hasAlarm: !isMuted,
+    notes: `${body}\n\n${strings.eventOrigin}\n${ID_LABEL}${eventId(reminder)}`,
+    hasAlarm: !isSilent(reminder),
   };
 }
 

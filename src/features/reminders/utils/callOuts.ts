@@ -59,7 +59,8 @@ export function findCallOuts(sources: ReminderSources, marks: SeenMark[], now: D
   }
 
   const expiries = expiryDeadlines(sources);
-  return [...expiries, ...tenYearDeadlines(expiries, sources.documents), ...planDeadlines(sources)]
+  const unexpired = expiries.filter(({ date }) => date >= firstDay);
+  return [...expiries, ...tenYearDeadlines(unexpired, sources.documents), ...planDeadlines(sources)]
     .flatMap((deadline) => {
       const warningDay = latestWarningDay(deadline, firstDay);
       const reason = warningDay === null ? null : reasonFor(deadline, warningDay);
