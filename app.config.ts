@@ -49,6 +49,7 @@ const config: ExpoConfig = {
     // Changes are applied from the last plugin to the first, so this one has the last word.
     './plugins/withLeastAccess.ts',
     './plugins/withAndroidShortcuts.ts',
+    './plugins/withQuietMlKit.ts',
     './plugins/withWalletTransfer.ts',
     './plugins/withLaunchAction.ts',
     [

@@ -145,6 +145,22 @@ describe('expo prebuild', () => {
     assert.ok(!libraries.some((folder) => folder.includes('watch-connectivity')));
   });
 
+  it('removes the uploader of ML Kit’s reports from the Android build', () => {
+    const removal = /<service android:name="[\w.]+\.TransportBackendDiscovery" tools:node="remove"/;
+    assert.match(read('android/app/src/main/AndroidManifest.xml'), removal);
+  });
+
+  it('leaves Translate and the models of other scripts out of the Android build', () => {
+    const exclusion = /exclude group: 'com.google.mlkit', module: '(?:text-recognition-)?(\w+)'/g;
+    assert.deepEqual(allMatches(read('android/app/build.gradle'), exclusion), [
+      'chinese',
+      'devanagari',
+      'japanese',
+      'korean',
+      'translate',
+    ]);
+  });
+
   it('turns SQLCipher on for both platforms', () => {
     assert.match(read('android/gradle.properties'), /^expo\.sqlite\.useSQLCipher=true$/m);
     assert.match(read('ios/Podfile.properties.json'), /"expo\.sqlite\.useSQLCipher": "true"/);

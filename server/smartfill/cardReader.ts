@@ -1,51 +1,39 @@
-import { fork, type ChildProcess } from 'node:child_process';
-import path from 'node:path';
+import { extractFields, type Reading } from '@/features/smart-fill/extract';
+import { toIsoDate } from '@/lib/dates';
 
-import type { SmartFillResult } from '@/features/smart-fill/extract';
-
-import type { GreyImage } from './images';
-
-const READ_TIMEOUT_MS = 30_000;
-// With no extension, as it is TypeScript in the checkout and JavaScript in the build.
-const READER_ENTRY = path.join(__dirname, 'reader', 'main');
+import { decodeImage, type Upload } from './images';
+import type { RawImage } from './rawImage';
+import { createSideReader } from './sideReader';
 
 export interface CardReader {
-  /** One card at a time: the front, then perhaps the back. */
-  read(sides: GreyImage[]): Promise<SmartFillResult>;
+  start(): Promise<unknown>;
+  /** One card at a time: the front, then perhaps the back. It stops when `signal` is aborted. */
+  read(uploads: Upload[], signal: AbortSignal): Promise<Reading>;
   close(): void;
 }
 
-/**
- * OCR runs in a process of its own, started on first use. An image that hangs or crashes it costs
- * one request, and the next card gets a new process.
- */
+/** Reads the two sides at once, each in its own process. */
 export function createCardReader(): CardReader {
-  let child: ChildProcess | undefined;
+  const readers = [createSideReader(), createSideReader()];
 
-  function close(): void {
-    child?.kill('SIGKILL');
-    child = undefined;
-  }
-
-  async function read(sides: GreyImage[]): Promise<SmartFillResult> {
-    const reader = child?.connected ? child : fork(READER_ENTRY, { serialization: 'advanced' });
-    child = reader;
-
-    const timeout = setTimeout(close, READ_TIMEOUT_MS);
-    try {
-      return await new Promise<SmartFillResult>((resolve, reject) => {
-        reader.on('message', resolve).on('error', reject);
-        reader.on('exit', (code, signal) => reject(new Error(`OCR ended with ${signal ?? code}.`)));
-        reader.send(sides, (error) => error && reject(error));
-      });
-    } catch (error) {
-      close();
-      throw error;
-    } finally {
-      clearTimeout(timeout);
-      for (const event of ['message', 'error', 'exit']) reader.removeAllListeners(event);
+  async function read(uploads: Upload[], signal: AbortSignal): Promise<Reading> {
+    // One at a time, since decoding a large image takes hundreds of megabytes.
+    const photos: RawImage[] = [];
+    for (const upload of uploads) {
+      signal.throwIfAborted();
+      photos.push(await decodeImage(upload));
     }
+
+    const today = toIsoDate(new Date());
+    const pages = photos.map((photo, side) => readers[side].read({ photo, today }, signal));
+    // If one side fails, the next card must still wait for the other.
+    await Promise.allSettled(pages);
+    return extractFields(await Promise.all(pages), today);
   }
 
-  return { read, close };
+  return {
+    start: () => Promise.all(readers.map((reader) => reader.start())),
+    read,
+    close: () => readers.forEach((reader) => reader.close()),
+  };
 }

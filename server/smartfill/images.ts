@@ -1,15 +1,9 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
 
 import { LARGEST_IMAGE_MEGAPIXELS } from '@/features/smart-fill/extract';
 
 import { Refusal } from '../refusal';
-
-/** One byte a pixel, row by row. */
-export interface GreyImage {
-  pixels: Uint8Array;
-  width: number;
-  height: number;
-}
+import { type RawImage, toRawImage } from './rawImage';
 
 export interface Upload {
   side: string;
@@ -41,17 +35,12 @@ export async function checkImage({ side, bytes }: Upload): Promise<void> {
   }
 }
 
-export async function toGreyImage(image: Sharp): Promise<GreyImage> {
-  const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
-  return { pixels: data, width: info.width, height: info.height };
-}
-
 /** Decodes on libuv's threads, turning the image as its EXIF tag says. */
-export function decodeImage({ side, bytes }: Upload): Promise<GreyImage> {
+export function decodeImage({ side, bytes }: Upload): Promise<RawImage> {
   const image = sharp(bytes, { autoOrient: true, failOn: 'truncated' })
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' });
-  return toGreyImage(image).catch(() => {
+  return toRawImage(image).catch(() => {
     throw new Refusal(415, `${side}: the image is damaged or incomplete.`);
   });
 }

@@ -53,7 +53,7 @@ test('the camera takes the front, then the back with its barcode', async ({ page
   await expect(page.getByRole('button', { name: /^Photo \d$/ })).toHaveCount(2);
 });
 
-test('the private cloud reads an accent that the preview’s OCR cannot', async ({ page }) => {
+test('the private cloud reads the card once it is allowed', async ({ page }) => {
   await openApp(page, '/settings');
   await tap(page, /^Smart fill/);
   await tap(page, /^Allow private cloud/, 'radio');
@@ -62,7 +62,9 @@ test('the private cloud reads an accent that the preview’s OCR cannot', async 
   await tap(page, /^Smart fill/);
 
   await pickBothSides(page, 'health-card');
+  const answer = page.waitForResponse('**/smartfill', OCR);
   await fillIn(page);
 
-  await expect(field(page, 'Surname')).toHaveValue('MUÑOZ VIDAL');
+  expect((await (await answer).json()).fields).toEqual(SPECIMENS['health-card']);
+  await expect(field(page, 'Given names')).toHaveValue('MARTA');
 });

@@ -1,11 +1,29 @@
-import { toIsoDate } from '@/lib/dates';
+import type { FromReader, ToReader } from '../sideReader';
+import { openOcr } from './ocr';
+import { readSide } from './readSide';
 
-import type { GreyImage } from '../images';
-import { readCard } from './readCard';
+function send(message: FromReader): void {
+  process.send?.(message);
+}
 
-process.on('message', async (photos: GreyImage[]) => {
-  process.send?.(await readCard(photos, toIsoDate(new Date())));
-});
+async function main(): Promise<void> {
+  const ocr = await openOcr();
+  let job = new AbortController();
 
-// Tesseract's threads would keep this process alive after the server has gone.
+  process.on('message', async (message: ToReader) => {
+    if (message === 'stop') return job.abort();
+
+    job = new AbortController();
+    const { signal } = job;
+    try {
+      send(await readSide(message.photo, (pixels) => ocr(pixels, signal), message.today));
+    } catch (error) {
+      if (!signal.aborted) throw error;
+      send('stopped');
+    }
+  });
+  send('ready');
+}
+
 process.on('disconnect', () => process.exit());
+void main();

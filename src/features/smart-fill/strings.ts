@@ -1,3 +1,17 @@
+import type { DocumentField } from '@/features/documents/headless';
+import { listOf } from '@/lib/text';
+
+const DIFFERENCES: Partial<Record<DocumentField, string>> = {
+  surname: 'names',
+  givenNames: 'names',
+  birthDate: 'dates of birth',
+  number: 'numbers',
+};
+
+function differences(fields: DocumentField[]): string {
+  return listOf([...new Set(fields.flatMap((field) => DIFFERENCES[field] ?? []))]);
+}
+
 export const strings = {
   holdStill: 'Hold still',
   readingPhoto: 'Reading the photo…',
@@ -25,6 +39,12 @@ export const strings = {
   },
   barcodeRead: { hint: 'Barcode read', advice: 'Now take the photo' },
   nothingRead: 'No details could be read. The photos are kept, so you can type them in.',
+  nothingInPages: 'No details could be read from these pages. You can type them in.',
+  blankPhoto: 'No text was found in this photo. A closer, sharper one may help.',
+  sidesDiffer: (fields: DocumentField[]) =>
+    `The front and back show different ${differences(fields)}. Check that both photos are of the same card.`,
+  pagesDiffer: (fields: DocumentField[]) =>
+    `The pages show different ${differences(fields)}. Check that these details are all one person’s.`,
   barcodeMissed:
     'These details come from the print, so check them. The barcode on the back is surer, and the camera reads it best.',
   fellBack: 'The private cloud wasn’t available, so this card was read on your phone.',

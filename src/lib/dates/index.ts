@@ -4,3 +4,4 @@ export * from './format';
 export * from './monthNames';
 export { firstReminderDay, REMINDER_HOUR } from './reminderHour';
 export { clockReading, deviceTimeZone, momentAt, toIsoDate } from './zones';
+export { findDates, maskDates, type PrintedDate } from './printedDates';

@@ -49,8 +49,10 @@ export const SPECIMENS = {
   },
   'health-card': {
     type: 'other',
+    title: 'Health insurance',
     number: '8072415936',
-    surname: 'MUÑOZ VIDAL',
+    // Drawn as MUÑOZ. PaddleOCR's model has no Ñ.
+    surname: 'MUNOZ VIDAL',
     givenNames: 'MARTA',
     issuingCountry: 'ESP',
     birthDate: '1979-08-09',

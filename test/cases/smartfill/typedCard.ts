@@ -1,3 +1,4 @@
+import { parseMrz } from '@/features/capture/headless';
 import { extractFields } from '@/features/smart-fill/extract';
 
 export const TODAY = '2027-01-07';
@@ -10,9 +11,10 @@ export function typedSide(layout: string, barcodes: string[] = []) {
       box: { left: cell.index * 10, top: index * 28, width: cell[0].length * 10, height: 20 },
     })),
   );
-  return { lines, barcodes };
+  const zoneRows = lines.map(({ text }) => text).filter((text) => text.includes('<<'));
+  return { lines, barcodes, zone: parseMrz(zoneRows, TODAY) };
 }
 
 export function readTypedCard(front: string, back = '', barcodes: string[] = []) {
-  return extractFields({ front: typedSide(front), back: typedSide(back, barcodes) }, TODAY);
+  return extractFields([typedSide(front), typedSide(back, barcodes)], TODAY);
 }

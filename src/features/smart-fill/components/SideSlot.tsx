@@ -7,7 +7,7 @@ import { icons } from '@/shared/icons';
 import { radius, space, themedStyles, useColors } from '@/shared/theme';
 
 import type { SideState } from '../hooks/useCardSides';
-import type { SideName } from '../services/readSide';
+import { isBlank, type SideName } from '../services/readSide';
 import { strings } from '../strings';
 
 interface SideSlotProps {
@@ -23,9 +23,10 @@ export function SideSlot({ name, state, disabled, onAdd, onRemove }: SideSlotPro
   const styles = useStyles();
   const colors = useColors();
   const words = strings[name];
+  const gaveNothing = typeof state === 'object' && isBlank(state);
 
   return (
-    <Section label={words.label}>
+    <Section label={words.label} note={gaveNothing ? strings.blankPhoto : undefined}>
       {state === 'empty' && (
         <Tappable
           aria-label={words.add}

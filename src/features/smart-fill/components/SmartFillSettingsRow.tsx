@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useStored, useWrite } from '@/lib/queries';
+import { usePhoneChange, useStored } from '@/lib/queries';
 import { useServices } from '@/lib/ServicesContext';
 import { OptionRow, Row, Section, Sheet } from '@/shared/components';
 import { icons } from '@/shared/icons';
@@ -14,9 +14,12 @@ export function SmartFillSettingsRow(): ReactNode {
   const hasServer = useServices().network.apiUrl !== null;
   const { data: usesCloud, isSuccess } = useStored(usesCloudQuery);
   const [isChoosing, setIsChoosing] = useState(false);
-  const choose = useWrite(({ database }, allows: boolean) => allowsCloud.write(database, allows), {
-    onSuccess: () => setIsChoosing(false),
-  });
+  const choose = usePhoneChange(
+    ({ secrets }, allows: boolean) => allowsCloud.write(secrets, allows),
+    {
+      onSuccess: () => setIsChoosing(false),
+    },
+  );
   const mode = usesCloud ? cloud : device;
 
   return (

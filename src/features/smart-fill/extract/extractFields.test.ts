@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { readTypedCard } from '@test/cases/smartfill/typedCard';
 
-import { smartFillResultSchema } from './schema';
+import { readingSchema } from './schema';
 
 const ZONE = `
 IDFRAX4RTBPFW46<<<<<<<<<<<<<<<
@@ -28,10 +28,10 @@ it('trusts the barcode over numbered fields', () => {
   expect(readTypedCard('1. RIVIERA\n4b. 01.02.2030', '', [BARCODE]).fields.surname).toBe('RIVERA');
 });
 
-it('trusts numbered fields over labels', () => {
-  const { fields } = readTypedCard('Valid until 10.03.2046\n4b. 01.02.2030');
+it('marks a field for which a page gives two values', () => {
+  const { unsureFields } = readTypedCard('Valid until 10.03.2046\nExpires 01.02.2030');
 
-  expect(fields.expiryDate).toBe('2030-02-01');
+  expect(unsureFields).toEqual(['expiryDate']);
 });
 
 it('fills in from print what the MRZ does not hold', () => {
@@ -80,10 +80,10 @@ it('marks an expiry that comes before the issue date, and that date too', () => 
   expect(unsureFields).toEqual(['issueDate', 'expiryDate']);
 });
 
-it('has no fields and no confidence for a card without text', () => {
+it('has no fields for a card without text', () => {
   expect(readTypedCard('')).toEqual({
     fields: {},
-    confidence: 0,
+    mismatchedFields: [],
     unsureFields: [],
     failedFields: [],
     extra: {},
@@ -101,7 +101,7 @@ it('gives a well-formed result for any text', () => {
   fc.assert(
     fc.property(layout, layout, (front, back) => {
       const result = readTypedCard(front, back, [back]);
-      expect(smartFillResultSchema.parse(result)).toEqual(result);
+      expect(readingSchema.parse(result)).toEqual(result);
     }),
   );
 });

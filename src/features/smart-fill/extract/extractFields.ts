@@ -1,46 +1,55 @@
+import type { DocumentField } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
 
-import { mergeExtra, mergeFields } from './mergeReadings';
-import { summarise } from './results';
-import { readAamva } from './sources/aamva';
-import { readHeading } from './sources/heading';
-import { readMachineZone } from './sources/machineZone';
-import { readNumberedFields } from './sources/numberedFields';
-import { readPrintedLabels } from './sources/printedLabels';
-import { guessUnlabelled } from './sources/unlabelled';
-import { tidyLines } from './text/layout';
-import { dateContextOf } from './text/readDate';
-import type { Card, Reading, SmartFillResult } from './types';
+import { readLicenceBarcode } from './barcode/readLicenceBarcode';
+import { mergeReadings } from './merge';
+import { findMismatch } from './mismatch';
+import { readHeading } from './print/heading';
+import { tidyLines } from './print/layout';
+import { readPrint } from './print/readPrint';
+import { found, isSureOf, toReading, withDoubts } from './reading';
+import type { Page, Reading } from './types';
 
-/** Many permits have the MRZ code of an ID card. Only their title tells them apart. */
-function permitByTitle({ fields: { type } }: Reading): Reading {
-  return { fields: type?.value === 'residence_permit' && !type.mark ? { type } : {} };
+function readEncoded({ zone, barcodes }: Page): Reading {
+  const zones = zone ? [{ ...toReading({}), ...zone }] : [];
+  return mergeReadings([...zones, ...barcodes.flatMap((text) => readLicenceBarcode(text) ?? [])]);
 }
 
-/** A card's fields, from the text and barcodes of its sides. docs/smart-fill.md has the rules. */
-export function extractFields({ front, back }: Card, today: IsoDate): SmartFillResult {
-  const sides = back ? [front, back] : [front];
-  const print = sides.map(({ lines }) => tidyLines(lines));
+/** Many permits have the MRZ code of an ID card. Only their title tells them apart. */
+function permitByTitle(heading: Reading): Reading {
+  const isPermit = heading.fields.type === 'residence_permit' && isSureOf(heading, 'type');
+  return toReading(isPermit ? { type: found('residence_permit') } : {});
+}
 
-  const [zone] = sides.flatMap((side) => readMachineZone(side, today) ?? []);
-  const barcodes = sides.flatMap((side) => side.barcodes.map(readAamva));
-  const heading = readHeading(print);
-  const encoded = zone ? [permitByTitle(heading), zone, ...barcodes] : barcodes;
-  const dates = dateContextOf(print.flat(), mergeFields([...encoded, heading]), today);
+/** Dates that cannot all be right: birth, issue and expiry come in that order. */
+function datesOutOfOrder({ fields }: Reading, today: IsoDate): DocumentField[] {
+  const present = (['birthDate', 'issueDate', 'expiryDate'] as const).flatMap((field) =>
+    fields[field] ? { field, date: fields[field] } : [],
+  );
+  return present
+    .filter(
+      ({ field, date }, index) =>
+        (field !== 'expiryDate' && date > today) ||
+        present.slice(0, index).some((earlier) => earlier.date >= date) ||
+        present.slice(index + 1).some((later) => later.date <= date),
+    )
+    .map(({ field }) => field);
+}
 
-  const numbered = print.map((lines) => readNumberedFields(lines, dates));
-  // The other side of such a licence has a key to the numbers, whose labels have no values.
-  const licenceFront = print.find((_, side) => numbered[side]);
-  const labels = readPrintedLabels(licenceFront ? [licenceFront] : print, dates);
+/** A document's fields, from its sides or pages in order. docs/smart-fill.md has the rules. */
+export function extractFields(pages: Page[], today: IsoDate): Reading {
+  const lines = pages.map((page) => tidyLines(page.lines));
+  const encoded = pages.map(readEncoded);
+  const heading = readHeading(lines);
+  const known = mergeReadings([permitByTitle(heading), ...encoded, heading]);
+  const printed = readPrint(lines, known, today);
 
-  const inOrderOfTrust = [
-    ...encoded,
-    heading,
-    ...numbered.flatMap((reading) => reading ?? []),
-    labels,
-  ];
-  const guesses = guessUnlabelled(print[0], mergeFields(inOrderOfTrust), dates);
-  const summary = summarise(mergeFields([...inOrderOfTrust, guesses]), today);
-  if (zone?.isSchengen) summary.fields.isSchengen = true;
-  return { ...summary, extra: mergeExtra(inOrderOfTrust), mrzRaw: zone?.mrzRaw ?? null };
+  const mismatchedFields = findMismatch(
+    lines.map((page, index) => ({
+      reading: mergeReadings([encoded[index], printed[index]]),
+      text: page.map(({ text }) => text).join(' '),
+    })),
+  );
+  const reading = mergeReadings([{ ...known, mismatchedFields }, ...printed]);
+  return withDoubts(reading, datesOutOfOrder(reading, today));
 }

@@ -1,5 +1,8 @@
+export { isLicenceBarcode } from './barcode/readLicenceBarcode';
 export { extractFields } from './extractFields';
-export { combineResults, fillGaps } from './results';
-export * from './schema';
-export { isAamva } from './sources/aamva';
-export type { Card, CardSide, SmartFillResult } from './types';
+export { findPrint, type Look, partInPixels } from './findPrint';
+export { crossCheck, mergeReadings } from './merge';
+export { tiltOf } from './print/layout';
+export { confidenceOf } from './reading';
+export { LARGEST_IMAGE_MEGABYTES, LARGEST_IMAGE_MEGAPIXELS, readingSchema } from './schema';
+export type { Page, Reading } from './types';

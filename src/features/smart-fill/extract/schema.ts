@@ -6,15 +6,16 @@ import { documentFieldsSchema } from '@/features/documents/headless';
 export const LARGEST_IMAGE_MEGABYTES = 8;
 export const LARGEST_IMAGE_MEGAPIXELS = 25;
 
-const fieldsSchema = z.object(documentFieldsSchema.shape);
+export const fieldsSchema = z.object(documentFieldsSchema.shape);
+const fieldNames = z.array(fieldsSchema.keyof());
 
-export const smartFillResultSchema = z.object({
+export const readingSchema = z.object({
   /** Only the fields that were found. */
   fields: fieldsSchema.partial(),
-  /** From 0 to 1: the share of the main fields that were found, an unsure one counting half. */
-  confidence: z.number().min(0).max(1),
-  unsureFields: z.array(fieldsSchema.keyof()),
-  failedFields: z.array(fieldsSchema.keyof()),
+  unsureFields: fieldNames,
+  failedFields: fieldNames,
+  /** Those that show the sides to be of different documents. An older server sends none. */
+  mismatchedFields: fieldNames.default([]),
   /** Other details by readable name, such as "Address". */
   extra: z.record(z.string(), z.string()),
   mrzRaw: z.string().nullable(),

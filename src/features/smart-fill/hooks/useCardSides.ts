@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { cropToFrame, type Framing } from '@/features/capture';
 import { useServices } from '@/lib/ServicesContext';
@@ -22,8 +22,11 @@ interface CardSides {
   remove(name: SideName): void;
 }
 
-/** The two photos of a card. Each is read as it arrives, while the user turns the card over. */
-export function useCardSides(): CardSides {
+/**
+ * The two photos of a card. Each is read as it arrives, while the user turns the card over.
+ * `sealedFront` names a photo that another screen has already taken.
+ */
+export function useCardSides(sealedFront?: string): CardSides {
   const services = useServices();
   const [sides, setSides] = useState<CardSides['sides']>({ front: 'empty', back: 'empty' });
 
@@ -45,6 +48,16 @@ export function useCardSides(): CardSides {
     const uri = await services.photos.pick();
     if (uri !== null) await fill(name, () => readSide(services, uri));
   }
+
+  const readSealedFront = useEffectEvent((image: string) =>
+    services.files
+      .read(image)
+      .then((jpeg) => services.tempFiles.write('front.jpg', jpeg))
+      .then((uri) => fill('front', () => readSide(services, uri)), showError),
+  );
+  useEffect(() => {
+    if (sealedFront) void readSealedFront(sealedFront);
+  }, [sealedFront]);
 
   return {
     sides,

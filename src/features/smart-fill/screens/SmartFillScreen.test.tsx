@@ -135,7 +135,7 @@ describe('the private cloud', () => {
     await tap(/^Smart fill/);
     await tap(/Sends the card’s photos to Stampfold’s server/, 'radio');
 
-    expect(await allowsCloud.read(services.database)).toBe(true);
+    expect(await allowsCloud.read(services.secrets)).toBe(true);
   });
 
   it('is not offered by a build with no server', async () => {
@@ -148,7 +148,7 @@ describe('the private cloud', () => {
   });
 
   it('is announced before any photo is taken', async () => {
-    await allowsCloud.write(services.database, true);
+    await allowsCloud.write(services.secrets, true);
 
     await launchApp(services, '/smart-fill');
 
@@ -156,7 +156,7 @@ describe('the private cloud', () => {
   });
 
   it('gives way to the phone when it refuses, and Review says so', async () => {
-    await allowsCloud.write(services.database, true);
+    await allowsCloud.write(services.secrets, true);
     await launchApp(services, '/smart-fill');
 
     await pickPhoto('front', LICENCE_FRONT);

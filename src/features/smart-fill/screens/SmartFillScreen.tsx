@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { CameraGate, NeedsRoom, useHandOver } from '@/features/capture';
@@ -18,7 +19,8 @@ import { strings } from '../strings';
 
 function SmartFill(): ReactNode {
   const usesCloud = useStored(usesCloudQuery);
-  const { sides, addShot, pickPhoto, remove } = useCardSides();
+  const { photo } = useLocalSearchParams<{ photo?: string }>();
+  const { sides, addShot, pickPhoto, remove } = useCardSides(photo);
   const [cameraSide, setCameraSide] = useState<SideName | null>(null);
   const [draft, setDraft] = useState<Draft | null>(null);
   const allowLeaving = useLeaveGuard(sides.front !== 'empty' || sides.back !== 'empty');

@@ -1,18 +1,18 @@
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { callApi, loadDeviceToken } from '@/lib/api';
-import { definePreference } from '@/lib/database';
+import { definePhoneSetting } from '@/lib/phoneSettings';
 import type { StoredQuery } from '@/lib/queries';
 import type { Services } from '@/lib/services';
 
-import { type SmartFillResult, smartFillResultSchema } from '../extract';
+import { type Reading, readingSchema } from '../extract';
 import { SIDE_NAMES } from './readSide';
 
-export const allowsCloud = definePreference('smartFillAllowsCloud', false);
+export const allowsCloud = definePhoneSetting('smartFillAllowsCloud', false);
 
 /** Where photos may be sent. Null unless the user has allowed it and this build has a server. */
-export async function allowedCloudUrl({ database, network }: Services): Promise<string | null> {
-  return (await allowsCloud.read(database)) ? network.apiUrl : null;
+export async function allowedCloudUrl({ network, secrets }: Services): Promise<string | null> {
+  return (await allowsCloud.read(secrets)) ? network.apiUrl : null;
 }
 
 export const usesCloudQuery: StoredQuery<boolean> = {
@@ -39,7 +39,7 @@ export async function readInCloud(
   services: Services,
   apiUrl: string,
   images: string[],
-): Promise<SmartFillResult> {
+): Promise<Reading> {
   if (!(await services.network.isOnline())) throw new Error('The phone is offline');
 
   const jpegs = await Promise.all(images.map((name) => services.files.read(name)));
@@ -51,5 +51,5 @@ export async function readInCloud(
     contentType: `multipart/form-data; boundary=${boundary}`,
     body: multipartBody(jpegs, boundary),
   });
-  return smartFillResultSchema.parse(answer);
+  return readingSchema.parse(answer);
 }

@@ -65,7 +65,7 @@ describe('by default', () => {
 });
 
 describe('with the private cloud allowed', () => {
-  beforeEach(() => allowsCloud.write(services.database, true));
+  beforeEach(() => allowsCloud.write(services.secrets, true));
 
   it('posts both photos as a form', async () => {
     await fill(LICENCE_FRONT, LICENCE_BACK);

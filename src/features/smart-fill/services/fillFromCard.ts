@@ -1,30 +1,35 @@
-import { marksFor } from '@/features/capture/headless';
-import type { DocumentInput, Draft } from '@/features/documents';
+import type { Draft } from '@/features/documents';
 import type { Services } from '@/lib/services';
 
-import { combineResults, extractFields, fillGaps, isAamva, type SmartFillResult } from '../extract';
+import {
+  crossCheck,
+  extractFields,
+  isLicenceBarcode,
+  mergeReadings,
+  type Reading,
+} from '../extract';
 import { strings } from '../strings';
 import { allowedCloudUrl, readInCloud } from './cloudFill';
+import { isEmpty, valuesFrom } from './draftValues';
 import type { SealedSide } from './readSide';
 
 const BARCODE_COUNTRIES = ['USA', 'CAN'];
 
-/** What Review starts from after smart fill. A card that names no type is likeliest an ID card. */
-function valuesFromCard(result: SmartFillResult, images: string[]): Partial<DocumentInput> {
-  const { fields, extra, mrzRaw } = result;
-  const reviewMarks = marksFor(result);
-  if (!fields.type) reviewMarks.type = 'unsure';
-  return { type: 'id_card', ...fields, extra, mrzRaw, images, reviewMarks, source: 'smartfill' };
+interface Circumstances {
+  hasBarcode: boolean;
+  hasCloudFailed: boolean;
 }
 
-function isEmpty({ fields }: SmartFillResult): boolean {
-  return Object.keys(fields).length === 0;
-}
+/** The one thing that matters most. */
+function noticeAbout(
+  reading: Reading,
+  { hasBarcode, hasCloudFailed }: Circumstances,
+): string | undefined {
+  if (isEmpty(reading)) return strings.nothingRead;
+  if (reading.mismatchedFields.length > 0) return strings.sidesDiffer(reading.mismatchedFields);
+  if (hasCloudFailed) return strings.fellBack;
 
-function noticeAbout(result: SmartFillResult, hasBarcode: boolean): string | undefined {
-  if (isEmpty(result)) return strings.nothingRead;
-
-  const { type, issuingCountry = '' } = result.fields;
+  const { type, issuingCountry = '' } = reading.fields;
   const carriesBarcode = type === 'driver_licence' && BARCODE_COUNTRIES.includes(issuingCountry);
   return carriesBarcode && !hasBarcode ? strings.barcodeMissed : undefined;
 }
@@ -34,26 +39,22 @@ function noticeAbout(result: SmartFillResult, hasBarcode: boolean): string | und
  * allowed, its reading and the phone's complete and check each other.
  */
 export async function fillFromCard(services: Services, sides: SealedSide[]): Promise<Draft> {
-  const [front, back] = sides;
-  const today = services.clock.today();
   const images = sides.map(({ image }) => image);
-  const hasBarcode = sides.some(({ barcodes }) => barcodes.some(isAamva));
-
-  const onPhone = extractFields({ front, back }, today);
-  const phoneDraft = {
-    values: valuesFromCard(onPhone, images),
-    notice: noticeAbout(onPhone, hasBarcode),
-  };
+  const hasBarcode = sides.some(({ barcodes }) => barcodes.some(isLicenceBarcode));
+  const onPhone = extractFields(sides, services.clock.today());
 
   const cloudUrl = await allowedCloudUrl(services);
-  if (cloudUrl === null) return phoneDraft;
-  const inCloud = await readInCloud(services, cloudUrl, images).catch(() => null);
-  if (!inCloud) return { ...phoneDraft, notice: strings.fellBack };
-  if (isEmpty(inCloud)) return phoneDraft;
+  const inCloud = cloudUrl ? await readInCloud(services, cloudUrl, images).catch(() => null) : null;
 
   // A barcode is exact, and the live camera can read one that the photo is too blurred to show.
-  const result = hasBarcode
-    ? fillGaps([onPhone, inCloud], today)
-    : combineResults([inCloud, onPhone], today);
-  return { values: valuesFromCard(result, images) };
+  const combine = hasBarcode ? mergeReadings : crossCheck;
+  const reading = inCloud ? combine([onPhone, inCloud]) : onPhone;
+  return {
+    values: { ...valuesFrom(reading, 'id_card'), images },
+    notice: noticeAbout(reading, {
+      // The server does not say whether it found one.
+      hasBarcode: hasBarcode || inCloud !== null,
+      hasCloudFailed: cloudUrl !== null && inCloud === null,
+    }),
+  };
 }

@@ -48,16 +48,16 @@ it('does not turn a side with a licence’s barcode in search of print', async (
   expect(readText).toHaveBeenCalledTimes(1);
 });
 
-it('reads a machine-readable zone twice more', async () => {
+it('reads a machine-readable zone from the photo’s pixels', async () => {
   const rows = [
     'IDESPX3325085<3IF486550J<<<<<<',
     '8603119F3406290ESP<<<<<<<<<<<6',
     'LINDQVELL<<PRIYANKA<<<<<<<<<<<',
   ];
 
-  const { mrzFrames } = await read({ rows });
+  const { zone } = await read({ rows });
 
-  expect(mrzFrames).toEqual([rows, rows]);
+  expect(zone.mrzRaw).toBe(rows.join('\n'));
 });
 
 it('leaves no plain photo behind', async () => {

@@ -1,55 +1,117 @@
-import { found, guessed } from '../finding';
-import type { Finding, Findings } from '../types';
-import { maskDates } from './printedDates';
-import { asDigits, asLetters, findPhrase, indexPhrases } from './words';
+import { findCountryCode, isCountryCode } from '@/lib/countries';
+import { asDigits, asLetters } from '@/lib/printedLetters';
 
-const SEXES = indexPhrases({
-  F: 'f, w, female, féminin, femme, weiblich, femenino, mujer',
-  M: 'm, h, male, masculin, homme, männlich, masculino, hombre, varón',
-  X: 'x, divers',
-});
+import { doubtedIf, type Finding, found, guessed } from '../reading';
+import { phraseFinder } from './phrases';
+import { findNationalities } from '../vocabulary/places';
 
-const HONORIFIC = /^(mr|mrs|miss|ms|mx|dr|prof|rev|sir)\.? +(?=\S)/i;
-const NAME_WORD = /^\p{L}[\p{L}'’.-]*$/u;
-// Capitals and digits in groups, such as "EA 123456" or "D6101-40706-60905".
-const NUMBER =
-  /\b(?:[A-Z]{1,3}[ -])?[A-Za-z/-]*\d[A-Za-z\d/-]*(?:(?: - |[ .])[A-Z]*\d[A-Z\d/-]*\b)*/g;
-const SHORTEST_NUMBER = 5;
+export interface Names {
+  surname?: Finding;
+  givenNames?: Finding;
+}
+
+const findSexes = phraseFinder(() => [
+  {
+    F: 'f, k, v, w, female, féminin, femme, weiblich, femenino, mujer',
+    M: 'm, h, male, masculin, homme, männlich, masculino, hombre, varón',
+    X: 'x, divers',
+  },
+]);
 
 export function readSex(text: string): Finding | undefined {
-  return found(findPhrase(text.replace(/\S*\d\S*/g, ''), SEXES));
+  // Of two words, as in "MOT/F", the last is the international one. OCR may make an I of the slash.
+  const [word] = text.replace(/^\S{1,4}?(?: ?\/ ?|I)(?=[FMX]\b)/, '').split(/[ /]/);
+  const sex = findSexes(word)[0]?.key;
+  // OCR takes the Cyrillic letter for a woman to be an X.
+  return found(sex, sex === 'X');
+}
+
+export function readCountry(text: string): Finding | undefined {
+  const code = text.match(/\b[A-Z]{3}\b/g)?.find(isCountryCode);
+  return found(findNationalities(text)[0]?.key ?? code) ?? guessed(findCountryCode(text));
+}
+
+const HONORIFIC = /^(?:(?:mr|mrs|miss|ms|mx|dr|prof|rev|sir)(?:\. ?| )|(?:mag|ing)\. ?)+/i;
+// Such as "[a]", whose brackets OCR misreads.
+const FOOTNOTE = /^[Iil1]?[ab\d](?: ?[\])]|[lJ]? (?=\p{Lu}{2})) ?/u;
+const NAME_WORD = /^\p{L}[\p{L}'’.-]*$/u;
+const PARTICLES = /^(?:d[aeiou]s?|de[lnr]|dell[ao]|v[ao]n|te[nr]?|l[ae]|los|[ae]l|bin|zu|[yei])$/i;
+
+function nameWords(text: string): string[] {
+  const words = text.replace(FOOTNOTE, '').replace(HONORIFIC, '').replace(/ ?- ?/g, '-');
+  return words.replace(/^[^\p{L}\d]+|[^\p{L}\d.]+$/gu, '').match(/[^\s,]+/g) ?? [];
+}
+
+export function isInCapitals(text: string): boolean {
+  return /\p{Lu}{2}/u.test(text) && !/(?!ß)\p{Ll}{2}/u.test(text);
+}
+
+/** A sentence is no name, and nor is a label that we don't know, which most often has a slash. */
+export function looksLikeName(text: string): boolean {
+  const words = nameWords(text).filter((word) => word.length > 1);
+  const isNameWord = (word: string): boolean =>
+    NAME_WORD.test(asLetters(word)) && (/\p{Lu}/u.test(word) || PARTICLES.test(word));
+  return words.length > 0 && words.every(isNameWord) && !/\d.*\d|[/:].*\p{Ll}|:$/u.test(text);
 }
 
 /** Unsure when a word had to be repaired or left out, or its case suggests a misread. */
 export function readName(text: string): Finding | undefined {
-  const printed = text.replace(HONORIFIC, '').match(/[^\s,]+/g) ?? [];
+  const printed = nameWords(text);
   const name = printed
     .map((word) => (/\p{L}.*\p{L}/u.test(word) ? asLetters(word) : word))
     .filter((word) => NAME_WORD.test(word))
     .join(' ');
-  if (!/\p{Lu}/u.test(name)) return undefined;
-
-  const hasMixedCase = /\p{Lu}{2}/u.test(name) && /(?!ß)\p{Ll}/u.test(name);
-  return found(name, { unsure: name !== printed.join(' ') || hasMixedCase || name.length === 1 });
+  const hasOddCase = /\p{Lu}{2}(?!ß)\p{Ll}|(?<!Ma?)(?!ß)\p{Ll}\p{Lu}|^\p{Ll} /u.test(name);
+  return found(name, name !== printed.join(' ') || hasOddCase || name.length === 1);
 }
 
-/** "DOE, JANE" says where the surname ends. In "Jane Doe", the last word is only a guess. */
-export function readFullName(text: string): Findings {
+/** "DOE, JANE" and "DOE Jane" say where the surname ends. In "Jane Doe", that is only a guess. */
+export function readFullName(text: string, isSurnameFirst: boolean = false): Names {
   const [beforeComma, ...afterComma] = text.split(',');
   if (afterComma.length > 0) {
-    return { surname: readName(beforeComma), givenNames: readName(afterComma.join(' ').trim()) };
+    return { surname: readName(beforeComma), givenNames: readName(afterComma.join(' ')) };
   }
-  const words = readName(text)?.value.split(' ') ?? [];
-  return { surname: guessed(words.at(-1)), givenNames: guessed(words.slice(0, -1).join(' ')) };
+
+  const name = readName(text);
+  const words = name?.value.split(' ') ?? [];
+  const capitals = words.filter(isInCapitals);
+  const others = words.filter((word) => !isInCapitals(word));
+  if (name && capitals.length > 0 && others.some((word) => /^\p{Lu}\p{Ll}/u.test(word))) {
+    const part = (some: string[]): Finding | undefined =>
+      doubtedIf(name.isUnsure, found(some.join(' ')));
+    return { surname: part(capitals), givenNames: part(others) };
+  }
+
+  const particle = words.findIndex((word, index) => index > 0 && PARTICLES.test(word));
+  const split = isSurnameFirst || particle === -1 ? -1 : particle;
+  const [start, end] = [words.slice(0, split), words.slice(split)].map((some) =>
+    guessed(some.join(' ')),
+  );
+  return isSurnameFirst && start
+    ? { surname: start, givenNames: end }
+    : { surname: end, givenNames: start };
 }
+
+// Capitals and digits in groups, such as "EA 123456" or "D6101-40706-60905".
+const NUMBER =
+  /\b(?:[A-Z]{1,3}[ -])?[A-Za-z/-]*\d[A-Za-z\d/-]*(?:(?: ?- ?|[ .])[A-Z]*\d[A-Z\d/-]*\b| [A-Z]{1,2}$)*/g;
+// A long group is not followed by another: that is the next column, which OCR ran into this one.
+const NEXT_NUMBER = /(?<=\w{8}) \w{5}.*/;
+const SHORTEST_NUMBER = 5;
+// Six digits are more often the key to the card's chip.
+const ACCESS_NUMBER = /^\d{6}$/;
 
 /** Without its spaces, as an MRZ would give it. */
 export function readNumber(text: string): Finding | undefined {
-  const number = (maskDates(text, '#').match(NUMBER) ?? [])
-    .map((groups) => groups.replace(/ /g, ''))
-    .find((candidate) => candidate.length >= SHORTEST_NUMBER);
+  // A series and a number make one: "RX NR 123456".
+  const number = (text.replace(/(?<=^[A-Z]{2}) ?N[Rr]\.? ?(?=\d)/, '').match(NUMBER) ?? [])
+    .map((groups) => groups.replace(NEXT_NUMBER, '').replace(/ /g, ''))
+    .find((candidate) => candidate.length >= SHORTEST_NUMBER && !/[a-z]{3}/.test(candidate));
   if (!number) return undefined;
   // No check digit guards a printed number, and OCR takes 0 and 1 for O and I.
   const likeliest = number.toUpperCase().replace(/O+(?=\d)|(?<=\d)O+/g, asDigits);
-  return found(likeliest, { unsure: likeliest !== number || /I\d|\dI/.test(number) });
+  return found(
+    likeliest,
+    likeliest !== number || /I\d|\dI/.test(number) || ACCESS_NUMBER.test(number),
+  );
 }

@@ -2,23 +2,29 @@ import german from 'i18n-iso-countries/langs/de.json';
 import spanish from 'i18n-iso-countries/langs/es.json';
 import french from 'i18n-iso-countries/langs/fr.json';
 
-import { COUNTRIES, findCountryCode } from '@/lib/countries';
+import { COUNTRIES, type Country, findCountryCode } from '@/lib/countries';
 
-import { indexPhrases } from '../text/words';
+import { phraseFinder, type Phrases } from '../text/phrases';
 
-// What a country calls itself at the top of a card, where no list below has it.
+// What a country calls itself at the top of a document, where no list below has it.
 const OWN_NAMES = {
+  ALB: 'republika e shqipërisë',
+  AUS: 'australian government',
+  AUT: 'republik österreich',
   BEL: 'belgië',
+  BIH: 'bosna i hercegovina',
   BRA: 'brasil',
   CHE: 'schweizerische eidgenossenschaft, swiss confederation, svizzera',
   CZE: 'česká republika',
+  DEU: 'bundesrepublik deutschland',
   DNK: 'danmark',
-  EST: 'eesti',
+  ESP: 'reino de españa',
+  EST: 'eesti, eesti vabariik',
   FIN: 'suomi',
   FRA: 'république française, french republic',
-  GBR: 'great britain, northern ireland, dvla',
-  GRC: 'hellenic republic, ελληνική δημοκρατία',
-  HRV: 'hrvatska',
+  GBR: 'great britain, northern ireland, dvla, home office',
+  GRC: 'hellenic republic, hellas',
+  HRV: 'hrvatska, republika hrvatska',
   HUN: 'magyarország',
   IRL: 'éire',
   ITA: 'repubblica italiana',
@@ -26,13 +32,16 @@ const OWN_NAMES = {
   LUX: 'lëtzebuerg',
   LVA: 'latvija, latvijas republika',
   MEX: 'estados unidos mexicanos',
+  MNE: 'crna gora',
   NLD: 'nederland, nederlanden',
   NOR: 'norge, noreg',
-  POL: 'polska',
+  POL: 'polska, rzeczpospolita polska',
   PRT: 'república portuguesa',
-  SVK: 'slovenská republika',
-  SVN: 'slovenija',
+  SVK: 'slovenská republika, slovak republic',
+  SVN: 'slovenija, republika slovenija',
   SWE: 'sverige',
+  TUR: 'türkiye cumhuriyeti',
+  USA: 'department of homeland security, customs and border protection',
   UTO: 'utopia, utopie',
 };
 
@@ -87,39 +96,33 @@ const ADJECTIVES = {
   VEN: 'venezuelan, vénézuélienne, venezolanisch, venezolana',
 };
 
-function phraseTable(rows: [string, string | string[]][]): Record<string, string> {
-  const withoutComma = (name: string): string => name.replace(/,/g, '');
+function namesIn({ countries }: { countries: Record<string, string | string[]> }): Phrases<string> {
   return Object.fromEntries(
-    rows.map(([code, names]) => [findCountryCode(code), [names].flat().map(withoutComma).join()]),
+    Object.entries(countries).map(([code, names]) => [findCountryCode(code), [names].flat()]),
   );
 }
 
-interface Places {
-  issuers: Map<string, string>;
-  nationalities: Map<string, string>;
+function inEnglish(phrasesOf: (country: Country) => string[]): Phrases<string> {
+  // Member states print "European Union" above their own name.
+  const states = COUNTRIES.filter(({ code }) => code !== 'EUE');
+  return Object.fromEntries(states.map((country) => [country.code, phrasesOf(country)]));
 }
 
-function indexPlaces(): Places {
-  const names = indexPhrases<string>(
-    ...[german, spanish, french].map(({ countries }) => phraseTable(Object.entries(countries))),
-    phraseTable(
-      // Member states print "European Union" above their own name.
-      COUNTRIES.filter(({ code }) => code !== 'EUE').map(
-        ({ code, name, otherNames: [, ...longNames] }) => [code, [name, ...longNames]],
-      ),
-    ),
-    OWN_NAMES,
-  );
-  return {
-    issuers: new Map([...names, ...indexPhrases<string>(REGIONS)]),
-    nationalities: new Map([...names, ...indexPhrases<string>(ADJECTIVES)]),
-  };
+function countryNames(): Phrases<string>[] {
+  const english = inEnglish(({ name, otherNames }) => [name, ...otherNames.slice(1)]);
+  return [...[german, spanish, french].map(namesIn), english, OWN_NAMES];
 }
 
-let indexed: Places | undefined;
+// In a shorter name, one wrong letter can make another country: Iceland, Ireland.
+const LETTERS_PER_SLIP = 10;
 
-/** Country codes by name. Over a thousand names are indexed on first use, not at the app's launch. */
-export function places(): Places {
-  indexed ??= indexPlaces();
-  return indexed;
-}
+export const findIssuers = phraseFinder(() => [...countryNames(), REGIONS], LETTERS_PER_SLIP);
+
+export const findNationalities = phraseFinder(
+  () => [
+    inEnglish(({ adjectives }) => adjectives.filter(findCountryCode)),
+    ...countryNames(),
+    ADJECTIVES,
+  ],
+  LETTERS_PER_SLIP,
+);

@@ -1,16 +1,12 @@
-import type { DocumentType } from '@/features/documents/headless';
+import { phraseFinder } from '../text/phrases';
 
-import { indexPhrases } from '../text/words';
-
-/** "Driving licence" in languages that only one European country prints it in. */
-export const NATIONAL_LICENCE_TITLES = {
-  BGR: 'свидетелство за управление',
+// Titles that only one country prints.
+const NATIONAL_LICENCES = {
   CZE: 'řidičský průkaz',
-  DNK: 'kørekort, korekort',
+  DNK: 'kørekort',
   ESP: 'permiso de conducción',
   EST: 'juhiluba',
   FIN: 'ajokortti',
-  HRV: 'vozačka dozvola',
   HUN: 'vezetői engedély',
   IRL: 'ceadúnas tiomána',
   ISL: 'ökuskírteini',
@@ -18,7 +14,7 @@ export const NATIONAL_LICENCE_TITLES = {
   LTU: 'vairuotojo pažymėjimas',
   LVA: 'vadītāja apliecība',
   MLT: 'liċenzja tas-sewqan',
-  NOR: 'førerkort, forerkort',
+  NOR: 'førerkort',
   POL: 'prawo jazdy',
   PRT: 'carta de condução',
   ROU: 'permis de conducere',
@@ -26,28 +22,73 @@ export const NATIONAL_LICENCE_TITLES = {
   SVN: 'vozniško dovoljenje',
   SWE: 'körkort',
 };
+const NATIONAL_ID_CARDS = {
+  CZE: 'občanský průkaz',
+  EST: 'isikutunnistus',
+  FIN: 'henkilökortti',
+  HRV: 'osobna iskaznica',
+  HUN: 'személyazonosító igazolvány',
+  LTU: 'asmens tapatybės kortelė',
+  LVA: 'personas apliecība',
+  MLT: 'karta tal-identità',
+  POL: 'dowód osobisty',
+  PRT: 'cartão de cidadão',
+  ROU: 'carte de identitate',
+  SVK: 'občiansky preukaz',
+  SVN: 'osebna izkaznica',
+  TUR: 'kimlik kartı',
+};
+const NATIONAL_AUTHORISATIONS = {
+  KOR: 'k-eta',
+  NZL: 'nzeta',
+  USA: 'esta, electronic system for travel authorization',
+};
 
-export const TITLES = indexPhrases<DocumentType>(
-  { driver_licence: Object.values(NATIONAL_LICENCE_TITLES).join() },
-  {
-    driver_licence: `driving licence, driving license, driver licence, driver license,
-      driver's licence, driver's license, driving permit, learner permit, operator's licence,
-      operator license, permis de conduire, führerschein, führerausweis, permiso de conducir,
-      licencia de conducir, licencia de conducción, licencia para conducir, rijbewijs,
-      άδεια οδήγησης`,
-    residence_permit: `residence permit, residence card, residence document, resident card,
-      resident permit, permanent resident, work permit, study permit, employment authorization,
-      titre de séjour, carte de séjour, permis de séjour, carte de résident, aufenthaltstitel,
-      aufenthaltskarte, aufenthaltserlaubnis, niederlassungserlaubnis, ausländerausweis,
-      permiso de residencia, tarjeta de residencia, tarjeta de residente,
-      tarjeta de identidad de extranjero, permesso di soggiorno, verblijfstitel,
-      título de residência, karta pobytu`,
-    id_card: `identity card, identification card, id card, national id, carte d'identité,
-      carte nationale d'identité, personalausweis, identitätskarte, documento nacional de identidad,
-      documento de identidad, cédula de identidad, cédula de ciudadanía, tarjeta de identidad,
-      carta di identità, carta d'identità, identiteitskaart, cartão de cidadão, dowód osobisty`,
-    other: `insurance card, health card, membership card, student card, carte vitale,
-      carte européenne d'assurance maladie, gesundheitskarte, krankenversicherungskarte,
-      tarjeta sanitaria`,
-  },
-);
+export const findNationalTitles = phraseFinder(() => [
+  NATIONAL_LICENCES,
+  NATIONAL_ID_CARDS,
+  NATIONAL_AUTHORISATIONS,
+]);
+
+const TITLES = {
+  driver_licence: `${Object.values(NATIONAL_LICENCES)}, driving licence, driving license,
+    driver licence, driver license, driver's licence, driver's license, driving permit,
+    learner permit, operator's licence, operator license, permis de conduire, führerschein,
+    führerausweis, permiso de conducir, licencia de conducir, licencia de conducción,
+    licencia para conducir, rijbewijs, vozačka dozvola, sürücü belgesi, leje drejtimi,
+    carteira nacional de habilitação`,
+  residence_permit: `residence permit, residence card, residence document, resident card,
+    resident permit, resident identity card, permanent resident, work permit, study permit,
+    employment authorization, titre de séjour, carte de séjour, permis de séjour, carte de résident,
+    aufenthaltstitel, aufenthaltskarte, aufenthaltserlaubnis, niederlassungserlaubnis,
+    ausländerausweis, permiso de residencia, tarjeta de residencia, tarjeta de residente,
+    tarjeta de identidad de extranjero, permesso di soggiorno, carta di soggiorno, verblijfstitel,
+    verblijfsdocument, verblijfsvergunning, título de residência, karta pobytu, povolení k pobytu,
+    povolenie na pobyt, dovoljenje za prebivanje, dozvola boravka, permis de ședere,
+    tartózkodási engedély, uppehållstillstånd, opholdstilladelse, opholdskort, oppholdskort,
+    oppholdstillatelse, oleskelulupa, elamisluba, uzturēšanās atļauja, leidimas gyventi,
+    permess ta' residenza`,
+  id_card: `${Object.values(NATIONAL_ID_CARDS)}, identity card, identification card, id card,
+    citizen card, passport card, carte d'identité, carte nationale d'identité,
+    personalausweis, identitätskarte, documento nacional de identidad, documento de identidad,
+    cédula de identidad, cédula de ciudadanía, tarjeta de identidad, carta di identità,
+    carta d'identità, identiteitskaart, identitetskort, carteira de identidade, lična karta,
+    buletin de identitate, letërnjoftim`,
+  electronicVisa: `${Object.values(NATIONAL_AUTHORISATIONS)}, e-visa, electronic visa, eta, etias,
+    electronic travel authorisation, electronic travel authorization, electronic travel authority,
+    travel authorisation, travel authorization, visa grant notice, evisitor, e-tourist visa,
+    visa électronique, visa electrónica, visado electrónico, elektronisches visum`,
+  visa: 'visa, visum, visado, entry permit',
+  travelInsurance: `travel insurance, travel medical insurance, travel health insurance,
+    travel protection, assurance voyage, reiseversicherung, reisekrankenversicherung,
+    seguro de viaje, seguro de viagem, assicurazione viaggio, reisverzekering`,
+  healthInsurance: `health insurance, health card, carte vitale, assurance maladie, gesundheitskarte,
+    krankenversicherungskarte, tarjeta sanitaria, tessera sanitaria`,
+  insurance: `insurance, attestation d'assurance, versicherungsschein, certificado de seguro,
+    policy schedule`,
+  other: 'membership card, student card',
+};
+
+export type TitleKind = keyof typeof TITLES;
+
+export const findTitles = phraseFinder<TitleKind>(() => [TITLES]);

@@ -1,0 +1,77 @@
+import { closest, distance } from 'fastest-levenshtein';
+
+import { bareText } from '@/lib/printedLetters';
+import type { TextLine } from '@/lib/services/textRecognizer';
+
+import { phraseFinder } from '../text/phrases';
+import { isNameKind, type LabelKind, LABELS } from '../vocabulary/labels';
+
+/** Where a label stands in its line's text. */
+export interface LabelSpan {
+  kind: LabelKind;
+  start: number;
+  end: number;
+}
+
+const findPhrases = phraseFinder<LabelKind>(() => [LABELS]);
+
+// "Name" and "No." take their meaning from a translation beside them, as in "Nombre / Name".
+const NARROWER_KINDS: Partial<Record<LabelKind, LabelKind[]>> = {
+  name: ['surname', 'givenNames', 'fullName', 'bothNames', 'birthName', 'other'],
+  surname: ['bothNames', 'birthName'],
+  givenNames: ['bothNames', 'other'],
+  anyNumber: ['number', 'cardNumber', 'personalNumber', 'letterNumber', 'name', 'surname'],
+  cardNumber: ['number'],
+  validity: ['issueDate', 'expiryDate'],
+};
+
+function sharedKind(first: LabelKind, second: LabelKind, between: string): LabelKind | undefined {
+  const isSurname = first === 'surname' || first === 'name';
+  if (isSurname && second === 'givenNames')
+    return /\p{L}{2}/u.test(between) ? undefined : 'bothNames';
+  if (first === second || NARROWER_KINDS[second]?.includes(first)) return first;
+  return NARROWER_KINDS[first]?.includes(second) ? second : undefined;
+}
+
+// Punctuation, what OCR makes of a slash, or a translation that we don't know.
+const BETWEEN_TRANSLATIONS = /^[^\p{L}\d]*[\p{L}1]{0,2}[^\p{L}\d]*$|^\D*\/\D*$/u;
+
+/** The labels in a line, from left to right. "Surname / Nom" is one label. */
+export function findLabels(text: string): LabelSpan[] {
+  const singular = text.replace(/[[(][sn][\])]/gi, '   ');
+  const labels: LabelSpan[] = [];
+  for (const { key: kind, start, end } of findPhrases(singular)) {
+    const previous = labels.at(-1);
+    const between = singular.slice(previous?.end, start);
+    // In "SERIA RX NR 123456", the second label is within the value.
+    if (previous?.kind === 'number' && kind === 'anyNumber' && /^ [A-Z]{2} $/.test(between))
+      continue;
+
+    const isName = previous && isNameKind(previous.kind) && /^\W+\p{Lu}\p{L} $/u.test(between);
+    const isTranslation = previous && !isName && BETWEEN_TRANSLATIONS.test(between);
+    const shared = isTranslation && sharedKind(previous.kind, kind, between);
+    if (shared) Object.assign(previous, { kind: shared, end });
+    else labels.push({ kind, start, end });
+  }
+  return labels;
+}
+
+const LETTERS_PER_DOUBT = 3;
+let labelsByWord: Map<string, LabelKind> | undefined;
+
+/** A line that would be a label, but for the letters that the engine itself doubts. */
+export function findGarbledLabel({ text, doubts = [] }: TextLine): LabelSpan[] {
+  const word = bareText(text);
+  const doubted = doubts.filter((place) => text[place] !== ' ').length;
+  const slipsAllowed = Math.min(doubted, Math.floor((word.length - 1) / LETTERS_PER_DOUBT));
+  if (slipsAllowed < 1 || /\d\d/.test(word)) return [];
+
+  labelsByWord ??= new Map(
+    (Object.keys(LABELS) as LabelKind[]).flatMap((kind) =>
+      LABELS[kind].split(',').map((phrase) => [bareText(phrase), kind] as const),
+    ),
+  );
+  const nearest = closest(word, [...labelsByWord.keys()]);
+  const kind = distance(word, nearest) <= slipsAllowed && labelsByWord.get(nearest);
+  return kind ? [{ kind, start: 0, end: text.length }] : [];
+}

@@ -1,0 +1,90 @@
+import { isCountryCode } from '@/lib/countries';
+import { bareText } from '@/lib/printedLetters';
+
+import { guessed } from '../reading';
+import { looksLikeName, type Names, readFullName, readName } from '../text/values';
+import type { Reading } from '../types';
+import { type Form, looseValues } from './form';
+import { isLeftAligned, rowsBetween } from './layout';
+import { isGarbled, type Value } from './pieces';
+import { findIssuers } from '../vocabulary/places';
+import { findTitles } from '../vocabulary/titles';
+
+// In line heights: with room for a label between two lines, and without.
+const FARTHEST_NAME = 5;
+const NEXT_ROW = 1.5;
+const TWO_SURNAME_COUNTRIES = 'BOL CHL COL CRI ECU ESP MEX PER'.split(' ');
+
+function couldBeName(value: Value): boolean {
+  const { text, line } = value;
+  if (text.length <= line.text.length / 2 || !looksLikeName(text) || isGarbled(value)) return false;
+  return !isCountryCode(text) && findTitles(text).length === 0 && findIssuers(text).length === 0;
+}
+
+function isOver({ box: upper }: Value, { box: lower }: Value, rows: number): boolean {
+  const size = upper.height / lower.height;
+  const gap = rowsBetween(upper, lower);
+  return gap > 0.7 && gap < rows && isLeftAligned(upper, lower) && size > 0.75 && size < 1.33;
+}
+
+function hasDateBelow(name: Value, { values }: Form): boolean {
+  return values.some(
+    ({ date, box, line }) =>
+      date && box.top > name.box.top && isLeftAligned(line.box, name.line.box),
+  );
+}
+
+/** The surname's lines, then the given names: the first such stack, best one with a date below. */
+function findStack(
+  loose: Value[],
+  form: Form,
+  { type, issuingCountry = '' }: Reading['fields'],
+): Value[] {
+  const under = (upper: Value): Value | undefined =>
+    loose.find((lower) => isOver(upper, lower, FARTHEST_NAME));
+
+  const tops = loose.filter(under);
+  const first =
+    tops.find((top) => hasDateBelow(top, form)) ??
+    (type === 'driver_licence' ? undefined : tops.at(0));
+  const second = first && under(first);
+  if (!second) return [];
+  const hasTwoSurnames =
+    TWO_SURNAME_COUNTRIES.includes(issuingCountry) && isOver(first, second, NEXT_ROW);
+  const third = hasTwoSurnames && under(second);
+  return third ? [first, second, third] : [first, second];
+}
+
+function surnameOver(givenNames: Value, loose: Value[]): Value[] {
+  const last = loose.filter((value) => isOver(value, givenNames, FARTHEST_NAME)).at(-1);
+  return last ? [...loose.filter((value) => isOver(value, last, NEXT_ROW)), last] : [];
+}
+
+const nameIn = (lines: Value[]): Names['surname'] =>
+  guessed(readName(lines.map(({ text }) => text).join(' '))?.value);
+
+/** Cards print the surname over the given names, before the holder's other details. */
+export function guessNames(form: Form, { fields }: Reading): Names {
+  if (fields.surname && fields.givenNames) return {};
+  const loose = looseValues(form).filter(couldBeName);
+
+  const knownName = fields.surname ?? fields.givenNames;
+  if (knownName) {
+    const known = form.values.find(({ text }) => bareText(text).endsWith(bareText(knownName)));
+    if (!known) return {};
+    const below = loose.filter((value) => isOver(known, value, FARTHEST_NAME)).slice(0, 1);
+    return fields.surname
+      ? { givenNames: nameIn(below) }
+      : { surname: nameIn(surnameOver(known, loose)) };
+  }
+
+  const stack = findStack(loose, form, fields);
+  if (stack.length > 0)
+    return { surname: nameIn(stack.slice(0, -1)), givenNames: nameIn(stack.slice(-1)) };
+
+  const fullName =
+    loose.find(({ text }) => text.includes(',')) ??
+    loose.find((value) => value.text.includes(' ') && hasDateBelow(value, form));
+  const { surname, givenNames } = readFullName(fullName?.text ?? '');
+  return { surname: guessed(surname?.value), givenNames: guessed(givenNames?.value) };
+}

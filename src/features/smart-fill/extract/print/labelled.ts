@@ -1,0 +1,96 @@
+import { asDigits, asLetters } from '@/lib/printedLetters';
+
+import { mergeReadings } from '../merge';
+import { doubtedIf, type Finding, found, guessed, toReading } from '../reading';
+import { type DateStyle, readDates } from './dates';
+import { type Form, pairsOf, valueOf } from './form';
+import { holdsBirthDate } from './guesses';
+import { readNames } from './names';
+import { hasTwoScripts } from './otherScripts';
+import { readVisaTerms } from './visaTerms';
+import { readCountry, readNumber, readSex } from '../text/values';
+import type { Reading } from '../types';
+import type { LabelKind } from '../vocabulary/labels';
+import { findIssuers } from '../vocabulary/places';
+
+// Five letters of the surname, six digits of the birth date, initials, a digit and two letters.
+// The two digits printed after it count the cards issued, and are no part of it.
+const BRITISH_NUMBER = /^([A-Z][A-Z019]{4})([\dOISB]{6})([A-Z\d]{2})([A-Z\d]{3})(?:\d\d)?$/;
+
+function readBritishNumber(text: string): Finding | undefined {
+  const printed = text.replace(/ /g, '');
+  const [, name, birth, initials, ending] = printed.match(BRITISH_NUMBER) ?? [];
+  if (!name) return undefined;
+  const number = asLetters(name) + asDigits(birth) + asLetters(initials) + ending;
+  return found(number, !printed.startsWith(number) || !/^\d\D\D$/.test(ending));
+}
+
+function numberOf(form: Form, kind: LabelKind): Finding | undefined {
+  return valueOf(form, kind, ({ text }) => readBritishNumber(text) ?? readNumber(text));
+}
+
+function readOwnNumber(form: Form, isVisa: boolean, birthDate?: string): Finding | undefined {
+  const reference = doubtedIf(true, numberOf(form, 'reference'));
+  // A visa's "document number" is that of the passport.
+  if (isVisa) return numberOf(form, 'letterNumber') ?? reference;
+
+  const vague = numberOf(form, 'anyNumber')?.value;
+  return (
+    numberOf(form, 'letterNumber') ??
+    numberOf(form, 'number') ??
+    numberOf(form, 'cardNumber') ??
+    reference ??
+    guessed(vague && !holdsBirthDate(vague, birthDate) ? vague : null)
+  );
+}
+
+/** Review has no way to mark an extra detail, so a doubtful one is left out. */
+function detailOf(form: Form, kind: LabelKind): string | undefined {
+  const detail = valueOf(form, kind, ({ text }) => found(text));
+  return detail?.isUnsure ? undefined : detail?.value;
+}
+
+/** A licence prints the place of birth after the date. */
+function placeAfterBirthDate(form: Form): string | undefined {
+  const date = pairsOf(form, 'birthDate').find(({ label }) => label.text.includes('3'))?.value;
+  const next = date && form.values[form.values.indexOf(date) + 1];
+  const isLoose = form.pairs.every(({ value }) => value !== next);
+  return next?.line === date?.line && isLoose && !next?.doubted ? next?.text : undefined;
+}
+
+/** The values that labels or field numbers point to. */
+export function readLabelled(form: Form, known: Reading, style: DateStyle): Reading {
+  const isVisa = known.fields.type === 'visa';
+  const { birthDate, issueDate, validFrom, expiryDate } = readDates(form, style);
+  const number = readOwnNumber(form, isVisa, birthDate?.value);
+  const countryOf = (kind: LabelKind): Finding | undefined =>
+    valueOf(form, kind, ({ text }) => readCountry(text));
+  const authority = detailOf(form, 'authority');
+
+  const reading = toReading(
+    {
+      number,
+      ...readNames(form, hasTwoScripts(known)),
+      birthDate,
+      ...(isVisa ? { issueDate, validFrom } : { issueDate: issueDate ?? validFrom }),
+      expiryDate,
+      sex: valueOf(form, 'sex', ({ text }) => readSex(text)),
+      nationality: countryOf('nationality'),
+      issuingCountry:
+        // On a visa, that is the country of the passport.
+        (isVisa ? undefined : countryOf('issuingCountry')) ??
+        found(readBritishNumber(number?.value ?? '') && 'GBR', authority !== 'DVLA') ??
+        guessed(findIssuers(authority ?? '')[0]?.key),
+    },
+    {
+      'Place of birth': detailOf(form, 'birthPlace') ?? placeAfterBirthDate(form),
+      'Issued by': authority,
+      'Permit type': detailOf(form, 'permitType'),
+      'Personal number': detailOf(form, 'personalNumber'),
+      'Passport number': detailOf(form, 'passportNumber'),
+      Address: detailOf(form, 'address'),
+      Categories: detailOf(form, 'licenceClass'),
+    },
+  );
+  return isVisa ? mergeReadings([reading, readVisaTerms(form)]) : reading;
+}

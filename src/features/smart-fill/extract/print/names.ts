@@ -1,0 +1,98 @@
+import { doubtedIf, type Finding } from '../reading';
+import { type Form, isDoubtful, pairsOf } from './form';
+import { isLeftAligned, isSameRow, rowsBetween } from './layout';
+import { latinLine } from './otherScripts';
+import type { Pair } from './pairs';
+import { isGarbled, type Value } from './pieces';
+import { isInCapitals, looksLikeName, type Names, readFullName, readName } from '../text/values';
+import type { LabelKind } from '../vocabulary/labels';
+
+/** The lines of a name under or beside one label. */
+interface NameLines {
+  texts: string[];
+  isUnsure: boolean;
+}
+
+// The name at birth or a spouse's, which some cards print under the surname.
+const ANOTHER_NAME = /^(?:(?:geb|née?|ép|épouse|usage|e\/v|w\/v)(?:\.| )|[[(il1]?b ?[\])])/i;
+const MOST_LINES = 3;
+
+function nextLineOf(value: Value, { label, place }: Pair, form: Form): Value | undefined {
+  return form.values.find((next) => {
+    const rows = rowsBetween(value.box, next.box);
+    const size = next.box.height / value.box.height;
+    const isNextRow = rows > 0.7 && rows < 1.9 && isLeftAligned(value.box, next.box);
+    const isAnothers =
+      form.labels.some(({ line }) => line === next.line) ||
+      form.pairs.some(
+        (pair) => pair.value === next && pair.label !== label && pair.distance < 1.4,
+      ) ||
+      // A label that we cannot read may stand under this one.
+      (place === 'beside' &&
+        form.values.some(
+          ({ box }) =>
+            box !== next.box && isSameRow(box, next.box) && isLeftAligned(box, label.box),
+        ));
+    return isNextRow && size > 0.8 && size < 1.3 && !isAnothers && looksLikeName(next.text);
+  });
+}
+
+function nameLines(form: Form, kind: LabelKind, hasTwoScripts: boolean): NameLines | undefined {
+  const [pair] = pairsOf(form, kind);
+  if (!pair) return undefined;
+
+  const values = [pair.value];
+  while (values.length < MOST_LINES && kind !== 'birthName') {
+    const next = nextLineOf(values[values.length - 1], pair, form);
+    if (!next || isGarbled(next) || ANOTHER_NAME.test(next.text)) break;
+    values.push(next);
+  }
+  const kept = hasTwoScripts ? [latinLine(values)] : values;
+  const isMisread = values.some(({ doubted }) => /[\p{L}\d ]/u.test(doubted));
+  return { texts: kept.map(({ text }) => text), isUnsure: isDoubtful(pair) || isMisread };
+}
+
+function joined(...parts: (NameLines | undefined)[]): Finding | undefined {
+  const text = parts.flatMap((part) => part?.texts ?? []).join(' ');
+  // A line in another case is more likely a label that we don't know.
+  const hasMixedLines = parts.some((part) => new Set(part?.texts.map(isInCapitals)).size > 1);
+  return doubtedIf(hasMixedLines || parts.some((part) => part?.isUnsure), readName(text));
+}
+
+/** Both names under one label: the given names are the last line, or part of the only one. */
+function split({ texts, isUnsure }: NameLines, isSurnameFirst: boolean): Names {
+  const names =
+    texts.length === 1
+      ? readFullName(texts[0], isSurnameFirst)
+      : readFullName(`${texts.slice(0, -1).join(' ').replace(/,/g, '')}, ${texts.at(-1)}`);
+  const isGuess = isUnsure || texts.length > (isSurnameFirst || texts[0].endsWith(',') ? 2 : 1);
+  return {
+    surname: doubtedIf(isGuess, names.surname),
+    givenNames: doubtedIf(isGuess, names.givenNames),
+  };
+}
+
+export function readNames(form: Form, hasTwoScripts: boolean): Names {
+  const under = (kind: LabelKind): NameLines | undefined =>
+    nameLines(form, kind, hasTwoScripts && kind !== 'bothNames');
+  const hasLabel = (kind: LabelKind): boolean => form.labels.some((label) => label.kind === kind);
+
+  // Where the labels of the surname and the name at birth stand together, the surname comes first.
+  const surname = under('surname') ?? (hasLabel('surname') ? under('birthName') : undefined);
+  const [given, name, both] = [under('givenNames'), under('name'), under('bothNames')];
+  const family = surname ?? (given && (name ?? both));
+  const first = given ?? (surname && (name ?? both));
+  if (family && first) {
+    return {
+      surname: joined(family, under('secondSurname')),
+      givenNames: joined(first, under('middleName')),
+    };
+  }
+
+  const whole = both ?? under('fullName') ?? name;
+  if (whole) return split(whole, whole === both);
+  // OCR has missed the other label, so this one may have both names under it.
+  const only = surname ?? given;
+  if (only && only.texts.length > 1) return split({ ...only, isUnsure: true }, true);
+  return { surname: joined(surname), givenNames: doubtedIf(true, joined(given)) };
+}

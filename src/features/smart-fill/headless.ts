@@ -1,0 +1,1 @@
+export { fillFromPages } from './services/fillFromPages';
