@@ -35,7 +35,7 @@ test('a trip that is too long is warned of, and stamped as over the limit', asyn
 
 test('leaving today gives an estimate of how long the EES file is kept', async ({ page }) => {
   await tap(page, /^Schengen area/);
-  await tap(page, 'Left today');
+  await tap(page, 'Log exit today');
 
   await expect(shown(page, '8 Jan 2030')).toBeVisible();
 });

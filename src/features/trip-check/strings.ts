@@ -69,7 +69,7 @@ export const reasons = {
     `${name} will have under six months left. Many countries ask for six.`,
 
   noVisa: (place: string): string =>
-    `The right to enter wasn’t checked: there is no visa or permit here for ${place}.`,
+    `The right to enter wasn’t checked: the Wallet has no visa or permit for ${place}.`,
   visaFree: (place: string): string => `You said that no visa is needed for ${place}.`,
   covers: (name: string): string => `${name} covers these dates.`,
   coversWithNext: (name: string): string =>
@@ -100,7 +100,7 @@ export const reasons = {
     `${name} is marked lost or stolen, and may be needed for coming back.`,
 
   noLimitKnown: (place: string): string =>
-    `The days weren’t checked: there is no limit here for ${place}.`,
+    `The days weren’t checked: no limit has been entered for ${place}.`,
   notCounted: 'The days weren’t checked: other Schengen visits share the same 180 days.',
   noOtherDays: 'No other Schengen visit falls within 180 days.',
   daysLeft: (limit: string, days: number): string =>

@@ -34,5 +34,6 @@ export function openStayRule(owner: RuleOwner): void {
 export function openTripCheck(holderIds: string[], trip: Journey, visitId?: string): void {
   const { country, entryDate, exitDate } = trip;
   const params = { holderIds: holderIds.join(), country, entryDate, exitDate, visitId };
-  router.push({ pathname: '/trip-check', params });
+  // The check can change a stored visit, so its editor must not wait behind with the old dates.
+  router[visitId ? 'replace' : 'push']({ pathname: '/trip-check', params });
 }

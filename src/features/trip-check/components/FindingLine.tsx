@@ -67,7 +67,7 @@ function StepButton({
     }
   }
 
-  return <TextButton label={strings.steps[step.kind]} onPress={take} />;
+  return <TextButton icon={icons.forward} label={strings.steps[step.kind]} onPress={take} />;
 }
 
 export function FindingLine({

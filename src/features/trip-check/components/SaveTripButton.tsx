@@ -30,7 +30,7 @@ export function SaveTripButton({ checks, trip, onSaved }: SaveTripButtonProps): 
       country,
       entryDate,
       exitDate,
-      allowedUntil: null,
+      allowedUntil: saved?.entryDate === entryDate ? saved.allowedUntil : null,
       note: saved?.note ?? '',
     };
   });

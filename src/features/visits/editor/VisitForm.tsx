@@ -13,6 +13,7 @@ import {
   Notice,
   Screen,
   Section,
+  TextButton,
   TextField,
 } from '@/shared/components';
 import { useFormField, useLeaveGuard, useToday } from '@/shared/hooks';
@@ -33,6 +34,7 @@ import { DraftEffect } from './DraftEffect';
 import { type PartyStart, useParty } from './useParty';
 import { VisitActions } from './VisitActions';
 import { refusalOf, showInPlace } from '../utils/refusal';
+import { findOverlap } from '../utils/visitDates';
 
 interface VisitFormProps {
   /** Everyone who could have gone. For a stored visit, only the one who did. */
@@ -73,6 +75,11 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
     note: note.value,
   }));
 
+  const endedVisits = party.members
+    .flatMap(({ traveller }) => findOverlap(traveller.visits, journey, today) ?? [])
+    .filter(({ entryDate, exitDate }) => exitDate === null && entryDate <= entry.value)
+    .map((visit) => ({ ...visit, exitDate: entry.value }));
+
   const save = useWrite(saveVisits, {
     onSuccess(visits) {
       markFreshStamps(visits.map(({ id }) => id));
@@ -81,7 +88,8 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
     },
     onError: showInPlace,
   });
-  const isRefusedDraft = JSON.stringify(save.variables) === JSON.stringify(drafts);
+  const isRefusedDraft =
+    JSON.stringify(save.variables?.slice(0, drafts.length)) === JSON.stringify(drafts);
   const refusal = isRefusedDraft ? refusalOf(save.error) : undefined;
 
   function leave(): void {
@@ -97,7 +105,14 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
   const footer = (
     <>
       {refusal !== undefined && (
-        <Notice tone="expired" title={strings.notSaved} message={refusal} />
+        <Notice tone="expired" title={strings.notSaved} message={refusal}>
+          {endedVisits.length > 0 && (
+            <TextButton
+              label={strings.endOpenVisit(entry.value)}
+              onPress={() => save.mutate([...drafts, ...endedVisits])}
+            />
+          )}
+        </Notice>
       )}
       <Button
         label={strings.save}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useToday } from '@/shared/hooks';
 
 import type { Journey, Traveller } from '../types';
+import { placeOf } from '../utils/places';
 import { canHoldVisits, proposeDocument } from '../utils/proposeDocument';
 
 export interface PartyStart {
@@ -32,13 +33,15 @@ export function useParty(everyone: Traveller[], start: PartyStart, journey: Jour
       .map((each) => ({ ...each, visits: each.visits.filter(({ id }) => id !== start.visitId) })),
   );
   const [holderIds, setHolderIds] = useState(start.holderIds);
-  const [chosenIds, setChosenIds] = useState({ [start.holderIds[0]]: start.documentId });
+  // A document is chosen for one place, and a new proposal is made for another.
+  const choiceKey = (holderId: string): string => `${holderId} ${placeOf(journey.country)}`;
+  const [chosenIds, setChosenIds] = useState({ [choiceKey(start.holderIds[0])]: start.documentId });
 
   const members = travellers
     .filter(({ holder }) => holderIds.includes(holder.id))
     .flatMap((traveller) => {
       const documentId =
-        chosenIds[traveller.holder.id] ?? proposeDocument(traveller, journey, today)?.id;
+        chosenIds[choiceKey(traveller.holder.id)] ?? proposeDocument(traveller, journey, today)?.id;
       return documentId ? { traveller, documentId } : [];
     });
 
@@ -48,6 +51,6 @@ export function useParty(everyone: Traveller[], start: PartyStart, journey: Jour
     members,
     setHolderIds,
     chooseDocument: (holderId, documentId) =>
-      setChosenIds({ ...chosenIds, [holderId]: documentId }),
+      setChosenIds({ ...chosenIds, [choiceKey(holderId)]: documentId }),
   };
 }

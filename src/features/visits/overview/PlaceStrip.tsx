@@ -12,7 +12,8 @@ import { openPlace } from '../navigation';
 import { stayStrings, strings } from '../strings';
 import type { Place, Traveller } from '../types';
 import { dayCountIn } from '../utils/nextStay';
-import { knownPlaces, placeName, placeOf } from '../utils/places';
+import { knownPlaces, placeName, placeOf, SCHENGEN } from '../utils/places';
+import { isCitizen } from '../utils/rights';
 import { stayUsage } from '../utils/stayUsage';
 
 function captionFor(
@@ -36,10 +37,13 @@ function captionFor(
 export function PlaceStrip({ traveller }: { traveller: Traveller }): ReactNode {
   const styles = useStyles();
   const today = useToday();
+  // A visitor has an EES date and a Schengen limit before anything is logged.
+  const always = isCitizen(traveller, SCHENGEN) ? [] : [SCHENGEN];
+  const places = [...new Set([...knownPlaces(traveller), ...always])];
   return (
     <View style={styles.edgeToEdge}>
       <ChipStrip>
-        {knownPlaces(traveller).map((place) => {
+        {places.map((place) => {
           const { text, tone } = captionFor(traveller, place, today);
           return (
             <Tappable

@@ -59,7 +59,8 @@ export function NewVisitOnDocumentScreen(): ReactNode {
               start={{
                 holderIds: [holderId],
                 documentId: id,
-                country: type === 'visa' ? issuingCountry : undefined,
+                country:
+                  type === 'visa' || type === 'residence_permit' ? issuingCountry : undefined,
               }}
             />
           )}

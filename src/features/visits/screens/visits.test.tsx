@@ -51,6 +51,21 @@ describe('the editor', () => {
     expect(await listVisits(services.database)).toEqual([{ ...visit, exitDate: '2027-01-05' }]);
   });
 
+  it('offers to end an open visit on the day that the next begins', async () => {
+    await storeVisits(services, passport, [['2026-12-08', null]]);
+    await launchApp(services, '/visits');
+    await tap('Add visit');
+    await pickCountry('Country', 'Italy');
+    await tap('Save');
+
+    await tap('End it on 7 Jan 2027, and save');
+
+    expect(await listVisits(services.database)).toMatchObject([
+      { country: 'FRA', exitDate: '2027-01-07' },
+      { country: 'ITA', entryDate: '2027-01-07' },
+    ]);
+  });
+
   it('asks for the country', async () => {
     await launchApp(services, '/visits');
 
@@ -84,7 +99,7 @@ describe('the Wallet', () => {
     await launchApp(services);
     expect(screen.getByText('Have you left Thailand?')).toBeOnTheScreen();
 
-    await tap('Left today');
+    await tap('Log exit today');
 
     expect(screen.queryByText('Have you left Thailand?')).toBeNull();
   });

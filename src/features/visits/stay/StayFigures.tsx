@@ -59,6 +59,11 @@ export function StayFigures({ usage, maxDays, remaining }: StayFiguresProps): Re
           <Figure label={stayStrings.projected} days={projected} tone={projectedTone} />
         )}
       </View>
+      {remaining > usage.remaining && (
+        <Text variant="caption" tone="textQuiet">
+          {stayStrings.daysComeBack(remaining - usage.remaining)}
+        </Text>
+      )}
       {isNearLimit && used <= maxDays && (
         <Notice
           tone="expiring"

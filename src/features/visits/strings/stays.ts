@@ -9,6 +9,8 @@ export const stayStrings = {
   used: 'Used',
   remaining: 'Remaining',
   projected: 'Projected',
+  daysComeBack: (days: number): string =>
+    `That includes ${countOf(days, 'used day')} dropping out of the window on the way.`,
   disclaimer: 'This is an estimate from what you logged. The border authority’s count decides.',
 
   inPlace: (place: string): string => `In ${place}`,

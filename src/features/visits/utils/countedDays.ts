@@ -3,7 +3,7 @@ import { addDays, type IsoDate } from '@/lib/dates';
 
 import type { Place, Traveller, Validity, Visit, VisitDates } from '../types';
 import { placeOf } from './places';
-import { admitsTo, isCitizen } from './rights';
+import { admitsTo, hasDates, isCitizen } from './rights';
 import { lastDateOf } from './visitDates';
 
 /** What is left of a visit before a period and after it. */
@@ -28,6 +28,7 @@ function outside(
 function uncountedPeriods({ permissions }: Traveller, visit: Visit): Validity[] {
   const periods = permissions
     .filter((held) => held.isResidence && admitsTo(held, visit.country))
+    .filter((held) => hasDates(held) || held.document.id === visit.documentId)
     // A visit that is logged on a permit was made as a resident, if on an earlier card.
     .map(({ document, validFrom, validTo }) => ({
       validFrom: document.id === visit.documentId && document.type !== 'visa' ? null : validFrom,

@@ -63,7 +63,8 @@ export function hasDates({ validTo, document }: Permission): boolean {
 /** The permits and long-stay visas that let someone be in a country on a date. */
 export function residencesOn(traveller: Traveller, country: string, date: IsoDate): Permission[] {
   return traveller.permissions.filter(
-    (held) => held.isResidence && admitsTo(held, country) && isValidOn(held, date),
+    (held) =>
+      held.isResidence && hasDates(held) && admitsTo(held, country) && isValidOn(held, date),
   );
 }
 
