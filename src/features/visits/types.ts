@@ -83,6 +83,7 @@ export interface Permission extends Validity {
   /** A permit or a long-stay visa. */
   isResidence: boolean;
   ending: Ending | null;
+  isInLostPassport: boolean;
   rule: StayRule | undefined;
 }
 

@@ -27,7 +27,9 @@ function checkDates(permission: Permission, { traveller, trip, today }: TripCont
   const endsTooSoon = needsRenewal(shortfall, document, reasons.endsTooSoon(name, validTo));
   if (validTo < trip.entryDate) return endsTooSoon;
 
-  const permissions = traveller.permissions.filter(({ ending }) => !ending);
+  const permissions = traveller.permissions.filter(
+    (held) => !held.ending && !held.isInLostPassport,
+  );
   const deadlines = visaDeadlines({ ...traveller, permissions }, permission, trip, today);
   if (deadlines.every(({ kind, date }) => kind === 'length' || date >= trip.exitDate)) {
     return { verdict: 'fine', reason: reasons.coversWithNext(name) };
@@ -65,8 +67,7 @@ export function checkVisa(permission: Permission, context: TripContext): Finding
   const dates = checkDates(permission, context);
   if (dates.verdict === 'stop') return [dates];
 
-  const passport = context.traveller.documents.find(({ id }) => id === document.passportId);
-  if (passport?.lostOn)
+  if (permission.isInLostPassport)
     return [needsRenewal('stop', document, reasons.inLostPassport(nameOf(document)))];
 
   const entries = checkEntries(permission, context);

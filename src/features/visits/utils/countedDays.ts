@@ -35,7 +35,9 @@ function uncountedPeriods({ permissions }: Traveller, visit: Visit): Validity[] 
       validTo,
     }));
   const joiningDate = SCHENGEN_JOINING_DATES[visit.country];
-  if (joiningDate) periods.push({ validFrom: null, validTo: addDays(joiningDate, -1) });
+  if (joiningDate && joiningDate > visit.entryDate) {
+    periods.push({ validFrom: null, validTo: addDays(joiningDate, -1) });
+  }
   return periods;
 }
 
@@ -50,7 +52,9 @@ export function countedPartsOf(traveller: Traveller, visit: Visit, today: IsoDat
 
 /** Days follow the person, whichever document each visit is on. */
 export function countedVisits(traveller: Traveller, place: Place, today: IsoDate): VisitDates[] {
-  return traveller.visits
-    .filter(({ country }) => placeOf(country) === place)
-    .flatMap((visit) => countedPartsOf(traveller, visit, today));
+  const counted: VisitDates[] = [];
+  for (const visit of traveller.visits) {
+    if (placeOf(visit.country) === place) counted.push(...countedPartsOf(traveller, visit, today));
+  }
+  return counted;
 }

@@ -1,11 +1,11 @@
 import { EXPIRING_WITHIN_DAYS } from '@/features/documents/headless';
-import { addDays, fromDayNumber, type IsoDate, toDayNumber } from '@/lib/dates';
+import { addDays, type IsoDate, toDayNumber } from '@/lib/dates';
 
 import { limitNames } from '../strings';
 import type { Deadline, Traveller, Visit, VisitDates } from '../types';
 import { countedVisits } from './countedDays';
 import { daysPresent, overageIn } from './daySpans';
-import { deadlinesOf, earliest } from './deadlines';
+import { deadlineBefore, deadlinesOf, earliest } from './deadlines';
 import { placeOf, SCHENGEN } from './places';
 import { isCitizen, residencesOn } from './rights';
 import { stayWith } from './stays';
@@ -41,10 +41,7 @@ function rollingDeadlines(traveller: Traveller, visit: Visit, today: IsoDate): D
   const spans = daysPresent(counted, today);
   const span = spans.find(({ last }) => last >= toDayNumber(today));
   const overage = span && overageIn(limit, spans, span);
-  if (!overage) return [];
-  return [
-    { date: fromDayNumber(overage.first - 1), kind: 'length', setBy: limitNames.rolling(limit) },
-  ];
+  return overage ? [deadlineBefore(overage, limit)] : [];
 }
 
 /** The expiry of the passport that lasts longest. One that ran out before the entry was not used. */

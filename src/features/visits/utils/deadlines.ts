@@ -1,8 +1,16 @@
-import { addDays, addMonths, type IsoDate, toDayNumber } from '@/lib/dates';
+import { addDays, addMonths, fromDayNumber, type IsoDate, toDayNumber } from '@/lib/dates';
 
 import { limitNames } from '../strings';
-import type { Deadline, Journey, Permission, StayRule, Traveller, Visit } from '../types';
-import { clipSpans, daysIn, daysPresent } from './daySpans';
+import type {
+  Deadline,
+  Journey,
+  Permission,
+  RollingLimit,
+  StayRule,
+  Traveller,
+  Visit,
+} from '../types';
+import { clipSpans, type DaySpan, daysIn, daysPresent } from './daySpans';
 import { SCHENGEN } from './places';
 import { admitsTo, hasDates, isCitizen, isValidOn, residencesOn, visaFreeRuleOn } from './rights';
 import { isMadeOn, type Stay } from './stays';
@@ -15,6 +23,14 @@ export function earliest(deadlines: Deadline[]): Deadline | null {
     (first, deadline) => (first && first.date <= deadline.date ? first : deadline),
     null,
   );
+}
+
+export function deadlineBefore(overage: DaySpan, limit: RollingLimit): Deadline {
+  return {
+    date: fromDayNumber(overage.first - 1),
+    kind: 'length',
+    setBy: limitNames.rolling(limit),
+  };
 }
 
 /** The day before the same date, or the last day of a month that has no such date. */
@@ -106,7 +122,7 @@ export function deadlinesOf(
   today: IsoDate,
 ): Deadline[] {
   if (isCitizen(traveller, visit.country)) return [];
-  const allowedUntil = stay.flatMap((leg) => leg.allowedUntil ?? []).at(-1);
+  const allowedUntil = stay.filter((leg) => leg.allowedUntil).at(-1)?.allowedUntil;
   if (allowedUntil) return [{ date: allowedUntil, kind: 'length', setBy: limitNames.allowedUntil }];
 
   const { permission, rule } = termsOf(traveller, visit);

@@ -1,10 +1,9 @@
-import { addDays, fromDayNumber, type IsoDate } from '@/lib/dates';
+import { addDays, type IsoDate } from '@/lib/dates';
 
-import { limitNames } from '../strings';
 import type { Deadline, Place, Traveller, Visit } from '../types';
 import { countedPartsOf, countedVisits } from './countedDays';
 import { type DaySpan, daysPresent, overageIn, spanOf } from './daySpans';
-import { deadlinesOf, earliest } from './deadlines';
+import { deadlineBefore, deadlinesOf, earliest } from './deadlines';
 import { placeOf } from './places';
 import { listStays } from './stays';
 import { termsOf } from './terms';
@@ -28,24 +27,23 @@ export function findOverstays(traveller: Traveller, today: IsoDate): Overstay[] 
     return spans;
   }
 
-  function passedCounts(visit: Visit): Deadline[] {
+  function exceededRollingLimit(visit: Visit): Deadline[] {
     const limit = termsOf(traveller, visit).rollingLimit;
     if (!limit) return [];
-    return countedPartsOf(traveller, visit, today)
-      .flatMap(
-        (part) => overageIn(limit, spansIn(placeOf(visit.country)), spanOf(part, today)) ?? [],
-      )
-      .map(({ first }) => ({
-        date: fromDayNumber(first - 1),
-        kind: 'length',
-        setBy: limitNames.rolling(limit),
-      }));
+    for (const part of countedPartsOf(traveller, visit, today)) {
+      const overage = overageIn(limit, spansIn(placeOf(visit.country)), spanOf(part, today));
+      if (overage) return [deadlineBefore(overage, limit)];
+    }
+    return [];
   }
 
   const overstays: Overstay[] = [];
   for (const stay of listStays(traveller.visits)) {
     for (const visit of stay) {
-      const deadlines = [...deadlinesOf(traveller, stay, visit, today), ...passedCounts(visit)];
+      const deadlines = [
+        ...deadlinesOf(traveller, stay, visit, today),
+        ...exceededRollingLimit(visit),
+      ];
       const deadline = earliest(deadlines.filter(({ kind }) => kind !== 'entryEnd'));
       if (!deadline || deadline.date >= lastDateOf(visit, today)) continue;
 

@@ -21,6 +21,7 @@ function permissionOf(
     place,
     isResidence: document.type === 'residence_permit' || isUnlimitedVisa,
     ending,
+    isInLostPassport: Boolean(document.passportId && wallet.get(document.passportId)?.lostOn),
     rule,
     validFrom: starts.at(-1) ?? null,
     validTo: ends.at(0) ?? null,
