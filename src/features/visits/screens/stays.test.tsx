@@ -66,7 +66,7 @@ it('says when a stay of 60 days can begin', async () => {
 
   await typeInto('Length in days', '60');
 
-  expect(screen.getByRole('button', { name: /From 31 Mar 2027.*For 60 days/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /For 60 days/ })).toHaveTextContent(/From 31 Mar 2027/);
 });
 
 it('shows Free no count, but the EES date', async () => {
