@@ -12,7 +12,6 @@ export type {
   Traveller,
   Visit,
   VisitDates,
-  VisitFields,
   VisitInput,
 } from './types';
 export { countedVisits } from './utils/countedDays';

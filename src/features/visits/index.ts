@@ -7,7 +7,7 @@ export { DateRangeField } from './fields/DateRangeField';
 export { PeopleField } from './fields/PeopleField';
 export { RecentCountries } from './fields/RecentCountries';
 export { useAddDocument } from './hooks/useAddDocument';
-export { useVisitsWarning as useCountedDaysWarning } from './hooks/useVisitsWarning';
+export { useVisitsWarning } from './hooks/useVisitsWarning';
 export { openPlace, openStayRule, openVisit, openVisits } from './navigation';
 export { PlaceScreen } from './screens/PlaceScreen';
 export { VisaFreeRuleScreen, VisaRuleScreen } from './screens/StayRuleScreens';

@@ -49,6 +49,5 @@ export const strings = {
   deleteTitle: (name: string): string => `Delete ${name}?`,
   deleteEesDate: 'This is the holder’s last document, so their EES date goes too.',
   deleteMessage: 'Its photos and reminders go with it. Its plans are kept.',
-  deleteVisaMessage: 'Its photos, visits and reminders go with it. Its plans are kept.',
   deleted: 'Document deleted',
 };

@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Holder } from '@/features/holders';
 import { useSelectedProfile } from '@/features/profiles';
@@ -7,6 +8,7 @@ import { listOf } from '@/lib/text';
 import { Notice, Row, TextButton } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
+import { space } from '@/shared/theme';
 
 import { useTravellers } from '../hooks/useTravellers';
 import { openVisit, openVisits } from '../navigation';
@@ -86,7 +88,15 @@ export function WalletStayLines(): ReactNode {
     [travellers, profileId],
   );
   const parties = useMemo(() => listParties(shown, today), [shown, today]);
-  return parties.map((party) => (
-    <StayLine key={party.visitIds[0]} party={party} isNamed={shown.length > 1} />
-  ));
+  return (
+    <View style={styles.lines}>
+      {parties.map((party) => (
+        <StayLine key={party.visitIds[0]} party={party} isNamed={shown.length > 1} />
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  lines: { gap: space.xs },
+});

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { OwnProfilesOffer } from '@/features/holders';
 import { ProfileSwitcher, useCurrentProfile } from '@/features/profiles';
 import { PendingRevokesNotice } from '@/features/sharing';
+import { WalletStayLines } from '@/features/visits';
 import {
   Button,
   EmptyState,
@@ -61,6 +62,7 @@ export function DocumentList({ list, selectedId, onOpen }: DocumentListProps): R
   const notices = (
     <>
       <View style={styles.gutters}>
+        <WalletStayLines />
         <PendingRevokesNotice />
       </View>
       <WalletNotices onOpen={onOpen} />

@@ -9,7 +9,7 @@ import {
 } from '@/features/documents';
 import { useHolder } from '@/features/holders';
 import { useLinkWarnings } from '@/features/sharing';
-import { useCountedDaysWarning } from '@/features/visits';
+import { useVisitsWarning } from '@/features/visits';
 import { countryName } from '@/lib/countries';
 import { DeleteRow, showToast } from '@/shared/components';
 
@@ -25,13 +25,12 @@ export function DeleteDocumentRow({ document, onDeleted }: DeleteDocumentRowProp
   const hasEesDate = Boolean(useHolder(document.holderId)?.eesFirstDate);
   const isHoldersLast =
     useDocuments().filter(({ holderId }) => holderId === document.holderId).length === 1;
-  const countedDaysWarning = useCountedDaysWarning(document);
+  const visitsWarning = useVisitsWarning(document);
   const { deleteWarning } = useLinkWarnings(document.id);
-  const message = document.type === 'visa' ? strings.deleteVisaMessage : strings.deleteMessage;
   const consequences = [
     `${countryName(document.issuingCountry)} · ${identify(document)}`,
-    message,
-    countedDaysWarning,
+    strings.deleteMessage,
+    visitsWarning,
     hasEesDate && isHoldersLast && strings.deleteEesDate,
     deleteWarning,
   ];
