@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { parseRecoveryKey, RecoveryKeyField } from '@/features/backup';
 import { describeError } from '@/lib/errors';
 import type { Recover } from '@/lib/openStorage';
-import { Button, EmptyState, Screen, Seal } from '@/shared/components';
+import { Button, Screen, SealIntro } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
 import { strings } from '../strings';
@@ -36,21 +35,13 @@ export function RecoverScreen({ recover, onRecovered, onNoKey }: RecoverScreenPr
 
   return (
     <Screen title="" onBack={null} footer={<Button label={strings.openWallet} onPress={open} />}>
-      <View>
-        <EmptyState
-          art={
-            <Seal
-              tone="verified"
-              size={104}
-              top="Stampfold"
-              bottom={strings.recoverSeal}
-              icon={icons.key}
-            />
-          }
-          title={strings.recoverTitle}
-          message={strings.recoverMessage}
-        />
-      </View>
+      <SealIntro
+        tone="verified"
+        icon={icons.key}
+        word={strings.recoverSeal}
+        title={strings.recoverTitle}
+        message={strings.recoverMessage}
+      />
       <RecoveryKeyField value={key} error={error} onChange={type} />
       <Button label={strings.noKey} variant="quiet" onPress={onNoKey} />
     </Screen>

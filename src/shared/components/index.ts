@@ -28,6 +28,7 @@ export * from './layout/Header';
 export * from './layout/Loaded';
 export * from './layout/NotFound';
 export * from './layout/Screen';
+export { SealIntro } from './layout/SealIntro';
 export * from './layout/TabScreen';
 export { confirm, confirmDiscard, dismissQuestion } from './overlays/confirm';
 export * from './overlays/Overlay';

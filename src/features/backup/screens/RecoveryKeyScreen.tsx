@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useWrite } from '@/lib/queries';
-import { Button, EmptyState, Screen, Seal } from '@/shared/components';
+import { Button, Screen, SealIntro } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { goBack } from '@/shared/navigation';
 
@@ -23,21 +22,13 @@ export function RecoveryKeyScreen(): ReactNode {
         />
       }
     >
-      <View>
-        <EmptyState
-          art={
-            <Seal
-              tone="verified"
-              size={104}
-              top="Stampfold"
-              bottom={strings.keySeal}
-              icon={icons.key}
-            />
-          }
-          title={strings.keyTitle}
-          message={strings.keyMessage}
-        />
-      </View>
+      <SealIntro
+        tone="verified"
+        icon={icons.key}
+        word={strings.keySeal}
+        title={strings.keyTitle}
+        message={strings.keyMessage}
+      />
       <RecoveryKeyCard />
     </Screen>
   );
