@@ -47,7 +47,7 @@ export interface TravelDocument extends DocumentInput {
   nfcVerified: boolean;
   nfcVerifiedAt: IsoInstant | null;
   chipPhotoPath: string | null;
-  /** The document that took this one's place. */
+  /** The document that took this one's place. Its own id once that one has ended and been deleted. */
   replacedById: string | null;
   /** The day on which it was marked lost or stolen. */
   lostOn: IsoDate | null;

@@ -6,6 +6,7 @@ export const strings = {
   editPlan: 'Edit plan',
   planRenewal: 'Plan renewal',
   planRenewalNote: 'A checklist and a date to finish by',
+  afterLoss: 'What to do',
   lossTitle: (noun: string): string => `Replace lost ${noun}`,
   emptyTitle: 'Plan the paperwork',
   emptyMessage: 'Keep the steps, dates and files of a renewal or a new application in one place.',

@@ -14,8 +14,7 @@ export const strings = {
 
   offerOnNewer: {
     title: (noun: string): string => `Replace the old ${noun}?`,
-    message: (older: string): string =>
-      `${older}\nIt will stay in your wallet and stop reminding you.`,
+    message: (older: string): string => `${older}\nIt will stay in your wallet, without reminders.`,
     accept: 'Replace it',
   },
   offerOnOlder: {

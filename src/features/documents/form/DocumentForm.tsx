@@ -85,8 +85,7 @@ export function DocumentForm({
         {!isTyped && <NearMissNotice />}
         <PhotosSection />
         <DocumentSection />
-        <HolderSection stored={stored} />
-        {isTyped && <NearMissNotice />}
+        <HolderSection stored={stored} afterBirthDate={isTyped && <NearMissNotice />} />
         <VisaSection stored={stored} />
         <ExtraSection />
       </Screen>

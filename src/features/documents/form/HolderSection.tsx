@@ -9,7 +9,12 @@ import { HolderFields } from './HolderFields';
 import { useDocumentField } from './useDocumentField';
 import { SEX_LABELS } from '../utils/labels';
 
-export function HolderSection({ stored }: { stored?: TravelDocument }): ReactNode {
+interface HolderSectionProps {
+  stored?: TravelDocument;
+  afterBirthDate: ReactNode;
+}
+
+export function HolderSection({ stored, afterBirthDate }: HolderSectionProps): ReactNode {
   const today = useToday();
   const surname = useDocumentField('surname');
   const givenNames = useDocumentField('givenNames');
@@ -24,6 +29,7 @@ export function HolderSection({ stored }: { stored?: TravelDocument }): ReactNod
       <TextField {...givenNames} autoCapitalize="words" autoCorrect={false} />
       <CountryField {...nationality} onClear={() => nationality.onChange('')} />
       <DateField {...birthDate} maxDate={today} onClear={() => birthDate.onChange(null)} />
+      {afterBirthDate}
       <ChoiceField {...sex} options={SEX_LABELS} onClear={() => sex.onChange(null)} />
     </Section>
   );

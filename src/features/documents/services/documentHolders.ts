@@ -66,4 +66,9 @@ export async function moveDocument(
     holder.profileId,
     stored.id,
   ]);
+  await sql.run(
+    `UPDATE documents SET passportId = NULL
+     WHERE id = ? AND passportId IN (SELECT id FROM documents WHERE holderId = ?)`,
+    [stored.id, stored.holderId],
+  );
 }

@@ -111,17 +111,19 @@ export function editDocument(
   });
 }
 
-/** What ended with a document, or before it, must not come back into use when it is deleted. */
+/** Deleting a document that has ended must not bring back what ended with it, or before it. */
 async function keepEndings(sql: Sql, document: TravelDocument, today: IsoDate): Promise<void> {
   const { id, replacedById, lostOn, expiryDate } = document;
-  await sql.run('UPDATE documents SET replacedById = ? WHERE replacedById = ?', [replacedById, id]);
+  if (!replacedById && !lostOn && documentStatus(expiryDate, today) !== 'expired') return;
 
-  if (replacedById || lostOn || documentStatus(expiryDate, today) === 'expired') {
-    await sql.run(
-      'UPDATE documents SET passportEndedOn = ? WHERE passportId = ? AND isElectronic',
-      [today, id],
-    );
-  }
+  await sql.run('UPDATE documents SET replacedById = coalesce(?, id) WHERE replacedById = ?', [
+    replacedById === id ? null : replacedById,
+    id,
+  ]);
+  await sql.run('UPDATE documents SET passportEndedOn = ? WHERE passportId = ? AND isElectronic', [
+    today,
+    id,
+  ]);
 }
 
 /** Foreign keys see to what hangs on the document, and the catch-up pass to what is outside. */

@@ -5,9 +5,11 @@ import {
   NEW_HOLDER,
 } from '@/features/documents/headless';
 import { listPlans } from '@/features/plans/headless';
+import { markVisaFree, readTravellers } from '@/features/visits/headless';
 import { storeDocument, storeProfile } from '@test/builders';
 import { storeFullPlan } from '@test/planBuilders';
 import { createTestServices, setTier } from '@test/services';
+import { storeVisits } from '@test/visits/builders';
 
 import { holderTable, listHolders, mergeHolders } from './holderStorage';
 import { giveOwnProfiles } from './ownProfiles';
@@ -81,6 +83,18 @@ describe('moving a passport to another profile', () => {
     expect(await listPlans(services.database)).toMatchObject([{ profileId }]);
   });
 
+  it('takes its days along, and leaves none with their partner', async () => {
+    await storeVisits(services, anna, [['2026-10-01', '2026-12-19', 'ESP']]);
+
+    await editDocument(services, anna.id, { profileId });
+
+    const travellers = await readTravellers(services.database);
+    expect(travellers.map(({ holder, visits }) => [holder.name, visits.length])).toEqual([
+      ['Me', 0],
+      ['Anna', 1],
+    ]);
+  });
+
   it('leaves their partner behind', async () => {
     await editDocument(services, anna.id, { profileId });
 
@@ -119,6 +133,16 @@ it('two people who become one keep the earlier EES date', async () => {
   await mergeHolders(services.database, anna.holderId, tom.holderId);
 
   expect(await listHolders(services.database)).toMatchObject([{ eesFirstDate: '2025-11-03' }]);
+});
+
+it('two people who become one keep the places where either needs no visa', async () => {
+  await markVisaFree(services, { holderId: anna.holderId, place: 'JPN' });
+
+  await mergeHolders(services.database, anna.holderId, tom.holderId);
+
+  expect(await services.database.all('SELECT holderId, place FROM stayRules')).toEqual([
+    { holderId: tom.holderId, place: 'JPN' },
+  ]);
 });
 
 it('nothing is kept of a person whose last document is deleted', async () => {

@@ -36,7 +36,7 @@ function PlanDetail({ plan }: { plan: FullPlan }): ReactNode {
 
   return (
     <Screen
-      title={strings.kindTitles[plan.kind]}
+      title={plan.isAfterLoss ? strings.afterLoss : strings.kindTitles[plan.kind]}
       action={!plan.isReadOnly && edit}
       footer={footer()}
     >

@@ -9,9 +9,11 @@ import { LOSS_STEPS } from '../utils/lossSteps';
 
 const OPEN_LOSS_PLAN = "WHERE documentId = ? AND isAfterLoss AND status = 'open'";
 
+/** A loss's plan stays open, as an emergency passport is only one of its steps. */
 export function finishPlansOfReplaced(sql: Sql, documentId: string): Promise<void> {
   return sql.run(
-    "UPDATE plans SET status = 'done', outcome = 'replaced' WHERE documentId = ? AND status = 'open'",
+    `UPDATE plans SET status = 'done', outcome = 'replaced'
+     WHERE documentId = ? AND status = 'open' AND NOT isAfterLoss`,
     [documentId],
   );
 }

@@ -11,7 +11,7 @@ import { strings } from '../strings';
 import type { Replacement } from '../types';
 
 export function LinkToNewer({ replacement }: { replacement: Replacement }): ReactNode {
-  const { newer } = replacement;
+  const { older, newer } = replacement;
   const undo = useWrite(undoReplacement);
   return (
     <Notice
@@ -19,7 +19,9 @@ export function LinkToNewer({ replacement }: { replacement: Replacement }): Reac
       title={strings.replacedTitle(documentNoun(newer))}
       message={strings.replacedMessage}
     >
-      <TextButton label={strings.openNew} onPress={() => router.push(`/document/${newer.id}`)} />
+      {newer.id !== older.id && (
+        <TextButton label={strings.openNew} onPress={() => router.push(`/document/${newer.id}`)} />
+      )}
       <TextButton label={strings.undo} tone="textQuiet" onPress={() => undo.mutate(replacement)} />
     </Notice>
   );

@@ -11,7 +11,9 @@ import { VisaNotices } from './VisaNotices';
 /** What Document Detail says of losses and renewals. It shows nothing when there is nothing to say. */
 export function ReplacementNotices({ document }: { document: TravelDocument }): ReactNode {
   const newer = useDocument(document.replacedById);
-  const replaced = useDocuments().filter((other) => other.replacedById === document.id);
+  const replaced = useDocuments().filter(
+    (other) => other.replacedById === document.id && other.id !== document.id,
+  );
 
   return (
     <>

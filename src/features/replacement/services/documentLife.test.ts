@@ -9,6 +9,7 @@ import { holderTable, listHolders } from '@/features/holders/headless';
 import { listPlans, planTable } from '@/features/plans/headless';
 import { aDocument, storeDocument, storeDocuments } from '@test/builders';
 import { createTestServices } from '@test/services';
+import { storeVisits } from '@test/visits/builders';
 
 import { markLost, undoLoss } from './lossStorage';
 import { markReplaced } from './replacementStorage';
@@ -75,7 +76,24 @@ it('deleting the middle of three passports leaves the oldest replaced', async ()
   expect((await life(passport)).ending).toBe('replaced');
 });
 
+it('deleting a lost passport leaves the one before it replaced', async () => {
+  const lost = await renew(passport);
+  await markLost(services, lost.id);
+
+  await deleteDocument(services, lost.id);
+
+  expect((await life(passport)).ending).toBe('replaced');
+});
+
 describe('a loss', () => {
+  it('keeps its plan open when an emergency passport arrives', async () => {
+    await markLost(services, passport.id);
+
+    await renew(passport);
+
+    expect(await listPlans(services.database)).toMatchObject([{ status: 'open' }]);
+  });
+
   it('opens one plan, however often it is marked', async () => {
     await markLost(services, passport.id);
     await markLost(services, passport.id);
@@ -115,6 +133,16 @@ describe('a new passport that takes the old one’s place in a full wallet', () 
 
     const [, tom] = await listHolders(services.database);
     expect(tom.eesFirstDate).toBe('2025-11-03');
+  });
+
+  it('takes over its visits', async () => {
+    await storeVisits(services, passport, [['2026-08-01', '2026-08-20', 'ESP']]);
+
+    const { id } = await addInPlaceOf(services, passport.id, aDocument());
+
+    expect(await services.database.all('SELECT documentId FROM visits')).toEqual([
+      { documentId: id },
+    ]);
   });
 
   it('ends the old one’s electronic visa', async () => {

@@ -30,7 +30,7 @@ export function markReplaced(
     await documentTable.update(sql, older.id, { replacedById: newer.id, updatedAt });
     await copyReminderOverride(sql, older.id, newer.id);
     await finishPlansOfReplaced(sql, older.id);
-    await mergeHolders(sql, older.holderId, newer.holderId);
+    await mergeHolders(sql, newer.holderId, older.holderId);
   });
 }
 

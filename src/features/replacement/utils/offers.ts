@@ -1,4 +1,4 @@
-import { couldRenew, type TravelDocument } from '@/features/documents/headless';
+import { couldRenew, type DocumentType, type TravelDocument } from '@/features/documents/headless';
 import type { Plan } from '@/features/plans/headless';
 import type { IsoDate } from '@/lib/dates';
 
@@ -59,19 +59,28 @@ export function findOffers(
     .filter((offer) => isLikely(offer, plans) && !declinedKeys.includes(offerKey(offer)));
 }
 
+// A visa may give way to a residence permit, and either to an "other" paper.
+const PERMISSIONS: DocumentType[] = ['visa', 'residence_permit', 'other'];
+
 /**
  * What the user can pick as a document's replacement, likeliest first. After a change of name the
- * new one may have gone to a new holder, so those of its type in the profile are listed too.
+ * new one has gone to a new holder, so those that a birth date does not rule out are listed too.
  */
 export function possibleReplacements(
   older: TravelDocument,
   wallet: TravelDocument[],
 ): TravelDocument[] {
-  const others = wallet
+  const inUse = wallet
     .filter(({ id, replacedById, lostOn }) => id !== older.id && !replacedById && !lostOn)
-    .filter(({ profileId }) => profileId === older.profileId)
     .reverse();
-  const own = others.filter(({ holderId }) => holderId === older.holderId);
-  const ofItsType = ({ type }: TravelDocument): boolean => type === older.type;
-  return [...new Set([...own.filter(ofItsType), ...own, ...others.filter(ofItsType)])];
+  const ofItsType = inUse.filter(({ type }) => type === older.type);
+  const ofALikeType = inUse.filter(
+    ({ type }) => PERMISSIONS.includes(type) && PERMISSIONS.includes(older.type),
+  );
+
+  const isTheirs = ({ holderId }: TravelDocument): boolean => holderId === older.holderId;
+  const mayBeTheirs = ({ birthDate }: TravelDocument): boolean =>
+    !birthDate || !older.birthDate || birthDate === older.birthDate;
+  const theirs = [...ofItsType, ...ofALikeType].filter(isTheirs);
+  return [...new Set([...theirs, ...ofItsType.filter(mayBeTheirs)])];
 }

@@ -48,6 +48,15 @@ it('gives a document without a birth date to the person of that name', async () 
   expect(undated.holderId).toBe(tom.holderId);
 });
 
+it('keeps a replaced passport with its replacement, under another surname too', async () => {
+  const { married, maiden } = await migrated({
+    married: {},
+    maiden: { surname: 'HARTLEY', birthDate: null, replacedById: 'married' },
+  });
+
+  expect(maiden.holderId).toBe(married.holderId);
+});
+
 it('moves the EES date from a visa to its holder alone', async () => {
   const { anna, tom } = await migrated({
     anna: {},

@@ -7,6 +7,7 @@ interface OldDocument extends Omit<HeldDocument, 'holderId'> {
   type: string;
   number: string;
   visaCategory: string | null;
+  replacedById: string | null;
 }
 
 interface Converted extends OldDocument, HeldDocument {
@@ -106,27 +107,40 @@ function isCopyOf(record: OldDocument, passport: OldDocument): boolean {
 
 function withHolders(documents: OldDocument[]): Converted[] {
   const people = knownPeople([]);
+  const converted = new Map<string, Converted>();
+  const byId = new Map(documents.map((document) => [document.id, document]));
+  const replaced = documents.filter(({ replacedById }) => replacedById !== null);
 
-  function withSuggestedHolder(document: OldDocument): Converted {
-    const holderId = people.suggestHolder(document, document.profileId) ?? `holder-${document.id}`;
-    const converted = { ...document, holderId };
-    people.add(converted);
-    return converted;
+  /** By marking a replacement, the user has said that both documents are one person's. */
+  function give(document: OldDocument, holderId: string): void {
+    const { id, profileId, replacedById } = document;
+    converted.set(id, { ...document, holderId });
+    people.add({ ...document, holderId });
+
+    const olderOnes = replaced.filter((older) => older.replacedById === id);
+    for (const linked of [byId.get(replacedById ?? ''), ...olderOnes]) {
+      if (linked?.profileId === profileId && !converted.has(linked.id)) give(linked, holderId);
+    }
   }
 
-  const printed = documents
-    .filter((document) => !isVisaOf(VISA_FREE, document))
-    .sort(fullestFirst)
-    .map(withSuggestedHolder);
-  const visaFree = documents
-    .filter((document) => isVisaOf(VISA_FREE, document))
-    .map((record) => {
-      const passport = printed.find((document) => isCopyOf(record, document));
-      if (!passport) return withSuggestedHolder(record);
+  function giveToSuggested(document: OldDocument): void {
+    if (converted.has(document.id)) return;
+    give(document, people.suggestHolder(document, document.profileId) ?? `holder-${document.id}`);
+  }
+
+  const printed = documents.filter((document) => !isVisaOf(VISA_FREE, document));
+  printed.sort(fullestFirst).forEach(giveToSuggested);
+
+  for (const record of documents.filter((document) => isVisaOf(VISA_FREE, document))) {
+    const passport = [...converted.values()].find((document) => isCopyOf(record, document));
+    if (passport) {
       const { id: passportId, holderId, profileId } = passport;
-      return { ...record, passportId, holderId, profileId };
-    });
-  return [...printed, ...visaFree];
+      converted.set(record.id, { ...record, passportId, holderId, profileId });
+    } else {
+      giveToSuggested(record);
+    }
+  }
+  return [...converted.values()];
 }
 
 function newColumns(document: Converted): object {
@@ -142,7 +156,7 @@ export async function holders(connection: SqlConnection): Promise<void> {
 
   const documents = withHolders(
     await connection.all<OldDocument>(`
-      SELECT id, profileId, type, number, givenNames, surname, birthDate, visaCategory
+      SELECT id, profileId, type, number, givenNames, surname, birthDate, visaCategory, replacedById
       FROM documents ORDER BY createdAt, rowid`),
   );
   const rows = [...new Map(documents.map(({ holderId, profileId }) => [holderId, profileId]))];
