@@ -48,7 +48,7 @@ describe('the step after the first saved document', () => {
     await launchApp(services, documentPage);
 
     expect(screen.getByText('AT204817')).toBeOnTheScreen();
-    expect(screen.queryByText('Make it last ten years')).toBeNull();
+    expect(screen.queryByText('Before you put it away')).toBeNull();
   });
 });
 

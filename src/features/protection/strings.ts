@@ -4,7 +4,7 @@ export const strings = {
   summary: (isComplete: boolean): string =>
     isComplete
       ? 'Your reminders and your wallet will outlast this phone.'
-      : 'A passport outlasts the phone that it was scanned on.',
+      : 'These keep your reminders and your wallet for years.',
   sealTop: 'Ten years',
   sealBottom: 'Protected',
   inPlace: 'In place',
@@ -24,7 +24,7 @@ export const strings = {
   recoveryKey: {
     title: 'Recovery key',
     on: 'Kept. It opens your wallet on a new phone.',
-    off: 'Without it, a new phone can’t open your wallet',
+    off: 'Opens your wallet on your next phone',
   },
   backup: {
     title: 'A backup',
@@ -36,8 +36,8 @@ export const strings = {
       isAutomatic ? `Automatic. Last made on ${date}.` : `Last prepared on ${date}.`,
   },
 
-  stepTitle: 'Make it last ten years',
-  stepMessage: 'Your documents will outlast this phone.',
+  stepTitle: 'Before you put it away',
+  stepMessage: 'Documents outlast phones. These see them through.',
   stepDoneTitle: 'Set for ten years',
   stepDoneMessage: 'Check on these under Protection, in Settings.',
   skip: 'Skip for now',

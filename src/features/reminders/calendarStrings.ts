@@ -13,9 +13,16 @@ export const calendarStrings = {
   turnedOn: (title: string): string => `Reminders now go to “${title}”`,
   turnOff: 'Turn off and remove events',
   decline: 'Leave it as it is',
-  refused: 'Stampfold needs full access to your calendar, to find and move its own events.',
-  noneSynced:
-    'No calendar here syncs to an account, so none would outlive this phone. Share the calendar file instead.',
+  refused: {
+    title: 'Allow calendar access',
+    message: 'Stampfold needs full access, to find and move its own events.',
+    confirmLabel: 'Open Settings',
+  },
+  noneSynced: {
+    title: 'No synced calendar',
+    message: 'No calendar here syncs to an account, so none would outlive this phone. You can import a file into one that does.',
+    confirmLabel: 'Share the file',
+  },
   choose: 'Which calendar?',
   chooseNote: 'Anyone who shares that calendar sees the events.',
   usedBefore: 'Used before',

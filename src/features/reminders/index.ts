@@ -18,4 +18,3 @@ export { DocumentRemindersScreen } from './screens/DocumentRemindersScreen';
 export { RemindersScreen } from './screens/RemindersScreen';
 export { calendarStep, remindersStep } from './services/catchUpSteps';
 export { problemWords } from './strings';
-export { WalletReminderNotices } from './components/WalletReminderNotices';

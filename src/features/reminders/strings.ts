@@ -85,7 +85,6 @@ export const strings = {
   leaveByEvent: (name: string, date: string): string => `${name}: leave by ${date}`,
   eventOrigin: 'From Stampfold. Change its dates in the app.',
 
-  openSettings: OPEN_SETTINGS,
   off: 'Off',
   on: 'On',
   allSet: 'All set',

@@ -30,8 +30,9 @@ interface HealthProps {
 export function Health({ deadlines, next }: HealthProps): ReactNode {
   const today = useToday();
   const problems = useReminderProblems();
-  if (problems.length > 0)
-    return problems.map((problem) => <ProblemNotice key={problem} problem={problem} />);
+  if (problems.length > 0) {
+return <View style={styles.problems}>{problems.map((problem) => <ProblemNotice key={problem} problem={problem} />)}</View>;
+}
 
   return (
     <View style={styles.health}>
@@ -59,5 +60,6 @@ export function Health({ deadlines, next }: HealthProps): ReactNode {
 
 const styles = StyleSheet.create({
   health: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  problems: { gap: space.sm },
   words: { flex: 1, gap: 2 },
 });

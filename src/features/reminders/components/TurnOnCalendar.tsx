@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
 
 import { useAction, usePhoneChange } from '@/lib/queries';
-import { Button, Notice, Row, Section, Sheet, showToast, TextButton } from '@/shared/components';
+import { Button, confirm, Row, Section, Sheet, showToast } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { goBack } from '@/shared/navigation';
 
 import { calendarStrings } from '../calendarStrings';
 import { offerCalendars, turnCalendarOn } from '../services/calendarSettings';
-import { strings } from '../strings';
+import { shareCalendar } from '../services/shareCalendar';
+
+async function suggest(question: Parameters<typeof confirm>[0], onYes: () => void): Promise<void> {
+  if (await confirm(question)) onYes();
+}
 
 /** The user's consent. It asks for access, and for a calendar where there is a choice. */
 export function TurnOnCalendar(): ReactNode {
   const openSettings = useAction(({ system }) => system.openSettings());
+  const shareFile = useAction(shareCalendar);
   const turnOn = usePhoneChange(turnCalendarOn, {
     onSuccess(_, { title }) {
       showToast(calendarStrings.turnedOn(title));
@@ -20,19 +25,15 @@ export function TurnOnCalendar(): ReactNode {
   });
   const offer = usePhoneChange(offerCalendars, {
     onSuccess(offers) {
-      if (offers?.at(0)?.isOwn) turnOn.mutate(offers[0]);
+      if (offers === null) suggest(calendarStrings.refused, openSettings.mutate);
+      else if (offers.length === 0) suggest(calendarStrings.noneSynced, () => shareFile.mutate(null));
+      else if (offers[0].isOwn) turnOn.mutate(offers[0]);
     },
   });
   const offers = offer.data;
 
   return (
     <>
-      {offers === null && (
-        <Notice tone="expiring" message={calendarStrings.refused}>
-          <TextButton label={strings.openSettings} onPress={openSettings.mutate} />
-        </Notice>
-      )}
-      {offers?.length === 0 && <Notice tone="expiring" message={calendarStrings.noneSynced} />}
       <Button
         label={calendarStrings.turnOn}
         isBusy={offer.isPending || turnOn.isPending}

@@ -30,13 +30,14 @@ it('writes to the calendar that an Android user picks', async () => {
   expect(services.calendars.synced.map(({ events }) => events.length)).toEqual([0, 4]);
 });
 
-it('points to the file on a phone with no synced calendar', async () => {
+it('offers the file on a phone with no synced calendar', async () => {
   services.calendars.system = 'android';
   await launchApp(services, '/calendar');
 
   await tap('Add to my calendar');
+  await tap('Share the file');
 
-  expect(screen.getByText(/Share the calendar file instead/)).toBeOnTheScreen();
+  expect(services.system.sharedFiles).toMatchObject([{ mime: 'text/calendar' }]);
 });
 
 it('leads to Settings when access is refused', async () => {

@@ -63,6 +63,13 @@ describe('a document’s reminder', () => {
     expect(await scheduled()).toMatchObject([{ link: '/document/sticker' }]);
   });
 
+  it('has a typed title, unless that holds a number', async () => {
+    await storeDocument(services, { type: 'other', title: 'Travel insurance' });
+    await storeDocument(services, { type: 'other', title: 'Policy 88 41 20' });
+
+    expect((await scheduled()).map(({ title }) => title)).toEqual(['Your travel insurance (Canada)', 'Your document (Canada)']);
+  });
+
   it('counts from the passport’s expiry for an ESTA that ends with it', async () => {
     await storeDocument(services, { id: 'passport', expiryDate: '2028-06-01' });
     await storeDocument(services, {

@@ -1,3 +1,4 @@
+import type { Sql } from '@/lib/database';
 import {
   addMonths,
   deviceTimeZone,
@@ -68,6 +69,21 @@ function writing(
   };
 }
 
+async function makeChanges(sql: Sql, name: CalendarName, changes: Change[]): Promise<void> {
+  // Should the pass stop midway, the ledger must know of these events and vouch for none.
+  await putEntries(sql, name, changes.map(({ entry }) => ({ ...entry, state: 'unsure', writtenAs: null })));
+
+  const made: LedgerEntry[] = [];
+  try {
+    await runAll(changes.map(({ entry, make }) => async () => {
+      await make();
+      made.push(entry);
+    }));
+  } finally {
+    await putEntries(sql, name, made);
+  }
+}
+
 /** Makes one calendar hold these deadlines' events. Gives how many are too far ahead to check. */
 async function syncOne(
   services: Syncing,
@@ -107,19 +123,7 @@ async function syncOne(
     ...retired.map((entry) => removal(entry, copiesOf(entry.reminderId))),
   ].filter(({ entry }) => !uncheckedIds.has(entry.reminderId));
 
-  // Should the pass stop midway, the ledger must know of these events and vouch for none.
-  const doubts = changes.map(({ entry }): LedgerEntry => ({
-    ...entry,
-    state: 'unsure',
-    writtenAs: null,
-  }));
-  await putEntries(database, name, doubts);
-  await runAll(
-    changes.map(({ entry, make }) => async () => {
-      await make();
-      await putEntries(database, name, [entry]);
-    }),
-  );
+  await makeChanges(database, name, changes);
   return unchecked.length;
 }
 

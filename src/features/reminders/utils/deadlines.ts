@@ -10,8 +10,12 @@ import { strings } from '../strings';
 import type { Deadline, ReminderSources } from '../types';
 import { LEAVE_BY_OFFSETS_DAYS, offsetsFor, STANDARD_OFFSETS_DAYS } from './offsets';
 
+// A typed title with four digits or more. "I-94" is safe to show, and "Policy 88 41 20" is not.
+const HOLDS_A_NUMBER = /(\d\D*){4}/;
+
 export function documentName(document: DocumentFacts, whose: string): string {
-  return strings.documentName(whose, documentNoun(document), countryName(document.issuingCountry));
+  const noun = documentNoun(HOLDS_A_NUMBER.test(document.title ?? '') ? { ...document, title: null } : document);
+  return strings.documentName(whose, noun, countryName(document.issuingCountry));
 }
 
 /** The expiry of each document in use. */
