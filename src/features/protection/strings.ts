@@ -19,7 +19,7 @@ export const strings = {
   calendar: {
     title: 'Your calendar',
     on: (calendar: string): string => `On. Reminders go to “${calendar}”.`,
-    off: 'Reminders that outlive this phone',
+    off: 'Alerts that outlive this phone',
   },
   recoveryKey: {
     title: 'Recovery key',

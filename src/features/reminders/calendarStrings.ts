@@ -2,7 +2,7 @@ import { countOf } from '@/lib/text';
 
 export const calendarStrings = {
   title: 'Calendar',
-  rowNote: 'Reminders that outlive this phone',
+  rowNote: 'Alerts that outlive this phone',
   headline: 'Reminders that outlive this phone',
   intro:
     'Each reminder and expiry is an event in your own calendar. It alerts you on any phone, even if you never open Stampfold again.',
@@ -20,7 +20,8 @@ export const calendarStrings = {
   },
   noneSynced: {
     title: 'No synced calendar',
-    message: 'No calendar here syncs to an account, so none would outlive this phone. You can import a file into one that does.',
+    message:
+      'No calendar here syncs to an account, so none would outlive this phone. You can import a file into one that does.',
     confirmLabel: 'Share the file',
   },
   choose: 'Which calendar?',

@@ -101,6 +101,7 @@ export const strings = {
 
   nextSummary: (date: string, days: number): string =>
     `Next on ${date}, ${countOf(days, 'day')} before`,
+  notTurnedOn: 'Not turned on yet',
   nextDetail: (days: number): string => `At 09:00, ${countOf(days, 'day')} before it expires`,
   whyNone: {
     lost: {

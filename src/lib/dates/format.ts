@@ -14,9 +14,12 @@ export function formatDate(date: IsoDate, pattern: string = 'd MMM yyyy'): strin
   return format(new UTCDate(date), pattern);
 }
 
-/** "9 Nov 2031, 14:05", in the device's zone. */
-export function formatInstant(moment: IsoInstant | Date): string {
-  return format(new UTCDate(readingAsUtc(new Date(moment))), 'd MMM yyyy, HH:mm');
+/** "9 Nov 2031, 14:05", in the device's zone, unless another pattern is given. */
+export function formatInstant(
+  moment: IsoInstant | Date,
+  pattern: string = 'd MMM yyyy, HH:mm',
+): string {
+  return format(new UTCDate(readingAsUtc(new Date(moment))), pattern);
 }
 
 /** "100 days" up to half a year, when every day counts, then "4 years 10 months". */

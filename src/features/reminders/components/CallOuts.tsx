@@ -57,7 +57,8 @@ function Banner({ title, message, onPress, action }: BannerProps): ReactNode {
 interface CallOutsProps {
   /** At least one, the most urgent first. */
   callOuts: CallOut[];
-  onOpen(documentId: string): void;
+  /** Shows a document, in place of going to its page. */
+  onOpen?(documentId: string): void;
 }
 
 /** One banner however many there are, so that the Wallet's list stays in view. */
@@ -70,7 +71,7 @@ export function CallOuts({ callOuts, onOpen }: CallOutsProps): ReactNode {
   function open(callOut: CallOut): void {
     setIsListing(false);
     dismiss([callOut]);
-    if (callOut.documentId) onOpen(callOut.documentId);
+    if (callOut.documentId && onOpen) onOpen(callOut.documentId);
     else router.navigate(callOut.link);
   }
 

@@ -18,7 +18,7 @@ import type { NextReminder } from '../utils/documentTimeline';
 
 function describeNext(next: NextReminder, problem?: ReminderProblem | null): string {
   if ('whyNone' in next) return strings.whyNone[next.whyNone].summary;
-  if (problem === 'undecided') return problemWords.denied.title;
+  if (problem === 'undecided') return strings.notTurnedOn;
   if (problem) return problemWords[problem].title;
   return strings.nextSummary(formatDate(next.date), next.daysBefore);
 }

@@ -31,8 +31,14 @@ export function Health({ deadlines, next }: HealthProps): ReactNode {
   const today = useToday();
   const problems = useReminderProblems();
   if (problems.length > 0) {
-return <View style={styles.problems}>{problems.map((problem) => <ProblemNotice key={problem} problem={problem} />)}</View>;
-}
+    return (
+      <View style={styles.problems}>
+        {problems.map((problem) => (
+          <ProblemNotice key={problem} problem={problem} />
+        ))}
+      </View>
+    );
+  }
 
   return (
     <View style={styles.health}>

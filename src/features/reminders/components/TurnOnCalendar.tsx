@@ -26,7 +26,8 @@ export function TurnOnCalendar(): ReactNode {
   const offer = usePhoneChange(offerCalendars, {
     onSuccess(offers) {
       if (offers === null) suggest(calendarStrings.refused, openSettings.mutate);
-      else if (offers.length === 0) suggest(calendarStrings.noneSynced, () => shareFile.mutate(null));
+      else if (offers.length === 0)
+        suggest(calendarStrings.noneSynced, () => shareFile.mutate(null));
       else if (offers[0].isOwn) turnOn.mutate(offers[0]);
     },
   });

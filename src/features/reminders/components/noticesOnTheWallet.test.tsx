@@ -130,9 +130,9 @@ describe('call-outs', () => {
     expect(screen.getByText('Reminder due: expires in 90 days')).toBeOnTheScreen();
   });
 
-  it('open a plan whose reminder was missed', async () => {
+  it('open a plan whose reminder was missed, in a Wallet with no document too', async () => {
     await storeFullPlan(services, { id: 'japan', remindAt: '2027-01-05' });
-    const { app } = await launchWithPassport();
+    const app = await launchApp(services);
 
     await tap(/Reminder of 5 Jan 2027/);
 

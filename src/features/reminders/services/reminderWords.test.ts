@@ -67,7 +67,10 @@ describe('a document’s reminder', () => {
     await storeDocument(services, { type: 'other', title: 'Travel insurance' });
     await storeDocument(services, { type: 'other', title: 'Policy 88 41 20' });
 
-    expect((await scheduled()).map(({ title }) => title)).toEqual(['Your travel insurance (Canada)', 'Your document (Canada)']);
+    expect((await scheduled()).map(({ title }) => title)).toEqual([
+      'Your travel insurance (Canada)',
+      'Your document (Canada)',
+    ]);
   });
 
   it('counts from the passport’s expiry for an ESTA that ends with it', async () => {

@@ -71,14 +71,20 @@ function writing(
 
 async function makeChanges(sql: Sql, name: CalendarName, changes: Change[]): Promise<void> {
   // Should the pass stop midway, the ledger must know of these events and vouch for none.
-  await putEntries(sql, name, changes.map(({ entry }) => ({ ...entry, state: 'unsure', writtenAs: null })));
+  await putEntries(
+    sql,
+    name,
+    changes.map(({ entry }) => ({ ...entry, state: 'unsure', writtenAs: null })),
+  );
 
   const made: LedgerEntry[] = [];
   try {
-    await runAll(changes.map(({ entry, make }) => async () => {
-      await make();
-      made.push(entry);
-    }));
+    await runAll(
+      changes.map(({ entry, make }) => async () => {
+        await make();
+        made.push(entry);
+      }),
+    );
   } finally {
     await putEntries(sql, name, made);
   }

@@ -14,7 +14,9 @@ import { LEAVE_BY_OFFSETS_DAYS, offsetsFor, STANDARD_OFFSETS_DAYS } from './offs
 const HOLDS_A_NUMBER = /(\d\D*){4}/;
 
 export function documentName(document: DocumentFacts, whose: string): string {
-  const noun = documentNoun(HOLDS_A_NUMBER.test(document.title ?? '') ? { ...document, title: null } : document);
+  const noun = documentNoun(
+    HOLDS_A_NUMBER.test(document.title ?? '') ? { ...document, title: null } : document,
+  );
   return strings.documentName(whose, noun, countryName(document.issuingCountry));
 }
 

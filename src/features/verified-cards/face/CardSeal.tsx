@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-svg';
@@ -47,7 +46,7 @@ export function CardSeal({ card }: { card: OpenCard }): ReactNode {
               fontWeight="700"
               textAnchor="middle"
             >
-              {format(readAt, pattern).toUpperCase()}
+              {formatInstant(readAt, pattern).toUpperCase()}
             </Text>
           ))}
         </Seal>
