@@ -9,9 +9,8 @@ import { addPlan, renewalDraft } from '@/features/plans/headless';
 import { describeError } from '@/lib/errors';
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import { sweepFiles } from '@/lib/files/sweepFiles';
-import { openStorage } from '@/lib/openStorage';
 import { aDocument } from '@test/builders';
-import { aFullWallet, backUp, contentsOf, restore } from '@test/wallets';
+import { aFullWallet, backUp, contentsOf, reopen, restore } from '@test/wallets';
 
 const CSV_ROWS = Array.from(
   { length: 250 },
@@ -83,7 +82,7 @@ describe.each(Object.entries(WORK))('%s', (_, work) => {
 
     for (let allowed = 0; allowed < writes; allowed += 1) {
       await Promise.race([services.disk.killAppAfter(allowed), work(services, documents)]);
-      services = { ...services, ...(await openStorage(services.disk, services)) };
+      services = await reopen(services);
       await sweepFiles(services);
 
       expect(await contentsOf(services)).toEqual(before);

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { openStorage } from '@/lib/openStorage';
 import { launchApp, leaveAppFor, settle, tap } from '@test/app';
 import { storeDocument, storeDocuments } from '@test/builders';
 import { createTestServices } from '@test/services';
+import { reopen } from '@test/wallets';
 
 function relaunch(services) {
-  return launchApp(async () => ({ ...services, ...(await openStorage(services.disk, services)) }));
+  return launchApp(() => reopen(services));
 }
 
 describe('with the key missing', () => {

@@ -2,10 +2,9 @@ import { createFrameWriter } from '@/features/backup/format/frames';
 import { SALT_BYTES, sealingFor } from '@/features/backup/format/header';
 import { forEachPage, replaceRows } from '@/features/backup/services/walletTables';
 import { createSchema, inTransaction, type SqlConnection } from '@/lib/database';
-import { openStorage } from '@/lib/openStorage';
 
 import { createTestServices, setTier } from '../services';
-import { restore } from '../wallets';
+import { reopen, restore } from '../wallets';
 
 /** Rows as SQLite holds them, by table. Each file that they name holds its own name as text. */
 export interface Version6Wallet {
@@ -39,7 +38,7 @@ async function openAfterUpdate(wallet: Version6Wallet, { pro = false } = {}) {
   await fill(await phone.disk.connect(), wallet);
   for (const name of wallet.files ?? []) await phone.files.write(name, Buffer.from(name));
 
-  const services = { ...phone, ...(await openStorage(phone.disk, phone)) };
+  const services = await reopen(phone);
   await setTier(services, { pro });
   return services;
 }

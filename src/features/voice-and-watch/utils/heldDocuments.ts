@@ -22,7 +22,7 @@ export function heldDocuments<Facts extends DocumentFacts>(
     return isInUse ? [{ ...document, expiryDate }] : [];
   });
 
-  return inUse.sort(bySoonestExpiry as (a: unknown, b: unknown) => number).flatMap((document) => {
+  return inUse.sort(bySoonestExpiry).flatMap((document) => {
     const holder = holdersById.get(document.holderId);
     const profile = profilesById.get(document.profileId);
     return holder && profile ? [{ document, holder, profile }] : [];
