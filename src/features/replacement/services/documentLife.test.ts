@@ -138,7 +138,11 @@ describe('a new passport that takes the old one’s place in a full wallet', () 
   it('takes over its visits', async () => {
     await storeVisits(services, passport, [['2026-08-01', '2026-08-20', 'ESP']]);
 
-    const { id } = await addInPlaceOf(services, passport.id, aDocument());
+    const { id } = await addInPlaceOf(
+      services,
+      passport.id,
+      aDocument({ expiryDate: '2037-01-04' }),
+    );
 
     expect(await services.database.all('SELECT documentId FROM visits')).toEqual([
       { documentId: id },
