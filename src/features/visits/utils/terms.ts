@@ -31,14 +31,20 @@ function permissionUsed(traveller: Traveller, visit: Visit): Permission | undefi
   );
 }
 
+/** A visa is how people get a longer stay. Not so in Schengen, or with an ESTA or an ETA. */
+function takesVisaFreeRule(permission: Permission | undefined): boolean {
+  if (!permission || permission.place === SCHENGEN) return true;
+  const { isElectronic, daysAllowed } = permission.document;
+  return isElectronic && daysAllowed === null && !permission.isResidence;
+}
+
 export function termsOf(traveller: Traveller, visit: Visit): Terms {
   const permission = permissionUsed(traveller, visit);
   if (!traveller.isPro) return { permission, rule: undefined, rollingLimit: null };
 
   const place = placeOf(visit.country);
   const visaFreeRule = visaFreeRuleOn(traveller, place, visit.entryDate);
-  // Schengen holds everyone to one rule. Elsewhere a visa is how people get a longer stay.
-  const rule = permission?.rule ?? (place === SCHENGEN || !permission ? visaFreeRule : undefined);
+  const rule = permission?.rule ?? (takesVisaFreeRule(permission) ? visaFreeRule : undefined);
   if (rule?.maxDays && rule.windowDays) {
     return {
       permission,
