@@ -5,19 +5,33 @@ import { NoPassport, ScreenWithTravellers } from '@/features/visits';
 import type { Traveller } from '@/features/visits/headless';
 import { Screen } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
+import { countrySchema, dateSchema } from '@/shared/schemas';
 
 import { TripForm } from '../components/TripForm';
 import { TripResult } from '../components/TripResult';
-import { tripSchema } from '../schema';
+import { type TripFormValues, tripSchema } from '../schema';
 import { strings } from '../strings';
+
+type Link = Partial<Record<keyof TripFormValues | 'visitId', string>>;
+
+/** Another screen can hand over a trip, or what it knows of one. */
+function valuesFrom(link: Link, travellers: Traveller[]): TripFormValues {
+  const everyone = travellers.map(({ holder }) => holder.id);
+  const linkedIds = link.holderIds?.split(',');
+  return {
+    holderIds: everyone.filter((id) => linkedIds?.includes(id) ?? true),
+    country: countrySchema.safeParse(link.country).data ?? '',
+    entryDate: dateSchema.safeParse(link.entryDate).data ?? null,
+    exitDate: dateSchema.safeParse(link.exitDate).data ?? null,
+  };
+}
 
 function TripCheck({ travellers }: { travellers: Traveller[] }): ReactNode {
   const today = useToday();
-  const { holderIds, visitId, ...linked } = useLocalSearchParams<Record<string, string>>();
-  const [trip, setTrip] = useState(
-    () => tripSchema(today).safeParse({ ...linked, holderIds: holderIds?.split(',') }).data,
-  );
-  const [visitIds, setVisitIds] = useState(visitId ? [visitId] : []);
+  const link = useLocalSearchParams<Link>();
+  const linked = valuesFrom(link, travellers);
+  const [trip, setTrip] = useState(() => tripSchema(today).safeParse(linked).data);
+  const [visitIds, setVisitIds] = useState(link.visitId ? [link.visitId] : []);
   const [isChanging, setIsChanging] = useState(false);
 
   if (travellers.length === 0) {
@@ -28,12 +42,11 @@ function TripCheck({ travellers }: { travellers: Traveller[] }): ReactNode {
     );
   }
 
-  if (!trip || isChanging || !travellers.some(({ holder }) => trip.holderIds.includes(holder.id))) {
-    const everyone = travellers.map(({ holder }) => holder.id);
+  if (!trip || isChanging) {
     return (
       <TripForm
         travellers={travellers}
-        initial={trip ?? { holderIds: everyone, country: '', entryDate: null, exitDate: null }}
+        initial={trip ?? linked}
         onCheck={(checked) => {
           setTrip(checked);
           setIsChanging(false);

@@ -30,8 +30,8 @@ export function PersonVisits({ traveller }: { traveller: Traveller }): ReactNode
       <ScrollView contentContainerStyle={styles.content}>
         {stay ? <CurrentStayAnswer stay={stay} /> : <BetweenTrips visits={visits} />}
         <VisitWarnings warnings={listWarnings(traveller, overstays, today)} />
-        <PlaceStrip traveller={traveller} />
         {visits.length === 0 && <NoVisits />}
+        <PlaceStrip traveller={traveller} />
         <StampYears holder={holder} visits={visits} overstays={overstays} />
       </ScrollView>
       <FloatingButton label={strings.addVisit} onPress={() => openNewVisit(holder.id)} />

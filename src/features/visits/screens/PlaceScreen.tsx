@@ -53,7 +53,7 @@ function PlaceDetail({ traveller, everyone, place }: PlaceDetailProps): ReactNod
       {visas.map(({ document }) => (
         <SchengenQuestion key={document.id} visa={document} />
       ))}
-      {count && <ChartSection count={count} />}
+      {count && count.counted.length > 0 && <ChartSection count={count} />}
       {count && <Planner traveller={traveller} everyone={everyone} place={place} />}
       {exemption !== 'citizen' && <RulesSection traveller={traveller} place={place} />}
       {place === SCHENGEN && <EesSection traveller={traveller} />}
