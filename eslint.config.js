@@ -5,13 +5,13 @@ const globals = require('globals');
 // A feature imports only from the lines above its own.
 const FEATURE_LINES = [
   ['subscription', 'lock'],
-  ['profiles'],
+  ['profiles', 'attachments'],
   ['holders'],
   ['documents'],
   ['capture'],
-  ['plans', 'visits', 'chip', 'sharing', 'csv'],
-  ['smart-fill', 'reminders', 'verified-cards', 'trip-check', 'backup', 'voice-and-watch'],
-  ['replacement', 'protection'],
+  ['plans', 'visits', 'chip', 'sharing'],
+  ['smart-fill', 'csv', 'reminders', 'verified-cards', 'trip-check', 'backup', 'voice-and-watch'],
+  ['replacement', 'protection', 'pdf-import'],
   ['wallet', 'settings'],
 ];
 

@@ -15,6 +15,7 @@ import { createChipFakes } from './fakes/chip';
 import { FakeDisk } from './fakes/disk';
 import { createLockFakes } from './fakes/lock';
 import { createNotificationFakes } from './fakes/notifications';
+import { FakePdfs } from './fakes/pdfs';
 import { FakeSecrets, nodeCipher, nodeRandom } from './fakes/security';
 import { FakeClock, FakeLifecycle, FakeSystem } from './fakes/system';
 import { FakePhotos, FakeTempFiles } from './fakes/tempFiles';
@@ -42,6 +43,7 @@ export async function createTestServices({ pro = false } = {}) {
     tempFiles,
     backupFolders: new FakeBackupFolders(tempFiles),
     photos: new FakePhotos(tempFiles),
+    pdfs: new FakePdfs(),
     lifecycle: new FakeLifecycle(),
     system: new FakeSystem(),
     network: new FakeNetwork(null),

@@ -14,6 +14,7 @@ import { previewDisk, previewSecrets } from './standIns/disk';
 import { previewBiometrics, previewScreenPrivacy } from './standIns/lock';
 import { previewNetwork } from './standIns/network';
 import { previewNotifications } from './standIns/notifications';
+import { previewPdfs } from './standIns/pdfs';
 import { readPixels } from './standIns/photoPixels';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { previewSystem } from './standIns/system';
@@ -38,6 +39,7 @@ export async function openPreviewServices(): Promise<Services> {
     notifications: previewNotifications,
     calendars: previewCalendars,
     photos: { ...phonePhotos, readPixels },
+    pdfs: previewPdfs,
     cameras: previewCameras,
     textRecognizer: previewTextRecognizer,
     chipTransport: createPreviewChip(storage.database),

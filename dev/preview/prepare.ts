@@ -34,6 +34,12 @@ export function copyVendorFiles(): void {
     require.resolve('@tesseract.js-data/eng/4.0.0/eng.traineddata.gz'),
     ...filesIn(path.dirname(require.resolve('tesseract.js-core')), '.wasm.js'),
   ]);
+  const pdfJs = path.dirname(require.resolve('pdfjs-dist/package.json'));
+  publish('vendor/pdfjs', [
+    ...filesIn(path.join(pdfJs, 'legacy/build'), '.min.mjs'),
+    ...filesIn(path.join(pdfJs, 'wasm'), '.wasm'),
+    ...filesIn(path.join(pdfJs, 'standard_fonts'), ''),
+  ]);
   publish('specimens', [
     ...filesIn(path.join(CASES, 'mrz/specimens'), '.jpg'),
     ...filesIn(path.join(CASES, 'smartfill'), '.jpg'),

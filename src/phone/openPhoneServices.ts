@@ -12,6 +12,7 @@ import { phoneDisk } from './disk';
 import { phoneLifecycle, untilInForeground } from './lifecycle';
 import { createPhoneNetwork, httpsOnly } from './network';
 import { phoneNotifications } from './notifications';
+import { phonePdfs } from './pdfs';
 import { PhoneDatePicker } from './PhoneDatePicker';
 import { readPixels } from './photoPixels';
 import { phonePhotos } from './photos';
@@ -45,6 +46,7 @@ async function open(): Promise<Services> {
     notifications: phoneNotifications,
     calendars: createPhoneCalendars(),
     photos: { ...phonePhotos, readPixels },
+    pdfs: phonePdfs,
     cameras: phoneCameras,
     textRecognizer: phoneTextRecognizer,
     chipTransport: phoneChipTransport,

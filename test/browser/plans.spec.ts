@@ -58,6 +58,7 @@ test('an attached file comes back byte for byte', async ({ page }) => {
 
   const download = page.waitForEvent('download');
   await tap(page, 'Open letter.pdf');
+  await tap(page, 'Send a copy');
 
   expect(await readFile(await (await download).path())).toEqual(LETTER.buffer);
 });

@@ -1,3 +1,4 @@
+export { DocumentFilesSection } from './components/DocumentFilesSection';
 export * from './components/DocumentReadOnlyNotice';
 export * from './components/PhotoStrip';
 export * from './components/RouteDocument';

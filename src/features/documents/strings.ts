@@ -57,6 +57,8 @@ export const strings = {
 
   photo: (position: number): string => `Photo ${position}`,
   comparePhoto: (position: number): string => `Compare with photo ${position}`,
+  compareFile: (name: string): string => `Compare with ${name}`,
+  files: 'Files',
   addPhoto: 'Add a photo',
   removePhoto: (position: number): string => `Remove photo ${position}`,
 
@@ -78,6 +80,7 @@ export const strings = {
   updates: {
     passport: 'Link it to the passport chosen here',
     zone: 'Keep this scan’s machine-readable zone',
+    files: (names: string[]): string => `Add ${names.join(', ')}`,
     photos: (count: number): string => `Add ${countOf(count, 'photo')}`,
     notLost: 'It is no longer lost or stolen',
     profile: (name: string, profile: string): string => `Move ${name} to the profile “${profile}”`,
@@ -95,8 +98,9 @@ export const strings = {
 
   makeRoom: {
     title: (name: string, noun: string): string => `Delete ${name}’s old ${noun} to make room?`,
-    visa: 'Free holds 10 documents. The old visa’s photos and visits go with it, and their days stop counting.',
-    other: 'Free holds 10 documents. The old one’s photos go with it. Visits and plans are kept.',
+    visa: 'Free holds 10 documents. The old visa’s photos, files and visits go with it, and their days stop counting.',
+    other:
+      'Free holds 10 documents. The old one’s photos and files go with it. Visits and plans are kept.',
     confirm: 'Delete it and save',
   },
 };

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import type { Attachment } from '@/features/attachments/headless';
 import type { IsoDate, IsoInstant } from '@/lib/dates';
 
 import type { documentFieldsSchema } from './schema';
@@ -31,6 +32,7 @@ export interface DocumentInput extends DocumentFields {
   mrzRaw: string | null;
   /** Names of sealed files. */
   images: string[];
+  attachments: Attachment[];
   extra: Record<string, string>;
   source: DocumentSource;
   /** The fields that nobody has edited or confirmed yet. */

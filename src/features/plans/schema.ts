@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { attachmentSchema } from '@/features/attachments/headless';
 import { dateSchema, textOfAtMost } from '@/shared/schemas';
 
 export const LONGEST_STEP = 200;
@@ -8,15 +9,6 @@ export const stepSchema = z.object({
   id: z.string(),
   text: textOfAtMost(LONGEST_STEP),
   done: z.boolean(),
-});
-
-export const attachmentSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  /** A sealed file's name. */
-  path: z.string(),
-  mime: z.string(),
-  sizeBytes: z.number(),
 });
 
 export const planInputSchema = z

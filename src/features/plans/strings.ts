@@ -1,4 +1,4 @@
-import { ATTACHMENT_MEGABYTES, FREE_CAPS } from '@/features/subscription/headless';
+import { FREE_CAPS } from '@/features/subscription/headless';
 
 export const strings = {
   title: 'Plans',
@@ -73,17 +73,6 @@ export const strings = {
   stepsPastCap: `Without Pro, steps after the first ${FREE_CAPS.planSteps} are read-only.`,
 
   attachments: 'Attachments',
-  addFile: 'Add a file',
-  addPhoto: 'Add a photo',
-  photoName: (position: number): string => `Photo ${position}.jpg`,
-  open: (name: string): string => `Open ${name}`,
-  remove: 'Remove',
-  removeNamed: (name: string): string => `Remove ${name}`,
-  removeTitle: 'Remove this attachment?',
-  removeMessage: (name: string): string => `Stampfold’s copy of “${name}” will be deleted.`,
-  tooLarge: `This file is too large. An attachment can be up to ${ATTACHMENT_MEGABYTES.free} MB, or ${ATTACHMENT_MEGABYTES.pro} MB with Pro.`,
-  emptyFile: 'This file is empty. If it’s in the cloud, download it first.',
-  unreadable: 'This attachment is missing or damaged, so it can’t be opened.',
 
   actions: 'Actions',
   finish: 'Mark as done',

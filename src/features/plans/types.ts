@@ -2,10 +2,9 @@ import type { z } from 'zod';
 
 import type { IsoInstant } from '@/lib/dates';
 
-import type { attachmentSchema, planInputSchema, stepSchema } from './schema';
+import type { planInputSchema, stepSchema } from './schema';
 
 export type Step = z.infer<typeof stepSchema>;
-export type Attachment = z.infer<typeof attachmentSchema>;
 
 /** What the editor decides about a plan. */
 export type PlanInput = z.infer<typeof planInputSchema>;

@@ -6,6 +6,7 @@ export const strings = {
   addMessage: (noun: string): string =>
     `Add the new ${noun}, and it can take the old one’s place and its reminders.`,
   scan: (noun: string): string => `Scan the new ${noun}`,
+  importPdf: 'Import the new PDF',
   typeIn: 'Type it in',
   notNow: 'Not now',
   walletFull: (noun: string): string =>

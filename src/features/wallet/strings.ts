@@ -19,6 +19,7 @@ export const strings = {
   sources: {
     scan: { title: 'Scan MRZ', subtitle: 'Passports, visas and cards with lines of <<<' },
     photo: { title: 'Import photo', subtitle: 'Read a photo that you already have' },
+    pdf: { title: 'Import PDF', subtitle: 'An e-visa, an ESTA or insurance' },
     smartFill: { title: 'Smart fill', subtitle: 'Front and back of a licence, ID card or permit' },
     manual: { title: 'Manual entry', subtitle: 'Type the details yourself' },
     csv: { title: 'Import CSV', subtitle: 'Many documents from a spreadsheet' },
@@ -48,6 +49,6 @@ export const strings = {
   delete: 'Delete',
   deleteTitle: (name: string): string => `Delete ${name}?`,
   deleteEesDate: 'This is the holder’s last document, so their EES date goes too.',
-  deleteMessage: 'Its photos and reminders go with it. Its plans are kept.',
+  deleteMessage: 'Its photos, files and reminders go with it. Its plans are kept.',
   deleted: 'Document deleted',
 };

@@ -5,6 +5,7 @@ import type { Services } from '../services';
 export async function listReferencedFiles(sql: Sql): Promise<string[]> {
   const rows = await sql.all<{ name: string }>(`
     SELECT image.value AS name FROM documents, json_each(documents.images) AS image
+    UNION SELECT file.value ->> 'path' FROM documents, json_each(documents.attachments) AS file
     UNION SELECT chipPhotoPath FROM documents WHERE chipPhotoPath IS NOT NULL
     UNION SELECT path FROM attachments
     UNION SELECT path FROM chipFiles

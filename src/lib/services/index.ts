@@ -10,6 +10,7 @@ import type { ChipTransport } from './chipTransport';
 import type { DatePickerProps } from './datePicker';
 import type { Network } from './network';
 import type { NotificationScheduler } from './notifications';
+import type { Pdfs } from './pdfs';
 import type { Photos } from './photos';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { Cipher, Random, Secrets } from './security';
@@ -40,6 +41,7 @@ export interface Services {
   notifications: NotificationScheduler;
   calendars: Calendars;
   photos: Photos;
+  pdfs: Pdfs;
   cameras: Cameras;
   textRecognizer: TextRecognizer;
   chipTransport: ChipTransport;

@@ -22,6 +22,7 @@ export * from './fields/TextField';
 export * from './images/ImageViewer';
 export * from './images/PrivateImage';
 export * from './images/SealedImage';
+export { useViewerFit, Viewer } from './images/Viewer';
 export * from './layout/EmptyState';
 export * from './layout/FloatingButton';
 export * from './layout/Header';

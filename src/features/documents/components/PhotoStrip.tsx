@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { IconButton, ImageViewer, SealedImage, Tappable } from '@/shared/components';
+import { FileViewer } from '@/features/attachments';
+import { photoFile } from '@/features/attachments/headless';
+import { IconButton, SealedImage, Tappable } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { radius, size, space, themedStyles } from '@/shared/theme';
 
@@ -44,9 +46,8 @@ export function PhotoStrip({ names, onRemove }: PhotoStripProps): ReactNode {
         </View>
       ))}
       {viewed !== null && (
-        <ImageViewer
-          name={viewed}
-          title={strings.photo(names.indexOf(viewed) + 1)}
+        <FileViewer
+          file={photoFile(viewed, names.indexOf(viewed))}
           onClose={() => setViewed(null)}
         />
       )}

@@ -90,7 +90,7 @@ describe('Review', () => {
 
     await tap('Compare with photo 1');
 
-    expect(screen.getByRole('heading', { name: 'Photo 1' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Photo 1.jpg' })).toBeOnTheScreen();
   });
 
   it('starts on the profile that the Wallet shows', async () => {

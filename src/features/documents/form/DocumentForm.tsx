@@ -20,8 +20,8 @@ import {
 import { HolderSection } from './HolderSection';
 import { MarksNotice } from './MarksNotice';
 import { NearMissNotice } from './NearMissNotice';
-import { PhotosAtHand } from './PhotosAtHand';
-import { PhotosSection } from './PhotosSection';
+import { OriginalsAtHand } from './OriginalsAtHand';
+import { PhotosAndFilesSection } from './PhotosAndFilesSection';
 import { useLateValues } from './useLateValues';
 import { VisaSection } from './VisaSection';
 import { FIELD_LABELS } from '../utils/labels';
@@ -73,7 +73,7 @@ export function DocumentForm({
       labels={LABELS}
       onSave={form.handleSubmit((values) => saving.mutate(fromFormValues(values)))}
     >
-      <PhotosAtHand />
+      <OriginalsAtHand />
     </SaveFooter>
   );
 
@@ -83,7 +83,7 @@ export function DocumentForm({
         {notice !== undefined && <Notice message={notice} />}
         <MarksNotice />
         {!isTyped && <NearMissNotice />}
-        <PhotosSection />
+        <PhotosAndFilesSection />
         <DocumentSection />
         <HolderSection stored={stored} afterBirthDate={isTyped && <NearMissNotice />} />
         <VisaSection stored={stored} />

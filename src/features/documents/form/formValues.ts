@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { attachmentSchema } from '@/features/attachments/headless';
 import type { IsoDate } from '@/lib/dates';
 import { textOfAtMost } from '@/shared/schemas';
 
@@ -28,6 +29,7 @@ const UNPRINTED_FIELDS = {
   passportId: z.string().nullable(),
   mrzRaw: z.string().nullable(),
   images: z.array(z.string()),
+  attachments: z.array(attachmentSchema),
   extra: extraRowsSchema,
   source: z.custom<DocumentSource>(),
   reviewMarks: z.custom<ReviewMarks>(),

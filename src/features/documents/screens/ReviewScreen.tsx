@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { withoutCopiesOf } from '@/features/attachments/headless';
 import { firstName, holderName, useHolders } from '@/features/holders';
 import { useProfiles } from '@/features/profiles';
 import type { Services } from '@/lib/services';
@@ -23,7 +24,8 @@ export function ReviewScreen(): ReactNode {
   const holders = useHolders();
   const profiles = useProfiles();
   const [question, setQuestion] = useState<UpdateQuestion | null>(null);
-  const isCaptured = initial.source !== 'manual' || initial.images.length > 0;
+  const isCaptured =
+    initial.source !== 'manual' || initial.images.length > 0 || initial.attachments.length > 0;
 
   /** The line for another person or profile than the stored document's, if the form has one. */
   function moves(stored: TravelDocument, { holderId, profileId }: DocumentInput): Update[] {
@@ -43,7 +45,8 @@ export function ReviewScreen(): ReactNode {
     const stored = findDuplicate(wallet, input);
     if (!stored) return saveNew(services, wallet, input);
 
-    const updates = [...listUpdates(stored, input), ...moves(stored, input)];
+    const attachments = await withoutCopiesOf(services, stored.attachments, input.attachments);
+    const updates = [...listUpdates(stored, { ...input, attachments }), ...moves(stored, input)];
     const accepted = await new Promise<Update[] | null>((answer) =>
       setQuestion({ stored, updates, answer }),
     );

@@ -19,7 +19,7 @@ const OLDEST_FIRST = 'ORDER BY createdAt, rowid';
 export const documentTable = defineTable<TravelDocument>('documents', {
   key: 'id',
   booleans: ['isSchengen', 'isElectronic', 'needsReview', 'nfcVerified'],
-  json: ['images', 'extra', 'reviewMarks'],
+  json: ['images', 'attachments', 'extra', 'reviewMarks'],
 });
 
 /** Oldest first. */

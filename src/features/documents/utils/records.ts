@@ -39,6 +39,7 @@ export function blankInput(profileId: string): DocumentInput {
     passportId: null,
     mrzRaw: null,
     images: [],
+    attachments: [],
     extra: {},
     source: 'manual',
     reviewMarks: {},

@@ -68,7 +68,7 @@ function extraUpdates(stored: TravelDocument, input: DocumentInput): Update[] {
 /** Everything that a second record of a stored document would change, but for whose it is. */
 export function listUpdates(stored: TravelDocument, input: DocumentInput): Update[] {
   const updates = [...fieldUpdates(stored, input), ...extraUpdates(stored, input)];
-  const { passportId, images } = input;
+  const { passportId, images, attachments } = input;
 
   if (passportId && passportId !== stored.passportId) {
     const needsTick = stored.passportId !== null || stored.passportEndedOn !== null;
@@ -80,6 +80,12 @@ export function listUpdates(stored: TravelDocument, input: DocumentInput): Updat
   if (images.length > 0) {
     const changes = { images: [...new Set([...stored.images, ...images])] };
     updates.push({ description: strings.updates.photos(images.length), changes });
+  }
+  if (attachments.length > 0) {
+    updates.push({
+      description: strings.updates.files(attachments.map(({ name }) => name)),
+      changes: { attachments: [...stored.attachments, ...attachments] },
+    });
   }
   if (stored.lostOn) {
     // A licence is reissued under its old number.

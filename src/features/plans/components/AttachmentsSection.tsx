@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useAction } from '@/lib/queries';
-import { Section, TextButton } from '@/shared/components';
-import { icons } from '@/shared/icons';
-import { space, useColors } from '@/shared/theme';
+import { AddAttachmentButton, AttachmentRow } from '@/features/attachments';
+import type { Attachment } from '@/features/attachments/headless';
+import { Section } from '@/shared/components';
+import { space } from '@/shared/theme';
 
-import { type AttachmentSource, pickAttachment } from '../services/attachmentFiles';
 import { strings } from '../strings';
-import type { Attachment } from '../types';
-import { AttachmentRow } from './AttachmentRow';
 
 interface AttachmentsSectionProps {
   attachments: Attachment[];
@@ -23,37 +20,24 @@ export function AttachmentsSection({
   onAdd,
   onRemove,
 }: AttachmentsSectionProps): ReactNode {
-  const colors = useColors();
-  const pick = useAction(
-    (services, source: AttachmentSource) => pickAttachment(services, source, attachments),
-    { onSuccess: (attachment) => attachment && onAdd?.(attachment) },
-  );
   if (attachments.length === 0 && !onAdd) return null;
 
   return (
     <Section label={strings.attachments}>
       {attachments.map((attachment) => (
-        <AttachmentRow
-          key={attachment.id}
-          attachment={attachment}
-          onRemove={() => onRemove(attachment)}
-        />
+        <AttachmentRow key={attachment.id} attachment={attachment} onRemove={onRemove} />
       ))}
       {onAdd && (
         <View style={styles.buttons}>
-          <TextButton
-            icon={icons.page}
-            label={strings.addFile}
-            disabled={pick.isPending}
-            onPress={() => pick.mutate('file')}
-          />
-          <TextButton
-            icon={icons.photo}
-            label={strings.addPhoto}
-            disabled={pick.isPending}
-            onPress={() => pick.mutate('photo')}
-          />
-          {pick.isPending && <ActivityIndicator aria-hidden color={colors.outline} />}
+          {(['file', 'photo'] as const).map((source) => (
+            <AddAttachmentButton
+              key={source}
+              source={source}
+              others={attachments}
+              cap="planAttachments"
+              onAdd={onAdd}
+            />
+          ))}
         </View>
       )}
     </Section>

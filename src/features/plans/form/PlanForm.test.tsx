@@ -6,8 +6,8 @@ import { storeDocument } from '@test/builders';
 import { someSteps, storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
 
+import { MEGABYTE } from '../../attachments/utils/fileSizes';
 import { listFullPlans } from '../services/fullPlans';
-import { MEGABYTE } from '../utils/fileSizes';
 
 let services: TestServices;
 

@@ -67,14 +67,14 @@ describe('a step', () => {
 });
 
 describe('an attachment', () => {
-  it('opens through the share sheet when it is a file', async () => {
+  it('opens through the share sheet when the app cannot show it', async () => {
     await openPlan();
-    await services.tempFiles.willPick('letter.pdf', Uint8Array.of(1, 2, 3), 'application/pdf');
+    await services.tempFiles.willPick('letter.doc', Uint8Array.of(1, 2, 3), 'application/msword');
     await tap('Add a file');
 
-    await tap('Open letter.pdf');
+    await tap('Open letter.doc');
 
-    expect(services.system.sharedFiles).toMatchObject([{ mime: 'application/pdf' }]);
+    expect(services.system.sharedFiles).toMatchObject([{ mime: 'application/msword' }]);
   });
 
   it('opens in the app, with no plain copy, when it is a photo', async () => {

@@ -1,6 +1,7 @@
+import type { Attachment } from '@/features/attachments/headless';
 import { defineTable, type Sql } from '@/lib/database';
 
-import type { Attachment, PlanContents, Step } from '../types';
+import type { PlanContents, Step } from '../types';
 
 export const stepTable = defineTable<Step & { planId: string; order: number }>('planSteps', {
   key: 'id',

@@ -1,3 +1,4 @@
+import type { Attachment } from '@/features/attachments/headless';
 import { documentTable } from '@/features/documents/headless';
 import { hasRoom, NeedsProError, readIsPro } from '@/features/subscription/headless';
 import { defineTable, type Sql } from '@/lib/database';
@@ -8,7 +9,7 @@ import { parseOrRefuse } from '@/shared/schemas';
 
 import { planInputSchema } from '../schema';
 import { strings } from '../strings';
-import type { Attachment, FullPlan, Plan, PlanContents, PlanInput, PlanStatus } from '../types';
+import type { FullPlan, Plan, PlanContents, PlanInput, PlanStatus } from '../types';
 import { countStandalone, findFullPlan } from './fullPlans';
 import { attachmentTable, replaceContents, stepTable } from './planContents';
 import { checkFreeCaps } from '../utils/caps';

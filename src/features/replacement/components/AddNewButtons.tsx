@@ -29,12 +29,13 @@ export function AddNewButtons({ older }: { older: TravelDocument }): ReactNode {
   const hasRoomWithoutOlder = useHasRoomForDocument({ leaving: 1 });
   const current = useCurrentProfile();
   const noun = documentNoun(older);
+  const scanner = older.type === 'passport' || older.type === 'visa' ? '/scan' : '/smart-fill';
+  const mayComeAsPdf = older.type === 'visa' || older.type === 'other';
 
-  function scan(): void {
+  function readFrom(pathname: string): void {
     if (!hasRoomWithoutOlder) return openPaywall('documents');
     // Review puts a scan in the current profile.
     if (current.id !== older.profileId) selectProfile(older.profileId);
-    const pathname = older.type === 'passport' || older.type === 'visa' ? '/scan' : '/smart-fill';
     router.replace({ pathname, params: { renews: older.id } });
   }
 
@@ -46,7 +47,14 @@ export function AddNewButtons({ older }: { older: TravelDocument }): ReactNode {
   return (
     <>
       {!hasRoom && hasRoomWithoutOlder && <Notice message={strings.walletFull(noun)} />}
-      <Button label={strings.scan(noun)} icon={icons.scan} onPress={scan} />
+      <Button label={strings.scan(noun)} icon={icons.scan} onPress={() => readFrom(scanner)} />
+      {mayComeAsPdf && (
+        <Button
+          label={strings.importPdf}
+          variant="outline"
+          onPress={() => readFrom('/import-pdf')}
+        />
+      )}
       <Button label={strings.typeIn} variant="outline" onPress={typeIn} />
     </>
   );

@@ -9,6 +9,7 @@ import { strings } from '../strings';
 const SOURCES = [
   { ...strings.sources.scan, icon: icons.scan, route: '/scan' },
   { ...strings.sources.photo, icon: icons.photo, route: '/import-photo' },
+  { ...strings.sources.pdf, icon: icons.page, route: '/import-pdf' },
   { ...strings.sources.smartFill, icon: icons.sparkle, route: '/smart-fill' },
   { ...strings.sources.manual, icon: icons.edit, route: '/review' },
   { ...strings.sources.csv, icon: icons.table, route: '/import-csv' },

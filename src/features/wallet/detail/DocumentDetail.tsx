@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { SendCopyRow } from '@/features/attachments';
+import { photoFile } from '@/features/attachments/headless';
 import { ChipDifferencesNotice, ChipRow } from '@/features/chip';
 import {
+  DocumentFilesSection,
   DocumentReadOnlyNotice,
   PhotoStrip,
   type TravelDocument,
@@ -63,11 +66,13 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
           <PhotoStrip names={document.images} />
         </Section>
       )}
+      <DocumentFilesSection document={document} />
       <DocumentVisitsSection document={document} />
       <DocumentPlansSection document={document} />
       <Section label={strings.actions}>
         {document.type === 'passport' && <ChipRow document={document} />}
         {document.type === 'passport' && <VerifiedCardRow document={document} />}
+        <SendCopyRow files={[...document.images.map(photoFile), ...document.attachments]} />
         <ShareRow document={document} />
         <ReplacedRow document={document} />
         <LostRow document={document} />

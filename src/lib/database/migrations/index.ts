@@ -1,6 +1,7 @@
 import type { SqlConnection } from '../database';
 import { documents } from './1-documents';
 import { trips } from './10-trips';
+import { documentFiles } from './11-documentFiles';
 import { plans } from './2-plans';
 import { reminders } from './3-reminders';
 import { visits } from './4-visits';
@@ -25,4 +26,5 @@ export const MIGRATIONS: Migration[] = [
   issuerSources,
   reminderDays,
   trips,
+  documentFiles,
 ];

@@ -12,14 +12,23 @@ interface IconButtonProps {
   tone?: Tone;
   size?: number;
   disabled?: boolean;
+  /** Takes quick taps in a row. */
+  repeats?: boolean;
 }
 
-export function IconButton({ label, onPress, disabled, ...icon }: IconButtonProps): ReactNode {
+export function IconButton({
+  label,
+  onPress,
+  disabled,
+  repeats,
+  ...icon
+}: IconButtonProps): ReactNode {
   return (
     <Tappable
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
+      repeats={repeats}
       style={styles.button}
     >
       <Icon {...icon} />

@@ -1,43 +1,44 @@
-import { type ReactNode, useState, useTransition } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '@/lib/ServicesContext';
-import { Icon, IconButton, ImageViewer, showError, Tappable, Text } from '@/shared/components';
+import { useAction } from '@/lib/queries';
+import { Icon, IconButton, Tappable, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { radius, space, themedStyles } from '@/shared/theme';
 
-import { isViewable, shareAttachment } from '../services/attachmentFiles';
+import { sendCopy } from '../services/copies';
 import { strings } from '../strings';
 import type { Attachment } from '../types';
+import { iconOf, isViewable } from '../utils/fileKinds';
 import { formatSize } from '../utils/fileSizes';
+import { FileViewer } from '../viewer/FileViewer';
 
 interface AttachmentRowProps {
   attachment: Attachment;
-  onRemove(): void;
+  onRemove(attachment: Attachment): void;
 }
 
 export function AttachmentRow({ attachment, onRemove }: AttachmentRowProps): ReactNode {
   const styles = useStyles();
-  const services = useServices();
   const [isViewing, setIsViewing] = useState(false);
-  const [isSharing, startSharing] = useTransition();
-  const { name, path, sizeBytes } = attachment;
+  const send = useAction(sendCopy);
+  const { name, sizeBytes } = attachment;
 
   function open(): void {
     if (isViewable(attachment)) setIsViewing(true);
-    else startSharing(() => shareAttachment(services, attachment).catch(showError));
+    else send.mutate(attachment);
   }
 
   return (
     <View style={styles.row}>
       <Tappable
         aria-label={strings.open(name)}
-        disabled={isSharing}
+        disabled={send.isPending}
         onPress={open}
         style={styles.file}
       >
         <View style={styles.tile}>
-          <Icon icon={isViewable(attachment) ? icons.photo : icons.page} />
+          <Icon icon={iconOf(attachment)} />
         </View>
         <View style={styles.words}>
           <Text numberOfLines={1} ellipsizeMode="middle">
@@ -53,9 +54,9 @@ export function AttachmentRow({ attachment, onRemove }: AttachmentRowProps): Rea
         label={strings.removeNamed(name)}
         tone="textQuiet"
         size={16}
-        onPress={onRemove}
+        onPress={() => onRemove(attachment)}
       />
-      {isViewing && <ImageViewer name={path} title={name} onClose={() => setIsViewing(false)} />}
+      {isViewing && <FileViewer file={attachment} onClose={() => setIsViewing(false)} />}
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { someAttachments } from '@test/planBuilders';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
-import { pickAttachment, shareAttachment } from './attachmentFiles';
+import { sendCopy } from './copies';
+import { pickAttachment } from './pickAttachment';
 import { MEGABYTE } from '../utils/fileSizes';
 
 const LETTER = new TextEncoder().encode('Your appointment is at 10:30');
@@ -26,7 +27,7 @@ describe('a picked file', () => {
   });
 
   it('opens in the share sheet with its own name, type and bytes', async () => {
-    await shareAttachment(services, await attach('letter.pdf', LETTER));
+    await sendCopy(services, await attach('letter.pdf', LETTER));
 
     const [shared] = services.system.sharedFiles;
     expect(shared).toEqual({ uri: expect.stringMatching(/letter\.pdf$/), mime: 'application/pdf' });
@@ -36,7 +37,7 @@ describe('a picked file', () => {
   it('says so when its sealed file has gone', async () => {
     const [attachment] = someAttachments(1);
 
-    await expect(shareAttachment(services, attachment)).rejects.toThrow('missing or damaged');
+    await expect(sendCopy(services, attachment)).rejects.toThrow('missing or damaged');
   });
 
   it('leaves no plain copy when the disk is full', async () => {
@@ -110,10 +111,10 @@ describe('a photo', () => {
   });
 });
 
-it('asks for Pro before it opens the picker for a third attachment', async () => {
+it('asks for Pro before it opens the picker for a plan’s third attachment', async () => {
   const pick = jest.spyOn(services.tempFiles, 'pick');
 
-  const picking = pickAttachment(services, 'file', someAttachments(2));
+  const picking = pickAttachment(services, 'file', someAttachments(2), 'planAttachments');
 
   await expect(picking).rejects.toMatchObject({ reason: 'planAttachments' });
   expect(pick).not.toHaveBeenCalled();

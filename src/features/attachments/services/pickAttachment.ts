@@ -1,5 +1,6 @@
 import {
   ATTACHMENT_MEGABYTES,
+  type Cap,
   hasRoom,
   NeedsProError,
   readIsPro,
@@ -18,7 +19,6 @@ type Sealed = Omit<Attachment, 'id'>;
 
 // What cameras write. These carry GPS tags whichever picker they come through.
 const CAMERA_FORMATS = ['image/jpeg', 'image/heic', 'image/heif'];
-const VIEWABLE_FORMATS = ['image/jpeg', 'image/png'];
 
 function checkSize(sizeBytes: number, isPro: boolean): void {
   if (sizeBytes === 0) throw new UserError(strings.emptyFile);
@@ -60,31 +60,20 @@ async function pickFile(services: Services, isPro: boolean): Promise<Sealed | nu
   }
 }
 
-/** Seals what the user picks to go beside `others`, and leaves no plain copy. Null on cancel. */
+/**
+ * Seals what the user picks to go beside `others`, and leaves no plain copy. Null on cancel.
+ * `cap` limits their number on Free.
+ */
 export async function pickAttachment(
   services: Services,
   source: AttachmentSource,
   others: Attachment[],
+  cap?: Cap,
 ): Promise<Attachment | null> {
   const isPro = await readIsPro(services.database);
-  if (!hasRoom('planAttachments', others.length, isPro)) throw new NeedsProError('planAttachments');
+  if (cap && !hasRoom(cap, others.length, isPro)) throw new NeedsProError(cap);
 
   const sealed =
     source === 'photo' ? await pickPhoto(services, others) : await pickFile(services, isPro);
   return sealed && { ...sealed, id: services.random.id() };
-}
-
-export function isViewable({ mime }: Attachment): boolean {
-  return VIEWABLE_FORMATS.includes(mime);
-}
-
-/** Hands a plain copy to the share sheet. It stays for the other app to read until the next launch. */
-export async function shareAttachment(
-  { files, tempFiles, system }: Services,
-  { name, path, mime }: Attachment,
-): Promise<void> {
-  const bytes = await files.read(path).catch((cause: unknown) => {
-    throw new UserError(strings.unreadable, { cause });
-  });
-  await system.shareFile(await tempFiles.write(name, bytes), mime);
 }

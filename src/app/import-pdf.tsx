@@ -1,0 +1,1 @@
+export { ImportPdfScreen as default } from '@/features/pdf-import';

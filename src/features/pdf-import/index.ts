@@ -1,0 +1,1 @@
+export { ImportPdfScreen } from './screens/ImportPdfScreen';
