@@ -10,10 +10,11 @@ import { INK_UNIT } from '@/features/capture/mrz/pixels/patch';
 import type { Random } from '../random';
 import type { Label } from './printLine';
 
-const BATCH = 128;
+const INK_SCALE = 1 / INK_UNIT;
+const BATCH = 256;
 const WEIGHT_DECAY = 0.03;
 // Most examples are soon read well. Learning from only a share of those saves half the time.
-const SMALL_ERROR = 0.1;
+const SMALL_ERROR = 0.3;
 
 /** Numbers to be learned, with what the Adam optimiser keeps for each. */
 type Parameters = Record<'values' | 'gradients' | 'means' | 'squares', Float32Array>;
@@ -81,7 +82,7 @@ export function createLearner(sizes: number[], random: Random): Learner {
   }
 
   function learn(ink: Int32Array, { answer, hidden }: Label, rate: number): number {
-    for (let index = 0; index < ink.length; index += 1) signals[0][index] = ink[index] / INK_UNIT;
+    for (let index = 0; index < ink.length; index += 1) signals[0][index] = ink[index] * INK_SCALE;
     layers.forEach((layer, depth) => applyLayer(layer, signals[depth], signals[depth + 1]));
     const excess = toProbabilities(signals[layers.length], 1);
     excess[answer] -= 1 - hidden;

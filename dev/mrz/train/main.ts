@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import { ANSWERS, WEIGHT_UNIT } from '@/features/capture/mrz/pixels/network';
+import { ANSWERS, UNREADABLE, WEIGHT_UNIT } from '@/features/capture/mrz/pixels/network';
 import { PATCH_HEIGHT, PATCH_WIDTH } from '@/features/capture/mrz/pixels/patch';
 import type { Pixels } from '@/lib/pixels';
 
@@ -13,9 +13,11 @@ import { inkAt, photograph } from './photograph';
 import { CELLS, type Label, printLine } from './printLine';
 
 const SEED = 1;
-const LINES = 2500;
+const LINES = 16_000;
 const ROUNDS = 20;
-const EXAMPLES_A_ROUND = 75_000;
+const EXAMPLES_A_ROUND = 700_000;
+// Halves of two characters must not pass for a third.
+const MISPLACED_SHARE = 0.015;
 const PEAK_RATE = 0.002;
 const LAYER_SIZES = [PATCH_WIDTH * PATCH_HEIGHT, 128, 96, Math.ceil(ANSWERS / 8) * 8];
 const WEIGHTS_FILE = path.join(__dirname, '../../../src/features/capture/mrz/pixels/weights.json');
@@ -52,7 +54,10 @@ async function train(): Promise<void> {
       const { photo, labels } = random.pick(lines);
       const cell = random.below(CELLS);
       const rate = learningRate((round + example / EXAMPLES_A_ROUND) / ROUNDS);
-      error += learner.learn(inkAt(photo, cell, random), labels[cell], rate) / EXAMPLES_A_ROUND;
+      const isMisplaced = random.chance(MISPLACED_SHARE);
+      const ink = inkAt(photo, cell + (isMisplaced ? random.between(0.4, 0.6) : 0), random);
+      const label = isMisplaced ? { answer: UNREADABLE, hidden: 0 } : labels[cell];
+      error += learner.learn(ink, label, rate) / EXAMPLES_A_ROUND;
     }
     const seconds = process.uptime().toFixed(0);
     console.log(`Round ${round + 1} of ${ROUNDS}: mean error ${error.toFixed(4)}, ${seconds} s`);

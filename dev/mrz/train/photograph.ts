@@ -11,7 +11,7 @@ const KERNEL_SIDE = 9;
 /** A lens out of focus and, at times, a hand that moves. */
 function blurKernel(pitch: number, random: Random): Kernel {
   const focus =
-    pitch * (random.chance(0.55) ? random.between(0.01, 0.05) : random.between(0.04, 0.13));
+    pitch * (random.chance(0.55) ? random.between(0.01, 0.05) : random.between(0.04, 0.15));
   const shake = focus + (random.chance(0.25) ? pitch * random.between(0, 0.09) : 0);
   const angle = random.between(0, Math.PI);
   const kernel = Array.from({ length: KERNEL_SIDE ** 2 }, (_, index) => {
@@ -58,7 +58,7 @@ export async function photograph(page: Float32Array, random: Random): Promise<Pi
   return packedPixels(await sharp(file).toColourspace('b-w').raw().toBuffer(), size);
 }
 
-/** One character's ink, taken a little off its place, as the reader will. */
+/** The ink at one cell, taken a little off its place, as the reader will. */
 export function inkAt(photo: Pixels, cell: number, random: Random): Int32Array {
   const [pitch, height] = [photo.width / CELLS, photo.height / 2];
   const place = {
