@@ -3,15 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { listDocuments } from '@/features/documents';
 import { lightColors } from '@/shared/theme';
 import { launchApp, tap } from '@test/app';
-import { holdBeforeCamera, specimenRows } from '@test/camera';
+import { showCamera, specimenRows } from '@test/camera';
 import { createTestServices } from '@test/services';
 
 it('Check digit failure: Review marks the number in red, and the record needs review', async () => {
   const services = await createTestServices();
   await launchApp(services, '/scan');
 
-  await holdBeforeCamera(services, specimenRows('td3-bad-number-check.jpg'), 3);
-  await tap('Use this reading');
+  await showCamera(services, specimenRows('td3-bad-number-check.jpg'));
 
   expect(screen.getByLabelText('Document number')).toHaveStyle({
     borderColor: lightColors.expired,

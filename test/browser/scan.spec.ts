@@ -5,8 +5,6 @@ import { devAction, openApp, pickFile, shown, tap } from './support/app';
 
 const SPECIMENS = 'test/cases/mrz/specimens';
 const RED = 'rgb(168, 53, 43)';
-// Tesseract first loads its models, in WebAssembly.
-const OCR = { timeout: 90_000 };
 
 function numberField(page: Page) {
   return page.getByRole('textbox', { name: 'Document number' });
@@ -16,7 +14,7 @@ async function scanAndSavePassport(page: Page) {
   await openApp(page);
   await tap(page, 'Add a document');
   await tap(page, /^Scan MRZ/);
-  await expect(numberField(page)).toHaveValue('09HG29079', OCR);
+  await expect(numberField(page)).toHaveValue('09HG29079');
   await tap(page, 'Save');
   await page.waitForURL(/\/document\//);
 }
@@ -43,8 +41,6 @@ test('Check digit failure: the number is red, and the document needs review', as
   await tap(page, 'Add a document');
   await tap(page, /^Scan MRZ/);
 
-  await page.getByRole('button', { name: 'Use this reading' }).click(OCR);
-
   await expect(numberField(page)).toHaveCSS('border-top-color', RED);
   await tap(page, 'Save');
   await expect(shown(page, 'Needs review')).toBeVisible();
@@ -66,7 +62,18 @@ test('an imported photo of an ID card on its side is read', async ({ page }) => 
 
   await pickFile(page, /^Import photo/, { name: 'card.jpg', mimeType: 'image/jpeg', buffer });
 
-  await expect(numberField(page)).toHaveValue('X3325085', OCR);
+  await expect(numberField(page)).toHaveValue('X3325085');
+});
+
+test('a name that the zone cut off is completed from the print', async ({ page }) => {
+  await openApp(page);
+  await tap(page, 'Add a document');
+
+  await pickFile(page, /^Import photo/, 'test/cases/mrz/drawn/cut-name.jpg');
+
+  const givenNames = page.getByRole('textbox', { name: 'Given names' });
+  // The general OCR first loads its models.
+  await expect(givenNames).toHaveValue('ANNA KATHARINA ELISABETH', { timeout: 90_000 });
 });
 
 test('an imported photo with no zone is kept for manual entry', async ({ page }) => {
@@ -74,7 +81,7 @@ test('an imported photo with no zone is kept for manual entry', async ({ page })
   await tap(page, 'Add a document');
   await pickFile(page, /^Import photo/, 'test/cases/smartfill/health-card-front.jpg');
 
-  await page.getByRole('button', { name: 'Enter manually' }).click(OCR);
+  await tap(page, 'Enter manually');
 
   await expect(page.getByRole('button', { name: 'Photo 1', exact: true })).toBeVisible();
 });

@@ -5,7 +5,7 @@ import type {
   CameraAccess,
   CameraProps,
   Cameras,
-  TextCameraProps,
+  FrameCameraProps,
 } from '@/lib/services/cameras';
 import type { TextLine, TextRecognizer } from '@/lib/services/textRecognizer';
 
@@ -31,7 +31,7 @@ export function linesOf(rows: string[], { left = 140, top = 0, width = 800 } = {
   return rows.map((text, row) => ({ text, box: { left, top: top + row * 36, width, height: 28 } }));
 }
 
-/** A mounted camera has the test id `camera`, and takes the events `text`, `barcode` and `fail`. */
+/** A mounted camera has the test id `camera`, and takes the events `seen`, `barcode` and `fail`. */
 export class FakeCameras implements Cameras {
   access: CameraAccess = 'granted';
   timesAsked = 0;
@@ -62,7 +62,7 @@ export class FakeCameras implements Cameras {
     return this.tempFiles.write('camera.jpg', photoOf(this.scene));
   }
 
-  TextCamera = (props: TextCameraProps) => createElement(FakeCamera, { ...props, of: this });
+  FrameCamera = <Seen>(props: FrameCameraProps<Seen>) => createElement(FakeCamera, { ...props, of: this });
   BarcodeCamera = (props: BarcodeCameraProps) => createElement(FakeCamera, { ...props, of: this });
 }
 

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import type { IcaoFormat } from '@/features/capture/mrz/layouts';
 import { COUNTRIES } from '@/lib/countries';
 import { addDays } from '@/lib/dates';
 
 export const TODAY = '2027-01-07';
-export const ICAO_FORMATS: IcaoFormat[] = ['TD1', 'TD2', 'TD3', 'MRV-A', 'MRV-B'];
+export const ICAO_FORMATS = ['TD1', 'TD2', 'TD3', 'MRV-A', 'MRV-B'] as const;
+
+type IcaoFormat = (typeof ICAO_FORMATS)[number];
 
 export const HOLDER = {
   number: 'GK4827319',
@@ -18,7 +19,7 @@ export const HOLDER = {
   expiryDate: '2031-03-14',
 };
 
-type Holder = typeof HOLDER;
+export type Holder = typeof HOLDER;
 
 // Written apart from the reader's own, so that a mistake there cannot cancel itself out.
 function digitFor(text: string) {
@@ -29,7 +30,7 @@ function digitFor(text: string) {
 const checked = (text: string) => text + digitFor(text);
 const pad = (text: string, length: number) =>
   text.replace(/ /g, '<').padEnd(length, '<').slice(0, length);
-const sixDigits = (date: string) => date.slice(2).replace(/-/g, '');
+export const sixDigits = (date: string) => date.slice(2).replace(/-/g, '');
 
 /** The lines of a valid zone, laid out as in ICAO Doc 9303. */
 export function zoneLines(format: IcaoFormat, changes: Partial<Holder> = {}, optional = '') {
@@ -58,10 +59,7 @@ export function zoneLines(format: IcaoFormat, changes: Partial<Holder> = {}, opt
 }
 
 const anyCountry = fc.constantFrom(...COUNTRIES.map(({ code }) => code));
-// A last word of several Ks and nothing else is taken for misread padding.
-const anyName = fc
-  .stringMatching(/^[A-Z]{1,8}( [A-Z]{1,4})?$/)
-  .filter((name) => !/ K{2,}$/.test(name));
+const anyName = fc.stringMatching(/^[A-Z]{1,8}( [A-Z]{1,4})?$/);
 const anyDay = (min: number, max: number) =>
   fc.integer({ min, max }).map((days) => addDays(TODAY, days));
 

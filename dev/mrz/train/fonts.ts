@@ -1,7 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
 
 import { CHARACTERS } from '@/features/capture/mrz/pixels/network';
+
+import { requireFont } from '../requireFont';
 
 /** A glyph is a square of this many pixels a side, with soft edges, in which ink is bright. */
 export const GLYPH_SIDE = 160;
@@ -47,10 +48,7 @@ function inkedRows(glyph: Uint8Array): { top: number; bottom: number } {
 export async function loadFonts(): Promise<Font[]> {
   const fonts: Font[] = [];
   for (const { family, share, advance, weight = 'normal' } of FAMILIES) {
-    // The renderer would quietly draw a missing font in another.
-    if (execFileSync('fc-list', [family]).length === 0) {
-      throw new Error(`The font ${family} is not installed. See docs/scanning.md.`);
-    }
+    requireFont(family);
     const draw = (text: string): Promise<Buffer[]> =>
       Promise.all([...text].map((character) => drawGlyph(character, family, weight)));
     const turned = (await draw(UNLIKE_ANY_WHEN_TURNED)).map((glyph) => glyph.reverse());

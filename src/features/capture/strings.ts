@@ -11,6 +11,7 @@ export const strings = {
     searching: 'Fit the page in the frame',
     moveCloser: 'Move closer',
     holdStill: 'Hold still',
+    glare: 'Tilt away from the glare',
     reading: 'Reading…',
   },
   advice: {
@@ -45,7 +46,7 @@ export const strings = {
   nothingFoundTitle: 'No lines of <<< found',
   nothingFoundMessage:
     'They’re at the foot of a passport’s photo page, or on the back of a card. Show them whole, sharp and free of glare.',
-  useSmartFill: 'None on this card? Use Smart fill',
+  useSmartFill: 'Try Smart fill on this photo',
   photoSeal: { top: 'Photo', bottom: 'Not read' },
   photoFailedTitle: 'That photo couldn’t be read',
   chooseAnother: 'Choose another photo',

@@ -1,6 +1,6 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 
-import type { TextLine } from './textRecognizer';
+import type { Pixels } from '../pixels';
 
 export type CameraAccess = 'granted' | 'denied' | 'noCamera';
 
@@ -18,16 +18,14 @@ export interface CameraProps {
   onFail(): void;
 }
 
-export interface TextFrame {
-  lines: TextLine[];
-  /** The upright frame's size, in the pixels of the lines' boxes. */
-  width: number;
-  height: number;
-}
-
-export interface TextCameraProps extends CameraProps {
-  /** Called many times a second, with the same lines until newer ones have been read. */
-  onText(frame: TextFrame): void;
+export interface FrameCameraProps<Seen> extends CameraProps {
+  /**
+   * A worklet, which runs on the camera's thread. It gets the frame upright and grey, and must not
+   * keep it. Frames that come meanwhile are dropped. Pass the same function on every render.
+   */
+  readFrame(frame: Pixels): Seen;
+  /** Gets a copy of each result, on the JavaScript thread. */
+  onSeen(seen: Seen): void;
 }
 
 export interface BarcodeCameraProps extends CameraProps {
@@ -40,7 +38,7 @@ export interface Cameras {
   /** Asks the user, if the system still allows asking. */
   requestAccess(): Promise<CameraAccess>;
   checkAccess(): Promise<CameraAccess>;
-  TextCamera: ComponentType<TextCameraProps>;
+  FrameCamera: <Seen>(props: FrameCameraProps<Seen>) => ReactNode;
   BarcodeCamera: ComponentType<BarcodeCameraProps>;
   /** The text of each PDF417 barcode in a photo. None where the system cannot read one there. */
   readBarcodes(uri: string): Promise<string[]>;

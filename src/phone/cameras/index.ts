@@ -5,7 +5,7 @@ import type { CameraAccess, Cameras } from '@/lib/services/cameras';
 import { findBackCamera } from './backCamera';
 import { BarcodeCamera } from './BarcodeCamera';
 import { readBarcodes } from './barcodes';
-import { TextCamera } from './TextCamera';
+import { FrameCamera } from './FrameCamera';
 
 async function checkAccess(): Promise<CameraAccess> {
   if (!(await findBackCamera())) return 'noCamera';
@@ -19,11 +19,11 @@ async function requestAccess(): Promise<CameraAccess> {
   return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
 }
 
-/** VisionCamera reads text live and expo-camera reads barcodes. One permission covers both. */
+/** VisionCamera gives live frames and expo-camera reads barcodes. One permission covers both. */
 export const phoneCameras: Cameras = {
   requestAccess,
   checkAccess,
-  TextCamera,
+  FrameCamera,
   BarcodeCamera,
   readBarcodes,
 };

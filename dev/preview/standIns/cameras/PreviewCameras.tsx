@@ -1,22 +1,19 @@
-import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type {
   BarcodeCameraProps,
   CameraProps,
-  TextCameraProps,
-  TextFrame,
+  FrameCameraProps,
 } from '@/lib/services/cameras';
 import type { Photo } from '@/lib/services/photos';
 
-import { previewTextRecognizer } from '../textRecognizer';
+import { readPixels } from '../photoPixels';
 import { readBarcodes } from './barcodes';
 import { drawScene, turnOver, useHeld } from './scene';
 
-// How much of the window the document fills. No two frames of a hand-held camera are alike.
-const FRAME_SHARES = [0.93, 0.89, 0.85, 0.91];
-const PHOTO_SHARE = 0.95;
-const PAUSE_MS = 300;
+const SHARE_OF_WINDOW = 0.95;
+const PAUSE_MS = 500;
 
 interface SceneCameraProps<Seen> extends CameraProps {
   read(frame: Photo): Promise<Seen>;
@@ -34,7 +31,7 @@ function SceneCamera<Seen>({ ref, isTorchOn, read, ...events }: SceneCameraProps
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const { uri } = await drawScene(faceUp, view, PHOTO_SHARE);
+      const { uri } = await drawScene(faceUp, view, SHARE_OF_WINDOW);
       turnOver();
       return uri;
     },
@@ -43,10 +40,10 @@ function SceneCamera<Seen>({ ref, isTorchOn, read, ...events }: SceneCameraProps
   useEffect(() => {
     let isRunning = true;
     async function film(): Promise<void> {
-      setPicture((await drawScene(faceUp, view, PHOTO_SHARE)).uri);
+      const frame = await drawScene(faceUp, view, SHARE_OF_WINDOW);
+      setPicture(frame.uri);
       onReady({ hasTorch: true });
-      for (let count = 0; isRunning; count += 1) {
-        const frame = await drawScene(faceUp, view, FRAME_SHARES[count % FRAME_SHARES.length]);
+      while (isRunning) {
         const seen = await read(frame);
         if (isRunning) onRead(seen);
         await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
@@ -67,16 +64,13 @@ function SceneCamera<Seen>({ ref, isTorchOn, read, ...events }: SceneCameraProps
   );
 }
 
-async function readText({ uri, ...size }: Photo): Promise<TextFrame> {
-  return { ...size, lines: await previewTextRecognizer.read(uri, 'mrz') };
-}
-
 function readFrameBarcodes({ uri }: Photo): Promise<string[]> {
   return readBarcodes(uri);
 }
 
-export function TextCamera({ onText, ...camera }: TextCameraProps): ReactNode {
-  return <SceneCamera {...camera} read={readText} onRead={onText} />;
+export function FrameCamera<Seen>({ readFrame, onSeen, ...camera }: FrameCameraProps<Seen>): ReactNode {
+  const read = useCallback(({ uri }: Photo) => readPixels(uri).then(readFrame), [readFrame]);
+  return <SceneCamera {...camera} read={read} onRead={onSeen} />;
 }
 
 export function BarcodeCamera({ onBarcode, ...camera }: BarcodeCameraProps): ReactNode {

@@ -1,7 +1,7 @@
 import type { CameraAccess, Cameras } from '@/lib/services/cameras';
 
 import { readBarcodes } from './barcodes';
-import { BarcodeCamera, TextCamera } from './PreviewCameras';
+import { BarcodeCamera, FrameCamera } from './PreviewCameras';
 import { hold, SPECIMENS } from './scene';
 import type { DevSection } from '../../../panel/devSection';
 
@@ -10,7 +10,7 @@ let access: CameraAccess = 'granted';
 export const previewCameras: Cameras = {
   requestAccess: async () => access,
   checkAccess: async () => access,
-  TextCamera,
+  FrameCamera,
   BarcodeCamera,
   readBarcodes,
 };

@@ -1,8 +1,7 @@
 import type { Services } from '@/lib/services';
-import type { TextFrame } from '@/lib/services/cameras';
 import type { Box } from '@/lib/services/photos';
 
-import { withMargin } from '../mrz/geometry';
+import type { Point } from '../mrz/pixels/geometry';
 
 export interface Size {
   width: number;
@@ -31,28 +30,30 @@ export function framingFor(view: Size, shape: Shape): Framing {
   return { view, window: { width: Math.round(width), height: Math.round(width / ratio) } };
 }
 
-/** The window and its leeway, in the pixels of an image that covers the view. */
-function framedPart({ view, window }: Framing, image: Size): Box {
-  const pixelsPerPoint = Math.min(image.width / view.width, image.height / view.height);
+function pixelsPerPoint(view: Size, image: Size): number {
+  'worklet';
+  return Math.min(image.width / view.width, image.height / view.height);
+}
+
+/** The window and its leeway, in whole pixels of an image that covers the view. */
+export function framedPart({ view, window }: Framing, image: Size): Box {
+  'worklet';
+  const scale = pixelsPerPoint(view, image);
   const leeway = window.width * LEEWAY;
-  const width = (window.width + 2 * leeway) * pixelsPerPoint;
-  const height = (window.height + 2 * leeway) * pixelsPerPoint;
-  return { left: (image.width - width) / 2, top: (image.height - height) / 2, width, height };
+  const width = Math.min(image.width, Math.round((window.width + 2 * leeway) * scale));
+  const height = Math.min(image.height, Math.round((window.height + 2 * leeway) * scale));
+  const [left, top] = [(image.width - width) / 2, (image.height - height) / 2].map(Math.floor);
+  return { left, top, width, height };
 }
 
-function contains(outer: Box, inner: Box): boolean {
-  return (
-    inner.left >= outer.left &&
-    inner.top >= outer.top &&
-    inner.left + inner.width <= outer.left + outer.width &&
-    inner.top + inner.height <= outer.top + outer.height
-  );
-}
-
-/** Leaves out the text that the photo would not show, such as another passport's on the table. */
-export function framedText(framing: Framing, frame: TextFrame): TextFrame {
-  const part = framedPart(framing, frame);
-  return { ...frame, lines: frame.lines.filter(({ box }) => contains(part, box)) };
+/** Where in the view a pixel of such an image shows. */
+export function toViewPoint({ view }: Framing, image: Size, { x, y }: Point): Point {
+  'worklet';
+  const scale = pixelsPerPoint(view, image);
+  return {
+    x: view.width / 2 + (x - image.width / 2) / scale,
+    y: view.height / 2 + (y - image.height / 2) / scale,
+  };
 }
 
 function isLandscape({ width, height }: Size): boolean {

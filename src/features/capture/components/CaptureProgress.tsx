@@ -73,8 +73,8 @@ export function CaptureProgress({
         >
           <Button
             label={strings.useSmartFill}
-            variant="quiet"
-            onPress={() => router.replace('/smart-fill')}
+            variant="outline"
+            onPress={() => router.replace({ pathname: '/smart-fill', params: { photo: stage.image } })}
           />
         </EmptyState>
       ) : (

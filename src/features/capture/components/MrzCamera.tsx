@@ -1,14 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '@/lib/ServicesContext';
 
-import { framedText, framingFor } from '../camera/framing';
+import { framingFor } from '../camera/framing';
 import { useShutter } from '../camera/useShutter';
 import { Viewfinder } from '../camera/Viewfinder';
 import { useLiveScan } from '../hooks/useLiveScan';
 import type { Shot } from '../hooks/useMrzCapture';
+import { createFrameReader } from '../live/frameReader';
 import { strings } from '../strings';
+import { ZoneOutline } from './ZoneOutline';
 
 interface MrzCameraProps {
   onShot(shot: Shot): void;
@@ -18,11 +20,13 @@ interface MrzCameraProps {
 }
 
 export function MrzCamera({ onShot, onFail, ...exits }: MrzCameraProps): ReactNode {
-  const { TextCamera } = useServices().cameras;
-  const framing = framingFor(useWindowDimensions(), 'page');
+  const { FrameCamera } = useServices().cameras;
+  const { width, height } = useWindowDimensions();
+  const framing = useMemo(() => framingFor({ width, height }, 'page'), [width, height]);
+  const readFrame = useMemo(() => createFrameReader(framing), [framing]);
   const { cameraRef, isBusy, takePhoto } = useShutter();
-  const { hint, offer, isSlow, addFrame, capture } = useLiveScan((reading) =>
-    onShot({ takePhoto, framing, reading }),
+  const { hint, outline, offer, isSlow, addFrame, capture } = useLiveScan(framing.window.width, (seen) =>
+    onShot({ takePhoto, framing, seen }),
   );
   const isZoneInView = hint !== 'searching';
 
@@ -30,12 +34,10 @@ export function MrzCamera({ onShot, onFail, ...exits }: MrzCameraProps): ReactNo
     <Viewfinder
       {...exits}
       renderCamera={(camera) => (
-        <TextCamera
-          {...camera}
-          ref={cameraRef}
-          onFail={onFail}
-          onText={(frame) => addFrame(framedText(framing, frame))}
-        />
+        <>
+          <FrameCamera {...camera} ref={cameraRef} readFrame={readFrame} onSeen={addFrame} onFail={onFail} />
+          {outline && <ZoneOutline corners={outline} isReadable={hint === 'reading'} />}
+        </>
       )}
       window={{ ...framing.window, isFound: isZoneInView, showsZone: !isZoneInView }}
       hint={strings.hints[isBusy ? 'holdStill' : hint]}

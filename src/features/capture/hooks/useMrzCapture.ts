@@ -6,8 +6,10 @@ import { useServices } from '@/lib/ServicesContext';
 
 import { useHandOver } from './useHandOver';
 import { cropToFrame, type Framing } from '../camera/framing';
-import type { MrzReading } from '../mrz/readMrz';
+import type { MrzReading } from '../mrz/parseMrz';
+import type { ImageReading } from '../mrz/readZone';
 import { readAndSeal, type SealedReading } from '../services/readAndSeal';
+import { readPrint } from '../services/readPrint';
 import { strings } from '../strings';
 import { valuesFromMrz } from '../utils/drafts';
 
@@ -21,7 +23,7 @@ export interface Shot {
   takePhoto(): Promise<string>;
   framing: Framing;
   /** What the live view has read. Without it, the photo is read. */
-  reading: MrzReading | null;
+  seen: ImageReading | null;
 }
 
 interface MrzCapture {
@@ -41,8 +43,13 @@ export function useMrzCapture(): MrzCapture {
   useHandOver(draft);
 
   function finish({ reading, image }: SealedReading, source: DocumentSource): void {
-    if (reading) setDraft({ values: { ...valuesFromMrz(reading), source, images: [image] } });
-    else setStage({ name: 'nothingFound', image });
+    if (!reading) {
+      setStage({ name: 'nothingFound', image });
+      return;
+    }
+    // The print only adds to a reading, which is complete and truly marked without it.
+    const later = readPrint(services, image, reading).catch(() => ({}));
+    setDraft({ values: { ...valuesFromMrz(reading), source, images: [image] }, later });
   }
 
   function finishWithoutPhoto(reading: MrzReading): void {
@@ -50,15 +57,15 @@ export function useMrzCapture(): MrzCapture {
     setDraft({ values, notice: strings.noPhotoNotice });
   }
 
-  async function fromCamera({ takePhoto, framing, reading }: Shot): Promise<void> {
+  async function fromCamera({ takePhoto, framing, seen }: Shot): Promise<void> {
     try {
       const whole = await takePhoto();
       setStage({ name: 'reading' });
       const uri = await cropToFrame(services, whole, framing);
-      if (reading) finish({ reading, image: await sealPhoto(services, uri) }, 'mrz');
+      if (seen) finish({ ...seen, image: await sealPhoto(services, uri, seen.rotation) }, 'mrz');
       else finish(await readAndSeal(services, uri), 'mrz');
     } catch (error) {
-      if (reading) finishWithoutPhoto(reading);
+      if (seen) finishWithoutPhoto(seen.reading);
       else setStage({ name: 'failed', error });
     }
   }

@@ -5,11 +5,16 @@ import { LAYOUTS, numberPositions, type Part } from '@/lib/mrzFormats';
 import { decideText } from './decideText';
 import { marksOf, type MrzReading, parseMrz } from './parseMrz';
 import type { Zone } from './pixels/fitLayout';
+import type { Point } from './pixels/geometry';
 
-export interface ZoneReading {
+export interface ImageReading {
   reading: MrzReading;
   /** Every field was plain to see, so a better image would change nothing. */
   isClear: boolean;
+  /** The zone's corners, clockwise from the first character's. */
+  outline: Point[];
+  /** Degrees clockwise that turn the image upright: 0, 90, 180 or 270. */
+  rotation: number;
 }
 
 const FIELDS_IN: Partial<Record<Part, DocumentField[]>> = {
@@ -45,8 +50,13 @@ function differences({ fields }: MrzReading, other: MrzReading | null): Document
   return other ? names.filter((name) => other.fields[name] !== fields[name]) : [];
 }
 
+function rotationOf([start, end]: Point[]): number {
+  const quarterTurns = Math.round(Math.atan2(end.y - start.y, end.x - start.x) / (Math.PI / 2));
+  return ((4 - quarterTurns) % 4) * 90;
+}
+
 /** The fields of a zone that was seen, with a mark on each that the image leaves in doubt. */
-export function readZone(zone: Zone, today: IsoDate): ZoneReading | null {
+export function readZone(zone: Zone, today: IsoDate): ImageReading | null {
   const line = new RegExp(`.{${LAYOUTS[zone.format].columns}}`, 'g');
   const parse = (text: string): MrzReading | null => parseMrz(text.match(line) ?? [], today);
   const { text, rivals, unreadable } = decideText(zone);
@@ -58,5 +68,11 @@ export function readZone(zone: Zone, today: IsoDate): ZoneReading | null {
     ...unreadable.flatMap((position) => fieldsAt(position, text, reading)),
   ];
   const marks = marksOf(reading.failedFields, [...reading.unsureFields, ...doubted]);
-  return { reading: { ...reading, ...marks }, isClear: doubted.length === 0 };
+  const mayFailByMisreading = reading.failedFields.length > 0 && rivals.length + unreadable.length > 0;
+  return {
+    reading: { ...reading, ...marks },
+    isClear: doubted.length === 0 && !mayFailByMisreading,
+    outline: zone.outline,
+    rotation: rotationOf(zone.outline),
+  };
 }

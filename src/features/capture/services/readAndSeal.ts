@@ -1,8 +1,8 @@
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import type { Services } from '@/lib/services';
 
-import type { MrzReading } from '../mrz/readMrz';
-import { readPhoto } from '../mrz/readPhoto';
+import { readPhoto } from './readPhoto';
+import type { MrzReading } from '../mrz/parseMrz';
 
 export interface SealedReading {
   reading: MrzReading | null;
@@ -13,8 +13,8 @@ export interface SealedReading {
 /** Reads a plain photo's zone and stores the photo upright. The plain one is gone afterwards. */
 export async function readAndSeal(services: Services, uri: string): Promise<SealedReading> {
   try {
-    const { reading, rotation } = await readPhoto(services, uri, services.clock.today());
-    return { reading, image: await sealPhoto(services, uri, rotation) };
+    const seen = await readPhoto(services, uri);
+    return { reading: seen?.reading ?? null, image: await sealPhoto(services, uri, seen?.rotation) };
   } finally {
     await services.tempFiles.remove(uri);
   }

@@ -1,6 +1,6 @@
 import type { DocumentField, DocumentInput, ReviewMarks } from '@/features/documents/headless';
 
-import type { MrzReading } from '../mrz/readMrz';
+import type { MrzReading } from '../mrz/parseMrz';
 
 interface Doubts {
   failedFields: DocumentField[];
@@ -17,9 +17,7 @@ export function marksFor({ failedFields, unsureFields }: Doubts): ReviewMarks {
 /** What Review starts from after a machine-readable zone was read. */
 export function valuesFromMrz(reading: MrzReading): Partial<DocumentInput> {
   const values = { ...reading.fields, mrzRaw: reading.mrzRaw, reviewMarks: marksFor(reading) };
-  if (reading.suggestedIssueDate && !values.issueDate) {
-    values.issueDate = reading.suggestedIssueDate;
-    values.reviewMarks.issueDate = 'suggested';
-  }
+  // A visa's zone gives its first day no year, and one for many entries can run for five.
+  if (values.validFrom && values.entries === 'multiple') values.reviewMarks.validFrom ??= 'suggested';
   return values;
 }

@@ -3,14 +3,7 @@
 import type { Pixels } from '@/lib/pixels';
 
 import { moved } from './geometry';
-import {
-  ANSWERS,
-  applyLayer,
-  type Layer,
-  toProbabilities,
-  UNREADABLE,
-  WEIGHT_UNIT,
-} from './network';
+import { ANSWERS, type Layer, runNetwork, toProbabilities, UNREADABLE } from './network';
 import { INK_UNIT, inkOf, type Place, samplePatch } from './patch';
 import storedLayers from './weights.json';
 
@@ -43,16 +36,7 @@ export function isInView({ width, height }: Pixels, { centre, across, down }: Pl
 /** What the network makes of the character at this place. */
 export function classify(pixels: Pixels, place: Place): Cell {
   const { ink, paper } = inkOf(samplePatch(pixels, place));
-  let signals = ink;
-  for (const layer of LAYERS) {
-    const sums = new Int32Array(layer.biases.length);
-    applyLayer(layer, signals, sums);
-    for (let index = 0, count = sums.length; index < count; index += 1) {
-      sums[index] = (sums[index] + WEIGHT_UNIT / 2) / WEIGHT_UNIT;
-    }
-    signals = sums;
-  }
-  const probabilities = toProbabilities(signals, INK_UNIT);
+  const probabilities = toProbabilities(runNetwork(LAYERS, ink), INK_UNIT);
   if (isInView(pixels, place)) return { probabilities, paper };
 
   // An E that the edge of the image cuts is a perfect F.

@@ -5,7 +5,7 @@ import { cropped, type Pixels } from '@/lib/pixels';
 import { classify } from './classify';
 import { findBlots } from './findBlots';
 import { findChains } from './findChains';
-import { fitLayout, GOOD_FIT, type Zone } from './fitLayout';
+import { fitLayout, fitsWell, type Zone } from './fitLayout';
 import { rowAt } from './geometry';
 import { UNREADABLE } from './network';
 import { placeIn, type Row, rowBeside, traceRow, upsideDown } from './traceRows';
@@ -14,17 +14,22 @@ import { placeIn, type Row, rowBeside, traceRow, upsideDown } from './traceRows'
 export interface Search {
   /** Looks at every pixel (1), every second one (2), and so on. */
   step: number;
-  /** Higher parts characters that blur has run together. Lower keeps faint ones whole. */
   darkness: number;
   /** The share of the image's width and height to leave out on each side. */
-  margin: number;
+  margin?: number;
 }
 
+/** Where ink begins. Higher parts characters that have run together; lower keeps thin ones whole. */
+export const DARKNESS = { usual: 0.45, blurred: 0.62, faint: 0.3 };
+
 const CHAINS_TRIED = 3;
+const SHORTEST_FIRST_ROW = 19;
+// A zone that is partly hidden fits poorly however it is found.
+const MOST_POOR_FITS = 3;
 const SAMPLED_CELLS = 8;
 const MIN_LEGIBILITY = 0.45;
 
-function roughRows(pixels: Pixels, { step, darkness, margin }: Search): Row[] {
+function roughRows(pixels: Pixels, { step, darkness, margin = 0 }: Search): Row[] {
   const [left, top] = [Math.floor(pixels.width * margin), Math.floor(pixels.height * margin)];
   const width = Math.floor((pixels.width - 2 * left) / step);
   const height = Math.floor((pixels.height - 2 * top) / step);
@@ -39,13 +44,15 @@ function roughRows(pixels: Pixels, { step, darkness, margin }: Search): Row[] {
   const chains = findChains(findBlots(sparse, darkness), width, height);
   return chains.slice(0, CHAINS_TRIED).map(({ anchors, blotSize }) => {
     const { across } = rowAt(anchors, anchors[anchors.length >> 1].column);
+    const pitch = Math.hypot(across.x, across.y) * step;
     return {
       anchors: anchors.map(({ x, y, column }) => ({
         x: left + x * step,
         y: top + y * step,
         column,
       })),
-      height: Math.max(0.9, blotSize / Math.hypot(across.x, across.y)),
+      height: Math.max(0.9 * pitch, blotSize * step),
+      pitch,
       contrast: 0,
     };
   });
@@ -57,7 +64,7 @@ function legibility(pixels: Pixels, row: Row): number {
   for (let sample = 0; sample < SAMPLED_CELLS && doubt <= 1 - MIN_LEGIBILITY; sample += 1) {
     const { column } =
       row.anchors[Math.floor(((sample + 0.5) / SAMPLED_CELLS) * row.anchors.length)];
-    const { probabilities } = classify(pixels, placeIn(row, column, 0));
+    const { probabilities } = classify(pixels, placeIn(row, column));
     doubt += (1 - Math.max(...probabilities.subarray(0, UNREADABLE))) / SAMPLED_CELLS;
   }
   return 1 - doubt;
@@ -85,7 +92,7 @@ function better(one: Zone | null, other: Zone | null): Zone | null {
 
 function zoneAround(pixels: Pixels, rough: Row): Zone | null {
   const traced = traceRow(pixels, rough);
-  const row = traced && rightWayUp(pixels, traced);
+  const row = traced && traced.anchors.length >= SHORTEST_FIRST_ROW && rightWayUp(pixels, traced);
   if (!row) return null;
 
   const rows = [...rowsBeside(pixels, row, -1).reverse(), row, ...rowsBeside(pixels, row, 1)];
@@ -93,20 +100,27 @@ function zoneAround(pixels: Pixels, rough: Row): Zone | null {
   for (const count of [3, 2]) {
     for (let top = 0; top + count <= rows.length; top += 1) {
       best = better(best, fitLayout(pixels, rows.slice(top, top + count)));
-      if (best && best.fit >= best.cells.length * GOOD_FIT) return best;
+      if (fitsWell(best)) return best;
     }
   }
   return best;
 }
 
+function search(pixels: Pixels, way: Search): Zone | null {
+  for (const rough of roughRows(pixels, way)) {
+    const zone = zoneAround(pixels, rough);
+    if (zone) return zone;
+  }
+  return null;
+}
+
 /** Tries the searches in turn, until one finds a zone that fits well. */
 export function findZone(pixels: Pixels, searches: Search[]): Zone | null {
-  let best: Zone | null = null;
-  for (const search of searches) {
-    for (const rough of roughRows(pixels, search)) {
-      best = better(best, zoneAround(pixels, rough));
-      if (best && best.fit >= best.cells.length * GOOD_FIT) return best;
-    }
+  const found: Zone[] = [];
+  for (const way of searches) {
+    const zone = search(pixels, way);
+    if (zone) found.push(zone);
+    if (fitsWell(zone) || found.length === MOST_POOR_FITS) break;
   }
-  return best;
+  return found.reduce(better, null);
 }

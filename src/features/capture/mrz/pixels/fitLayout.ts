@@ -4,11 +4,11 @@ import { LAYOUTS, type MrzFormat } from '@/lib/mrzFormats';
 import type { Pixels } from '@/lib/pixels';
 
 import { ALLOWED, FORMATS } from './allowed';
-import { type Cell, classify, isInView } from './classify';
-import { moved, type Point, rowAt } from './geometry';
+import { type Block, blockOf } from './block';
+import { type Cell, isInView } from './classify';
+import { moved, type Point } from './geometry';
 import { UNREADABLE } from './network';
-import type { Place } from './patch';
-import { endsOf, placeIn, type Row } from './traceRows';
+import { endsOf, type Row } from './traceRows';
 
 /** A machine-readable zone as it was seen, before any character is decided. */
 export interface Zone {
@@ -21,42 +21,15 @@ export interface Zone {
   fit: number;
 }
 
-/** Rows that lie one below another. Each cell is classified once, when it is first asked for. */
-interface Block {
-  placeAt(line: number, column: number): Place;
-  cellAt(line: number, column: number): Cell;
-}
-
 // What a cell takes off the fit, where a good one adds 1.
 const UNREADABLE_COST = 0.25;
 const FORBIDDEN_COST = 4;
 const PAST_THE_END_COST = 2;
 const MIN_FIT = 0.55;
-export const GOOD_FIT = 0.9;
+const GOOD_FIT = 0.9;
 
-function blockOf(pixels: Pixels, traced: Row[]): Block {
-  // A row of letters and fillers is lower than the digits that the network measures by.
-  const height = Math.max(...traced.map((row) => row.height));
-  const rows = traced.map((row) => ({ ...row, height }));
-  const cells = rows.map(() => new Map<number, Cell>());
-
-  function placeAt(line: number, column: number): Place {
-    const { centre, across } = rowAt(rows[0].anchors, column);
-    const { x, y } = moved(rowAt(rows[rows.length - 1].anchors, column).centre, centre, -1);
-    return placeIn(
-      rows[line],
-      column,
-      (x * across.x + y * across.y) / (y * across.x - x * across.y),
-    );
-  }
-
-  function cellAt(line: number, column: number): Cell {
-    const cell = cells[line].get(column) ?? classify(pixels, placeAt(line, column));
-    cells[line].set(column, cell);
-    return cell;
-  }
-
-  return { placeAt, cellAt };
+export function fitsWell(zone: Zone | null): boolean {
+  return zone !== null && zone.fit >= zone.cells.length * GOOD_FIT;
 }
 
 function fitOf({ probabilities }: Cell, allowed: number[]): number {
@@ -123,7 +96,7 @@ export function fitLayout(pixels: Pixels, rows: Row[]): Zone | null {
   let best: Zone | null = null;
   let bestMismatch = 0;
   for (const { format, first, mismatch } of placings(rows)) {
-    if (best && best.fit >= best.cells.length * GOOD_FIT && mismatch > bestMismatch) break;
+    if (fitsWell(best) && mismatch > bestMismatch) break;
     const zone = zoneAt(pixels, block, format, first);
     if (best && best.fit >= zone.fit) continue;
     best = zone;

@@ -11,10 +11,16 @@ export interface Anchor extends Point {
 }
 
 // Few enough to follow perspective and a bent page, and enough to even out single characters.
-const FITTED_ANCHORS = 12;
+const FITTED_ANCHORS = 18;
+// Keeps a few anchors from suggesting a sharp bend.
+const STIFFNESS = 400;
 
 export function moved(point: Point, step: Point, times: number): Point {
   return { x: point.x + step.x * times, y: point.y + step.y * times };
+}
+
+export function distanceBetween(one: Point, other: Point): number {
+  return Math.hypot(other.x - one.x, other.y - one.y);
 }
 
 /** The value that this share of the others lie below. */
@@ -22,29 +28,38 @@ export function quantile(values: number[], share: number): number {
   return values.slice().sort((a, b) => a - b)[Math.floor(values.length * share)];
 }
 
-/** Where a row passes this column, by a least-squares line through its anchors around there. */
+/** Where a row passes this column, by a least-squares parabola through its anchors around there. */
 export function rowAt(anchors: Anchor[], column: number): { centre: Point; across: Point } {
   const count = Math.min(FITTED_ANCHORS, anchors.length);
-  let first = 0;
-  while (first + count < anchors.length && anchors[first + (count >> 1)].column < column)
-    first += 1;
+  let end = count;
+  while (end < anchors.length && anchors[end - (count >> 1)].column < column) end += 1;
 
-  const sum = { distance: 0, squared: 0, x: 0, y: 0, xMoment: 0, yMoment: 0 };
-  for (let index = first; index < first + count; index += 1) {
-    const anchor = anchors[index];
-    const distance = anchor.column - column;
-    sum.distance += distance;
-    sum.squared += distance * distance;
-    sum.x += anchor.x;
-    sum.y += anchor.y;
-    sum.xMoment += distance * anchor.x;
-    sum.yMoment += distance * anchor.y;
+  // Sums of each power of the distance from this column: alone, times x, and times y.
+  // prettier-ignore
+  let d1 = 0, d2 = 0, d3 = 0, d4 = STIFFNESS, x0 = 0, x1 = 0, x2 = 0, y0 = 0, y1 = 0, y2 = 0;
+  for (let index = end - count; index < end; index += 1) {
+    const { x, y, column: own } = anchors[index];
+    const distance = own - column;
+    const squared = distance * distance;
+    d1 += distance;
+    d2 += squared;
+    d3 += squared * distance;
+    d4 += squared * squared;
+    x0 += x;
+    x1 += x * distance;
+    x2 += x * squared;
+    y0 += y;
+    y1 += y * distance;
+    y2 += y * squared;
   }
-  const spread = count * sum.squared - sum.distance * sum.distance;
-  const across = {
-    x: (count * sum.xMoment - sum.distance * sum.x) / spread,
-    y: (count * sum.yMoment - sum.distance * sum.y) / spread,
-  };
-  const mean = { x: sum.x / count, y: sum.y / count };
-  return { centre: moved(mean, across, -sum.distance / count), across };
+
+  // Cramer's rule, for the parabola's value and its slope.
+  const value = [d2 * d4 - d3 * d3, d2 * d3 - d1 * d4, d1 * d3 - d2 * d2];
+  const slope = [value[1], count * d4 - d2 * d2, d1 * d2 - count * d3];
+  const determinant = count * value[0] + d1 * value[1] + d2 * value[2];
+  const solve = (factors: number[]): Point => ({
+    x: (factors[0] * x0 + factors[1] * x1 + factors[2] * x2) / determinant,
+    y: (factors[0] * y0 + factors[1] * y1 + factors[2] * y2) / determinant,
+  });
+  return { centre: solve(value), across: solve(slope) };
 }

@@ -14,15 +14,16 @@ export interface Sighting {
   contrast: number;
 }
 
-const SIDE_MARGIN = (PATCH_WIDTH - SAMPLES_PER_STEP) / 2;
-const TOP_MARGIN = (PATCH_HEIGHT - SAMPLES_PER_STEP) / 2;
+const [COLUMNS, ROWS, STEP] = [PATCH_WIDTH, PATCH_HEIGHT, SAMPLES_PER_STEP];
+const SIDE_MARGIN = (COLUMNS - STEP) / 2;
+const TOP_MARGIN = (ROWS - STEP) / 2;
 const MIN_HEIGHT = 0.5;
 
 /** Ink and gaps take turns once a character, so the phase of that wave is the character's middle. */
 function middleAcross(darkestByColumn: Uint8Array): number {
   let [sines, cosines] = [0, 0];
-  for (let column = 0; column < SAMPLES_PER_STEP; column += 1) {
-    const angle = ((column + 0.5) / SAMPLES_PER_STEP - 0.5) * 2 * Math.PI;
+  for (let column = 0; column < STEP; column += 1) {
+    const angle = ((column + 0.5) / STEP - 0.5) * 2 * Math.PI;
     sines -= darkestByColumn[column] * Math.sin(angle);
     cosines -= darkestByColumn[column] * Math.cos(angle);
   }
@@ -32,13 +33,13 @@ function middleAcross(darkestByColumn: Uint8Array): number {
 /** The true middle of the character at about this place, whichever it is. Null if there is none. */
 export function locate(pixels: Pixels, place: Place, minContrast: number): Sighting | null {
   const patch = samplePatch(pixels, place);
-  const darkestByRow = new Uint8Array(PATCH_HEIGHT).fill(255);
-  const darkestByColumn = new Uint8Array(SAMPLES_PER_STEP).fill(255);
+  const darkestByRow = new Uint8Array(ROWS).fill(255);
+  const darkestByColumn = new Uint8Array(STEP).fill(255);
   let [ink, paper] = [255, 0];
-  for (let row = 0; row < PATCH_HEIGHT; row += 1) {
-    const isInMargin = row < TOP_MARGIN || row >= PATCH_HEIGHT - TOP_MARGIN;
-    const rowStart = row * PATCH_WIDTH + SIDE_MARGIN;
-    for (let column = 0; column < SAMPLES_PER_STEP; column += 1) {
+  for (let row = 0; row < ROWS; row += 1) {
+    const isInMargin = row < TOP_MARGIN || row >= ROWS - TOP_MARGIN;
+    const rowStart = row * COLUMNS + SIDE_MARGIN;
+    for (let column = 0; column < STEP; column += 1) {
       const value = patch[rowStart + column];
       if (value < darkestByRow[row]) darkestByRow[row] = value;
       if (!isInMargin && value < darkestByColumn[column]) darkestByColumn[column] = value;
@@ -50,17 +51,17 @@ export function locate(pixels: Pixels, place: Place, minContrast: number): Sight
   if (contrast < minContrast) return null;
 
   let [inkedRows, moment] = [0, 0];
-  for (let row = 0; row < PATCH_HEIGHT; row += 1) {
+  for (let row = 0; row < ROWS; row += 1) {
     // A row counts from a fifth of the contrast, and in full from three fifths.
     const share = Math.min(1, Math.max(0, ((paper - darkestByRow[row]) / contrast - 0.2) / 0.4));
     inkedRows += share;
-    moment += share * (row - (PATCH_HEIGHT - 1) / 2);
+    moment += share * (row - (ROWS - 1) / 2);
   }
-  const height = inkedRows / SAMPLES_PER_STEP;
+  const height = inkedRows / STEP;
   if (height < MIN_HEIGHT) return null;
 
   const across = middleAcross(darkestByColumn);
-  const down = moment / inkedRows / SAMPLES_PER_STEP;
+  const down = moment / inkedRows / STEP;
   const centre = moved(moved(place.centre, place.across, across), place.down, down);
   return { centre, miss: Math.hypot(across, down), height, contrast };
 }

@@ -49,6 +49,20 @@ export function applyLayer({ weights, biases }: Layer, inputs: Numbers, sums: Nu
   }
 }
 
+/** The last layer's outputs, in the units of `ink`. */
+export function runNetwork(layers: Layer[], ink: Int32Array): Int32Array {
+  let signals = ink;
+  for (const layer of layers) {
+    const sums = new Int32Array(layer.biases.length);
+    applyLayer(layer, signals, sums);
+    for (let index = 0, count = sums.length; index < count; index += 1) {
+      sums[index] = (sums[index] + WEIGHT_UNIT / 2) / WEIGHT_UNIT;
+    }
+    signals = sums;
+  }
+  return signals;
+}
+
 /** The last layer's outputs as shares that add up to 1. */
 export function toProbabilities(scores: Numbers, unit: number): Float32Array {
   let [highest, total] = [-Infinity, 0];

@@ -10,8 +10,9 @@ import type { Place } from './patch';
 export interface Row {
   /** In the order of their columns. */
   anchors: Anchor[];
-  /** Of its taller characters, in pitches. */
+  /** Its taller characters have this height where its pitch is this. Both are in pixels. */
   height: number;
+  pitch: number;
   contrast: number;
 }
 
@@ -20,6 +21,8 @@ const MAX_CHARACTERS = 52;
 // In characters.
 const MAX_MISS = 0.3;
 const MAX_GAP = 7;
+// Zones measure up to 0.03, even in poor photos, and ordinary print mostly over 0.05.
+const MAX_UNEVENNESS = 0.05;
 const MIN_CONTRAST = 10;
 const MIN_SHARE_OF_CONTRAST = 0.3;
 // From one line to the next, in character heights. The standard has 1.6 on cards and 2.4 in books.
@@ -29,14 +32,11 @@ export function endsOf({ anchors }: Row): { first: number; last: number } {
   return { first: anchors[0].column, last: anchors[anchors.length - 1].column };
 }
 
-/** `slant` is how far the characters lean, as in a photo that was taken from one side. */
-export function placeIn(row: Row, column: number, slant: number): Place {
+export function placeIn(row: Row, column: number): Place {
   const { centre, across } = rowAt(row.anchors, column);
-  const down = {
-    x: (across.x * slant - across.y) * row.height,
-    y: (across.y * slant + across.x) * row.height,
-  };
-  return { centre, across, down };
+  // Along a line that recedes, the height shrinks as the square root of the pitch.
+  const tallness = row.height / Math.sqrt(row.pitch * Math.hypot(across.x, across.y));
+  return { centre, across, down: { x: -across.y * tallness, y: across.x * tallness } };
 }
 
 export function upsideDown(row: Row): Row {
@@ -49,8 +49,16 @@ function minContrastOf(row: Row): number {
 }
 
 function sightAt(pixels: Pixels, row: Row, column: number): Sighting | null {
-  const sighting = locate(pixels, placeIn(row, column, 0), minContrastOf(row));
+  const sighting = locate(pixels, placeIn(row, column), minContrastOf(row));
   return sighting && sighting.miss <= MAX_MISS ? sighting : null;
+}
+
+function hasEvenPitch(anchors: Anchor[]): boolean {
+  const offsets = anchors.map(({ x, y, column }) => {
+    const { centre, across } = rowAt(anchors, column);
+    return Math.abs((x - centre.x) * across.x + (y - centre.y) * across.y) / (across.x ** 2 + across.y ** 2);
+  });
+  return quantile(offsets, 0.6) <= MAX_UNEVENNESS;
 }
 
 /** Follows the row to its end. Past a gap it takes three characters together to go on. */
@@ -67,7 +75,7 @@ function extended(pixels: Pixels, row: Row): Row {
   return longer;
 }
 
-/** The whole row that a rough guess lies on, measured from the pixels. Null if it is too short. */
+/** The whole row that a rough guess lies on, measured from the pixels. Null if short or uneven. */
 export function traceRow(pixels: Pixels, guess: Row): Row | null {
   const { first, last } = endsOf(guess);
   const anchors: Anchor[] = [];
@@ -80,16 +88,16 @@ export function traceRow(pixels: Pixels, guess: Row): Row | null {
     heights.push(sighting.height * guess.height);
     contrasts.push(sighting.contrast);
   }
-  if (anchors.length < MIN_CHARACTERS / 2) return null;
+  if (anchors.length < MIN_CHARACTERS / 2 || !hasEvenPitch(anchors)) return null;
 
-  const measured = { anchors, height: quantile(heights, 0.8), contrast: quantile(contrasts, 0.5) };
+  const measured = { anchors, pitch: guess.pitch, height: quantile(heights, 0.8), contrast: quantile(contrasts, 0.5) };
   const row = upsideDown(extended(pixels, upsideDown(extended(pixels, measured))));
-  return row.anchors.length >= MIN_CHARACTERS ? row : null;
+  return row.anchors.length >= MIN_CHARACTERS && hasEvenPitch(row.anchors) ? row : null;
 }
 
 /** A copy of the row, moved onto the characters that lie this far below it at this column. */
 function guessBeside(pixels: Pixels, row: Row, column: number, spacing: number): Row | null {
-  const { centre, across, down } = placeIn(row, column, 0);
+  const { centre, across, down } = placeIn(row, column);
   const beside = { centre: moved(centre, down, spacing), across, down };
   const rough = locate(pixels, beside, minContrastOf(row));
   const exact = rough && locate(pixels, { centre: rough.centre, across, down }, minContrastOf(row));

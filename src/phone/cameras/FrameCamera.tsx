@@ -1,55 +1,73 @@
-import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { type ReactNode, useCallback, useEffect, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Camera,
   type CameraFrameOutput,
   type CameraPhotoOutput,
   type CameraRef,
   CommonResolutions,
+  type Frame,
   useCameraDevice,
   useFrameOutput,
   usePhotoOutput,
 } from 'react-native-vision-camera';
-import {
-  type TextRecognitionOptions,
-  useTextRecognition,
-} from 'react-native-vision-camera-ocr-plus';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { TextCameraProps } from '@/lib/services/cameras';
+import { type Pixels, turnedClockwise } from '@/lib/pixels';
+import type { FrameCameraProps } from '@/lib/services/cameras';
 
 import { phoneTempFiles } from '../tempFiles';
-import { toUprightLines } from '../textRecognizer';
 import { DOCUMENT_ZOOM } from './backCamera';
 
-// One object, or each render would make a new recogniser. It skips frames by itself while busy.
-const RECOGNITION: TextRecognitionOptions = { language: 'latin', frameSkipThreshold: 1 };
+// A frame that is `left` has been turned a quarter anticlockwise, as in a phone held upright.
+const TURNS_TO_UPRIGHT = { up: 0, left: 1, down: 2, right: 3 };
 
-// Android 8 cannot hand a frame to the recogniser. There, the shutter's photo is what gets read.
-const FIRST_ANDROID_API_WITH_FRAMES = 28;
+/** The first plane of a YUV frame is its brightness. Android gives that plane a false width. */
+function brightnessOf(frame: Frame): Pixels {
+  'worklet';
+  const [luma] = frame.getPlanes();
+  const pixels = {
+    data: new Uint8Array(luma.getPixelBuffer()),
+    width: frame.width,
+    height: frame.height,
+    origin: 0,
+    columnStep: 1,
+    rowStep: luma.bytesPerRow,
+    isColour: false,
+  };
+  return turnedClockwise(pixels, TURNS_TO_UPRIGHT[frame.orientation]);
+}
 
-function useTextOutput(onText: TextCameraProps['onText']): CameraFrameOutput {
-  const { scanText } = useTextRecognition(RECOGNITION);
-  return useFrameOutput({
-    // ML Kit wants 16 pixels a character, and a passport has 44 to a line.
-    targetResolution: CommonResolutions.FHD_16_9,
-    pixelFormat: Platform.OS === 'android' ? 'rgb' : 'yuv',
-    // Dropped frames are expected, and each would be logged.
-    onFrameDropped: () => undefined,
-    onFrame: (frame) => {
+function useReadingOutput<Seen>(
+  readFrame: (frame: Pixels) => Seen,
+  onSeen: (seen: Seen) => void,
+): CameraFrameOutput {
+  // A new worklet is copied to the camera's thread with all that it uses, so no render may make one.
+  const latestOnSeen = useRef(onSeen);
+  useEffect(() => {
+    latestOnSeen.current = onSeen;
+  });
+  const report = useCallback((seen: Seen) => latestOnSeen.current(seen), []);
+  const onFrame = useCallback(
+    (frame: Frame) => {
       'worklet';
       try {
-        const isSideways = frame.orientation === 'left' || frame.orientation === 'right';
-        scheduleOnRN(onText, {
-          lines: toUprightLines(scanText(frame)),
-          width: isSideways ? frame.height : frame.width,
-          height: isSideways ? frame.width : frame.height,
-        });
+        scheduleOnRN(report, readFrame(brightnessOf(frame)));
       } finally {
         // The camera stalls once its few buffers are all held.
         frame.dispose();
       }
     },
+    [readFrame, report],
+  );
+
+  return useFrameOutput({
+    // Gives a passport that fills the window 16 pixels a character.
+    targetResolution: CommonResolutions.FHD_16_9,
+    pixelFormat: 'yuv',
+    // Dropped frames are expected, and each would be logged.
+    onFrameDropped: () => undefined,
+    onFrame,
   });
 }
 
@@ -63,21 +81,21 @@ async function takePhoto(output: CameraPhotoOutput): Promise<string> {
   }
 }
 
-export function TextCamera({
+export function FrameCamera<Seen>({
   ref,
   isTorchOn,
   onReady,
   onFail,
-  onText,
-}: TextCameraProps): ReactNode {
+  readFrame,
+  onSeen,
+}: FrameCameraProps<Seen>): ReactNode {
   const camera = useRef<CameraRef>(null);
   const device = useCameraDevice('back');
-  const textOutput = useTextOutput(onText);
+  const frameOutput = useReadingOutput(readFrame, onSeen);
   const photoOutput = usePhotoOutput({
     targetResolution: CommonResolutions.QHD_4_3,
     containerFormat: 'jpeg',
   });
-  const readsLive = Platform.OS !== 'android' || Platform.Version >= FIRST_ANDROID_API_WITH_FRAMES;
 
   useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(photoOutput) }));
 
@@ -101,7 +119,7 @@ export function TextCamera({
       resizeMode="cover"
       isActive
       device={device}
-      outputs={readsLive ? [textOutput, photoOutput] : [photoOutput]}
+      outputs={[frameOutput, photoOutput]}
       // Held flat over a page, a phone cannot feel which way is up.
       orientationSource="interface"
       enableNativeTapToFocusGesture

@@ -1,13 +1,16 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
 
-import { recognised } from '@test/fakes/mlKit';
+import { framingFor } from '@/features/capture/camera/framing';
+import { createFrameReader } from '@/features/capture/live/frameReader';
+import { readZone } from '@/features/capture/mrz/readZone';
+import { drawZone } from '@test/mrz/drawZone';
+import { HOLDER, TODAY, zoneLines } from '@test/mrz/zones';
+import { onAnotherThread } from '@test/workletRuntime';
 
 import { phoneTempFiles } from '../tempFiles';
-import { TextCamera } from './TextCamera';
+import { FrameCamera } from './FrameCamera';
 
-const mockScanText = jest.fn();
 const mockSetTorchMode = jest.fn();
 const mockSetZoom = jest.fn();
 const mockPhotoOutput = { capturePhoto: jest.fn() };
@@ -27,24 +30,22 @@ jest.mock('react-native-vision-camera', () => {
     },
   };
 });
-jest.mock('react-native-vision-camera-ocr-plus', () => ({
-  useTextRecognition: () => ({ scanText: mockScanText }),
-}));
-jest.mock('react-native-worklets', () => ({
-  scheduleOnRN: (callback, value) => callback(value),
-}));
+jest.mock('react-native-worklets', () => require('@test/workletRuntime'));
 jest.mock('../tempFiles', () => ({
   phoneTempFiles: new (require('@test/fakes/tempFiles').FakeTempFiles)(),
 }));
 
 function mountCamera({ isTorchOn = false } = {}) {
-  const props = { ref: createRef(), onReady: jest.fn(), onFail: jest.fn(), onText: jest.fn() };
-  render(<TextCamera {...props} isTorchOn={isTorchOn} />);
+  const props = { ref: createRef(), onReady: jest.fn(), onFail: jest.fn(), onSeen: jest.fn(), readFrame: createFrameReader(framingFor({ width: 390, height: 844 }, 'page')) };
+  render(<FrameCamera {...props} isTorchOn={isTorchOn} />);
   return { ...props, outputs: screen.getByTestId('camera').props.outputs };
 }
 
-function aFrame() {
-  return { width: 1920, height: 1080, orientation: 'left', dispose: jest.fn() };
+/** A passport as the sensor sees it. Each row of the plane is 64 bytes longer than the frame. */
+function aFrame(orientation, degrees) {
+  const { data } = drawZone(zoneLines('TD3'), { width: 1984, height: 1080, shiftX: -32, pitch: 11, degrees });
+  const luma = { width: 1984, bytesPerRow: 1984, getPixelBuffer: () => data.buffer };
+  return { width: 1920, height: 1080, orientation, getPlanes: () => [luma], dispose: jest.fn() };
 }
 
 function willCapture(bytes: Uint8Array) {
@@ -53,58 +54,41 @@ function willCapture(bytes: Uint8Array) {
   return photo;
 }
 
-function runOnAndroid(apiLevel: number) {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
-}
-
 beforeEach(() => {
   jest.restoreAllMocks();
   mockSetTorchMode.mockResolvedValue(undefined);
   mockSetZoom.mockReset().mockResolvedValue(undefined);
 });
 
-it('reports the text of a sideways 1920 × 1080 frame at its upright size', () => {
-  const corners = [
-    [100, 900],
-    [900, 900],
-    [900, 930],
-    [100, 930],
-  ];
-  mockScanText.mockReturnValue(recognised('P<UTO', corners));
-  const { outputs, onText } = mountCamera();
+it.each([
+  ['left', 270],
+  ['right', 90],
+  ['down', 180],
+])('reads a frame that lies %s on the camera’s thread, as an upright one', (orientation, degrees) => {
+  const { outputs, onSeen } = mountCamera();
+  const onFrame = onAnotherThread(outputs[0].onFrame);
 
-  outputs[0].onFrame(aFrame());
+  onFrame(aFrame(orientation, degrees));
+  onFrame(aFrame(orientation, degrees));
 
-  expect(onText).toHaveBeenCalledWith({
-    lines: [{ text: 'P<UTO', box: { left: 100, top: 900, width: 800, height: 30 } }],
-    width: 1080,
-    height: 1920,
-  });
+  const [zone] = onSeen.mock.lastCall;
+  expect(readZone(zone, TODAY)).toMatchObject({ rotation: 0, reading: { fields: HOLDER } });
 });
 
 it('releases a frame that could not be read', () => {
-  mockScanText.mockImplementation(() => {
-    throw new Error('Frame does not have a HardwareBuffer!');
-  });
-  const { outputs } = mountCamera();
-  const frame = aFrame();
+  const frame = { ...aFrame('left', 270), getPlanes: () => [] };
 
-  expect(() => outputs[0].onFrame(frame)).toThrow('HardwareBuffer');
+  expect(() => mountCamera().outputs[0].onFrame(frame)).toThrow();
 
   expect(frame.dispose).toHaveBeenCalled();
 });
 
-it('asks Android for RGB frames', () => {
-  runOnAndroid(28);
+it('keeps its worklet when the screen renders again', () => {
+  const { outputs, ...props } = mountCamera();
 
-  expect(mountCamera().outputs[0].pixelFormat).toBe('rgb');
-});
+  screen.rerender(<FrameCamera {...props} onSeen={jest.fn()} />);
 
-it('takes only photos on Android 8', () => {
-  runOnAndroid(27);
-
-  expect(mountCamera().outputs).toEqual([mockPhotoOutput]);
+  expect(screen.getByTestId('camera').props.outputs[0].onFrame).toBe(outputs[0].onFrame);
 });
 
 it('is ready once the session has started', () => {

@@ -1,0 +1,104 @@
+import path from 'node:path';
+
+import { packedPixels } from '@/lib/pixels';
+import { decodeImage } from '@dev/mrz/decodeImage';
+import quirks from '@test/cases/mrz/quirks.json';
+import specimens from '@test/cases/mrz/specimens/truth.json';
+import { CASES_FOLDER, loadCases, wrongFields } from '@test/mrz/cases';
+import { drawZone } from '@test/mrz/drawZone';
+import { HOLDER, TODAY, zoneLines } from '@test/mrz/zones';
+
+import { readImage } from './readImage';
+
+const PASSPORT = zoneLines('TD3');
+const read = (lines, pose?) => readImage(drawZone(lines, pose), TODAY)?.reading ?? null;
+const readFile = async (file) => readImage(await decodeImage(file), TODAY)?.reading ?? null;
+const changed = (lines, from, to) => lines.map((line) => line.replace(from, to));
+
+it.each(specimens)('reads the specimen $file', async ({ file, truth, format, needsReview }) => {
+  const reading = await readFile(path.join(CASES_FOLDER, 'specimens', file));
+
+  expect(reading).toMatchObject({ fields: truth, format, needsReview });
+});
+
+it.each(loadCases(path.join(CASES_FOLDER, 'photos')))('reads the degraded $name', async ({ image, truth }) => {
+  expect(wrongFields(await readFile(image), truth).wrong).toEqual([]);
+});
+
+it.each(loadCases(path.join(CASES_FOLDER, 'drawn')))('reads or marks each field of $name', async ({ image, truth }) => {
+  const reading = await readFile(image);
+
+  expect(reading).not.toBeNull();
+  expect(wrongFields(reading, truth).unmarked).toEqual([]);
+});
+
+it.each(quirks.filter(({ id }) => !id.startsWith('ocr-')))('copies $id to the letter', ({ lines }) => {
+  expect(read(lines, { height: 200 }).mrzRaw).toBe(lines.join('\n'));
+});
+
+it.each([
+  [20, 0],
+  [90, 270],
+  [130, 270],
+  [180, 180],
+  [260, 90],
+  [320, 0],
+])('reads a page turned by %d°, and sets it upright with %d°', (degrees, rotation) => {
+  const image = drawZone(PASSPORT, { degrees, height: 900 });
+
+  expect(readImage(image, TODAY)).toMatchObject({ rotation, reading: { fields: HOLDER } });
+});
+
+it.each([9, 40])('reads characters that are %d pixels wide', (pitch) => {
+  expect(read(PASSPORT, { pitch, width: 2000 }).fields).toMatchObject(HOLDER);
+});
+
+it('does not swap a plain 0 for an O to mend a check digit', () => {
+  const visa = changed(zoneLines('MRV-B', { number: 'AO2733338' }), 'AO27', 'A027');
+
+  expect(read(visa)).toMatchObject({ fields: { number: 'A02733338' }, failedFields: ['number'] });
+});
+
+describe('a hidden character', () => {
+  it.each([
+    ['IONA', 'IO*A', ['givenNames']],
+    ['<MAY', '****', ['givenNames']],
+    ['CALL', 'C*LL', ['surname', 'givenNames']],
+    ['880801', '88*801', ['birthDate']],
+  ])('marks its field where %s shows as %s', (from, to, fields) => {
+    expect(read(changed(PASSPORT, from, to)).unsureFields).toEqual(fields);
+  });
+
+  it('marks nothing when it is deep in the padding', () => {
+    expect(read(changed(PASSPORT, /<<<<<$/, '***<<')).needsReview).toBe(false);
+  });
+});
+
+it('does not take a passport for a card when its last 8 columns are out of view', () => {
+  expect(read(PASSPORT, { shiftX: 226 })).toMatchObject({ format: 'TD3', fields: HOLDER });
+});
+
+it('marks a name whose feet the edge of the image cuts off', () => {
+  const card = zoneLines('TD1', { surname: 'EEL' });
+
+  expect(read(card, { shiftY: 268 }).unsureFields).toContain('surname');
+});
+
+it.each([
+  ['a blank page', []],
+  ['one line of a zone', [PASSPORT[1]]],
+  ['rows of digits in the zone’s font', ['40063813339312701071842001234567890123456789', '76300060000112345678901890142345678901234567']],
+  ['rows of fillers', ['<'.repeat(44), '<'.repeat(44)]],
+])('finds no zone in %s', (_, lines) => {
+  expect(read(lines)).toBeNull();
+});
+
+it('finds no zone on a card that has only ordinary print', async () => {
+  expect(await readFile(path.join(CASES_FOLDER, '../smartfill/uk-licence-front.jpg'))).toBeNull();
+});
+
+it('finds no zone in an image of one pixel', () => {
+  const image = packedPixels(Uint8Array.of(0), { width: 1, height: 1, channels: 1 });
+
+  expect(readImage(image, TODAY)).toBeNull();
+});
