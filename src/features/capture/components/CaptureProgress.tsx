@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -33,6 +33,7 @@ export function CaptureProgress({
 }: CaptureProgressProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const params = useLocalSearchParams();
 
   if (stage.name === 'choosing' || stage.name === 'reading') {
     return (
@@ -74,7 +75,7 @@ export function CaptureProgress({
           <Button
             label={strings.useSmartFill}
             variant="outline"
-            onPress={() => router.replace({ pathname: '/smart-fill', params: { photo: stage.image } })}
+            onPress={() => router.replace({ pathname: '/smart-fill', params: { ...params, photo: stage.image } })}
           />
         </EmptyState>
       ) : (

@@ -2,79 +2,37 @@ import { findCountryCode } from '@/lib/countries';
 import { LAYOUTS, type MrzFormat, type Part, positionsOf, textAt } from '@/lib/mrzFormats';
 
 import { checksOf } from './checks';
-import { ALLOWED } from './pixels/allowed';
-import type { Zone } from './pixels/fitLayout';
-import { CHARACTERS } from './pixels/network';
-
-/** A cost is the natural logarithm of how much less likely something is: 4 is one in 55. */
-interface Costed {
-  text: string;
-  cost: number;
-}
+import { cheapestFirst, type Costed, MAX_COST } from './choices';
 
 export interface Decision {
   /** The lines, joined. */
   text: string;
   /** Other texts that are nearly as likely. */
   rivals: string[];
-  /** The positions whose character is a guess. */
-  unreadable: number[];
 }
 
 const RIVAL_COST = 3.5;
 // A check digit decides between near ties. It never outweighs a character that is plain to see.
-const FAILED_CHECK_COST = 6;
+const FAILED_CHECK_COST = 4.5;
 const FAILED_COMPOSITE_COST = 3;
-const UNKNOWN_COUNTRY_COST = 5;
+const UNKNOWN_COUNTRY_COST = 7;
 const FOREIGN_HOLDER_COST = 2;
-// Most issuers leave it out of their numbers, because it looks like 0.
-const LETTER_O_COST = 1.5;
-const MAX_OPTION_COST = 9;
+const LETTER_IN_PADDING_COST = 8;
 const MAX_VARIANTS = 24;
-const MIN_READABLE = 0.6;
-
-const [ZERO, LETTER_O] = [CHARACTERS.indexOf('0'), CHARACTERS.indexOf('O')];
-
-/** What may stand at a position, likeliest first, and how likely it is that any of it does. */
-function optionsAt(
-  { format, cells }: Zone,
-  position: number,
-): { options: Costed[]; share: number } {
-  const { probabilities } = cells[position];
-  const allowed = ALLOWED[format][position];
-  const allowsBoth = allowed.includes(ZERO) && allowed.includes(LETTER_O);
-  const shares = allowed.map((answer) =>
-    !allowsBoth && (answer === ZERO || answer === LETTER_O)
-      ? probabilities[ZERO] + probabilities[LETTER_O]
-      : probabilities[answer],
-  );
-  const highest = Math.max(...shares);
-  const options: Costed[] = [];
-  allowed.forEach((answer, index) => {
-    if (shares[index] < highest * Math.exp(-MAX_OPTION_COST)) return;
-    const cost = highest > 0 ? Math.log(highest / shares[index]) : 0;
-    const extra = allowsBoth && answer === LETTER_O ? LETTER_O_COST : 0;
-    options.push({ text: CHARACTERS[answer], cost: cost + extra });
-  });
-  return { options: cheapestFirst(options), share: shares.reduce((sum, share) => sum + share) };
-}
-
-function cheapestFirst(all: Costed[]): Costed[] {
-  return all.sort((a, b) => a.cost - b.cost);
-}
 
 /** The likeliest texts that differ from this one only at these positions. */
-function variantsOf(text: string, positions: number[], options: Costed[][]): Costed[] {
+function variantsOf(text: string, positions: number[], choices: Costed[][]): Costed[] {
   let variants = [{ text, cost: 0 }];
-  for (const position of positions.filter((one) => options[one].length > 1)) {
-    const all = variants.flatMap((variant) =>
-      options[position].slice(0, 10).map((option) => ({
-        text: variant.text.slice(0, position) + option.text + variant.text.slice(position + 1),
-        cost: variant.cost + option.cost,
+  for (const position of positions.filter((one) => choices[one].length > 1)) {
+    const all = variants.flatMap((variant, rank) =>
+      // The fifth variant's fifth choice has 24 better texts ahead of it.
+      choices[position].slice(0, MAX_VARIANTS / (rank + 1)).map((choice) => ({
+        text: variant.text.slice(0, position) + choice.text + variant.text.slice(position + 1),
+        cost: variant.cost + choice.cost,
       })),
     );
     const [{ cost: lowest }] = cheapestFirst(all);
-    variants = all.filter(({ cost }) => cost < lowest + MAX_OPTION_COST).slice(0, MAX_VARIANTS);
+    variants = all.filter(({ cost }) => cost < lowest + MAX_COST).slice(0, MAX_VARIANTS);
   }
   return variants;
 }
@@ -83,41 +41,36 @@ function variantsOf(text: string, positions: number[], options: Costed[][]): Cos
 function oddity(format: MrzFormat, part: Part, text: string): number {
   const partText = (name: Part): string => textAt(text, positionsOf(format, name));
   if (part === 'issuer' || part === 'nationality') {
-    if (findCountryCode(partText(part)) === null) return UNKNOWN_COUNTRY_COST + FOREIGN_HOLDER_COST;
+    if (findCountryCode(partText(part)) === null) return UNKNOWN_COUNTRY_COST;
     return partText('issuer') === partText('nationality') ? 0 : FOREIGN_HOLDER_COST;
   }
-  if (part === 'name' && format !== 'French card') return /<<<[A-Z]/.test(partText(part)) ? 8 : 0;
+  if (part === 'name' && format !== 'French card') {
+    return /<<<[A-Z]/.test(partText(part)) ? LETTER_IN_PADDING_COST : 0;
+  }
   return checksOf(format, text)
     .filter(({ holds }) => !holds)
     .reduce((sum, { field }) => sum + (field ? FAILED_CHECK_COST : FAILED_COMPOSITE_COST), 0);
 }
 
-/** Takes the likeliest character for each cell, then weighs the near ties one part at a time. */
-export function decideText(zone: Zone): Decision {
-  const { format } = zone;
-  const seen = zone.cells.map((_, position) => optionsAt(zone, position));
-  const options = seen.map((one) => one.options);
-  let text = options.map(([likeliest]) => likeliest.text).join('');
-  const rivals: string[] = [];
+/** Takes the likeliest choice for each cell, then weighs the near ties one part at a time. */
+export function decideText(format: MrzFormat, choices: Costed[][]): Decision {
+  const { parts } = LAYOUTS[format];
+  let text = choices.map(([likeliest]) => likeliest.text).join('');
+  const runnersUp: { part: Part; text: string }[] = [];
 
-  const closeCalls: { positions: number[]; text: string }[] = [];
-  for (const part of new Set(LAYOUTS[format].parts)) {
-    const positions = positionsOf(format, part);
-    const variants = variantsOf(text, positions, options);
+  for (const part of new Set(parts)) {
+    const variants = variantsOf(text, positionsOf(format, part), choices);
     if (variants.length === 1) continue;
     const [best, ...others] = cheapestFirst(
       variants.map((one) => ({ ...one, cost: one.cost + oddity(format, part, one.text) })),
     );
     text = best.text;
-    for (const other of others) {
-      if (other.cost < best.cost + RIVAL_COST) closeCalls.push({ positions, text: other.text });
-    }
+    const close = others.filter(({ cost }) => cost < best.cost + RIVAL_COST);
+    runnersUp.push(...close.map((one) => ({ part, text: one.text })));
   }
-  for (const call of closeCalls) {
-    rivals.push(
-      [...text].map((one, at) => (call.positions.includes(at) ? call.text[at] : one)).join(''),
-    );
-  }
-  const unreadable = seen.flatMap(({ share }, position) => (share < MIN_READABLE ? position : []));
-  return { text, rivals, unreadable };
+
+  const rivals = runnersUp.map((rival) =>
+    parts.map((part, position) => (part === rival.part ? rival.text : text)[position]).join(''),
+  );
+  return { text, rivals };
 }

@@ -64,9 +64,17 @@ describe('a hidden character', () => {
     ['IONA', 'IO*A', ['givenNames']],
     ['<MAY', '****', ['givenNames']],
     ['CALL', 'C*LL', ['surname', 'givenNames']],
-    ['880801', '88*801', ['birthDate']],
+    ['880801', '8**801', ['birthDate']],
   ])('marks its field where %s shows as %s', (from, to, fields) => {
     expect(read(changed(PASSPORT, from, to)).unsureFields).toEqual(fields);
+  });
+
+  it('is given back by the check digit when it is a date’s only one', () => {
+    expect(read(changed(PASSPORT, '880801', '8*0801'))).toMatchObject({ fields: HOLDER, needsReview: false });
+  });
+
+  it('is a question mark in the stored zone', () => {
+    expect(read(changed(PASSPORT, 'IONA', 'IO*A')).mrzRaw).toContain('<<IO?A<');
   });
 
   it('marks nothing when it is deep in the padding', () => {
@@ -78,10 +86,10 @@ it('does not take a passport for a card when its last 8 columns are out of view'
   expect(read(PASSPORT, { shiftX: 226 })).toMatchObject({ format: 'TD3', fields: HOLDER });
 });
 
-it('marks a name whose feet the edge of the image cuts off', () => {
+it('does not read EEL as FFI when the edge of the image cuts off its feet', () => {
   const card = zoneLines('TD1', { surname: 'EEL' });
 
-  expect(read(card, { shiftY: 268 }).unsureFields).toContain('surname');
+  expect(read(card, { shiftY: 268 })).toBeNull();
 });
 
 it.each([

@@ -1,8 +1,10 @@
 import type { DocumentField } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
-import { LAYOUTS, numberPositions, type Part } from '@/lib/mrzFormats';
+import { LAYOUTS } from '@/lib/mrzFormats';
 
+import { choicesAt } from './choices';
 import { decideText } from './decideText';
+import { hiddenFields } from './hiddenFields';
 import { marksOf, type MrzReading, parseMrz } from './parseMrz';
 import type { Zone } from './pixels/fitLayout';
 import type { Point } from './pixels/geometry';
@@ -17,33 +19,9 @@ export interface ImageReading {
   rotation: number;
 }
 
-const FIELDS_IN: Partial<Record<Part, DocumentField[]>> = {
-  code: ['type'],
-  issuer: ['issuingCountry'],
-  nationality: ['nationality'],
-  birth: ['birthDate'],
-  sex: ['sex'],
-  expiry: ['expiryDate'],
-};
-const VISA_FIELDS_IN: Partial<Record<Part, DocumentField[]>> = {
-  code: ['visaCategory', 'visaKind'],
-  optional: ['entries', 'daysAllowed', 'validFrom'],
-};
-
-/** The fields that an unreadable character at this position could be a part of. */
-function fieldsAt(position: number, text: string, { format, fields }: MrzReading): DocumentField[] {
-  const { parts } = LAYOUTS[format];
-  const part = parts[position];
-  if (part === 'name' || part === 'givenNames') {
-    const before = text.slice(parts.indexOf(part), position);
-    if (before.includes('<<<')) return [];
-    if (format === 'French card') return [part === 'name' ? 'surname' : part];
-    return before.includes('<<') ? ['givenNames'] : ['surname', 'givenNames'];
-  }
-  if (numberPositions(format, text).includes(position)) return ['number'];
-  const visaFields = fields.isSchengen ? VISA_FIELDS_IN[part] : [];
-  return [...(FIELDS_IN[part] ?? []), ...(visaFields ?? [])];
-}
+// Below the first a character is a guess, and below the second not even that.
+const READABLE = 0.6;
+const GUESSABLE = 0.05;
 
 function differences({ fields }: MrzReading, other: MrzReading | null): DocumentField[] {
   const names = Object.keys(fields) as DocumentField[];
@@ -57,20 +35,26 @@ function rotationOf([start, end]: Point[]): number {
 
 /** The fields of a zone that was seen, with a mark on each that the image leaves in doubt. */
 export function readZone(zone: Zone, today: IsoDate): ImageReading | null {
-  const line = new RegExp(`.{${LAYOUTS[zone.format].columns}}`, 'g');
-  const parse = (text: string): MrzReading | null => parseMrz(text.match(line) ?? [], today);
-  const { text, rivals, unreadable } = decideText(zone);
-  const reading = parse(text);
-  if (!reading) return null;
+  const { format, cells } = zone;
+  const linesOf = (text: string): string[] => text.match(new RegExp(`.{${LAYOUTS[format].columns}}`, 'g')) ?? [];
+  const seen = cells.map((_, position) => choicesAt(zone, position));
+  const { text, rivals } = decideText(format, seen.map(({ choices }) => choices));
+  const reading = parseMrz(linesOf(text), today);
+  if (!reading?.fields.birthDate && !reading?.fields.expiryDate) return null;
 
+  const hidden = [...seen.keys()].filter((position) => seen[position].readability < READABLE);
   const doubted = [
-    ...rivals.flatMap((rival) => differences(reading, parse(rival))),
-    ...unreadable.flatMap((position) => fieldsAt(position, text, reading)),
+    ...rivals.flatMap((rival) => differences(reading, parseMrz(linesOf(rival), today))),
+    ...hiddenFields(reading, hidden),
   ];
-  const marks = marksOf(reading.failedFields, [...reading.unsureFields, ...doubted]);
-  const mayFailByMisreading = reading.failedFields.length > 0 && rivals.length + unreadable.length > 0;
+  const asSeen = seen.map(({ readability }, position) => (readability < GUESSABLE ? '?' : text[position]));
+  const mayFailByMisreading = reading.failedFields.length > 0 && rivals.length + hidden.length > 0;
   return {
-    reading: { ...reading, ...marks },
+    reading: {
+      ...reading,
+      ...marksOf(reading.failedFields, [...reading.unsureFields, ...doubted]),
+      mrzRaw: linesOf(asSeen.join('')).join('\n'),
+    },
     isClear: doubted.length === 0 && !mayFailByMisreading,
     outline: zone.outline,
     rotation: rotationOf(zone.outline),

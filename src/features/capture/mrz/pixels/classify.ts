@@ -26,7 +26,7 @@ const LAYERS: Layer[] = storedLayers.map(({ weights, biases }) => ({
 /** Whether a character at this place would lie wholly inside the image. */
 export function isInView({ width, height }: Pixels, { centre, across, down }: Place): boolean {
   return [-0.36, 0.36].every((sideways) =>
-    [-0.5, 0.5].every((downwards) => {
+    [-0.43, 0.43].every((downwards) => {
       const { x, y } = moved(moved(centre, across, sideways), down, downwards);
       return x > -1 && y > -1 && x < width && y < height;
     }),
