@@ -62,7 +62,8 @@ export class FakeCameras implements Cameras {
     return this.tempFiles.write('camera.jpg', photoOf(this.scene));
   }
 
-  FrameCamera = <Seen>(props: FrameCameraProps<Seen>) => createElement(FakeCamera, { ...props, of: this });
+  FrameCamera = <Seen>(props: FrameCameraProps<Seen>) =>
+    createElement(FakeCamera, { ...props, of: this });
   BarcodeCamera = (props: BarcodeCameraProps) => createElement(FakeCamera, { ...props, of: this });
 }
 

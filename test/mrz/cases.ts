@@ -21,7 +21,11 @@ export function loadCases(folder: string): Case[] {
     .trim()
     .split('\n')
     .map((line) => JSON.parse(line))
-    .map(({ file, truth }) => ({ name: file, image: readFileSync(path.join(folder, file)), truth }));
+    .map(({ file, truth }) => ({
+      name: file,
+      image: readFileSync(path.join(folder, file)),
+      truth,
+    }));
 }
 
 /** The fields that differ from the truth, and those of them that carry no mark. */

@@ -36,14 +36,26 @@ jest.mock('../tempFiles', () => ({
 }));
 
 function mountCamera({ isTorchOn = false } = {}) {
-  const props = { ref: createRef(), onReady: jest.fn(), onFail: jest.fn(), onSeen: jest.fn(), readFrame: createFrameReader(framingFor({ width: 390, height: 844 }, 'page')) };
+  const props = {
+    ref: createRef(),
+    onReady: jest.fn(),
+    onFail: jest.fn(),
+    onSeen: jest.fn(),
+    readFrame: createFrameReader(framingFor({ width: 390, height: 844 }, 'page')),
+  };
   render(<FrameCamera {...props} isTorchOn={isTorchOn} />);
   return { ...props, outputs: screen.getByTestId('camera').props.outputs };
 }
 
 /** A passport as the sensor sees it. Each row of the plane is 64 bytes longer than the frame. */
 function aFrame(orientation, degrees) {
-  const { data } = drawZone(zoneLines('TD3'), { width: 1984, height: 1080, shiftX: -32, pitch: 11, degrees });
+  const { data } = drawZone(zoneLines('TD3'), {
+    width: 1984,
+    height: 1080,
+    shiftX: -32,
+    pitch: 11,
+    degrees,
+  });
   const luma = { width: 1984, bytesPerRow: 1984, getPixelBuffer: () => data.buffer };
   return { width: 1920, height: 1080, orientation, getPlanes: () => [luma], dispose: jest.fn() };
 }
@@ -64,16 +76,19 @@ it.each([
   ['left', 270],
   ['right', 90],
   ['down', 180],
-])('reads a frame that lies %s on the camera’s thread, as an upright one', (orientation, degrees) => {
-  const { outputs, onSeen } = mountCamera();
-  const onFrame = onAnotherThread(outputs[0].onFrame);
+])(
+  'reads a frame that lies %s on the camera’s thread, as an upright one',
+  (orientation, degrees) => {
+    const { outputs, onSeen } = mountCamera();
+    const onFrame = onAnotherThread(outputs[0].onFrame);
 
-  onFrame(aFrame(orientation, degrees));
-  onFrame(aFrame(orientation, degrees));
+    onFrame(aFrame(orientation, degrees));
+    onFrame(aFrame(orientation, degrees));
 
-  const [zone] = onSeen.mock.lastCall;
-  expect(readZone(zone, TODAY)).toMatchObject({ rotation: 0, reading: { fields: HOLDER } });
-});
+    const [zone] = onSeen.mock.lastCall;
+    expect(readZone(zone, TODAY)).toMatchObject({ rotation: 0, reading: { fields: HOLDER } });
+  },
+);
 
 it('releases a frame that could not be read', () => {
   const frame = { ...aFrame('left', 270), getPlanes: () => [] };

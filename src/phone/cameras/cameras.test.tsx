@@ -6,7 +6,7 @@ import { getDefaultCameraDevice, VisionCamera } from 'react-native-vision-camera
 
 import { phoneCameras } from '.';
 
-jest.mock('./TextCamera', () => ({}));
+jest.mock('./FrameCamera', () => ({}));
 jest.mock('react-native-vision-camera', () => ({
   getDefaultCameraDevice: jest.fn(),
   VisionCamera: { requestCameraPermission: jest.fn() },

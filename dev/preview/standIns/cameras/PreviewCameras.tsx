@@ -1,11 +1,14 @@
-import { type ReactNode, useCallback, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 
-import type {
-  BarcodeCameraProps,
-  CameraProps,
-  FrameCameraProps,
-} from '@/lib/services/cameras';
+import type { BarcodeCameraProps, CameraProps, FrameCameraProps } from '@/lib/services/cameras';
 import type { Photo } from '@/lib/services/photos';
 
 import { readPixels } from '../photoPixels';
@@ -68,7 +71,11 @@ function readFrameBarcodes({ uri }: Photo): Promise<string[]> {
   return readBarcodes(uri);
 }
 
-export function FrameCamera<Seen>({ readFrame, onSeen, ...camera }: FrameCameraProps<Seen>): ReactNode {
+export function FrameCamera<Seen>({
+  readFrame,
+  onSeen,
+  ...camera
+}: FrameCameraProps<Seen>): ReactNode {
   const read = useCallback(({ uri }: Photo) => readPixels(uri).then(readFrame), [readFrame]);
   return <SceneCamera {...camera} read={read} onRead={onSeen} />;
 }

@@ -30,7 +30,10 @@ it('keeps the window to 48% of a low view’s height', () => {
 });
 
 it('places a pixel of a frame that is wider than the view', () => {
-  expect(toViewPoint(FRAMING, { width: 1000, height: 1600 }, { x: 100, y: 400 })).toEqual({ x: 0, y: 200 });
+  expect(toViewPoint(FRAMING, { width: 1000, height: 1600 }, { x: 100, y: 400 })).toEqual({
+    x: 0,
+    y: 200,
+  });
 });
 
 it('crops a photo that is wider than the view to the window and 12% more', async () => {

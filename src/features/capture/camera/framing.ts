@@ -70,7 +70,7 @@ export async function cropToFrame(
   // The phone was turned and the screen was not, so the window says nothing about this photo.
   if (isLandscape(whole) !== isLandscape(framing.view)) return whole.uri;
 
-  const crop = withMargin(framedPart(framing, whole), 0, whole);
+  const crop = framedPart(framing, whole);
   const part = await photos.edit(whole.uri, { crop }).finally(() => tempFiles.remove(whole.uri));
   return part.uri;
 }

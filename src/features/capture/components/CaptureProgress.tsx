@@ -75,7 +75,9 @@ export function CaptureProgress({
           <Button
             label={strings.useSmartFill}
             variant="outline"
-            onPress={() => router.replace({ pathname: '/smart-fill', params: { ...params, photo: stage.image } })}
+            onPress={() =>
+              router.replace({ pathname: '/smart-fill', params: { ...params, photo: stage.image } })
+            }
           />
         </EmptyState>
       ) : (

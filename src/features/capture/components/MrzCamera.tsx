@@ -25,8 +25,9 @@ export function MrzCamera({ onShot, onFail, ...exits }: MrzCameraProps): ReactNo
   const framing = useMemo(() => framingFor({ width, height }, 'page'), [width, height]);
   const readFrame = useMemo(() => createFrameReader(framing), [framing]);
   const { cameraRef, isBusy, takePhoto } = useShutter();
-  const { hint, outline, offer, isSlow, addFrame, capture } = useLiveScan(framing.window.width, (seen) =>
-    onShot({ takePhoto, framing, seen }),
+  const { hint, outline, offer, isSlow, addFrame, capture } = useLiveScan(
+    framing.window.width,
+    (seen) => onShot({ takePhoto, framing, seen }),
   );
   const isZoneInView = hint !== 'searching';
 
@@ -35,7 +36,13 @@ export function MrzCamera({ onShot, onFail, ...exits }: MrzCameraProps): ReactNo
       {...exits}
       renderCamera={(camera) => (
         <>
-          <FrameCamera {...camera} ref={cameraRef} readFrame={readFrame} onSeen={addFrame} onFail={onFail} />
+          <FrameCamera
+            {...camera}
+            ref={cameraRef}
+            readFrame={readFrame}
+            onSeen={addFrame}
+            onFail={onFail}
+          />
           {outline && <ZoneOutline corners={outline} isReadable={hint === 'reading'} />}
         </>
       )}

@@ -31,7 +31,10 @@ it('does not capture on one frame', () => {
 it('captures once two frames agree', () => {
   show(PASSPORT);
 
-  expect(show(PASSPORT, { shiftX: 5 })).toMatchObject({ shouldCapture: true, seen: { reading: { fields: HOLDER } } });
+  expect(show(PASSPORT, { shiftX: 5 })).toMatchObject({
+    shouldCapture: true,
+    seen: { reading: { fields: HOLDER } },
+  });
 });
 
 it('starts afresh with a twin’s passport', () => {
@@ -68,17 +71,27 @@ describe('with glare on the name', () => {
   });
 
   it('says so, and waits', () => {
-    expect(show(withGlareOn('IONA'))).toMatchObject({ hint: 'glare', shouldCapture: false, canOffer: false });
+    expect(show(withGlareOn('IONA'))).toMatchObject({
+      hint: 'glare',
+      shouldCapture: false,
+      canOffer: false,
+    });
   });
 
   it('reads the whole name once the glare has moved along it', () => {
-    expect(show(withGlareOn('MACA'))).toMatchObject({ shouldCapture: true, seen: { reading: { fields: HOLDER } } });
+    expect(show(withGlareOn('MACA'))).toMatchObject({
+      shouldCapture: true,
+      seen: { reading: { fields: HOLDER } },
+    });
   });
 
   it('offers the marked reading after 3 seconds', () => {
     show(withGlareOn('IONA'), { afterMs: 1500 });
 
-    expect(show(withGlareOn('IONA'), { afterMs: 1500 })).toMatchObject({ canOffer: true, seen: { reading: { needsReview: true } } });
+    expect(show(withGlareOn('IONA'), { afterMs: 1500 })).toMatchObject({
+      canOffer: true,
+      seen: { reading: { needsReview: true } },
+    });
   });
 });
 

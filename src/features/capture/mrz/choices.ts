@@ -44,13 +44,15 @@ export function choicesAt({ format, cells }: Zone, position: number): CellChoice
   const hidden = probabilities[UNREADABLE] + Number.EPSILON;
   const padding = PADDED_PARTS.includes(LAYOUTS[format].parts[position]) ? SHARE_OF_PADDING : 0;
   const shares = allowed.map(
-    (answer, index) => seen[index] + hidden * (1 / allowed.length + (answer === FILLER ? padding : 0)),
+    (answer, index) =>
+      seen[index] + hidden * (1 / allowed.length + (answer === FILLER ? padding : 0)),
   );
 
   const highest = Math.max(...shares);
   const choices: Costed[] = [];
   allowed.forEach((answer, index) => {
-    const cost = Math.log(highest / shares[index]) + (allowsBoth && answer === LETTER_O ? LETTER_O_COST : 0);
+    const cost =
+      Math.log(highest / shares[index]) + (allowsBoth && answer === LETTER_O ? LETTER_O_COST : 0);
     if (cost < MAX_COST) choices.push({ text: CHARACTERS[answer], cost });
   });
   return { choices: cheapestFirst(choices), readability: seen.reduce((sum, share) => sum + share) };

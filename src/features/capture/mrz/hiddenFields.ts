@@ -10,7 +10,10 @@ function namesAfter(before: string): DocumentField[] {
 }
 
 /** The fields that rest on a guess when the characters at these positions could not be read. */
-export function hiddenFields({ format, fields, mrzRaw }: MrzReading, hidden: number[]): DocumentField[] {
+export function hiddenFields(
+  { format, fields, mrzRaw }: MrzReading,
+  hidden: number[],
+): DocumentField[] {
   const { parts } = LAYOUTS[format];
   const text = mrzRaw.replace(/\n/g, '');
   const inNumber = numberPositions(format, text).slice(0, -1);

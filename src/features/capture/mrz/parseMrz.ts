@@ -42,7 +42,7 @@ const PERMIT_CODES = ['IR', 'AR', 'CR', 'RP', 'RT', 'C1', 'C2'];
 // An unknown month or day is written with fillers, or by some issuers with X.
 const LOOKS_LIKE_A_DATE = /^[\d<X-]{8}$/;
 
-export function documentType(code: string): DocumentType {
+function documentType(code: string): DocumentType {
   if (code.startsWith('P')) return 'passport';
   if (code.startsWith('V')) return 'visa';
   return PERMIT_CODES.includes(code) ? 'residence_permit' : 'id_card';

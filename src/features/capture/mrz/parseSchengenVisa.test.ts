@@ -3,7 +3,11 @@ import { TODAY, zoneLines } from '@test/mrz/zones';
 import { parseMrz } from './parseMrz';
 
 function aVisa(code, ending, changes = {}) {
-  const lines = zoneLines('MRV-B', { issuingCountry: 'ITA', expiryDate: '2027-02-20', ...changes }, ending);
+  const lines = zoneLines(
+    'MRV-B',
+    { issuingCountry: 'ITA', expiryDate: '2027-02-20', ...changes },
+    ending,
+  );
   return parseMrz([code + lines[0].slice(2), lines[1]], TODAY).fields;
 }
 

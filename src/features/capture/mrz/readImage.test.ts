@@ -21,20 +21,29 @@ it.each(specimens)('reads the specimen $file', async ({ file, truth, format, nee
   expect(reading).toMatchObject({ fields: truth, format, needsReview });
 });
 
-it.each(loadCases(path.join(CASES_FOLDER, 'photos')))('reads the degraded $name', async ({ image, truth }) => {
-  expect(wrongFields(await readFile(image), truth).wrong).toEqual([]);
-});
+it.each(loadCases(path.join(CASES_FOLDER, 'photos')))(
+  'reads the degraded $name',
+  async ({ image, truth }) => {
+    expect(wrongFields(await readFile(image), truth).wrong).toEqual([]);
+  },
+);
 
-it.each(loadCases(path.join(CASES_FOLDER, 'drawn')))('reads or marks each field of $name', async ({ image, truth }) => {
-  const reading = await readFile(image);
+it.each(loadCases(path.join(CASES_FOLDER, 'drawn')))(
+  'reads or marks each field of $name',
+  async ({ image, truth }) => {
+    const reading = await readFile(image);
 
-  expect(reading).not.toBeNull();
-  expect(wrongFields(reading, truth).unmarked).toEqual([]);
-});
+    expect(reading).not.toBeNull();
+    expect(wrongFields(reading, truth).unmarked).toEqual([]);
+  },
+);
 
-it.each(quirks.filter(({ id }) => !id.startsWith('ocr-')))('copies $id to the letter', ({ lines }) => {
-  expect(read(lines, { height: 200 }).mrzRaw).toBe(lines.join('\n'));
-});
+it.each(quirks.filter(({ id }) => !id.startsWith('ocr-')))(
+  'copies $id to the letter',
+  ({ lines }) => {
+    expect(read(lines, { height: 200 }).mrzRaw).toBe(lines.join('\n'));
+  },
+);
 
 it.each([
   [20, 0],
@@ -53,10 +62,10 @@ it.each([9, 40])('reads characters that are %d pixels wide', (pitch) => {
   expect(read(PASSPORT, { pitch, width: 2000 }).fields).toMatchObject(HOLDER);
 });
 
-it('does not swap a plain 0 for an O to mend a check digit', () => {
-  const visa = changed(zoneLines('MRV-B', { number: 'AO2733338' }), 'AO27', 'A027');
+it('does not swap a plain 8 for a B to mend a check digit', () => {
+  const visa = changed(zoneLines('MRV-B', { number: 'AB2733338' }), 'AB27', 'A827');
 
-  expect(read(visa)).toMatchObject({ fields: { number: 'A02733338' }, failedFields: ['number'] });
+  expect(read(visa)).toMatchObject({ fields: { number: 'A82733338' }, failedFields: ['number'] });
 });
 
 describe('a hidden character', () => {
@@ -70,7 +79,10 @@ describe('a hidden character', () => {
   });
 
   it('is given back by the check digit when it is a date’s only one', () => {
-    expect(read(changed(PASSPORT, '880801', '8*0801'))).toMatchObject({ fields: HOLDER, needsReview: false });
+    expect(read(changed(PASSPORT, '880801', '8*0801'))).toMatchObject({
+      fields: HOLDER,
+      needsReview: false,
+    });
   });
 
   it('is a question mark in the stored zone', () => {
@@ -95,7 +107,13 @@ it('does not read EEL as FFI when the edge of the image cuts off its feet', () =
 it.each([
   ['a blank page', []],
   ['one line of a zone', [PASSPORT[1]]],
-  ['rows of digits in the zone’s font', ['40063813339312701071842001234567890123456789', '76300060000112345678901890142345678901234567']],
+  [
+    'rows of digits in the zone’s font',
+    [
+      '40063813339312701071842001234567890123456789',
+      '76300060000112345678901890142345678901234567',
+    ],
+  ],
   ['rows of fillers', ['<'.repeat(44), '<'.repeat(44)]],
 ])('finds no zone in %s', (_, lines) => {
   expect(read(lines)).toBeNull();

@@ -36,9 +36,13 @@ function rotationOf([start, end]: Point[]): number {
 /** The fields of a zone that was seen, with a mark on each that the image leaves in doubt. */
 export function readZone(zone: Zone, today: IsoDate): ImageReading | null {
   const { format, cells } = zone;
-  const linesOf = (text: string): string[] => text.match(new RegExp(`.{${LAYOUTS[format].columns}}`, 'g')) ?? [];
+  const linesOf = (text: string): string[] =>
+    text.match(new RegExp(`.{${LAYOUTS[format].columns}}`, 'g')) ?? [];
   const seen = cells.map((_, position) => choicesAt(zone, position));
-  const { text, rivals } = decideText(format, seen.map(({ choices }) => choices));
+  const { text, rivals } = decideText(
+    format,
+    seen.map(({ choices }) => choices),
+  );
   const reading = parseMrz(linesOf(text), today);
   if (!reading?.fields.birthDate && !reading?.fields.expiryDate) return null;
 
@@ -47,7 +51,9 @@ export function readZone(zone: Zone, today: IsoDate): ImageReading | null {
     ...rivals.flatMap((rival) => differences(reading, parseMrz(linesOf(rival), today))),
     ...hiddenFields(reading, hidden),
   ];
-  const asSeen = seen.map(({ readability }, position) => (readability < GUESSABLE ? '?' : text[position]));
+  const asSeen = seen.map(({ readability }, position) =>
+    readability < GUESSABLE ? '?' : text[position],
+  );
   const mayFailByMisreading = reading.failedFields.length > 0 && rivals.length + hidden.length > 0;
   return {
     reading: {

@@ -33,7 +33,10 @@ export function completeName(cutName: string, lines: string[]): string | null {
     // A long name may wrap. It is taken to end with the line in which the zone's last word stands.
     const lastLine = printed[start + cutWords.length - 1].line;
     const rest = printed.slice(start).filter(({ line }) => line <= lastLine);
-    const words = continued(cutWords, rest.map(({ word }) => word));
+    const words = continued(
+      cutWords,
+      rest.map(({ word }) => word),
+    );
     if (words) names.add(words.join(' ').toUpperCase());
   }
   return names.size === 1 ? [...names][0] : null;

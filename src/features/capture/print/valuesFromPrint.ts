@@ -10,7 +10,12 @@ const PIECE_OF_ZONE = /[<«‹]/;
 /** Each printed date, as the one or two days that it can mean. */
 function datesIn(lines: string[], latest: IsoDate): IsoDate[][] {
   return lines.flatMap(findDates).map(({ day, month, year, mayBeMonthFirst }) => {
-    const orders = mayBeMonthFirst ? [[month, day], [day, month]] : [[month, day]];
+    const orders = mayBeMonthFirst
+      ? [
+          [month, day],
+          [day, month],
+        ]
+      : [[month, day]];
     return orders
       .map((order) => [year, ...order.map((part) => String(part).padStart(2, '0'))].join('-'))
       .flatMap((date) => (year.length === 2 ? (latestUpTo(date, latest) ?? []) : date))
@@ -23,23 +28,36 @@ function theOnly(dates: IsoDate[]): IsoDate | null {
 }
 
 /** The only printed date that the zone does not explain, and that could be the day of issue. */
-function issueDateAmong(dates: IsoDate[][], fields: DocumentFields, today: IsoDate): IsoDate | null {
+function issueDateAmong(
+  dates: IsoDate[][],
+  fields: DocumentFields,
+  today: IsoDate,
+): IsoDate | null {
   const { birthDate, expiryDate, validFrom } = fields;
   const end = expiryDate ?? today;
   const earliest = addYears(end, -LONGEST_VALIDITY_YEARS);
   return theOnly(
     dates
-      .filter((meanings) => !meanings.some((date) => [birthDate, expiryDate, validFrom].includes(date)))
+      .filter(
+        (meanings) => !meanings.some((date) => [birthDate, expiryDate, validFrom].includes(date)),
+      )
       .flat()
-      .filter((date) => date <= today && date <= end && date >= earliest && date > (birthDate ?? '')),
+      .filter(
+        (date) => date <= today && date <= end && date >= earliest && date > (birthDate ?? ''),
+      ),
   );
 }
 
 /** A visa's zone gives its first day without the year. */
-function firstDayAmong(dates: IsoDate[][], { validFrom, expiryDate, birthDate }: DocumentFields): IsoDate | null {
+function firstDayAmong(
+  dates: IsoDate[][],
+  { validFrom, expiryDate, birthDate }: DocumentFields,
+): IsoDate | null {
   if (!validFrom) return null;
   const sameDay = dates.flat().filter((date) => date.slice(4) === validFrom.slice(4));
-  return theOnly(sameDay.filter((date) => date <= validFrom && date !== birthDate && date !== expiryDate));
+  return theOnly(
+    sameDay.filter((date) => date <= validFrom && date !== birthDate && date !== expiryDate),
+  );
 }
 
 /** What a page's ordinary print adds to its zone. It changes nothing that the zone gives in full. */

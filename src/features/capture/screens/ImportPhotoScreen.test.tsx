@@ -81,7 +81,9 @@ it('hands a photo with no zone on to Smart fill', async () => {
   await tap('Try Smart fill on this photo');
 
   expect(screen).toHavePathname('/smart-fill');
-  expect(await services.files.read(screen.getSearchParams().photo)).toEqual(photoOf({ rows: RECEIPT }));
+  expect(await services.files.read(screen.getSearchParams().photo)).toEqual(
+    photoOf({ rows: RECEIPT }),
+  );
 });
 
 it('opens Review without waiting for the print to be read', async () => {
@@ -105,7 +107,9 @@ it('completes a name that the zone cut off from the print', async () => {
   await importPhoto(photoOf({ rows: ['María del Carmen', ...zoneLines('TD1', LONG_NAME)] }));
   await tap('Save');
 
-  expect(await listDocuments(services.database)).toMatchObject([{ ...LONG_NAME, needsReview: false }]);
+  expect(await listDocuments(services.database)).toMatchObject([
+    { ...LONG_NAME, needsReview: false },
+  ]);
 });
 
 it('marks a name that the zone cut off and the print does not show', async () => {

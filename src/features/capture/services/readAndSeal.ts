@@ -14,7 +14,10 @@ export interface SealedReading {
 export async function readAndSeal(services: Services, uri: string): Promise<SealedReading> {
   try {
     const seen = await readPhoto(services, uri);
-    return { reading: seen?.reading ?? null, image: await sealPhoto(services, uri, seen?.rotation) };
+    return {
+      reading: seen?.reading ?? null,
+      image: await sealPhoto(services, uri, seen?.rotation),
+    };
   } finally {
     await services.tempFiles.remove(uri);
   }

@@ -1,6 +1,7 @@
 import type { Services } from '@/lib/services';
 
-import { MAX_PHOTO_SIDE, type ImageReading, readImage } from '../mrz/readImage';
+import { MAX_PHOTO_SIDE, readImage } from '../mrz/readImage';
+import type { ImageReading } from '../mrz/readZone';
 
 /** Reads a plain photo's zone. It leaves the file at `uri`, and no other, behind. */
 export async function readPhoto(

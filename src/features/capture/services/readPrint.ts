@@ -12,5 +12,9 @@ export async function readPrint(
 ): Promise<Partial<DocumentInput>> {
   const uri = await tempFiles.write('page.jpg', await files.read(image));
   const lines = await textRecognizer.read(uri).finally(() => tempFiles.remove(uri));
-  return valuesFromPrint(reading, lines.map(({ text }) => text), clock.today());
+  return valuesFromPrint(
+    reading,
+    lines.map(({ text }) => text),
+    clock.today(),
+  );
 }

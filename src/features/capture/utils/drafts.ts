@@ -18,6 +18,7 @@ export function marksFor({ failedFields, unsureFields }: Doubts): ReviewMarks {
 export function valuesFromMrz(reading: MrzReading): Partial<DocumentInput> {
   const values = { ...reading.fields, mrzRaw: reading.mrzRaw, reviewMarks: marksFor(reading) };
   // A visa's zone gives its first day no year, and one for many entries can run for five.
-  if (values.validFrom && values.entries === 'multiple') values.reviewMarks.validFrom ??= 'suggested';
+  if (values.validFrom && values.entries === 'multiple')
+    values.reviewMarks.validFrom ??= 'suggested';
   return values;
 }

@@ -56,7 +56,10 @@ function sightAt(pixels: Pixels, row: Row, column: number): Sighting | null {
 function hasEvenPitch(anchors: Anchor[]): boolean {
   const offsets = anchors.map(({ x, y, column }) => {
     const { centre, across } = rowAt(anchors, column);
-    return Math.abs((x - centre.x) * across.x + (y - centre.y) * across.y) / (across.x ** 2 + across.y ** 2);
+    return (
+      Math.abs((x - centre.x) * across.x + (y - centre.y) * across.y) /
+      (across.x ** 2 + across.y ** 2)
+    );
   });
   return quantile(offsets, 0.6) <= MAX_UNEVENNESS;
 }
@@ -90,7 +93,12 @@ export function traceRow(pixels: Pixels, guess: Row): Row | null {
   }
   if (anchors.length < MIN_CHARACTERS / 2 || !hasEvenPitch(anchors)) return null;
 
-  const measured = { anchors, pitch: guess.pitch, height: quantile(heights, 0.8), contrast: quantile(contrasts, 0.5) };
+  const measured = {
+    anchors,
+    pitch: guess.pitch,
+    height: quantile(heights, 0.8),
+    contrast: quantile(contrasts, 0.5),
+  };
   const row = upsideDown(extended(pixels, upsideDown(extended(pixels, measured))));
   return row.anchors.length >= MIN_CHARACTERS && hasEvenPitch(row.anchors) ? row : null;
 }
