@@ -1,12 +1,8 @@
 import { createWorker, OEM, PSM, type Worker, type WorkerOptions } from 'tesseract.js';
 
-import { align, MAX_LINE_LENGTH } from '@/features/capture/mrz/align';
-import { cleanLine, ZONE_WIDTHS } from '@/features/capture/mrz/cleanLine';
-import { findZoneBox, middleOf } from '@/features/capture/mrz/geometry';
 import type { Box } from '@/lib/services/photos';
 import type { TextLine, TextRecognizer } from '@/lib/services/textRecognizer';
 
-const ZONE_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789<';
 // A threshold for each neighbourhood. One for the whole image parts the table from the
 // page, rather than the print from the paper.
 const SAUVOLA = '2';
@@ -27,32 +23,11 @@ async function readLines(worker: Worker, uri: string, rectangle?: Box): Promise<
     }));
 }
 
-/** `line` with the fillers of the legacy engine's line at the same height, if that has a zone's width. */
-function withFillersFrom(legacyLines: TextLine[], line: TextLine): TextLine {
-  const isLevel = ({ box }: TextLine): boolean =>
-    Math.abs(middleOf(box).y - middleOf(line.box).y) < box.height / 3;
-  const legacy = cleanLine(legacyLines.find(isLevel)?.text ?? '');
-  if (!ZONE_WIDTHS.includes(legacy.length)) return line;
-
-  const seen = cleanLine(line.text).slice(0, MAX_LINE_LENGTH);
-  const characters = align(legacy, seen).map((index, position) =>
-    legacy[position] !== '<' && /[A-Z0-9]/.test(seen.charAt(index))
-      ? seen[index]
-      : legacy[position],
-  );
-  return { ...line, text: characters.join('') };
-}
-
-/**
- * Stands in for ML Kit in a browser and in Node. Tesseract's default engine turns fillers into K
- * and L, and its legacy engine turns W into H, so a zone takes its letters from one and its fillers
- * from the other. `workerOptions.langPath` must lead to the `4.0.0` data, which serves both.
- */
+/** Stands in for ML Kit in a browser. */
 export function createTesseractRecognizer(
   workerOptions: Partial<WorkerOptions>,
 ): TesseractRecognizer {
   let printWorker: Promise<Worker> | undefined;
-  let zoneWorker: Promise<Worker> | undefined;
 
   async function startWorker(engine: OEM, whitelist: string): Promise<Worker> {
     const worker = await createWorker('eng', engine, {
@@ -73,19 +48,13 @@ export function createTesseractRecognizer(
   }
 
   return {
-    async read(uri, kind) {
+    async read(uri) {
       printWorker ??= startWorker(OEM.LSTM_ONLY, '');
-      const lines = await readLines(await printWorker, uri);
-      const zone = kind === 'mrz' ? findZoneBox(lines) : null;
-      if (!zone) return lines;
-
-      zoneWorker ??= startWorker(OEM.TESSERACT_ONLY, ZONE_CHARACTERS);
-      const legacyLines = await readLines(await zoneWorker, uri, zone);
-      return lines.map((line) => withFillersFrom(legacyLines, line));
+      return readLines(await printWorker, uri);
     },
 
     async close() {
-      await Promise.all([printWorker, zoneWorker].map(async (one) => (await one)?.terminate()));
+      await (await printWorker)?.terminate();
     },
   };
 }
