@@ -31,7 +31,6 @@ export {
   isValidOn,
   movesFreely,
   nationalityOn,
-  residencesOn,
   visaFreeRuleOn,
 } from './utils/rights';
 export { earliestStart, stayAllowance } from './utils/stayAllowance';

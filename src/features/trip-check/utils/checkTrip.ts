@@ -5,7 +5,6 @@ import {
   isValidOn,
   overlapMessage,
   placeOf,
-  residencesOn,
   type Traveller,
   type Visit,
 } from '@/features/visits/headless';
@@ -46,18 +45,19 @@ function checkVisitor(context: TripContext): DestinationCheck {
 
 /** Someone who lives abroad needs their permit to get home again. */
 function checkWayBack({ traveller, trip, today }: TripContext): Finding[] {
-  const homes = traveller.permissions.filter(
-    (held) =>
-      held.isResidence &&
-      held.ending !== 'replaced' &&
-      held.place !== placeOf(trip.country) &&
-      isValidOn(held, today),
+  const residences = traveller.permissions.filter(
+    ({ isResidence, ending, place }) =>
+      isResidence && ending !== 'replaced' && place !== placeOf(trip.country),
   );
-  const byCountry = new Map(homes.map((home) => [home.document.issuingCountry, home]));
+  const homes = new Map(
+    residences.filter((held) => isValidOn(held, today)).map((held) => [held.place, held]),
+  );
+  for (const held of residences) {
+    if (!held.ending && isValidOn(held, trip.exitDate)) homes.delete(held.place);
+  }
 
-  return [...byCountry].flatMap(([country, { document, validTo, ending }]) => {
-    const canReturn = residencesOn(traveller, country, trip.exitDate).some((held) => !held.ending);
-    if (canReturn || isCitizen(traveller, country)) return [];
+  return [...homes].flatMap(([place, { document, validTo, ending }]) => {
+    if (isCitizen(traveller, place)) return [];
     const name = nameOf(document);
     const reason =
       validTo && !ending ? reasons.endsWhileAway(name, validTo) : reasons.lostForReturn(name);

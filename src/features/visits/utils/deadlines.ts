@@ -83,35 +83,35 @@ function ownDeadlines(
   return deadlines;
 }
 
+function canTakeOver(next: Permission, country: string, date: IsoDate): boolean {
+  const isAtHand = next.ending === null || next.ending === 'replaced';
+  const needsNoEntry = next.place === SCHENGEN || next.isResidence;
+  return (
+    isValidOn(next, date) && isAtHand && needsNoEntry && hasDates(next) && admitsTo(next, country)
+  );
+}
+
 /** The limits of a visa, or of the last of those that take over from it without a day's gap. */
 export function visaDeadlines(
-  { permissions, visits }: Traveller,
+  { permissions, visits }: Pick<Traveller, 'permissions' | 'visits'>,
   visa: Permission,
-  { country, entryDate }: Journey,
+  { country, entryDate }: Pick<Journey, 'country' | 'entryDate'>,
   today: IsoDate,
 ): Deadline[] {
-  const used = new Set<Permission>();
+  const deadlines = ownDeadlines(visa, visits, entryDate, today);
+  const lastDate = earliest(deadlines)?.date;
+  const others = permissions.filter((held) => held !== visa && held.place === visa.place);
+  if (!lastDate || others.length === 0) return deadlines;
 
-  function canTakeOver(next: Permission, date: IsoDate): boolean {
-    const isAtHand = next.ending === null || next.ending === 'replaced';
-    const needsNoEntry = next.place === SCHENGEN || next.isResidence;
-    return (
-      isValidOn(next, date) && isAtHand && needsNoEntry && hasDates(next) && admitsTo(next, country)
-    );
-  }
-
-  function deadlinesFrom(from: IsoDate, current: Permission): Deadline[] {
-    used.add(current);
-    const deadlines = ownDeadlines(current, visits, from, today);
-    const lastDate = earliest(deadlines)?.date;
-    if (!lastDate || used.size === permissions.length) return deadlines;
-
-    const nextDate = lastDate < from ? from : addDays(lastDate, 1);
-    const next = permissions.find((held) => !used.has(held) && canTakeOver(held, nextDate));
-    return next ? deadlinesFrom(nextDate, next) : deadlines;
-  }
-
-  return deadlinesFrom(entryDate, visa);
+  const nextDate = lastDate < entryDate ? entryDate : addDays(lastDate, 1);
+  const next = others.find((held) => canTakeOver(held, country, nextDate));
+  if (!next) return deadlines;
+  return visaDeadlines(
+    { permissions: others, visits },
+    next,
+    { country, entryDate: nextDate },
+    today,
+  );
 }
 
 /** Every limit on one leg of a stay, but for a rolling count and the passport. */
@@ -133,13 +133,13 @@ export function deadlinesOf(
     deadlines.push({ date: rule.validTo, kind: 'documentEnd', setBy: limitNames.ruleEnd });
   }
 
-  function canStayOn({ date }: Deadline): boolean {
-    if (!traveller.permissions.some(({ isResidence }) => isResidence)) return false;
+  if (!traveller.permissions.some(({ isResidence }) => isResidence)) return deadlines;
+
+  // No limit binds someone who is by then a resident, or a former resident who needs no visa.
+  return deadlines.filter(({ date }) => {
     const nextDate = addDays(date, 1);
-    if (residencesOn(traveller, visit.country, nextDate).length > 0) return true;
-    // A former resident who needs no visa has become a visitor.
-    const hasMovedOut = permission?.isResidence === true && date < today;
-    return hasMovedOut && visaFreeRuleOn(traveller, permission.place, nextDate) !== undefined;
-  }
-  return deadlines.filter((deadline) => !canStayOn(deadline));
+    if (residencesOn(traveller, visit.country, nextDate).length > 0) return false;
+    const isFormerResident = permission?.isResidence === true && date < today;
+    return !isFormerResident || !visaFreeRuleOn(traveller, permission.place, nextDate);
+  });
 }

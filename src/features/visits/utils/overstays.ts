@@ -1,8 +1,8 @@
 import { addDays, type IsoDate } from '@/lib/dates';
 
-import type { Deadline, Place, Traveller, Visit } from '../types';
+import type { Deadline, Place, RollingLimit, Traveller, Visit } from '../types';
 import { countedPartsOf, countedVisits } from './countedDays';
-import { type DaySpan, daysPresent, overageIn, spanOf } from './daySpans';
+import { clipSpans, type DaySpan, daysPresent, findOverages } from './daySpans';
 import { deadlineBefore, deadlinesOf, earliest } from './deadlines';
 import { placeOf } from './places';
 import { listStays } from './stays';
@@ -18,23 +18,24 @@ export interface Overstay {
 
 /** Earliest first. */
 export function findOverstays(traveller: Traveller, today: IsoDate): Overstay[] {
-  const spansByPlace = new Map<Place, DaySpan[]>();
+  const knownOverages = new Map<string, DaySpan[]>();
 
-  function spansIn(place: Place): DaySpan[] {
-    const spans =
-      spansByPlace.get(place) ?? daysPresent(countedVisits(traveller, place, today), today);
-    spansByPlace.set(place, spans);
-    return spans;
+  function overagesIn(place: Place, limit: RollingLimit): DaySpan[] {
+    const key = `${place} ${limit.maxDays}/${limit.windowDays}`;
+    const overages =
+      knownOverages.get(key) ??
+      findOverages(limit, daysPresent(countedVisits(traveller, place, today), today));
+    knownOverages.set(key, overages);
+    return overages;
   }
 
   function exceededRollingLimit(visit: Visit): Deadline[] {
     const limit = termsOf(traveller, visit).rollingLimit;
-    if (!limit) return [];
-    for (const part of countedPartsOf(traveller, visit, today)) {
-      const overage = overageIn(limit, spansIn(placeOf(visit.country)), spanOf(part, today));
-      if (overage) return [deadlineBefore(overage, limit)];
-    }
-    return [];
+    const overages = limit ? overagesIn(placeOf(visit.country), limit) : [];
+    if (!limit || overages.length === 0) return [];
+    return daysPresent(countedPartsOf(traveller, visit, today), today)
+      .flatMap(({ first, last }) => clipSpans(overages, first, last))
+      .map((overage) => deadlineBefore(overage, limit));
   }
 
   const overstays: Overstay[] = [];
