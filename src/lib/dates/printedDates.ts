@@ -23,8 +23,10 @@ const SPACER = '[ .,/-]{0,3}';
 // A bilingual card prints "MAR / MARS". OCR reads the O of OCT, NOV and AOUT as a zero.
 const MONTH_WORD = '(?:0[ck]t|n0v|a0ut?|[a-z]{3,10})';
 const NAME = `${MONTH_WORD}(?:(?:\\.? ?/ ?| )${MONTH_WORD})?`;
-// A date may have run into the word before it.
-const START = '(?:\\b|(?<=[a-z])(?=\\d\\d[./]\\d\\d[./]))';
+// A date may have run into the word or the long number before it.
+const AFTER_WORD = '(?<=[a-z])(?=\\d\\d[./]\\d\\d[./])';
+const AFTER_NUMBER = '(?<=\\w{5})(?=\\d\\d[ .]\\d\\d[ .](?:19|20)\\d\\d)';
+const START = `(?:\\b|${AFTER_WORD}|${AFTER_NUMBER})`;
 const ORDINAL = '(?:st|nd|rd|th|er)?';
 
 /** Each pattern, with the part that each of its groups holds. */

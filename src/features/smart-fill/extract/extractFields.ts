@@ -2,13 +2,15 @@ import type { DocumentField } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
 
 import { readLicenceBarcode } from './barcode/readLicenceBarcode';
-import { mergeReadings } from './merge';
+import { disputedFields, mergeReadings } from './merge';
 import { findMismatch } from './mismatch';
 import { readHeading } from './print/heading';
-import { tidyLines } from './print/layout';
+import { tidyLines } from './print/tidyLines';
 import { readPrint } from './print/readPrint';
 import { found, isSureOf, toReading, withDoubts } from './reading';
 import type { Page, Reading } from './types';
+
+const DATE_FIELDS: DocumentField[] = ['birthDate', 'issueDate', 'expiryDate'];
 
 function readEncoded({ zone, barcodes }: Page): Reading {
   const zones = zone ? [{ ...toReading({}), ...zone }] : [];
@@ -23,8 +25,8 @@ function permitByTitle(heading: Reading): Reading {
 
 /** Dates that cannot all be right: birth, issue and expiry come in that order. */
 function datesOutOfOrder({ fields }: Reading, today: IsoDate): DocumentField[] {
-  const present = (['birthDate', 'issueDate', 'expiryDate'] as const).flatMap((field) =>
-    fields[field] ? { field, date: fields[field] } : [],
+  const present = DATE_FIELDS.flatMap((field) =>
+    fields[field] ? { field, date: String(fields[field]) } : [],
   );
   return present
     .filter(
@@ -51,5 +53,7 @@ export function extractFields(pages: Page[], today: IsoDate): Reading {
     })),
   );
   const reading = mergeReadings([{ ...known, mismatchedFields }, ...printed]);
-  return withDoubts(reading, datesOutOfOrder(reading, today));
+  // A letter may give the passport's dates on another page, under the same labels.
+  const disputed = disputedFields(printed, reading).filter((field) => DATE_FIELDS.includes(field) && !isSureOf(known, field));
+  return withDoubts(reading, [...disputed, ...datesOutOfOrder(reading, today)]);
 }

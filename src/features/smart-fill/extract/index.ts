@@ -2,7 +2,7 @@ export { isLicenceBarcode } from './barcode/readLicenceBarcode';
 export { extractFields } from './extractFields';
 export { findPrint, type Look, partInPixels } from './findPrint';
 export { crossCheck, mergeReadings } from './merge';
-export { tiltOf } from './print/layout';
+export { tiltOf } from './print/tidyLines';
 export { confidenceOf } from './reading';
 export { LARGEST_IMAGE_MEGABYTES, LARGEST_IMAGE_MEGAPIXELS, readingSchema } from './schema';
 export type { Page, Reading } from './types';

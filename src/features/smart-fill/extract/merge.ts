@@ -1,13 +1,13 @@
 import type { DocumentField } from '@/features/documents/headless';
 import { bareText } from '@/lib/printedLetters';
-import { spellings } from '@/lib/spellings';
+import { plainWords } from '@/lib/people/names';
 
 import { confidenceOf, FIELDS, isSureOf, withDoubts } from './reading';
 import type { Reading } from './types';
 
 /** The same for Müller, the MULLER of an engine without accents, and a zone's MUELLER. */
 export function plainValue(value: unknown): string {
-  return bareText(spellings(String(value))[0]).replace(/(?<=[aou])e|(?<=a)a/g, '');
+  return bareText(plainWords(String(value)).join(''));
 }
 
 function agree(field: DocumentField, a: Reading, b: Reading): boolean {
@@ -48,11 +48,15 @@ export function mergeReadings(readings: Reading[]): Reading {
   return merged.mismatchedFields.length > 0 ? withDoubts(merged, FIELDS) : merged;
 }
 
+/** The fields for which some reading is sure of another value than the merged one. */
+export function disputedFields(readings: Reading[], merged: Reading): DocumentField[] {
+  return FIELDS.filter((field) =>
+    readings.some((reading) => isSureOf(reading, field) && !agree(field, reading, merged)),
+  );
+}
+
 /** Merges readings of which none is more trusted, and marks what two are sure of but differ on. */
 export function crossCheck(readings: Reading[]): Reading {
   const merged = mergeReadings([...readings].sort((a, b) => confidenceOf(b) - confidenceOf(a)));
-  const disputed = FIELDS.filter((field) =>
-    readings.some((reading) => isSureOf(reading, field) && !agree(field, reading, merged)),
-  );
-  return withDoubts(merged, disputed);
+  return withDoubts(merged, disputedFields(readings, merged));
 }

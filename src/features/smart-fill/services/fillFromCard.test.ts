@@ -57,6 +57,12 @@ describe('by default', () => {
     expect(notice).toMatch(/^No details could be read/);
   });
 
+  it('says when the front and the back are of different people', async () => {
+    const { notice } = await fill({ rows: ['DLN Z9911002', 'LN OKAFOR', 'FN NINA'] }, LICENCE_BACK);
+
+    expect(notice).toMatch(/^The front and back show different names and numbers\./);
+  });
+
   it('marks the type unsure when the card names none', async () => {
     const { values } = await fill({ rows: [] });
 
@@ -112,6 +118,12 @@ describe('with the private cloud allowed', () => {
     server.mockResolvedValue(new Response(null, { status: 503 }));
 
     expect(await fill(LICENCE_FRONT)).toMatchObject(FELL_BACK);
+  });
+
+  it('says that a photo gave nothing, even when the cloud refused it', async () => {
+    server.mockResolvedValue(new Response(null, { status: 503 }));
+
+    expect((await fill({ rows: [] })).notice).toMatch(/^No details could be read/);
   });
 
   it('falls back to the phone on an answer that is no result', async () => {

@@ -31,6 +31,7 @@ it.each([
   ['version 1', 'ANSI 6360000102DL00390187ZV02260031DL'],
   ['version 3', 'ANSI 636015030002DL00410217ZT02580015DL'],
   ['wrong offsets', 'ANSI 636014080001DL00000000DL'],
+  ['Alberta’s letters for offsets', 'ANSI 604432030001DLabacDL'],
   ['no subfile type before the data', 'ANSI 636014040001DL00310200'],
 ])('finds the first element after a header with %s', (_name, header) => {
   expect(read(['DAQ12345678'], header).fields.number).toBe('12345678');
@@ -85,4 +86,33 @@ it('keeps the address, without the ZIP code’s padding', () => {
 
 it('takes nothing from another kind of barcode', () => {
   expect(readTypedCard('', '', ['M1DOE/JANE EABC123 YULFRAAC 0834']).fields).toEqual({});
+});
+
+it.each(['DAAMARSH,OWEN,,JR', 'DAAMARSH,OWEN JR'])('leaves the suffix in %s out of the name', (element) => {
+  expect(read([element]).fields.givenNames).toBe('OWEN');
+});
+
+describe('magnetic-stripe tracks, as in British Columbia', () => {
+  const TRACKS =
+    '%BCKELOWNA^OKAFOR,$NINA GRACE^12 ORCHARD RD$KELOWNA BC  V1Y 1A1^?;6360287654321=290519880517=?' +
+    '_%0AV1Y1A1                     F168 61BLKBRN                          ABCDEFGHIJK?';
+
+  it('are read', () => {
+    expect(readTypedCard('', '', [TRACKS]).fields).toEqual({
+      type: 'driver_licence',
+      number: '7654321',
+      surname: 'OKAFOR',
+      givenNames: 'NINA GRACE',
+      issuingCountry: 'CAN',
+      birthDate: '1988-05-17',
+      sex: 'F',
+      expiryDate: '2029-05-17',
+    });
+  });
+
+  it('leave the day a guess when the licence ends outside the month of birth', () => {
+    const { unsureFields } = readTypedCard('', '', [TRACKS.replace('=2905', '=2902')]);
+
+    expect(unsureFields).toContain('expiryDate');
+  });
 });

@@ -101,3 +101,16 @@ export function readDates(form: Form, style: DateStyle): Dates {
     expiryDate: !expiryDate || expiryDate.value === from?.value ? until : expiryDate,
   };
 }
+
+/** An ID card has no date before the birth or after the expiry. If it seems to, a label was misread. */
+export function withoutMislabelled(dates: Dates, form: Form, style: DateStyle): Dates {
+  const printed = form.values
+    .filter(({ date, doubted }) => date?.year.length === 4 && !/\d/.test(doubted))
+    .flatMap(({ date }) => resolveDate(date, 'expiryDate', style)?.value ?? []);
+  const { birthDate, expiryDate } = dates;
+  return {
+    ...dates,
+    birthDate: birthDate && printed.some((date) => date < birthDate.value) ? undefined : birthDate,
+    expiryDate: expiryDate && printed.some((date) => date > expiryDate.value) ? undefined : expiryDate,
+  };
+}

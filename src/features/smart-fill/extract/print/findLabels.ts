@@ -5,6 +5,7 @@ import type { TextLine } from '@/lib/services/textRecognizer';
 
 import { phraseFinder } from '../text/phrases';
 import { isNameKind, type LabelKind, LABELS } from '../vocabulary/labels';
+import { TITLES } from '../vocabulary/titles';
 
 /** Where a label stands in its line's text. */
 export interface LabelSpan {
@@ -13,7 +14,8 @@ export interface LabelSpan {
   end: number;
 }
 
-const findPhrases = phraseFinder<LabelKind>(() => [LABELS]);
+// A title is listed so that "Identity card" does not pass for a misread "Identity card no".
+const findPhrases = phraseFinder<LabelKind | 'title'>(() => [{ title: Object.values(TITLES).join() }, LABELS]);
 
 // "Name" and "No." take their meaning from a translation beside them, as in "Nombre / Name".
 const NARROWER_KINDS: Partial<Record<LabelKind, LabelKind[]>> = {
@@ -25,10 +27,12 @@ const NARROWER_KINDS: Partial<Record<LabelKind, LabelKind[]>> = {
   validity: ['issueDate', 'expiryDate'],
 };
 
+const AND = /^ (?:and|et|und|en|y|e|i) $/i;
+
 function sharedKind(first: LabelKind, second: LabelKind, between: string): LabelKind | undefined {
   const isSurname = first === 'surname' || first === 'name';
   if (isSurname && second === 'givenNames')
-    return /\p{L}{2}/u.test(between) ? undefined : 'bothNames';
+    return /\p{L}{4}|\p{Lu}{2}/u.test(between.replace(AND, '')) ? undefined : 'bothNames';
   if (first === second || NARROWER_KINDS[second]?.includes(first)) return first;
   return NARROWER_KINDS[first]?.includes(second) ? second : undefined;
 }
@@ -41,14 +45,17 @@ export function findLabels(text: string): LabelSpan[] {
   const singular = text.replace(/[[(][sn][\])]/gi, '   ');
   const labels: LabelSpan[] = [];
   for (const { key: kind, start, end } of findPhrases(singular)) {
+    const isStrayLetter = end - start === 1 && !/^N[°º. ]/.test(text.slice(start));
+    if (kind === 'title' || isStrayLetter) continue;
+
     const previous = labels.at(-1);
     const between = singular.slice(previous?.end, start);
     // In "SERIA RX NR 123456", the second label is within the value.
     if (previous?.kind === 'number' && kind === 'anyNumber' && /^ [A-Z]{2} $/.test(between))
       continue;
 
-    const isName = previous && isNameKind(previous.kind) && /^\W+\p{Lu}\p{L} $/u.test(between);
-    const isTranslation = previous && !isName && BETWEEN_TRANSLATIONS.test(between);
+    const isShortName = previous && isNameKind(previous.kind) && /^\W+\p{Lu}\p{L} $/u.test(between);
+    const isTranslation = previous && (AND.test(between) || (!isShortName && BETWEEN_TRANSLATIONS.test(between)));
     const shared = isTranslation && sharedKind(previous.kind, kind, between);
     if (shared) Object.assign(previous, { kind: shared, end });
     else labels.push({ kind, start, end });

@@ -16,7 +16,7 @@ export interface Form {
 }
 
 // Past this there is room for another label and its value, which OCR may have missed.
-const FARTHEST_SURE = 1.4;
+export const FARTHEST_SURE = 1.4;
 
 export function readForm(lines: TextLine[], findNumbers: (text: string) => LabelSpan[]): Form {
   const cut = [...labelsByLine(lines, findNumbers)].map(([line, spans]) => cutLine(line, spans));

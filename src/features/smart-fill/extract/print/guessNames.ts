@@ -17,7 +17,8 @@ const TWO_SURNAME_COUNTRIES = 'BOL CHL COL CRI ECU ESP MEX PER'.split(' ');
 
 function couldBeName(value: Value): boolean {
   const { text, line } = value;
-  if (text.length <= line.text.length / 2 || !looksLikeName(text) || isGarbled(value)) return false;
+  const isWholeLine = text.length > Math.max(2, line.text.length / 2);
+  if (!isWholeLine || !looksLikeName(text) || isGarbled(value)) return false;
   return !isCountryCode(text) && findTitles(text).length === 0 && findIssuers(text).length === 0;
 }
 
@@ -46,7 +47,7 @@ function findStack(
   const tops = loose.filter(under);
   const first =
     tops.find((top) => hasDateBelow(top, form)) ??
-    (type === 'driver_licence' ? undefined : tops.at(0));
+    tops.find(({ text, doubted }) => type !== 'driver_licence' && doubted.length < text.length / 6);
   const second = first && under(first);
   if (!second) return [];
   const hasTwoSurnames =
@@ -62,6 +63,15 @@ function surnameOver(givenNames: Value, loose: Value[]): Value[] {
 
 const nameIn = (lines: Value[]): Names['surname'] =>
   guessed(readName(lines.map(({ text }) => text).join(' '))?.value);
+
+/** "Name" may be all that OCR left of "Given name" or "Surname". The other name is then next to it. */
+export function namesAround(name: Value, form: Form): Names | undefined {
+  const loose = looseValues(form).filter(couldBeName);
+  const over = surnameOver(name, loose);
+  if (over.length > 0) return { surname: nameIn(over), givenNames: nameIn([name]) };
+  const under = loose.find((value) => isOver(name, value, FARTHEST_NAME));
+  return under && { surname: nameIn([name]), givenNames: nameIn([under]) };
+}
 
 /** Cards print the surname over the given names, before the holder's other details. */
 export function guessNames(form: Form, { fields }: Reading): Names {
@@ -83,7 +93,7 @@ export function guessNames(form: Form, { fields }: Reading): Names {
     return { surname: nameIn(stack.slice(0, -1)), givenNames: nameIn(stack.slice(-1)) };
 
   const fullName =
-    loose.find(({ text }) => text.includes(',')) ??
+    loose.find(({ text }) => /,|\p{Lu}{2} \p{Lu}\p{Ll}/u.test(text)) ??
     loose.find((value) => value.text.includes(' ') && hasDateBelow(value, form));
   const { surname, givenNames } = readFullName(fullName?.text ?? '');
   return { surname: guessed(surname?.value), givenNames: guessed(givenNames?.value) };

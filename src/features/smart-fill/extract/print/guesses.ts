@@ -52,6 +52,8 @@ function likenessToNumber(number: string): number {
 function guessNumber(form: Form, birthDate: string | undefined): Finding | undefined {
   const [number] = looseValues(form)
     .filter(({ date }) => !date)
+    // A number among words is more likely a postcode.
+    .filter(({ text }) => !/\p{L}{3}[ ,]+\p{L}{2}/u.test(text))
     .flatMap(({ text }) => readNumber(text)?.value ?? [])
     .filter((value) => likenessToNumber(value) > 0 && !holdsBirthDate(value, birthDate))
     .sort((a, b) => likenessToNumber(b) - likenessToNumber(a));

@@ -2,7 +2,7 @@ import { asDigits, asLetters } from '@/lib/printedLetters';
 
 import { mergeReadings } from '../merge';
 import { doubtedIf, type Finding, found, guessed, toReading } from '../reading';
-import { type DateStyle, readDates } from './dates';
+import { type DateStyle, readDates, withoutMislabelled } from './dates';
 import { type Form, pairsOf, valueOf } from './form';
 import { holdsBirthDate } from './guesses';
 import { readNames } from './names';
@@ -61,7 +61,9 @@ function placeAfterBirthDate(form: Form): string | undefined {
 /** The values that labels or field numbers point to. */
 export function readLabelled(form: Form, known: Reading, style: DateStyle): Reading {
   const isVisa = known.fields.type === 'visa';
-  const { birthDate, issueDate, validFrom, expiryDate } = readDates(form, style);
+  const dates = readDates(form, style);
+  const { birthDate, issueDate, validFrom, expiryDate } =
+    known.fields.type === 'id_card' ? withoutMislabelled(dates, form, style) : dates;
   const number = readOwnNumber(form, isVisa, birthDate?.value);
   const countryOf = (kind: LabelKind): Finding | undefined =>
     valueOf(form, kind, ({ text }) => readCountry(text));

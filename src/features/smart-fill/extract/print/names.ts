@@ -1,5 +1,6 @@
 import { doubtedIf, type Finding } from '../reading';
-import { type Form, isDoubtful, pairsOf } from './form';
+import { FARTHEST_SURE, type Form, isDoubtful, pairsOf } from './form';
+import { namesAround } from './guessNames';
 import { isLeftAligned, isSameRow, rowsBetween } from './layout';
 import { latinLine } from './otherScripts';
 import type { Pair } from './pairs';
@@ -9,6 +10,7 @@ import type { LabelKind } from '../vocabulary/labels';
 
 /** The lines of a name under or beside one label. */
 interface NameLines {
+  pair: Pair;
   texts: string[];
   isUnsure: boolean;
 }
@@ -25,7 +27,7 @@ function nextLineOf(value: Value, { label, place }: Pair, form: Form): Value | u
     const isAnothers =
       form.labels.some(({ line }) => line === next.line) ||
       form.pairs.some(
-        (pair) => pair.value === next && pair.label !== label && pair.distance < 1.4,
+        (pair) => pair.value === next && pair.label !== label && (pair.distance < FARTHEST_SURE || pair.label.kind === 'givenNames' && label.kind !== 'givenNames'),
       ) ||
       // A label that we cannot read may stand under this one.
       (place === 'beside' &&
@@ -44,12 +46,14 @@ function nameLines(form: Form, kind: LabelKind, hasTwoScripts: boolean): NameLin
   const values = [pair.value];
   while (values.length < MOST_LINES && kind !== 'birthName') {
     const next = nextLineOf(values[values.length - 1], pair, form);
-    if (!next || isGarbled(next) || ANOTHER_NAME.test(next.text)) break;
+    if (!next || ANOTHER_NAME.test(next.text)) break;
     values.push(next);
   }
-  const kept = hasTwoScripts ? [latinLine(values)] : values;
+  const garbled = values.findIndex(isGarbled);
+  const readable = garbled === -1 ? values : values.slice(0, garbled);
+  const kept = hasTwoScripts ? [latinLine(values)] : readable;
   const isMisread = values.some(({ doubted }) => /[\p{L}\d ]/u.test(doubted));
-  return { texts: kept.map(({ text }) => text), isUnsure: isDoubtful(pair) || isMisread };
+  return { pair, texts: kept.map(({ text }) => text), isUnsure: isDoubtful(pair) || isMisread };
 }
 
 function joined(...parts: (NameLines | undefined)[]): Finding | undefined {
@@ -90,7 +94,13 @@ export function readNames(form: Form, hasTwoScripts: boolean): Names {
   }
 
   const whole = both ?? under('fullName') ?? name;
-  if (whole) return split(whole, whole === both);
+  if (whole) {
+    const names = split(whole, whole === both);
+    const isBare = whole === name && whole.texts.length === 1 && whole.pair.place === 'under';
+    const isGuess = readFullName(whole.texts[0]).surname?.isUnsure;
+    return (isBare && isGuess && namesAround(whole.pair.value, form)) || names;
+  }
+
   // OCR has missed the other label, so this one may have both names under it.
   const only = surname ?? given;
   if (only && only.texts.length > 1) return split({ ...only, isUnsure: true }, true);

@@ -1,4 +1,6 @@
-import { readTypedCard } from '@test/cases/smartfill/typedCard';
+import { readTypedCard, TODAY, typedSide } from '@test/cases/smartfill/typedCard';
+
+import { extractFields } from '../extractFields';
 
 const JANE = { surname: 'DOE', givenNames: 'JANE ANN' };
 
@@ -99,4 +101,36 @@ it('takes an Australian licence’s own number, not its card number', () => {
   const { fields } = readTypedCard('Card Number\n2 042 604 436\nLicence No.\n12345678');
 
   expect(fields.number).toBe('12345678');
+});
+
+it.each([
+  'Personnr / Personal Id. No.\n820821-2384\nKortnr / Card No.\nXA0000002',
+  'T.C. Kimlik No / TR Identity No\n12345678902\nSeri No / Document No\nXA0000002',
+  '38208212384\nXA0000002\n21.08.1982',
+])('takes the card’s number, not the personal one, from %j', (layout) => {
+  expect(readTypedCard(layout).fields.number).toBe('XA0000002');
+});
+
+it('does not take a title for a misread label of the number', () => {
+  expect(readTypedCard('IDENTITY CARD\n12345678902').unsureFields).toEqual(['number']);
+});
+
+it('reads a label that has lost its spaces', () => {
+  expect(readTypedCard('DATEOFEXPIRY\n01 08 2031').unsureFields).toEqual([]);
+});
+
+it('parts a date from the number that it ran into', () => {
+  const { fields } = readTypedCard('Card No  Expiry\nBAB18342601 01 2036');
+
+  expect(fields).toEqual({ number: 'BAB183426', expiryDate: '2036-01-01' });
+});
+
+it.each([
+  ['the value', 12, ['expiryDate']],
+  ['its label', 2, []],
+])('with a doubt of the engine’s in %s at %d, marks %j', (_where, place, marked) => {
+  const page = typedSide('Expires 01.08.2031');
+  page.lines[0].doubts = [place];
+
+  expect(extractFields([page], TODAY).unsureFields).toEqual(marked);
 });

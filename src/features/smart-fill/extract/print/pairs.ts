@@ -4,7 +4,7 @@ import type { TextLine } from '@/lib/services/textRecognizer';
 import { isSentence } from './labelsByLine';
 import { centreOf, lineBeside, lineHeightOf, rightOf, rowsBetween } from './layout';
 import { isGarbled, type Label, type Value } from './pieces';
-import { isInCapitals, looksLikeName, readCountry, readNumber, readSex } from '../text/values';
+import { ACCESS_NUMBER, isInCapitals, looksLikeName, readCountry, readNumber, readSex } from '../text/values';
 import { isDateKind, isNameKind, isNumberKind, type LabelKind } from '../vocabulary/labels';
 
 /** A value, and a label that it may belong to. */
@@ -21,7 +21,7 @@ export interface Pair {
 const FARTHEST = 3;
 // What it adds to the distance when the layout speaks against a pair.
 const UNUSUAL = 0.6;
-const UNLIKELY = 1.8;
+const UNLIKELY = 2.5;
 // These are so short that OCR runs them together, as in "F CAN".
 const SHARING_KINDS: LabelKind[] = ['sex', 'nationality'];
 
@@ -81,7 +81,7 @@ function pairsUnder(label: Label, values: Value[]): Pair[] {
       (edge) => Math.abs(edge(label.box) - edge(value.box)) / lineHeightOf(label.box, value.box),
     );
     const aside = Math.min(...offsets) / 10 + (overlap(label.box, value.box) ? 0 : 0.5);
-    const distance = Math.max(0, rows - 1) + Math.min(UNLIKELY, aside);
+    const distance = Math.max(0, rows - 1) + Math.min(FARTHEST / 2, aside);
     return [{ label, value, place: 'under', distance }];
   });
 }
@@ -95,7 +95,8 @@ function weighLayout(pairs: Pair[]): Pair[] {
     new Set(nearest.flatMap(({ label, place }) => ((place === 'under') === isUnder ? label : [])))
       .size;
   const isStacked = labelsWith(true) > labelsWith(false);
-  const penaltyOf = ({ place, distance, isAnnounced }: Pair): number => {
+  const penaltyOf = ({ place, distance, isAnnounced, value }: Pair): number => {
+    if (place === 'under' && ACCESS_NUMBER.test(value.text)) return UNLIKELY;
     if (!isStacked) return place === 'under' ? UNUSUAL : 0;
     const isClose = place === 'beside' && distance < UNUSUAL;
     return place === 'under' || isAnnounced || isClose ? 0 : UNLIKELY;
@@ -116,7 +117,8 @@ export function pairUp(labels: Label[], values: Value[], lines: TextLine[]): Pai
     .filter(({ label, value, distance }) => distance < FARTHEST && canBeValueOf(label.kind, value));
 
   return nearestFirst(weighLayout(nearestFirst(possible))).filter((pair, _index, all) => {
-    const nearest = all.find(({ value }) => value === pair.value) ?? pair;
+    const rivals = all.filter(({ value }) => value === pair.value);
+    const nearest = rivals.find(({ place }) => place === 'after') ?? rivals[0];
     const isShared = [pair, nearest].every(({ label }) => SHARING_KINDS.includes(label.kind));
     return pair === nearest || isShared;
   });

@@ -4,7 +4,7 @@ import type { Box } from '@/lib/services/photos';
 import type { TextLine } from '@/lib/services/textRecognizer';
 
 import type { LabelSpan } from './findLabels';
-import { isInCapitals } from '../text/values';
+import { isInCapitals, PARTICLES } from '../text/values';
 import type { LabelKind } from '../vocabulary/labels';
 
 /** A stretch of one line. */
@@ -43,7 +43,11 @@ function valueOf(line: TextLine, from: number, to: number, date?: PrintedDate): 
   if (!words) return [];
   const piece = pieceOf(line, from + words.index, from + words.index + words[0].length);
   const doubts = line.doubts?.filter((place) => place >= piece.start && place < piece.end) ?? [];
-  return [{ ...piece, date, doubted: doubts.map((place) => line.text[place]).join('') }];
+  // A doubtful space inside a word, as in "Hel vetia", is none.
+  const text = piece.text.replace(/(?<=\p{Lu}\p{Ll}*) (\p{Ll}+)/gu, (whole, rest: string, place: number) =>
+    doubts.includes(piece.start + place) && !PARTICLES.test(rest) ? rest : whole,
+  );
+  return [{ ...piece, text, date, doubted: doubts.map((place) => line.text[place]).join('') }];
 }
 
 function valuesBetween(line: TextLine, from: number, to: number): Value[] {

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { foldInPlace } from '@/lib/printedLetters';
+import { bareText, foldInPlace } from '@/lib/printedLetters';
 
 /** For each key, a list of phrases, or one text with commas between them. */
 export type Phrases<Key extends string> = Partial<Record<Key, string | string[]>>;
@@ -63,19 +63,14 @@ function append<Item>(lists: Map<string, Item[]>, name: string, item: Item): voi
 function buildIndex<Key extends string>(tables: Phrases<Key>[]): Index<Key> {
   const index: Index<Key> = { keys: new Map(), triples: new Map() };
   for (const [key, phrases] of tables.flatMap(Object.entries) as [Key, string | string[]][]) {
-    for (const phrase of Array.isArray(phrases) ? phrases : phrases.split(',')) {
-      index.keys.set(
-        foldInPlace(phrase)
-          .replace(/rn/g, 'm')
-          .replace(/[^a-z\d]/g, ''),
-        key,
-      );
-    }
-  }
-  for (const phrase of index.keys.keys()) {
-    if (phrase.length < SHORT_PHRASE) continue;
-    for (let offset = 0; offset + TRIPLE <= phrase.length; offset += 1) {
-      append(index.triples, phrase.slice(offset, offset + TRIPLE), { phrase, offset });
+    for (const printed of Array.isArray(phrases) ? phrases : phrases.split(',')) {
+      const letters = bareText(printed);
+      const phrase = letters.replace(/rn/g, 'm');
+      const isNewAndLong = !index.keys.has(phrase) && letters.length >= SHORT_PHRASE;
+      for (let offset = 0; isNewAndLong && offset + TRIPLE <= phrase.length; offset += 1) {
+        append(index.triples, phrase.slice(offset, offset + TRIPLE), { phrase, offset });
+      }
+      index.keys.set(phrase, key);
     }
   }
   return index;

@@ -35,7 +35,7 @@ const HONORIFIC = /^(?:(?:mr|mrs|miss|ms|mx|dr|prof|rev|sir)(?:\. ?| )|(?:mag|in
 // Such as "[a]", whose brackets OCR misreads.
 const FOOTNOTE = /^[Iil1]?[ab\d](?: ?[\])]|[lJ]? (?=\p{Lu}{2})) ?/u;
 const NAME_WORD = /^\p{L}[\p{L}'’.-]*$/u;
-const PARTICLES = /^(?:d[aeiou]s?|de[lnr]|dell[ao]|v[ao]n|te[nr]?|l[ae]|los|[ae]l|bin|zu|[yei])$/i;
+export const PARTICLES = /^(?:d[aeiou]s?|de[lnr]|dell[ao]|v[ao]n|te[nr]?|l[ae]|los|[ae]l|bin|zu|[yei])$/i;
 
 function nameWords(text: string): string[] {
   const words = text.replace(FOOTNOTE, '').replace(HONORIFIC, '').replace(/ ?- ?/g, '-');
@@ -99,7 +99,7 @@ const NUMBER =
 const NEXT_NUMBER = /(?<=\w{8}) \w{5}.*/;
 const SHORTEST_NUMBER = 5;
 // Six digits are more often the key to the card's chip.
-const ACCESS_NUMBER = /^\d{6}$/;
+export const ACCESS_NUMBER = /^\d{6}$/;
 
 /** Without its spaces, as an MRZ would give it. */
 export function readNumber(text: string): Finding | undefined {

@@ -20,10 +20,8 @@ export const NAME_LABELS = {
     policyholder, policyholder name, insured, insured person, insured persons, insured name,
     name of insured, member name, traveller name, traveler name, versicherte person,
     versicherungsnehmer, assuré, asegurado, assicurato, verzekerde`,
-  /** The whole name, with the surname first. */
-  bothNames: `surname and given name, surname and given names, family name and given name,
-    surname and name, nom et prénom, apellidos y nombre, apellidos y nombres, cognome e nome,
-    családi és utónév`,
+  /** The whole name, with the surname first. So is any surname's label followed by the given names'. */
+  bothNames: 'surname and name, családi és utónév',
   birthName: `name at birth, birth name, maiden name, surname at birth, geburtsname,
     nom de naissance, nazwisko rodowe, rodné příjmení, rodné priezvisko, születési név`,
 };

@@ -50,7 +50,7 @@ export const findNationalTitles = phraseFinder(() => [
   NATIONAL_AUTHORISATIONS,
 ]);
 
-const TITLES = {
+export const TITLES = {
   driver_licence: `${Object.values(NATIONAL_LICENCES)}, driving licence, driving license,
     driver licence, driver license, driver's licence, driver's license, driving permit,
     learner permit, operator's licence, operator license, permis de conduire, führerschein,

@@ -1,4 +1,4 @@
-import { tidyLines } from './layout';
+import { tidyLines } from './tidyLines';
 
 const line = (text, top, height) => ({ text, box: { left: 0, top, width: 200, height } });
 
@@ -27,4 +27,10 @@ it('drops the huge letters that OCR sees in a portrait', () => {
   const lines = [line('Surname', 0, 20), line('CO', 10, 170), line('NG', 30, 30)];
 
   expect(tidyLines(lines).map(({ text }) => text)).toEqual(['Surname', 'NG']);
+});
+
+it('joins a name that OCR broke at its space', () => {
+  const rest = { text: 'MARIA', box: { left: 208, top: 0, width: 100, height: 30 } };
+
+  expect(tidyLines([rest, line('ANNA', 0, 30)])).toMatchObject([{ text: 'ANNA MARIA' }]);
 });

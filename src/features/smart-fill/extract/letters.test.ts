@@ -1,0 +1,106 @@
+import { TODAY, typedSide } from '@test/cases/smartfill/typedCard';
+
+import { extractFields } from './extractFields';
+
+function read(...pages: string[]) {
+  return extractFields(pages.map((page) => typedSide(page)), TODAY);
+}
+
+it('reads an e-visa whose values stand beside their labels', () => {
+  const { fields } = read(`
+    Republic of Kenya
+    Electronic Visa
+    Visa number            KE7734021
+    Visa type              Tourist
+    Date of issue          20/01/2026
+    Valid from             10/02/2027
+    Valid until            08/08/2027
+    Number of entries      Multiple Entry
+    Duration of stay       90 days
+    Surname                MORALES RUIZ
+    Given name(s)          ANA SOFIA
+    Nationality            Mexico
+    Passport number        G12345678
+    Passport expiry date   15/06/2031`);
+
+  expect(fields).toEqual({
+    type: 'visa',
+    isElectronic: true,
+    issuingCountry: 'KEN',
+    number: 'KE7734021',
+    visaCategory: 'Tourist',
+    issueDate: '2026-01-20',
+    validFrom: '2027-02-10',
+    expiryDate: '2027-08-08',
+    entries: 'multiple',
+    daysAllowed: 90,
+    surname: 'MORALES RUIZ',
+    givenNames: 'ANA SOFIA',
+    nationality: 'MEX',
+  });
+});
+
+describe('an ESTA, which lists the passport too', () => {
+  const ESTA = `
+    Electronic System for Travel Authorization
+    Family Name        Application Number    Expiration Date
+    WRIGHT             2K7R4M9X1B3C5D8E      November 5, 2028
+
+    Passport Number    Issuing Country       Expiration Date
+    533380006          UNITED KINGDOM        June 2, 2032`;
+
+  it('has its own number and issuer', () => {
+    expect(read(ESTA).fields).toMatchObject({ number: '2K7R4M9X1B3C5D8E', issuingCountry: 'USA' });
+  });
+
+  it('has the first of the two expiry dates, marked', () => {
+    const { fields, unsureFields } = read(ESTA);
+
+    expect(fields.expiryDate).toBe('2028-11-05');
+    expect(unsureFields).toContain('expiryDate');
+  });
+});
+
+it('leaves a visa’s number empty rather than take the passport’s', () => {
+  expect(read('e-Visa\nDocument number: G12345678').fields.number).toBeUndefined();
+});
+
+it('reads the dates in a sentence', () => {
+  const { fields } = read('ETA\nYour ETA is valid from 4 January 2027 until 4 January 2029 and is linked to your passport.');
+
+  expect(fields).toMatchObject({ validFrom: '2027-01-04', expiryDate: '2029-01-04' });
+});
+
+it('takes no name from a sentence about one', () => {
+  const { fields } = read('e-Visa\nYou must travel on a passport that has the same name\nImportant Notes');
+
+  expect(fields.surname).toBeUndefined();
+});
+
+it('does not turn a stay in months into days', () => {
+  expect(read('e-Visa\nLength of stay: 3 months').fields.daysAllowed).toBeUndefined();
+});
+
+it('reads an insurance letter across its three pages', () => {
+  const { fields } = read(
+    'Travel Insurance Certificate\nPolicy number: TRV-0045678',
+    'Insured person: THOMPSON, Sarah',
+    'Period of insurance: 01/01/2027 to 31/12/2027',
+  );
+
+  expect(fields).toEqual({
+    type: 'other',
+    title: 'Travel insurance',
+    number: 'TRV-0045678',
+    surname: 'THOMPSON',
+    givenNames: 'Sarah',
+    issueDate: '2027-01-01',
+    expiryDate: '2027-12-31',
+  });
+});
+
+it('marks an expiry date on which two pages differ', () => {
+  const { unsureFields } = read('e-Visa\nExpiry date: 2 June 2032', 'Valid until: 5 May 2028');
+
+  expect(unsureFields).toEqual(['expiryDate']);
+});

@@ -1,0 +1,75 @@
+import { readTypedCard } from '@test/cases/smartfill/typedCard';
+
+it.each([
+  ['Italian', 'COGNOME', 'NOME'],
+  ['Portuguese', 'APELIDO(S)', 'NOME(S)'],
+  ['Dutch', 'Naam', 'Voornamen'],
+  ['Polish', 'NAZWISKO', 'IMIONA'],
+  ['Czech, without its accents', 'PRIJMENI', 'JMENO'],
+  ['Slovene', 'Priimek', 'Ime'],
+  ['Romanian', 'Nume', 'Prenume'],
+  ['Swedish', 'Efternamn', 'Förnamn'],
+  ['Finnish', 'Sukunimi', 'Etunimet'],
+  ['Lithuanian', 'Pavardė', 'Vardas'],
+])('knows the labels of names in %s', (_language, surname, given) => {
+  expect(readTypedCard(`${surname}\nROSSI\n${given}\nBIANCA`)).toMatchObject({
+    fields: { surname: 'ROSSI', givenNames: 'BIANCA' },
+    unsureFields: [],
+  });
+});
+
+it('keeps both lines of a two-part surname', () => {
+  const { fields } = readTypedCard('APELLIDOS\nSERRANO\nVIDAL\nNOMBRE\nMARTA');
+
+  expect(fields.surname).toBe('SERRANO VIDAL');
+});
+
+it('does not take a name’s S for the plural of its label', () => {
+  expect(readTypedCard('Surname SMITH').fields.surname).toBe('SMITH');
+});
+
+it.each([
+  'Name\nBRANDT\nGEB. GABLER\nVornamen\nERIKA',
+  '[a] Name/Surname\n[b] Geburtsname/Name at birth\n[a] BRANDT\n[b] GABLER\nVornamen\nERIKA',
+])('keeps the name at birth out of the surname in %j', (layout) => {
+  expect(readTypedCard(layout).fields.surname).toBe('BRANDT');
+});
+
+it.each(['NAMEN Vornamen/SURNAMES Forenames', 'Surname and given names'])(
+  'reads two lines under "%s"',
+  (label) => {
+    expect(readTypedCard(`${label}\nAL HASSAN\nOmar`)).toMatchObject({
+      fields: { surname: 'AL HASSAN', givenNames: 'Omar' },
+      unsureFields: [],
+    });
+  },
+);
+
+it('takes the capitals in a full name for the surname', () => {
+  const { fields } = readTypedCard('Name: Thi Lan NGUYEN');
+
+  expect(fields).toEqual({ surname: 'NGUYEN', givenNames: 'Thi Lan' });
+});
+
+it('starts a guessed surname at its particle', () => {
+  expect(readTypedCard('Name: Anna van der Berg').fields.surname).toBe('van der Berg');
+});
+
+it('takes the Latin line of a name that is printed in Greek too', () => {
+  const { fields } = readTypedCard('HELLENIC REPUBLIC\nSURNAME\nBAAXOY\nVLACHOU\nGIVEN NAME\nEAENH\nELENI');
+
+  expect(fields).toMatchObject({ surname: 'VLACHOU', givenNames: 'ELENI' });
+});
+
+it('marks a name on a Serbian card that may be Cyrillic', () => {
+  const { unsureFields } = readTypedCard('SERBIA IDENTITY CARD\nSurname\nTECT');
+
+  expect(unsureFields).toEqual(['surname']);
+});
+
+it('guesses the surname over the given names when its label is lost', () => {
+  expect(readTypedCard('IDENTITY CARD\nBarros Freitas\nGiven name\nAna')).toMatchObject({
+    fields: { surname: 'Barros Freitas', givenNames: 'Ana' },
+    unsureFields: ['surname', 'givenNames'],
+  });
+});
