@@ -7,6 +7,7 @@ import {
   allMatches,
   generateProjects,
   linkedAndroidLibraries,
+  linkedPodspecs,
   type Manifest,
   read,
   readManifests,
@@ -143,6 +144,16 @@ describe('expo prebuild', () => {
 
   it('leaves the watch library out of the Android build', () => {
     assert.ok(!libraries.some((folder) => folder.includes('watch-connectivity')));
+  });
+
+  it('links both cameras into the iOS app, and no ML Kit', () => {
+    const podspecs = linkedPodspecs();
+    const isLinked = (pod: string): boolean => podspecs.some((text) => text.includes(pod));
+
+    assert.deepEqual(['ExpoCamera', 'VisionCamera', 'MLKit'].filter(isLinked), [
+      'ExpoCamera',
+      'VisionCamera',
+    ]);
   });
 
   it('removes the uploader of ML Kit’s reports from the Android build', () => {

@@ -54,18 +54,30 @@ export function xcodeTarget(name: string): { phases: string[]; folders: string[]
   };
 }
 
-/** The folders of the Expo modules and the React Native libraries that Gradle will build. */
+/** What autolinking says of the Expo modules and the React Native libraries, as JSON. */
+function autolinking(platform: 'android' | 'ios'): string {
+  const ask = (command: string): string =>
+    execFileSync('npx', ['expo-modules-autolinking', command, '--platform', platform, '--json'], {
+      cwd: repository,
+      encoding: 'utf8',
+    });
+  return ask('resolve') + ask('react-native-config');
+}
+
+/** The folders of the libraries that Gradle will build. */
 export function linkedAndroidLibraries(): string[] {
-  return ['resolve', 'react-native-config'].flatMap((command) => {
-    const json = execFileSync(
-      'npx',
-      ['expo-modules-autolinking', command, '--platform', 'android', '--json'],
-      { cwd: repository, encoding: 'utf8' },
-    );
-    return allMatches(json, /"sourceDir":"([^"]+)"/g).filter((folder) =>
-      folder.includes('node_modules'),
-    );
-  });
+  const folders = allMatches(autolinking('android'), /"sourceDir":"([^"]+)"/g);
+  return folders.filter((folder) => folder.includes('node_modules'));
+}
+
+/** The text of each linked library's podspec, which names the pods that it brings along. */
+export function linkedPodspecs(): string[] {
+  const json = autolinking('ios');
+  const expoPods = [...json.matchAll(/"podName":"([^"]+)","podspecDir":"([^"]+)"/g)];
+  return [
+    ...expoPods.map(([, name, folder]) => path.join(folder, `${name}.podspec`)),
+    ...allMatches(json, /"podspecPath":"([^"]+)"/g),
+  ].map((file) => readFileSync(file, 'utf8'));
 }
 
 /** The app's, and those of these libraries. */

@@ -56,6 +56,21 @@ it.each([
   expect({ status, fields, confidence }).toEqual({ status: 200, fields: {}, confidence: 0 });
 });
 
+it('reads a barcode that is turned by 8°', async () => {
+  const licence = specimenImages('us-licence');
+  const turned = await sharp(licence.back).rotate(8, { background: 'grey' }).toBuffer();
+
+  expect(await smartFill({ front: turned })).toMatchObject({ fields: { surname: 'RIVERA' } });
+});
+
+it('reads a card that is small in its photo', async () => {
+  const table = { top: 1400, bottom: 1400, left: 700, right: 700, background: 'grey' };
+
+  const { fields } = await smartFill({ front: await sharp(front).extend(table).toBuffer() });
+
+  expect(fields).toMatchObject({ surname: 'OKAFOR', expiryDate: '2029-09-30' });
+});
+
 it('leaves nothing of a card in the temporary folder or the log', async () => {
   await smartFill({ front, back });
 

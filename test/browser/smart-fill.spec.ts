@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { devAction, openApp, pickFile, shown, tap } from './support/app';
 import { SPECIMENS } from '../cases/smartfill/specimens';
 
-// Tesseract first loads its models, in WebAssembly.
+// The OCR first loads its models, in WebAssembly.
 const OCR = { timeout: 90_000 };
 
 function field(page: Page, name: string) {
@@ -67,4 +67,18 @@ test('the private cloud reads the card once it is allowed', async ({ page }) => 
 
   expect((await (await answer).json()).fields).toEqual(SPECIMENS['health-card']);
   await expect(field(page, 'Given names')).toHaveValue('MARTA');
+});
+
+test('one person’s front and another’s back are not joined in silence', async ({ page }) => {
+  await openApp(page, '/smart-fill');
+
+  await pickFile(
+    page,
+    'Choose the front from photos',
+    'test/cases/smartfill/residence-permit-front.jpg',
+  );
+  await pickFile(page, 'Choose the back from photos', 'test/cases/smartfill/id-card-back.jpg');
+  await fillIn(page);
+
+  await expect(shown(page, /^The front and back show different names/)).toBeVisible();
 });

@@ -59,11 +59,5 @@ export const strings = {
       subtitle: 'They go where you send them. A backup is encrypted, and a CSV file is not.',
     },
   },
-  scannerLabel: 'Sent by the scanner',
-  scanner: {
-    title: 'Usage figures, to Google',
-    subtitle:
-      'Google’s ML Kit reads text on this phone. It sends Google the phone’s model, the app’s version, timings and an ID for this install. Never a photo or what it says.',
-  },
   lockNote: 'The app lock guards the screen. Your phone’s passcode guards the key.',
 };

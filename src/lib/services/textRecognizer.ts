@@ -12,5 +12,5 @@ export interface TextLine {
 
 export interface TextRecognizer {
   /** The lines of a still image, without those that run sideways. */
-  read(uri: string, kind?: 'mrz' | 'print'): Promise<TextLine[]>;
+  read(uri: string): Promise<TextLine[]>;
 }

@@ -7,6 +7,7 @@ import { getDefaultCameraDevice, VisionCamera } from 'react-native-vision-camera
 import { phoneCameras } from '.';
 
 jest.mock('./FrameCamera', () => ({}));
+jest.mock('../vision', () => ({ readBarcodesWithVision: async () => ['@\nANSI'] }));
 jest.mock('react-native-vision-camera', () => ({
   getDefaultCameraDevice: jest.fn(),
   VisionCamera: { requestCameraPermission: jest.fn() },
@@ -140,9 +141,9 @@ describe('barcodes in a photo', () => {
     expect(await phoneCameras.readBarcodes('file:///back.jpg')).toEqual([]);
   });
 
-  it('are none on iOS, which would give QR codes', async () => {
+  it('are read by Vision on iOS, where expo-camera would give QR codes', async () => {
     jest.mocked(scanFromURLAsync).mockResolvedValue([{ data: 'a QR code' }]);
 
-    expect(await phoneCameras.readBarcodes('file:///back.jpg')).toEqual([]);
+    expect(await phoneCameras.readBarcodes('file:///back.jpg')).toEqual(['@\nANSI']);
   });
 });

@@ -21,9 +21,6 @@ export function PrivacyScreen(): ReactNode {
         <Row icon={icons.clock} {...strings.leaves.voiceAndWatch} />
         <Row icon={icons.share} {...strings.leaves.exports} />
       </Section>
-      <Section label={strings.scannerLabel}>
-        <Row icon={icons.info} {...strings.scanner} />
-      </Section>
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import { readLicenceBarcode } from './barcode/readLicenceBarcode';
 import { disputedFields, mergeReadings } from './merge';
 import { findMismatch } from './mismatch';
 import { readHeading } from './print/heading';
-import { tidyLines } from './print/tidyLines';
 import { readPrint } from './print/readPrint';
+import { tidyLines } from './print/tidyLines';
 import { found, isSureOf, toReading, withDoubts } from './reading';
 import type { Page, Reading } from './types';
 
@@ -54,6 +54,8 @@ export function extractFields(pages: Page[], today: IsoDate): Reading {
   );
   const reading = mergeReadings([{ ...known, mismatchedFields }, ...printed]);
   // A letter may give the passport's dates on another page, under the same labels.
-  const disputed = disputedFields(printed, reading).filter((field) => DATE_FIELDS.includes(field) && !isSureOf(known, field));
+  const disputed = disputedFields(printed, reading).filter(
+    (field) => DATE_FIELDS.includes(field) && !isSureOf(known, field),
+  );
   return withDoubts(reading, [...disputed, ...datesOutOfOrder(reading, today)]);
 }

@@ -2,7 +2,11 @@ import { findPrint } from './findPrint';
 
 const PRINT = 'REPUBLIC OF ESTONIA IDENTITY CARD KALDA';
 const view = (...lines) => ({ width: 1000, height: 1000, lines });
-const line = (left, width, doubts = []) => ({ text: PRINT, box: { left, top: 400, width, height: 100 }, doubts });
+const line = (left, width, doubts = []) => ({
+  text: PRINT,
+  box: { left, top: 400, width, height: 100 },
+  doubts,
+});
 
 it('looks once at a card that fills the photo', async () => {
   const look = jest.fn(async () => view(line(50, 900)));
@@ -15,7 +19,9 @@ it('looks once at a card that fills the photo', async () => {
 it('turns a photo whose print the engine doubts', async () => {
   const garbled = line(50, 900, [...[...PRINT].keys()]);
 
-  const { rotation } = await findPrint(async (turn) => view(turn === 180 ? line(50, 900) : garbled));
+  const { rotation } = await findPrint(async (turn) =>
+    view(turn === 180 ? line(50, 900) : garbled),
+  );
 
   expect(rotation).toBe(180);
 });

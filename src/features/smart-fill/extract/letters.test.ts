@@ -3,7 +3,10 @@ import { TODAY, typedSide } from '@test/cases/smartfill/typedCard';
 import { extractFields } from './extractFields';
 
 function read(...pages: string[]) {
-  return extractFields(pages.map((page) => typedSide(page)), TODAY);
+  return extractFields(
+    pages.map((page) => typedSide(page)),
+    TODAY,
+  );
 }
 
 it('reads an e-visa whose values stand beside their labels', () => {
@@ -61,18 +64,33 @@ describe('an ESTA, which lists the passport too', () => {
   });
 });
 
+it('reads labels and dates that wrap in a table’s narrow columns', () => {
+  const { fields } = read(`
+    ESTA
+    Application        Expiry
+    Number             Date
+    2R8T44K19X7B3L05   Nov 18,
+                       2028`);
+
+  expect(fields).toMatchObject({ number: '2R8T44K19X7B3L05', expiryDate: '2028-11-18' });
+});
+
 it('leaves a visa’s number empty rather than take the passport’s', () => {
   expect(read('e-Visa\nDocument number: G12345678').fields.number).toBeUndefined();
 });
 
 it('reads the dates in a sentence', () => {
-  const { fields } = read('ETA\nYour ETA is valid from 4 January 2027 until 4 January 2029 and is linked to your passport.');
+  const { fields } = read(
+    'ETA\nYour ETA is valid from 4 January 2027 until 4 January 2029 and is linked to your passport.',
+  );
 
   expect(fields).toMatchObject({ validFrom: '2027-01-04', expiryDate: '2029-01-04' });
 });
 
 it('takes no name from a sentence about one', () => {
-  const { fields } = read('e-Visa\nYou must travel on a passport that has the same name\nImportant Notes');
+  const { fields } = read(
+    'e-Visa\nYou must travel on a passport that has the same name\nImportant Notes',
+  );
 
   expect(fields.surname).toBeUndefined();
 });

@@ -1,6 +1,6 @@
 import type { DocumentField } from '@/features/documents/headless';
-import { bareText } from '@/lib/printedLetters';
 import { plainWords } from '@/lib/people/names';
+import { bareText } from '@/lib/printedLetters';
 
 import { confidenceOf, FIELDS, isSureOf, withDoubts } from './reading';
 import type { Reading } from './types';

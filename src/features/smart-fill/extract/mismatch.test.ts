@@ -29,7 +29,10 @@ it('marks every field when the sides differ', () => {
 
 it.each([
   ['one misread letter', 'Surname: MARCHANO'],
-  ['more given names than the zone has room for', 'Surname: MARCHAND\nPrénoms: Camille, Louise, Zoé'],
+  [
+    'more given names than the zone has room for',
+    'Surname: MARCHAND\nPrénoms: Camille, Louise, Zoé',
+  ],
   ['a second number beside the zone’s', 'DNI 99999999R\nNUM SOPORTE X4RTBPFW4'],
 ])('accepts a front with %s', (_what, front) => {
   expect(readTypedCard(front, BACK).mismatchedFields).toEqual([]);

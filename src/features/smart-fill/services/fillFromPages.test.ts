@@ -5,7 +5,9 @@ import { fillFromPages } from './fillFromPages';
 
 async function fill(...pages: string[][]) {
   const services = await createTestServices();
-  const uris = await Promise.all(pages.map((rows) => services.tempFiles.write('page.jpg', photoOf({ rows }))));
+  const uris = await Promise.all(
+    pages.map((rows) => services.tempFiles.write('page.jpg', photoOf({ rows }))),
+  );
   const draft = await fillFromPages(services, uris);
   return { ...draft, uris, plainFiles: [...services.tempFiles.stored.keys()] };
 }

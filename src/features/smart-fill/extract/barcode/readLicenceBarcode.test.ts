@@ -88,9 +88,12 @@ it('takes nothing from another kind of barcode', () => {
   expect(readTypedCard('', '', ['M1DOE/JANE EABC123 YULFRAAC 0834']).fields).toEqual({});
 });
 
-it.each(['DAAMARSH,OWEN,,JR', 'DAAMARSH,OWEN JR'])('leaves the suffix in %s out of the name', (element) => {
-  expect(read([element]).fields.givenNames).toBe('OWEN');
-});
+it.each(['DAAMARSH,OWEN,,JR', 'DAAMARSH,OWEN JR'])(
+  'leaves the suffix in %s out of the name',
+  (element) => {
+    expect(read([element]).fields.givenNames).toBe('OWEN');
+  },
+);
 
 describe('magnetic-stripe tracks, as in British Columbia', () => {
   const TRACKS =

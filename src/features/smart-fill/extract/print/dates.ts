@@ -111,6 +111,7 @@ export function withoutMislabelled(dates: Dates, form: Form, style: DateStyle): 
   return {
     ...dates,
     birthDate: birthDate && printed.some((date) => date < birthDate.value) ? undefined : birthDate,
-    expiryDate: expiryDate && printed.some((date) => date > expiryDate.value) ? undefined : expiryDate,
+    expiryDate:
+      expiryDate && printed.some((date) => date > expiryDate.value) ? undefined : expiryDate,
   };
 }

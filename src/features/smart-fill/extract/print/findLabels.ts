@@ -15,7 +15,10 @@ export interface LabelSpan {
 }
 
 // A title is listed so that "Identity card" does not pass for a misread "Identity card no".
-const findPhrases = phraseFinder<LabelKind | 'title'>(() => [{ title: Object.values(TITLES).join() }, LABELS]);
+const findPhrases = phraseFinder<LabelKind | 'title'>(() => [
+  { title: Object.values(TITLES).join() },
+  LABELS,
+]);
 
 // "Name" and "No." take their meaning from a translation beside them, as in "Nombre / Name".
 const NARROWER_KINDS: Partial<Record<LabelKind, LabelKind[]>> = {
@@ -55,7 +58,8 @@ export function findLabels(text: string): LabelSpan[] {
       continue;
 
     const isShortName = previous && isNameKind(previous.kind) && /^\W+\p{Lu}\p{L} $/u.test(between);
-    const isTranslation = previous && (AND.test(between) || (!isShortName && BETWEEN_TRANSLATIONS.test(between)));
+    const isTranslation =
+      previous && (AND.test(between) || (!isShortName && BETWEEN_TRANSLATIONS.test(between)));
     const shared = isTranslation && sharedKind(previous.kind, kind, between);
     if (shared) Object.assign(previous, { kind: shared, end });
     else labels.push({ kind, start, end });
@@ -64,7 +68,20 @@ export function findLabels(text: string): LabelSpan[] {
 }
 
 const LETTERS_PER_DOUBT = 3;
-let labelsByWord: Map<string, LabelKind> | undefined;
+let indexed: Map<string, LabelKind> | undefined;
+
+function labelsByWord(): Map<string, LabelKind> {
+  indexed ??= new Map(
+    (Object.keys(LABELS) as LabelKind[]).flatMap((kind) =>
+      LABELS[kind].split(',').map((phrase) => [bareText(phrase), kind] as const),
+    ),
+  );
+  return indexed;
+}
+
+export function isOneLabel(text: string): boolean {
+  return labelsByWord().has(bareText(text));
+}
 
 /** A line that would be a label, but for the letters that the engine itself doubts. */
 export function findGarbledLabel({ text, doubts = [] }: TextLine): LabelSpan[] {
@@ -73,12 +90,7 @@ export function findGarbledLabel({ text, doubts = [] }: TextLine): LabelSpan[] {
   const slipsAllowed = Math.min(doubted, Math.floor((word.length - 1) / LETTERS_PER_DOUBT));
   if (slipsAllowed < 1 || /\d\d/.test(word)) return [];
 
-  labelsByWord ??= new Map(
-    (Object.keys(LABELS) as LabelKind[]).flatMap((kind) =>
-      LABELS[kind].split(',').map((phrase) => [bareText(phrase), kind] as const),
-    ),
-  );
-  const nearest = closest(word, [...labelsByWord.keys()]);
-  const kind = distance(word, nearest) <= slipsAllowed && labelsByWord.get(nearest);
+  const nearest = closest(word, [...labelsByWord().keys()]);
+  const kind = distance(word, nearest) <= slipsAllowed && labelsByWord().get(nearest);
   return kind ? [{ kind, start: 0, end: text.length }] : [];
 }

@@ -4,7 +4,7 @@ import { type Finding, guessed, toReading } from '../reading';
 import { readNumber } from '../text/values';
 import type { Reading } from '../types';
 import { type Dates, type DateStyle, resolveDate } from './dates';
-import { type Form, looseValues } from './form';
+import { type Form, looseValues, pairsOf } from './form';
 import { guessNames } from './guessNames';
 import { isGarbled } from './pieces';
 import { findIssuers } from '../vocabulary/places';
@@ -16,8 +16,9 @@ const LONGEST_USUAL_YEARS = 15;
 function guessDates(form: Form, { fields }: Reading, style: DateStyle): Dates {
   const farAhead = addYears(style.today, LONGEST_USUAL_YEARS);
   const taken: unknown[] = Object.values(fields);
-  const loose = looseValues(form)
-    .filter((value) => !isGarbled(value))
+  const others = pairsOf(form, 'otherDate').map(({ value }) => value);
+  const loose = form.values
+    .filter((value) => !isGarbled(value) && !others.includes(value))
     .flatMap(({ date }) => {
       // These differ in their century when the year has two digits.
       const asBirth = resolveDate(date, 'birthDate', style)?.value;

@@ -6,7 +6,6 @@ import { type DateStyle, readDates, withoutMislabelled } from './dates';
 import { type Form, pairsOf, valueOf } from './form';
 import { holdsBirthDate } from './guesses';
 import { readNames } from './names';
-import { hasTwoScripts } from './otherScripts';
 import { readVisaTerms } from './visaTerms';
 import { readCountry, readNumber, readSex } from '../text/values';
 import type { Reading } from '../types';
@@ -72,7 +71,7 @@ export function readLabelled(form: Form, known: Reading, style: DateStyle): Read
   const reading = toReading(
     {
       number,
-      ...readNames(form, hasTwoScripts(known)),
+      ...readNames(form, known),
       birthDate,
       ...(isVisa ? { issueDate, validFrom } : { issueDate: issueDate ?? validFrom }),
       expiryDate,

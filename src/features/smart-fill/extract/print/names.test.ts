@@ -56,7 +56,9 @@ it('starts a guessed surname at its particle', () => {
 });
 
 it('takes the Latin line of a name that is printed in Greek too', () => {
-  const { fields } = readTypedCard('HELLENIC REPUBLIC\nSURNAME\nBAAXOY\nVLACHOU\nGIVEN NAME\nEAENH\nELENI');
+  const { fields } = readTypedCard(
+    'HELLENIC REPUBLIC\nSURNAME\nBAAXOY\nVLACHOU\nGIVEN NAME\nEAENH\nELENI',
+  );
 
   expect(fields).toMatchObject({ surname: 'VLACHOU', givenNames: 'ELENI' });
 });

@@ -2,10 +2,11 @@ import { doubtedIf, type Finding } from '../reading';
 import { FARTHEST_SURE, type Form, isDoubtful, pairsOf } from './form';
 import { namesAround } from './guessNames';
 import { isLeftAligned, isSameRow, rowsBetween } from './layout';
-import { latinLine } from './otherScripts';
+import { hasTwoScripts, latinLine } from './otherScripts';
 import type { Pair } from './pairs';
 import { isGarbled, type Value } from './pieces';
 import { isInCapitals, looksLikeName, type Names, readFullName, readName } from '../text/values';
+import type { Reading } from '../types';
 import type { LabelKind } from '../vocabulary/labels';
 
 /** The lines of a name under or beside one label. */
@@ -27,7 +28,11 @@ function nextLineOf(value: Value, { label, place }: Pair, form: Form): Value | u
     const isAnothers =
       form.labels.some(({ line }) => line === next.line) ||
       form.pairs.some(
-        (pair) => pair.value === next && pair.label !== label && (pair.distance < FARTHEST_SURE || pair.label.kind === 'givenNames' && label.kind !== 'givenNames'),
+        (pair) =>
+          pair.value === next &&
+          pair.label !== label &&
+          (pair.distance < FARTHEST_SURE ||
+            (pair.label.kind === 'givenNames' && label.kind !== 'givenNames')),
       ) ||
       // A label that we cannot read may stand under this one.
       (place === 'beside' &&
@@ -39,7 +44,7 @@ function nextLineOf(value: Value, { label, place }: Pair, form: Form): Value | u
   });
 }
 
-function nameLines(form: Form, kind: LabelKind, hasTwoScripts: boolean): NameLines | undefined {
+function nameLines(form: Form, kind: LabelKind, isInTwoScripts: boolean): NameLines | undefined {
   const [pair] = pairsOf(form, kind);
   if (!pair) return undefined;
 
@@ -51,7 +56,7 @@ function nameLines(form: Form, kind: LabelKind, hasTwoScripts: boolean): NameLin
   }
   const garbled = values.findIndex(isGarbled);
   const readable = garbled === -1 ? values : values.slice(0, garbled);
-  const kept = hasTwoScripts ? [latinLine(values)] : readable;
+  const kept = isInTwoScripts ? [latinLine(values)] : readable;
   const isMisread = values.some(({ doubted }) => /[\p{L}\d ]/u.test(doubted));
   return { pair, texts: kept.map(({ text }) => text), isUnsure: isDoubtful(pair) || isMisread };
 }
@@ -76,9 +81,9 @@ function split({ texts, isUnsure }: NameLines, isSurnameFirst: boolean): Names {
   };
 }
 
-export function readNames(form: Form, hasTwoScripts: boolean): Names {
+export function readNames(form: Form, known: Reading): Names {
   const under = (kind: LabelKind): NameLines | undefined =>
-    nameLines(form, kind, hasTwoScripts && kind !== 'bothNames');
+    nameLines(form, kind, hasTwoScripts(known) && kind !== 'bothNames');
   const hasLabel = (kind: LabelKind): boolean => form.labels.some((label) => label.kind === kind);
 
   // Where the labels of the surname and the name at birth stand together, the surname comes first.
@@ -95,7 +100,9 @@ export function readNames(form: Form, hasTwoScripts: boolean): Names {
 
   const whole = both ?? under('fullName') ?? name;
   if (whole) {
-    const names = split(whole, whole === both);
+    // A card starts a new line for the given names. A letter only wraps.
+    const texts = known.fields.type === 'visa' && !both ? [whole.texts.join(' ')] : whole.texts;
+    const names = split({ ...whole, texts }, whole === both);
     const isBare = whole === name && whole.texts.length === 1 && whole.pair.place === 'under';
     const isGuess = readFullName(whole.texts[0]).surname?.isUnsure;
     return (isBare && isGuess && namesAround(whole.pair.value, form)) || names;

@@ -44,8 +44,10 @@ function valueOf(line: TextLine, from: number, to: number, date?: PrintedDate): 
   const piece = pieceOf(line, from + words.index, from + words.index + words[0].length);
   const doubts = line.doubts?.filter((place) => place >= piece.start && place < piece.end) ?? [];
   // A doubtful space inside a word, as in "Hel vetia", is none.
-  const text = piece.text.replace(/(?<=\p{Lu}\p{Ll}*) (\p{Ll}+)/gu, (whole, rest: string, place: number) =>
-    doubts.includes(piece.start + place) && !PARTICLES.test(rest) ? rest : whole,
+  const text = piece.text.replace(
+    /(?<=\p{Lu}\p{Ll}*) (\p{Ll}+)/gu,
+    (whole, rest: string, place: number) =>
+      doubts.includes(piece.start + place) && !PARTICLES.test(rest) ? rest : whole,
   );
   return [{ ...piece, text, date, doubted: doubts.map((place) => line.text[place]).join('') }];
 }

@@ -35,7 +35,8 @@ const HONORIFIC = /^(?:(?:mr|mrs|miss|ms|mx|dr|prof|rev|sir)(?:\. ?| )|(?:mag|in
 // Such as "[a]", whose brackets OCR misreads.
 const FOOTNOTE = /^[Iil1]?[ab\d](?: ?[\])]|[lJ]? (?=\p{Lu}{2})) ?/u;
 const NAME_WORD = /^\p{L}[\p{L}'’.-]*$/u;
-export const PARTICLES = /^(?:d[aeiou]s?|de[lnr]|dell[ao]|v[ao]n|te[nr]?|l[ae]|los|[ae]l|bin|zu|[yei])$/i;
+export const PARTICLES =
+  /^(?:d[aeiou]s?|de[lnr]|dell[ao]|v[ao]n|te[nr]?|l[ae]|los|[ae]l|bin|zu|[yei])$/i;
 
 function nameWords(text: string): string[] {
   const words = text.replace(FOOTNOTE, '').replace(HONORIFIC, '').replace(/ ?- ?/g, '-');
