@@ -1,5 +1,3 @@
-import { UTCDate } from '@date-fns/utc';
-import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 
 /** A day on the calendar, `YYYY-MM-DD`, in no time zone. Two of them compare as strings. */
@@ -32,8 +30,20 @@ export function addDays(date: IsoDate, days: number): IsoDate {
   return fromDayNumber(toDayNumber(date) + days);
 }
 
+/** Stops at the end of a shorter month. */
 export function addMonths(date: IsoDate, months: number): IsoDate {
-  return addMonthsToDate(new UTCDate(date), months).toISOString().slice(0, 10);
+  const [year, month, day] = date.split('-').map(Number);
+  const sameDay = Date.UTC(year, month - 1 + months, day);
+  const endOfMonth = Date.UTC(year, month + months, 0);
+  return fromDayNumber(Math.min(sameDay, endOfMonth) / millisecondsInDay);
+}
+
+/** Whole months, for a `to` that is not before `from`. */
+export function monthsBetween(from: IsoDate, to: IsoDate): number {
+  const [fromYear, fromMonth] = from.split('-').map(Number);
+  const [toYear, toMonth] = to.split('-').map(Number);
+  const months = (toYear - fromYear) * 12 + toMonth - fromMonth;
+  return addMonths(from, months) > to ? months - 1 : months;
 }
 
 export function addYears(date: IsoDate, years: number): IsoDate {

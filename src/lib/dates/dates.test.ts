@@ -1,3 +1,5 @@
+import { setTimeZone } from '@test/timeZone';
+
 import { addDays, addMonths, daysBetween, formatDate, formatSpan, isIsoDate } from '.';
 
 it.each(['2031-02-30', '2031-13-01', '2031-2-3', '09/11/2031', ''])('refuses "%s"', (text) => {
@@ -20,14 +22,21 @@ it('stops at the end of a shorter month', () => {
   expect(addMonths('2027-08-31', -6)).toBe('2027-02-28');
 });
 
-it('writes a date as people read it', () => {
-  expect(formatDate('2031-11-09')).toBe('9 Nov 2031');
-});
+it.each(['America/Vancouver', 'Pacific/Auckland'])(
+  'writes a date as people read it, in %s',
+  (zone) => {
+    setTimeZone(zone);
+
+    expect(formatDate('2031-11-09')).toBe('9 Nov 2031');
+    expect(formatDate('2031-11-09', 'EEEE d MMMM')).toBe('Sunday 9 November');
+  },
+);
 
 it.each([
   ['2027-01-08', '1 day'],
   ['2027-07-06', '180 days'],
   ['2027-07-07', '6 months'],
+  ['2028-01-06', '11 months'],
   ['2028-01-07', '1 year'],
   ['2031-11-09', '4 years 10 months'],
 ])('words the time from 7 January 2027 to %s as "%s"', (to, words) => {

@@ -1,17 +1,38 @@
-import { UTCDate } from '@date-fns/utc';
-import { differenceInMonths } from 'date-fns/differenceInMonths';
-import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
 
 import { countOf } from '../text';
-import { daysBetween, type IsoDate, type IsoInstant } from './calendar';
+import { daysBetween, type IsoDate, type IsoInstant, monthsBetween } from './calendar';
 import { readingAsUtc } from './zones';
 
 const LONGEST_SPAN_IN_DAYS = 180;
 const DAYS_IN_YEAR = 365;
 
-/** "9 Nov 2031", unless another date-fns pattern is given. */
+const { month, day } = enUS.localize;
+type Month = Parameters<typeof month>[0];
+type Day = Parameters<typeof day>[0];
+
+const twoDigits = (figure: number): string => String(figure).padStart(2, '0');
+
+// date-fns' `format` reads a date's local fields, which zones.ts explains cannot be trusted.
+const TOKENS: Record<string, (date: Date) => string> = {
+  yyyy: (date) => String(date.getUTCFullYear()),
+  MMMM: (date) => month(date.getUTCMonth() as Month),
+  MMM: (date) => month(date.getUTCMonth() as Month, { width: 'abbreviated' }),
+  MM: (date) => twoDigits(date.getUTCMonth() + 1),
+  EEEE: (date) => day(date.getUTCDay() as Day),
+  EEE: (date) => day(date.getUTCDay() as Day, { width: 'abbreviated' }),
+  d: (date) => String(date.getUTCDate()),
+  HH: (date) => twoDigits(date.getUTCHours()),
+  mm: (date) => twoDigits(date.getUTCMinutes()),
+};
+
+function formatInUtc(date: Date, pattern: string): string {
+  return pattern.replace(/[a-z]+/gi, (token) => TOKENS[token](date));
+}
+
+/** "9 Nov 2031", unless another pattern of `TOKENS` is given. */
 export function formatDate(date: IsoDate, pattern: string = 'd MMM yyyy'): string {
-  return format(new UTCDate(date), pattern);
+  return formatInUtc(new Date(date), pattern);
 }
 
 /** "9 Nov 2031, 14:05", in the device's zone, unless another pattern is given. */
@@ -19,7 +40,7 @@ export function formatInstant(
   moment: IsoInstant | Date,
   pattern: string = 'd MMM yyyy, HH:mm',
 ): string {
-  return format(new UTCDate(readingAsUtc(new Date(moment))), pattern);
+  return formatInUtc(readingAsUtc(new Date(moment)), pattern);
 }
 
 /** "100 days" up to half a year, when every day counts, then "4 years 10 months". */
@@ -28,10 +49,7 @@ export function formatSpan(from: IsoDate, to: IsoDate): string {
   if (days <= LONGEST_SPAN_IN_DAYS) return countOf(days, 'day');
 
   // 365 days are a year to people, even across a 29 February.
-  const allMonths = Math.max(
-    differenceInMonths(new UTCDate(to), new UTCDate(from)),
-    Math.floor(days / DAYS_IN_YEAR) * 12,
-  );
+  const allMonths = Math.max(monthsBetween(from, to), Math.floor(days / DAYS_IN_YEAR) * 12);
   if (allMonths < 6) return countOf(days, 'day');
 
   const years = Math.floor(allMonths / 12);

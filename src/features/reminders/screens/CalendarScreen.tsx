@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePhoneChange, useStored, useWrite } from '@/lib/queries';
+import { usePhoneChange, useStored } from '@/lib/queries';
 import {
   Button,
   Loaded,
@@ -34,7 +34,7 @@ function StatusNotice({
   status: CalendarStatus;
 }): ReactNode {
   const { calendarFailed, uncheckedEventCount } = useLastPass();
-  const addAgain = useWrite(({ database }) => doubtLedger(database));
+  const addAgain = usePhoneChange(({ database }) => doubtLedger(database));
 
   if (problem) {
     const { title, message } = problemWords[problem];

@@ -31,10 +31,11 @@ export const remindersStep: CatchUpStep = {
 };
 
 export const calendarStep: CatchUpStep = {
-  async run(services) {
+  async run(services, trigger) {
     try {
-      const uncheckedEventCount = await syncCalendar(services);
-      useLastPass.setState({ calendarFailed: false, uncheckedEventCount });
+      const uncheckedEventCount = await syncCalendar(services, trigger);
+      useLastPass.setState({ calendarFailed: false });
+      if (uncheckedEventCount !== null) useLastPass.setState({ uncheckedEventCount });
     } catch (error) {
       useLastPass.setState({ calendarFailed: true });
       throw error;

@@ -1,3 +1,4 @@
+import type { CatchUpTrigger } from '@/lib/catchUpStep';
 import type { Sql } from '@/lib/database';
 import {
   addMonths,
@@ -95,18 +96,25 @@ async function syncOne(
   services: Syncing,
   name: CalendarName,
   deadlines: Deadline[],
+  trigger: CatchUpTrigger,
 ): Promise<number> {
   const { database, clock, calendars } = services;
   const calendar = await calendars.open(name);
   if (!calendar) return 0;
 
   const timeZone = deviceTimeZone();
-  const coming = listCalendarReminders(deadlines, firstReminderDay(clock.now()));
+  const entries = await listEntries(database, name);
+  const written = new Map(entries.map((entry) => [entry.reminderId, entry.writtenAs]));
+  const isWritten = (reminder: Reminder): boolean =>
+    written.get(eventId(reminder)) === writtenAs(reminder, timeZone);
+
+  // After a save, only what it changed is looked up. Any other pass checks every event.
+  const coming = listCalendarReminders(deadlines, firstReminderDay(clock.now())).filter(
+    (reminder) => trigger !== 'write' || !isWritten(reminder),
+  );
   // A past event stays for as long as its deadline does.
   const currentIds = new Set(listCalendarReminders(deadlines).map(eventId));
-  const entries = await listEntries(database, name);
   const retired = entries.filter((entry) => !currentIds.has(entry.reminderId));
-  const written = new Map(entries.map((entry) => [entry.reminderId, entry.writtenAs]));
   const found = await findOurEvents(calendar, [
     ...coming.map(({ dayNumber }) => fromDayNumber(dayNumber)),
     ...retired.map(({ day }) => day),
@@ -119,12 +127,9 @@ async function syncOne(
   const uncheckedIds = new Set(unchecked.map((entry) => entry.reminderId));
 
   const copiesOf = (id: string): ListedEvent[] => found.get(id) ?? [];
-  const isInStep = (reminder: Reminder): boolean =>
-    copiesOf(eventId(reminder)).length === 1 &&
-    written.get(eventId(reminder)) === writtenAs(reminder, timeZone);
   const changes = [
     ...coming
-      .filter((reminder) => !isInStep(reminder))
+      .filter((reminder) => !isWritten(reminder) || copiesOf(eventId(reminder)).length !== 1)
       .map((reminder) => writing(calendar, reminder, copiesOf(eventId(reminder)), timeZone)),
     ...retired.map((entry) => removal(entry, copiesOf(entry.reminderId))),
   ].filter(({ entry }) => !uncheckedIds.has(entry.reminderId));
@@ -136,20 +141,24 @@ async function syncOne(
 /**
  * Keeps the chosen calendar in step, and takes Stampfold's events out of any other. It touches only
  * events that carry the id of one of this wallet's reminders. It can stop anywhere and be run
- * again, but must not overlap itself. Gives how many events are too far ahead to check.
+ * again, but must not overlap itself. Gives how many events are too far ahead to check, or null
+ * after a `write`, when it does not count them.
  */
-export async function syncCalendar(services: Syncing): Promise<number> {
+export async function syncCalendar(
+  services: Syncing,
+  trigger: CatchUpTrigger = 'change',
+): Promise<number | null> {
   const choice = await calendarChoice.read(services.secrets);
   if (choice === 'unasked' || choice === 'declined') return 0;
   if ((await services.calendars.getPermission()) !== 'granted') return 0;
 
   const chosen = choice === 'turnedOff' ? null : choice;
   const uncheckedCount = chosen
-    ? await syncOne(services, chosen, listDeadlines(await readSources(services)))
+    ? await syncOne(services, chosen, listDeadlines(await readSources(services)), trigger)
     : 0;
   for (const name of await listCalendarsInUse(services.database)) {
     const isChosen = name.account === chosen?.account && name.title === chosen.title;
-    if (!isChosen) await syncOne(services, name, []);
+    if (!isChosen) await syncOne(services, name, [], trigger);
   }
-  return uncheckedCount;
+  return trigger === 'write' ? null : uncheckedCount;
 }

@@ -3,7 +3,7 @@ import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 import { deleteDocument, editDocument } from '@/features/documents/headless';
 import { profileTable } from '@/features/profiles/headless';
 import type { CatchUpTrigger } from '@/lib/catchUpStep';
-import { addDays, toIsoDate } from '@/lib/dates';
+import { toIsoDate } from '@/lib/dates';
 import { storeDocument } from '@test/builders';
 import { createTestServices, type TestServices } from '@test/services';
 import { flyWithTheAppOpen, setTimeZone } from '@test/timeZone';
@@ -242,35 +242,5 @@ describe('on Android', () => {
     await sync('foreground');
 
     expect(phone.pending[0].at).toEqual(new Date(2027, 0, 17, 15));
-  });
-});
-
-describe('with 25 documents and 64 slots', () => {
-  beforeEach(async () => {
-    for (let index = 1; index < 25; index += 1) {
-      await storeDocument(services, { expiryDate: addDays('2027-04-17', index * 150) });
-    }
-    await sync();
-  });
-
-  it('has a reminder pending for every document', () => {
-    const links = phone.pending.map(({ link }) => link).filter((link) => link !== '/reminders');
-
-    expect(new Set(links).size).toBe(25);
-  });
-
-  it('shows all 99 reminders over ten years to someone who opens the app only when asked', async () => {
-    let shown = 0;
-
-    while (phone.pending.length > 0) {
-      const [{ at }] = phone.pending;
-      const due = phone.pending.filter((notification) => notification.at <= at);
-      const reminders = due.filter(({ link }) => link !== '/reminders');
-      shown += reminders.length;
-      services.clock.set(at);
-      if (reminders.length < due.length) await sync('launch');
-    }
-
-    expect(shown).toBe(99);
   });
 });

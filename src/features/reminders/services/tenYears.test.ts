@@ -50,14 +50,15 @@ async function openTheApp(phone: TestServices, notebook: Notebook, { zone, edits
   if (!notebook.reminders({ withExpiryDays: true }).some(isNear)) setTimeZone(zone);
   const { calendar, problem } = await readCalendarStatus(phone);
   if (!calendar || problem) await agreeToCalendar(phone);
+  await syncCalendar(phone, 'launch');
 
   if (refusal) phone.calendars.failAfter(refusal.after, refusal);
   for (const { happen } of edits) {
     await happen(phone, notebook);
-    await syncCalendar(phone).catch(() => undefined);
+    await syncCalendar(phone, 'write').catch(() => undefined);
   }
   phone.calendars.recover();
-  await syncCalendar(phone);
+  if (refusal) await syncCalendar(phone, 'change');
 }
 
 /** Lets time pass with the app closed. Gives what the calendar rang, and what it should have. */
