@@ -1,4 +1,6 @@
-import { importDocuments, pickCsvFile } from '@/features/csv/services/csvStorage';
+import { pickCsvFile } from '@/features/csv/services/csvFiles';
+import { importDocuments } from '@/features/csv/services/csvStorage';
+import { readDocumentsCsv } from '@/features/csv/utils/readDocumentsCsv';
 import {
   addDocument,
   deleteDocument,
@@ -39,7 +41,7 @@ const WORK = {
   'saving a plan': (services, [passport]) => addPlan(services, renewalDraft(services, passport)),
   async 'importing 250 rows'(services, [{ profileId }]) {
     await services.tempFiles.willPick('wallet.csv', new TextEncoder().encode(CSV));
-    const contents = await pickCsvFile(services);
+    const contents = await pickCsvFile(services, readDocumentsCsv);
     await importDocuments(services, {
       contents,
       updatesExisting: true,

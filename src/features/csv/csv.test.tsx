@@ -17,8 +17,8 @@ async function preview(services: TestServices, text = FILE) {
   await tap('Choose a file');
 }
 
-async function sharedFile({ system, tempFiles }: TestServices) {
-  return readDocumentsCsv(await tempFiles.read(system.sharedFiles[0].uri));
+async function sharedFile({ system, tempFiles, clock }: TestServices) {
+  return readDocumentsCsv(await tempFiles.read(system.sharedFiles[0].uri), clock.today());
 }
 
 it('shows what a file would do, and stores nothing yet', async () => {
@@ -109,5 +109,5 @@ it('shares a blank template whose header the import knows', async () => {
 
   await tap('Get a blank template');
 
-  expect(await sharedFile(services)).toEqual({ rows: [], skipped: [], unusedColumns: [] });
+  expect(await sharedFile(services)).toMatchObject({ rows: [], skipped: [], unmatched: [] });
 });

@@ -1,2 +1,3 @@
-export * from './components/CsvSettingsRows';
-export * from './screens/ImportCsvScreen';
+export { CsvSettingsRows } from './components/CsvSettingsRows';
+export { ImportCsvScreen } from './screens/ImportCsvScreen';
+export { ImportTripsScreen } from './screens/ImportTripsScreen';

@@ -2,10 +2,9 @@ import { countOf, listOf } from '@/lib/text';
 
 const LONGEST_QUOTATION = 40;
 const NAMES_LISTED = 5;
-const SAVE_AS_UTF8 = 'Save it as “CSV UTF-8” and try again.';
-const WRITE_ISO = 'Write it like 2031-11-09.';
+const NOT_ENCRYPTED = 'It isn’t encrypted, so anyone who gets it can read it.';
 
-function quoted(text: string): string {
+export function quoted(text: string): string {
   return text.length > LONGEST_QUOTATION ? `“${text.slice(0, LONGEST_QUOTATION)}…”` : `“${text}”`;
 }
 
@@ -14,28 +13,92 @@ function firstFewOf(names: string[]): string {
   return listOf(restCount > 1 ? [...names.slice(0, NAMES_LISTED), `${restCount} more`] : names);
 }
 
-export const strings = {
+export const documentWords = {
   exportTitle: 'Export CSV',
   exportHint: 'Document details, for a spreadsheet',
   nothingToExport: 'No documents to export yet',
   exportQuestion: (count: number): string => `Export ${countOf(count, 'document')}?`,
-  exportWarning:
-    'The file holds names, numbers and dates, but no photos. It isn’t encrypted, so anyone who gets it can read it.',
-  exportConfirm: 'Export',
-
+  exportWarning: `The file holds names, numbers and dates, but no photos. ${NOT_ENCRYPTED}`,
   importTitle: 'Import CSV',
   importHint: 'Add documents from a spreadsheet',
   introTitle: 'Bring in a spreadsheet',
   introMessage: 'Save it as CSV, one document a row. You’ll see every change before it’s made.',
+  needed: 'Name, number, type and country',
+  optional: 'Expiry date, issue date, birth date, nationality and profile',
+  imported: (count: number): string => `${countOf(count, 'document')} imported`,
+  leave: 'Go to Wallet',
+};
+
+/** What differs between the two kinds of file. */
+export type Words = typeof documentWords;
+
+export const tripWords: Words = {
+  exportTitle: 'Export trips',
+  exportHint: 'Everyone’s countries and dates, as CSV',
+  nothingToExport: 'No trips to export yet',
+  exportQuestion: (count) => `Export ${countOf(count, 'trip')}?`,
+  exportWarning: `The file holds names, trips, notes and document numbers. ${NOT_ENCRYPTED}`,
+  importTitle: 'Import trips',
+  importHint: 'Add past and planned trips from a spreadsheet',
+  introTitle: 'Bring in your trips',
+  introMessage: 'Save your list as CSV, one trip a row. You’ll see every trip before it’s added.',
+  needed: 'Country, entry date, and exit date unless you’re still there',
+  optional: 'Who went, a note and the number of the document used',
+  imported: (count) => `${countOf(count, 'trip')} imported`,
+  leave: 'Go to Visits',
+};
+
+export const strings = {
+  exportConfirm: 'Export',
   columnsLabel: 'Columns',
   neededTitle: 'Every row needs',
-  needed: 'Type, number, issuing country and surname',
   optionalTitle: 'It can also have',
-  optional: 'Given names, expiry date, issue date, birth date, nationality and profile',
   template: 'Get a blank template',
   chooseFile: 'Choose a file',
   chooseAnother: 'Choose another file',
   refusedTitle: 'This file can’t be imported',
+
+  matchTitle: 'Match the columns',
+  matchHint: 'Tap a detail to say which of the file’s columns holds it.',
+  stillNeeded: (labels: string[]): string => `Still needed: ${listOf(labels).toLowerCase()}`,
+  columnNumber: (number: number): string => `Column ${number}`,
+  choose: 'Choose',
+  notInFile: 'Not in the file',
+  sameForAll: 'Same for all',
+  allOfType: 'If they are all of one type',
+  allOfCountry: 'If they are all from one country',
+  allToCountry: 'If they are all to one country',
+  continue: 'Continue',
+  documentColumns: {
+    name: 'Full name',
+    middleName: 'Middle name',
+    profile: 'Profile',
+    lostOn: 'Lost on',
+    passportEndedOn: 'Passport ended on',
+    stampfoldId: 'Stampfold’s reference',
+    replacedById: 'Replaced by',
+    inPassportId: 'In passport',
+  },
+  tripColumns: {
+    country: 'Country',
+    entryDate: 'Entry date',
+    exitDate: 'Exit date',
+    traveller: 'Who went',
+    surname: 'Surname',
+    allowedUntil: 'Allowed until',
+    note: 'Note',
+    documentNumber: 'Document number',
+    documentType: 'Document type',
+  },
+
+  namesQuestion: 'Do these names look right?',
+  otherLetters: 'No, read them another way',
+  lettersTitle: 'Which looks right?',
+  dateQuestion: (text: string, line: number): string => `Which day is ${text} on line ${line}?`,
+  dateHint: 'The file’s other dates are read the same way.',
+  dateNeeded: 'Choose one to go on.',
+  whoIs: (name: string): string => (name ? `Who is ${quoted(name)}?` : 'Who went?'),
+  whoWentHint: 'For the rows that name nobody.',
 
   planned: { added: 'To add', updated: 'To update', skipped: 'To skip' },
   finished: { added: 'Added', updated: 'Updated', skipped: 'Skipped' },
@@ -44,10 +107,12 @@ export const strings = {
   showMore: (count: number): string => `Show more (${count} left)`,
   expires: (date: string): string => `Until ${date}`,
   noExpiry: 'No expiry date',
+  guessedSurname: (surname: string): string => `Surname guessed: ${surname}`,
 
   updateExisting: 'Update existing?',
   duplicates: (count: number): string =>
     `${countOf(count, 'row has', 'rows have')} new details for a document with the same number. Empty cells erase nothing.`,
+  linkedToPassport: 'Linked to its passport',
   losesVerification: 'Chip verification removed',
   verificationWarning: (count: number): string =>
     `Updating removes the chip verification of ${countOf(count, 'passport')}, because a date changes. You can read the chip again afterwards.`,
@@ -61,62 +126,7 @@ export const strings = {
   unusedColumns: (headings: string[]): string => `Not read: ${firstFewOf(headings.map(quoted))}`,
   confirmImport: 'Import',
   importing: 'Importing',
-  imported: (count: number): string => `${countOf(count, 'document')} imported`,
   sealTop: 'Stampfold',
   sealImported: 'Imported',
   sealCsv: 'CSV',
-  toWallet: 'Go to Wallet',
-
-  /** Why a whole file is refused. */
-  file: {
-    tooLarge: (megabytes: number): string =>
-      `The file is over ${megabytes} MB. Split it into smaller files.`,
-    tooManyRows: (rows: number): string =>
-      `The file has over ${rows.toLocaleString('en-GB')} rows. Split it into smaller files.`,
-    lineTooLong: (line: number): string =>
-      `Line ${line} is far too long for one document. Check that this is a CSV file.`,
-    empty: 'The file is empty.',
-    notText: `The file isn’t CSV text. It may be a workbook, or in another encoding. ${SAVE_AS_UTF8}`,
-    noHeader: (columns: readonly string[]): string =>
-      `The file has no header row. Add one that names the columns: ${columns.join(', ')}.`,
-    missingColumns: (columns: string[]): string =>
-      `The header has no ${columns.map(quoted).join(' or ')} column. Add it, or rename the one that holds it.`,
-    hiddenExpiry: (heading: string): string =>
-      `The header has no “expiryDate” column, but ${quoted(heading)} holds dates. Rename it if they are expiry dates, or else remove it.`,
-    repeatedColumn: (heading: string): string =>
-      `Two columns are named ${quoted(heading)}. Remove or rename one.`,
-    noRows: 'The file has a header but no documents under it.',
-  },
-
-  /** Why a row is skipped. */
-  row: {
-    brokenQuotes: 'A quote mark (") is unclosed or out of place. Remove it or close it.',
-    tooManyCells:
-      'It has more cells than the header. Put quote marks around any cell that holds the separator.',
-    cutShort: (label: string): string => `The row ends before its “${label}” cell.`,
-    emptyCell: (label: string): string => `${label} is empty.`,
-    badCell: (label: string, text: string, problem: string): string =>
-      `${label} ${quoted(text)} ${problem}`,
-    inWallet: 'Already in your wallet.',
-    sameAsLine: (line: number): string => `The same document as line ${line}.`,
-    pastCap: (cap: number): string => `Past the ${cap} documents that Free holds.`,
-    readOnly: 'It would change a document that is read-only without Pro.',
-  },
-
-  /** What is wrong with a cell, and the cure. Each follows the column's name and the cell's text. */
-  cell: {
-    garbled: `has letters that didn’t decode. Check them in the file. ${SAVE_AS_UTF8}`,
-    questionMark: `has a question mark, which may be a letter that didn’t decode. Check it in the file. ${SAVE_AS_UTF8}`,
-    spreadsheetError: 'is a spreadsheet’s error. Type the value again.',
-    mangledNumber:
-      'was rewritten as a figure by a spreadsheet. Format the column as text and type it again.',
-    unknownType:
-      'isn’t known. Use passport, visa, ID card, driver’s licence, residence permit or other.',
-    unknownCountry: 'isn’t a known country. Use its English name, or a code like CAN.',
-    notADate: `isn’t a date. ${WRITE_ISO}`,
-    impossibleDate: 'isn’t a real date. Check the day and the month.',
-    shortYear: `is ambiguous: its year has two digits. ${WRITE_ISO}`,
-    ambiguousDate: `is ambiguous: the day or the month could come first. ${WRITE_ISO}`,
-    serialDate: 'is a spreadsheet’s serial number. Format the column as dates and save it again.',
-  },
 };

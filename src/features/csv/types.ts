@@ -1,36 +1,35 @@
-import type { DocumentFields, TravelDocument } from '@/features/documents/headless';
-import type { StoredHolder } from '@/features/holders/headless';
+import type { DocumentFields, DocumentType, TravelDocument } from '@/features/documents/headless';
+import type { Holder, StoredHolder } from '@/features/holders/headless';
 import type { Profile } from '@/features/profiles/headless';
+import type { Traveller, VisitFields, VisitInput } from '@/features/visits/headless';
 
-import type { DocumentColumn } from './utils/columns';
+import type { Choices, CsvContents, SkippedRow } from './table/types';
 
-/** The cells of one row. A cell in quotes can carry it over several lines. */
-export interface CsvRecord {
-  /** The physical line that it starts on, from 1. */
-  line: number;
-  /** Null when its quote marks do not pair up. */
-  cells: string[] | null;
+/** A picked file, as it reads with the user's choices so far. */
+export interface CsvFile<Column extends string, Row> extends CsvContents<Column, Row> {
+  name: string;
+  bytes: Uint8Array;
+  choices: Choices<Column>;
 }
 
-export interface CsvRow extends Pick<DocumentFields, DocumentColumn> {
+type ReadRows<Row> = Pick<CsvContents<string, Row>, 'rows' | 'skipped'>;
+
+/** What an import would do or, once it is stored, what it did. */
+export interface ImportPlan<Item> {
+  added: Item[];
+  /** Left out by an import that only adds. */
+  updated?: Item[];
+  skipped: SkippedRow[];
+}
+
+export interface DocumentRow
+  extends DocumentFields, Pick<TravelDocument, 'lostOn' | 'passportEndedOn' | 'reviewMarks'> {
   line: number;
   profile: string;
-}
-
-export interface SkippedRow {
-  line: number;
-  reason: string;
-}
-
-export interface CsvContents {
-  rows: CsvRow[];
-  skipped: SkippedRow[];
-  /** Headings of the columns that were not read. */
-  unusedColumns: string[];
-}
-
-export interface CsvFile extends CsvContents {
-  name: string;
+  /** What an export's other rows call this one. Empty in any other file, like the two below. */
+  stampfoldId: string;
+  replacedById: string;
+  inPassportId: string;
 }
 
 export interface Wallet {
@@ -40,34 +39,61 @@ export interface Wallet {
   isPro: boolean;
 }
 
-export interface ImportRequest {
-  contents: CsvContents;
+export interface DocumentsRequest {
+  contents: ReadRows<DocumentRow>;
   /** The answer to "Update existing?". */
   updatesExisting: boolean;
   /** For rows that name no profile, or one that cannot be made. */
   fallbackProfileId: string;
 }
 
-export interface AddedRow {
+export interface PlannedDocument {
   line: number;
   document: TravelDocument;
+  /** Set when the row updates a document. */
+  before?: TravelDocument;
 }
 
-export interface UpdatedRow extends AddedRow {
-  before: TravelDocument;
-}
-
-/** What an import would do or, once it is stored, what it did. */
-export interface ImportPlan {
-  added: AddedRow[];
-  updated: UpdatedRow[];
-  skipped: SkippedRow[];
+export interface NewOwners {
   newProfiles: Profile[];
   newHolders: StoredHolder[];
   /** Profiles that Free has no room for. */
   refusedProfiles: string[];
+}
+
+export interface DocumentsPlan extends Required<ImportPlan<PlannedDocument>>, NewOwners {
   /** How many of the skipped rows Pro would take. */
   rowsNeedingPro: number;
   /** How many rows hang on the answer to "Update existing?". */
   differingDuplicates: number;
+}
+
+export interface TripRow extends VisitFields {
+  line: number;
+  /** Who went, as the file has it: one name, several or none. */
+  traveller: string;
+  documentNumber: string;
+  documentType: DocumentType | undefined;
+}
+
+export interface TravelWallet extends Omit<Wallet, 'profiles'> {
+  travellers: Traveller[];
+}
+
+export interface TripsRequest {
+  contents: ReadRows<TripRow>;
+  /** For each unknown name, the ids of the holders that the user ticked. */
+  whoIs: ReadonlyMap<string, string[]>;
+}
+
+export interface PlannedTrip {
+  line: number;
+  holder: Holder;
+  document: TravelDocument;
+  visit: VisitInput;
+}
+
+export interface TripsPlan extends ImportPlan<PlannedTrip> {
+  /** What the file has for who went, where that fits nobody or several people. It may be empty. */
+  unknownNames: string[];
 }

@@ -1,11 +1,11 @@
-const FILE = '\ufefftype,number,surname,issuingCountry\npassport,ZE000509,Müller,DEU';
+const FILE = 'type,number,surname,issuingCountry\npassport,ZE000509,Müller,DEU';
 const NodeBuffer = globalThis.Buffer;
 
 afterEach(() => {
   globalThis.Buffer = NodeBuffer;
 });
 
-it.each(['utf8', 'utf16le'])(
+it.each(['utf8', 'utf16le', 'latin1'])(
   'reads %s as a phone must, with Expo’s decoder and no Buffer',
   (encoding) => {
     const bytes = new Uint8Array(NodeBuffer.from(FILE, encoding));
@@ -13,6 +13,6 @@ it.each(['utf8', 'utf16le'])(
 
     const { readDocumentsCsv } = require('./utils/readDocumentsCsv');
 
-    expect(readDocumentsCsv(bytes).rows).toMatchObject([{ surname: 'Müller' }]);
+    expect(readDocumentsCsv(bytes, '2027-01-07').rows).toMatchObject([{ surname: 'Müller' }]);
   },
 );

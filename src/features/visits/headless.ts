@@ -12,6 +12,7 @@ export type {
   Traveller,
   Visit,
   VisitDates,
+  VisitFields,
   VisitInput,
 } from './types';
 export { countedVisits } from './utils/countedDays';
@@ -22,7 +23,7 @@ export { formatVisitDates } from './utils/labels';
 export { dayCountIn } from './utils/nextStay';
 export { findOverstays } from './utils/overstays';
 export { placeInSentence, placeOf, SCHENGEN } from './utils/places';
-export { proposeDocument } from './utils/proposeDocument';
+export { canHoldVisits, proposeDocument } from './utils/proposeDocument';
 export {
   admitsTo,
   hasDates,
@@ -39,4 +40,4 @@ export { SCHENGEN_LIMIT, stayUsage } from './utils/stayUsage';
 export { lastSchengenEntryDate, schengenAcceptsUntil } from './utils/tenYearRule';
 export { draftVisit, termsOf } from './utils/terms';
 export { withVisit } from './utils/travellers';
-export { findOverlap, lastDateOf, visitLength } from './utils/visitDates';
+export { byDates, findOverlap, lastDateOf, visitLength } from './utils/visitDates';

@@ -2,40 +2,68 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useDocuments } from '@/features/documents';
-import { useAction } from '@/lib/queries';
+import { listVisits } from '@/features/visits/headless';
+import { type StoredQuery, useAction, useStored } from '@/lib/queries';
+import type { Services } from '@/lib/services';
 import { confirm, Row } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
-import { exportDocuments } from '../services/csvStorage';
-import { strings } from '../strings';
+import { exportDocuments, exportTrips } from '../services/csvFiles';
+import { documentWords, strings, tripWords, type Words } from '../strings';
 
-export function CsvSettingsRows(): ReactNode {
-  const count = useDocuments().length;
-  const exporting = useAction(exportDocuments);
+interface ExportRowProps {
+  words: Words;
+  /** Undefined until it is known. */
+  count: number | undefined;
+  share(services: Services): Promise<void>;
+}
+
+const tripCountQuery: StoredQuery<number> = {
+  key: ['csv', 'tripCount'],
+  load: async ({ database }) => (await listVisits(database)).length,
+};
+
+function ExportRow({ words, count, share }: ExportRowProps): ReactNode {
+  const exporting = useAction(share);
 
   async function askToExport(): Promise<void> {
     const isWanted = await confirm({
-      title: strings.exportQuestion(count),
-      message: strings.exportWarning,
+      title: words.exportQuestion(count ?? 0),
+      message: words.exportWarning,
       confirmLabel: strings.exportConfirm,
     });
     if (isWanted) exporting.mutate();
   }
 
   return (
+    <Row
+      icon={icons.share}
+      title={words.exportTitle}
+      subtitle={count === 0 ? words.nothingToExport : words.exportHint}
+      disabled={!count || exporting.isPending}
+      onPress={askToExport}
+    />
+  );
+}
+
+export function CsvSettingsRows(): ReactNode {
+  const documentCount = useDocuments().length;
+  const tripCount = useStored(tripCountQuery).data;
+  return (
     <>
-      <Row
-        icon={icons.share}
-        title={strings.exportTitle}
-        subtitle={count === 0 ? strings.nothingToExport : strings.exportHint}
-        disabled={count === 0 || exporting.isPending}
-        onPress={askToExport}
-      />
+      <ExportRow words={documentWords} count={documentCount} share={exportDocuments} />
       <Row
         icon={icons.table}
-        title={strings.importTitle}
-        subtitle={strings.importHint}
+        title={documentWords.importTitle}
+        subtitle={documentWords.importHint}
         onPress={() => router.navigate('/import-csv')}
+      />
+      <ExportRow words={tripWords} count={tripCount} share={exportTrips} />
+      <Row
+        icon={icons.suitcase}
+        title={tripWords.importTitle}
+        subtitle={tripWords.importHint}
+        onPress={() => router.navigate('/import-trips')}
       />
     </>
   );

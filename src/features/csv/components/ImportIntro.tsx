@@ -5,22 +5,24 @@ import { useAction } from '@/lib/queries';
 import { Button, EmptyState, Notice, Row, Screen, Seal, Section } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
-import { shareTemplate } from '../services/csvStorage';
-import { strings } from '../strings';
+import type { FilePicker } from '../hooks/useCsvFile';
+import { shareTemplate } from '../services/csvFiles';
+import { strings, type Words } from '../strings';
 
 interface ImportIntroProps {
-  /** Why the last file was refused. */
-  error: Error | null;
-  isPicking: boolean;
-  onPick(): void;
+  words: Words;
+  /** The headings of a blank file. */
+  template: readonly string[];
+  picker: FilePicker;
 }
 
-export function ImportIntro({ error, isPicking, onPick }: ImportIntroProps): ReactNode {
-  const template = useAction(shareTemplate);
+export function ImportIntro({ words, template, picker }: ImportIntroProps): ReactNode {
+  const { error, isPicking, pick } = picker;
+  const sharing = useAction(shareTemplate);
   return (
     <Screen
-      title={strings.importTitle}
-      footer={<Button label={strings.chooseFile} isBusy={isPicking} onPress={onPick} />}
+      title={words.importTitle}
+      footer={<Button label={strings.chooseFile} isBusy={isPicking} onPress={pick} />}
     >
       {error ? (
         <Notice tone="expired" title={strings.refusedTitle} message={describeError(error)} />
@@ -35,18 +37,18 @@ export function ImportIntro({ error, isPicking, onPick }: ImportIntroProps): Rea
               icon={icons.table}
             />
           }
-          title={strings.introTitle}
-          message={strings.introMessage}
+          title={words.introTitle}
+          message={words.introMessage}
         />
       )}
       <Section label={strings.columnsLabel}>
-        <Row icon={icons.check} title={strings.neededTitle} subtitle={strings.needed} />
-        <Row icon={icons.plus} title={strings.optionalTitle} subtitle={strings.optional} />
+        <Row icon={icons.check} title={strings.neededTitle} subtitle={words.needed} />
+        <Row icon={icons.plus} title={strings.optionalTitle} subtitle={words.optional} />
         <Row
           icon={icons.download}
           title={strings.template}
-          disabled={template.isPending}
-          onPress={template.mutate}
+          disabled={sharing.isPending}
+          onPress={() => sharing.mutate(template)}
         />
       </Section>
     </Screen>

@@ -1,79 +1,58 @@
-import { type ReactNode, useMemo, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-import { losesVerification, useDocuments } from '@/features/documents';
-import { useCurrentProfile, useProfiles } from '@/features/profiles';
-import { useIsPro } from '@/features/subscription';
-import { useWrite } from '@/lib/queries';
-import { useServices } from '@/lib/ServicesContext';
-import { Button, EmptyState, Notice, Screen, SwitchRow, Text } from '@/shared/components';
-import { useColors } from '@/shared/theme';
+import { Button, Screen, Text, TextButton } from '@/shared/components';
+import { icons } from '@/shared/icons';
 
-import { importDocuments } from '../services/csvStorage';
-import { strings } from '../strings';
-import type { CsvFile, ImportPlan } from '../types';
+import type { OpenFile } from '../hooks/useCsvFile';
+import { strings, type Words } from '../strings';
+import type { Layout } from '../table/types';
+import type { ImportPlan } from '../types';
+import { DateOrderQuestion } from './DateOrderQuestion';
+import { EncodingQuestion } from './EncodingQuestion';
+import { MatchColumns } from './MatchColumns';
 import { PlanCounts } from './PlanCounts';
-import { PlanNotices } from './PlanNotices';
 import { PlanRows } from './PlanRows';
-import { planImport } from '../utils/planImport';
 
-interface ImportPreviewProps {
-  file: CsvFile;
-  isPicking: boolean;
-  onPick(): void;
-  onImported(plan: ImportPlan): void;
+interface ImportPreviewProps<Column extends string, Item> extends OpenFile<Column, unknown> {
+  words: Words;
+  layout: Layout<Column>;
+  plan: ImportPlan<Item>;
+  draw(item: Item): ReactNode;
+  onImport(): void;
+  /** Fields that give every row what the file has no column for. */
+  sameForAllFields: ReactNode;
+  /** Questions and notices for this kind of file. */
+  children: ReactNode;
 }
 
-/** What a file would do. It follows the wallet, so rows past the cap come in once Pro is bought. */
-export function ImportPreview({
-  file,
-  isPicking,
-  onPick,
-  onImported,
-}: ImportPreviewProps): ReactNode {
-  const services = useServices();
-  const colors = useColors();
-  const documents = useDocuments();
-  const profiles = useProfiles();
-  const isPro = useIsPro();
-  const fallbackProfileId = useCurrentProfile().id;
-  const [updatesExisting, setUpdatesExisting] = useState(true);
-  const { mutate: store, isPending } = useWrite(importDocuments, { onSuccess: onImported });
+/** What a file would do, and the questions that it leaves open. */
+export function ImportPreview<Column extends string, Item>({
+  plan,
+  draw,
+  onImport,
+  children,
+  ...source
+}: ImportPreviewProps<Column, Item>): ReactNode {
+  const { words, file, picker, choose } = source;
+  const [isMatching, setIsMatching] = useState(file.unmatched.length > 0);
+  if (isMatching) return <MatchColumns {...source} onDone={() => setIsMatching(false)} />;
 
-  const request = useMemo(
-    () => ({ contents: file, updatesExisting, fallbackProfileId }),
-    [file, updatesExisting, fallbackProfileId],
-  );
-  // Not while storing: the wallet then fills with the file's own rows, and all would look repeated.
-  const plan = useMemo(
-    () => (isPending ? null : planImport(services, { documents, profiles, isPro }, request)),
-    [isPending, services, documents, profiles, isPro, request],
-  );
-
-  if (!plan) {
-    const spinner = <ActivityIndicator aria-hidden size="large" color={colors.outline} />;
-    return (
-      <Screen title={strings.importTitle}>
-        <EmptyState art={spinner} title={strings.importing} message={file.name} />
-      </Screen>
-    );
-  }
-
-  const hasChanges = plan.added.length + plan.updated.length > 0;
-  const unverified = plan.updated.filter(({ before, document }) =>
-    losesVerification(before, document),
-  );
+  const awaitsDateOrder = file.dateQuestion?.order === null;
+  const offersImport = awaitsDateOrder || plan.added.length + (plan.updated?.length ?? 0) > 0;
   return (
     <Screen
-      title={strings.importTitle}
+      title={words.importTitle}
       footer={
         <>
-          {hasChanges && <Button label={strings.confirmImport} onPress={() => store(request)} />}
+          {offersImport && (
+            <Button label={strings.confirmImport} disabled={awaitsDateOrder} onPress={onImport} />
+          )}
           <Button
             label={strings.chooseAnother}
-            variant={hasChanges ? 'quiet' : 'primary'}
-            isBusy={isPicking}
-            onPress={onPick}
+            variant={offersImport ? 'quiet' : 'outline'}
+            isBusy={picker.isPicking}
+            onPress={picker.pick}
           />
         </>
       }
@@ -86,21 +65,26 @@ export function ImportPreview({
           {strings.rowCount(file.rows.length + file.skipped.length)}
           {file.unusedColumns.length > 0 && ` · ${strings.unusedColumns(file.unusedColumns)}`}
         </Text>
+        <TextButton
+          icon={icons.table}
+          label={strings.matchTitle}
+          onPress={() => setIsMatching(true)}
+        />
       </View>
-      <PlanCounts plan={plan} labels={strings.planned} />
-      {plan.differingDuplicates > 0 && (
-        <SwitchRow
-          title={strings.updateExisting}
-          subtitle={strings.duplicates(plan.differingDuplicates)}
-          value={updatesExisting}
-          onChange={setUpdatesExisting}
+      {file.dateQuestion && (
+        <DateOrderQuestion
+          question={file.dateQuestion}
+          onAnswer={(dateOrder) => choose({ dateOrder })}
         />
       )}
-      {unverified.length > 0 && (
-        <Notice tone="expiring" message={strings.verificationWarning(unverified.length)} />
+      <EncodingQuestion file={file} choose={choose} />
+      {!awaitsDateOrder && (
+        <>
+          <PlanCounts plan={plan} labels={strings.planned} />
+          {children}
+          <PlanRows plan={plan} labels={strings.planned} draw={draw} />
+        </>
       )}
-      <PlanNotices plan={plan} />
-      <PlanRows plan={plan} labels={strings.planned} />
     </Screen>
   );
 }

@@ -1,31 +1,34 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectProfile } from '@/features/profiles';
 import { Button, Screen, Seal, SealLanding, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { space } from '@/shared/theme';
 
-import { strings } from '../strings';
+import { strings, type Words } from '../strings';
 import type { ImportPlan } from '../types';
 import { PlanCounts } from './PlanCounts';
-import { PlanNotices } from './PlanNotices';
 import { PlanRows } from './PlanRows';
-import { documentsToStore } from '../utils/planImport';
 
-function openWallet(): void {
-  // The new documents may belong to anyone.
-  selectProfile(null);
-  router.dismissTo('/');
+interface ImportReportProps<Item> {
+  words: Words;
+  plan: ImportPlan<Item>;
+  storedCount: number;
+  draw(item: Item): ReactNode;
+  onLeave(): void;
+  children?: ReactNode;
 }
 
-export function ImportReport({ plan }: { plan: ImportPlan }): ReactNode {
+export function ImportReport<Item>({
+  words,
+  plan,
+  storedCount,
+  draw,
+  onLeave,
+  children,
+}: ImportReportProps<Item>): ReactNode {
   return (
-    <Screen
-      title={strings.importTitle}
-      footer={<Button label={strings.toWallet} onPress={openWallet} />}
-    >
+    <Screen title={words.importTitle} footer={<Button label={words.leave} onPress={onLeave} />}>
       <View style={styles.lead}>
         <SealLanding>
           <Seal
@@ -37,12 +40,12 @@ export function ImportReport({ plan }: { plan: ImportPlan }): ReactNode {
           />
         </SealLanding>
         <Text role="heading" variant="heading" centered>
-          {strings.imported(documentsToStore(plan).length)}
+          {words.imported(storedCount)}
         </Text>
       </View>
       <PlanCounts plan={plan} labels={strings.finished} />
-      <PlanNotices plan={plan} />
-      <PlanRows plan={plan} labels={strings.finished} />
+      {children}
+      <PlanRows plan={plan} labels={strings.finished} draw={draw} />
     </Screen>
   );
 }

@@ -8,8 +8,8 @@ import type { ImportPlan } from '../types';
 
 type Outcome = 'added' | 'updated' | 'skipped';
 
-export interface PlanProps {
-  plan: ImportPlan;
+export interface PlanProps<Item> {
+  plan: ImportPlan<Item>;
   /** "To add" beforehand, and "Added" afterwards. */
   labels: Record<Outcome, string>;
 }
@@ -20,12 +20,13 @@ const FIGURES: { outcome: Outcome; tone: Tone }[] = [
   { outcome: 'skipped', tone: 'expiring' },
 ];
 
-export function PlanCounts({ plan, labels }: PlanProps): ReactNode {
+export function PlanCounts({ plan, labels }: PlanProps<unknown>): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.counts}>
       {FIGURES.map(({ outcome, tone }) => {
-        const count = plan[outcome].length;
+        const count = plan[outcome]?.length;
+        if (count === undefined) return null;
         return (
           <View
             key={outcome}

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/shared/components';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton, TextButton } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
+import { icons } from '@/shared/icons';
 import { size, space } from '@/shared/theme';
 
 import { NoVisits } from '../components/NoVisits';
@@ -33,6 +35,12 @@ export function PersonVisits({ traveller }: { traveller: Traveller }): ReactNode
         {visits.length === 0 && <NoVisits />}
         <PlaceStrip traveller={traveller} />
         <StampYears holder={holder} visits={visits} overstays={overstays} />
+        <TextButton
+          icon={icons.table}
+          label={strings.importTrips}
+          tone="textSecondary"
+          onPress={() => router.navigate('/import-trips')}
+        />
       </ScrollView>
       <FloatingButton label={strings.addVisit} onPress={() => openNewVisit(holder.id)} />
     </>

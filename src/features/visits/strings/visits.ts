@@ -46,6 +46,7 @@ export const strings = {
   addPassport: 'Add a passport',
 
   addVisit: 'Add visit',
+  importTrips: 'Import trips',
   newVisit: 'New visit',
   editVisit: 'Edit visit',
   country: 'Country',

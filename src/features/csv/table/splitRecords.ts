@@ -1,13 +1,17 @@
 import Papa from 'papaparse';
 
-import type { CsvRecord } from '../types';
+import type { CsvRecord } from './types';
 
 export const SEPARATORS = [',', ';', '\t', '|'];
 
-// Nothing but separators, or the fence around a table that was copied from a chat.
-const EMPTY_LINE = /^([\s,;|"]*|```\w*)$/;
+// Nothing but separators, or the rule or fence of a table that was copied from a chat.
+const EMPTY_LINE = /^([\s,;|":-]*|```\w*)$/;
+// Excel obeys this first line, and shows no row for it.
+const SEPARATOR_HINT = /^"?sep=."?$/i;
 
 function splitCells(text: string, separator: string): string[] | null {
+  if (!text.includes('"')) return text.split(separator);
+
   // Papa Parse takes a quote mark after a space for part of the cell.
   const paddedQuotes = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")`, 'g');
   const { data, errors } = Papa.parse<string[]>(`${text.replace(paddedQuotes, '$1$2')}\n`, {
@@ -37,10 +41,12 @@ function closingLine(lines: string[], start: number): number {
  */
 export function splitRecords(lines: string[], separator: string, limit: number): CsvRecord[] {
   const records: CsvRecord[] = [];
-  for (let index = 0; index < lines.length && records.length < limit; index += 1) {
+  const start = SEPARATOR_HINT.test(lines[0]) ? 1 : 0;
+  let line = 0;
+  for (let index = start; index < lines.length && records.length < limit; index += 1) {
+    line += 1;
     if (EMPTY_LINE.test(lines[index])) continue;
 
-    const line = index + 1;
     let cells = splitCells(lines[index], separator);
     if (!cells) {
       const end = closingLine(lines, index);

@@ -1,3 +1,5 @@
+import { foldText } from '@/lib/text';
+
 /**
  * What a spreadsheet would run. Export puts an apostrophe before it. Apostrophes that are there
  * already match too, so that import can always take exactly one away.
@@ -12,6 +14,7 @@ const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 
 /** The text that a person meant by a cell. */
 export function cellText(cell: string): string {
+  if (cell === '') return cell;
   const text = cell
     .normalize('NFC')
     .replace(INVISIBLE, '')
@@ -19,4 +22,13 @@ export function cellText(cell: string): string {
     .trim();
   if (text.startsWith("'") && FORMULA_START.test(text)) return text.slice(1);
   return text.replace(KEPT_AS_TEXT, '$1$2');
+}
+
+/** "dateofbirth" for "Date of Birth (optional)", and "passportnumber" for "Passport #". */
+export function spellingOf(text: string): string {
+  return foldText(text.normalize('NFKC').replace(/([a-z])([A-Z])/g, '$1 $2'))
+    .replace(/\([^()]*\)|\b[dmy]{1,4}([./-][dmy]{1,4}){2}\b/g, '')
+    .trim()
+    .replace(/([a-z.])([ _-](no|nr|num)\.?| ?#)$/, '$1number')
+    .replace(/[^a-z\d]/g, '');
 }

@@ -6,10 +6,10 @@ import { Notice, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
 import { strings } from '../strings';
-import type { ImportPlan } from '../types';
+import type { DocumentsPlan } from '../types';
 
 /** What the tier means for an import. */
-export function PlanNotices({ plan }: { plan: ImportPlan }): ReactNode {
+export function TierNotices({ plan }: { plan: DocumentsPlan }): ReactNode {
   const { rowsNeedingPro, refusedProfiles, newProfiles } = plan;
   const fallback = useCurrentProfile();
   const isPro = useIsPro();

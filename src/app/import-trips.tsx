@@ -1,0 +1,1 @@
+export { ImportTripsScreen as default } from '@/features/csv';
