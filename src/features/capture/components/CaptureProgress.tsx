@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import { startReview } from '@/features/documents';
 import { describeError } from '@/lib/errors';
@@ -11,6 +11,9 @@ import { radius, themedStyles, useColors } from '@/shared/theme';
 import type { CaptureStage } from '../hooks/useMrzCapture';
 import { strings } from '../strings';
 import { CardArt } from './CardArt';
+
+// Leaves a small phone room for the ways on.
+const PHOTO_SHARE_OF_HEIGHT = 0.22;
 
 const WAITING = {
   choosing: { title: strings.choosingPhoto, message: strings.choosingAdvice },
@@ -33,6 +36,7 @@ export function CaptureProgress({
 }: CaptureProgressProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const { height } = useWindowDimensions();
   const params = useLocalSearchParams();
 
   if (stage.name === 'choosing' || stage.name === 'reading') {
@@ -66,7 +70,7 @@ export function CaptureProgress({
               name={stage.image}
               label={strings.yourPhoto}
               contentFit="contain"
-              style={styles.photo}
+              style={{ ...styles.photo, height: height * PHOTO_SHARE_OF_HEIGHT }}
             />
           }
           title={strings.nothingFoundTitle}
@@ -93,8 +97,7 @@ export function CaptureProgress({
 
 const useStyles = themedStyles((colors) => ({
   photo: {
-    width: '100%',
-    maxWidth: 400,
+    maxWidth: '100%',
     aspectRatio: 1.6,
     borderRadius: radius.md,
     backgroundColor: colors.well,

@@ -46,7 +46,7 @@ export function MrzCamera({ onShot, onFail, ...exits }: MrzCameraProps): ReactNo
           {outline && <ZoneOutline corners={outline} isReadable={hint === 'reading'} />}
         </>
       )}
-      window={{ ...framing.window, isFound: isZoneInView, showsZone: !isZoneInView }}
+      window={{ ...framing.window, isFound: hint === 'reading', showsZone: !isZoneInView }}
       hint={strings.hints[isBusy ? 'holdStill' : hint]}
       advice={offer ? strings.advice.offer : strings.advice[isSlow ? 'slow' : 'start']}
       action={offer && { label: strings.useReading, onPress: () => capture(offer) }}

@@ -1,8 +1,9 @@
 import type { IsoDate } from '@/lib/dates';
 
 import { combineZones, showOneDocument } from './combineZones';
+import { cellsInGlare } from '../mrz/glare';
 import type { Zone } from '../mrz/pixels/fitLayout';
-import { distanceBetween, quantile } from '../mrz/pixels/geometry';
+import { distanceBetween } from '../mrz/pixels/geometry';
 import { UNREADABLE } from '../mrz/pixels/network';
 import { type ImageReading, readZone } from '../mrz/readZone';
 
@@ -14,7 +15,6 @@ const STILL_IN_VIEW_MS = 400;
 const MIN_SHARE_OF_WINDOW = 0.55;
 // In zone widths from one frame to the next.
 const MAX_STEADY_SHIFT = 0.04;
-const GLARE_BRIGHTNESS = 240;
 
 /** `reading`: the zone is near enough, steady and free of glare. */
 export type ScanHint = 'searching' | 'moveCloser' | 'holdStill' | 'glare' | 'reading';
@@ -34,10 +34,8 @@ export interface ScanSession {
   addFrame(zone: Zone | null, time: number): ScanState;
 }
 
-function hasGlare({ cells }: Zone): boolean {
-  const papers = cells.map(({ paper }) => paper);
-  const brightness = Math.max(GLARE_BRIGHTNESS, quantile(papers, 0.25));
-  return cells.some((cell) => cell.paper > brightness && cell.probabilities[UNREADABLE] > 0.5);
+function hasGlare(zone: Zone): boolean {
+  return cellsInGlare(zone).some(({ probabilities }) => probabilities[UNREADABLE] > 0.1);
 }
 
 function hintFor([zone, previous = zone]: Zone[], windowWidth: number): ScanHint {

@@ -1,7 +1,7 @@
-import { LAYOUTS, type Part } from '@/lib/mrzFormats';
+import { LAYOUTS, type MrzFormat, type Part } from '@/lib/mrzFormats';
 
 import { ALLOWED } from './pixels/allowed';
-import type { Zone } from './pixels/fitLayout';
+import type { Cell } from './pixels/classify';
 import { CHARACTERS, UNREADABLE } from './pixels/network';
 
 /** A cost is the natural logarithm of how much less likely a text is: 4 is one in 55. */
@@ -29,8 +29,11 @@ export function cheapestFirst(all: Costed[]): Costed[] {
   return all.sort((a, b) => a.cost - b.cost);
 }
 
-export function choicesAt({ format, cells }: Zone, position: number): CellChoices {
-  const { probabilities } = cells[position];
+export function choicesAt(
+  format: MrzFormat,
+  position: number,
+  { probabilities }: Cell,
+): CellChoices {
   const allowed = ALLOWED[format][position];
   // Where only one of 0 and O may stand, either shape means that one.
   const allowsBoth = allowed.includes(ZERO) && allowed.includes(LETTER_O);

@@ -25,7 +25,7 @@ export function hiddenFields(
     switch (part) {
       case 'code':
         if (position === 0 || !/^[PV]/.test(text)) return ['type'];
-        return fields.isSchengen ? ['visaCategory', 'visaKind'] : [];
+        return fields.isSchengen ? ['visaCategory'] : [];
       case 'name':
       case 'givenNames':
         if (format !== 'French card') return namesAfter(before);

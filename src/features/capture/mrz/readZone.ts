@@ -2,8 +2,10 @@ import type { DocumentField } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
 import { LAYOUTS } from '@/lib/mrzFormats';
 
+import { checksOf, failedFieldsOf } from './checks';
 import { choicesAt } from './choices';
 import { decideText } from './decideText';
+import { withGlareDoubted } from './glare';
 import { hiddenFields } from './hiddenFields';
 import { marksOf, type MrzReading, parseMrz } from './parseMrz';
 import type { Zone } from './pixels/fitLayout';
@@ -20,12 +22,28 @@ export interface ImageReading {
 }
 
 // Below the first a character is a guess, and below the second not even that.
-const READABLE = 0.6;
+const READABLE = 0.5;
 const GUESSABLE = 0.05;
+const TELLING_FIELDS: DocumentField[] = [
+  'number',
+  'birthDate',
+  'expiryDate',
+  'issuingCountry',
+  'nationality',
+];
+const READ_FIELDS: DocumentField[] = [...TELLING_FIELDS, 'type', 'surname', 'givenNames', 'sex'];
+const VISA_FIELDS: DocumentField[] = ['visaCategory', 'entries', 'daysAllowed', 'validFrom'];
 
 function differences({ fields }: MrzReading, other: MrzReading | null): DocumentField[] {
-  const names = Object.keys(fields) as DocumentField[];
+  const names = fields.isSchengen ? [...READ_FIELDS, ...VISA_FIELDS] : READ_FIELDS;
   return other ? names.filter((name) => other.fields[name] !== fields[name]) : [];
+}
+
+/** Evenly spaced print, such as a table's column, can fit a layout. It has no date, or no sound field. */
+function isConvincing({ fields, failedFields, unsureFields }: MrzReading): boolean {
+  const marked = [...failedFields, ...unsureFields];
+  const hasSoundField = TELLING_FIELDS.some((field) => fields[field] && !marked.includes(field));
+  return hasSoundField && (fields.birthDate ?? fields.expiryDate) !== null;
 }
 
 function rotationOf([start, end]: Point[]): number {
@@ -35,34 +53,43 @@ function rotationOf([start, end]: Point[]): number {
 
 /** The fields of a zone that was seen, with a mark on each that the image leaves in doubt. */
 export function readZone(zone: Zone, today: IsoDate): ImageReading | null {
-  const { format, cells } = zone;
+  const { format, outline } = zone;
   const linesOf = (text: string): string[] =>
     text.match(new RegExp(`.{${LAYOUTS[format].columns}}`, 'g')) ?? [];
-  const seen = cells.map((_, position) => choicesAt(zone, position));
+  const seen = withGlareDoubted(zone).cells.map((cell, position) =>
+    choicesAt(format, position, cell),
+  );
   const { text, rivals } = decideText(
     format,
     seen.map(({ choices }) => choices),
   );
   const reading = parseMrz(linesOf(text), today);
-  if (!reading?.fields.birthDate && !reading?.fields.expiryDate) return null;
+  if (!reading) return null;
 
   const hidden = [...seen.keys()].filter((position) => seen[position].readability < READABLE);
   const doubted = [
     ...rivals.flatMap((rival) => differences(reading, parseMrz(linesOf(rival), today))),
     ...hiddenFields(reading, hidden),
   ];
+  // A composite check over hidden characters has not failed: it could not be made.
+  const checks = checksOf(format, text).filter(
+    ({ field, positions }) => field || !positions.some((position) => hidden.includes(position)),
+  );
+  const marks = marksOf(failedFieldsOf(checks), [...reading.unsureFields, ...doubted]);
+  if (!isConvincing({ ...reading, ...marks })) return null;
+
   const asSeen = seen.map(({ readability }, position) =>
     readability < GUESSABLE ? '?' : text[position],
   );
-  const mayFailByMisreading = reading.failedFields.length > 0 && rivals.length + hidden.length > 0;
+  const mayFailByMisreading = marks.failedFields.length > 0 && rivals.length + hidden.length > 0;
   return {
     reading: {
       ...reading,
-      ...marksOf(reading.failedFields, [...reading.unsureFields, ...doubted]),
+      ...marks,
       mrzRaw: linesOf(asSeen.join('')).join('\n'),
     },
     isClear: doubted.length === 0 && !mayFailByMisreading,
-    outline: zone.outline,
-    rotation: rotationOf(zone.outline),
+    outline,
+    rotation: rotationOf(outline),
   };
 }

@@ -26,7 +26,7 @@ const CHAINS_TRIED = 3;
 const SHORTEST_FIRST_ROW = 19;
 // A zone that is partly hidden fits poorly however it is found.
 const MOST_POOR_FITS = 3;
-const SAMPLED_CELLS = 8;
+const SAMPLED_CELLS = 6;
 const MIN_LEGIBILITY = 0.45;
 
 function roughRows(pixels: Pixels, { step, darkness, margin = 0 }: Search): Row[] {

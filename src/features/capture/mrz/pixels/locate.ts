@@ -52,8 +52,8 @@ export function locate(pixels: Pixels, place: Place, minContrast: number): Sight
 
   let [inkedRows, moment] = [0, 0];
   for (let row = 0; row < ROWS; row += 1) {
-    // A row counts from a fifth of the contrast, and in full from three fifths.
-    const share = Math.min(1, Math.max(0, ((paper - darkestByRow[row]) / contrast - 0.2) / 0.4));
+    // A row at half the contrast counts half, as that is where a blurred edge lies.
+    const share = Math.min(1, Math.max(0, ((paper - darkestByRow[row]) / contrast - 0.3) / 0.4));
     inkedRows += share;
     moment += share * (row - (ROWS - 1) / 2);
   }
