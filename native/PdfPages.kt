@@ -2,6 +2,7 @@ package app.stampfold
 
 import android.graphics.Bitmap
 import android.graphics.Color
+import android.graphics.Matrix
 import android.graphics.pdf.PdfRenderer
 import android.os.ParcelFileDescriptor
 import android.util.Base64
@@ -27,8 +28,8 @@ class PdfPages : Module() {
 
     AsyncFunction("measurePage") { uri: URI, index: Int -> measurePage(uri, index) }.runOnQueue(pdfQueue)
 
-    AsyncFunction("drawPage") { uri: URI, index: Int, width: Int, height: Int ->
-      drawPage(uri, index, width, height)
+    AsyncFunction("drawPage") { uri: URI, index: Int, width: Int, height: Int, top: Int ->
+      drawPage(uri, index, width, height, top)
     }.runOnQueue(pdfQueue)
 
     AsyncFunction("close") { uri: URI -> closeFile(uri) }.runOnQueue(pdfQueue)
@@ -57,13 +58,17 @@ class PdfPages : Module() {
       mapOf("width" to page.width, "height" to page.height)
     }
 
-  private fun drawPage(uri: URI, index: Int, width: Int, height: Int): String {
+  private fun drawPage(uri: URI, index: Int, width: Int, height: Int, top: Int): String {
     val bitmap = Bitmap.createBitmap(width, height, Bitmap.Config.ARGB_8888)
     try {
       // The paper is not drawn, and would be black in a JPEG.
       bitmap.eraseColor(Color.WHITE)
       renderers.getValue(uri).openPage(index).use { page ->
-        page.render(bitmap, null, null, PdfRenderer.Page.RENDER_MODE_FOR_DISPLAY)
+        val scale = width.toFloat() / page.width
+        val transform = Matrix()
+        transform.setScale(scale, scale)
+        transform.postTranslate(0f, -top.toFloat())
+        page.render(bitmap, null, transform, PdfRenderer.Page.RENDER_MODE_FOR_DISPLAY)
       }
       val jpeg = ByteArrayOutputStream()
       bitmap.compress(Bitmap.CompressFormat.JPEG, 85, jpeg)

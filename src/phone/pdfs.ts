@@ -9,7 +9,7 @@ interface PdfPages {
   /** A PDF that gives no pages is not left open. */
   open(uri: string): Promise<{ isLocked: boolean; pageCount: number }>;
   measurePage(uri: string, index: number): Promise<PageSize>;
-  drawPage(uri: string, index: number, width: number, height: number): Promise<string>;
+  drawPage(uri: string, index: number, width: number, height: number, top: number): Promise<string>;
   close(uri: string): Promise<void>;
 }
 
@@ -25,7 +25,7 @@ export const phonePdfs: Pdfs = {
     return {
       pageCount: opened.pageCount,
       measurePage: (index) => native.measurePage(uri, index),
-      drawPage: (index, { width, height }) => native.drawPage(uri, index, width, height),
+      drawPage: (index, { width, height, top }) => native.drawPage(uri, index, width, height, top),
       close: () => native.close(uri),
     };
   },

@@ -77,5 +77,14 @@ test('a PDF of 500 pages holds three at a time', async ({ page }) => {
 test('a page five metres wide is drawn no larger than a letter', async ({ page }) => {
   await view(page, pdfFile([E_VISA], { size: [14_400, 14_400] }));
 
-  await expect(pageImage(page, 1)).toHaveJSProperty('naturalWidth', 2000);
+  // A square of as many pixels as A4 has.
+  await expect(pageImage(page, 1)).toHaveJSProperty('naturalWidth', 1967);
+});
+
+test('a web page that was saved in one piece is read', async ({ page }) => {
+  await importPdf(page, pdfFile([E_VISA], { size: [390, 6000] }));
+
+  await expect(page.getByRole('textbox', { name: 'Document number' })).toHaveValue('947F3927P', {
+    timeout: 60_000,
+  });
 });

@@ -16,11 +16,11 @@ function toPdf(opened: PdfJs.PDFDocumentProxy): Pdf {
   return {
     pageCount: opened.numPages,
     measurePage: async (index) => (await opened.getPage(index + 1)).getViewport({ scale: 1 }),
-    async drawPage(index, size) {
+    async drawPage(index, { width, height, top }) {
       const page = await opened.getPage(index + 1);
-      const canvas = Object.assign(document.createElement('canvas'), size);
-      const scale = size.width / page.getViewport({ scale: 1 }).width;
-      await page.render({ canvas, viewport: page.getViewport({ scale }) }).promise;
+      const canvas = Object.assign(document.createElement('canvas'), { width, height });
+      const scale = width / page.getViewport({ scale: 1 }).width;
+      await page.render({ canvas, viewport: page.getViewport({ scale, offsetY: -top }) }).promise;
       page.cleanup();
       return canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',')[1];
     },

@@ -29,7 +29,7 @@ export const strings = {
     locked: {
       title: 'This PDF has a password',
       message:
-        'Stampfold can keep it, but can’t show its pages. Send a copy to a PDF app to open it.',
+        'Stampfold can keep it, but can’t read or show its pages. “Send a copy” hands it to an app that can.',
     },
     damaged: {
       title: 'This file can’t be read as a PDF',

@@ -3,13 +3,18 @@ export interface PageSize {
   height: number;
 }
 
+/** In pixels, of a page that is scaled to this width. */
+export interface PagePart extends PageSize {
+  top: number;
+}
+
 /** An open PDF. Its pages count from 0. */
 export interface Pdf {
   pageCount: number;
   /** In points, as the page is shown: cropped and turned. */
   measurePage(index: number): Promise<PageSize>;
-  /** Gives a JPEG of this many pixels, in base64. It never reaches the disk. */
-  drawPage(index: number, size: PageSize): Promise<string>;
+  /** Gives a JPEG in base64. It never reaches the disk. */
+  drawPage(index: number, part: PagePart): Promise<string>;
   close(): Promise<void>;
 }
 

@@ -20,7 +20,7 @@ const LOCK = `/ID [<01> <01>] /Encrypt << /Filter /Standard /V 1 /R 2 /P -4 /O $
 const FONTS = '/Font << /F << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >>';
 
 function pageObjects(rows: string[], number: number, [width, height]: number[]) {
-  const start = `BT /F ${width / 45} Tf ${width / 22} TL ${width / 10} ${height * 0.92} Td`;
+  const start = `BT /F ${width / 45} Tf ${width / 22} TL ${width / 10} ${height - width / 10} Td`;
   const text = `${start} ${rows.map((row) => `(${row}) '`).join(' ')} ET`;
   return [
     `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${width} ${height}] /Resources << ${FONTS} >> /Contents ${number + 1} 0 R >>`,

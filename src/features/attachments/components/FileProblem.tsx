@@ -6,7 +6,7 @@ import { EmptyState, Seal } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 
-import { UnreadablePdfError } from '../services/pdfPages';
+import { UnreadablePdfError } from '../services/openPdf';
 import { strings } from '../strings';
 
 /** Says why a file was not picked or opened. */

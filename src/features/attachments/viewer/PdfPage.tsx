@@ -3,15 +3,14 @@ import type { Mutex } from 'async-mutex';
 import { type ReactNode, useId } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import type { Pdf } from '@/lib/services/pdfs';
 import { PrivateImage, Text, useViewerFit } from '@/shared/components';
 import { space, themedStyles, useColors } from '@/shared/theme';
 
-import { drawPage } from '../services/pdfPages';
+import type { PdfInPages } from '../services/openPdf';
 import { strings } from '../strings';
 
 interface PdfPageProps {
-  pdf: Pdf;
+  pdf: PdfInPages;
   index: number;
   /** Pages are drawn in turn, so that one that was leafed past while it waited can be skipped. */
   queue: Mutex;
@@ -25,12 +24,12 @@ export function PdfPage({ pdf, index, queue }: PdfPageProps): ReactNode {
   const { data: image, isError } = useQuery({
     queryKey: ['pdfPage', useId(), index],
     queryFn: ({ signal }) =>
-      queue.runExclusive(() => (signal.aborted ? null : drawPage(pdf, index))),
+      queue.runExclusive(() => (signal.aborted ? null : pdf.drawPage(index))),
     // The image leaves memory with its page.
     staleTime: 'static',
     gcTime: 0,
   });
-  const fit = useViewerFit(image ? image.width / image.height : A4_RATIO);
+  const fit = useViewerFit(image?.ratio ?? A4_RATIO);
 
   if (image) {
     const label = strings.page(index + 1);

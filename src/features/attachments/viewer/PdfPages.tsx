@@ -2,17 +2,17 @@ import { Mutex } from 'async-mutex';
 import { type ReactNode, useRef, useState } from 'react';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import type { Pdf } from '@/lib/services/pdfs';
 import { space } from '@/shared/theme';
 
 import { PageControls } from './PageControls';
 import { PdfPage } from './PdfPage';
+import type { PdfInPages } from '../services/openPdf';
 
 // The one in view and its neighbours, however many the PDF has.
 const PAGES_IN_MEMORY = 3;
 
 /** A page at a time, to swipe, pinch and double-tap. */
-export function PdfPages({ pdf }: { pdf: Pdf }): ReactNode {
+export function PdfPages({ pdf }: { pdf: PdfInPages }): ReactNode {
   const gallery = useRef<GalleryRefType>(null);
   const [queue] = useState(() => new Mutex());
   const [current, setCurrent] = useState(0);

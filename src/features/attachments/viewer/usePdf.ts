@@ -1,14 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { Pdf } from '@/lib/services/pdfs';
 import { useServices } from '@/lib/ServicesContext';
 
-import { openPdf } from '../services/pdfPages';
+import { openPdf, type PdfInPages } from '../services/openPdf';
 import type { NamedFile } from '../types';
 
 /** Both are absent while it opens. */
 interface Opening {
-  pdf?: Pdf;
+  pdf?: PdfInPages;
   error?: unknown;
 }
 

@@ -2,16 +2,15 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import {
   type Attachment,
-  drawPage,
   isPicture,
   labelledAsPdf,
   openPdf,
+  type PdfInPages,
   UnreadablePdfError,
 } from '@/features/attachments/headless';
 import type { Draft } from '@/features/documents';
 import { fillFromPages } from '@/features/smart-fill/headless';
 import type { Services } from '@/lib/services';
-import type { Pdf } from '@/lib/services/pdfs';
 
 import { strings } from '../strings';
 
@@ -19,10 +18,10 @@ import { strings } from '../strings';
 const MOST_PAGES_READ = 3;
 
 /** A damaged page is left out. */
-async function drawFirstPages(pdf: Pdf): Promise<Uint8Array[]> {
+async function drawFirstPages(pdf: PdfInPages): Promise<Uint8Array[]> {
   const jpegs = [];
   for (let index = 0; index < Math.min(pdf.pageCount, MOST_PAGES_READ); index += 1) {
-    const image = await drawPage(pdf, index).catch(() => null);
+    const image = await pdf.drawPage(index).catch(() => null);
     if (image) jpegs.push(fromBase64(image.base64));
   }
   if (jpegs.length === 0) throw new UnreadablePdfError('damaged');
