@@ -23,7 +23,7 @@ describe('with the same birth date', () => {
     ['ANNA KATHARINA E/BERG', 'Anna Katharina Elisabeth/Berg'],
     ['Anna/Berg', 'Anna Katharina/Berg'],
     ['Anna/Berg', 'Anna/Hartley'],
-    ['ALEXAN/PAPADOPOULOS KONSTANTINIDIS', 'Alexandros/Papadopoulos Konstantinidis'],
+    ['ALEXAN/PAPADOPOULOS KAZANTZIS', 'Alexandros/Papadopoulos Kazantzis'],
     ['/RAMAN', 'Priya/Raman'],
     ['/PRIYA RAMAN', 'Priya/Raman'],
     ['PRIYA RAMAN/', 'Priya/Raman'],
@@ -35,6 +35,8 @@ describe('with the same birth date', () => {
   it.each([
     ['Leo/Hale', 'Mia/Hale'],
     ['Paul/Hale', 'Paula/Hale'],
+    ['DANIEL/FERNANDEZ DE CORDOBA GARCIA', 'DANIELA/FERNANDEZ DE CORDOBA GARCIA'],
+    ['Michael/Levi', 'Michal/Levi'],
     ['Maria Clara/Silva', 'Maria Luisa/Silva'],
     ['Jean-Paul/Roy', 'Jean-Pierre/Roy'],
     ['Иван/Петров', 'Олег/Петров'],
@@ -62,10 +64,16 @@ describe('a blank birth date', () => {
     expect(people.suggestHolder(person('Maria/Miller'))).toBeNull();
   });
 
-  it('needs the surname too', () => {
-    const people = knownPeople([held('john', 'John/Miller', null)]);
+  it.each(['Maria/Lopez', 'Maria/Martinez'])('does not take Maria Martin for %s', (name) => {
+    const people = knownPeople([held('maria', 'Maria/Martin', null)]);
 
-    expect(people.suggestHolder(person('John/Lopez'))).toBeNull();
+    expect(people.suggestHolder(person(name))).toBeNull();
+  });
+
+  it('lets a second surname be left out', () => {
+    const people = knownPeople([held('maria', 'Maria/Martin', null)]);
+
+    expect(people.suggestHolder(person('Maria/Martín López'))).toBe('maria');
   });
 
   it('does not choose between a father and son of one name', () => {

@@ -10,26 +10,31 @@ export interface PlainName {
   givenWords: string[];
   /** Without spaces, as one document prints MIN JUN and the next MINJUN. */
   given: string;
+  surnameWords: string[];
   surname: string;
   mayBeCutOff: boolean;
 }
 
-// The shortest name field of a machine-readable zone, less the two fillers after the surname.
-const SHORTEST_FULL_LINE = 28;
+// The name fields of machine-readable zones. Only a name that fills one can have been cut off.
+const NAME_FIELD_LENGTHS = [30, 31, 39];
 
-/** Jürgen, JUERGEN and Jurgen all give "jurgen". */
+/** Jürgen, JUERGEN and Jurgen all give "jurgen". Michael and Rafael are not Michal and Rafal. */
 export function plainWords(name: string): string[] {
   const [plain] = spellings(name.replace(/[-,]/g, ' '));
-  return plain.replace(/aa|ae|oe|ue/g, (pair) => pair[0]).match(/\S+/g) ?? [];
+  return plain.replace(/aa|ae(?!l\b)|oe|ue/g, (pair) => pair[0]).match(/\S+/g) ?? [];
 }
 
 export function plainName({ givenNames, surname }: Named): PlainName {
   const givenWords = plainWords(givenNames);
+  const surnameWords = plainWords(surname);
   return {
     givenWords,
     given: givenWords.join(''),
-    surname: plainWords(surname).join(''),
-    mayBeCutOff: givenNames.length + surname.length >= SHORTEST_FULL_LINE,
+    surnameWords,
+    surname: surnameWords.join(''),
+    mayBeCutOff:
+      givenNames === givenNames.toUpperCase() &&
+      NAME_FIELD_LENGTHS.includes(`${surname}<<${givenNames}`.length),
   };
 }
 
@@ -37,9 +42,14 @@ function oneStartsTheOther(one: string, other: string): boolean {
   return one.startsWith(other) || other.startsWith(one);
 }
 
-/** A second surname may be left out. */
+/** One of several surnames may be left out, but Martin is not Martinez. */
 export function surnamesAgree(one: PlainName, other: PlainName): boolean {
-  return oneStartsTheOther(one.surname, other.surname);
+  const [shorter, longer] =
+    one.surname.length <= other.surname.length ? [one, other] : [other, one];
+  return (
+    shorter.surname === longer.surname ||
+    shorter.surnameWords.every((word) => longer.surnameWords.includes(word))
+  );
 }
 
 /** Middle names may be left out or shortened, but Maria Clara is not Maria Luisa. */
