@@ -50,3 +50,15 @@ test('a changed EES date is still there after a restart', async ({ page }) => {
 
   await expect(field).toBeVisible();
 });
+
+for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
+  test.describe(`in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('the chart marks January with its year', async ({ page }) => {
+      await tap(page, /^Schengen area/);
+
+      await expect(page.getByRole('img', { name: 'Days used over time' })).toContainText('2027');
+    });
+  });
+}

@@ -1,5 +1,6 @@
 import { addMonths, formatDate, fromDayNumber, toDayNumber } from '@/lib/dates';
 
+import { yearOf } from '../utils/daysByCountry';
 import type { DaySpan } from '../utils/daySpans';
 import type { ChartPoint, StayChart } from '../utils/stayChart';
 
@@ -44,7 +45,7 @@ export function monthTicks(range: DaySpan, width: number): { day: number; label:
     MONTH_STEPS.find((months) => months >= monthsALabel) ?? Math.ceil(monthsALabel / 12) * 12;
 
   const ticks = [];
-  let date = formatDate(fromDayNumber(range.first), 'yyyy-01-01');
+  let date = `${yearOf(fromDayNumber(range.first))}-01-01`;
   for (; toDayNumber(date) < range.last - daysALabel / 3; date = addMonths(date, step)) {
     const isJanuary = date.endsWith('-01-01');
     ticks.push({ day: toDayNumber(date), label: formatDate(date, isJanuary ? 'yyyy' : 'MMM') });
