@@ -8,7 +8,7 @@ const FEATURE_LINES = [
   ['profiles', 'attachments'],
   ['holders'],
   ['documents'],
-  ['capture'],
+  ['capture', 'search', 'forms'],
   ['plans', 'visits', 'chip', 'sharing'],
   ['smart-fill', 'csv', 'reminders', 'verified-cards', 'trip-check', 'backup', 'voice-and-watch'],
   ['replacement', 'protection', 'pdf-import'],

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { TravelDocument } from '@/features/documents/headless';
+import type { DocumentLife, TravelDocument } from '@/features/documents/headless';
 import type { Holder } from '@/features/holders/headless';
 import type { Profile } from '@/features/profiles/headless';
 
@@ -12,4 +12,5 @@ export interface HeldDocument<Facts = TravelDocument> {
   document: Facts;
   holder: Holder;
   profile: Profile;
+  life: DocumentLife;
 }

@@ -1,4 +1,4 @@
-import { countryName, findCountryCode } from '.';
+import { countryName, findCountryCode, searchCountries } from '.';
 
 it.each([
   ['CAN', 'Canada'],
@@ -29,4 +29,19 @@ it('finds no country in other text', () => {
 
 it('does not choose between two countries of one name', () => {
   expect(findCountryCode('Congo')).toBeNull();
+});
+
+it.each([
+  ['indi', 'India'],
+  ['indian', 'India'],
+  ['brit', 'United Kingdom'],
+  ['amer', 'United States'],
+  ['fren', 'France'],
+  ['holland', 'Netherlands'],
+  ['korea', 'South Korea'],
+  ['uk', 'United Kingdom'],
+  ['niger', 'Niger'],
+  ['virgin', 'British Virgin Islands'],
+])('offers first, for "%s", %s', (text, name) => {
+  expect(searchCountries(text)[0].name).toBe(name);
 });

@@ -3,7 +3,7 @@ import english from 'i18n-iso-countries/langs/en.json';
 import englishNationalities from 'i18n-nationality/langs/en.json';
 
 import { foldText } from '../text';
-import { CODE_ALIASES, DOCUMENT_CODE_NAMES, EVERYDAY_NAMES } from './names';
+import { CODE_ALIASES, DOCUMENT_CODE_NAMES, EVERYDAY_NAMES, INFORMAL_NAMES } from './names';
 
 export interface Country {
   /** Three letters, as records hold it. */
@@ -16,7 +16,11 @@ export interface Country {
 }
 
 const isoNames: Record<string, string | string[]> = english.countries;
-const nationalities: Record<string, string | undefined> = englishNationalities.nationalities;
+const nationalities: Record<string, string | undefined> = {
+  ...englishNationalities.nationalities,
+  // The list has "Welsh" for Wallis and Futuna.
+  WF: undefined,
+};
 
 function isoCountry([twoLetters, code]: string[]): Country {
   const names = [isoNames[twoLetters]].flat();
@@ -72,4 +76,15 @@ export function countryName(code: string): string {
 /** CAN for "Canada", "ca" or "CAN"; null for anything that names no country. */
 export function findCountryCode(text: string): string | null {
   return codesBySpelling.get(spellingKey(text)) ?? null;
+}
+
+const codesByInformalName = new Map(
+  Object.entries(INFORMAL_NAMES).flatMap(([code, names]) =>
+    names.map((name) => [spellingKey(name), code]),
+  ),
+);
+
+/** As `findCountryCode`, and also NLD for "Holland". */
+export function findSearchedCountry(text: string): string | null {
+  return findCountryCode(text) ?? codesByInformalName.get(spellingKey(text)) ?? null;
 }

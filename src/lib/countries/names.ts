@@ -60,3 +60,26 @@ export const CODE_ALIASES: Record<string, string> = {
   XKX: 'RKS',
   XXK: 'RKS',
 };
+
+/** What people also say when they search. Too loose to read a document or a spreadsheet by. */
+export const INFORMAL_NAMES: Record<string, string[]> = {
+  ARE: ['Emirates', 'Emirati', 'Dubai', 'Abu Dhabi'],
+  ARG: ['Argentine', 'Argentinian'],
+  AUS: ['Aussie'],
+  BIH: ['Bosnia', 'Bosnian'],
+  ECU: ['Ecuadorian'],
+  GBR: ['Britain', 'England', 'English', 'Scotland', 'Scottish', 'Wales', 'Welsh'],
+  IDN: ['Bali'],
+  KAZ: ['Kazakh'],
+  KOR: ['Korea', 'Korean'],
+  MAC: ['Macau'],
+  MMR: ['Burma'],
+  NLD: ['Holland'],
+  NPL: ['Nepali'],
+  NZL: ['Kiwi'],
+  PHL: ['Philippine'],
+  PSE: ['Palestinian'],
+  SVK: ['Slovak'],
+  USA: ['America'],
+  UZB: ['Uzbek'],
+};

@@ -27,8 +27,9 @@ export function ExpiryScreen(): ReactNode {
   const parameters = useLocalSearchParams();
   const question = questionSchema.parse(parameters);
   const candidates = heldDocuments(useDocuments(), useHolders(), useProfiles());
-  const matches = matchDocuments(candidates, question);
-  const answers = narrowToNext(matches, question, useToday());
+  const today = useToday();
+  const matches = matchDocuments(candidates, question, today);
+  const answers = narrowToNext(matches, question, today);
 
   if (candidates.length === 0) {
     return <NotFound title={strings.emptyTitle} message={strings.empty} />;

@@ -17,16 +17,14 @@ export function heldDocuments<Facts extends DocumentFacts>(
   profiles: Profile[],
 ): HeldDocument<Facts>[] {
   const [wallet, holdersById, profilesById] = [byId(documents), byId(holders), byId(profiles)];
-  const inUse = documents.flatMap((document) => {
-    const { isInUse, expiryDate } = lifeOf(document, wallet);
-    return isInUse ? [{ ...document, expiryDate }] : [];
-  });
-
-  return inUse.sort(bySoonestExpiry).flatMap((document) => {
+  const held = documents.flatMap((document) => {
+    const life = lifeOf(document, wallet);
     const holder = holdersById.get(document.holderId);
     const profile = profilesById.get(document.profileId);
-    return holder && profile ? [{ document, holder, profile }] : [];
+    if (!life.isInUse || !holder || !profile) return [];
+    return { document: { ...document, expiryDate: life.expiryDate }, holder, profile, life };
   });
+  return held.sort((a, b) => bySoonestExpiry(a.life, b.life));
 }
 
 /** "Maya’s passport" */

@@ -9,9 +9,12 @@ const profiles = [
   aProfile({ id: 'ben', name: 'Ben', relation: 'partner' }),
   aProfile({ id: 'zoe', name: 'Zoë', relation: 'child' }),
 ];
-const me = { profileId: 'me', givenNames: 'PRIYA' };
-const ben = { profileId: 'ben', givenNames: 'BENJAMIN' };
-const zoe = { profileId: 'zoe', givenNames: 'ZOE' };
+const me = { profileId: 'me', holderId: 'me', givenNames: 'PRIYA' };
+const ben = { profileId: 'ben', holderId: 'ben', givenNames: 'BENJAMIN' };
+const zoe = { profileId: 'zoe', holderId: 'zoe', givenNames: 'ZOE' };
+const holders = [me, ben, zoe].map(({ holderId, ...person }) =>
+  aHolder({ id: holderId, ...person }),
+);
 
 const documents = [
   aDocument({ ...me, id: 'my passport', expiryDate: '2031-11-09' }),
@@ -27,6 +30,13 @@ const documents = [
   aDocument({ ...ben, id: 'Ben’s passport', issuingCountry: 'GBR', expiryDate: '2030-01-01' }),
   aDocument({ ...ben, id: 'Ben’s ID', type: 'id_card', issuingCountry: 'USA', expiryDate: null }),
   aDocument({
+    ...me,
+    id: 'my certificate',
+    type: 'other',
+    title: 'Birth certificate',
+    expiryDate: null,
+  }),
+  aDocument({
     ...zoe,
     id: 'Zoë’s visa',
     type: 'visa',
@@ -38,7 +48,7 @@ const documents = [
 
 function ask(parameters, today = '2027-01-07') {
   const question = questionSchema.parse(parameters);
-  const matches = matchDocuments(heldDocuments(documents, [aHolder()], profiles), question);
+  const matches = matchDocuments(heldDocuments(documents, holders, profiles), question, today);
   return narrowToNext(matches, question, today).map(({ document }) => document.id);
 }
 
@@ -62,6 +72,10 @@ it.each([
   ['my husband’s passport', 'Ben’s passport'],
   ["Zoe's French visa", 'Zoë’s visa'],
   ['the visa for Benin', 'my visa'],
+  ['when will my passport expire', 'my passport'],
+  ["Priya's birth certificate", 'my certificate'],
+  ['how long is Zoë’s visa valid for', 'Zoë’s visa'],
+  ['Benjamins passport', 'Ben’s passport'],
   ['UK passport', 'Ben’s passport'],
   ['U.S. I.D.', 'Ben’s ID'],
 ])('understands “%s”', (q, id) => {
@@ -75,6 +89,7 @@ it.each([
   { type: 'library card' },
   { country: 'Atlantis' },
   { q: 'Omar’s passport' },
+  { q: 'my Canadian visa' },
 ])('finds nothing by %j', (parameters) => {
   expect(ask(parameters)).toEqual([]);
 });
@@ -91,6 +106,7 @@ it('offers all that are held when nothing is asked, soonest expiry first', () =>
     'Ben’s passport',
     'my passport',
     'Ben’s ID',
+    'my certificate',
   ]);
 });
 

@@ -2,10 +2,16 @@ import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useDocuments } from '@/features/documents';
+import { useHolders } from '@/features/holders';
 import { useProfiles, useSelectedProfile } from '@/features/profiles';
 import { useToday } from '@/shared/hooks';
 
-import { filterEntries, walletEntries, type WalletEntry, type WalletFilter } from '../utils/search';
+import {
+  filterEntries,
+  walletEntries,
+  type WalletEntry,
+  type WalletFilter,
+} from '../utils/walletEntries';
 
 type Chips = Pick<WalletFilter, 'type' | 'status'>;
 
@@ -24,6 +30,7 @@ const SEARCH_DELAY_MS = 40;
 
 export function useWalletList(): WalletList {
   const documents = useDocuments();
+  const holders = useHolders();
   const profiles = useProfiles();
   const profileId = useSelectedProfile()?.id;
   const today = useToday();
@@ -35,12 +42,12 @@ export function useWalletList(): WalletList {
   useEffect(() => search.cancel, [search]);
 
   const all = useMemo(
-    () => walletEntries(documents, profiles, today),
-    [documents, profiles, today],
+    () => walletEntries(documents, holders, profiles, today),
+    [documents, holders, profiles, today],
   );
   const shown = useMemo(
-    () => filterEntries(all, { query, profileId, ...chips }),
-    [all, query, profileId, chips],
+    () => filterEntries(all, { query, profileId, ...chips }, today),
+    [all, query, profileId, chips, today],
   );
 
   return {

@@ -1,0 +1,2 @@
+export type { Searchable } from './types';
+export { searchDocuments } from './utils/searchDocuments';

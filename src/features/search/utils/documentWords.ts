@@ -1,0 +1,83 @@
+import { documentLabel, documentStatus, type TravelDocument } from '@/features/documents/headless';
+import { COUNTRIES, countryName, SCHENGEN_STATES } from '@/lib/countries';
+import { formatDate, type IsoDate } from '@/lib/dates';
+import { plainWords } from '@/lib/people';
+import { spellings } from '@/lib/spellings';
+
+import type { DocumentWords, Searchable } from '../types';
+import { RELATION_WORDS, STATUS_WORDS, TYPE_WORDS } from './vocabulary';
+
+export const BETWEEN_WORDS = /[\s,;:?!()[\]"“”/_<*#•·–-]+/g;
+
+const SCHENGEN_ONLY = ['CHE', 'ISL', 'LIE', 'NOR'];
+const EUROPEAN_UNION = [...SCHENGEN_STATES, 'CYP', 'IRL', 'EUE'].filter(
+  (code) => !SCHENGEN_ONLY.includes(code),
+);
+const PERMIT_NAMES: Partial<Record<string, string>> = { USA: 'green greencard', GBR: 'brp' };
+const MONTHS = Array.from({ length: 12 }, (_, index) =>
+  formatDate(`2000-${String(index + 1).padStart(2, '0')}-01`, 'MMMM'),
+);
+const countries = new Map(COUNTRIES.map((country) => [country.code, country]));
+
+function words(...texts: (string | false | null | undefined)[]): string {
+  const text = texts.filter(Boolean).join(' ').replace(BETWEEN_WORDS, ' ');
+  return ` ${spellings(text).join(' ')} `;
+}
+
+function nameWords({ document, holder, profile }: Searchable): string {
+  const parts = [document.givenNames, document.surname, holder.givenNames, holder.surname];
+  const names = [...new Set([...parts, profile.name])].join(' ');
+  // The plain words let "Muller" find MUELLER.
+  return `${words(names)}${plainWords(names).join(' ')} `;
+}
+
+function relationWords({ holder, profile }: Searchable): string {
+  const [anyone, woman, man] = RELATION_WORDS[profile.relation];
+  return words(anyone, holder.sex !== 'M' && woman, holder.sex !== 'F' && man);
+}
+
+function typeWords({ type, issuingCountry, isElectronic }: TravelDocument): string {
+  return words(
+    TYPE_WORDS[type],
+    type === 'residence_permit' && PERMIT_NAMES[issuingCountry],
+    isElectronic && 'electronic evisa evisas',
+  );
+}
+
+function otherNamesOf(code: string): string {
+  const { otherNames = [], adjectives = [] } = countries.get(code) ?? {};
+  const union = EUROPEAN_UNION.includes(code) && 'EU Europe European';
+  return words(code, ...otherNames, ...adjectives, union);
+}
+
+function listWords(searchable: Searchable, today: IsoDate): DocumentWords {
+  const { document, life } = searchable;
+  const { number, visaCategory, issuingCountry, nationality } = document;
+  const [year, month] = life.expiryDate?.split('-') ?? [];
+  const status = life.ending ?? documentStatus(life.expiryDate, today);
+
+  return {
+    names: nameWords(searchable),
+    relation: relationWords(searchable),
+    label: words(documentLabel(document), visaCategory),
+    type: typeWords(document),
+    issuer: words(countryName(issuingCountry), document.isSchengen && 'Schengen'),
+    nationality: words(countryName(nationality)),
+    issuerOtherNames: otherNamesOf(issuingCountry),
+    status: words(STATUS_WORDS[status], document.needsReview && 'needs review'),
+    expiryYear: words(year),
+    expiryMonth: words(MONTHS[Number(month) - 1]),
+    numbers: words(number.replace(BETWEEN_WORDS, ''), visaCategory?.replace(BETWEEN_WORDS, '')),
+    // The number's letters are words too, for one that is typed as "12345678-Z".
+    details: words(number.replace(/\d+/g, ' '), ...Object.entries(document.extra).flat()),
+  };
+}
+
+const known = new WeakMap<Searchable, DocumentWords>();
+
+/** Worked out at the first key of a search and kept for the rest. A new day needs new objects. */
+export function documentWords(searchable: Searchable, today: IsoDate): DocumentWords {
+  const found = known.get(searchable) ?? listWords(searchable, today);
+  known.set(searchable, found);
+  return found;
+}
