@@ -11,7 +11,7 @@ import type { ChipFailure } from './reader/types';
  * - `notChecked`: the chip withheld its key or its answer, so the read no longer counts.
  * - `notTried`: the chip has a DG14, which may offer a check, and it was not read.
  */
-export type OriginalChip = Exclude<CopyCheck, 'notProved'> | 'notChecked' | 'notTried';
+export type OriginalChip = 'passed' | 'notOffered' | 'notChecked' | 'notTried';
 
 export interface ReadSummary {
   holder: ChipHolder;
@@ -35,7 +35,10 @@ export interface VerifiedRead {
 }
 
 export type ReadFailure =
-  Exclude<ChipFailure, 'cancelled'> | 'checksFailed' | 'notProved' | 'otherPassport';
+  | Exclude<ChipFailure, 'cancelled'>
+  | Exclude<CopyCheck, OriginalChip>
+  | 'checksFailed'
+  | 'otherPassport';
 
 export type ReadOutcome =
   | { status: 'verified'; read: VerifiedRead }

@@ -29,10 +29,10 @@ it.each([
   expect(await copyCheckOf(behaviour)).toBe('notOffered');
 });
 
-it('holds it against no chip that its signed key is on an unknown curve', async () => {
+it('does not blame the chip for a signed key on an unknown curve', async () => {
   const keyAgreement = [{ key: ecdhKey('secp256k1'), cipher: 'aes128' }];
 
-  expect(await copyCheckOf({ chipKey: null, keyAgreement })).toBe('unsupported');
+  expect(await copyCheckOf({ chipKey: null, keyAgreement })).toBe('unknownKey');
 });
 
 it.each(['bac', 'pace', 'chipAuthentication', 'paceCam'])(

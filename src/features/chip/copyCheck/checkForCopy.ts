@@ -10,7 +10,7 @@ import { CHIP_FILES, DATA_GROUP, openFile } from '../files/chipFiles';
 
 type Check = () => Promise<CopyCheck>;
 
-const WORST_FIRST: CopyCheck[] = ['notProved', 'beyondPhone', 'unsupported'];
+const WORST_FIRST: CopyCheck[] = ['notProved', 'beyondPhone', 'unknownKey'];
 // Each one that fails costs a new PACE, and iOS ends a session after about 20 seconds.
 const MAX_KEY_AGREEMENTS = 4;
 
@@ -33,7 +33,7 @@ async function checkWithDg15(chip: ChipUnderCheck): Promise<CopyCheck> {
   const key = nullIfUnreadable(() =>
     readPublicKey(readBer(openFile(CHIP_FILES.chipKey, dg15).value)),
   );
-  return key ? checkByChallenge(chip, key) : 'unsupported';
+  return key ? checkByChallenge(chip, key) : 'unknownKey';
 }
 
 async function checkWithDg14(chip: ChipUnderCheck): Promise<CopyCheck> {
@@ -44,7 +44,7 @@ async function checkWithDg14(chip: ChipUnderCheck): Promise<CopyCheck> {
   const infos = nullIfUnreadable(() =>
     readSecurityInfos(openFile(CHIP_FILES.securityInfos, dg14).value),
   );
-  if (!infos) return 'unsupported';
+  if (!infos) return 'unknownKey';
   const proof = chip.session.mappingProof;
   if (proof && infos.keys.some((key) => provesKey(proof, key))) return 'passed';
 
@@ -53,7 +53,7 @@ async function checkWithDg14(chip: ChipUnderCheck): Promise<CopyCheck> {
     .slice(0, MAX_KEY_AGREEMENTS);
   // A copy can drop PACE-CAM from EF.CardAccess, which nobody signs, but not from DG14.
   if (proof || infos.offersMapping) checks.push(() => checkByCardSecurity(chip));
-  if (checks.length === 0 && infos.hasUnknownKey) return 'unsupported';
+  if (checks.length === 0 && infos.hasUnknownKey) return 'unknownKey';
   return untilOnePasses(checks);
 }
 

@@ -7,12 +7,12 @@ import type { ChipSession } from '../reader/ChipSession';
  * - `passed`: the chip holds the private half of a key that its issuer signed.
  * - `notProved`: the signed data offers a check, and the chip withheld the key or gave no right answer.
  * - `beyondPhone`: the check takes extended APDUs, and the phone itself says that it has none.
- * - `unsupported`: the signed key is of a kind that this reader lacks.
+ * - `unknownKey`: the signed key is of a kind that this reader lacks.
  * - `notOffered`: the signed data holds no key.
  *
- * The last three need the signed data or the phone to be so, which a copy cannot arrange.
+ * Only the first and the last verify a chip. In each of the others, it may be a copy.
  */
-export type CopyCheck = 'passed' | 'notProved' | 'beyondPhone' | 'unsupported' | 'notOffered';
+export type CopyCheck = 'passed' | 'notProved' | 'beyondPhone' | 'unknownKey' | 'notOffered';
 
 /** An open chip whose security object has been read. */
 export interface ChipUnderCheck {

@@ -5,6 +5,7 @@ import { formatInstant } from '@/lib/dates';
 import { Button, EmptyState, Notice, Screen, Seal } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
+import { goBack } from '@/shared/navigation';
 
 import { useVerification } from '../hooks/useVerification';
 import { strings } from '../strings';
@@ -17,6 +18,8 @@ interface FailedResultProps {
   onReturnTo(step: 'details' | 'guide'): void;
 }
 
+const UNPROVED: ReadFailure[] = ['notProved', 'beyondPhone', 'unknownKey'];
+
 export function FailedResult({
   document,
   failure,
@@ -25,6 +28,7 @@ export function FailedResult({
 }: FailedResultProps): ReactNode {
   const { verifiedAt } = useVerification(document);
   const isAboutDetails = failure === 'accessDenied' || failure === 'otherPassport';
+  const isFinal = failure === 'beyondPhone' || failure === 'unknownKey';
   const { seal } = strings;
   const retry = { label: strings.tryAgain, onPress: onRetry };
   const toDetails = { label: strings.checkDetails, onPress: () => onReturnTo('details') };
@@ -36,10 +40,14 @@ export function FailedResult({
     <Screen
       title={strings.title}
       footer={
-        <>
-          <Button {...main} />
-          <Button {...other} variant="quiet" />
-        </>
+        isFinal ? (
+          <Button label={strings.done} onPress={goBack} />
+        ) : (
+          <>
+            <Button {...main} />
+            <Button {...other} variant="quiet" />
+          </>
+        )
       }
     >
       <EmptyState
@@ -48,7 +56,7 @@ export function FailedResult({
             tone="expiring"
             size={132}
             top={seal.chip}
-            bottom={failure === 'notProved' ? seal.notProved : seal.notRead}
+            bottom={UNPROVED.includes(failure) ? seal.notProved : seal.notRead}
             icon={icons.chip}
           />
         }

@@ -25,7 +25,7 @@ interface VerifiedResultProps {
 export function VerifiedResult({ document, read }: VerifiedResultProps): ReactNode {
   const isPro = useIsPro();
   const today = useToday();
-  const { mutate: keep, isIdle, isPending } = useWrite(keepRead);
+  const { mutate: keep, isIdle, isPending, isSuccess } = useWrite(keepRead);
   useEffect(() => {
     if (isPro) keep(read);
   }, [isPro, keep, read]);
@@ -57,7 +57,7 @@ export function VerifiedResult({ document, read }: VerifiedResultProps): ReactNo
       }
     >
       <ResultHero facts={read.facts} portrait={read.portrait} keptPhotoPath={keptPhotoPath} isNew />
-      {!isKept && !isKeeping && (
+      {!isKept && !isKeeping && !isSuccess && (
         <Notice
           title={strings.notKeptTitle}
           message={isPro ? strings.notKept : strings.notKeptOnFree}
@@ -65,7 +65,9 @@ export function VerifiedResult({ document, read }: VerifiedResultProps): ReactNo
           <TextButton label={strings.keep} onPress={() => keep(read)} />
         </Notice>
       )}
-      {!read.portrait && keptPhotoPath !== null && <Notice message={strings.earlierPhoto} />}
+      {!read.portrait && keptPhotoPath !== null && (
+        <Notice message={isSuccess && !isKept ? strings.earlierRead : strings.earlierPhoto} />
+      )}
       <DifferencesNotice document={document} holder={read.facts.holder} />
       <ChecksSection facts={rechecked.data ?? read.facts} />
     </Screen>

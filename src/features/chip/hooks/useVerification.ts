@@ -10,7 +10,7 @@ interface Verification {
   verifiedAt: IsoInstant | null;
   /** What the chip says, once it has loaded. */
   holder: ChipHolder | null;
-  /** The kept read is one in which the chip did not prove itself. */
+  /** In the kept read the chip did not prove itself, or was not asked to. It makes no card. */
   needsNewRead: boolean;
 }
 
@@ -26,5 +26,6 @@ export function useVerification({ id, type, nfcVerifiedAt }: TravelDocument): Ve
 
   if (!isPro || type !== 'passport') return NONE;
   if (kept?.originalChip === 'notChecked') return { ...NONE, needsNewRead: true };
-  return { verifiedAt: nfcVerifiedAt, holder: kept?.holder ?? null, needsNewRead: false };
+  const needsNewRead = kept?.originalChip === 'notTried';
+  return { verifiedAt: nfcVerifiedAt, holder: kept?.holder ?? null, needsNewRead };
 }

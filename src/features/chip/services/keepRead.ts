@@ -36,8 +36,11 @@ async function findEarlierEvidence(
   }
 }
 
-/** A read without a portrait does not cost the holder the one that an earlier read gave. */
-async function chooseEvidence(services: Storage, read: VerifiedRead): Promise<Evidence> {
+/**
+ * A read without a portrait does not cost the holder the one that an earlier read gave. Null when
+ * that read stays as it is, with its own time: another chip says nothing of the one that was read.
+ */
+async function chooseEvidence(services: Storage, read: VerifiedRead): Promise<Evidence | null> {
   const { passport, files, portrait, facts } = read;
   const latest = { chipFiles: toNamedFiles(files), portrait, originalChip: facts.originalChip };
   const earlier = portrait ? null : await findEarlierEvidence(services, passport.id);
@@ -45,7 +48,7 @@ async function chooseEvidence(services: Storage, read: VerifiedRead): Promise<Ev
 
   // A card's portrait must be one that its EF.SOD covers, so two chips' files are never mixed.
   const isSameChip = equalBytes(earlier.chipFiles.SOD, files.sod);
-  if (!isSameChip) return earlier.originalChip === 'notChecked' ? latest : earlier;
+  if (!isSameChip) return earlier.originalChip === 'notChecked' ? latest : null;
   const chipFiles = { ...earlier.chipFiles, ...latest.chipFiles };
   return { ...latest, chipFiles, portrait: earlier.portrait };
 }
@@ -64,8 +67,11 @@ export async function keepRead(services: Storage, read: VerifiedRead): Promise<v
   const { database, files } = services;
   if (!(await readIsPro(database))) throw new NeedsProError('keepChipRead');
 
+  const evidence = await chooseEvidence(services, read);
+  if (!evidence) return;
+
   const documentId = read.passport.id;
-  const { chipFiles, portrait, originalChip } = await chooseEvidence(services, read);
+  const { chipFiles, portrait, originalChip } = evidence;
   const chipPhotoPath = portrait && (await files.save(portrait));
   const fileRows = await Promise.all(
     Object.entries(chipFiles).map(async ([name, bytes]) => ({

@@ -77,6 +77,21 @@ describe('keeping a read', () => {
     expect(await services.files.read(chipPhotoPath!)).toEqual(JPEG_PORTRAIT);
   });
 
+  it('does not give the earlier chip’s checks the time of another chip’s read', async () => {
+    const passport = await storeVerifiedPassport(services);
+    services.clock.advance(60_000);
+
+    await keepRead(
+      services,
+      await goodReadOf(services, passport, { chipKey: null, missingGroups: [2] }),
+    );
+
+    expect(await checkKeptRead(services, passport.id)).toMatchObject({
+      originalChip: 'passed',
+      readAt: passport.nfcVerifiedAt,
+    });
+  });
+
   it('lets go of the files of the read before', async () => {
     const passport = await storeVerifiedPassport(services);
     const earlier = await listReferencedFiles(services.database);

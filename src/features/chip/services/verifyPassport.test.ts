@@ -1,6 +1,8 @@
 import { CHIP_SCENARIOS, type ChipBehaviour } from '@dev/chip';
 import { JPEG_PORTRAIT } from '@dev/chip/portrait/portraits';
 import { aDocument } from '@test/builders';
+import { ecdhKey } from '@test/chip/nodeAgreementKeys';
+import { rsaChipKey } from '@test/chip/nodeKeys';
 import { goodReadOf, importTestIssuers, readPassportOf } from '@test/chip/wallet';
 import { createTestServices, type TestServices } from '@test/services';
 
@@ -60,6 +62,16 @@ describe('a read that verifies nothing', () => {
     ['a copied chip', 'notProved', { copied: true }],
     ['a copy without DG15', 'notProved', { missingGroups: [15] }],
     ['a copy that answers 6D00', 'notProved', { refusesCopyCheck: true }],
+    [
+      'a check that the phone cannot carry',
+      'beyondPhone',
+      { chipKey: rsaChipKey(2048, 'sha256'), phoneHasOnlyShortLengths: true },
+    ],
+    [
+      'a key on an unknown curve',
+      'unknownKey',
+      { chipKey: null, keyAgreement: [{ key: ecdhKey('secp256k1'), cipher: 'aes128' }] },
+    ],
     ['a chip without details', 'malformed', { missingGroups: [1] }],
     ['a chip with another number', 'otherPassport', { details: { number: 'X0000001' } }],
     ['a chip with another birth date', 'otherPassport', { details: { birthDate: '400101' } }],

@@ -23,19 +23,19 @@ async function judgeRead(
   const { checkChipFiles, DATA_GROUP, decodePortrait, matchesAccess } = await import('../reader');
 
   // Unsound files are the first thing to report, also of a chip that did not prove itself.
-  function explainFailure(): ReadOutcome {
+  function failWith(failure: ReadFailure): ReadOutcome {
     const check = checkChipFiles(files.sod, files.dataGroups);
-    if (check.intact) return failed('notProved');
+    if (check.intact) return failed(failure);
     return failed(check.problem === 'altered' ? 'checksFailed' : 'malformed');
   }
-  if (copyCheck === 'notProved') return explainFailure();
+  if (copyCheck !== 'passed' && copyCheck !== 'notOffered') return failWith(copyCheck);
 
   const dg1 = files.dataGroups[DATA_GROUP.mrz];
   const readAt = clock.now().toISOString();
   const holder = await loadHolder(dg1, readAt, passport.birthDate);
   if (!holder) return failed('malformed');
   const facts = await readFacts(database, files, { holder, readAt, originalChip: copyCheck });
-  if (!facts) return explainFailure();
+  if (!facts) return failWith('checksFailed');
   if (!matchesAccess(dg1, access)) return failed('otherPassport');
 
   const decoded = await decodePortrait(files.dataGroups[DATA_GROUP.portrait]);

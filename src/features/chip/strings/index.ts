@@ -37,6 +37,16 @@ const failures: Record<ReadFailure, { title: string; message: string }> = {
     message:
       'This passport offers a check against copies, and the chip didn’t complete it. Try again, holding still.',
   },
+  beyondPhone: {
+    title: 'Copy check not possible on this phone',
+    message:
+      'Its NFC can’t carry the long messages that this passport’s check takes. That says nothing against the passport.',
+  },
+  unknownKey: {
+    title: 'Copy check not possible yet',
+    message:
+      'This passport’s kind of key is new to Stampfold. That says nothing against the passport.',
+  },
   otherPassport: {
     title: 'The chip doesn’t match this record',
     message: 'It holds another number or other dates, so this read verified nothing.',
@@ -50,14 +60,6 @@ const originalChip: Record<OriginalChip, { title: string; note: string }> = {
   notOffered: {
     title: 'Copy check not offered by this passport',
     note: 'Many genuine passports don’t offer it.',
-  },
-  beyondPhone: {
-    title: 'Copy check not possible on this phone',
-    note: 'Its NFC can’t carry the long messages that this passport’s check takes.',
-  },
-  unsupported: {
-    title: COPY_CHECK_NOT_MADE,
-    note: 'This passport’s kind of key is new to Stampfold.',
   },
   notTried: { title: COPY_CHECK_NOT_MADE, note: 'Read the chip again to make it.' },
   notChecked: { title: COPY_CHECK_NOT_MADE, note: 'The chip gave no answer to check.' },
@@ -140,6 +142,7 @@ export const strings = {
   originalChip,
   noPhoto: 'The chip’s photo can’t be shown',
   earlierPhoto: 'This read gave no photo that can be shown, so the earlier one stays.',
+  earlierRead: 'This chip differs from the one read before and gave no photo, so that read stays.',
   done: 'Done',
   toCard: 'Go to verified card',
   readAgain: 'Read again',

@@ -20,6 +20,7 @@ export function useCard(documentId: string): UseQueryResult<OpenCard | null> {
 }
 
 export function useMissingRequirements(document: TravelDocument): Requirement[] {
-  const isVerified = useVerification(document).verifiedAt !== null;
+  const { verifiedAt, needsNewRead } = useVerification(document);
+  const isVerified = verifiedAt !== null && !needsNewRead;
   return missingRequirements(document, { isPro: useIsPro(), isVerified }, useToday());
 }

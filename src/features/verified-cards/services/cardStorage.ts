@@ -68,6 +68,7 @@ async function findEligiblePassport(
   const [missing] = missingRequirements(document, { isPro, isVerified }, clock.today());
   if (missing === 'pro') throw new NeedsProError('verifiedCard');
   if (missing) throw new UserError(strings.requirements[missing].missing);
+  if (kept?.originalChip === 'notTried') throw new UserError(strings.copyCheckNotTried);
   return document;
 }
 

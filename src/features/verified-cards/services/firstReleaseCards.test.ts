@@ -49,6 +49,10 @@ describe('a card that missed an offer of Chip Authentication', () => {
     });
   });
 
+  it('is not issued again until the chip is asked for its proof', async () => {
+    await expect(issueCard(services, passport.id)).rejects.toThrow('Read the chip again');
+  });
+
   it('holds after a new read, and may then gain “Original chip”', async () => {
     await keepRead(services, await goodReadOf(services, passport, behaviour));
 
