@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { type CreateShareRequest, LONGEST_SHARE_HOURS } from '@/features/sharing/contract';
+import { LONGEST_SHARE_HOURS } from '@/features/sharing/contract';
 
 import { Refusal } from '../refusal';
 
@@ -9,7 +9,10 @@ const LONGEST_LIFE_MS = LONGEST_SHARE_HOURS * millisecondsInHour;
 const CLOCK_LEEWAY_MS = 15 * millisecondsInMinute;
 
 /** When a link ends, by the server's clock. */
-export function grantExpiry({ expiresAt, sentAt }: CreateShareRequest, now: Date): Date {
+export function grantExpiry(
+  { expiresAt, sentAt }: { expiresAt: string; sentAt?: string },
+  now: Date,
+): Date {
   const life = Date.parse(expiresAt) - (sentAt ? Date.parse(sentAt) : now.getTime());
   if (life <= 0) {
     throw new Refusal(400, 'expiresAt: has already passed. Check the device’s date and time.');

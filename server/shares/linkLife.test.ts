@@ -21,6 +21,10 @@ async function createLink(changes) {
   return share;
 }
 
+function postAt(sentAt, share) {
+  return postShare(server, share, undefined, `?sentAt=${sentAt}`);
+}
+
 async function hoursLeft({ token }) {
   const { secondsLeft } = await (await askAboutLink(server, token)).json();
   return secondsLeft / 3600;
@@ -28,9 +32,11 @@ async function hoursLeft({ token }) {
 
 describe('a link’s life', () => {
   it.each([120, -120, 9000])('is 24 hours from a phone that is %d hours ahead', async (ahead) => {
-    const times = { sentAt: hoursFromNow(ahead), expiresAt: hoursFromNow(ahead + 24) };
+    const share = aShare({ expiresAt: hoursFromNow(ahead + 24) });
 
-    expect(await hoursLeft(await createLink(times))).toBeCloseTo(24, 1);
+    await postAt(hoursFromNow(ahead), share);
+
+    expect(await hoursLeft(share)).toBeCloseTo(24, 1);
   });
 
   it('runs to expiresAt when the request has no sentAt', async () => {
@@ -44,9 +50,13 @@ describe('a link’s life', () => {
   });
 
   it('cannot be stretched past 7 days by an early sentAt', async () => {
-    const share = aShare({ sentAt: hoursFromNow(-200), expiresAt: hoursFromNow(24) });
+    expect((await postAt(hoursFromNow(-200), aShare())).status).toBe(400);
+  });
 
-    expect((await postShare(server, share)).status).toBe(400);
+  it('is refused for a sentAt that is no instant', async () => {
+    const { message } = await (await postAt('yesterday', aShare())).json();
+
+    expect(message).toMatch(/^sentAt: must be an ISO instant/);
   });
 
   it('is not extended by a repeat', async () => {

@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import {
+  createShareQuerySchema,
   createShareRequestSchema,
   serverIdOf,
   tokenSchema,
@@ -37,8 +38,9 @@ export async function shareRoutes(
   app.post('/shares', limited, async (request, reply): Promise<CreateShareResponse> => {
     const deviceToken = requireDeviceToken(request);
     const body = parseOrRefuse(createShareRequestSchema, request.body);
+    const { sentAt } = parseOrRefuse(createShareQuerySchema, request.query);
     const now = new Date();
-    const expiresAt = grantExpiry(body, now);
+    const expiresAt = grantExpiry({ expiresAt: body.expiresAt, sentAt }, now);
 
     const outcome = await storeShare(database, { ...body, expiresAt, deviceToken }, now);
     if (outcome === 'taken') throw new Refusal(409, 'Another link already has this token.');

@@ -40,7 +40,9 @@ export function fakeShareServer(services) {
     server.calls.push({ method, url, headers, json });
     if (typeof server.behaviour === 'number') return answer(server.behaviour);
 
-    const response = handle(method, json ? serverIdOf(json.token) : url.split('/').at(-1), json);
+    const [path, sentAt] = url.split('?sentAt=');
+    const serverId = json ? serverIdOf(json.token) : path.split('/').at(-1);
+    const response = handle(method, serverId, { ...json, sentAt });
     if (server.behaviour === 'works') return response;
     return new Promise((_, reject) =>
       signal.addEventListener('abort', () => reject(new Error('Aborted'))),

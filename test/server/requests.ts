@@ -29,8 +29,13 @@ export function aShare(changes: object = {}) {
   };
 }
 
-export function postShare(server: Server, body: object, headers = asDevice(DEVICE_TOKEN)) {
-  return fetch(`${server.url}/shares`, {
+export function postShare(
+  server: Server,
+  body: object,
+  headers = asDevice(DEVICE_TOKEN),
+  query = '',
+) {
+  return fetch(`${server.url}/shares${query}`, {
     method: 'POST',
     headers: { 'content-type': 'application/json', ...headers },
     body: JSON.stringify(body),

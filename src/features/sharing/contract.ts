@@ -48,6 +48,10 @@ export const createShareRequestSchema = z.strictObject({
   token: tokenSchema,
   fields: sharedFieldsSchema,
   expiresAt: instantSchema,
+});
+
+// Not in the body, where a server refuses what it does not know.
+export const createShareQuerySchema = z.object({
   /** What the device's clock says. With it, a wrong clock cannot change how long the link lives. */
   sentAt: instantSchema.optional(),
 });

@@ -35,6 +35,10 @@ describe('a 24-hour link made with the clock five days ahead', () => {
     expect(server.liveIds.size).toBe(0);
   });
 
+  it('is asked for in a body that the first release’s server takes', () => {
+    expect(Object.keys(server.calls[0].json)).toEqual(['token', 'fields', 'expiresAt']);
+  });
+
   it('shows its true time left once the clock is put right', async () => {
     services.clock.set(RIGHT_TIME);
     passHours(4);

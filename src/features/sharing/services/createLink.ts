@@ -42,12 +42,12 @@ async function upload(
     token,
     fields: sharedFields(document, link.fields),
     expiresAt,
-    sentAt: subHours(expiresAt, hours).toISOString(),
   };
+  const sentAt = subHours(expiresAt, hours).toISOString();
   try {
     const answer = await callApi(apiUrl, {
       method: 'POST',
-      path: '/shares',
+      path: `/shares?sentAt=${sentAt}`,
       deviceToken,
       contentType: 'application/json',
       body: JSON.stringify(request),
