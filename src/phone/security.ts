@@ -1,3 +1,4 @@
+import { SharedObject } from 'expo';
 import {
   aesDecryptAsync,
   aesEncryptAsync,
@@ -30,27 +31,33 @@ function cutBase64(base64: string, byteCount: number): string {
   return base64.slice(0, digits).padEnd(Math.ceil(digits / 4) * 4, '=');
 }
 
+/** It holds a native copy of the whole file, which would wait for JavaScript's garbage collector. */
+function release(data: AESSealedData): void {
+  // On both platforms it is one, though its type does not say so.
+  if (data instanceof SharedObject) data.release();
+}
+
 export const phoneCipher: Cipher = {
   async seal(key, plain, additionalData) {
-    const sealed = await aesEncryptAsync(plain, await AESEncryptionKey.import(key), {
+    const data = await aesEncryptAsync(plain, await AESEncryptionKey.import(key), {
       additionalData,
     });
-    return sealed.combined();
+    return data.combined().finally(() => release(data));
   },
   async open(key, sealed, additionalData) {
-    const plain = await aesDecryptAsync(
-      AESSealedData.fromCombined(sealed),
-      await AESEncryptionKey.import(key),
-      { additionalData, output: 'bytes' },
-    );
+    const data = AESSealedData.fromCombined(sealed);
+    const plain = await aesDecryptAsync(data, await AESEncryptionKey.import(key), {
+      additionalData,
+      output: 'bytes',
+    }).finally(() => release(data));
     return plain.subarray(0, plainLength(sealed));
   },
   async openAsBase64(key, sealed, additionalData) {
-    const base64 = await aesDecryptAsync(
-      AESSealedData.fromCombined(sealed),
-      await AESEncryptionKey.import(key),
-      { additionalData, output: 'base64' },
-    );
+    const data = AESSealedData.fromCombined(sealed);
+    const base64 = await aesDecryptAsync(data, await AESEncryptionKey.import(key), {
+      additionalData,
+      output: 'base64',
+    }).finally(() => release(data));
     return cutBase64(base64, plainLength(sealed));
   },
 };
