@@ -31,22 +31,25 @@ async function summarise(
   return { kind: 'summary', createdAt, databaseVersion: DATABASE_VERSION, counts };
 }
 
-/** Gives how many files could not be read. One damaged photo must not prevent a backup. */
+/** False when it cannot be read. One damaged photo must not prevent a backup. */
+async function writeFile({ files }: Services, writer: FrameWriter, name: string): Promise<boolean> {
+  const bytes = await files.read(name).catch(() => null);
+  if (!bytes) return false;
+  await writer.writeEntry({ kind: 'file', name });
+  await writer.writeBytes(bytes);
+  return true;
+}
+
+/** Gives how many files could not be read. */
 async function writeFiles(
-  { files }: Services,
+  services: Services,
   writer: FrameWriter,
   names: string[],
   onProgress: OnProgress,
 ): Promise<number> {
   let unreadable = 0;
   for (const [index, name] of names.entries()) {
-    const bytes = await files.read(name).catch(() => null);
-    if (bytes) {
-      await writer.writeEntry({ kind: 'file', name });
-      await writer.writeBytes(bytes);
-    } else {
-      unreadable += 1;
-    }
+    if (!(await writeFile(services, writer, name))) unreadable += 1;
     onProgress((index + 1) / names.length);
   }
   return unreadable;

@@ -1,15 +1,21 @@
 import { createSchema, inTransaction, migrate, type SqlConnection } from '@/lib/database';
 import type { Services } from '@/lib/services';
 
-import { createFrameReader } from '../format/frames';
+import { createFrameReader, type FrameReader } from '../format/frames';
 import type { OnProgress } from '../types';
 import { recordBackup, recordsFingerprint } from './lastBackup';
 import type { UnlockedBackup } from './openBackup';
 import { forEachPage, replaceRows } from './walletTables';
 
 /** A name is never given to other content, so a file that still opens is left as it is. */
-async function restoreFile({ files }: Services, name: string, bytes: Uint8Array): Promise<void> {
-  await files.read(name).catch(() => files.write(name, bytes));
+async function restoreFile({ files }: Services, name: string, reader: FrameReader): Promise<void> {
+  // Asked first, so that the two versions of a large file are never in memory together.
+  const opens = await files.read(name).then(
+    () => true,
+    () => false,
+  );
+  const bytes = await reader.readBytes();
+  if (!opens) await files.write(name, bytes);
 }
 
 /** Reads to the end mark, and so checks every frame before a record is touched. */
@@ -17,10 +23,14 @@ async function restoreFiles(
   services: Services,
   { file, sealing }: UnlockedBackup,
   onProgress: OnProgress,
+  onFile: (name: string) => void,
 ): Promise<void> {
   const reader = createFrameReader(services, file, sealing);
   for (let entry = await reader.readEntry(); entry; entry = await reader.readEntry()) {
-    if (entry.kind === 'file') await restoreFile(services, entry.name, await reader.readBytes());
+    if (entry.kind === 'file') {
+      await restoreFile(services, entry.name, reader);
+      onFile(entry.name);
+    }
     onProgress(reader.fractionRead());
   }
 }
@@ -72,12 +82,13 @@ export function restoreBackup(
   const { files } = services;
   return files.inTurn(async () => {
     const oldFiles = new Set(await files.list());
+    const restoredFiles: string[] = [];
     try {
-      await restoreFiles(services, backup, onProgress);
+      await restoreFiles(services, backup, onProgress, (name) => restoredFiles.push(name));
       await restoreRecords(services, backup);
     } catch (error) {
       // The disk may be full, so the room is given back now rather than at the next launch.
-      for (const name of await files.list()) {
+      for (const name of restoredFiles) {
         if (!oldFiles.has(name)) await files.remove(name);
       }
       throw error;

@@ -19,10 +19,9 @@ function interruptWith(phone, otherWork) {
   const { read } = phone.files;
   return new Promise((resolve) => {
     jest.spyOn(phone.files, 'read').mockImplementationOnce(async (name) => {
-      const bytes = await read(name);
       resolve(otherWork());
       await new Promise((wake) => setTimeout(wake, 50));
-      return bytes;
+      return read(name);
     });
   });
 }
@@ -57,4 +56,14 @@ it('restores every photo although a sweep starts meanwhile', async () => {
   await Promise.all([restore(phone, backup), sweeping]);
 
   expect(await phone.files.list()).toHaveLength(8);
+});
+
+it('keeps a photo that is saved during a restore that then fails', async () => {
+  const { bytes, key } = await backUp((await aWalletOfEightPhotos()).phone);
+  const phone = await createTestServices();
+  const saving = interruptWith(phone, () => phone.files.save(Uint8Array.of(2)));
+
+  await expect(restore(phone, { bytes: bytes.slice(0, -1), key })).rejects.toThrow('damaged');
+
+  expect(await phone.files.list()).toEqual([await saving]);
 });
