@@ -6,15 +6,15 @@ import { storeDocument } from '@test/builders';
 import { createTestServices } from '@test/services';
 import { reopen, transferFrom } from '@test/wallets';
 
-/** The old phone has a recovery key as the first release left one, and is opened once more. */
+/** Nobody looks at the old phone's recovery key until the new one asks for it. */
 async function arriveOnNewPhone() {
   const oldPhone = await createTestServices();
   await storeDocument(oldPhone);
-  const key = await loadRecoveryKey(oldPhone);
   (await launchApp(oldPhone)).unmount();
 
   const newPhone = await transferFrom(oldPhone);
-  return { key, app: await launchApp(() => reopen(newPhone)) };
+  await launchApp(() => reopen(newPhone));
+  return { key: await loadRecoveryKey(oldPhone) };
 }
 
 async function enterKey(key) {

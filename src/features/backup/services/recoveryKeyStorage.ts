@@ -23,9 +23,14 @@ export function loadRecoveryKey({
   });
 }
 
+/** Makes the recovery key open the wallet, also one that came with a backup. */
+async function allowRecovery(services: Services): Promise<void> {
+  await services.allowRecoveryWith(parseRecoveryKey(await loadRecoveryKey(services)));
+}
+
 /** Takes the user's word on whether they have the key somewhere safe. */
 export async function setRecoveryKeyKept(services: Services, isKept: boolean): Promise<void> {
-  await services.allowRecoveryWith(parseRecoveryKey(await loadRecoveryKey(services)));
+  await allowRecovery(services);
   await recoveryKeyKept.write(services.database, isKept);
 }
 
@@ -34,10 +39,5 @@ export async function hasKeptRecoveryKey(sql: Sql): Promise<boolean> {
   return (await recoveryKeyKept.read(sql)) || (await lastBackupAt.read(sql)) !== null;
 }
 
-/** Makes a recovery key that came from a backup, or an earlier release, open the wallet too. */
-export const recoveryKeyStep: CatchUpStep = {
-  async run({ database, allowRecoveryWith }) {
-    const key = await recoveryKey.read(database);
-    if (key !== null) await allowRecoveryWith(parseRecoveryKey(key));
-  },
-};
+/** Before any transfer, so that someone who never kept the key can still read it off the old phone. */
+export const recoveryKeyStep: CatchUpStep = { run: allowRecovery };
