@@ -8,30 +8,40 @@ export class FakeBackupFolders implements BackupFolders {
   copies = new Map<string, Uint8Array>();
   /** As when the folder is deleted, or its memory card is taken out. */
   isUnreachable = false;
+  isFull = false;
   private tempFiles: FakeTempFiles;
 
   constructor(tempFiles: FakeTempFiles) {
     this.tempFiles = tempFiles;
   }
 
-  async create(name: string): Promise<string | null> {
+  async pick(): Promise<string | null> {
     this.isUnreachable = false;
-    return `content://card/${name}`;
+    return 'content://card';
+  }
+
+  async create(parentUri: string, name: string) {
+    if (this.isUnreachable) throw new Error('The directory could not be created');
+    return `${parentUri}/${name}`;
   }
 
   async copyInto(folderUri: string, fileUri: string) {
-    if (this.isUnreachable) throw new Error('Destination does not exist');
+    const bytes = await this.tempFiles.read(fileUri);
     const uri = `${folderUri}/${fileUri.split('/').at(-1)}`;
-    if (this.copies.has(uri)) throw new Error('Destination already exists');
-    this.copies.set(uri, await this.tempFiles.read(fileUri));
-    return uri;
+    this.copies.set(uri, this.isFull ? bytes.slice(0, 100) : bytes);
+    if (this.isFull) throw new Error('No space left on device');
   }
 
-  async exists(copyUri: string) {
-    return !this.isUnreachable && this.copies.has(copyUri);
+  async hasFiles(folderUri: string) {
+    return this.filesIn(folderUri).length > 0;
   }
 
-  async remove(copyUri: string) {
-    this.copies.delete(copyUri);
+  async remove(folderUri: string) {
+    for (const uri of this.filesIn(folderUri)) this.copies.delete(uri);
+  }
+
+  private filesIn(folderUri: string) {
+    if (this.isUnreachable) return [];
+    return [...this.copies.keys()].filter((uri) => uri.startsWith(`${folderUri}/`));
   }
 }

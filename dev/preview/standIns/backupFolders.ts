@@ -2,27 +2,35 @@ import type { BackupFolders } from '@/lib/services/backupFolders';
 
 import { browserFolder } from './disk';
 import { previewSystem } from './system';
-import { previewTempFiles, writtenFiles } from './tempFiles';
+import { previewTempFiles } from './tempFiles';
 import type { DevSection } from '../../panel/devSection';
 
 const folder = browserFolder('backups');
 let isUnreachable = false;
 
-/** Android's, with one folder that is picked without asking. */
+/** The browser keeps every copy side by side, and a copy's name begins with its folder's. */
+async function filesIn(folderName: string): Promise<string[]> {
+  return isUnreachable ? [] : (await folder.list()).filter((name) => name.startsWith(folderName));
+}
+
+/** Android's, with one place that is picked without asking. */
 export const previewBackupFolders: BackupFolders = {
   isAvailable: true,
-  async create(name) {
+  async pick() {
     isUnreachable = false;
+    return 'backups';
+  },
+  async create(_, name) {
+    if (isUnreachable) throw new Error('The folder cannot be reached');
     return name;
   },
-  async copyInto(_, fileUri) {
-    const file = writtenFiles.get(fileUri);
-    if (!file || isUnreachable) throw new Error('The folder cannot be reached');
-    await folder.write(file.name, await previewTempFiles.read(fileUri));
-    return file.name;
+  async copyInto(folderName, fileUri) {
+    await folder.write(`${folderName}.stampfold`, await previewTempFiles.read(fileUri));
   },
-  exists: async (name) => !isUnreachable && (await folder.list()).includes(name),
-  remove: folder.remove,
+  hasFiles: async (folderName) => (await filesIn(folderName)).length > 0,
+  async remove(folderName) {
+    for (const name of await filesIn(folderName)) await folder.remove(name);
+  },
 };
 
 async function downloadBackups(): Promise<string> {

@@ -7,10 +7,10 @@ import { backupStatusQuery } from '../hooks/useBackupStatus';
 import {
   type AutomaticBackups,
   automaticBackups,
-  KEPT_COPIES,
   turnOffAutomaticBackups,
   turnOnAutomaticBackups,
 } from '../services/automaticBackups';
+import { KEPT_COPIES } from '../services/folderCopies';
 import { strings } from '../strings';
 
 const settingQuery: StoredQuery<AutomaticBackups | null> = {

@@ -78,6 +78,52 @@ it('never removes a file that it did not write', async () => {
   expect(addresses()).toContain(other);
 });
 
+it('keeps the last copy of a photo that the phone can no longer open', async () => {
+  const photo = await phone.files.save(Uint8Array.of(1, 2, 3));
+  await storeDocument(phone, { images: [photo] });
+  await backUpToFolder(phone);
+  const [withPhoto] = addresses();
+  await phone.disk.folder.write(photo, Uint8Array.of(0));
+
+  for (const daysLater of [0, 1, 1, 1]) await changeAndBackUp({ daysLater });
+
+  expect(addresses()).toContain(withPhoto);
+});
+
+it('keeps the day’s earlier copy, and no part of a new one, when the folder is full', async () => {
+  const before = addresses();
+  phone.backupFolders.isFull = true;
+
+  await changeAndBackUp();
+
+  expect(addresses()).toEqual(before);
+});
+
+it('removes the part that a cut-off copy left, with the next backup', async () => {
+  const { backupFolders } = phone;
+  jest.spyOn(backupFolders, 'copyInto').mockImplementationOnce(async (folderUri) => {
+    backupFolders.copies.set(`${folderUri}/part.stampfold`, Uint8Array.of(1));
+    backupFolders.isUnreachable = true;
+    throw new Error('The memory card was taken out');
+  });
+  await changeAndBackUp();
+  backupFolders.isUnreachable = false;
+
+  await backUpToFolder(phone);
+
+  expect(addresses()).toHaveLength(1);
+});
+
+it('does not write the same backup over and over when an old one will not go', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest.spyOn(phone.backupFolders, 'remove').mockRejectedValue(new Error('Unable to delete'));
+  await changeAndBackUp();
+
+  await backUpToFolder(phone);
+
+  expect(addresses()).toHaveLength(2);
+});
+
 it('leaves nothing in the cache', () => {
   expect(phone.tempFiles.stored.size).toBe(0);
 });
