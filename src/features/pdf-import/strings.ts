@@ -5,6 +5,6 @@ export const strings = {
   reading: { title: 'Reading the PDF', message: 'It’s read on this phone, and sent nowhere.' },
   keep: 'Keep it and type the details',
   chooseAnother: 'Choose another file',
-  firstPagesOnly: (read: number, count: number): string =>
-    `The first ${read} of its ${count} pages were read. The whole file is kept.`,
+  startOnly: (count: number): string =>
+    `This PDF has ${count} pages, and only its start was read. The whole file is kept.`,
 };

@@ -50,7 +50,7 @@ it('reads the start of a long PDF, and says so', async () => {
   const { notice } = await read(pdfOf([VISA, ...Array(299).fill(COVER)]));
 
   expect(services.pdfs.drawnPages).toEqual([0, 1, 2]);
-  expect(notice).toContain('The first 3 of its 300 pages');
+  expect(notice).toContain('300 pages, and only its start');
 });
 
 it('reads a screenshot as one page', async () => {

@@ -54,6 +54,6 @@ export async function draftFromFile(services: Services, file: Attachment): Promi
   const draft = await readImages(services, pages, labelledAsPdf(file));
   if (pdf.pageCount <= MOST_PAGES_READ) return draft;
 
-  const notices = [draft.notice, strings.firstPagesOnly(MOST_PAGES_READ, pdf.pageCount)];
+  const notices = [draft.notice, strings.startOnly(pdf.pageCount)];
   return { ...draft, notice: notices.filter(Boolean).join(' ') };
 }
