@@ -14,7 +14,7 @@ jest.mock('./sideReader', () => ({
 it('tells the reader to stop when the phone hangs up', async () => {
   const app = Fastify({ forceCloseConnections: true });
   await app.register(smartFillRoute);
-  const url = await app.listen({ host: '127.0.0.1' });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const phone = new AbortController();
   const stopped = new Promise((resolve) =>
     mockRead.mockImplementation(async (_job, signal) => {

@@ -3,6 +3,6 @@ export { extractFields } from './extractFields';
 export { findPrint, type Look, partInPixels } from './findPrint';
 export { crossCheck, mergeReadings } from './merge';
 export { tiltOf } from './print/tidyLines';
-export { confidenceOf } from './reading';
+export { confidenceOf, isSureOf } from './reading';
 export { LARGEST_IMAGE_MEGABYTES, LARGEST_IMAGE_MEGAPIXELS, readingSchema } from './schema';
 export type { Page, Reading } from './types';

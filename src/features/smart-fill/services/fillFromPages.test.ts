@@ -18,6 +18,14 @@ it('fills one draft from all the pages', async () => {
   expect(values).toMatchObject({ type: 'visa', number: 'KE7734021', expiryDate: '2027-08-08' });
 });
 
+it('reads no further once it has the number, the name and the expiry date', async () => {
+  const details = ['e-Visa', 'Visa No: KE7734021', 'Surname: ROSSI', 'Valid until 8 Aug 2027'];
+
+  const { values } = await fill(details, ['Date of birth: 2 May 1980']);
+
+  expect(values.birthDate).toBeUndefined();
+});
+
 it('leaves the caller’s images, and no others', async () => {
   const { uris, plainFiles } = await fill(['e-Visa']);
 
