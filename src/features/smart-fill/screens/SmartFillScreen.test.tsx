@@ -166,3 +166,21 @@ describe('the private cloud', () => {
     expect(screen.getByText(/was read on your phone/)).toBeOnTheScreen();
   });
 });
+
+it('starts from a photo in which the Scanner found no zone', async () => {
+  const photo = await services.files.save(photoOf(LICENCE_FRONT));
+  await launchApp(services, `/smart-fill?photo=${photo}`);
+
+  await screen.findByLabelText('Remove the front');
+  await tap('Fill in the details');
+
+  expect(screen.getByLabelText('Surname')).toHaveDisplayValue('RIVERA');
+});
+
+it('says at once that a photo shows no text', async () => {
+  await launchApp(services, '/smart-fill');
+
+  await pickPhoto('front', { rows: [] });
+
+  expect(await screen.findByText(/^No text was found in this photo/)).toBeOnTheScreen();
+});

@@ -15,13 +15,16 @@ export interface Form {
   pairs: Pair[];
 }
 
+// No document has more, and the time to pair them grows with their square.
+const MOST_LABELS = 100;
+const MOST_VALUES = 250;
 // Past this there is room for another label and its value, which OCR may have missed.
 export const FARTHEST_SURE = 1.4;
 
 export function readForm(lines: TextLine[], findNumbers: (text: string) => LabelSpan[]): Form {
   const cut = [...labelsByLine(lines, findNumbers)].map(([line, spans]) => cutLine(line, spans));
-  const labels = cut.flatMap((line) => line.labels);
-  const values = cut.flatMap((line) => line.values);
+  const labels = cut.flatMap((line) => line.labels).slice(0, MOST_LABELS);
+  const values = cut.flatMap((line) => line.values).slice(0, MOST_VALUES);
   return { labels, values, pairs: pairUp(labels, values, lines) };
 }
 

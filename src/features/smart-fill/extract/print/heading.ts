@@ -40,6 +40,7 @@ const LETTERS_PER_SLIP = 4;
 const SHORTEST_BLURRED_NAME = 7;
 const PERSONAL_KINDS: LabelKind[] = ['nationality', 'birthPlace', 'birthDate', 'address'];
 const MOST_HEADING_LINES = 16;
+const LONGEST_HEADING = 90;
 const MOST_TITLE_LINES = 40;
 
 function isAboutHolder({ text }: TextLine): boolean {
@@ -59,7 +60,8 @@ function headingOf(lines: TextLine[]): TextLine[] {
 }
 
 /** A phrase may go on beside a line or under it, so the lines are read both ways. */
-function textOf(lines: TextLine[]): string {
+function textOf(allLines: TextLine[]): string {
+  const lines = allLines.filter(({ text }) => text.length <= LONGEST_HEADING);
   const byRow = [...lines].sort((a, b) => (isSameRow(a.box, b.box) ? a.box.left - b.box.left : 0));
   const byColumn = [...lines].sort((a, b) =>
     Math.abs(a.box.left - b.box.left) < a.box.height ? 0 : a.box.left - b.box.left,

@@ -28,6 +28,8 @@ const SHORT_PHRASE = 7;
 // A longer one counts even where it has run into the words on both sides.
 const LONG_PHRASE = 10;
 const LETTERS_PER_SLIP = 5;
+const LETTERS_PER_RUN = 4;
+const MOST_SHIFT = 3;
 const SLIP_COST = 2.5;
 // OCR mixes up "rn" and "m", so they count as one letter.
 const LETTER = /rn|[a-z\d]/g;
@@ -108,12 +110,19 @@ function longPhrasesIn({ letters, breaks }: Letters, { triples }: Index<unknown>
       (other) => breaks.has(other) || (other === place && place > 0 && place < letters.length),
     );
 
-  return [...starts].flatMap(([phrase, places]) => {
-    if (places.length < phrase.length / 4) return [];
-    const distinct = [...new Set(places)];
-    const ends = distinct.flatMap((place) => near(place + phrase.length));
-    return distinct.flatMap(near).flatMap((from) => ends.map((to) => ({ phrase, from, to })));
-  });
+  const candidates: Candidate[] = [];
+  for (const [phrase, places] of starts) {
+    const fewestRuns = phrase.length / LETTERS_PER_RUN;
+    if (places.length < fewestRuns) continue;
+    for (const start of new Set(places)) {
+      // A lost or added letter shifts the runs after it.
+      const shifted = places.filter((place) => Math.abs(place - start) <= MOST_SHIFT);
+      if (shifted.length < fewestRuns) continue;
+      const ends = [...new Set(shifted)].flatMap((place) => near(place + phrase.length));
+      for (const from of near(start)) candidates.push(...ends.map((to) => ({ phrase, from, to })));
+    }
+  }
+  return candidates;
 }
 
 /** Null if the stretch is too unlike the phrase. */
