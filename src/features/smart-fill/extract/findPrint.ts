@@ -26,6 +26,9 @@ export function partInPixels(part: Box, { width, height }: Omit<View, 'lines'>):
 const ROTATIONS = [0, 90, 270, 180];
 // Print that is read the wrong way up gives a few clear letters by chance.
 const ENOUGH_CLEAR_LETTERS = 30;
+// With this many, nearly all of them clear, even the small labels were read.
+const WHOLE_CARD_LETTERS = 120;
+const CLEAR_SHARE = 0.93;
 // Text that spans less of the photo's longer side is worth a closer look.
 const SMALL_SHARE = 0.55;
 // Of the text's size. The first look may have missed the smallest print at its edges.
@@ -39,6 +42,11 @@ function clearText({ text, doubts = [] }: TextLine): string {
 /** Only words count, as most digits read as digits upside down too. */
 function clearLetters({ lines }: View): number {
   return lines.flatMap((line) => clearText(line).match(/\p{L}{4,}/gu) ?? []).join('').length;
+}
+
+function isReadWell(view: View): boolean {
+  const undoubted = { ...view, lines: view.lines.map((line) => ({ ...line, doubts: [] })) };
+  return clearLetters(view) >= Math.max(WHOLE_CARD_LETTERS, clearLetters(undoubted) * CLEAR_SHARE);
 }
 
 async function findUpright(look: Look, rotations: number[]): Promise<View & { rotation: number }> {
@@ -82,7 +90,7 @@ export async function findPrint(
   knownRotation?: number,
 ): Promise<{ lines: TextLine[]; rotation: number }> {
   const whole = await findUpright(look, knownRotation === undefined ? ROTATIONS : [knownRotation]);
-  const part = smallPartWithText(whole);
+  const part = isReadWell(whole) ? null : smallPartWithText(whole);
   const closer = part && (await look(whole.rotation, part));
   const { lines } = closer && clearLetters(closer) > clearLetters(whole) / 2 ? closer : whole;
   return { lines, rotation: whole.rotation };
