@@ -1,7 +1,6 @@
 import type { Services } from '@/lib/services';
 import type { Box } from '@/lib/services/photos';
-
-import type { Point } from '../mrz/pixels/geometry';
+import type { Point } from '@/lib/textLines';
 
 export interface Size {
   width: number;

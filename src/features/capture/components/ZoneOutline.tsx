@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
+import type { Point } from '@/lib/textLines';
 import { lightColors } from '@/shared/theme';
-
-import type { Point } from '../mrz/pixels/geometry';
 
 interface ZoneOutlineProps {
   corners: Point[];

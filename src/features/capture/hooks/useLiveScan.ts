@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { useServices } from '@/lib/ServicesContext';
+import type { Point } from '@/lib/textLines';
 import { useToday } from '@/shared/hooks';
 
 import { createScanSession, type ScanHint } from '../live/scanSession';
 import type { Zone } from '../mrz/pixels/fitLayout';
-import type { Point } from '../mrz/pixels/geometry';
 import type { ImageReading } from '../mrz/readZone';
 
 // Frames come faster than anyone reads.

@@ -1,9 +1,9 @@
 import type { IsoDate } from '@/lib/dates';
+import { distanceBetween } from '@/lib/textLines';
 
 import { combineZones, showOneDocument } from './combineZones';
 import { cellsInGlare } from '../mrz/glare';
 import type { Zone } from '../mrz/pixels/fitLayout';
-import { distanceBetween } from '../mrz/pixels/geometry';
 import { UNREADABLE } from '../mrz/pixels/network';
 import { type ImageReading, readZone } from '../mrz/readZone';
 

@@ -1,6 +1,7 @@
 import type { DocumentField } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
 import { LAYOUTS } from '@/lib/mrzFormats';
+import type { Point } from '@/lib/textLines';
 
 import { checksOf, failedFieldsOf } from './checks';
 import { choicesAt } from './choices';
@@ -9,7 +10,6 @@ import { withGlareDoubted } from './glare';
 import { hiddenFields } from './hiddenFields';
 import { marksOf, type MrzReading, parseMrz } from './parseMrz';
 import type { Zone } from './pixels/fitLayout';
-import type { Point } from './pixels/geometry';
 
 export interface ImageReading {
   reading: MrzReading;
@@ -39,7 +39,7 @@ function differences({ fields }: MrzReading, other: MrzReading | null): Document
   return other ? names.filter((name) => other.fields[name] !== fields[name]) : [];
 }
 
-/** Evenly spaced print, such as a table's column, can fit a layout. It has no date, or no sound field. */
+/** Evenly spaced print, such as a table's column, can fit a layout without being a zone. */
 function isConvincing({ fields, failedFields, unsureFields }: MrzReading): boolean {
   const marked = [...failedFields, ...unsureFields];
   const hasSoundField = TELLING_FIELDS.some((field) => fields[field] && !marked.includes(field));

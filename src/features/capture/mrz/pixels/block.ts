@@ -1,9 +1,10 @@
 'worklet';
 
 import type { Pixels } from '@/lib/pixels';
+import type { Point } from '@/lib/textLines';
 
 import { type Cell, classify } from './classify';
-import { moved, type Point, rowAt } from './geometry';
+import { moved, rowAt } from './geometry';
 import type { Place } from './patch';
 import { placeIn, type Row } from './traceRows';
 

@@ -1,8 +1,7 @@
 'worklet';
 
 import type { Pixels } from '@/lib/pixels';
-
-import type { Point } from './geometry';
+import type { Point } from '@/lib/textLines';
 
 /** Joined dark pixels that could be a character. `size` is their longer side. */
 export interface Blot extends Point {

@@ -2,11 +2,12 @@
 
 import { LAYOUTS, type MrzFormat } from '@/lib/mrzFormats';
 import type { Pixels } from '@/lib/pixels';
+import type { Point } from '@/lib/textLines';
 
 import { ALLOWED, FORMATS } from './allowed';
 import { type Block, blockOf } from './block';
 import { type Cell, isInView } from './classify';
-import { moved, type Point } from './geometry';
+import { moved } from './geometry';
 import { UNREADABLE } from './network';
 import { endsOf, type Row } from './traceRows';
 
@@ -24,7 +25,7 @@ export interface Zone {
 // What a cell takes off the fit, where a good one adds 1.
 const UNREADABLE_COST = 0.25;
 const FORBIDDEN_COST = 4;
-const PAST_THE_END_COST = 2;
+const PAST_THE_END_COST = 3;
 const MIN_FIT = 0.55;
 const GOOD_FIT = 0.9;
 
@@ -54,7 +55,7 @@ function zoneAt(pixels: Pixels, block: Block, format: MrzFormat, first: number):
     for (const column of [first - 1, last + 1]) {
       const mayGoOn = columns === 36 && !isInView(pixels, block.placeAt(line, column));
       const blank = mayGoOn ? 0 : block.cellAt(line, column).probabilities[UNREADABLE];
-      fit -= (1 - blank) * PAST_THE_END_COST * (mayGoOn ? 1.5 : 1);
+      fit -= (1 - blank) * PAST_THE_END_COST;
     }
   }
 

@@ -1,9 +1,6 @@
 'worklet';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/lib/textLines';
 
 /** The middle of a character that was seen. Columns count from anywhere, and may be negative. */
 export interface Anchor extends Point {
@@ -17,10 +14,6 @@ const STIFFNESS = 400;
 
 export function moved(point: Point, step: Point, times: number): Point {
   return { x: point.x + step.x * times, y: point.y + step.y * times };
-}
-
-export function distanceBetween(one: Point, other: Point): number {
-  return Math.hypot(other.x - one.x, other.y - one.y);
 }
 
 /** The value that this share of the others lie below. */

@@ -1,8 +1,9 @@
 'worklet';
 
 import type { Pixels } from '@/lib/pixels';
+import type { Point } from '@/lib/textLines';
 
-import { moved, type Point } from './geometry';
+import { moved } from './geometry';
 import { PATCH_HEIGHT, PATCH_WIDTH, type Place, samplePatch, SAMPLES_PER_STEP } from './patch';
 
 export interface Sighting {

@@ -1,8 +1,7 @@
 'worklet';
 
 import type { Pixels } from '@/lib/pixels';
-
-import type { Point } from './geometry';
+import type { Point } from '@/lib/textLines';
 
 /** Where a character stands. `across` leads to the next one, and `down` spans a digit's height. */
 export interface Place {
