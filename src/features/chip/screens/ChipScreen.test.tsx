@@ -5,6 +5,7 @@ import type { TravelDocument } from '@/features/documents';
 import { type ChipBehaviour, testMasterList } from '@dev/chip';
 import { launchApp, leaveAppFor, pickDate, tap } from '@test/app';
 import { storeDocument } from '@test/builders';
+import { rsaChipKey } from '@test/chip/nodeKeys';
 import { BORN_IN_1971, storedDocument, storeVerifiedPassport } from '@test/chip/wallet';
 import { createTestServices, setTier, type TestServices } from '@test/services';
 
@@ -135,6 +136,18 @@ describe('the result', () => {
     await readTheChip();
 
     expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('offers no second try of a check that the phone cannot carry', async () => {
+    await openChipScreen(
+      {},
+      { chipKey: rsaChipKey(2048, 'sha256'), phoneHasOnlyShortLengths: true },
+    );
+
+    await readTheChip();
+
+    expect(screen.getByText('Copy check not possible on this phone')).toBeOnTheScreen();
+    expect(screen.queryByText('Try again')).toBeNull();
   });
 
   it('can be tried for again after a failure', async () => {
