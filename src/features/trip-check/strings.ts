@@ -56,6 +56,7 @@ export const reasons = {
   idCardOutsideEurope: (name: string): string =>
     `${name} served for an earlier visit. Check that it still does, as no passport will.`,
   noExpiry: (name: string): string => `${name} has no expiry date here, so it can’t be checked.`,
+  noDates: (name: string): string => `${name} has no dates here, so it can’t be checked.`,
   expired: (name: string, expiry: IsoDate): string => `${name} expired on ${formatDate(expiry)}.`,
   endsTooSoon: (name: string, expiry: IsoDate): string =>
     `${name} is valid only until ${formatDate(expiry)}, before the trip ends.`,
@@ -80,11 +81,15 @@ export const reasons = {
     `${name} ends on ${formatDate(end)}, during the trip. Check whether that limits the stay or only the entry.`,
   endedWithPassport: (name: string): string =>
     `${name} is electronic, and ended with its passport. Apply for a new one.`,
+  olderThanPassport: (name: string): string =>
+    `${name} is electronic and older than the passport, so it may have ended with an earlier one.`,
   inLostPassport: (name: string): string => `${name} is in the passport that was lost or stolen.`,
   inOtherPassport: (name: string): string => `${name} is in another passport. Carry both.`,
   startsTooLate: (name: string, start: IsoDate): string =>
     `${name} starts on ${formatDate(start)}, after the trip does.`,
   noEntriesLeft: (name: string): string => `${name} has no entries left.`,
+  entriesUnknown: (name: string): string =>
+    `${name} has another visit on it, and its number of entries isn’t filled in.`,
   lastEntryInUse: (name: string): string =>
     `${name} has no entry left after the current visit, so leaving Schengen first rules this out.`,
   entryNeededLater: (name: string): string =>

@@ -114,23 +114,30 @@ function idCardUsedBefore(context: TripContext): CheckedPassport | undefined {
   return { item: best.item, findings: [{ verdict: 'look', reason }] };
 }
 
+function checkVisaIsOn(passport: TravelDocument, visa: TravelDocument): Finding[] {
+  if (visa.passportId === passport.id) return [];
+  if (visa.passportId) return [{ verdict: 'look', reason: reasons.inOtherPassport(nameOf(visa)) }];
+
+  const isOlder = visa.issueDate && passport.issueDate && visa.issueDate < passport.issueDate;
+  if (!visa.isElectronic || !isOlder) return [];
+  return [needsEdit('look', visa, reasons.olderThanPassport(nameOf(visa)))];
+}
+
 export function checkVisitorsPassport(
   context: TripContext,
   permission?: Permission,
 ): CheckedPassport {
   const { country } = context.trip;
   const visa = permission?.document;
-  // Schengen's demands are for short stays, so not for someone who lives there.
-  const livesThere = permission?.isResidence && visa?.issuingCountry === country;
-  const demands = SCHENGEN_AREA.has(country) && !livesThere ? schengenDemands : usualDemands;
+  // Schengen's demands are for short stays, so not for someone who lives in the area.
+  const demands =
+    SCHENGEN_AREA.has(country) && !permission?.isResidence ? schengenDemands : usualDemands;
 
   const passports = passportsOf(context);
   const named = passports.filter(({ id }) => id === visa?.passportId);
   const choices = visa?.isElectronic && named.length > 0 ? named : [...named, ...passports];
   const best = bestOf(choices, (passport) => checkDocument(passport, context, demands));
   if (!best || !canBeUsed(best)) return idCardUsedBefore(context) ?? best ?? NO_PASSPORT;
-  if (!visa?.passportId || visa.passportId === best.item.id) return best;
-
-  const carryBoth: Finding = { verdict: 'look', reason: reasons.inOtherPassport(nameOf(visa)) };
-  return { item: best.item, findings: [...best.findings, carryBoth] };
+  if (!visa) return best;
+  return { item: best.item, findings: [...best.findings, ...checkVisaIsOn(best.item, visa)] };
 }

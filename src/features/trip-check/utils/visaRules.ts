@@ -10,7 +10,7 @@ import {
 
 import { reasons } from '../strings';
 import type { Finding, TripContext } from '../types';
-import { nameOf, needsRenewal } from './findings';
+import { nameOf, needsEdit, needsRenewal } from './findings';
 
 function checkDates(permission: Permission, { traveller, trip, today }: TripContext): Finding {
   const { document, validFrom, validTo, isResidence } = permission;
@@ -21,6 +21,8 @@ function checkDates(permission: Permission, { traveller, trip, today }: TripCont
   if (validFrom && validFrom > trip.entryDate) {
     return { verdict: shortfall, reason: reasons.startsTooLate(name, validFrom) };
   }
+  // A permit with a start and no end is permanent. One with neither has not been filled in.
+  if (!validFrom && !validTo) return needsEdit('unchecked', document, reasons.noDates(name));
   if (!validTo || validTo >= trip.exitDate)
     return { verdict: 'fine', reason: reasons.covers(name) };
 
@@ -61,6 +63,16 @@ function checkEntries(visa: Permission, { traveller, trip }: TripContext): Findi
   return [];
 }
 
+/** A visa that does not give its entries is sure to have only one. An ESTA or an ETA has no count. */
+function checkUnknownEntries(visa: Permission, context: TripContext): Finding[] {
+  const { document, isResidence } = visa;
+  if (isResidence || document.isElectronic) return [];
+
+  const forOneEntry = { ...visa, document: { ...document, entries: 'single' as const } };
+  if (checkEntries(forOneEntry, context).length === 0) return [];
+  return [needsEdit('unchecked', document, reasons.entriesUnknown(nameOf(document)))];
+}
+
 /** Holds one visa or permit against the trip. */
 export function checkVisa(permission: Permission, context: TripContext): Finding[] {
   const { document } = permission;
@@ -70,6 +82,8 @@ export function checkVisa(permission: Permission, context: TripContext): Finding
   if (permission.isInLostPassport)
     return [needsRenewal('stop', document, reasons.inLostPassport(nameOf(document)))];
 
-  const entries = checkEntries(permission, context);
+  const entries = document.entries
+    ? checkEntries(permission, context)
+    : checkUnknownEntries(permission, context);
   return dates.verdict === 'fine' && entries.length > 0 ? entries : [dates, ...entries];
 }

@@ -1,4 +1,11 @@
-import { addDays, addMonths, fromDayNumber, type IsoDate, toDayNumber } from '@/lib/dates';
+import {
+  addDays,
+  addMonths,
+  addYears,
+  fromDayNumber,
+  type IsoDate,
+  toDayNumber,
+} from '@/lib/dates';
 
 import { limitNames } from '../strings';
 import type {
@@ -52,8 +59,20 @@ function eachVisitDeadline(rule: StayRule | undefined, entryDate: IsoDate): Dead
 }
 
 /** A Schengen visa that says 90 means 90 in any 180, however many years it runs. */
-function totalDaysAllowed({ document: { daysAllowed }, place }: Permission): number | null {
+function daysAllowedOn({ document: { daysAllowed }, place }: Permission): number | null {
   return place === SCHENGEN && (daysAllowed ?? 0) >= SCHENGEN_LIMIT.maxDays ? null : daysAllowed;
+}
+
+/** Outside Schengen, a visa that runs for years gives its days for each stay, as China's does. */
+function givesDaysForEachStay({ document: { expiryDate }, place, validFrom }: Permission): boolean {
+  if (place === SCHENGEN || !validFrom || !expiryDate) return false;
+  return expiryDate > addYears(validFrom, 1);
+}
+
+function daysSpentBefore(date: IsoDate, visa: Permission, visits: Visit[], today: IsoDate): number {
+  if (givesDaysForEachStay(visa)) return 0;
+  const onVisa = visits.filter((visit) => isMadeOn(visa, visit));
+  return daysIn(clipSpans(daysPresent(onVisa, today), -Infinity, toDayNumber(date) - 1));
 }
 
 function ownDeadlines(
@@ -63,13 +82,9 @@ function ownDeadlines(
   today: IsoDate,
 ): Deadline[] {
   const deadlines: Deadline[] = [];
-  const allowed = totalDaysAllowed(visa);
+  const allowed = daysAllowedOn(visa);
   if (allowed !== null) {
-    const onVisa = daysPresent(
-      visits.filter((visit) => isMadeOn(visa, visit)),
-      today,
-    );
-    const left = allowed - daysIn(clipSpans(onVisa, -Infinity, toDayNumber(from) - 1));
+    const left = allowed - daysSpentBefore(from, visa, visits, today);
     const date = addDays(from, Math.max(0, left) - 1);
     deadlines.push({ date, kind: 'length', setBy: limitNames.visaDays(allowed) });
   }

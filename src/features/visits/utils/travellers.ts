@@ -14,12 +14,14 @@ function permissionOf(
   const place = document.isSchengen ? SCHENGEN : placeOf(document.issuingCountry);
   const starts = [document.validFrom ?? document.issueDate, rule?.validFrom].filter(Boolean).sort();
   const ends = [expiryDate, rule?.validTo].filter(Boolean).sort();
-  // Outside Schengen, some long-stay visas still limit each stay. Their rule says so.
-  const isUnlimitedVisa = isLongStayVisa(document) && (place === SCHENGEN || !rule);
+  // Outside Schengen, some long-stay visas still limit each stay.
+  const limitsEachStay =
+    place !== SCHENGEN && (rule !== undefined || document.daysAllowed !== null);
   return {
     document,
     place,
-    isResidence: document.type === 'residence_permit' || isUnlimitedVisa,
+    isResidence:
+      document.type === 'residence_permit' || (isLongStayVisa(document) && !limitsEachStay),
     ending,
     isInLostPassport: Boolean(document.passportId && wallet.get(document.passportId)?.lostOn),
     rule,
