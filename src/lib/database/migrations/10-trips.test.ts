@@ -149,18 +149,36 @@ describe.each(BOTH_WAYS)('a first-release wallet, %s', (_, bringIn) => {
         aVisaFreeRow('newer'),
       ],
       stayRules: [
-        { documentId: 'older', maxDays: 30, windowDays: 180 },
+        { documentId: 'older', maxDays: 30, windowDays: 180, validTo: '2024-07-14' },
         { documentId: 'newer', maxDays: 60, windowDays: 180, validTo: '2027-12-31' },
       ],
     });
 
     expect(rules).toMatchObject([{ place: 'THA', maxDays: 60, validTo: '2027-12-31' }]);
-    expect(documents.tom.extra).toEqual({ 'Earlier stay rule': '30 days in any 180' });
+    expect(documents.tom.extra).toEqual({
+      'Earlier stay rule': '30 days in any 180, until 2024-07-14',
+    });
   });
 
-  it('reads a Schengen visit’s country from the note that the trip check wrote', async () => {
+  it('keeps the end of an older record’s rule, where the newer has no rule', async () => {
+    const { rules } = await open({
+      documents: [
+        aDocumentRow('tom'),
+        aVisaFreeRow('older', { number: 'OLD' }),
+        aVisaFreeRow('newer'),
+      ],
+      stayRules: [{ documentId: 'older', maxDays: 30, windowDays: 180, validTo: '2027-03-31' }],
+    });
+
+    expect(rules).toMatchObject([{ maxDays: 30, validTo: '2027-03-31' }]);
+  });
+
+  it.each([
+    ['short', SCHENGEN_VISA],
+    ['long', { ...SCHENGEN_VISA, visaCategory: 'D', isSchengen: 0 }],
+  ])('reads the country that the trip check noted, on a %s-stay visa', async (_, visa) => {
     const { visits } = await open({
-      documents: [aDocumentRow('visa', SCHENGEN_VISA)],
+      documents: [aDocumentRow('visa', visa)],
       visits: [{ ...aVisitRow('visa', '2027-03-01', '2027-03-09'), note: 'Portugal' }],
     });
 

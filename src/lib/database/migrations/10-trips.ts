@@ -52,7 +52,8 @@ const RESHAPE = `
 const FILL_COUNTRIES = `
   WITH states AS (SELECT key AS code, value AS name FROM json_each(?))
   UPDATE visits SET country = CASE
-    WHEN NOT visa.isSchengen THEN visa.issuingCountry
+    WHEN NOT visa.isSchengen AND visa.issuingCountry NOT IN (SELECT code FROM states)
+      THEN visa.issuingCountry
     ELSE coalesce(
       (SELECT code FROM states WHERE name = visits.note COLLATE NOCASE),
       (SELECT code FROM states WHERE code = visa.issuingCountry),
@@ -68,6 +69,8 @@ const VISA_FREE_RECORDS = `
     AND expiryDate IS NULL AND mrzRaw IS NULL
   ORDER BY createdAt DESC, rowid DESC
 `;
+
+const RULE_IN_WORDS = `maxDays || ' days in any ' || windowDays || coalesce(', until ' || validTo, '')`;
 
 /** What version 6 kept for a visa-free stay: a visa with the details of a passport. */
 interface VisaFreeRecord {
@@ -94,17 +97,18 @@ async function moveRule(sql: Sql, record: VisaFreeRecord): Promise<Details> {
      FROM documents AS record LEFT JOIN stayRules AS rule ON documentId = record.id
      WHERE record.id = ?
      ON CONFLICT (holderId, place) DO UPDATE SET
-       maxDays = excluded.maxDays, windowDays = excluded.windowDays WHERE maxDays IS NULL`,
+       maxDays = excluded.maxDays, windowDays = excluded.windowDays,
+       validFrom = excluded.validFrom, validTo = excluded.validTo
+     WHERE maxDays IS NULL AND excluded.maxDays IS NOT NULL`,
     [holderId, place, issueDate, id],
   );
-  const [displaced] = await sql.all<{ maxDays: number; windowDays: number }>(
-    `SELECT maxDays, windowDays FROM stayRules WHERE documentId = ?
-     EXCEPT SELECT maxDays, windowDays FROM stayRules WHERE holderId = ? AND place = ?`,
+  const [displaced] = await sql.all<{ words: string }>(
+    `SELECT ${RULE_IN_WORDS} AS words FROM stayRules WHERE documentId = ?
+     EXCEPT SELECT ${RULE_IN_WORDS} FROM stayRules WHERE holderId = ? AND place = ?`,
     [id, holderId, place],
   );
   await sql.run('DELETE FROM stayRules WHERE documentId = ?', [id]);
-  if (!displaced) return {};
-  return { 'Earlier stay rule': `${displaced.maxDays} days in any ${displaced.windowDays}` };
+  return displaced ? { 'Earlier stay rule': displaced.words } : {};
 }
 
 async function findPassport(sql: Sql, record: VisaFreeRecord): Promise<Passport | undefined> {

@@ -67,6 +67,15 @@ it('moves the EES date from a visa to its holder alone', async () => {
   expect([anna.eesFirstDate, tom.eesFirstDate]).toEqual(['2025-11-03', null]);
 });
 
+it('keeps a person’s own EES date over one that a visa without a birth date picked up', async () => {
+  const { own } = await migrated({
+    own: { ...SCHENGEN_VISA, eesFirstDate: '2026-11-15' },
+    undated: { ...SCHENGEN_VISA, birthDate: null, eesFirstDate: '2026-02-03' },
+  });
+
+  expect(own.eesFirstDate).toBe('2026-11-15');
+});
+
 it('brings a visa-free record after its passport, which was moved and corrected', async () => {
   const { passport, record } = await migrated({
     passport: { profileId: 'own', birthDate: '1990-04-28' },

@@ -78,8 +78,11 @@ const FINISH = `
     HAVING count(*) = 1
   ) WHERE isElectronic;
 
+  -- Version 6 copied anyone's date to a visa without a birth date, so that one comes last.
   UPDATE holders SET eesFirstDate = (
-    SELECT min(documents.eesFirstDate) FROM documents WHERE holderId = holders.id
+    SELECT visa.eesFirstDate FROM documents AS visa
+    WHERE holderId = holders.id AND visa.eesFirstDate IS NOT NULL
+    ORDER BY birthDate IS NULL, visa.eesFirstDate LIMIT 1
   );
   ALTER TABLE documents DROP COLUMN eesFirstDate;
 `;
