@@ -11,6 +11,7 @@ export const strings = {
   samePersonNote: 'For someone who is listed twice, as after a change of name.',
   mergeTitle: (one: string, other: string): string => `Are ${one} and ${other} the same person?`,
   mergeMessage: 'Their documents will have one holder, and their days abroad will count together.',
+  stricterLimit: 'They have different stay limits for the same place, and the stricter is kept.',
   mergeConfirm: 'Same person',
 
   offerTitle: 'A profile for each person',

@@ -24,13 +24,10 @@ export function HolderSheet({ holder, onClose }: { holder: Holder; onClose(): vo
   const move = useWrite(({ database }, profileId: string) =>
     database.transaction((sql) => moveHolder(sql, holder.id, profileId)),
   );
-  const merge = useWrite(({ database }, keptId: string) =>
-    database.transaction((sql) => mergeHolders(sql, holder.id, keptId)),
-  );
-
-  async function askAndMerge(kept: Holder): Promise<void> {
-    if (await confirmSamePerson(holder, kept)) merge.mutate(kept.id);
-  }
+  const merge = useWrite(async ({ database }, kept: Holder) => {
+    if (!(await confirmSamePerson(database, holder, kept))) return;
+    await database.transaction((sql) => mergeHolders(sql, holder.id, kept.id));
+  });
 
   return (
     <Sheet title={holderName(holder)} onClose={onClose}>
@@ -57,7 +54,7 @@ export function HolderSheet({ holder, onClose }: { holder: Holder; onClose(): vo
       {others.length > 0 && (
         <Section label={strings.samePersonAs} note={strings.samePersonNote}>
           {others.map((other) => (
-            <Row key={other.id} {...holderRow(other)} onPress={() => askAndMerge(other)} />
+            <Row key={other.id} {...holderRow(other)} onPress={() => merge.mutate(other)} />
           ))}
         </Section>
       )}

@@ -5,7 +5,12 @@ import {
   NEW_HOLDER,
 } from '@/features/documents/headless';
 import { listPlans } from '@/features/plans/headless';
-import { markVisaFree, readTravellers } from '@/features/visits/headless';
+import {
+  markVisaFree,
+  readTravellers,
+  saveStayRule,
+  stayRuleTable,
+} from '@/features/visits/headless';
 import { storeDocument, storeProfile } from '@test/builders';
 import { storeFullPlan } from '@test/planBuilders';
 import { createTestServices, setTier } from '@test/services';
@@ -143,6 +148,28 @@ it('two people who become one keep the places where either needs no visa', async
   expect(await services.database.all('SELECT holderId, place FROM stayRules')).toEqual([
     { holderId: tom.holderId, place: 'JPN' },
   ]);
+});
+
+it.each([
+  [{ daysPerVisit: 30 }, { daysPerVisit: 60 }, { daysPerVisit: 30 }],
+  [{ monthsPerVisit: 6 }, { daysPerVisit: 90 }, { daysPerVisit: 90 }],
+  [{ maxDays: 90, windowDays: 180 }, { daysPerVisit: 90 }, { maxDays: 90 }],
+])('two people with the limits %j and %j keep the stricter', async (annas, toms, kept) => {
+  await saveStayRule(services, { holderId: anna.holderId, place: 'THA' }, annas);
+  await saveStayRule(services, { holderId: tom.holderId, place: 'THA' }, toms);
+
+  await mergeHolders(services.database, anna.holderId, tom.holderId);
+
+  expect(await stayRuleTable.all(services.database)).toMatchObject([kept]);
+});
+
+it('two people who become one keep a limit that only one of them had', async () => {
+  await saveStayRule(services, { holderId: anna.holderId, place: 'THA' }, { daysPerVisit: 30 });
+  await markVisaFree(services, { holderId: tom.holderId, place: 'THA' });
+
+  await mergeHolders(services.database, anna.holderId, tom.holderId);
+
+  expect(await stayRuleTable.all(services.database)).toMatchObject([{ daysPerVisit: 30 }]);
 });
 
 it('nothing is kept of a person whose last document is deleted', async () => {

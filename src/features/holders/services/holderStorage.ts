@@ -4,6 +4,7 @@ import { type HeldDocument, knownPeople, type Person } from '@/lib/people';
 
 import { strings } from '../strings';
 import type { Holder, StoredHolder } from '../types';
+import { mergeRules } from './mergeRules';
 import { withOwnNames } from '../utils/holderNames';
 
 export const holderTable = defineTable<StoredHolder>('holders', { key: 'id' });
@@ -57,10 +58,7 @@ export async function mergeHolders(sql: Sql, mergedId: string, keptId: string): 
     kept.profileId,
     mergedId,
   ]);
-  await sql.run('UPDATE OR IGNORE stayRules SET holderId = ? WHERE holderId = ?', [
-    kept.id,
-    mergedId,
-  ]);
+  await mergeRules(sql, mergedId, kept.id);
   await holderTable.remove(sql, mergedId);
 }
 

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { documentNoun, documentRow, type TravelDocument, useDocuments } from '@/features/documents';
 import { confirmSamePerson } from '@/features/holders';
 import { useWrite } from '@/lib/queries';
+import { useServices } from '@/lib/ServicesContext';
 import { Row, Sheet, showToast } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
@@ -14,6 +15,7 @@ import { possibleReplacements } from '../utils/offers';
 
 /** Marks a replacement by hand, where the app made no offer or its offer was declined. */
 export function ReplacedRow({ document: older }: { document: TravelDocument }): ReactNode {
+  const { database } = useServices();
   const wallet = useDocuments();
   const [isPicking, setIsPicking] = useState(false);
   const mark = useWrite(markReplaced, { onSuccess: () => showToast(strings.marked) });
@@ -21,7 +23,13 @@ export function ReplacedRow({ document: older }: { document: TravelDocument }): 
 
   async function pick(newer: TravelDocument): Promise<void> {
     setIsPicking(false);
-    const isTheirs = newer.holderId === older.holderId || (await confirmSamePerson(older, newer));
+    const isTheirs =
+      newer.holderId === older.holderId ||
+      (await confirmSamePerson(
+        database,
+        { ...older, id: older.holderId },
+        { ...newer, id: newer.holderId },
+      ));
     if (isTheirs) mark.mutate({ older, newer });
   }
 
