@@ -1,1 +1,1 @@
-export { ReviewScreen as default } from '@/features/documents';
+export { ReviewNewDocumentScreen as default } from '@/features/replacement';

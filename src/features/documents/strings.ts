@@ -95,12 +95,4 @@ export const strings = {
   notVisaMessage: (holder: string): string =>
     `${holder}’s visa loses its category, entries, days allowed and passport.`,
   saveAnyway: 'Save anyway',
-
-  makeRoom: {
-    title: (name: string, noun: string): string => `Delete ${name}’s old ${noun} to make room?`,
-    visa: 'Free holds 10 documents. The old visa’s photos, files and visits go with it, and their days stop counting.',
-    other:
-      'Free holds 10 documents. The old one’s photos and files go with it. Visits and plans are kept.',
-    confirm: 'Delete it and save',
-  },
 };

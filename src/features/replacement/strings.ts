@@ -12,6 +12,12 @@ export const strings = {
   walletFull: (noun: string): string =>
     `Your Free wallet is full. Deleting the old ${noun} makes room, and you’ll be asked when you save.`,
   alreadyAdded: (noun: string): string => `A newer ${noun} is already in your wallet.`,
+  makeRoom: {
+    title: (name: string, noun: string): string => `Delete ${name}’s old ${noun} to make room?`,
+    message:
+      'Free holds 10 documents. The old one’s photos and files go with it. Its plans are kept.',
+    confirm: 'Delete it and save',
+  },
 
   offerOnNewer: {
     title: (noun: string): string => `Replace the old ${noun}?`,

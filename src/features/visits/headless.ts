@@ -18,6 +18,7 @@ export type {
 export { countedVisits } from './utils/countedDays';
 export { currentStay } from './utils/currentStay';
 export { deadlinesOf, earliest, visaDeadlines } from './utils/deadlines';
+export { deletionWarning } from './utils/deletionWarning';
 export { eesSummary } from './utils/ees';
 export { formatVisitDates } from './utils/labels';
 export { dayCountIn } from './utils/nextStay';

@@ -1,20 +1,16 @@
-import { firstName, holderName, suggestHolder } from '@/features/holders/headless';
+import { firstName, holderName } from '@/features/holders/headless';
 import { profileTable } from '@/features/profiles';
-import { hasRoom, NeedsProError, readIsPro } from '@/features/subscription';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
 import { confirm } from '@/shared/components';
 import { parseOrRefuse } from '@/shared/schemas';
 
 import { documentFieldsSchema } from '../schema';
-import { addDocument, addInPlaceOf, editDocument } from '../services/documentStorage';
+import { editDocument } from '../services/documentStorage';
 import { strings } from '../strings';
 import type { DocumentChanges, DocumentFields, DocumentInput, TravelDocument } from '../types';
 import { findDuplicate } from '../utils/duplicates';
-import { documentNoun, identify } from '../utils/labels';
 import { losesVerification } from '../utils/records';
-import { couldRenew } from '../utils/renewals';
-import { bySoonestExpiry } from '../utils/status';
 
 async function mayUnverify(stored: TravelDocument, changed: DocumentFields): Promise<boolean> {
   if (!losesVerification(stored, changed)) return true;
@@ -71,31 +67,4 @@ export async function saveChanges(
   if (!(await mayUnverify(stored, changed))) return null;
   if (!(await mayMoveHolder(services, wallet, stored, changed))) return null;
   return editDocument(services, stored.id, changes);
-}
-
-/** In a full wallet, a renewed document can take the old one's place. Null if that is declined. */
-export async function saveNew(
-  services: Services,
-  wallet: TravelDocument[],
-  input: DocumentInput,
-): Promise<TravelDocument | null> {
-  const { database } = services;
-  if (hasRoom('documents', wallet.length, await readIsPro(database))) {
-    return addDocument(services, input);
-  }
-
-  const holderId = input.holderId ?? (await suggestHolder(database, input, input.profileId));
-  const [older] = wallet
-    .filter((document) => couldRenew(document, { ...input, holderId }))
-    .sort(bySoonestExpiry);
-  if (!older) throw new NeedsProError('documents');
-
-  const noun = documentNoun(older);
-  const isAgreed = await confirm({
-    title: strings.makeRoom.title(firstName(older), noun),
-    message: `${identify(older)}\n\n${older.type === 'visa' ? strings.makeRoom.visa : strings.makeRoom.other}`,
-    confirmLabel: strings.makeRoom.confirm,
-    isDestructive: true,
-  });
-  return isAgreed ? addInPlaceOf(services, older.id, input) : null;
 }

@@ -7,7 +7,7 @@ import { useProfiles } from '@/features/profiles';
 import type { Services } from '@/lib/services';
 
 import { DocumentForm } from '../form/DocumentForm';
-import { saveChanges, saveNew } from '../form/saveWithQuestions';
+import { saveChanges } from '../form/saveWithQuestions';
 import { type UpdateQuestion, UpdateSheet } from '../form/UpdateSheet';
 import { useDocuments } from '../hooks/useDocuments';
 import { useDraft } from '../hooks/useDraft';
@@ -17,7 +17,16 @@ import type { DocumentInput, TravelDocument } from '../types';
 import { findDuplicate } from '../utils/duplicates';
 import { combineUpdates, listUpdates, type Update } from '../utils/updates';
 
-export function ReviewScreen(): ReactNode {
+interface ReviewScreenProps {
+  /** Saves a document that is not in the wallet yet. Null if the user thinks better of it. */
+  add(
+    services: Services,
+    wallet: TravelDocument[],
+    input: DocumentInput,
+  ): Promise<TravelDocument | null>;
+}
+
+export function ReviewScreen({ add }: ReviewScreenProps): ReactNode {
   const { values, notice, later } = useDraft();
   const initial = useInitialInput(values);
   const wallet = useDocuments();
@@ -43,7 +52,7 @@ export function ReviewScreen(): ReactNode {
 
   async function save(services: Services, input: DocumentInput): Promise<TravelDocument | null> {
     const stored = findDuplicate(wallet, input);
-    if (!stored) return saveNew(services, wallet, input);
+    if (!stored) return add(services, wallet, input);
 
     const attachments = await withoutCopiesOf(services, stored.attachments, input.attachments);
     const updates = [...listUpdates(stored, { ...input, attachments }), ...moves(stored, input)];

@@ -6,6 +6,7 @@ import { storeDocument, storeDocuments, storeProfile } from '@test/builders';
 import { showCamera, specimenRows } from '@test/camera';
 import { storeFullPlan } from '@test/planBuilders';
 import { createTestServices, type TestServices } from '@test/services';
+import { storeVisa } from '@test/visits/builders';
 
 let services: TestServices;
 
@@ -108,6 +109,16 @@ it('lets the new passport take the old one’s place in a full Free wallet', asy
   expect(wallet.filter(({ givenNames }) => givenNames === 'THEO')).toMatchObject([
     { number: 'ZK770412' },
   ]);
+});
+
+it('says how many counted days go with the visa that makes room', async () => {
+  await storeDocuments(services, 9);
+  const visa = await storeVisa(services, {}, [['2026-11-01', '2026-11-10']]);
+  await launchApp(services, `/document/${visa.id}/renewed`);
+
+  await typeInTheNewOne();
+
+  expect(screen.getByText(/10 days that still count/)).toBeOnTheScreen();
 });
 
 it('opens the scanner for a renewal in a full Free wallet', async () => {
