@@ -19,6 +19,22 @@ test('a trip for the whole family takes six taps', async ({ page }) => {
   await expect(page.getByRole('button', { name: /France, 22–24 Jan 2027/ })).toBeVisible();
 });
 
+test('a family’s trip is changed once for all of them', async ({ page }) => {
+  await tap(page, 'Add visit');
+  await tap(page, 'France', 'radio');
+  await tap(page, 'Everyone', 'checkbox');
+  await pickDate(page, 'Entry date', '2027-01-22');
+  await pickDate(page, 'Exit date', '2027-01-24');
+  await tap(page, 'Save');
+
+  await tap(page, /France, 22–24 Jan 2027/);
+  await pickDate(page, 'Exit date', '2027-01-26');
+  await tap(page, 'Save');
+
+  await tap(page, 'Theo', 'radio');
+  await expect(page.getByRole('button', { name: /France, 22–26 Jan 2027/ })).toBeVisible();
+});
+
 test('a trip that is too long is warned of, and stamped as over the limit', async ({ page }) => {
   await tap(page, 'Add visit');
   await tap(page, 'Spain', 'radio');

@@ -31,9 +31,15 @@ export function openStayRule(owner: RuleOwner): void {
   else router.push({ pathname: '/visa-free-rule', params: { ...owner } });
 }
 
-export function openTripCheck(holderIds: string[], trip: Journey, visitId?: string): void {
+export function openTripCheck(holderIds: string[], trip: Journey, visitIds?: string[]): void {
   const { country, entryDate, exitDate } = trip;
-  const params = { holderIds: holderIds.join(), country, entryDate, exitDate, visitId };
+  const params = {
+    holderIds: holderIds.join(),
+    country,
+    entryDate,
+    exitDate,
+    visitIds: visitIds?.join(),
+  };
   // The check can change a stored visit, so its editor must not wait behind with the old dates.
-  router[visitId ? 'replace' : 'push']({ pathname: '/trip-check', params });
+  router[visitIds ? 'replace' : 'push']({ pathname: '/trip-check', params });
 }

@@ -12,9 +12,9 @@ import { TripResult } from '../components/TripResult';
 import { type TripFormValues, tripSchema } from '../schema';
 import { strings } from '../strings';
 
-type Link = Partial<Record<keyof TripFormValues | 'visitId', string>>;
+type Link = Partial<Record<keyof TripFormValues | 'visitIds', string>>;
 
-/** Another screen can hand over a trip, or what it knows of one. */
+/** Another screen can pass on a trip, or what it knows of one. */
 function valuesFrom(link: Link, travellers: Traveller[]): TripFormValues {
   const everyone = travellers.map(({ holder }) => holder.id);
   const linkedIds = link.holderIds?.split(',');
@@ -31,7 +31,7 @@ function TripCheck({ travellers }: { travellers: Traveller[] }): ReactNode {
   const link = useLocalSearchParams<Link>();
   const linked = valuesFrom(link, travellers);
   const [trip, setTrip] = useState(() => tripSchema(today).safeParse(linked).data);
-  const [visitIds, setVisitIds] = useState(link.visitId ? [link.visitId] : []);
+  const [visitIds, setVisitIds] = useState(link.visitIds?.split(',') ?? []);
   const [isChanging, setIsChanging] = useState(false);
 
   if (travellers.length === 0) {

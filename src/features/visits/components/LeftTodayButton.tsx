@@ -8,7 +8,11 @@ import { leaveToday } from '../services/visitStorage';
 import { markFreshStamps } from '../stamps/FreshInk';
 import { strings } from '../strings';
 
-export function LeftTodayButton({ visitIds }: { visitIds: string[] }): ReactNode {
+export function LeftTodayButton({
+  chooseVisits,
+}: {
+  chooseVisits(): Visit[] | Promise<Visit[]>;
+}): ReactNode {
   const leave = useWrite(leaveToday, {
     onSuccess(_, ids) {
       markFreshStamps(ids);
@@ -20,7 +24,7 @@ export function LeftTodayButton({ visitIds }: { visitIds: string[] }): ReactNode
       label={strings.leftToday}
       icon={DIRECTION_ICONS.exit}
       disabled={leave.isPending}
-      onPress={() => leave.mutate(visitIds)}
+      onPress={async () => leave.mutate((await chooseVisits()).map(({ id }) => id))}
     />
   );
 }

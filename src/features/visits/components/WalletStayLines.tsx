@@ -13,7 +13,7 @@ import { space } from '@/shared/theme';
 import { useTravellers } from '../hooks/useTravellers';
 import { openVisit, openVisits } from '../navigation';
 import { stayStrings } from '../strings';
-import type { Traveller } from '../types';
+import type { Traveller, Visit } from '../types';
 import { LeftTodayButton } from './LeftTodayButton';
 import { type CurrentStay, currentStay } from '../utils/currentStay';
 import { formatComingDay } from '../utils/labels';
@@ -23,7 +23,7 @@ import { placeInSentence } from '../utils/places';
 interface Party {
   stay: CurrentStay;
   holders: Holder[];
-  visitIds: string[];
+  visits: Visit[];
 }
 
 function listParties(travellers: Traveller[], today: IsoDate): Party[] {
@@ -33,9 +33,9 @@ function listParties(travellers: Traveller[], today: IsoDate): Party[] {
     if (!stay || (stay.status !== 'visitor' && !stay.leaveBy)) continue;
 
     const key = `${stay.visit.country} ${stay.leaveBy?.date ?? stay.entryDate}`;
-    const party = parties.get(key) ?? { stay, holders: [], visitIds: [] };
+    const party = parties.get(key) ?? { stay, holders: [], visits: [] };
     party.holders.push(traveller.holder);
-    party.visitIds.push(stay.visit.id);
+    party.visits.push(stay.visit);
     parties.set(key, party);
   }
   return [...parties.values()];
@@ -48,12 +48,13 @@ function lineFor(stay: CurrentStay, today: IsoDate): string {
   if (!leaveBy) return `${place} · ${wallet.day(stay.day)}`;
 
   const day = formatComingDay(leaveBy.date, today, 'd MMM');
-  return `${place} · ${leaveBy.kind === 'entryEnd' ? wallet.visaEnds(day) : wallet.leaveBy(day)}`;
+  if (leaveBy.kind === 'entryEnd') return `${place} · ${wallet.visaEnds(day)}`;
+  return `${place} · ${stay.isLengthKnown ? wallet.leaveBy(day) : wallet.leaveByOrSooner(day)}`;
 }
 
 function StayLine({ party, isNamed }: { party: Party; isNamed: boolean }): ReactNode {
   const today = useToday();
-  const { stay, holders, visitIds } = party;
+  const { stay, holders, visits } = party;
   const names = isNamed ? listOf(holders.map(({ name }) => name)) : undefined;
 
   if (!stay.leaveBy || !stay.isOverdue) {
@@ -72,7 +73,7 @@ function StayLine({ party, isNamed }: { party: Party; isNamed: boolean }): React
       title={stayStrings.wallet.haveYouLeft(placeInSentence(stay.visit.country))}
       message={stayStrings.wallet.lastDayWas(stay.leaveBy.date, names)}
     >
-      <LeftTodayButton visitIds={visitIds} />
+      <LeftTodayButton chooseVisits={() => visits} />
       <TextButton label={stayStrings.changeDates} onPress={() => openVisit(stay.visit.id)} />
     </Notice>
   );
@@ -91,7 +92,7 @@ export function WalletStayLines(): ReactNode {
   return (
     <View style={styles.lines}>
       {parties.map((party) => (
-        <StayLine key={party.visitIds[0]} party={party} isNamed={shown.length > 1} />
+        <StayLine key={party.stay.visit.id} party={party} isNamed={shown.length > 1} />
       ))}
     </View>
   );

@@ -1,40 +1,47 @@
 import type { ReactNode } from 'react';
 
-import { firstName, type Holder } from '@/features/holders';
+import { firstName } from '@/features/holders';
+import { listOf } from '@/lib/text';
 import { DeleteRow, Row, Section, showToast } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 
 import { openTripCheck } from '../navigation';
-import { deleteVisit } from '../services/visitStorage';
+import { deleteVisits } from '../services/visitStorage';
 import { strings } from '../strings';
-import type { Visit } from '../types';
 import { formatVisitDates } from '../utils/labels';
 import { placeInSentence } from '../utils/places';
+import type { HoldersVisit } from '../utils/sharedTrips';
 import { visitState } from '../utils/visitDates';
 
 interface VisitActionsProps {
-  visit: Visit;
-  holder: Holder;
+  /** One stored trip, for one person or more. */
+  ticked: HoldersVisit[];
   onDeleted(): void;
 }
 
-export function VisitActions({ visit, holder, onDeleted }: VisitActionsProps): ReactNode {
-  const isPlanned = visitState(visit, useToday()) === 'planned';
+export function VisitActions({ ticked, onDeleted }: VisitActionsProps): ReactNode {
+  const trip = ticked[0].visit;
+  const isPlanned = visitState(trip, useToday()) === 'planned';
+  const holderIds = ticked.map(({ holder }) => holder.id);
+  const visitIds = ticked.map(({ visit }) => visit.id);
+  const names = listOf(ticked.map(({ holder }) => firstName(holder)));
+  const question = ticked.length === 1 ? strings.deleteTitle : strings.deleteForSeveral;
+
   return (
     <Section>
       {isPlanned && (
         <Row
           icon={icons.suitcase}
           title={strings.checkTrip}
-          onPress={() => openTripCheck([holder.id], visit, visit.id)}
+          onPress={() => openTripCheck(holderIds, trip, visitIds)}
         />
       )}
       <DeleteRow
         label={strings.deleteVisit}
-        question={strings.deleteTitle(firstName(holder), placeInSentence(visit.country))}
-        consequences={strings.deleteMessage(formatVisitDates(visit))}
-        remove={(services) => deleteVisit(services, visit.id)}
+        question={question(names, placeInSentence(trip.country))}
+        consequences={strings.deleteMessage(formatVisitDates(trip))}
+        remove={(services) => deleteVisits(services, visitIds)}
         onRemoved={() => {
           showToast(strings.deleted);
           onDeleted();

@@ -5,17 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DocumentReadOnlyNotice } from '@/features/documents';
 import type { IsoDate } from '@/lib/dates';
-import { useWrite } from '@/lib/queries';
-import {
-  Button,
-  CountryField,
-  DateField,
-  Notice,
-  Screen,
-  Section,
-  TextButton,
-  TextField,
-} from '@/shared/components';
+import { CountryField, DateField, Screen, Section, TextField } from '@/shared/components';
 import { useFormField, useLeaveGuard, useToday } from '@/shared/hooks';
 import { goBack } from '@/shared/navigation';
 import { space } from '@/shared/theme';
@@ -24,20 +14,19 @@ import { DateRangeField } from '../fields/DateRangeField';
 import { PeopleField } from '../fields/PeopleField';
 import { RecentCountries } from '../fields/RecentCountries';
 import { visitSchema } from '../schema';
-import { saveVisits } from '../services/visitStorage';
 import { markFreshStamps } from '../stamps/FreshInk';
 import { VisitSeal } from '../stamps/VisitSeal';
 import { strings } from '../strings';
 import type { Traveller, Visit, VisitFields } from '../types';
 import { DocumentField } from './DocumentField';
 import { DraftEffect } from './DraftEffect';
+import { SaveVisitsButton } from './SaveVisitsButton';
 import { type PartyStart, useParty } from './useParty';
 import { VisitActions } from './VisitActions';
-import { refusalOf, showInPlace } from '../utils/refusal';
-import { findOverlap } from '../utils/visitDates';
+import { everyoneOn } from '../utils/sharedTrips';
 
 interface VisitFormProps {
-  /** Everyone who could have gone. For a stored visit, only the one who did. */
+  /** Everyone who could have gone. For a stored visit, only those who did. */
   travellers: Traveller[];
   start: PartyStart & { country?: string; month?: IsoDate };
   stored?: Visit;
@@ -66,31 +55,24 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
 
   const journey = { country: country.value, entryDate: entry.value, exitDate: exit.value };
   const party = useParty(travellers, start, journey);
-  const isGroup = party.members.length > 1;
-  const drafts = party.members.map(({ documentId }) => ({
-    ...journey,
-    id: stored?.id,
-    documentId,
-    allowedUntil: allowedUntil.value,
-    note: note.value,
-  }));
-
-  const endedVisits = party.members
-    .flatMap(({ traveller }) => findOverlap(traveller.visits, journey, today) ?? [])
-    .filter(({ entryDate, exitDate }) => exitDate === null && entryDate <= entry.value)
-    .map((visit) => ({ ...visit, exitDate: entry.value }));
-
-  const save = useWrite(saveVisits, {
-    onSuccess(visits) {
-      markFreshStamps(visits.map(({ id }) => id));
-      onSaved?.(party.holderIds, visits[0]);
-      leave();
-    },
-    onError: showInPlace,
+  const isNamed = (stored ? party.travellers : party.members).length > 1;
+  const ticked = stored
+    ? everyoneOn(stored, travellers).filter(({ holder }) => party.holderIds.includes(holder.id))
+    : [];
+  const going = party.members.map(({ traveller, documentId }) => {
+    // Each person keeps their own note and date from the border, unless that is changed here.
+    const own = ticked.find(({ holder }) => holder.id === traveller.holder.id)?.visit;
+    const draft = {
+      ...journey,
+      id: own?.id,
+      documentId,
+      allowedUntil:
+        own && allowedUntil.value === stored?.allowedUntil ? own.allowedUntil : allowedUntil.value,
+      note: own && note.value === stored?.note ? own.note : note.value,
+    };
+    return { traveller, draft };
   });
-  const isRefusedDraft =
-    JSON.stringify(save.variables?.slice(0, drafts.length)) === JSON.stringify(drafts);
-  const refusal = isRefusedDraft ? refusalOf(save.error) : undefined;
+  const whoGoes = entry.value > today ? strings.whoIsGoing : strings.whoWent;
 
   function leave(): void {
     markSaved();
@@ -102,29 +84,17 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
     clearErrors(['exitDate', 'allowedUntil']);
   }
 
-  const footer = (
-    <>
-      {refusal !== undefined && (
-        <Notice tone="expired" title={strings.notSaved} message={refusal}>
-          {endedVisits.length > 0 && (
-            <TextButton
-              label={strings.endOpenVisit(entry.value)}
-              onPress={() => save.mutate([...drafts, ...endedVisits])}
-            />
-          )}
-        </Notice>
-      )}
-      <Button
-        label={strings.save}
-        isBusy={save.isPending}
-        disabled={drafts.length === 0}
-        onPress={handleSubmit(() => save.mutate(drafts))}
-      />
-    </>
-  );
+  function finish(visits: Visit[]): void {
+    markFreshStamps(visits.map(({ id }) => id));
+    onSaved?.(party.holderIds, visits[0]);
+    leave();
+  }
 
   return (
-    <Screen title={stored ? strings.editVisit : strings.newVisit} footer={footer}>
+    <Screen
+      title={stored ? strings.editVisit : strings.newVisit}
+      footer={<SaveVisitsButton going={going} handleSubmit={handleSubmit} onSaved={finish} />}
+    >
       {stored && <DocumentReadOnlyNotice documentId={stored.documentId} />}
       <View style={styles.trip}>
         <View style={styles.where}>
@@ -135,8 +105,8 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
         </View>
         {!stored && <RecentCountries {...country} travellers={party.travellers} />}
         <PeopleField
-          label={entry.value > today ? strings.whoIsGoing : strings.whoWent}
-          error={drafts.length === 0 ? strings.pickSomeone : undefined}
+          label={stored ? strings.changeFor : whoGoes}
+          error={going.length === 0 ? strings.pickSomeone : undefined}
           travellers={party.travellers}
           value={party.holderIds}
           onChange={party.setHolderIds}
@@ -153,12 +123,12 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
         />
       </View>
       <Section spaced>
-        {party.members.map(({ traveller }, index) => (
+        {going.map(({ traveller, draft }) => (
           <DraftEffect
             key={traveller.holder.id}
             traveller={traveller}
-            draft={drafts[index]}
-            isNamed={isGroup}
+            draft={draft}
+            isNamed={isNamed}
           />
         ))}
         <DateField
@@ -172,14 +142,14 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
           <DocumentField
             key={traveller.holder.id}
             traveller={traveller}
-            isNamed={isGroup}
+            isNamed={isNamed}
             value={documentId}
             onChange={(id) => party.chooseDocument(traveller.holder.id, id)}
           />
         ))}
         <TextField {...note} label={strings.note} hint={strings.noteHint} />
       </Section>
-      {stored && <VisitActions visit={stored} holder={travellers[0].holder} onDeleted={leave} />}
+      {ticked.length > 0 && <VisitActions ticked={ticked} onDeleted={leave} />}
     </Screen>
   );
 }

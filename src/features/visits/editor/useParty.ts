@@ -8,10 +8,10 @@ import { canHoldVisits, proposeDocument } from '../utils/proposeDocument';
 
 export interface PartyStart {
   holderIds: string[];
-  /** The first person's document, where it is known already. */
-  documentId?: string;
-  /** The visit that is being edited, if one is. */
-  visitId?: string;
+  /** By holder, where they are known already. */
+  documentIds?: Record<string, string>;
+  /** The visits that are being edited, if any are. */
+  visitIds?: string[];
 }
 
 export interface Party {
@@ -30,12 +30,17 @@ export function useParty(everyone: Traveller[], start: PartyStart, journey: Jour
   const [travellers] = useState(() =>
     everyone
       .filter(({ documents }) => documents.some(canHoldVisits))
-      .map((each) => ({ ...each, visits: each.visits.filter(({ id }) => id !== start.visitId) })),
+      .map((each) => ({
+        ...each,
+        visits: each.visits.filter(({ id }) => !start.visitIds?.includes(id)),
+      })),
   );
   const [holderIds, setHolderIds] = useState(start.holderIds);
   // A document is chosen for one place, and a new proposal is made for another.
   const choiceKey = (holderId: string): string => `${holderId} ${placeOf(journey.country)}`;
-  const [chosenIds, setChosenIds] = useState({ [choiceKey(start.holderIds[0])]: start.documentId });
+  const [chosenIds, setChosenIds] = useState(() =>
+    Object.fromEntries(start.holderIds.map((id) => [choiceKey(id), start.documentIds?.[id]])),
+  );
 
   const members = travellers
     .filter(({ holder }) => holderIds.includes(holder.id))

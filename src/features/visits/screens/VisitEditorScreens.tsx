@@ -12,6 +12,7 @@ import { VisitForm } from '../editor/VisitForm';
 import { strings } from '../strings';
 import type { Traveller } from '../types';
 import { knownCountries } from '../utils/places';
+import { everyoneOn } from '../utils/sharedTrips';
 
 interface LastLogged {
   on?: IsoDate;
@@ -58,7 +59,7 @@ export function NewVisitOnDocumentScreen(): ReactNode {
               travellers={everyone}
               start={{
                 holderIds: [holderId],
-                documentId: id,
+                documentIds: { [holderId]: id },
                 country:
                   type === 'visa' || type === 'residence_permit' ? issuingCountry : undefined,
               }}
@@ -70,26 +71,30 @@ export function NewVisitOnDocumentScreen(): ReactNode {
   );
 }
 
-export function EditVisitScreen(): ReactNode {
-  const { id: visitId } = useLocalSearchParams<{ id: string }>();
+/** Opens with everyone who went on the trip ticked. */
+function EditVisit({ everyone, visitId }: { everyone: Traveller[]; visitId: string }): ReactNode {
   const today = useToday();
+  const stored = everyone.flatMap(({ visits }) => visits).find(({ id }) => id === visitId);
+  if (!stored) return <NotFound title={strings.visitGoneTitle} message={strings.visitGone} />;
+
+  const together = everyoneOn(stored, everyone);
+  const start = {
+    holderIds: together.map(({ holder }) => holder.id),
+    documentIds: Object.fromEntries(
+      together.map(({ holder, visit }) => [holder.id, visit.documentId]),
+    ),
+    visitIds: together.map(({ visit }) => visit.id),
+    month: stored.exitDate === null ? today : stored.entryDate,
+  };
+  const travellers = everyone.filter(({ holder }) => start.holderIds.includes(holder.id));
+  return <VisitForm travellers={travellers} start={start} stored={stored} />;
+}
+
+export function EditVisitScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <ScreenWithTravellers>
-      {(everyone) => {
-        const traveller = everyone.find(({ visits }) => visits.some(({ id }) => id === visitId));
-        const visit = traveller?.visits.find(({ id }) => id === visitId);
-        if (!traveller || !visit)
-          return <NotFound title={strings.visitGoneTitle} message={strings.visitGone} />;
-
-        const month = visit.exitDate === null ? today : visit.entryDate;
-        const start = {
-          holderIds: [traveller.holder.id],
-          documentId: visit.documentId,
-          visitId,
-          month,
-        };
-        return <VisitForm key={visitId} travellers={[traveller]} start={start} stored={visit} />;
-      }}
+      {(everyone) => <EditVisit key={id} everyone={everyone} visitId={id} />}
     </ScreenWithTravellers>
   );
 }

@@ -94,6 +94,14 @@ describe('the Wallet', () => {
     expect(screen.getByText('In Thailand · leave by 5 Feb')).toBeOnTheScreen();
   });
 
+  it('does not pass off a passport’s expiry as the length of a stay', async () => {
+    const expiring = await storeDocument(services, { givenNames: 'TOM', expiryDate: '2027-04-01' });
+    await storeVisits(services, expiring, [['2026-12-08', null, 'THA']]);
+    await launchApp(services);
+
+    expect(screen.getByText('In Thailand · leave by 1 Apr, maybe sooner')).toBeOnTheScreen();
+  });
+
   it('asks whether they have left, until they have', async () => {
     await storeStayInThailand('2026-12-23');
     await launchApp(services);

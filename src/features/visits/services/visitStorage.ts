@@ -92,6 +92,8 @@ export function leaveToday({ database, clock }: Storage, ids: string[]): Promise
   });
 }
 
-export function deleteVisit({ database }: Storage, id: string): Promise<void> {
-  return visitTable.remove(database, id);
+export function deleteVisits({ database }: Storage, ids: string[]): Promise<void> {
+  return database.transaction(async (sql) => {
+    for (const id of ids) await visitTable.remove(sql, id);
+  });
 }

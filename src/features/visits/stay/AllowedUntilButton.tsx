@@ -11,16 +11,18 @@ import { LATEST_DATE } from '@/shared/schemas';
 import { saveVisits } from '../services/visitStorage';
 import { stayStrings, strings } from '../strings';
 import type { Visit } from '../types';
+import { askWhoFor } from './askWhoFor';
 
 export function AllowedUntilButton({ visit }: { visit: Visit }): ReactNode {
-  const { DatePicker } = useServices();
+  const { database, DatePicker } = useServices();
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
   const save = useWrite(saveVisits);
 
-  function pick(allowedUntil: IsoDate): void {
+  async function pick(allowedUntil: IsoDate): Promise<void> {
     setIsPicking(false);
-    save.mutate([{ ...visit, allowedUntil }]);
+    const visits = await askWhoFor(database, visit, strings.together.allowedUntil);
+    save.mutate(visits.map((each) => ({ ...each, allowedUntil })));
   }
 
   return (

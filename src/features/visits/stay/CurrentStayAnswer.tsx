@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { daysBetween, type IsoDate } from '@/lib/dates';
+import { useServices } from '@/lib/ServicesContext';
 import { Text, TextButton } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
@@ -10,8 +11,9 @@ import { space } from '@/shared/theme';
 import { Headline } from '../components/Headline';
 import { LeftTodayButton } from '../components/LeftTodayButton';
 import { openVisit } from '../navigation';
-import { stayStrings } from '../strings';
+import { stayStrings, strings } from '../strings';
 import { AllowedUntilButton } from './AllowedUntilButton';
+import { askWhoFor } from './askWhoFor';
 import type { CurrentStay } from '../utils/currentStay';
 import { formatComingDay } from '../utils/labels';
 import { placeInSentence, placeOf, SCHENGEN } from '../utils/places';
@@ -39,6 +41,7 @@ function answerFor(stay: CurrentStay, today: IsoDate): { figure: string; detail:
 
 /** Where someone is, and the one day that matters there. */
 export function CurrentStayAnswer({ stay }: { stay: CurrentStay }): ReactNode {
+  const { database } = useServices();
   const { visit, isOverdue, needsAllowedUntil } = stay;
   return (
     <View>
@@ -47,7 +50,7 @@ export function CurrentStayAnswer({ stay }: { stay: CurrentStay }): ReactNode {
           <Text strong tone={isOverdue ? 'expired' : 'valid'} style={styles.place}>
             {stayStrings.inPlace(placeInSentence(visit.country))}
           </Text>
-          <LeftTodayButton visitIds={[visit.id]} />
+          <LeftTodayButton chooseVisits={() => askWhoFor(database, visit, strings.together.left)} />
         </View>
       </Headline>
       {isOverdue && (

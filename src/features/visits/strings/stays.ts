@@ -49,6 +49,7 @@ export const stayStrings = {
 
   wallet: {
     leaveBy: (day: string): string => `leave by ${day}`,
+    leaveByOrSooner: (day: string): string => `leave by ${day}, maybe sooner`,
     visaEnds: (day: string): string => `visa ends ${day}`,
     day: (day: number): string => `day ${day}`,
     haveYouLeft: (place: string): string => `Have you left ${place}?`,

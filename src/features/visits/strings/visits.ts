@@ -57,7 +57,15 @@ export const strings = {
   nextMonth: 'Next month',
   whoWent: 'Who went?',
   whoIsGoing: 'Who is going?',
+  changeFor: 'Change it for',
   everyone: 'Everyone',
+  together: {
+    left: 'Did everyone leave today?',
+    allowedUntil: 'Was everyone given this date?',
+    message: (names: string): string => `${names} are on this trip.`,
+    everyone: 'Yes, everyone',
+    only: (name: string): string => `Only ${name}`,
+  },
   madeOn: 'Logged on',
   madeOnFor: (name: string): string => `Logged on · ${name}`,
   allowedUntil: 'Allowed until',
@@ -70,6 +78,8 @@ export const strings = {
   checkTrip: 'Check this trip',
   deleteVisit: 'Delete visit',
   deleteTitle: (name: string, country: string): string => `Delete ${name}’s visit to ${country}?`,
+  deleteForSeveral: (names: string, country: string): string =>
+    `Delete the visit to ${country} for ${names}?`,
   deleteMessage: (dates: string): string => `${dates}. Its days will no longer be counted.`,
   deleted: 'Visit deleted',
 
