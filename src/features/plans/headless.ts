@@ -6,5 +6,5 @@ export {
 } from './services/documentPlans';
 export { addPlan, listPlans, planTable, setPlanStatus } from './services/planStorage';
 export type { FullPlan, Plan, PlanInput } from './types';
-export { blankPlan, findOpenRenewal, renewalDraft } from './utils/drafts';
+export { blankPlan, renewalDraft } from './utils/drafts';
 export { planReminderDay } from './utils/planReminderDay';

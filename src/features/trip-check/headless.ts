@@ -1,2 +1,2 @@
-export type { Trip, TripCheck, Verdict } from './types';
+export type { Trip } from './types';
 export { checkTrip } from './utils/checkTrip';

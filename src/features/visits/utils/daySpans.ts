@@ -9,7 +9,7 @@ export interface DaySpan {
   last: number;
 }
 
-export function spanOf(visit: VisitDates, today: IsoDate): DaySpan {
+function spanOf(visit: VisitDates, today: IsoDate): DaySpan {
   return { first: toDayNumber(visit.entryDate), last: toDayNumber(lastDateOf(visit, today)) };
 }
 
