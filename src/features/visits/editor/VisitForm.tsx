@@ -60,16 +60,17 @@ export function VisitForm({ travellers, start, stored, onSaved }: VisitFormProps
     ? everyoneOn(stored, travellers).filter(({ holder }) => party.holderIds.includes(holder.id))
     : [];
   const going = party.members.map(({ traveller, documentId }) => {
-    // Each person keeps their own note and date from the border, unless that is changed here.
     const own = ticked.find(({ holder }) => holder.id === traveller.holder.id)?.visit;
     const draft = {
       ...journey,
       id: own?.id,
       documentId,
-      allowedUntil:
-        own && allowedUntil.value === stored?.allowedUntil ? own.allowedUntil : allowedUntil.value,
-      note: own && note.value === stored?.note ? own.note : note.value,
+      allowedUntil: allowedUntil.value,
+      note: note.value,
     };
+    // The form shows one person's values, so it must not overwrite another's that differ.
+    if (own && own.allowedUntil !== stored?.allowedUntil) draft.allowedUntil = own.allowedUntil;
+    if (own && own.note !== stored?.note) draft.note = own.note;
     return { traveller, draft };
   });
   const whoGoes = entry.value > today ? strings.whoIsGoing : strings.whoWent;

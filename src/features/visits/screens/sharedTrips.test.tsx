@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pickDate, tap } from '@test/app';
+import { launchApp, pickDate, tap, typeInto } from '@test/app';
 import { storeDocument } from '@test/builders';
 import { createTestServices } from '@test/services';
 import { aVisit } from '@test/visits/builders';
@@ -25,7 +25,7 @@ async function storeTrip(entryDate, exitDate) {
 const reread = ({ id }) => visitTable.find(services.database, id);
 
 describe('the editor', () => {
-  it('moves a trip for all who went, and leaves each their note and document', async () => {
+  it('moves a trip for all who went, each on their own document', async () => {
     const [mayas, toms] = await storeTrip('2026-12-08', '2026-12-20');
     await launchApp(services, `/visit/${mayas.id}`);
 
@@ -33,6 +33,16 @@ describe('the editor', () => {
     await tap('Save');
 
     expect(await reread(toms)).toEqual({ ...toms, exitDate: '2026-12-22' });
+  });
+
+  it('does not overwrite a note that it did not show', async () => {
+    const [mayas, toms] = await storeTrip('2026-12-08', '2026-12-20');
+    await launchApp(services, `/visit/${mayas.id}`);
+
+    await typeInto('Note', 'Temples');
+    await tap('Save');
+
+    expect([(await reread(mayas)).note, (await reread(toms)).note]).toEqual(['Temples', 'Diving']);
   });
 
   it('leaves alone someone who is unticked', async () => {
