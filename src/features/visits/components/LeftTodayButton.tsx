@@ -7,6 +7,7 @@ import { DIRECTION_ICONS } from '../icons';
 import { leaveToday } from '../services/visitStorage';
 import { markFreshStamps } from '../stamps/FreshInk';
 import { strings } from '../strings';
+import type { Visit } from '../types';
 
 export function LeftTodayButton({
   chooseVisits,
