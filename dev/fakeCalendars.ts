@@ -1,13 +1,14 @@
 import { addYears } from 'date-fns/addYears';
 
 import type { IsoInstant } from '@/lib/dates';
-import type {
-  CalendarEvent,
-  CalendarName,
-  CalendarPermission,
-  Calendars,
-  ListedEvent,
-  OpenCalendar,
+import {
+  type CalendarEvent,
+  type CalendarName,
+  type CalendarPermission,
+  type Calendars,
+  isSameName,
+  type ListedEvent,
+  type OpenCalendar,
 } from '@/lib/services/calendars';
 import type { Clock } from '@/lib/services/system';
 
@@ -111,8 +112,8 @@ export class FakeCalendars implements Calendars {
     return this.synced;
   }
 
-  private find({ account, title }: CalendarName): SyncedCalendar | undefined {
-    return this.permitted().find((other) => other.account === account && other.title === title);
+  private find(name: CalendarName): SyncedCalendar | undefined {
+    return this.permitted().find((other) => isSameName(other, name));
   }
 
   private list(calendar: SyncedCalendar, from: Date, to: Date): ListedEvent[] {
@@ -127,7 +128,9 @@ export class FakeCalendars implements Calendars {
       )
       .map(([index, event]) => ({
         id: String(index),
+        title: event.title,
         notes: event.notes,
+        startsAt: new Date(event.startsAt),
         update: (changed) =>
           this.change(() => Object.assign(event, stored(changed, event.addedBy))),
         remove: () =>

@@ -68,6 +68,14 @@ describe('on Android', () => {
     expect(await calendars.listSynced()).toEqual([{ account: GOOGLE.name, title: 'Family' }]);
   });
 
+  it('has no start for an event whose date comes in Arabic digits', async () => {
+    const events = [{ startDate: '٢٠٣١-١١-٠٩T١٤:٠٠:٠٠.٠٠٠Z' }];
+    const calendars = on('android', [aCalendar('Family', GOOGLE, { events })]);
+    const calendar = await calendars.open({ account: GOOGLE.name, title: 'Family' });
+
+    expect(await calendar.listEvents(new Date(0), new Date(1))).toMatchObject([{ startsAt: null }]);
+  });
+
   it('makes no calendar of its own, which would not sync', async () => {
     expect(await on('android').findOrMakeOwn()).toBeNull();
     expect(library.createCalendar).not.toHaveBeenCalled();
@@ -99,6 +107,12 @@ describe('its own calendar on iOS', () => {
     expect(await on('ios').findOrMakeOwn()).toBeNull();
   });
 
+  it('is offered once when it has a twin', async () => {
+    const twins = [aCalendar('Stampfold', ICLOUD), aCalendar('Stampfold', ICLOUD)];
+
+    expect(await on('ios', twins).listSynced()).toEqual([OWN]);
+  });
+
   it('is read as one with its twin, events without notes included', async () => {
     const calendar = await on('ios', [
       aCalendar('Stampfold', ICLOUD, { events: [{ notes: 'First' }] }),
@@ -124,6 +138,7 @@ it('writes an event that leaves the time free, with one alarm as it starts', asy
     startDate: new Date('2031-11-09T14:00Z'),
     endDate: new Date('2031-11-09T14:15Z'),
     timeZone: 'America/Toronto',
+    allDay: false,
     availability: 'free',
     alarms: [{ relativeOffset: 0, method: 'alert' }],
   });

@@ -1,10 +1,12 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { isValid } from 'date-fns/isValid';
 import {
   AlarmMethod,
   Availability,
   createCalendar,
   EntityTypes,
   type ExpoCalendar,
+  type ExpoCalendarEvent,
   getCalendarPermissions,
   getCalendars,
   getSourcesSync,
@@ -16,12 +18,14 @@ import {
 } from 'expo-calendar';
 import { Platform } from 'react-native';
 
-import type {
-  CalendarEvent,
-  CalendarName,
-  CalendarPermission,
-  Calendars,
-  OpenCalendar,
+import {
+  type CalendarEvent,
+  type CalendarName,
+  type CalendarPermission,
+  type Calendars,
+  isSameName,
+  type ListedEvent,
+  type OpenCalendar,
 } from '@/lib/services/calendars';
 import { lightColors } from '@/shared/theme';
 
@@ -45,8 +49,13 @@ async function syncedCalendars(): Promise<ExpoCalendar[]> {
   return calendars.filter((calendar) => calendar.allowsModifications && isSynced(calendar));
 }
 
+function nameOf({ source, title }: ExpoCalendar): CalendarName {
+  return { account: source.name, title };
+}
+
 async function listSynced(): Promise<CalendarName[]> {
-  return (await syncedCalendars()).map(({ source, title }) => ({ account: source.name, title }));
+  const names = (await syncedCalendars()).map(nameOf);
+  return names.filter((name) => names.find((other) => isSameName(other, name)) === name);
 }
 
 /** Google's accounts, and some of work, refuse a new calendar. */
@@ -81,28 +90,35 @@ function toDetails(event: CalendarEvent): Partial<ModifiableEventProperties> {
     startDate: event.startsAt,
     endDate: addMinutes(event.startsAt, event.minutes),
     timeZone: event.timeZone,
+    allDay: false,
     availability: Availability.FREE,
     alarms: event.hasAlarm ? [{ relativeOffset: 0, method: AlarmMethod.ALERT }] : [],
   };
 }
 
-async function open({ account, title }: CalendarName): Promise<OpenCalendar | null> {
+function toListedEvent(listed: ExpoCalendarEvent): ListedEvent {
+  // Android writes it in the phone's own digits, such as Arabic ones.
+  const startsAt = new Date(listed.startDate);
+  return {
+    id: listed.id,
+    // Null when it has none, whatever the library's types say.
+    title: listed.title ?? '',
+    notes: listed.notes ?? '',
+    startsAt: isValid(startsAt) ? startsAt : null,
+    update: (event) => listed.update(toDetails(event)),
+    remove: () => listed.delete(),
+  };
+}
+
+async function open(name: CalendarName): Promise<OpenCalendar | null> {
   // There are two if a new iPhone made its own before the old one had synced. They count as one.
-  const calendars = (await syncedCalendars()).filter(
-    (calendar) => calendar.source.name === account && calendar.title === title,
-  );
+  const calendars = (await syncedCalendars()).filter((each) => isSameName(nameOf(each), name));
   if (calendars.length === 0) return null;
 
   return {
     async listEvents(from, to) {
       const lists = await Promise.all(calendars.map((calendar) => calendar.listEvents(from, to)));
-      return lists.flat().map((listed) => ({
-        id: listed.id,
-        // Null when it has none, whatever the library's types say.
-        notes: listed.notes ?? '',
-        update: (event) => listed.update(toDetails(event)),
-        remove: () => listed.delete(),
-      }));
+      return lists.flat().map(toListedEvent);
     },
     async addEvent(event) {
       await calendars[0].createEvent(toDetails(event));

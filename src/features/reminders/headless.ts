@@ -1,1 +1,2 @@
+export { calendarStartedAt } from './services/calendarSettings';
 export { copyReminderOverride } from './services/timingStorage';

@@ -7,6 +7,10 @@ export interface CalendarName {
   title: string;
 }
 
+export function isSameName(a: CalendarName, b: CalendarName): boolean {
+  return a.account === b.account && a.title === b.title;
+}
+
 export interface CalendarEvent {
   title: string;
   notes: string;
@@ -21,7 +25,10 @@ export interface CalendarEvent {
 export interface ListedEvent {
   /** Holds on this phone only. */
   id: string;
+  title: string;
   notes: string;
+  /** Null where the system's answer cannot be read. */
+  startsAt: Date | null;
   update(event: CalendarEvent): Promise<void>;
   remove(): Promise<void>;
 }

@@ -6,7 +6,8 @@ import { icons } from '@/shared/icons';
 import { goBack } from '@/shared/navigation';
 
 import { calendarStrings } from '../calendarStrings';
-import { offerCalendars, turnCalendarOn } from '../services/calendarSettings';
+import { turnCalendarOn } from '../services/calendarSettings';
+import { offerCalendars } from '../services/offerCalendars';
 import { shareCalendar } from '../services/shareCalendar';
 
 async function suggest(question: Parameters<typeof confirm>[0], onYes: () => void): Promise<void> {

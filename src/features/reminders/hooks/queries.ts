@@ -6,7 +6,8 @@ import { type CalendarStatus, readCalendarStatus } from '../services/calendarSet
 import { listCallOuts } from '../services/callOutStorage';
 import { readSources } from '../services/readSources';
 import { readTiming } from '../services/timingStorage';
-import type { CallOut, Deadline, Timing } from '../types';
+import type { CallOut, Deadline, Reminder, Timing } from '../types';
+import { listCalendarDeadlines, listCalendarReminders } from '../utils/calendarEvents';
 import { listDeadlines } from '../utils/deadlines';
 
 export const REMINDERS_KEY = 'reminders';
@@ -25,6 +26,14 @@ export const deliveryQuery: StoredQuery<{
 export const calendarQuery: StoredQuery<CalendarStatus> = {
   key: [REMINDERS_KEY, 'calendar'],
   load: readCalendarStatus,
+};
+
+export const nextEventQuery: StoredQuery<Reminder | null> = {
+  key: [REMINDERS_KEY, 'nextEvent'],
+  async load(services) {
+    const deadlines = listCalendarDeadlines(await readSources(services));
+    return listCalendarReminders(deadlines, firstReminderDay(services.clock.now())).at(0) ?? null;
+  },
 };
 
 /** With the time of day, which decides whether today's reminder is past. */

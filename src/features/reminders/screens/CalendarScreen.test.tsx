@@ -16,7 +16,7 @@ beforeEach(async () => {
 it('shows an event’s words before it asks for access', async () => {
   await launchApp(services, '/calendar');
 
-  expect(screen.getByText('Your passport (Canada) expires in 90 days')).toBeOnTheScreen();
+  expect(screen.getByText('Maya’s passport (Canada) expires in 90 days')).toBeOnTheScreen();
   expect(services.calendars.permission).toBe('undecided');
 });
 

@@ -21,12 +21,11 @@ import { CalendarFileRow } from '../components/CalendarRows';
 import { EventPreview } from '../components/EventPreview';
 import { ProblemNotice } from '../components/ProblemNotice';
 import { TurnOnCalendar } from '../components/TurnOnCalendar';
-import { calendarQuery, deadlinesQuery } from '../hooks/queries';
+import { calendarQuery, nextEventQuery } from '../hooks/queries';
 import { doubtLedger } from '../services/calendarLedger';
 import { calendarChoice, type CalendarStatus } from '../services/calendarSettings';
 import { useLastPass } from '../services/catchUpSteps';
 import { problemWords } from '../strings';
-import { listCalendarReminders } from '../utils/calendarEvents';
 
 function StatusNotice({
   status: { calendar, problem, eventCount },
@@ -74,8 +73,7 @@ function Buttons({ status: { calendar, problem } }: { status: CalendarStatus }):
 }
 
 function NextEvent(): ReactNode {
-  const { data } = useStored(deadlinesQuery);
-  const next = data && listCalendarReminders(data.deadlines, data.firstDay).at(0);
+  const { data: next } = useStored(nextEventQuery);
   return (
     <Section label={calendarStrings.wordsLabel} note={calendarStrings.wordsNote} spaced>
       {next && <EventPreview reminder={next} />}

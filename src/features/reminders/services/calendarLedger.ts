@@ -1,4 +1,4 @@
-import { defineTable, type Sql } from '@/lib/database';
+import { type Database, defineTable, type Sql } from '@/lib/database';
 import type { IsoDate } from '@/lib/dates';
 import type { CalendarName } from '@/lib/services/calendars';
 
@@ -9,9 +9,9 @@ import type { CalendarName } from '@/lib/services/calendars';
 export interface LedgerEntry {
   reminderId: string;
   day: IsoDate;
-  /** `unsure`: a change was begun and may not have been made. */
+  /** `unsure`: it may or may not be in the calendar. */
   state: 'written' | 'removed' | 'unsure';
-  /** The zone and words of a written event. */
+  /** The zone and words of a written event. Null while they are in doubt. */
   writtenAs: string | null;
 }
 
@@ -40,6 +40,23 @@ export function putEntries(
     title,
   }));
   return table.putAll(sql, rows);
+}
+
+export function renameInLedger(
+  database: Database,
+  from: CalendarName,
+  to: CalendarName,
+): Promise<void> {
+  return database.transaction(async (sql) => {
+    const entries = await listEntries(sql, from);
+    await putEntries(sql, to, entries);
+    // Not deleted, or a restore would bring them back.
+    await putEntries(
+      sql,
+      from,
+      entries.map((entry) => ({ ...entry, state: 'removed', writtenAs: null })),
+    );
+  });
 }
 
 /** The calendars that may still hold events of Stampfold's. */

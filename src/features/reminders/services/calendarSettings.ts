@@ -1,19 +1,24 @@
+import { definePreference } from '@/lib/database';
+import type { IsoInstant } from '@/lib/dates';
 import { definePhoneSetting } from '@/lib/phoneSettings';
 import type { Services } from '@/lib/services';
 import type { CalendarName } from '@/lib/services/calendars';
 
-import { countEventsFrom, listCalendarsInUse } from './calendarLedger';
+import { countEventsFrom, listEntries } from './calendarLedger';
 
 /** `turnedOff` has the events removed. `declined` leaves those of an earlier phone as they are. */
 export type CalendarChoice = CalendarName | 'unasked' | 'declined' | 'turnedOff';
 
 export const calendarChoice = definePhoneSetting<CalendarChoice>('calendar', 'unasked');
 
+/** A backup from before this knows of no events, so a new Android phone would double far ones. */
+export const calendarStartedAt = definePreference<IsoInstant | null>('calendarStartedAt', null);
+
 export interface CalendarStatus {
   /** Null while it is off. */
   calendar: CalendarName | null;
   problem: 'calendarLeftBehind' | 'calendarRefused' | 'calendarMissing' | null;
-  /** Coming events, as far as the ledger knows. */
+  /** By the ledger, the coming events in that calendar, or while it is off, in any. */
   eventCount: number;
 }
 
@@ -24,46 +29,25 @@ export async function readCalendarStatus({
   calendars,
 }: Pick<Services, 'database' | 'clock' | 'secrets' | 'calendars'>): Promise<CalendarStatus> {
   const choice = await calendarChoice.read(secrets);
-  const eventCount = await countEventsFrom(database, clock.today());
+  const today = clock.today();
   if (typeof choice === 'string') {
+    const eventCount = await countEventsFrom(database, today);
     const isLeftBehind = choice === 'unasked' && eventCount > 0;
     return { calendar: null, problem: isLeftBehind ? 'calendarLeftBehind' : null, eventCount };
   }
 
-  const status = { calendar: choice, eventCount };
+  const coming = (await listEntries(database, choice)).filter(({ day }) => day >= today);
+  const status = { calendar: choice, eventCount: coming.length };
   if ((await calendars.getPermission()) !== 'granted')
     return { ...status, problem: 'calendarRefused' };
   return { ...status, problem: (await calendars.open(choice)) ? null : 'calendarMissing' };
 }
 
-export interface CalendarOffer extends CalendarName {
-  /** It holds the events that an earlier phone wrote. */
-  wasUsed: boolean;
-  /** Stampfold's own, which needs no choosing. */
-  isOwn: boolean;
-}
-
-/** Asks for access, and gives the calendars to choose from, best first. Null without access. */
-export async function offerCalendars({
-  database,
-  calendars,
-}: Pick<Services, 'database' | 'calendars'>): Promise<CalendarOffer[] | null> {
-  if ((await calendars.requestPermission()) !== 'granted') return null;
-
-  // By title alone: Android names a Google account by its address, and iOS as "Gmail".
-  const usedTitles = (await listCalendarsInUse(database)).map(({ title }) => title);
-  const offers = (await calendars.listSynced())
-    .map((name) => ({ ...name, wasUsed: usedTitles.includes(name.title), isOwn: false }))
-    .sort((a, b) => Number(b.wasUsed) - Number(a.wasUsed));
-  if (offers.at(0)?.wasUsed) return offers;
-
-  const own = await calendars.findOrMakeOwn();
-  return own ? [{ ...own, wasUsed: false, isOwn: true }] : offers;
-}
-
-export function turnCalendarOn(
-  { secrets }: Pick<Services, 'secrets'>,
+export async function turnCalendarOn(
+  { database, clock, secrets }: Pick<Services, 'database' | 'clock' | 'secrets'>,
   { account, title }: CalendarName,
 ): Promise<void> {
-  return calendarChoice.write(secrets, { account, title });
+  const isNew = (await listEntries(database, { account, title })).length === 0;
+  if (isNew) await calendarStartedAt.write(database, clock.now().toISOString());
+  await calendarChoice.write(secrets, { account, title });
 }

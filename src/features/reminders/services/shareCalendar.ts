@@ -3,8 +3,7 @@ import type { Services } from '@/lib/services';
 
 import { strings } from '../strings';
 import { readSources } from './readSources';
-import { listCalendarReminders } from '../utils/calendarEvents';
-import { listDeadlines } from '../utils/deadlines';
+import { listCalendarDeadlines, listCalendarReminders } from '../utils/calendarEvents';
 import { writeCalendarFile } from '../utils/writeCalendarFile';
 
 /** Shares a file of one document's coming events, or with null the whole wallet's. */
@@ -13,7 +12,7 @@ export async function shareCalendar(
   documentId: string | null,
 ): Promise<void> {
   const { clock } = services;
-  const deadlines = listDeadlines(await readSources(services)).filter(
+  const deadlines = listCalendarDeadlines(await readSources(services)).filter(
     ({ subjectId }) => documentId === null || subjectId === documentId,
   );
   const reminders = listCalendarReminders(deadlines, clock.today());

@@ -1,94 +1,76 @@
 import type { CatchUpTrigger } from '@/lib/catchUpStep';
-import type { Sql } from '@/lib/database';
-import {
-  addMonths,
-  deviceTimeZone,
-  firstReminderDay,
-  fromDayNumber,
-  momentAt,
-  REMINDER_HOUR,
-} from '@/lib/dates';
+import { addMonths, deviceTimeZone, firstReminderDay, fromDayNumber, toIsoDate } from '@/lib/dates';
 import type { Services } from '@/lib/services';
-import type { CalendarName, ListedEvent, OpenCalendar } from '@/lib/services/calendars';
+import {
+  type CalendarName,
+  isSameName,
+  type ListedEvent,
+  type OpenCalendar,
+} from '@/lib/services/calendars';
 
 import type { Deadline, Reminder } from '../types';
-import { type LedgerEntry, listCalendarsInUse, listEntries, putEntries } from './calendarLedger';
+import { makeChanges, removal, writing, writtenAs } from './calendarChanges';
+import {
+  type LedgerEntry,
+  listCalendarsInUse,
+  listEntries,
+  renameInLedger,
+} from './calendarLedger';
 import { calendarChoice } from './calendarSettings';
-import { findOurEvents } from './findOurEvents';
+import { findOurEvents, spansByMonth, yearsAround } from './findOurEvents';
 import { readSources } from './readSources';
-import { EVENT_MINUTES, eventId, listCalendarReminders, toEvent } from '../utils/calendarEvents';
-import { listDeadlines } from '../utils/deadlines';
-import { runAll } from '../utils/runAll';
+import { findEarlierName } from './renamedCalendars';
+import { eventId, listCalendarDeadlines, listCalendarReminders } from '../utils/calendarEvents';
 
 type Syncing = Pick<Services, 'database' | 'clock' | 'secrets' | 'calendars'>;
-
-interface Change {
-  /** What the ledger says once it is made. */
-  entry: LedgerEntry;
-  make(): Promise<void>;
-}
 
 // A new Android phone may fetch only a year ahead. An event that is missing later than this may
 // well be in the account, and writing it again would double it.
 const MONTHS_SURELY_FETCHED = 11;
 
-/** All that can change about an event while its id stays the same. */
-function writtenAs({ deadline: { name, detail } }: Reminder, timeZone: string): string {
-  return [timeZone, name, detail].join('\n');
-}
-
-async function removeAll(events: ListedEvent[]): Promise<void> {
-  for (const event of events) await event.remove();
-}
-
-function removal(entry: LedgerEntry, copies: ListedEvent[]): Change {
-  return { entry: { ...entry, state: 'removed', writtenAs: null }, make: () => removeAll(copies) };
-}
-
-/** Leaves exactly one copy of the event, with its present time and words. */
-function writing(
+/** The events of these reminders and entries, and which entries lie too far ahead to be seen. */
+async function lookUp(
+  { clock, calendars }: Syncing,
   calendar: OpenCalendar,
-  reminder: Reminder,
-  copies: ListedEvent[],
-  timeZone: string,
-): Change {
-  const { day, ...words } = toEvent(reminder);
-  return {
-    entry: {
-      reminderId: eventId(reminder),
-      day,
-      state: 'written',
-      writtenAs: writtenAs(reminder, timeZone),
-    },
-    async make() {
-      const startsAt = momentAt(day, REMINDER_HOUR, timeZone);
-      const details = { ...words, startsAt, minutes: EVENT_MINUTES, timeZone };
-      if (copies.length === 0) return calendar.addEvent(details);
-      await copies[0].update(details);
-      await removeAll(copies.slice(1));
-    },
-  };
+  reminders: Reminder[],
+  entries: LedgerEntry[],
+): Promise<{ found: Map<string, ListedEvent[]>; unseenIds: Set<string> }> {
+  const spans = spansByMonth([
+    ...reminders.map(({ dayNumber }) => fromDayNumber(dayNumber)),
+    ...entries.map(({ day }) => day),
+  ]);
+  const found = await findOurEvents(calendar, spans);
+
+  const lastFetchedDay = addMonths(clock.today(), MONTHS_SURELY_FETCHED);
+  const isTooFar = ({ day }: LedgerEntry): boolean =>
+    calendars.mayLackFarEvents && day > lastFetchedDay;
+  const missing = entries.filter(({ reminderId }) => !found.has(reminderId));
+  const unseenIds = new Set(missing.filter(isTooFar).map(({ reminderId }) => reminderId));
+
+  // The user may have moved the others.
+  const years = yearsAround(missing.filter((entry) => !isTooFar(entry)).map(({ day }) => day));
+  if (years.length === 0) return { found, unseenIds };
+  return { found: await findOurEvents(calendar, [...spans, ...years]), unseenIds };
 }
 
-async function makeChanges(sql: Sql, name: CalendarName, changes: Change[]): Promise<void> {
-  // Should the pass stop midway, the ledger must know of these events and vouch for none.
-  await putEntries(
-    sql,
-    name,
-    changes.map(({ entry }) => ({ ...entry, state: 'unsure', writtenAs: null })),
-  );
+/** The user may move an event within its day. On another day, its words would be wrong. */
+function isThereOnce({ dayNumber }: Reminder, copies: ListedEvent[], timeZone: string): boolean {
+  if (copies.length !== 1) return false;
+  const [{ startsAt }] = copies;
+  return startsAt === null || toIsoDate(startsAt, timeZone) === fromDayNumber(dayNumber);
+}
 
-  const made: LedgerEntry[] = [];
-  try {
-    await runAll(
-      changes.map(({ entry, make }) => async () => {
-        await make();
-        made.push(entry);
-      }),
-    );
-  } finally {
-    await putEntries(sql, name, made);
-  }
+async function readLedger(
+  services: Syncing,
+  name: CalendarName,
+  calendar: OpenCalendar,
+): Promise<LedgerEntry[]> {
+  const entries = await listEntries(services.database, name);
+  if (entries.length > 0) return entries;
+
+  const earlierName = await findEarlierName(services, name, calendar);
+  if (earlierName) await renameInLedger(services.database, earlierName, name);
+  return listEntries(services.database, name);
 }
 
 /** Makes one calendar hold these deadlines' events. Gives how many are too far ahead to check. */
@@ -98,44 +80,43 @@ async function syncOne(
   deadlines: Deadline[],
   trigger: CatchUpTrigger,
 ): Promise<number> {
-  const { database, clock, calendars } = services;
-  const calendar = await calendars.open(name);
+  const calendar = await services.calendars.open(name);
   if (!calendar) return 0;
 
   const timeZone = deviceTimeZone();
-  const entries = await listEntries(database, name);
-  const written = new Map(entries.map((entry) => [entry.reminderId, entry.writtenAs]));
-  const isWritten = (reminder: Reminder): boolean =>
-    written.get(eventId(reminder)) === writtenAs(reminder, timeZone);
+  const entries = await readLedger(services, name, calendar);
+  const written = new Map(
+    entries.filter(({ state }) => state === 'written').map((entry) => [entry.reminderId, entry]),
+  );
+  const isUpToDate = (reminder: Reminder): boolean =>
+    written.get(eventId(reminder))?.writtenAs === writtenAs(reminder, timeZone);
 
   // After a save, only what it changed is looked up. Any other pass checks every event.
-  const coming = listCalendarReminders(deadlines, firstReminderDay(clock.now())).filter(
-    (reminder) => trigger !== 'write' || !isWritten(reminder),
+  const coming = listCalendarReminders(deadlines, firstReminderDay(services.clock.now())).filter(
+    (reminder) => trigger !== 'write' || !isUpToDate(reminder),
   );
   // A past event stays for as long as its deadline does.
   const currentIds = new Set(listCalendarReminders(deadlines).map(eventId));
-  const retired = entries.filter((entry) => !currentIds.has(entry.reminderId));
-  const found = await findOurEvents(calendar, [
-    ...coming.map(({ dayNumber }) => fromDayNumber(dayNumber)),
-    ...retired.map(({ day }) => day),
+  const retired = entries.filter(({ reminderId }) => !currentIds.has(reminderId));
+
+  const { found, unseenIds } = await lookUp(services, calendar, coming, [
+    ...coming.flatMap((reminder) => written.get(eventId(reminder)) ?? []),
+    ...retired,
   ]);
-
-  const lastFetchedDay = addMonths(clock.today(), MONTHS_SURELY_FETCHED);
-  const unchecked = entries
-    .filter(({ day }) => calendars.mayLackFarEvents && day > lastFetchedDay)
-    .filter((entry) => entry.state === 'written' && !found.has(entry.reminderId));
-  const uncheckedIds = new Set(unchecked.map((entry) => entry.reminderId));
-
   const copiesOf = (id: string): ListedEvent[] => found.get(id) ?? [];
-  const changes = [
-    ...coming
-      .filter((reminder) => !isWritten(reminder) || copiesOf(eventId(reminder)).length !== 1)
-      .map((reminder) => writing(calendar, reminder, copiesOf(eventId(reminder)), timeZone)),
-    ...retired.map((entry) => removal(entry, copiesOf(entry.reminderId))),
-  ].filter(({ entry }) => !uncheckedIds.has(entry.reminderId));
+  const checked = coming.filter((reminder) => !unseenIds.has(eventId(reminder)));
+  const isRight = (reminder: Reminder): boolean =>
+    isUpToDate(reminder) && isThereOnce(reminder, copiesOf(eventId(reminder)), timeZone);
 
-  await makeChanges(database, name, changes);
-  return unchecked.length;
+  await makeChanges(services.database, name, [
+    ...checked
+      .filter((reminder) => !isRight(reminder))
+      .map((reminder) => writing(calendar, reminder, copiesOf(eventId(reminder)), timeZone)),
+    ...retired
+      .filter(({ reminderId }) => !unseenIds.has(reminderId))
+      .map((entry) => removal(entry, copiesOf(entry.reminderId))),
+  ]);
+  return coming.length - checked.length;
 }
 
 /**
@@ -154,11 +135,10 @@ export async function syncCalendar(
 
   const chosen = choice === 'turnedOff' ? null : choice;
   const uncheckedCount = chosen
-    ? await syncOne(services, chosen, listDeadlines(await readSources(services)), trigger)
+    ? await syncOne(services, chosen, listCalendarDeadlines(await readSources(services)), trigger)
     : 0;
   for (const name of await listCalendarsInUse(services.database)) {
-    const isChosen = name.account === chosen?.account && name.title === chosen.title;
-    if (!isChosen) await syncOne(services, name, [], trigger);
+    if (!chosen || !isSameName(name, chosen)) await syncOne(services, name, [], trigger);
   }
   return trigger === 'write' ? null : uncheckedCount;
 }

@@ -1,7 +1,11 @@
+import { firstName, type Holder } from '@/features/holders/headless';
+import { possessive } from '@/features/profiles/headless';
 import { formatDate, type IsoDate } from '@/lib/dates';
+import type { ListedEvent } from '@/lib/services/calendars';
 
 import { strings } from '../strings';
-import type { Deadline, Reminder, ReminderEvent } from '../types';
+import type { Deadline, Reminder, ReminderEvent, ReminderSources } from '../types';
+import { listDeadlines } from './deadlines';
 import { listReminders, reminderId, timeLeft, toNotification } from './listReminders';
 
 export const EVENT_MINUTES = 15;
@@ -10,6 +14,23 @@ export const EVENT_MINUTES = 15;
 // them in HTML.
 const ID_LABEL = 'stampfold-id:';
 const ID_IN_NOTES = new RegExp(`${ID_LABEL}([^\\s<]+)`);
+
+// How each of `titleOf`'s titles ends. Calendars hold them, so an ending stays here for good.
+const OUR_TITLE = /(expires today|expires in( \d+ \w+)+|the next step|leave by \d+ \w+ \d+)$/;
+
+function byFirstName(holder: Holder): Holder {
+  const isUnnamed = possessive(holder) === 'Your' && firstName(holder) !== '';
+  return isUnnamed ? { ...holder, name: firstName(holder) } : holder;
+}
+
+/** "Maya’s" in place of "Your", as others may share the calendar. */
+export function listCalendarDeadlines(sources: ReminderSources): Deadline[] {
+  return listDeadlines({
+    ...sources,
+    holders: sources.holders.map(byFirstName),
+    leaveDates: sources.leaveDates.map((stay) => ({ ...stay, holder: byFirstName(stay.holder) })),
+  });
+}
 
 /** The reminders, and the day of each deadline itself. Past ones too, without a first day. */
 export function listCalendarReminders(deadlines: Deadline[], firstDay?: IsoDate): Reminder[] {
@@ -48,7 +69,7 @@ export function toEvent(reminder: Reminder): ReminderEvent {
   };
 }
 
-/** Undefined for an event that is not Stampfold's. */
-export function reminderIdIn(notes: string): string | undefined {
-  return ID_IN_NOTES.exec(notes)?.[1];
+/** Undefined for an event that is not Stampfold's. One that the user has retitled is theirs. */
+export function reminderIdOf({ title, notes }: ListedEvent): string | undefined {
+  return OUR_TITLE.test(title) ? ID_IN_NOTES.exec(notes)?.[1] : undefined;
 }
