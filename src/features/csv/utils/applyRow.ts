@@ -18,9 +18,11 @@ export interface Links {
   passport?: TravelDocument;
 }
 
+const BLANK_INPUT: DocumentInput = { ...blankInput(''), source: 'csv' };
+
 export function inputFrom(row: DocumentRow, profileId: string): DocumentInput {
   const fields = Object.fromEntries(DOCUMENT_FIELDS.map((field) => [field, row[field]]));
-  return { ...blankInput(profileId), ...fields, reviewMarks: row.reviewMarks, source: 'csv' };
+  return { ...BLANK_INPUT, ...fields, profileId, reviewMarks: row.reviewMarks };
 }
 
 export function mergeRow(before: TravelDocument, row: DocumentRow, now: Date): TravelDocument {

@@ -25,7 +25,7 @@ const ENTRIES = {
 const VISA_KINDS = { short: /^short/, long: /^long/ };
 const YES_OR_NO = { yes: /^(yes|y|true|1)$/, no: /^(no|n|false|0)$/ };
 const LOST_TYPES = /\b(lost|stolen)\b/i;
-const AMERICAN_TYPES = /\besta\b|green ?card/i;
+const TYPES_OF_THE_USA = /\besta\b|green ?card/i;
 // 1.23E+08, 123456789.00 or 123,456,789.
 const NUMBER_AS_FIGURE = /^\d([.,]\d+E[+-]?|E\+)\d+$|^\d{5,}[.,]00?$|^\d{1,3}(,\d{3})+(\.00)?$/i;
 // A spreadsheet takes a typed 31 for 1931.
@@ -36,7 +36,7 @@ function isInNearestCentury(date: IsoDate, today: IsoDate): boolean {
 }
 
 function readIssuer(cells: Cells, isPassport: boolean): string {
-  if (cells.isBlank('issuingCountry') && AMERICAN_TYPES.test(cells.text('type'))) return 'USA';
+  if (cells.isBlank('issuingCountry') && TYPES_OF_THE_USA.test(cells.text('type'))) return 'USA';
   // Passenger lists give a passport's country only as the nationality.
   const isOnlyNationality = isPassport && !cells.has('issuingCountry');
   return cells.country(isOnlyNationality ? 'nationality' : 'issuingCountry');
@@ -107,8 +107,8 @@ export function readDocumentRow(cells: Cells, today: IsoDate): DocumentRow {
 
   const { surname, givenNames, isGuess } = readName(cells);
   const row: DocumentRow = {
-    ...BLANK_FIELDS,
     line: cells.line,
+    ...BLANK_FIELDS,
     type: type ?? 'other',
     title: type === 'other' ? readTitle(cells) : null,
     number: cells.name('number'),
@@ -118,6 +118,7 @@ export function readDocumentRow(cells: Cells, today: IsoDate): DocumentRow {
     issuingCountry: readIssuer(cells, type === 'passport'),
     sex: readSex(cells),
     birthDate: cells.date('birthDate'),
+    // In a list without issue dates, "Valid from" stands for them.
     issueDate: cells.date(cells.has('issueDate') ? 'issueDate' : 'validFrom'),
     expiryDate: cells.date('expiryDate'),
     profile: cells.text('profile'),
