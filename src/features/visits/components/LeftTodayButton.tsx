@@ -20,12 +20,18 @@ export function LeftTodayButton({
       showToast(strings.exitLogged);
     },
   });
+
+  async function chooseAndLeave(): Promise<void> {
+    const visits = await chooseVisits();
+    if (visits.length > 0) leave.mutate(visits.map(({ id }) => id));
+  }
+
   return (
     <TextButton
       label={strings.leftToday}
       icon={DIRECTION_ICONS.exit}
       disabled={leave.isPending}
-      onPress={async () => leave.mutate((await chooseVisits()).map(({ id }) => id))}
+      onPress={chooseAndLeave}
     />
   );
 }

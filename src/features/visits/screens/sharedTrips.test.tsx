@@ -92,3 +92,13 @@ it.each([
 
   expect(await reread(toms)).toMatchObject({ exitDate });
 });
+
+it('logs nobody’s exit if the question is closed', async () => {
+  const [mayas] = await storeTrip('2026-12-08', null);
+  await launchApp(services, '/visits');
+
+  await tap('Log exit today');
+  await tap('Close');
+
+  expect(await reread(mayas)).toEqual(mayas);
+});

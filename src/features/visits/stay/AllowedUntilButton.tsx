@@ -11,17 +11,18 @@ import { LATEST_DATE } from '@/shared/schemas';
 import { saveVisits } from '../services/visitStorage';
 import { stayStrings, strings } from '../strings';
 import type { Visit } from '../types';
-import { askWhoFor } from './askWhoFor';
+import { useWhoFor } from './useWhoFor';
 
 export function AllowedUntilButton({ visit }: { visit: Visit }): ReactNode {
-  const { database, DatePicker } = useServices();
+  const { DatePicker } = useServices();
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
+  const whoFor = useWhoFor(visit, strings.together.allowedUntil);
   const save = useWrite(saveVisits);
 
   async function pick(allowedUntil: IsoDate): Promise<void> {
     setIsPicking(false);
-    const visits = await askWhoFor(database, visit, strings.together.allowedUntil);
+    const visits = await whoFor.ask();
     save.mutate(visits.map((each) => ({ ...each, allowedUntil })));
   }
 
@@ -42,6 +43,7 @@ export function AllowedUntilButton({ visit }: { visit: Visit }): ReactNode {
           onCancel={() => setIsPicking(false)}
         />
       )}
+      {whoFor.sheet}
     </>
   );
 }

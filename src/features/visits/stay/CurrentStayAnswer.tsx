@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { daysBetween, type IsoDate } from '@/lib/dates';
-import { useServices } from '@/lib/ServicesContext';
 import { Text, TextButton } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
@@ -13,7 +12,7 @@ import { LeftTodayButton } from '../components/LeftTodayButton';
 import { openVisit } from '../navigation';
 import { stayStrings, strings } from '../strings';
 import { AllowedUntilButton } from './AllowedUntilButton';
-import { askWhoFor } from './askWhoFor';
+import { useWhoFor } from './useWhoFor';
 import type { CurrentStay } from '../utils/currentStay';
 import { formatComingDay } from '../utils/labels';
 import { placeInSentence, placeOf, SCHENGEN } from '../utils/places';
@@ -41,8 +40,8 @@ function answerFor(stay: CurrentStay, today: IsoDate): { figure: string; detail:
 
 /** Where someone is, and the one day that matters there. */
 export function CurrentStayAnswer({ stay }: { stay: CurrentStay }): ReactNode {
-  const { database } = useServices();
   const { visit, isOverdue, needsAllowedUntil } = stay;
+  const whoLeft = useWhoFor(visit, strings.together.left);
   return (
     <View>
       <Headline {...answerFor(stay, useToday())} tone={isOverdue ? 'expired' : 'text'}>
@@ -50,7 +49,7 @@ export function CurrentStayAnswer({ stay }: { stay: CurrentStay }): ReactNode {
           <Text strong tone={isOverdue ? 'expired' : 'valid'} style={styles.place}>
             {stayStrings.inPlace(placeInSentence(visit.country))}
           </Text>
-          <LeftTodayButton chooseVisits={() => askWhoFor(database, visit, strings.together.left)} />
+          <LeftTodayButton chooseVisits={whoLeft.ask} />
         </View>
       </Headline>
       {isOverdue && (
@@ -61,6 +60,7 @@ export function CurrentStayAnswer({ stay }: { stay: CurrentStay }): ReactNode {
         />
       )}
       {needsAllowedUntil && !isOverdue && <AllowedUntilButton visit={visit} />}
+      {whoLeft.sheet}
     </View>
   );
 }
