@@ -23,3 +23,15 @@ it.each([
 ])('a partner’s %s', async (_, life, expected) => {
   expect(await play({ today: '2027-01-08', pro: true, ...life })).toMatchObject(expected);
 });
+
+it('three passports in a row are one person’s, across a change of first name', async () => {
+  const documents = [
+    passport('USA', { givenNames: 'Daniel' }),
+    passport('USA', { key: 'second', replacedBy: 'passport' }),
+    passport('USA', { key: 'first', replacedBy: 'second' }),
+  ];
+
+  const { people } = await play({ today: '2027-01-08', pro: true, documents });
+
+  expect(people).toEqual([['first', 'passport', 'second']]);
+});

@@ -3,6 +3,7 @@ import {
   blankInput,
   type DocumentFields,
   editDocument,
+  findDocument,
   type TravelDocument,
 } from '@/features/documents/headless';
 import { listProfiles } from '@/features/profiles/headless';
@@ -63,10 +64,24 @@ async function addDocuments(services: TestServices, { documents }: Life) {
   for (const { key, passport } of documents) {
     if (passport) await editDocument(services, wallet[key].id, { passportId: wallet[passport].id });
   }
-  for (const { key, replacedBy, isLost } of documents) {
+  for (const { key, isLost } of documents) {
     if (isLost) await markLost(services, wallet[key].id);
-    if (replacedBy) await markReplaced(services, { older: wallet[key], newer: wallet[replacedBy] });
   }
+
+  /** Oldest first, as it happened: a document that is replaced already can replace no other. */
+  async function replaceOlderOnes(key: string) {
+    for (const older of documents.filter(({ replacedBy }) => replacedBy === key)) {
+      await replaceOlderOnes(older.key);
+      await markReplaced(services, { older: wallet[older.key], newer: wallet[key] });
+    }
+  }
+  for (const { key, replacedBy } of documents) {
+    if (!replacedBy) await replaceOlderOnes(key);
+  }
+
+  // A replacement can have given a document another holder.
+  for (const { key } of documents)
+    wallet[key] = await findDocument(services.database, wallet[key].id);
   return wallet;
 }
 
