@@ -9,6 +9,7 @@ export const strings = {
   fixFields: (labels: string[]): string => `Not saved yet. Fix the ${listOf(labels)}.`,
   loading: 'Loading',
   notSet: 'Not set',
+  showMore: 'Show more',
   tryAgain: 'Try again',
   loadFailed: 'This couldn’t be loaded.',
   toWallet: 'Go to Wallet',

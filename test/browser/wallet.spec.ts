@@ -23,7 +23,7 @@ test('a document that was typed in is in the Wallet after a restart', async ({ p
   await page.goto('/');
 
   await expect(page.getByTestId('document-card')).toHaveText(
-    /Priya RamanDriver’s licence · Canada.*2958Expiring/,
+    /Driver’s licence · CanadaPriya Raman.*2958Expiring/,
   );
 });
 
@@ -77,4 +77,38 @@ test('buying Pro at the Paywall lifts the cap that led to it', async ({ page }) 
   await tap(page, 'Add a profile');
 
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
+});
+
+test('a new document is in view after saving, whatever was searched for', async ({ page }) => {
+  await openSampleFamily(page);
+  await page.getByRole('searchbox').fill('maya');
+  await tap(page, 'Add');
+  await tap(page, /^Manual entry/);
+  await typeInto(page, 'Document number', 'ZZ123456');
+  await pickCountry(page, 'Issuing country', 'Ireland');
+  await pickDate(page, 'Expiry date', '2031-06-06');
+  await typeInto(page, 'Surname', 'Byrne');
+  await tap(page, 'Save');
+  await shown(page, 'Expires on 6 Jun 2031').waitFor();
+
+  await tap(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /^Byrne/ })).toBeInViewport({ ratio: 1 });
+});
+
+test('a date is copied for a form in the format chosen before a restart', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openSampleFamily(page);
+  await tap(page, 'Fill in a form');
+  await tap(page, /^Copy dates as/);
+  await tap(page, '31/12/2030', 'radio');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.reload();
+
+  await tap(page, 'Copy Expiry date, 17 Apr 2027');
+
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('17/04/2027');
 });

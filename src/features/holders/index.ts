@@ -1,4 +1,4 @@
-export { OwnProfilesOffer } from './components/OwnProfilesOffer';
+export { OwnProfilesOffer, useIsOfferingProfiles } from './components/OwnProfilesOffer';
 export { holdersQuery, useHolder, useHolders } from './hooks/useHolders';
 export { ProfilesAndPeopleScreen } from './screens/ProfilesAndPeopleScreen';
 export type { Holder } from './types';

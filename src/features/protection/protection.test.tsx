@@ -88,7 +88,7 @@ it('leads from the Wallet’s request to the backup', async () => {
   await storeDocuments(services, 3);
   await launchApp(services);
 
-  await tap('Back up now');
+  await tap(/Back up now/);
 
   expect(screen).toHavePathname('/backup');
 });

@@ -51,5 +51,5 @@ export const strings = {
     failing: 'Automatic backups have stopped.',
   },
   backUpNow: 'Back up now',
-  later: 'In a month',
+  later: 'Ask again in a month',
 };

@@ -1,7 +1,7 @@
 export { CalendarRow } from './components/CalendarRows';
-export { CallOuts } from './components/CallOuts';
+export { CallOutBanner, DismissCallOutsButton } from './components/CallOutBanner';
 export { DocumentRemindersSection } from './components/DocumentRemindersSection';
-export { ProblemNotice } from './components/ProblemNotice';
+export { ProblemBanner } from './components/ProblemNotice';
 export { RemindersSettingsRow } from './components/RemindersSettingsRow';
 export { copyReminderOverride } from './headless';
 export { useCallOuts } from './hooks/useCallOuts';
@@ -18,3 +18,4 @@ export { DocumentRemindersScreen } from './screens/DocumentRemindersScreen';
 export { RemindersScreen } from './screens/RemindersScreen';
 export { calendarStep, remindersStep } from './services/catchUpSteps';
 export { problemWords } from './strings';
+export type { CallOut } from './types';

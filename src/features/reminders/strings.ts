@@ -97,7 +97,6 @@ export const strings = {
   },
   overLimit:
     'Your phone holds only so many reminders at a time. Later ones are set whenever you open Stampfold, and it tells you when that’s needed.',
-  showMore: 'Show more',
 
   nextSummary: (date: string, days: number): string =>
     `Next on ${date}, ${countOf(days, 'day')} before`,
@@ -182,8 +181,6 @@ export const strings = {
   planDue: (date: string, detail: string): string => `Reminder of ${date}. ${detail}`,
   tenYears: (date: string, isPast: boolean): string =>
     `Schengen ${isPast ? 'accepted' : 'accepts'} it only until ${date}, ten years from its issue`,
-  callOuts: (count: number): string => `${count} dates need a look`,
-  andMore: (name: string, count: number): string => `${name} and ${count} more`,
   dismiss: 'Dismiss reminder',
-  dismissAll: 'Dismiss all',
+  dismissAll: 'Dismiss all reminders',
 };

@@ -4,6 +4,7 @@ export const strings = {
     wallet: 'Wallet',
     privacy: 'Privacy and security',
     data: 'Your data',
+    advanced: 'Advanced',
     app: 'Stampfold',
   },
   version: (version: string): string => `Version ${version}`,

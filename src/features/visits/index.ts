@@ -1,8 +1,8 @@
 export { DocumentVisitsSection } from './components/DocumentVisitsSection';
 export { ScreenWithTravellers } from './components/LoadedTravellers';
 export { NoPassport } from './components/NoVisits';
+export { type Party, StayLine, usePartiesAway } from './components/StayLine';
 export { TenYearRuleNotice } from './components/TenYearRuleNotice';
-export { WalletStayLines } from './components/WalletStayLines';
 export { DateRangeField } from './fields/DateRangeField';
 export { PeopleField } from './fields/PeopleField';
 export { RecentCountries } from './fields/RecentCountries';

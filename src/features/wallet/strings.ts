@@ -1,7 +1,13 @@
+import { countOf } from '@/lib/text';
+
 export const strings = {
   title: 'Wallet',
   add: 'Add',
   tripCheck: 'Trip check',
+  fillInForm: 'Fill in a form',
+  notices: 'Notices',
+  noticeCount: (count: number): string => countOf(count, 'notice'),
+  noNotices: 'Nothing needs a look.',
   search: 'Search name, number or country',
   type: 'Type',
   showOnly: 'Show only',
@@ -39,8 +45,6 @@ export const strings = {
   needsReview: 'Needs review',
   needsReviewMessage: 'Some details weren’t read with certainty. Compare them with the document.',
   reviewNow: 'Review now',
-  marks: { failed: 'failed its check', unsure: 'unsure', suggested: 'unsure' },
-  verified: 'Verified',
   details: 'Details',
   photos: 'Photos',
   machineZone: 'Machine-readable zone',

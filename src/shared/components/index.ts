@@ -1,4 +1,5 @@
 export * from './basics/Badge';
+export { Banner } from './basics/Banner';
 export * from './basics/Button';
 export * from './basics/Chip';
 export * from './basics/Icon';
@@ -28,6 +29,7 @@ export * from './layout/FloatingButton';
 export * from './layout/Header';
 export * from './layout/Loaded';
 export * from './layout/NotFound';
+export { Paged } from './layout/Paged';
 export * from './layout/Screen';
 export { SealIntro } from './layout/SealIntro';
 export * from './layout/TabScreen';

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsPro } from '@/features/subscription';
 import { type StoredQuery, useStored, useWrite } from '@/lib/queries';
-import { Button, CheckRow, Notice, Sheet, Text, TextButton } from '@/shared/components';
+import { Banner, Button, CheckRow, Sheet, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
 import { useHolders } from '../hooks/useHolders';
@@ -53,22 +53,34 @@ function OwnProfilesSheet({ holders, onClose }: { holders: Holder[]; onClose(): 
   );
 }
 
-/** Shown with Pro while people share a profile, until it is answered. */
-export function OwnProfilesOffer({ style }: Pick<ViewProps, 'style'>): ReactNode {
+/** With Pro while people share a profile, until the offer is answered. */
+export function useIsOfferingProfiles(): boolean {
   const isPro = useIsPro();
-  const holders = sharingAProfile(useHolders());
+  const holders = useHolders();
   const { data: wasAnswered = true } = useStored(answeredQuery);
+  return isPro && !wasAnswered && sharingAProfile(holders).length > 0;
+}
+
+export function OwnProfilesOffer(): ReactNode {
+  const isOffering = useIsOfferingProfiles();
+  const holders = useHolders();
   const [isChoosing, setIsChoosing] = useState(false);
   const decline = useWrite(({ database }) => wasOfferAnswered.write(database, true));
-  if (!isPro || wasAnswered || holders.length === 0) return null;
+  if (!isOffering) return null;
 
   return (
-    <View style={style}>
-      <Notice icon={icons.person} title={strings.offerTitle} message={strings.offerMessage}>
-        <TextButton label={strings.offerAccept} onPress={() => setIsChoosing(true)} />
-        <TextButton label={strings.notNow} tone="textQuiet" onPress={decline.mutate} />
-      </Notice>
-      {isChoosing && <OwnProfilesSheet holders={holders} onClose={() => setIsChoosing(false)} />}
-    </View>
+    <>
+      <Banner
+        icon={icons.person}
+        title={strings.offerTitle}
+        message={strings.offerMessage}
+        actionLabel={strings.offerAccept}
+        onPress={() => setIsChoosing(true)}
+        dismiss={{ label: strings.notNow, onPress: decline.mutate }}
+      />
+      {isChoosing && (
+        <OwnProfilesSheet holders={sharingAProfile(holders)} onClose={() => setIsChoosing(false)} />
+      )}
+    </>
   );
 }

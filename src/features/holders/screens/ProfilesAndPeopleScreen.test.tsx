@@ -42,7 +42,7 @@ it('offers each person a profile with Pro, and leaves the first where they are',
   const services = await aCouple({ pro: true });
   await launchApp(services);
 
-  await tap('Set up profiles');
+  await tap(/Set up profiles/);
   await tap('Create profiles');
 
   expect(await listHolders(services.database)).toMatchObject([{ name: 'Me' }, { name: 'Anna' }]);

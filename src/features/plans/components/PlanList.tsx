@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ProfileSwitcher, useSelectedProfile } from '@/features/profiles';
-import { Chip, ChipStrip, EmptyState, FLOATING_BUTTON_CLEARANCE, Seal } from '@/shared/components';
+import { Chip, ChipStrip, EmptyState, Seal } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { size } from '@/shared/theme';
 
@@ -64,5 +64,5 @@ export function PlanList({ plans, status, onStatusChange }: PlanListProps): Reac
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: size.gutter, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: size.gutter, paddingBottom: size.gutter },
 });

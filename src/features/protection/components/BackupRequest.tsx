@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { usePhoneChange } from '@/lib/queries';
-import { Notice, TextButton } from '@/shared/components';
+import { Banner } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
 import { type BackupGap, putOffBackup } from '../services/backupGap';
@@ -11,9 +11,13 @@ import { strings } from '../strings';
 export function BackupRequest({ gap }: { gap: BackupGap }): ReactNode {
   const putOff = usePhoneChange(putOffBackup);
   return (
-    <Notice icon={icons.shield} title={strings.requestTitle} message={strings.requestMessages[gap]}>
-      <TextButton label={strings.backUpNow} onPress={() => router.navigate('/backup')} />
-      <TextButton label={strings.later} tone="textSecondary" onPress={putOff.mutate} />
-    </Notice>
+    <Banner
+      icon={icons.shield}
+      title={strings.requestTitle}
+      message={strings.requestMessages[gap]}
+      actionLabel={strings.backUpNow}
+      onPress={() => router.navigate('/backup')}
+      dismiss={{ label: strings.later, onPress: putOff.mutate }}
+    />
   );
 }

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate, fromDayNumber } from '@/lib/dates';
-import { Icon, Section, Tappable, Text } from '@/shared/components';
+import { Icon, Paged, Section, Tappable, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { size, themedStyles } from '@/shared/theme';
 
 import type { Reminder } from '../types';
-import { Paged } from './Paged';
 import { reminderId, toNotification } from '../utils/listReminders';
 
 function byMonth(reminders: Reminder[]): [string, Reminder[]][] {

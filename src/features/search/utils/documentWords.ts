@@ -1,5 +1,5 @@
 import { documentLabel, documentStatus, type TravelDocument } from '@/features/documents/headless';
-import { COUNTRIES, countryName, SCHENGEN_STATES } from '@/lib/countries';
+import { COUNTRIES, SCHENGEN_STATES } from '@/lib/countries';
 import { formatDate, type IsoDate } from '@/lib/dates';
 import { plainWords } from '@/lib/people';
 import { spellings } from '@/lib/spellings';
@@ -15,11 +15,17 @@ const EUROPEAN_UNION = [...SCHENGEN_STATES, 'CYP', 'IRL', 'EUE'].filter(
 );
 const PERMIT_NAMES: Partial<Record<string, string>> = { USA: 'green greencard', GBR: 'brp' };
 const MONTHS = Array.from({ length: 12 }, (_, index) =>
-  formatDate(`2000-${String(index + 1).padStart(2, '0')}-01`, 'MMMM'),
+  formatDate(`2000-${String(index + 1).padStart(2, '0')}-01`, 'MMMM').toLowerCase(),
 );
-const countries = new Map(COUNTRIES.map((country) => [country.code, country]));
 
-function words(...texts: (string | false | null | undefined)[]): string {
+type Texts = (string | false | null | undefined)[];
+
+/** For the app's own words, which are plain already. */
+function plain(...texts: Texts): string {
+  return ` ${texts.filter(Boolean).join(' ')} `;
+}
+
+function words(...texts: Texts): string {
   const text = texts.filter(Boolean).join(' ').replace(BETWEEN_WORDS, ' ');
   return ` ${spellings(text).join(' ')} `;
 }
@@ -33,26 +39,28 @@ function nameWords({ document, holder, profile }: Searchable): string {
 
 function relationWords({ holder, profile }: Searchable): string {
   const [anyone, woman, man] = RELATION_WORDS[profile.relation];
-  return words(anyone, holder.sex !== 'M' && woman, holder.sex !== 'F' && man);
+  return plain(anyone, holder.sex !== 'M' && woman, holder.sex !== 'F' && man);
 }
 
 function typeWords({ type, issuingCountry, isElectronic }: TravelDocument): string {
-  return words(
+  return plain(
     TYPE_WORDS[type],
     type === 'residence_permit' && PERMIT_NAMES[issuingCountry],
     isElectronic && 'electronic evisa evisas',
   );
 }
 
-function otherNamesOf(code: string): string {
-  const { otherNames = [], adjectives = [] } = countries.get(code) ?? {};
-  const union = EUROPEAN_UNION.includes(code) && 'EU Europe European';
-  return words(code, ...otherNames, ...adjectives, union);
-}
+const wordsByCountry = new Map(
+  COUNTRIES.map(({ code, name, otherNames, adjectives }) => {
+    const union = EUROPEAN_UNION.includes(code) && 'EU Europe European';
+    return [code, { name: words(name), others: words(code, ...otherNames, ...adjectives, union) }];
+  }),
+);
 
 function listWords(searchable: Searchable, today: IsoDate): DocumentWords {
   const { document, life } = searchable;
   const { number, visaCategory, issuingCountry, nationality } = document;
+  const issuer = wordsByCountry.get(issuingCountry);
   const [year, month] = life.expiryDate?.split('-') ?? [];
   const status = life.ending ?? documentStatus(life.expiryDate, today);
 
@@ -61,12 +69,12 @@ function listWords(searchable: Searchable, today: IsoDate): DocumentWords {
     relation: relationWords(searchable),
     label: words(documentLabel(document), visaCategory),
     type: typeWords(document),
-    issuer: words(countryName(issuingCountry), document.isSchengen && 'Schengen'),
-    nationality: words(countryName(nationality)),
-    issuerOtherNames: otherNamesOf(issuingCountry),
-    status: words(STATUS_WORDS[status], document.needsReview && 'needs review'),
-    expiryYear: words(year),
-    expiryMonth: words(MONTHS[Number(month) - 1]),
+    issuer: plain(issuer?.name, document.isSchengen && 'schengen'),
+    nationality: plain(wordsByCountry.get(nationality)?.name),
+    issuerOtherNames: plain(issuer?.others),
+    status: plain(STATUS_WORDS[status], document.needsReview && 'needs review'),
+    expiryYear: plain(year),
+    expiryMonth: plain(MONTHS[Number(month) - 1]),
     numbers: words(number.replace(BETWEEN_WORDS, ''), visaCategory?.replace(BETWEEN_WORDS, '')),
     // The number's letters are words too, for one that is typed as "12345678-Z".
     details: words(number.replace(/\d+/g, ' '), ...Object.entries(document.extra).flat()),

@@ -36,7 +36,8 @@ function withoutFinalS(words: string, word: string): boolean {
 }
 
 function misspelt(words: string, word: string): boolean {
-  if (word.length < SHORTEST_WITH_ONE_SLIP || /\d/.test(word)) return false;
+  if (word.length < SHORTEST_WITH_ONE_SLIP || !start(words, word[0]) || /\d/.test(word))
+    return false;
   const slips = word.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2;
   return words.split(' ').some((each) => each[0] === word[0] && distance(each, word) <= slips);
 }

@@ -54,7 +54,9 @@ export function searchDocuments<Item extends Searchable>(
     return [];
   }
 
-  const { groups, saysMy } = readQuery(text, today, holdings);
+  // Where a person is asked for, "Will" is a name though nobody has it.
+  const hasName = fields?.includes('names') ? () => true : holdings.hasName;
+  const { groups, saysMy } = readQuery(text, today, { ...holdings, hasName });
   const found = groups.map((terms) => new Set(terms.flatMap(find)));
   let matches = items.filter((item) => found.every((group) => group.has(item)));
 

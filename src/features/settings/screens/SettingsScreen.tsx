@@ -29,7 +29,6 @@ export function SettingsScreen(): ReactNode {
           <ProfileSettingsRows />
           <RemindersSettingsRow />
           <ProtectionRow />
-          <IssuerCertificatesRow />
         </Section>
         <Section label={strings.sections.privacy}>
           <AppLockRow />
@@ -45,6 +44,9 @@ export function SettingsScreen(): ReactNode {
           <BackupRow />
           <RestoreRow />
           <CsvSettingsRows />
+        </Section>
+        <Section label={strings.sections.advanced}>
+          <IssuerCertificatesRow />
         </Section>
         <Section label={strings.sections.app} note={version && strings.version(version)}>
           <SubscriptionRow />

@@ -2,10 +2,10 @@ import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/cons
 
 import { countOf } from '@/lib/text';
 
-/** "40 hours": rounded down, so that nobody counts on time that a link does not have. */
+/** "40 hours": to the nearest, so that a new 7-day link reads "7 days". Finer towards the end. */
 export function timeLeft(expiresAt: Date, now: Date): string {
   const minutes = Math.ceil((expiresAt.getTime() - now.getTime()) / millisecondsInMinute);
   if (minutes < 2 * minutesInHour) return countOf(minutes, 'minute');
-  if (minutes <= 3 * minutesInDay) return countOf(Math.floor(minutes / minutesInHour), 'hour');
-  return countOf(Math.floor(minutes / minutesInDay), 'day');
+  if (minutes <= 3 * minutesInDay) return countOf(Math.round(minutes / minutesInHour), 'hour');
+  return countOf(Math.round(minutes / minutesInDay), 'day');
 }

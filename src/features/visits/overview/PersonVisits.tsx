@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton, TextButton } from '@/shared/components';
+import { FloatingButton, TextButton } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { size, space } from '@/shared/theme';
@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: size.gutter,
     paddingTop: 12,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+    paddingBottom: space.lg,
   },
 });

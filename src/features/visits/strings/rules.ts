@@ -54,7 +54,7 @@ export const ruleStrings = {
     daysPerVisit: 'Days allowed',
     monthsPerVisit: 'Months allowed',
     maxDays: 'Days allowed',
-    windowDays: 'Window in days',
+    windowDays: 'In any period of (days)',
   },
   validitySection: 'Validity',
   validityNotes: {

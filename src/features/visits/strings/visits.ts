@@ -25,7 +25,7 @@ export const strings = {
   shareDays: 'Share as text',
   schengenQuestion: {
     title: (country: string): string => `Is the visa from ${country} a short-stay Schengen visa?`,
-    message: 'If so, it serves for the whole area.',
+    message: 'If so, it’s valid in every Schengen country.',
     yes: 'Yes, it is',
     no: 'No',
   },

@@ -2,12 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  type DocumentLife,
   documentTitle,
   holderName,
   maskedNumber,
   type TravelDocument,
   TYPE_ICONS,
-  useDocumentLife,
 } from '@/features/documents';
 import { formatSpan, type IsoDate } from '@/lib/dates';
 import { Badge, Icon, Tappable, Text } from '@/shared/components';
@@ -18,7 +18,10 @@ import { statusAppearance } from '../utils/statusAppearance';
 
 interface DocumentCardProps {
   document: TravelDocument;
+  life: DocumentLife;
   today: IsoDate;
+  /** False in one person's list, where the name tells no row from the next. */
+  leadsWithName: boolean;
   isSelected: boolean;
   onOpen(id: string): void;
 }
@@ -37,12 +40,14 @@ function timeLeftLines(expiryDate: IsoDate, today: IsoDate): [string, string] {
 
 export const DocumentCard = memo(function DocumentCard({
   document,
+  life,
   today,
+  leadsWithName,
   isSelected,
   onOpen,
 }: DocumentCardProps): ReactNode {
   const styles = useStyles();
-  const life = useDocumentLife(document);
+  const [name, title] = [holderName(document), documentTitle(document)];
   const { label, tone, figureTone } = statusAppearance(life, today);
   const ring = { borderColor: useColors()[tone] };
   const timeLeft = life.isInUse && life.expiryDate && timeLeftLines(life.expiryDate, today);
@@ -62,11 +67,11 @@ export const DocumentCard = memo(function DocumentCard({
         <View style={styles.words}>
           <View style={styles.top}>
             <View style={styles.names}>
-              <Text strong numberOfLines={2}>
-                {holderName(document)}
+              <Text strong numberOfLines={3}>
+                {leadsWithName ? name : title}
               </Text>
               <Text variant="caption" tone="textSecondary">
-                {documentTitle(document)}
+                {leadsWithName ? title : name}
               </Text>
             </View>
             {timeLeft ? (

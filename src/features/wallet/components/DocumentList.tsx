@@ -2,34 +2,21 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OwnProfilesOffer } from '@/features/holders';
 import { ProfileSwitcher, useCurrentProfile } from '@/features/profiles';
-import { PendingRevokesNotice } from '@/features/sharing';
-import { WalletStayLines } from '@/features/visits';
-import {
-  Button,
-  EmptyState,
-  FLOATING_BUTTON_CLEARANCE,
-  Seal,
-  SearchField,
-} from '@/shared/components';
+import { Button, EmptyState, Seal, SearchField } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { size, space } from '@/shared/theme';
 
+import { useListScrolling } from '../hooks/useListScrolling';
 import type { WalletList } from '../hooks/useWalletList';
+import type { Notices } from '../notices/useNotices';
 import { strings } from '../strings';
 import { DocumentCard } from './DocumentCard';
 import { FilterChips } from './FilterChips';
-import { WalletNotices } from './WalletNotices';
 
 function NothingShown({ list }: { list: WalletList }): ReactNode {
   const profile = useCurrentProfile();
-
-  function clear(): void {
-    list.setText('');
-    list.setChips({});
-  }
 
   if (!list.isFiltered) {
     return (
@@ -46,28 +33,28 @@ function NothingShown({ list }: { list: WalletList }): ReactNode {
       title={strings.noMatchTitle}
       message={strings.noMatchMessage}
     >
-      <Button label={strings.clearFilters} variant="quiet" onPress={clear} />
+      <Button label={strings.clearFilters} variant="quiet" onPress={list.clearFilters} />
     </EmptyState>
   );
 }
 
 interface DocumentListProps {
   list: WalletList;
+  notices: Notices;
   selectedId?: string;
   onOpen(id: string): void;
 }
 
-export function DocumentList({ list, selectedId, onOpen }: DocumentListProps): ReactNode {
+export function DocumentList({ list, notices, selectedId, onOpen }: DocumentListProps): ReactNode {
   const today = useToday();
-  const notices = (
-    <>
-      <View style={styles.gutters}>
-        <WalletStayLines />
-        <PendingRevokesNotice />
-      </View>
-      <WalletNotices onOpen={onOpen} />
-      <OwnProfilesOffer style={styles.offer} />
-    </>
+  const listRef = useListScrolling(list);
+  const compared = list.shown.length > 1 ? list.shown : list.all;
+  const hasSeveralHolders = compared.some(({ holder }) => holder !== compared[0].holder);
+  const header = (
+    <View style={styles.gutters}>
+      {notices.first}
+      {notices.stayLine}
+    </View>
   );
 
   return (
@@ -78,6 +65,7 @@ export function DocumentList({ list, selectedId, onOpen }: DocumentListProps): R
       </View>
       <FilterChips list={list} />
       <FlashList
+        ref={listRef}
         data={list.shown}
         keyExtractor={({ document }) => document.id}
         keyboardShouldPersistTaps="handled"
@@ -85,16 +73,18 @@ export function DocumentList({ list, selectedId, onOpen }: DocumentListProps): R
         // Holding a row in place would hide a new search's first results above it.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={list.isFiltered ? null : notices}
+        ListHeaderComponent={list.isFiltered ? null : header}
         ListEmptyComponent={
           <View style={styles.empty}>
             <NothingShown list={list} />
           </View>
         }
-        renderItem={({ item: { document } }) => (
+        renderItem={({ item: { document, life } }) => (
           <DocumentCard
             document={document}
+            life={life}
             today={today}
+            leadsWithName={hasSeveralHolders}
             isSelected={document.id === selectedId}
             onOpen={onOpen}
           />
@@ -106,8 +96,7 @@ export function DocumentList({ list, selectedId, onOpen }: DocumentListProps): R
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: size.gutter, paddingTop: space.sm, paddingBottom: space.xs },
-  list: { paddingTop: space.xs, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingTop: space.xs, paddingBottom: space.md },
   gutters: { paddingHorizontal: size.gutter },
-  offer: { paddingHorizontal: size.gutter, paddingVertical: space.sm },
   empty: { padding: size.gutter },
 });

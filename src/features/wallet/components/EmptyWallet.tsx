@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { CallOuts, useCallOuts } from '@/features/reminders';
-import { PendingRevokesNotice } from '@/features/sharing';
 import { Button, EmptyState } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { size } from '@/shared/theme';
@@ -11,13 +9,16 @@ import { size } from '@/shared/theme';
 import { strings } from '../strings';
 import { OpenPassportArt } from './OpenPassportArt';
 
-export function EmptyWallet({ onAdd }: { onAdd(): void }): ReactNode {
-  // A plan can come before the first document.
-  const callOuts = useCallOuts();
+interface EmptyWalletProps {
+  /** A plan can come before the first document, and a link can outlast the last. */
+  notice: ReactNode;
+  onAdd(): void;
+}
+
+export function EmptyWallet({ notice, onAdd }: EmptyWalletProps): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <PendingRevokesNotice />
-      {callOuts.length > 0 && <CallOuts callOuts={callOuts} />}
+      {notice}
       <EmptyState
         art={<OpenPassportArt />}
         title={strings.emptyTitle}

@@ -1,20 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import {
-  type DocumentField,
-  FIELD_LABELS,
-  fieldText,
-  MARK_TONES,
-  type TravelDocument,
-} from '@/features/documents';
+import type { DocumentField, TravelDocument } from '@/features/documents';
+import { FieldsToCopy } from '@/features/forms';
 import { CopyRow, Section, Text } from '@/shared/components';
-import { space } from '@/shared/theme';
 
 import { strings } from '../strings';
 
 const LINES: DocumentField[][] = [
-  ['number'],
   ['surname'],
   ['givenNames'],
   ['issueDate', 'expiryDate'],
@@ -26,43 +19,11 @@ const LINES: DocumentField[][] = [
   ['isSchengen', 'isElectronic'],
 ];
 
-// Room for a date and its copy icon. With large text, two no longer share a line.
-const NARROWEST_FIELD = 130;
-
-interface FieldLineProps {
-  document: TravelDocument;
-  fields: DocumentField[];
-}
-
-function FieldLine({ document, fields }: FieldLineProps): ReactNode {
-  const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
-
-  return (
-    <View style={styles.line}>
-      {fields.map((field) => {
-        const mark = document.reviewMarks[field];
-        if (!document[field]) return null;
-        return (
-          <View key={field} style={[styles.field, { flexBasis }]}>
-            <CopyRow
-              label={FIELD_LABELS[field]}
-              value={fieldText(document, field)}
-              mono={field === 'number'}
-              caution={mark && { text: strings.marks[mark], tone: MARK_TONES[mark] }}
-            />
-          </View>
-        );
-      })}
-    </View>
-  );
-}
-
+/** All but the number, which is at the top of the screen. */
 export function DetailFields({ document }: { document: TravelDocument }): ReactNode {
   return (
     <Section label={strings.details}>
-      {LINES.map((fields) => (
-        <FieldLine key={fields[0]} document={document} fields={fields} />
-      ))}
+      <FieldsToCopy document={document} lines={LINES} />
       {Object.entries(document.extra).map(([name, value]) => (
         <CopyRow key={name} label={name} value={value} />
       ))}
@@ -78,8 +39,6 @@ export function DetailFields({ document }: { document: TravelDocument }): ReactN
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  field: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end' },
   // A passport's 44 characters fit one line of the narrowest phone.
   zone: { fontSize: 10, lineHeight: 15, letterSpacing: -0.3 },
 });

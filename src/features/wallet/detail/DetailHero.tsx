@@ -10,6 +10,7 @@ import {
   TYPE_LABELS,
   useDocumentLife,
 } from '@/features/documents';
+import { FieldsToCopy } from '@/features/forms';
 import { daysBetween, formatDate, formatSpan, type IsoDate } from '@/lib/dates';
 import { countOf } from '@/lib/text';
 import { Badge, Seal, Text } from '@/shared/components';
@@ -80,6 +81,7 @@ export function DetailHero({ document }: { document: TravelDocument }): ReactNod
           </Text>
         </View>
       )}
+      <FieldsToCopy document={document} lines={[['number']]} />
     </View>
   );
 }

@@ -3,9 +3,10 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useDocuments } from '@/features/documents';
 import { useHolders } from '@/features/holders';
-import { useProfiles, useSelectedProfile } from '@/features/profiles';
+import { selectProfile, useProfiles, useSelectedProfile } from '@/features/profiles';
 import { useToday } from '@/shared/hooks';
 
+import { useOnDocumentAdded } from './useOnDocumentAdded';
 import {
   filterEntries,
   walletEntries,
@@ -18,11 +19,17 @@ type Chips = Pick<WalletFilter, 'type' | 'status'>;
 export interface WalletList {
   all: WalletEntry[];
   shown: WalletEntry[];
+  /** The one that a wide screen shows beside the list. */
+  chosen?: WalletEntry;
+  /** The last document to be added, which the list brings into view. */
+  addedId?: string;
   text: string;
   chips: Chips;
   isFiltered: boolean;
+  choose(id: string): void;
   setText(text: string): void;
   setChips(chips: Chips): void;
+  clearFilters(): void;
 }
 
 // Long enough to skip the keys of a burst, and short enough to go unnoticed.
@@ -37,9 +44,24 @@ export function useWalletList(): WalletList {
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
   const [chips, setChips] = useState<Chips>({});
+  const [chosenId, choose] = useState<string>();
+  const [addedId, setAddedId] = useState<string>();
 
   const search = useMemo(() => debounce(setQuery, SEARCH_DELAY_MS, { leading: true }), []);
   useEffect(() => search.cancel, [search]);
+
+  function clearFilters(): void {
+    setText('');
+    setQuery('');
+    setChips({});
+  }
+
+  useOnDocumentAdded((document) => {
+    clearFilters();
+    choose(document.id);
+    setAddedId(document.id);
+    if (profileId) selectProfile(document.profileId);
+  });
 
   const all = useMemo(
     () => walletEntries(documents, holders, profiles, today),
@@ -53,13 +75,17 @@ export function useWalletList(): WalletList {
   return {
     all,
     shown,
+    chosen: shown.find(({ document }) => document.id === chosenId) ?? shown.at(0),
+    addedId,
     text,
     chips,
     isFiltered: Boolean(query.trim() || chips.type || chips.status),
+    choose,
     setText(typed) {
       setText(typed);
       search(typed);
     },
     setChips,
+    clearFilters,
   };
 }

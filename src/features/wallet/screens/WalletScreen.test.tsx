@@ -20,7 +20,7 @@ describe('the list', () => {
     await launchApp(services);
 
     expect(screen.getByTestId('document-card')).toHaveTextContent(
-      /^Maya RamanPassport · Canada.*•••• 3920Valid$/,
+      /^Passport · CanadaMaya Raman.*•••• 3920Valid$/,
     );
   });
 
@@ -103,7 +103,7 @@ describe('Document Detail', () => {
 
     await launchApp(services, `/document/${id}`);
 
-    expect(screen.getByRole('heading', { name: 'Passport' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Maya’s passport' })).toBeOnTheScreen();
   });
 
   it('shows no Verified badge once a passport was changed to another type', async () => {

@@ -31,9 +31,11 @@ const styles = StyleSheet.create({
   header: {
     minHeight: size.header,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.md,
+    columnGap: space.md,
     marginTop: space.sm,
     paddingHorizontal: size.gutter,
   },

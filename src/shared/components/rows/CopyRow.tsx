@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCopy } from '../../hooks/useCopy';
@@ -12,6 +12,8 @@ import { Text } from '../basics/Text';
 interface CopyRowProps {
   label: string;
   value: string;
+  /** What is copied, where that is not what is shown. The toast then says it. */
+  copiedAs?: string;
   mono?: boolean;
   /** A few words of caution beside the label. */
   caution?: { text: string; tone: Tone };
@@ -19,23 +21,52 @@ interface CopyRowProps {
   children?: ReactNode;
 }
 
-/** A labelled value. A tap anywhere on the row copies it. */
-export function CopyRow({ label, value, mono, caution, children }: CopyRowProps): ReactNode {
+/** A labelled value. A tap anywhere on the row copies it, and a tick keeps the user's place. */
+export function CopyRow({
+  label,
+  value,
+  copiedAs = value,
+  mono,
+  caution,
+  children,
+}: CopyRowProps): ReactNode {
   const styles = useStyles();
   const copy = useCopy();
+  const [copied, setCopied] = useState<string>();
+  const isEmpty = value.trim() === '';
+  const wasCopied = copied === copiedAs;
+
+  function copyValue(): void {
+    copy(copiedAs === value ? label : copiedAs, copiedAs);
+    setCopied(copiedAs);
+  }
+
+  const words = (
+    <View style={styles.words}>
+      <Text variant="caption" tone={caution?.tone ?? 'textQuiet'}>
+        {caution ? `${label} · ${caution.text}` : label}
+      </Text>
+      {isEmpty ? (
+        <Text tone="textQuiet">{strings.notSet}</Text>
+      ) : (
+        (children ?? <Text mono={mono}>{value}</Text>)
+      )}
+    </View>
+  );
+
+  if (isEmpty) return <View style={styles.row}>{words}</View>;
   return (
     <Tappable
       aria-label={[strings.copy(label), value, caution?.text].filter(Boolean).join(', ')}
-      onPress={() => copy(label, value)}
+      onPress={copyValue}
       style={styles.row}
     >
-      <View style={styles.words}>
-        <Text variant="caption" tone={caution?.tone ?? 'textQuiet'}>
-          {caution ? `${label} · ${caution.text}` : label}
-        </Text>
-        {children ?? <Text mono={mono}>{value}</Text>}
-      </View>
-      <Icon icon={icons.copy} tone="outline" size={18} />
+      {words}
+      <Icon
+        icon={wasCopied ? icons.check : icons.copy}
+        tone={wasCopied ? 'valid' : 'outline'}
+        size={18}
+      />
     </Tappable>
   );
 }

@@ -1,19 +1,17 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/shared/components';
-
-import { strings } from '../strings';
-
-const PAGE_SIZE = 20;
+import { strings } from '../../strings';
+import { Button } from '../basics/Button';
 
 interface PagedProps<Item> {
   items: Item[];
+  pageSize?: number;
   children(shown: Item[]): ReactNode;
 }
 
 /** The start of a list that may run to thousands, with a button for more. */
-export function Paged<Item>({ items, children }: PagedProps<Item>): ReactNode {
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+export function Paged<Item>({ items, pageSize = 20, children }: PagedProps<Item>): ReactNode {
+  const [shownCount, setShownCount] = useState(pageSize);
   return (
     <>
       {children(items.slice(0, shownCount))}
@@ -21,7 +19,7 @@ export function Paged<Item>({ items, children }: PagedProps<Item>): ReactNode {
         <Button
           label={strings.showMore}
           variant="outline"
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+          onPress={() => setShownCount(shownCount + pageSize)}
         />
       )}
     </>

@@ -1,14 +1,13 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import type { Holder } from '@/features/holders';
+import { bySoonestExpiry } from '@/features/documents';
+import { type Holder, useHolders } from '@/features/holders';
 import { useSelectedProfile } from '@/features/profiles';
 import type { IsoDate } from '@/lib/dates';
 import { listOf } from '@/lib/text';
 import { Notice, Row, TextButton } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
-import { space } from '@/shared/theme';
 
 import { useTravellers } from '../hooks/useTravellers';
 import { openVisit, openVisits } from '../navigation';
@@ -20,7 +19,7 @@ import { formatComingDay } from '../utils/labels';
 import { placeInSentence } from '../utils/places';
 
 /** People who are in one country with one day to leave by. */
-interface Party {
+export interface Party {
   stay: CurrentStay;
   holders: Holder[];
   visits: Visit[];
@@ -38,7 +37,10 @@ function listParties(travellers: Traveller[], today: IsoDate): Party[] {
     party.visits.push(stay.visit);
     parties.set(key, party);
   }
-  return [...parties.values()];
+  const end = ({ stay }: Party): { expiryDate: IsoDate | null } => ({
+    expiryDate: stay.leaveBy?.date ?? null,
+  });
+  return [...parties.values()].sort((a, b) => bySoonestExpiry(end(a), end(b)));
 }
 
 function lineFor(stay: CurrentStay, today: IsoDate): string {
@@ -52,7 +54,11 @@ function lineFor(stay: CurrentStay, today: IsoDate): string {
   return `${place} · ${stay.isLengthKnown ? wallet.leaveBy(day) : wallet.leaveByOrSooner(day)}`;
 }
 
-function StayLine({ party, isNamed }: { party: Party; isNamed: boolean }): ReactNode {
+/** One line for a stay that is under way. Past its last day, it asks whether they have left. */
+export function StayLine({ party }: { party: Party }): ReactNode {
+  const profileId = useSelectedProfile()?.id;
+  const isNamed =
+    useHolders().filter((each) => !profileId || each.profileId === profileId).length > 1;
   const today = useToday();
   const { stay, holders, visits } = party;
   const names = isNamed ? listOf(holders.map(({ name }) => name)) : undefined;
@@ -79,25 +85,13 @@ function StayLine({ party, isNamed }: { party: Party; isNamed: boolean }): React
   );
 }
 
-/** One line for each stay that is under way. Past its last day, it asks whether they have left. */
-export function WalletStayLines(): ReactNode {
+/** The selected profile's, soonest day to leave first. */
+export function usePartiesAway(): Party[] {
   const today = useToday();
   const travellers = useTravellers();
   const profileId = useSelectedProfile()?.id;
-  const shown = useMemo(
-    () => (travellers ?? []).filter(({ holder }) => !profileId || holder.profileId === profileId),
-    [travellers, profileId],
-  );
-  const parties = useMemo(() => listParties(shown, today), [shown, today]);
-  return (
-    <View style={styles.lines}>
-      {parties.map((party) => (
-        <StayLine key={party.stay.visit.id} party={party} isNamed={shown.length > 1} />
-      ))}
-    </View>
-  );
+  return useMemo(() => {
+    const shown = travellers?.filter(({ holder }) => !profileId || holder.profileId === profileId);
+    return listParties(shown ?? [], today);
+  }, [travellers, profileId, today]);
 }
-
-const styles = StyleSheet.create({
-  lines: { gap: space.xs },
-});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  documentStatus,
+  documentTitle,
+  STATUS_LABELS,
+  STATUS_TONES,
+  type TravelDocument,
+} from '@/features/documents';
+import { firstName, holderName } from '@/features/holders';
+import { countryName } from '@/lib/countries';
+import { Badge, Text, TextButton } from '@/shared/components';
+import { useCopy, useToday } from '@/shared/hooks';
+import { space } from '@/shared/theme';
+
+import { useDateFormat } from '../hooks/useDateFormat';
+import { strings } from '../strings';
+import { FieldsToCopy } from './FieldsToCopy';
+import { copiedPassports, FORM_LINES } from '../utils/copiedText';
+
+export function PassportDetails({ passport }: { passport: TravelDocument }): ReactNode {
+  const status = documentStatus(passport.expiryDate, useToday());
+  const dateFormat = useDateFormat();
+  const copy = useCopy();
+  const name = firstName(passport);
+
+  return (
+    <View>
+      <View style={styles.heading}>
+        <Text role="heading" variant="heading" style={styles.name}>
+          {holderName(passport)}
+        </Text>
+        <TextButton
+          label={strings.copyAll}
+          spokenLabel={strings.copyAllOf(name, countryName(passport.issuingCountry))}
+          onPress={() => copy(strings.detailsOf(name), copiedPassports([passport], dateFormat))}
+        />
+      </View>
+      <View style={styles.kind}>
+        <Text variant="label" tone="textSecondary">
+          {documentTitle(passport)}
+        </Text>
+        {status !== 'valid' && <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />}
+      </View>
+      <FieldsToCopy document={passport} lines={FORM_LINES} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flex: 1 },
+  kind: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginTop: -space.xs,
+    marginBottom: space.xs,
+  },
+});

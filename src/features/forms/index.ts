@@ -1,0 +1,2 @@
+export { FieldsToCopy } from './components/FieldsToCopy';
+export { FormsScreen } from './screens/FormsScreen';
