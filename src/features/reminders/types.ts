@@ -1,4 +1,4 @@
-import type { DocumentFacts } from '@/features/documents/headless';
+import type { TravelDocument } from '@/features/documents/headless';
 import type { Holder } from '@/features/holders/headless';
 import type { Plan } from '@/features/plans/headless';
 import type { Profile } from '@/features/profiles/headless';
@@ -22,7 +22,7 @@ export interface Timing {
 
 /** Everything that decides which reminders there are. */
 export interface ReminderSources {
-  documents: DocumentFacts[];
+  documents: TravelDocument[];
   holders: Holder[];
   profiles: Profile[];
   plans: Plan[];

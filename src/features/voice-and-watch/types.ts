@@ -1,16 +1,10 @@
 import type { z } from 'zod';
 
-import type { DocumentLife, TravelDocument } from '@/features/documents/headless';
-import type { Holder } from '@/features/holders/headless';
-import type { Profile } from '@/features/profiles/headless';
+import type { Searchable } from '@/features/search/headless';
 
 import type { questionSchema } from './schema';
 
 export type Question = z.infer<typeof questionSchema>;
 
-export interface HeldDocument<Facts = TravelDocument> {
-  document: Facts;
-  holder: Holder;
-  profile: Profile;
-  life: DocumentLife;
-}
+/** A document in use, with the date on which it really ends as its expiry. */
+export type HeldDocument = Searchable;

@@ -1,6 +1,6 @@
 import { removeHolderWithoutDocuments } from '@/features/holders/headless';
 import { hasRoom, isPastCap, NeedsProError, readIsPro } from '@/features/subscription/headless';
-import { defineTable, type Sql } from '@/lib/database';
+import type { Sql } from '@/lib/database';
 import type { IsoDate } from '@/lib/dates';
 import { UserError } from '@/lib/errors';
 import type { Services } from '@/lib/services';
@@ -8,7 +8,7 @@ import type { Services } from '@/lib/services';
 import { strings } from '../strings';
 import type { DocumentChanges, DocumentInput, TravelDocument } from '../types';
 import { moveDocument, placeNewDocument } from './documentHolders';
-import type { LifeFacts } from '../utils/life';
+import { documentTable } from './documentTable';
 import { editedDocument, newDocument } from '../utils/records';
 import { documentStatus } from '../utils/status';
 
@@ -16,41 +16,7 @@ type Storage = Pick<Services, 'database' | 'clock' | 'random'>;
 
 const OLDEST_FIRST = 'ORDER BY createdAt, rowid';
 
-export const documentTable = defineTable<TravelDocument>('documents', {
-  key: 'id',
-  booleans: ['isSchengen', 'isElectronic', 'needsReview', 'nfcVerified'],
-  json: ['images', 'attachments', 'extra', 'reviewMarks'],
-});
-
-/** Oldest first. */
-export function listDocuments(sql: Sql): Promise<TravelDocument[]> {
-  return documentTable.all(sql, OLDEST_FIRST);
-}
-
-export type DocumentFacts = LifeFacts &
-  Pick<
-    TravelDocument,
-    | 'id'
-    | 'profileId'
-    | 'holderId'
-    | 'type'
-    | 'title'
-    | 'issuingCountry'
-    | 'issueDate'
-    | 'createdAt'
-    | 'updatedAt'
-    | 'nationality'
-  >;
-
-/** Oldest first. For work that follows each write, as whole documents take far longer to read. */
-export async function listDocumentFacts(sql: Sql): Promise<DocumentFacts[]> {
-  const rows = await sql.all<DocumentFacts>(`
-    SELECT id, profileId, holderId, type, title, issuingCountry, issueDate, expiryDate, createdAt,
-      updatedAt, nationality, replacedById, lostOn, isElectronic, passportId, passportEndedOn
-    FROM documents ${OLDEST_FIRST}`);
-  for (const row of rows) row.isElectronic = Boolean(row.isElectronic);
-  return rows;
-}
+export { documentTable, listDocuments } from './documentTable';
 
 function listIds(sql: Sql): Promise<{ id: string }[]> {
   return sql.all(`SELECT id FROM documents ${OLDEST_FIRST}`);

@@ -1,4 +1,4 @@
-import { listDocumentFacts } from '@/features/documents/headless';
+import { listDocuments } from '@/features/documents/headless';
 import { listHolders } from '@/features/holders/headless';
 import { listPlans } from '@/features/plans/headless';
 import { listProfiles } from '@/features/profiles/headless';
@@ -13,7 +13,7 @@ export async function readSources({
   clock,
 }: Pick<Services, 'database' | 'clock'>): Promise<ReminderSources> {
   const [documents, holders, profiles, plans, leaveDates, timing] = await Promise.all([
-    listDocumentFacts(database),
+    listDocuments(database),
     listHolders(database),
     listProfiles(database),
     listPlans(database),

@@ -1,4 +1,4 @@
-import { byId, type DocumentFacts, documentNoun, lifeOf } from '@/features/documents/headless';
+import { byId, type TravelDocument, documentNoun, lifeOf } from '@/features/documents/headless';
 import { possessives } from '@/features/holders/headless';
 import { type Plan, planReminderDay } from '@/features/plans/headless';
 import { possessive } from '@/features/profiles/headless';
@@ -13,7 +13,7 @@ import { LEAVE_BY_OFFSETS_DAYS, offsetsFor, STANDARD_OFFSETS_DAYS } from './offs
 // A typed title with four digits or more. "I-94" is safe to show, and "Policy 88 41 20" is not.
 const HOLDS_A_NUMBER = /(\d\D*){4}/;
 
-export function documentName(document: DocumentFacts, whose: string): string {
+export function documentName(document: TravelDocument, whose: string): string {
   const noun = documentNoun(
     HOLDS_A_NUMBER.test(document.title ?? '') ? { ...document, title: null } : document,
   );
@@ -43,9 +43,9 @@ export function expiryDeadlines({ documents, holders, timing }: ReminderSources)
 }
 
 /** Of these expiries, the passports that Schengen stops accepting before their first reminder. */
-export function tenYearDeadlines(expiries: Deadline[], documents: DocumentFacts[]): Deadline[] {
+export function tenYearDeadlines(expiries: Deadline[], documents: TravelDocument[]): Deadline[] {
   const wallet = byId(documents);
-  const byHolder = new Map<string, DocumentFacts[]>(
+  const byHolder = new Map<string, TravelDocument[]>(
     documents.map(({ holderId }) => [holderId, []]),
   );
   for (const document of documents) byHolder.get(document.holderId)?.push(document);
@@ -59,7 +59,7 @@ export function tenYearDeadlines(expiries: Deadline[], documents: DocumentFacts[
   });
 }
 
-function planDetail({ targetDate }: Plan, document?: DocumentFacts): string {
+function planDetail({ targetDate }: Plan, document?: TravelDocument): string {
   const nextStep = document && !document.lostOn ? strings.timeToRenew : strings.timeForNextStep;
   return targetDate ? `${nextStep} ${strings.planTarget(formatDate(targetDate))}` : nextStep;
 }

@@ -1,4 +1,4 @@
-import { listDocumentFacts } from '@/features/documents/headless';
+import { listDocuments } from '@/features/documents/headless';
 import { listHolders } from '@/features/holders/headless';
 import { readAppLock } from '@/features/lock/headless';
 import { listProfiles } from '@/features/profiles/headless';
@@ -35,7 +35,7 @@ export async function checkSummaryOn({ secrets }: Services): Promise<boolean> {
 
 async function summarise(sql: Sql): Promise<DocumentSummary[]> {
   const held = heldDocuments(
-    await listDocumentFacts(sql),
+    await listDocuments(sql),
     await listHolders(sql),
     await listProfiles(sql),
   );

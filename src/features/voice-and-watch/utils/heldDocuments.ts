@@ -1,9 +1,9 @@
 import {
   byId,
   bySoonestExpiry,
-  type DocumentFacts,
   documentNoun,
   lifeOf,
+  type TravelDocument,
 } from '@/features/documents/headless';
 import type { Holder } from '@/features/holders/headless';
 import { possessive, type Profile } from '@/features/profiles/headless';
@@ -11,11 +11,11 @@ import { possessive, type Profile } from '@/features/profiles/headless';
 import type { HeldDocument } from '../types';
 
 /** The documents still in use, each with the date on which it really ends, soonest first. */
-export function heldDocuments<Facts extends DocumentFacts>(
-  documents: Facts[],
+export function heldDocuments(
+  documents: TravelDocument[],
   holders: Holder[],
   profiles: Profile[],
-): HeldDocument<Facts>[] {
+): HeldDocument[] {
   const [wallet, holdersById, profilesById] = [byId(documents), byId(holders), byId(profiles)];
   const held = documents.flatMap((document) => {
     const life = lifeOf(document, wallet);

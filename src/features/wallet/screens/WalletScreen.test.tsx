@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useWindowDimensions } from 'react-native';
 
 import { listDocuments } from '@/features/documents';
-import { launchApp, settle, tap, typeInto } from '@test/app';
+import { launchApp, pickCountry, settle, tap, typeInto } from '@test/app';
 import { storeDocument, storeDocuments, storeProfile } from '@test/builders';
 import { createTestServices } from '@test/services';
 
@@ -22,6 +22,16 @@ describe('the list', () => {
     expect(screen.getByTestId('document-card')).toHaveTextContent(
       /^Passport · CanadaMaya Raman.*•••• 3920Valid$/,
     );
+  });
+
+  it('leads with the name where several people share the list', async () => {
+    const services = await createTestServices();
+    await storeDocument(services);
+    await storeDocument(services, { givenNames: 'THEO' });
+
+    await launchApp(services);
+
+    expect(screen.getAllByTestId('document-card')[1]).toHaveTextContent(/^Theo RamanPassport/);
   });
 
   it('shows one profile’s documents', async () => {
@@ -106,6 +116,16 @@ describe('Document Detail', () => {
     expect(screen.getByRole('heading', { name: 'Maya’s passport' })).toBeOnTheScreen();
   });
 
+  it('offers no copy of an empty detail', async () => {
+    const services = await createTestServices();
+    const { id } = await storeDocument(services, { extra: { Authority: '' } });
+
+    await launchApp(services, `/document/${id}`);
+
+    expect(screen.getByText('Authority')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Authority/ })).toBeNull();
+  });
+
   it('shows no Verified badge once a passport was changed to another type', async () => {
     const services = await createTestServices({ pro: true });
     const { id } = await storeDocument(services, { type: 'visa', nfcVerified: true });
@@ -187,6 +207,24 @@ describe('on a tablet', () => {
 
     await typeInto('Search name, number or country', 'theo');
 
+    expect(screen.getByText('HK583920')).toBeOnTheScreen();
+  });
+
+  it('selects a new document, though a search was left in the box', async () => {
+    const services = await createTestServices();
+    await storeDocument(services);
+    await launchApp(services);
+    await typeInto('Search name, number or country', 'canada');
+    await tap('Add');
+    await tap(/^Manual entry/);
+    await typeInto('Document number', 'HK583920');
+    await pickCountry('Issuing country', 'Ireland');
+    await typeInto('Surname', 'Byrne');
+    await tap('Save');
+
+    await tap('Back');
+
+    expect(screen.getAllByTestId('document-card')).toHaveLength(2);
     expect(screen.getByText('HK583920')).toBeOnTheScreen();
   });
 

@@ -2,6 +2,7 @@ import type { SqlConnection } from '../database';
 import { documents } from './1-documents';
 import { trips } from './10-trips';
 import { documentFiles } from './11-documentFiles';
+import { revisions } from './12-revisions';
 import { plans } from './2-plans';
 import { reminders } from './3-reminders';
 import { visits } from './4-visits';
@@ -27,4 +28,5 @@ export const MIGRATIONS: Migration[] = [
   reminderDays,
   trips,
   documentFiles,
+  revisions,
 ];
