@@ -1,7 +1,7 @@
 import { definePreference } from '@/lib/database';
 import { type StoredQuery, useStored } from '@/lib/queries';
 
-/** As date-fns patterns. The first is the one that the app shows. */
+/** Patterns for `formatDate`. The first is the one that the app shows. */
 export const DATE_FORMATS = [
   'd MMM yyyy',
   'dd/MM/yyyy',

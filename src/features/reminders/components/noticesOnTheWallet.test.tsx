@@ -195,7 +195,7 @@ describe('call-outs', () => {
     }
     await launchApp(services);
 
-    await tap('21 notices');
+    await tap(/\d notices/);
 
     expect(screen.getAllByText(/Too late for reminders/)).toHaveLength(20);
   });

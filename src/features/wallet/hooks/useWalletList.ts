@@ -6,7 +6,7 @@ import { useHolders } from '@/features/holders';
 import { selectProfile, useProfiles, useSelectedProfile } from '@/features/profiles';
 import { useToday } from '@/shared/hooks';
 
-import { useOnDocumentAdded } from './useOnDocumentAdded';
+import { useOnDocumentsAdded } from './useOnDocumentsAdded';
 import {
   filterEntries,
   walletEntries,
@@ -56,11 +56,15 @@ export function useWalletList(): WalletList {
     setChips({});
   }
 
-  useOnDocumentAdded((document) => {
+  useOnDocumentsAdded((added) => {
+    const [{ id, profileId: theirProfileId }] = added;
+    const isOneProfile = added.every((document) => document.profileId === theirProfileId);
     clearFilters();
-    choose(document.id);
-    setAddedId(document.id);
-    if (profileId) selectProfile(document.profileId);
+    if (profileId) selectProfile(isOneProfile ? theirProfileId : null);
+    // After an import or a restore, no one document stands out.
+    if (added.length > 1) return;
+    choose(id);
+    setAddedId(id);
   });
 
   const all = useMemo(

@@ -36,6 +36,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: size.gutter,
+    paddingTop: space.xs,
     paddingBottom: space.sm,
     backgroundColor: colors.page,
     boxShadow: `0 -6px 8px ${colors.page}`,
