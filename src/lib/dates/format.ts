@@ -21,13 +21,14 @@ const TOKENS: Record<string, (date: Date) => string> = {
   MM: (date) => twoDigits(date.getUTCMonth() + 1),
   EEEE: (date) => day(date.getUTCDay() as Day),
   EEE: (date) => day(date.getUTCDay() as Day, { width: 'abbreviated' }),
+  dd: (date) => twoDigits(date.getUTCDate()),
   d: (date) => String(date.getUTCDate()),
   HH: (date) => twoDigits(date.getUTCHours()),
   mm: (date) => twoDigits(date.getUTCMinutes()),
 };
 
 function formatInUtc(date: Date, pattern: string): string {
-  return pattern.replace(/[a-z]+/gi, (token) => TOKENS[token](date));
+  return pattern.replace(/([A-Za-z])\1*/g, (token) => TOKENS[token](date));
 }
 
 /** "9 Nov 2031", unless another pattern of `TOKENS` is given. */
