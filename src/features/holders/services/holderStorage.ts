@@ -14,8 +14,7 @@ const MAIN_DOCUMENT_FIRST = `
   givenNames = '', replacedById IS NOT NULL, type <> 'passport', type <> 'id_card',
   issueDate DESC, rowid`;
 
-/** In the order in which their first documents were added. */
-export async function listHolders(sql: Sql): Promise<Holder[]> {
+async function readHolders(sql: Sql): Promise<Holder[]> {
   const holders = await sql.all<Holder>(`
     SELECT holders.*, profiles.name, main.givenNames, main.surname, main.nationality, main.sex,
       coalesce(main.birthDate, (SELECT max(birthDate) FROM documents WHERE holderId = holders.id))
@@ -26,6 +25,25 @@ export async function listHolders(sql: Sql): Promise<Holder[]> {
       SELECT id FROM documents WHERE holderId = holders.id ORDER BY ${MAIN_DOCUMENT_FIRST} LIMIT 1)
     ORDER BY (SELECT min(rowid) FROM documents WHERE holderId = holders.id)`);
   return withOwnNames(holders);
+}
+
+/** Triggers change it with each column that `readHolders` uses. */
+async function readRevision(sql: Sql): Promise<string> {
+  const [{ revision }] = await sql.all<{ revision: string }>('SELECT revision FROM holdersRevision');
+  return revision;
+}
+
+let lastListed: { revision: string; holders: Holder[] } | undefined;
+
+/** In the order in which their first documents were added. Callers share them: change none. */
+export async function listHolders(sql: Sql): Promise<Holder[]> {
+  const revision = await readRevision(sql);
+  if (lastListed?.revision === revision) return [...lastListed.holders];
+
+  const holders = await readHolders(sql);
+  // A write may have come between the statements.
+  if ((await readRevision(sql)) === revision) lastListed = { revision, holders };
+  return [...holders];
 }
 
 /** The holder in this profile that a document seems to be for, or null for someone new. */

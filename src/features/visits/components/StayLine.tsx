@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { bySoonestExpiry } from '@/features/documents';
 import { type Holder, useHolders } from '@/features/holders';
 import { useSelectedProfile } from '@/features/profiles';
 import type { IsoDate } from '@/lib/dates';
@@ -37,10 +36,8 @@ function listParties(travellers: Traveller[], today: IsoDate): Party[] {
     party.visits.push(stay.visit);
     parties.set(key, party);
   }
-  const end = ({ stay }: Party): { expiryDate: IsoDate | null } => ({
-    expiryDate: stay.leaveBy?.date ?? null,
-  });
-  return [...parties.values()].sort((a, b) => bySoonestExpiry(end(a), end(b)));
+  const lastDay = ({ stay }: Party): IsoDate => stay.leaveBy?.date ?? '9999-12-31';
+  return [...parties.values()].sort((a, b) => lastDay(a).localeCompare(lastDay(b)));
 }
 
 function lineFor(stay: CurrentStay, today: IsoDate): string {
