@@ -13,7 +13,7 @@ const ALL_REVISIONS = `
   SELECT json_group_array(revision) AS list
   FROM (SELECT revision FROM documentRevisions ORDER BY rowid)`;
 const WITH_REVISION_IN = `
-  JOIN documentRevisions ON documentId = id WHERE revision IN (SELECT value FROM json_each(?))`;
+  JOIN documentRevisions USING (id) WHERE revision IN (SELECT value FROM json_each(?))`;
 
 /** The documents that were last listed, by revision. A trigger gives each write a new one. */
 let lastListed = new Map<string, TravelDocument>();

@@ -29,7 +29,9 @@ async function readHolders(sql: Sql): Promise<Holder[]> {
 
 /** Triggers change it with each column that `readHolders` uses. */
 async function readRevision(sql: Sql): Promise<string> {
-  const [{ revision }] = await sql.all<{ revision: string }>('SELECT revision FROM holdersRevision');
+  const [{ revision }] = await sql.all<{ revision: string }>(
+    'SELECT revision FROM holdersRevision',
+  );
   return revision;
 }
 

@@ -14,7 +14,7 @@ function holderFacts(row: 'OLD' | 'NEW'): string {
 /** A revision changes with what it stands for, so that only what has changed is read again. */
 export const revisions = `
   CREATE TABLE documentRevisions (
-    documentId TEXT PRIMARY KEY REFERENCES documents ON DELETE CASCADE,
+    id TEXT PRIMARY KEY REFERENCES documents ON DELETE CASCADE,
     revision TEXT NOT NULL
   ) STRICT;
   INSERT INTO documentRevisions SELECT id, ${NEW_REVISION} FROM documents ORDER BY rowid;
@@ -22,7 +22,7 @@ export const revisions = `
   CREATE TRIGGER newDocumentGetsRevision AFTER INSERT ON documents
   BEGIN INSERT INTO documentRevisions VALUES (NEW.id, ${NEW_REVISION}); END;
   CREATE TRIGGER changedDocumentGetsRevision AFTER UPDATE ON documents
-  BEGIN UPDATE documentRevisions SET revision = ${NEW_REVISION} WHERE documentId = NEW.id; END;
+  BEGIN UPDATE documentRevisions SET revision = ${NEW_REVISION} WHERE id = NEW.id; END;
 
   CREATE TABLE holdersRevision (revision TEXT NOT NULL) STRICT;
   INSERT INTO holdersRevision VALUES (${NEW_REVISION});
