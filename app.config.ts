@@ -72,8 +72,12 @@ const config: ExpoConfig = {
           minSdkVersion: 26,
           enableMinifyInReleaseBuilds: true,
           enableShrinkResourcesInReleaseBuilds: true,
-          // Expo finds the modules in native/ through this class, by its name.
-          extraProguardRules: '-keep class inline.modules.ExpoInlineModulesList { *; }',
+          extraProguardRules: [
+            // Expo finds the modules in native/ through this class, by its name.
+            '-keep class inline.modules.ExpoInlineModulesList { *; }',
+            // R8 stops at a missing class, and withQuietMlKit leaves out the unused ones.
+            '-dontwarn com.google.mlkit.**',
+          ].join('\n'),
         },
       },
     ],

@@ -161,6 +161,10 @@ describe('expo prebuild', () => {
     assert.match(read('android/app/src/main/AndroidManifest.xml'), removal);
   });
 
+  it('lets a release build be minified without the parts of ML Kit that are left out', () => {
+    assert.match(read('android/app/proguard-rules.pro'), /^-dontwarn com\.google\.mlkit\.\*\*$/m);
+  });
+
   it('leaves Translate and the models of other scripts out of the Android build', () => {
     const exclusion = /exclude group: 'com.google.mlkit', module: '(?:text-recognition-)?(\w+)'/g;
     assert.deepEqual(allMatches(read('android/app/build.gradle'), exclusion), [
