@@ -1,10 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { storeDocument, storeDocuments } from '@test/builders';
+import { agreeToCalendar } from '@test/reminders/calendar';
 import { createTestServices, type TestServices } from '@test/services';
 import { backUp } from '@test/wallets';
 
-import { putOffBackup, readBackupRequest } from './backupGap';
+import { putOffBackup, readBackupGap, readBackupRequest } from './backupGap';
 
 let services: TestServices;
 
@@ -55,4 +56,32 @@ describe('with three documents', () => {
     expect(await requestAfter(30)).toBeNull();
     expect(await requestAfter(1)).toBe('old');
   });
+});
+
+describe('yesterday’s backup', () => {
+  beforeEach(async () => {
+    await storeDocument(services);
+    await backUp(services);
+    services.clock.advance(millisecondsInDay);
+  });
+
+  it('does not protect a document that was saved today', async () => {
+    await storeDocument(services, { updatedAt: services.clock.now().toISOString() });
+
+    expect(await readBackupGap(services)).toMatchObject({ gap: 'old' });
+  });
+
+  it('is out of date once the calendar is on, as it knows of no events', async () => {
+    await agreeToCalendar(services);
+
+    expect(await readBackupGap(services)).toMatchObject({ gap: 'old' });
+  });
+});
+
+it('is content with a backup of a document that was saved while the clock was ahead', async () => {
+  await storeDocument(services, { updatedAt: '2035-01-01T12:00:00.000Z' });
+
+  await backUp(services);
+
+  expect(await readBackupGap(services)).toMatchObject({ gap: null });
 });

@@ -5,6 +5,7 @@ import {
   hasChangedSinceBackup,
   readBackupStatus,
 } from '@/features/backup/headless';
+import { calendarStartedAt } from '@/features/reminders/headless';
 import type { IsoInstant } from '@/lib/dates';
 import { definePhoneSetting } from '@/lib/phoneSettings';
 import type { Services } from '@/lib/services';
@@ -24,22 +25,39 @@ function isWithin(days: number, moment: IsoInstant | null, now: Date): boolean {
   return moment !== null && Math.abs(differenceInDays(now, moment)) <= days;
 }
 
+/** Whether a document was saved, or the calendar turned on, between then and now. */
+async function hasGainedSince(
+  { database, clock }: Services,
+  backupAt: IsoInstant,
+): Promise<boolean> {
+  const now = clock.now().toISOString();
+  const [{ savedAt }] = await database.all<{ savedAt: IsoInstant | null }>(
+    'SELECT max(updatedAt) AS savedAt FROM documents WHERE updatedAt <= ?',
+    [now],
+  );
+  const moments = [savedAt, await calendarStartedAt.read(database)];
+  return moments.some((moment) => moment !== null && moment > backupAt && moment <= now);
+}
+
+async function findGap(
+  services: Services,
+  { automatic, lastBackupAt }: BackupStatus,
+): Promise<BackupGap | null> {
+  if (automatic === 'failing') return 'failing';
+  if (lastBackupAt === null) return 'never';
+  if (automatic === 'on') return null;
+  if (await hasGainedSince(services, lastBackupAt)) return 'old';
+  if (isWithin(RECENT_DAYS, lastBackupAt, services.clock.now())) return null;
+
+  // It reads every row. Through a watch of its own, it is not repeated after each save.
+  return (await hasChangedSinceBackup(services.database.watch().database)) ? 'old' : null;
+}
+
 export async function readBackupGap(
   services: Services,
 ): Promise<BackupStatus & { gap: BackupGap | null }> {
   const status = await readBackupStatus(services);
-  if (status.automatic === 'failing') return { ...status, gap: 'failing' };
-  if (status.lastBackupAt === null) return { ...status, gap: 'never' };
-  if (
-    status.automatic === 'on' ||
-    isWithin(RECENT_DAYS, status.lastBackupAt, services.clock.now())
-  ) {
-    return { ...status, gap: null };
-  }
-
-  // It reads every row. Through a watch of its own, it is not repeated after each save.
-  const hasChanged = await hasChangedSinceBackup(services.database.watch().database);
-  return { ...status, gap: hasChanged ? 'old' : null };
+  return { ...status, gap: await findGap(services, status) };
 }
 
 async function isWorthABackup({ database, clock }: Services): Promise<boolean> {
@@ -52,9 +70,13 @@ async function isWorthABackup({ database, clock }: Services): Promise<boolean> {
 
 /** Why the Wallet should ask for a backup now, if it should. */
 export async function readBackupRequest(services: Services): Promise<BackupGap | null> {
-  if (isWithin(RECENT_DAYS, await putOffAt.read(services.secrets), services.clock.now()))
-    return null;
-  return (await isWorthABackup(services)) ? (await readBackupGap(services)).gap : null;
+  const isRecent = (moment: IsoInstant | null): boolean =>
+    isWithin(RECENT_DAYS, moment, services.clock.now());
+  if (isRecent(await putOffAt.read(services.secrets))) return null;
+  if (!(await isWorthABackup(services))) return null;
+
+  const { gap, lastBackupAt } = await readBackupGap(services);
+  return gap === 'old' && isRecent(lastBackupAt) ? null : gap;
 }
 
 export function putOffBackup({ secrets, clock }: Services): Promise<void> {
