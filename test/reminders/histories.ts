@@ -3,10 +3,12 @@ import fc from 'fast-check';
 import { deleteDocument, documentTable } from '@/features/documents/headless';
 import { planTable } from '@/features/plans/headless';
 import { changeOffsets } from '@/features/reminders/services/timingStorage';
+import { visitTable } from '@/features/visits/headless';
 
 import { storeDocument } from '../builders';
 import { storeFullPlan } from '../planBuilders';
 import { setTier, type TestServices } from '../services';
+import { storeVisits } from '../visits/builders';
 
 /** What the user did, as they would note it on paper. No code of the app reads or writes it. */
 export class Notebook {
@@ -15,16 +17,24 @@ export class Notebook {
   documents: { id: string; expiry: string | null; offsets: number[] | null; isLost: boolean }[] =
     [];
   plans: { id: string; day: string }[] = [];
+  stay: { id: string; entryDate: string; leaveBy: string } | null = null;
 
   /** By the specification: whose reminder, of which date, on which day. */
-  reminders({ withExpiryDays }: { withExpiryDays: boolean }) {
+  reminders({ withLastDays }: { withLastDays: boolean }) {
+    const before = (id: string, date: string, offsets: number[]) =>
+      offsets.map((daysBefore) => ({ id, date, daysBefore, day: daysAfter(date, -daysBefore) }));
+    const lastDay = withLastDays ? [0] : [];
+
     const ofDocuments = this.documents.flatMap(({ id, expiry, offsets, isLost }) => {
       const inForce = (this.isPro ? (offsets ?? this.globalOffsets) : null) ?? [180, 90, 30, 7];
       if (expiry === null || isLost || inForce.length === 0) return [];
-      const all = withExpiryDays ? [...inForce, 0] : inForce;
-      return all.map((days) => ({ id, date: expiry, day: daysAfter(expiry, -days) }));
+      return before(id, expiry, [...inForce, ...lastDay]);
     });
-    return [...ofDocuments, ...this.plans.map(({ id, day }) => ({ id, date: day, day }))];
+    return [
+      ...ofDocuments,
+      ...this.plans.flatMap(({ id, day }) => before(id, day, [0])),
+      ...(this.stay ? before(this.stay.id, this.stay.leaveBy, [14, 7, 1, ...lastDay]) : []),
+    ];
   }
 }
 
@@ -113,5 +123,20 @@ export const edits = fc.oneof(
   happening('finish a plan', fc.constant(null), async ({ database }, notebook) => {
     const plan = notebook.plans.shift();
     if (plan) await planTable.update(database, plan.id, { status: 'done' });
+  }),
+  happening('log a stay or its exit', fc.nat(90), async (services, notebook, daysLeft) => {
+    const { database, clock } = services;
+    if (notebook.stay) {
+      await visitTable.update(database, notebook.stay.id, { exitDate: notebook.stay.entryDate });
+      notebook.stay = null;
+      return;
+    }
+    // Long enough ago to stay in the past when the clock is set back.
+    const entryDate = daysAfter(clock.now(), -150);
+    const leaveBy = daysAfter(clock.now(), daysLeft);
+    const passport = await storeDocument(services, { givenNames: 'KIRAN', expiryDate: null });
+    const [{ id }] = await storeVisits(services, passport, [[entryDate, null, 'THA']]);
+    await visitTable.update(database, id, { allowedUntil: leaveBy });
+    notebook.stay = { id, entryDate, leaveBy };
   }),
 );

@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import type { SqlValue } from '@/lib/database';
@@ -68,6 +68,8 @@ async function live(history, limit: number) {
     await happen(services, notebook);
     await passCutShort(services, writes);
   }
+  // A flight east leaves the day's reminder to ring late, which has a test of its own.
+  services.clock.advance(millisecondsInDay);
   services.notifications.recover();
   services.notifications.permission = 'granted';
   return { services, notebook };
@@ -88,7 +90,7 @@ it('after any history, one pass sets every reminder once, or a note before those
         .filter((each) => each !== note)
         .map(({ link, at }) => `${at.toISOString()} ${link.split('/')[2]}`);
       const coming = notebook
-        .reminders({ withExpiryDays: false })
+        .reminders({ withLastDays: false })
         .filter(({ day }) => nineOn(day) > services.clock.now())
         .map(({ id, day }) => `${nineOn(day).toISOString()} ${id}`);
       const afterTheNote = (reminder: string) => note && reminder > note.at.toISOString();

@@ -9,7 +9,6 @@ import {
 } from '@/lib/dates';
 
 import { strings } from '../strings';
-import { reminderTimes } from './reminderTimes';
 
 const MONTHS_ASKED_AT_BORDERS = 6;
 
@@ -35,13 +34,11 @@ function underSixMonthsFrom(expiryDate: IsoDate): IsoDate {
   return addDays(addMonths(expiryDate, -MONTHS_ASKED_AT_BORDERS), 1);
 }
 
-function nextReminder(expiryDate: IsoDate, offsetsDays: number[], now: Date): NextReminder {
+function nextReminder(expiryDate: IsoDate, offsetsDays: number[], firstDay: IsoDate): NextReminder {
   if (offsetsDays.length === 0) return { whyNone: 'muted' };
-  const time = reminderTimes(expiryDate, offsetsDays, now).at(0);
-  if (!time) return { whyNone: 'allPast' };
-
-  const date = toIsoDate(time);
-  return { date, daysBefore: daysBetween(date, expiryDate) };
+  const daysBefore = offsetsDays.find((days) => days <= daysBetween(firstDay, expiryDate));
+  if (daysBefore === undefined) return { whyNone: 'allPast' };
+  return { date: addDays(expiryDate, -daysBefore), daysBefore };
 }
 
 export function documentTimeline(
@@ -68,7 +65,7 @@ export function documentTimeline(
   marks.sort((a, b) => daysBetween(b.date, a.date));
 
   return {
-    next: nextReminder(expiryDate, offsetsDays, now),
+    next: nextReminder(expiryDate, offsetsDays, firstDay),
     stops: [
       ...marks.filter(({ isPast }) => isPast),
       { kind: 'today', label: strings.today, date: today, isPast: false },
