@@ -3,12 +3,14 @@ import { countOf } from '@/lib/text';
 export const calendarStrings = {
   title: 'Calendar',
   rowNote: 'Alerts that outlive this phone',
-  headline: 'Reminders that outlive this phone',
+  headline: 'Reminders that outlive this\u00A0phone',
   intro:
     'Each reminder and expiry is an event in your own calendar. It alerts you on any phone, even if you never open Stampfold again.',
   wordsLabel: 'What your calendar gets',
+  exampleLabel: 'An example',
+  exampleName: 'Anna’s passport (Canada)',
   wordsNote:
-    'Its provider can read a first name, the kind of document, a country and dates. Never a number or a photo. No other event is changed.',
+    'Your calendar’s provider can read a first name, the kind of document, a country and dates. Never a number or a photo. No other event is changed.',
   turnOn: 'Add to my calendar',
   turnedOn: (title: string): string => `Reminders now go to “${title}”`,
   turnOff: 'Turn off and remove events',

@@ -1,16 +1,33 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDate } from '@/lib/dates';
-import { Text } from '@/shared/components';
+import { addDays, formatDate, type IsoDate, toDayNumber } from '@/lib/dates';
+import { Section, Text } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
 import { radius, space, themedStyles } from '@/shared/theme';
 
-import type { Reminder } from '../types';
+import { calendarStrings } from '../calendarStrings';
+import type { Deadline, Reminder } from '../types';
 import { toEvent } from '../utils/calendarEvents';
 import { toNotification } from '../utils/listReminders';
 
-/** An event in the very words that the calendar's provider gets. */
-export function EventPreview({ reminder }: { reminder: Reminder }): ReactNode {
+function exampleOn(day: IsoDate): Reminder {
+  const daysBefore = 90;
+  const deadline: Deadline = {
+    kind: 'expiry',
+    subjectId: '',
+    documentId: null,
+    planId: null,
+    profileId: '',
+    name: calendarStrings.exampleName,
+    date: addDays(day, daysBefore),
+    offsetsDays: [daysBefore],
+    link: '',
+  };
+  return { deadline, daysBefore, dayNumber: toDayNumber(day) };
+}
+
+function EventCard({ reminder }: { reminder: Reminder }): ReactNode {
   const styles = useStyles();
   const { day, title } = toEvent(reminder);
   return (
@@ -33,6 +50,17 @@ export function EventPreview({ reminder }: { reminder: Reminder }): ReactNode {
         </Text>
       </View>
     </View>
+  );
+}
+
+/** The next event, or else an example, in the very words that the calendar's provider gets. */
+export function EventPreview({ next }: { next: Reminder | null }): ReactNode {
+  const today = useToday();
+  const label = next ? calendarStrings.wordsLabel : calendarStrings.exampleLabel;
+  return (
+    <Section label={label} note={calendarStrings.wordsNote} spaced>
+      <EventCard reminder={next ?? exampleOn(today)} />
+    </Section>
   );
 }
 

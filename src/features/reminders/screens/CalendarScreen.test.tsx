@@ -20,6 +20,13 @@ it('shows an event’s words before it asks for access', async () => {
   expect(services.calendars.permission).toBe('undecided');
 });
 
+it('shows an example, and offers no file, while the wallet is empty', async () => {
+  await launchApp(await createTestServices(), '/calendar');
+
+  expect(screen.getByText('Anna’s passport (Canada) expires in 90 days')).toBeOnTheScreen();
+  expect(screen.queryByText('Share a calendar file')).toBeNull();
+});
+
 it('writes to the calendar that an Android user picks', async () => {
   makeAndroid(services);
   await launchApp(services, '/calendar');

@@ -2,16 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePhoneChange, useStored } from '@/lib/queries';
-import {
-  Button,
-  Loaded,
-  Notice,
-  Row,
-  Screen,
-  Section,
-  Text,
-  TextButton,
-} from '@/shared/components';
+import { Button, Loaded, Notice, Row, Screen, Text, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { goBack } from '@/shared/navigation';
 import { space } from '@/shared/theme';
@@ -72,41 +63,37 @@ function Buttons({ status: { calendar, problem } }: { status: CalendarStatus }):
   );
 }
 
-function NextEvent(): ReactNode {
-  const { data: next } = useStored(nextEventQuery);
+function Invitation(): ReactNode {
   return (
-    <Section label={calendarStrings.wordsLabel} note={calendarStrings.wordsNote} spaced>
-      {next && <EventPreview reminder={next} />}
-    </Section>
+    <View style={styles.lead}>
+      <Text role="heading" variant="title">
+        {calendarStrings.headline}
+      </Text>
+      <Text tone="textSecondary">{calendarStrings.intro}</Text>
+    </View>
   );
 }
 
 export function CalendarScreen(): ReactNode {
   const query = useStored(calendarQuery);
+  const { data: nextEvent } = useStored(nextEventQuery);
   return (
     <Screen title={calendarStrings.title} footer={query.data && <Buttons status={query.data} />}>
-      <View style={styles.lead}>
-        <Text role="heading" variant="title">
-          {calendarStrings.headline}
-        </Text>
-        <Text tone="textSecondary">{calendarStrings.intro}</Text>
-      </View>
       <Loaded query={query}>
         {(status) => (
           <>
+            {!status.calendar && <Invitation />}
             <StatusNotice status={status} />
-            <NextEvent />
-            <View>
-              {status.calendar && (
-                <Row
-                  icon={icons.calendar}
-                  title={status.calendar.title}
-                  subtitle={status.calendar.account}
-                  value={calendarStrings.events(status.eventCount)}
-                />
-              )}
-              <CalendarFileRow documentId={null} />
-            </View>
+            {status.calendar && (
+              <Row
+                icon={icons.calendar}
+                title={status.calendar.title}
+                subtitle={status.calendar.account}
+                value={status.problem ? undefined : calendarStrings.events(status.eventCount)}
+              />
+            )}
+            {nextEvent !== undefined && <EventPreview next={nextEvent} />}
+            {nextEvent && <CalendarFileRow documentId={null} />}
           </>
         )}
       </Loaded>

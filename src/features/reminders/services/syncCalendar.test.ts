@@ -105,6 +105,14 @@ describe('once it is on', () => {
     expect(phone.calendars.events.at(-1).title).toBe('Maia’s passport (Canada) expires today');
   });
 
+  it('gives no surname for someone without a first name', async () => {
+    await editDocument(phone, 'passport', { givenNames: '' });
+
+    await syncCalendar(phone, 'write');
+
+    expect(phone.calendars.events.at(-1).title).toBe('Your passport (Canada) expires today');
+  });
+
   it('keeps only a silent expiry for a muted document', async () => {
     await changeOffsets(phone, 'passport', () => []);
 

@@ -19,7 +19,7 @@ const ID_IN_NOTES = new RegExp(`${ID_LABEL}([^\\s<]+)`);
 const OUR_TITLE = /(expires today|expires in( \d+ \w+)+|the next step|leave by \d+ \w+ \d+)$/;
 
 function byFirstName(holder: Holder): Holder {
-  const isUnnamed = possessive(holder) === 'Your' && firstName(holder) !== '';
+  const isUnnamed = possessive(holder) === 'Your' && holder.givenNames !== '';
   return isUnnamed ? { ...holder, name: firstName(holder) } : holder;
 }
 
