@@ -13,7 +13,7 @@ export const strings = {
   notifications: {
     title: 'Notifications',
     on: 'On. They come at 09:00.',
-    off: 'Be told before it expires',
+    off: 'Be told before a document expires',
   },
   pausing: { title: 'Never pause Stampfold' },
   calendar: {

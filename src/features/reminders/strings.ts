@@ -31,7 +31,7 @@ export const problemWords = {
   willPause: {
     title: 'Android will pause Stampfold',
     message:
-      'After a few unopened months, its notifications stop. Turn off “Pause app activity if unused”.',
+      'After a few unopened months, its notifications stop. Turn off “Pause app activity” or “Manage app if unused”.',
     action: OPEN_SETTINGS,
     status: 'At risk',
   },
