@@ -58,11 +58,15 @@ export function toIsoDate(moment: Date, timeZone?: string): IsoDate {
   return readingAsUtc(moment, timeZone).toISOString().slice(0, 10);
 }
 
+/** How far a zone's clocks are ahead of UTC at a moment, to within a second. */
+export function utcOffsetMs(moment: Date, timeZone: string): number {
+  return readingAsUtc(moment, timeZone).getTime() - moment.getTime();
+}
+
 /** The moment of an hour on a day, in the device's zone unless another is given. */
 export function momentAt(date: IsoDate, hour: number, timeZone: string = deviceTimeZone()): Date {
   const wanted = Date.parse(date) + hour * millisecondsInHour;
-  const corrected = (guess: number): number =>
-    guess + wanted - readingAsUtc(new Date(guess), timeZone).getTime();
+  const corrected = (guess: number): number => wanted - utcOffsetMs(new Date(guess), timeZone);
   // Twice, as the clocks may change between the first guess and the answer.
   return new Date(corrected(corrected(wanted)));
 }

@@ -1,5 +1,13 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { CatchUpTrigger } from '@/lib/catchUpStep';
-import { addMonths, deviceTimeZone, firstReminderDay, fromDayNumber, toIsoDate } from '@/lib/dates';
+import {
+  addMonths,
+  deviceTimeZone,
+  firstReminderDay,
+  fromDayNumber,
+  utcOffsetMs,
+} from '@/lib/dates';
 import type { Services } from '@/lib/services';
 import {
   type CalendarName,
@@ -54,10 +62,11 @@ async function lookUp(
 }
 
 /** The user may move an event within its day. On another day, its words would be wrong. */
-function isThereOnce({ dayNumber }: Reminder, copies: ListedEvent[], timeZone: string): boolean {
+function isThereOnce({ dayNumber }: Reminder, copies: ListedEvent[], offsetMs: number): boolean {
   if (copies.length !== 1) return false;
   const [{ startsAt }] = copies;
-  return startsAt === null || toIsoDate(startsAt, timeZone) === fromDayNumber(dayNumber);
+  if (startsAt === null) return true;
+  return Math.floor((startsAt.getTime() + offsetMs) / millisecondsInDay) === dayNumber;
 }
 
 async function readLedger(
@@ -105,8 +114,10 @@ async function syncOne(
   ]);
   const copiesOf = (id: string): ListedEvent[] => found.get(id) ?? [];
   const checked = coming.filter((reminder) => !unseenIds.has(eventId(reminder)));
+  // Today's serves for any day: clocks change by an hour, and asking for each event is slow.
+  const offsetMs = utcOffsetMs(services.clock.now(), timeZone);
   const isRight = (reminder: Reminder): boolean =>
-    isUpToDate(reminder) && isThereOnce(reminder, copiesOf(eventId(reminder)), timeZone);
+    isUpToDate(reminder) && isThereOnce(reminder, copiesOf(eventId(reminder)), offsetMs);
 
   await makeChanges(services.database, name, [
     ...checked
