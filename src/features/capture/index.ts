@@ -4,6 +4,6 @@ export { useShutter } from './camera/useShutter';
 export { Viewfinder } from './camera/Viewfinder';
 export { CardArt } from './components/CardArt';
 export { NeedsRoom } from './components/NeedsRoom';
-export { useHandOver } from './hooks/useHandOver';
+export { useOpenReview } from './hooks/useOpenReview';
 export { ImportPhotoScreen } from './screens/ImportPhotoScreen';
 export { ScanScreen } from './screens/ScanScreen';

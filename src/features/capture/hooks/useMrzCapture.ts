@@ -4,7 +4,7 @@ import type { DocumentSource, Draft } from '@/features/documents';
 import { sealPhoto } from '@/lib/files/sealPhoto';
 import { useServices } from '@/lib/ServicesContext';
 
-import { useHandOver } from './useHandOver';
+import { useOpenReview } from './useOpenReview';
 import { cropToFrame, type Framing } from '../camera/framing';
 import type { MrzReading } from '../mrz/parseMrz';
 import type { ImageReading } from '../mrz/readZone';
@@ -40,7 +40,7 @@ export function useMrzCapture(): MrzCapture {
   const services = useServices();
   const [stage, setStage] = useState<CaptureStage | null>(null);
   const [draft, setDraft] = useState<Draft | null>(null);
-  useHandOver(draft);
+  useOpenReview(draft);
 
   function finish({ reading, image }: SealedReading, source: DocumentSource): void {
     if (!reading) {

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { FileProblem } from '@/features/attachments';
 import { pickAttachment } from '@/features/attachments/headless';
-import { NeedsRoom, useHandOver } from '@/features/capture';
+import { NeedsRoom, useOpenReview } from '@/features/capture';
 import { startReview } from '@/features/documents';
 import { useAction } from '@/lib/queries';
 import { Button, EmptyState, Screen, Seal } from '@/shared/components';
@@ -25,7 +25,7 @@ function ImportPdf(): ReactNode {
     // The file that was picked before is no longer the one in question.
     onError: read.reset,
   });
-  useHandOver(read.data ?? null);
+  useOpenReview(read.data ?? null);
 
   const openPicker = useEffectEvent(() => pick.mutate());
   useEffect(() => openPicker(), []);

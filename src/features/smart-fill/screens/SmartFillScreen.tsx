@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { CameraGate, NeedsRoom, useHandOver } from '@/features/capture';
+import { CameraGate, NeedsRoom, useOpenReview } from '@/features/capture';
 import type { Draft } from '@/features/documents';
 import { useAction, useStored } from '@/lib/queries';
 import { Loaded, Notice, Screen } from '@/shared/components';
@@ -30,7 +30,7 @@ function SmartFill(): ReactNode {
       setDraft(filled);
     },
   });
-  useHandOver(draft);
+  useOpenReview(draft);
 
   function takeShot(name: SideName, shot: CardShot): void {
     addShot(name, shot);
