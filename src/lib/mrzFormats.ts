@@ -72,11 +72,10 @@ export function numberPositions(format: MrzFormat, zone: string): number[] {
   return [...own, ...optional.slice(0, runOn.length)];
 }
 
-/** Null unless the lines have a zone's size and characters. */
+/** Null unless the lines have a zone's size. */
 export function formatOf(lines: string[]): MrzFormat | null {
-  if (!/^[A-Z][A-Z0-9<]+$/.test(lines.join(''))) return null;
   const size = lines.map((line) => line.length).join();
-  const isVisa = lines[0].startsWith('V');
+  const isVisa = lines[0]?.startsWith('V');
   if (size === '30,30,30') return 'TD1';
   if (size === '44,44') return isVisa ? 'MRV-A' : 'TD3';
   if (size !== '36,36') return null;

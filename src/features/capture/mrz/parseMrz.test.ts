@@ -44,6 +44,13 @@ describe('countries', () => {
     });
   });
 
+  it('does not take CAN without its A for China’s CN', () => {
+    expect(parse(zoneLines('TD3', { nationality: 'C<N' }))).toMatchObject({
+      fields: { nationality: 'CN' },
+      unsureFields: ['nationality'],
+    });
+  });
+
   it('leaves a blank nationality blank', () => {
     expect(parse(zoneLines('TD3', { nationality: '<<<' })).fields.nationality).toBe('');
   });
@@ -53,6 +60,10 @@ it('does not take the unlisted code CB for a permit’s CR', () => {
   const lines = zoneLines('TD1').map((line) => line.replace('I<CAN', 'CBCAN'));
 
   expect(parse(lines).fields.type).toBe('id_card');
+});
+
+it('marks a sex that is none of F, M and X', () => {
+  expect(parse(zoneLines('TD3', { sex: 'H' })).unsureFields).toEqual(['sex']);
 });
 
 it('reads a personal number that repeats one digit', () => {

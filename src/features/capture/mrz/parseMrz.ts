@@ -39,6 +39,7 @@ export interface MrzReading {
 }
 
 const PERMIT_CODES = ['IR', 'AR', 'CR', 'RP', 'RT', 'C1', 'C2'];
+const ZONE_CHARACTERS = /^[A-Z][A-Z\d<]+$/;
 // An unknown month or day is written with fillers, or by some issuers with X.
 const LOOKS_LIKE_A_DATE = /^[\d<X-]{8}$/;
 
@@ -50,7 +51,9 @@ function documentType(code: string): DocumentType {
 
 /** Germany writes D, and old Slovenian cards SI. A code that names no country is kept as it is. */
 function toCountry(text: string): string {
-  return findCountryCode(text) ?? text.replace(/</g, '');
+  const code = text.replace(/</g, '');
+  // C<N has lost a letter, and is not China's CN.
+  return text.startsWith(code) ? (findCountryCode(code) ?? code) : code;
 }
 
 function toShortDate(text: string): ShortDate {
@@ -87,9 +90,9 @@ export function marksOf(
 /** The fields of a machine-readable zone, exactly as its lines give them. Null if they are no zone. */
 export function parseMrz(lines: string[], today: IsoDate): MrzReading | null {
   const format = formatOf(lines);
-  if (!format) return null;
-
   const zone = lines.join('');
+  if (!format || !ZONE_CHARACTERS.test(zone)) return null;
+
   const part = (name: Part): string => textAt(zone, positionsOf(format, name));
   const asWritten = {
     birthDate: toShortDate(part('birth')),
@@ -118,6 +121,7 @@ export function parseMrz(lines: string[], today: IsoDate): MrzReading | null {
     expiryDate: nearestTo(expiryDate, today),
   };
   const doubted = [...names.malformed, ...names.cut, ...unlikelyFields(fields, today)];
+  if (fields.sex === null && asWritten.sex !== '<') doubted.push('sex');
   return {
     format,
     fields: { ...fields, ...parseSchengenVisa(fields, part('code'), part('optional'), today) },

@@ -28,3 +28,9 @@ it.each([
 ])('keeps the mark on a %s that is changed to "%s"', (field, value) => {
   expect(remainingMarks(asRead, { ...asRead, [field]: value })).toHaveProperty(field);
 });
+
+it('still holds a number to its check digit when glare hid a letter of the name', () => {
+  const scanned = { ...asRead, mrzRaw: asRead.mrzRaw.replace('ANNA', 'AN?A') };
+
+  expect(remainingMarks(scanned, { ...scanned, number: 'L898702C3' })).toHaveProperty('number');
+});
