@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { startReview } from '@/features/documents';
 import { describeError } from '@/lib/errors';
@@ -100,6 +100,8 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '100%',
     aspectRatio: 1.6,
     borderRadius: radius.md,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outline,
     backgroundColor: colors.well,
   },
 }));
