@@ -30,7 +30,7 @@ function combineCells(cells: Cell[]): Cell {
       probabilities[answer] += (cell.probabilities[answer] * weights[frame]) / total;
     }
   });
-  return { ...cells[0], probabilities };
+  return { probabilities, lightest: Math.min(...cells.map(({ lightest }) => lightest)) };
 }
 
 /** The average of several frames of one document, the latest first. */

@@ -18,7 +18,7 @@ export interface CellChoices {
 }
 
 /** Anything less likely is not considered. */
-export const MAX_COST = 9;
+const MAX_COST = 9;
 // Most issuers leave O out of their numbers, because it looks like 0.
 const LETTER_O_COST = 1.5;
 const PADDED_PARTS: Part[] = ['name', 'givenNames', 'optional', 'personalNumber'];

@@ -1,8 +1,8 @@
-import { findCountryCode } from '@/lib/countries';
+import { isCountryCode } from '@/lib/countries';
 import { LAYOUTS, type MrzFormat, type Part, positionsOf, textAt } from '@/lib/mrzFormats';
 
 import { checksOf } from './checks';
-import { cheapestFirst, type Costed, MAX_COST } from './choices';
+import { cheapestFirst, type Costed } from './choices';
 
 export interface Decision {
   /** The lines, joined. */
@@ -15,24 +15,31 @@ const RIVAL_COST = 3.5;
 // A check digit decides between near ties. It never outweighs a character that is plain to see.
 const FAILED_CHECK_COST = 4.5;
 const FAILED_COMPOSITE_COST = 3;
-const UNKNOWN_COUNTRY_COST = 7;
-const FOREIGN_HOLDER_COST = 2;
+const UNKNOWN_COUNTRY_COST = 8;
+const FOREIGN_HOLDER_COST = 4;
 const LETTER_IN_PADDING_COST = 8;
-const MAX_VARIANTS = 24;
+// Enough for every character that one hidden cell could be.
+const MAX_VARIANTS = 37;
+const SHORT_CODES = ['D<<', 'SI<'];
 
 /** The likeliest texts that differ from this one only at these positions. */
-function variantsOf(text: string, positions: number[], choices: Costed[][]): Costed[] {
+function variantsOf(
+  text: string,
+  positions: number[],
+  choices: Costed[][],
+  maxCost: number,
+): Costed[] {
   let variants = [{ text, cost: 0 }];
   for (const position of positions.filter((one) => choices[one].length > 1)) {
     const all = variants.flatMap((variant, rank) =>
-      // The fifth variant's fifth choice has 24 better texts ahead of it.
+      // The sixth variant's seventh choice has 41 better texts ahead of it.
       choices[position].slice(0, MAX_VARIANTS / (rank + 1)).map((choice) => ({
         text: variant.text.slice(0, position) + choice.text + variant.text.slice(position + 1),
         cost: variant.cost + choice.cost,
       })),
     );
     const [{ cost: lowest }] = cheapestFirst(all);
-    variants = all.filter(({ cost }) => cost < lowest + MAX_COST).slice(0, MAX_VARIANTS);
+    variants = all.filter(({ cost }) => cost < lowest + maxCost).slice(0, MAX_VARIANTS);
   }
   return variants;
 }
@@ -41,11 +48,12 @@ function variantsOf(text: string, positions: number[], choices: Costed[][]): Cos
 function oddity(format: MrzFormat, part: Part, text: string): number {
   const partText = (name: Part): string => textAt(text, positionsOf(format, name));
   if (part === 'issuer' || part === 'nationality') {
-    if (findCountryCode(partText(part)) === null) return UNKNOWN_COUNTRY_COST;
+    const code = partText(part);
+    if (!isCountryCode(code) && !SHORT_CODES.includes(code)) return UNKNOWN_COUNTRY_COST;
     return partText('issuer') === partText('nationality') ? 0 : FOREIGN_HOLDER_COST;
   }
   if (part === 'name' && format !== 'French card') {
-    return /<<<[A-Z]/.test(partText(part)) ? LETTER_IN_PADDING_COST : 0;
+    return /(<<<|<<.+<<)[A-Z]/.test(partText(part)) ? LETTER_IN_PADDING_COST : 0;
   }
   return checksOf(format, text)
     .filter(({ holds }) => !holds)
@@ -59,7 +67,9 @@ export function decideText(format: MrzFormat, choices: Costed[][]): Decision {
   const runnersUp: { part: Part; text: string }[] = [];
 
   for (const part of new Set(parts)) {
-    const variants = variantsOf(text, positionsOf(format, part), choices);
+    // A costlier variant could neither beat this text nor come close to it.
+    const maxCost = oddity(format, part, text) + RIVAL_COST;
+    const variants = variantsOf(text, positionsOf(format, part), choices, maxCost);
     if (variants.length === 1) continue;
     const [best, ...others] = cheapestFirst(
       variants.map((one) => ({ ...one, cost: one.cost + oddity(format, part, one.text) })),

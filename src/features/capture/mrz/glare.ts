@@ -1,29 +1,33 @@
 import type { Cell } from './pixels/classify';
 import type { Zone } from './pixels/fitLayout';
 import { quantile } from './pixels/geometry';
+import { CHARACTERS, UNREADABLE } from './pixels/network';
 
-const NEARLY_WHITE = 220;
+const WHITE = 255;
+// Glare begins this far along the way from the paper's brightness to white.
+const SHARE_OF_WAY_TO_WHITE = 0.85;
 const LEAST_ABOVE_PAPER = 8;
-const SOFTENING = 0.7;
+/** What each letter may have been before it lost a stroke. */
+const FULLER_LETTERS = { C: 'GO', F: 'EP', J: 'U', L: 'E', P: 'BR' };
+const SHARE_FOR_FULLER = 0.2;
 
-/** The cells whose paper is nearly white, when the rest of the zone's is not. */
+/** The cells with a spot that is nearly white, when the rest of the zone's paper is not. */
 export function cellsInGlare({ cells }: Zone): Cell[] {
-  const papers = cells.map(({ paper }) => paper);
-  const limit = Math.max(NEARLY_WHITE, quantile(papers, 0.4) + LEAST_ABOVE_PAPER);
-  return cells.filter(({ paper }) => paper >= limit);
+  const lights = cells.map(({ lightest }) => lightest);
+  const paper = quantile(lights, 0.4);
+  const limit = paper + Math.max(LEAST_ABOVE_PAPER, (WHITE - paper) * SHARE_OF_WAY_TO_WHITE);
+  return cells.filter(({ lightest }) => lightest >= limit);
 }
 
-function lessSure(cell: Cell): Cell {
-  const softened = cell.probabilities.map((share) => share ** SOFTENING);
-  const total = softened.reduce((sum, share) => sum + share);
-  return { ...cell, probabilities: softened.map((share) => share / total) };
-}
-
-/** Glare can wipe out one stroke and leave a good J of a U, so cells in or beside it are trusted less. */
-export function withGlareDoubted(zone: Zone): Zone {
-  const inGlare = new Set(cellsInGlare(zone));
-  const cells = zone.cells.map((cell, position, all) =>
-    [-1, 0, 1].some((step) => inGlare.has(all[position + step])) ? lessSure(cell) : cell,
-  );
-  return { ...zone, cells };
+/** Glare can wipe out one stroke and leave a perfect F of an E, so the E stays a rival. */
+export function doubtedForGlare(cell: Cell): Cell {
+  // Also, the least sign of damage counts for more.
+  const hidden = Math.sqrt(cell.probabilities[UNREADABLE]);
+  const probabilities = cell.probabilities.map((share) => share / (1 + hidden));
+  probabilities[UNREADABLE] = hidden;
+  for (const [letter, fullerLetters] of Object.entries(FULLER_LETTERS)) {
+    const share = cell.probabilities[CHARACTERS.indexOf(letter)] * SHARE_FOR_FULLER;
+    for (const fuller of fullerLetters) probabilities[CHARACTERS.indexOf(fuller)] += share;
+  }
+  return { ...cell, probabilities };
 }

@@ -1,7 +1,8 @@
 import type { DocumentField } from '@/features/documents/headless';
-import { LAYOUTS, numberPositions } from '@/lib/mrzFormats';
+import { LAYOUTS, numberPositions, type Part } from '@/lib/mrzFormats';
 
 import type { MrzReading } from './parseMrz';
+import { mayStartEnding } from './parseSchengenVisa';
 
 /** `before` is the name up to the hidden character. Once its padding has begun, no more is hidden. */
 function namesAfter(before: string): DocumentField[] {
@@ -17,6 +18,8 @@ export function hiddenFields(
   const { parts } = LAYOUTS[format];
   const text = mrzRaw.replace(/\n/g, '');
   const inNumber = numberPositions(format, text).slice(0, -1);
+  const hidesSeveralOf = (...some: Part[]): boolean =>
+    hidden.filter((position) => some.includes(parts[position])).length > 1;
 
   return hidden.flatMap((position): DocumentField[] => {
     if (inNumber.includes(position)) return ['number'];
@@ -33,17 +36,20 @@ export function hiddenFields(
       case 'birth':
       case 'expiry':
         // A date's check digit gives back any one digit.
-        return hidden.filter((other) => parts[other] === part).length > 1 ? [`${part}Date`] : [];
+        return hidesSeveralOf(part) ? [`${part}Date`] : [];
       case 'number':
         // On a card, a filler in place of the check digit would make the number run on.
         return format === 'TD1' || format === 'TD2' ? ['number'] : [];
       case 'issuer':
-        return ['issuingCountry'];
       case 'nationality':
+        // If another country fits in place of one hidden letter, it is a rival.
+        if (!hidesSeveralOf('issuer', 'nationality')) return [];
+        return [part === 'issuer' ? 'issuingCountry' : part];
       case 'sex':
         return [part];
       case 'optional':
-        return fields.isSchengen ? ['entries', 'daysAllowed', 'validFrom'] : [];
+        if (!fields.isSchengen || !mayStartEnding(before)) return [];
+        return ['entries', 'daysAllowed', 'validFrom'];
       case 'personalNumber':
       case 'composite':
         return [];

@@ -12,6 +12,11 @@ const ENTRIES: Record<string, DocumentFields['entries']> = {
 // Nobody may apply earlier than this (Visa Code, article 9).
 const MOST_MONTHS_AHEAD = 6;
 
+/** Whether optional data that starts like this can be a Schengen visa's ending. */
+export function mayStartEnding(start: string): boolean {
+  return /^([T<]?$|[T<][12M])/.test(start);
+}
+
 /** The zone gives the first day no year, so this is the latest that it can be. */
 function firstDay(monthAndDay: string, expiryDate: IsoDate, today: IsoDate): IsoDate | null {
   const [limit] = [expiryDate, addMonths(today, MOST_MONTHS_AHEAD)].sort();

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { packedPixels } from '@/lib/pixels';
@@ -91,6 +92,30 @@ describe('a hidden character', () => {
     });
   });
 
+  it('is given back when only one country fits it', () => {
+    const lines = changed(zoneLines('TD3', { nationality: 'MEX' }), 'MEX', 'M*X');
+
+    expect(read(lines)).toMatchObject({ fields: { nationality: 'MEX' }, needsReview: false });
+  });
+
+  it('marks a nationality that could be IRL, IRN or IRQ', () => {
+    const lines = changed(zoneLines('TD3', { nationality: 'IRL' }), 'IRL', 'IR*');
+
+    expect(read(lines).unsureFields).toEqual(['nationality']);
+  });
+
+  it('marks a Schengen visa’s days allowed', () => {
+    const lines = changed(zoneLines('MRV-B', { issuingCountry: 'ITA' }, '<M901115'), 'M90', 'M**');
+
+    expect(read(lines).unsureFields).toContain('daysAllowed');
+  });
+
+  it('marks no days allowed on a visa whose zone does not give them', () => {
+    const lines = changed(zoneLines('MRV-B', { issuingCountry: 'ITA' }), /<<<<<$/, '***<<');
+
+    expect(read(lines).needsReview).toBe(false);
+  });
+
   it('is a question mark in the stored zone', () => {
     expect(read(changed(PASSPORT, 'IONA', 'IO*A')).mrzRaw).toContain('<<IO?A<');
   });
@@ -103,6 +128,24 @@ describe('a hidden character', () => {
 
   it('marks nothing when it is deep in the padding', () => {
     expect(read(changed(PASSPORT, /<<<<<$/, '***<<')).needsReview).toBe(false);
+  });
+});
+
+it('marks a name whose F lies in glare, where it may be what is left of an E', () => {
+  const image = drawZone(zoneLines('TD3', { surname: 'FVANS' }));
+  // The F is the sixth character, and the spot is where an E has its foot.
+  for (let y = 291; y < 297; y += 1) image.data.fill(255, y * 900 + 185, y * 900 + 194);
+
+  expect(readImage(image, TODAY).reading.unsureFields).toEqual(['surname']);
+});
+
+it.each([
+  ['TD2', 'id_card'],
+  ['MRV-B', 'visa'],
+])('reads a %s that is cropped close to its zone', (format, type) => {
+  expect(read(zoneLines(format), { width: 584, height: 60 })).toMatchObject({
+    fields: { ...HOLDER, type },
+    needsReview: false,
   });
 });
 
@@ -134,6 +177,12 @@ it.each([
 
 it('finds no zone on a card that has only ordinary print', async () => {
   expect(await readFile(path.join(CASES_FOLDER, '../smartfill/uk-licence-front.jpg'))).toBeNull();
+});
+
+it('reads a JPEG whose last bytes are missing', async () => {
+  const whole = readFileSync(path.join(CASES_FOLDER, 'specimens/td1.jpg'));
+
+  expect((await readFile(whole.subarray(0, -50))).fields.number).toBe('X3325085');
 });
 
 it('finds no zone in an image of one pixel', () => {

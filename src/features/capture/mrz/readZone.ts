@@ -6,7 +6,7 @@ import type { Point } from '@/lib/textLines';
 import { checksOf, failedFieldsOf } from './checks';
 import { choicesAt } from './choices';
 import { decideText } from './decideText';
-import { withGlareDoubted } from './glare';
+import { cellsInGlare, doubtedForGlare } from './glare';
 import { hiddenFields } from './hiddenFields';
 import { marksOf, type MrzReading, parseMrz } from './parseMrz';
 import type { Zone } from './pixels/fitLayout';
@@ -56,8 +56,9 @@ export function readZone(zone: Zone, today: IsoDate): ImageReading | null {
   const { format, outline } = zone;
   const linesOf = (text: string): string[] =>
     text.match(new RegExp(`.{${LAYOUTS[format].columns}}`, 'g')) ?? [];
-  const seen = withGlareDoubted(zone).cells.map((cell, position) =>
-    choicesAt(format, position, cell),
+  const inGlare = cellsInGlare(zone);
+  const seen = zone.cells.map((cell, position) =>
+    choicesAt(format, position, inGlare.includes(cell) ? doubtedForGlare(cell) : cell),
   );
   const { text, rivals } = decideText(
     format,

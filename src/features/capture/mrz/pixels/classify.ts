@@ -10,8 +10,8 @@ import storedLayers from './weights.json';
 export interface Cell {
   /** Of each of CHARACTERS, and last of UNREADABLE. */
   probabilities: Float32Array;
-  /** The brightness of the paper around it. */
-  paper: number;
+  /** The brightness of its lightest spot. */
+  lightest: number;
 }
 
 function decode(base64: string): Int16Array {
@@ -35,12 +35,12 @@ export function isInView({ width, height }: Pixels, { centre, across, down }: Pl
 
 /** What the network makes of the character at this place. */
 export function classify(pixels: Pixels, place: Place): Cell {
-  const { ink, paper } = inkOf(samplePatch(pixels, place));
+  const { ink, lightest } = inkOf(samplePatch(pixels, place));
   const probabilities = toProbabilities(runNetwork(LAYERS, ink), INK_UNIT);
-  if (isInView(pixels, place)) return { probabilities, paper };
+  if (isInView(pixels, place)) return { probabilities, lightest };
 
   // An E that the edge of the image cuts is a perfect F.
   for (let answer = 0; answer < ANSWERS; answer += 1) probabilities[answer] /= 4;
   probabilities[UNREADABLE] += 3 / 4;
-  return { probabilities, paper };
+  return { probabilities, lightest };
 }

@@ -24,6 +24,8 @@ export const DARKNESS = { usual: 0.45, blurred: 0.62, faint: 0.3 };
 
 const CHAINS_TRIED = 3;
 const SHORTEST_FIRST_ROW = 19;
+// Only cards have three rows, of 30 characters and perhaps a few specks.
+const LONGEST_OF_THREE_ROWS = 35;
 // A zone that is partly hidden fits poorly however it is found.
 const MOST_POOR_FITS = 3;
 const SAMPLED_CELLS = 6;
@@ -82,6 +84,7 @@ function rowsBeside(pixels: Pixels, row: Row, side: number): Row[] {
   const isLegible = (other: Row): boolean => legibility(pixels, other) >= MIN_LEGIBILITY;
   const next = rowBeside(pixels, row, side, isLegible);
   if (!next) return [];
+  if (row.anchors.length > LONGEST_OF_THREE_ROWS) return [next];
   const afterNext = rowBeside(pixels, next, side, isLegible);
   return afterNext ? [next, afterNext] : [next];
 }

@@ -26,6 +26,7 @@ export interface Zone {
 const UNREADABLE_COST = 0.25;
 const FORBIDDEN_COST = 4;
 const PAST_THE_END_COST = 3;
+const PLAINLY_FORBIDDEN = -2;
 const MIN_FIT = 0.55;
 const GOOD_FIT = 0.9;
 
@@ -50,10 +51,10 @@ function zoneAt(pixels: Pixels, block: Block, format: MrzFormat, first: number):
   );
   let fit = cells.reduce((sum, cell, position) => sum + fitOf(cell, ALLOWED[format][position]), 0);
 
-  // Only blank paper past both ends shows that 36 columns are not a part of 44.
   for (let line = 0; line < rows; line += 1) {
     for (const column of [first - 1, last + 1]) {
-      const mayGoOn = columns === 36 && !isInView(pixels, block.placeAt(line, column));
+      // A small visa starts as a large one does, so only blank paper past its end tells them apart.
+      const mayGoOn = format === 'MRV-B' && !isInView(pixels, block.placeAt(line, column));
       const blank = mayGoOn ? 0 : block.cellAt(line, column).probabilities[UNREADABLE];
       fit -= (1 - blank) * PAST_THE_END_COST;
     }
@@ -98,6 +99,9 @@ export function fitLayout(pixels: Pixels, rows: Row[]): Zone | null {
   let bestMismatch = 0;
   for (const { format, first, mismatch } of placings(rows)) {
     if (fitsWell(best) && mismatch > bestMismatch) break;
+    // But for its P or V, a passport or visa whose end is out of view would pass for this card.
+    const opening = fitOf(block.cellAt(0, first), ALLOWED[format][0]);
+    if (format === 'TD2' && opening < PLAINLY_FORBIDDEN) continue;
     const zone = zoneAt(pixels, block, format, first);
     if (best && best.fit >= zone.fit) continue;
     best = zone;

@@ -50,9 +50,9 @@ export function rowAt(anchors: Anchor[], column: number): { centre: Point; acros
   const value = [d2 * d4 - d3 * d3, d2 * d3 - d1 * d4, d1 * d3 - d2 * d2];
   const slope = [value[1], count * d4 - d2 * d2, d1 * d2 - count * d3];
   const determinant = count * value[0] + d1 * value[1] + d2 * value[2];
-  const solve = (factors: number[]): Point => ({
+  const [centre, across] = [value, slope].map((factors) => ({
     x: (factors[0] * x0 + factors[1] * x1 + factors[2] * x2) / determinant,
     y: (factors[0] * y0 + factors[1] * y1 + factors[2] * y2) / determinant,
-  });
-  return { centre: solve(value), across: solve(slope) };
+  }));
+  return { centre, across };
 }

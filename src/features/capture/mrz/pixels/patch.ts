@@ -69,7 +69,7 @@ export function samplePatch(pixels: Pixels, { centre, across, down }: Place): Ui
 }
 
 /** How much darker than its paper each sample is, whatever the light and the contrast. */
-export function inkOf(patch: Uint8Array): { ink: Int32Array; paper: number } {
+export function inkOf(patch: Uint8Array): { ink: Int32Array; lightest: number } {
   const count = patch.length;
   let [sum, squares] = [0, 0];
   for (let index = 0; index < count; index += 1) {
@@ -80,11 +80,12 @@ export function inkOf(patch: Uint8Array): { ink: Int32Array; paper: number } {
   const mean = Math.floor(sum / count);
   const deviation = Math.sqrt(squares * count - sum * sum) / count;
 
-  let [paperSum, paperCount] = [0, 0];
+  let [paperSum, paperCount, lightest] = [0, 0, 0];
   for (let index = 0; index < count; index += 1) {
     if (patch[index] < mean) continue;
     paperSum += patch[index];
     paperCount += 1;
+    if (patch[index] > lightest) lightest = patch[index];
   }
   const paper = Math.round(paperSum / paperCount);
   const gain = Math.round((INK_UNIT * 256) / (deviation + GRAIN));
@@ -93,5 +94,5 @@ export function inkOf(patch: Uint8Array): { ink: Int32Array; paper: number } {
   for (let index = 0; index < count; index += 1) {
     if (patch[index] < paper) ink[index] = ((paper - patch[index]) * gain) >> 8;
   }
-  return { ink, paper };
+  return { ink, lightest };
 }
