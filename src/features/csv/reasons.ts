@@ -48,6 +48,8 @@ export const reasons = {
     impossibleDate: 'isn’t a real date. Check the day and the month.',
     ambiguousDate: `is ambiguous: the day or the month could come first. ${WRITE_ISO}`,
     turnedDate: `is in another order than the file’s other dates. ${WRITE_ISO}`,
+    notItsOwn: (heading: string): string =>
+      `is under ${quoted(heading)}, so it may be another document’s. If not, head the column “Expiry”.`,
     centuryTooEarly: 'looks a century too early. Type its year in full.',
     serialDate: 'is a spreadsheet’s serial number. Format the column as dates and save it again.',
   },

@@ -4,7 +4,7 @@ import { reasons } from '../reasons';
 
 /** What a file's encoding may have done to its names. */
 export interface EncodingRisks {
-  mayBeMisread: boolean;
+  isMisread: boolean;
   mayLackLetters: boolean;
 }
 
@@ -39,8 +39,13 @@ export function damageTo(text: string): string | null {
 }
 
 /** A note may hold any sign, but a name gives more away. */
+export function isMisreadName(text: string): boolean {
+  return MISREAD_NAME.test(text);
+}
+
 export function damageToName(text: string, risks: EncodingRisks): string | null {
-  if (risks.mayBeMisread && MISREAD_NAME.test(text)) return reasons.cell.garbled;
+  // Beside "MŸller", "Jšrg" is wrong too, though it could pass for a name.
+  if (risks.isMisread && /[^ -~]/.test(text)) return reasons.cell.garbled;
   // A spreadsheet saves Petrović as "Petrovi?" in an encoding that lacks the letter.
   return risks.mayLackLetters && text.includes('?') ? reasons.cell.questionMark : null;
 }

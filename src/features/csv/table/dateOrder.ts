@@ -23,7 +23,6 @@ interface Evidence {
   /** Periods that are likely in only some orders. */
   hints: Clue[];
   usualOrder: DateOrder | undefined;
-  isOneRow: boolean;
 }
 
 const HEADING_PATTERNS: Record<DateOrder, RegExp> = {
@@ -32,8 +31,8 @@ const HEADING_PATTERNS: Record<DateOrder, RegExp> = {
   yearFirst: /\byy\Wmm?\Wdd?\b/i,
 };
 
-// One clue alone may be a slip.
-const CLUES_TO_READ = 2;
+// One clue alone, for an order that these people rarely use, may be a slip.
+const CLUES_FOR_UNUSUAL_ORDER = 2;
 const CLUES_NOT_TO_ASK = 3;
 const CLUES_TO_OUTWEIGH_A_SLIP = 3;
 
@@ -42,11 +41,10 @@ function countFor(clues: Clue[], order: DateOrder, rival: DateOrder): number {
 }
 
 function outweighs(evidence: Evidence, order: DateOrder, rival: DateOrder): boolean {
-  const { proofs, hints, usualOrder, isOneRow } = evidence;
+  const { proofs, hints, usualOrder } = evidence;
   const clues = [...proofs, ...hints];
   const support = countFor(clues, order, rival) + (order === usualOrder ? 1 : 0);
-  // In a file of one row, a slip has no good rows to spoil.
-  const needed = isOneRow && order !== 'yearFirst' ? 1 : CLUES_TO_READ;
+  const needed = order === 'yearFirst' || rival === usualOrder ? CLUES_FOR_UNUSUAL_ORDER : 1;
   return (
     countFor(proofs, order, rival) > 0 &&
     support >= Math.max(needed, CLUES_TO_OUTWEIGH_A_SLIP * countFor(clues, rival, order))
@@ -124,8 +122,8 @@ export function findDateStyle<Column extends string>(
       ...headingClues(headings, orders),
     ],
     hints: periodClues(rows, layout, orders),
-    usualOrder: layout.usualOrder?.(rows),
-    isOneRow: rows.length === 1,
+    // In a file of one row, a slip has no good rows to spoil.
+    usualOrder: rows.length > 1 ? layout.usualOrder?.(rows) : undefined,
   };
   const winnerBy = (beats: typeof outweighs): DateOrder | undefined =>
     orders.find((order) =>
@@ -137,7 +135,7 @@ export function findDateStyle<Column extends string>(
   ).length;
 
   function orderOf({ isDotted }: WrittenDate): DateOrder | null {
-    if (!isDotted || dottedSlips >= CLUES_TO_READ) return fileOrder;
+    if (!isDotted || dottedSlips >= CLUES_FOR_UNUSUAL_ORDER) return fileOrder;
     return dottedSlips > 0 && chosen ? chosen : 'dayFirst';
   }
 

@@ -85,25 +85,38 @@ describe('03/04/2031', () => {
   });
 
   it.each([
-    ['one date alone', ['05/13/2030']],
+    ['one American date', ['05/13/2030']],
     ['one date that was copied', ['05/13/2030', '05/13/2030']],
     ['dates that disagree', ['23/04/2030', '25/12/2030', '04/23/2030']],
     [
       'an impossible date, an ISO date and a named month',
       ['31/02/2030', '2030-04-23', '23 Apr 2030'],
     ],
-  ])('takes no order from %s', (_, others) => {
-    expect(read(['03/04/2031', ...others]).skipped[0]).toMatchObject({ line: 2 });
+  ])('takes no order in a British list from %s', (_, others) => {
+    const { skipped } = read(['03/04/2031', ...others], { country: 'UK' });
+
+    expect(skipped[0]).toMatchObject({ line: 2 });
   });
 
-  it('takes the order of one date that is written as its country would', () => {
-    expect(expiries(['03/04/2031', '23/04/2030'], { country: 'UK' })[0]).toBe('2031-04-03');
+  it.each([
+    ['UK', '23/04/2030', '2031-04-03'],
+    ['USA', '04/23/2030', '2031-03-04'],
+    ['Canada', '23/04/2030', '2031-04-03'],
+    ['Canada', '04/23/2030', '2031-03-04'],
+  ])('takes the order of one date that is written as in %s: %s', (country, other, date) => {
+    expect(expiries(['03/04/2031', other], { country })[0]).toBe(date);
+  });
+
+  it('takes the order of one date in an export that was saved again in another country', () => {
+    const file = { headings: 'expiryDate;stampfoldId', country: 'India' };
+
+    expect(expiries(['3/4/31;first', '4/23/30;second'], file)[0]).toBe('2031-03-04');
   });
 
   it('takes the order of one date and a passport that lasts whole years in that order', () => {
     const rows = ['04/04/2021;03/04/2031', ';23/04/2030'];
 
-    expect(expiries(rows, { headings: 'Issued;Expiry' })[0]).toBe('2031-04-03');
+    expect(expiries(rows, { headings: 'Issued;Expiry', country: 'USA' })[0]).toBe('2031-04-03');
   });
 
   it('takes the order that its heading gives', () => {

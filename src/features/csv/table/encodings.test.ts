@@ -37,6 +37,12 @@ it.each([
   expect(read(saved(surname, encoding)).skipped[0].reason).toContain('didn’t decode');
 });
 
+it('skips a name that could pass, once another shows that the file was misread', () => {
+  const { skipped } = read(saved('Jörg', 'macintosh', 'Passport,A2,DEU,Müller,\n'));
+
+  expect(skipped).toMatchObject([{ line: 2 }, { line: 3 }]);
+});
+
 it('reads a file in the encoding that the user picks', () => {
   const { rows } = read(saved('Dvořák', 'windows-1250'), { encoding: 'windows-1250' });
 

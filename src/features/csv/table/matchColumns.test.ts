@@ -35,6 +35,44 @@ describe('headings that name a type', () => {
   });
 });
 
+describe('a vague heading', () => {
+  it.each(['No.', '#', 'Passport'])('such as "%s" is the number when its cells are', (heading) => {
+    const { rows } = read([`Type,Name,Country,${heading}`, 'Passport,Peter Hale,USA,12345678']);
+
+    expect(rows).toMatchObject([{ number: '12345678' }]);
+  });
+
+  it('is not the number when it counts the rows', () => {
+    const { rows } = read(['No.,Name,Passport,Nationality', '1,Dev Rao,Z1234567,India']);
+
+    expect(rows).toMatchObject([{ type: 'passport', number: 'Z1234567' }]);
+  });
+
+  it('gives way to a clear one', () => {
+    const { rows } = read(['#,Type,Name,Country,Number', '100001,Visa,Dev Rao,USA,V1']);
+
+    expect(rows).toMatchObject([{ number: 'V1' }]);
+  });
+});
+
+it.each([
+  ['Visa', 'Passport expiry'],
+  ['Passport', 'Visa expiry'],
+])('does not give a %s the date under "%s"', (type, heading) => {
+  const { skipped } = read([
+    `Type,Name,Country,Number,${heading}`,
+    `${type},Dev Rao,FRA,V1,2031-01-01`,
+  ]);
+
+  expect(skipped[0].reason).toContain('may be another document’s');
+});
+
+it('marks a licence from the state "CA", which may not be Canada’s', () => {
+  const { rows } = read(['Type,Name,Number,Issuing state', 'Driver license,Ann Hale,D1,CA']);
+
+  expect(rows[0].reviewMarks).toEqual({ issuingCountry: 'unsure' });
+});
+
 it('takes a passport’s country from the nationality where a list has no other', () => {
   const { rows } = read(['Name,Passport #,Nationality', 'Peter Hale,A1,Canadian']);
 

@@ -1,6 +1,6 @@
 import { spellingOf } from './cellText';
 import { isDateSerial, looksLikeDate } from './parseDate';
-import type { Choices, ColumnMatch, FileColumn, Layout } from './types';
+import type { Choices, ColumnMatch, ColumnRule, FileColumn, Layout } from './types';
 
 interface HeadingMatch<Column extends string> extends Pick<
   ColumnMatch<Column>,
@@ -52,6 +52,11 @@ function holdsDates({ samples }: FileColumn): boolean {
   return samples.some((text) => looksLikeDate(text) || isDateSerial(text));
 }
 
+function fitsVaguely({ heading, samples }: FileColumn, { vague }: ColumnRule): boolean {
+  if (!vague?.heading.test(heading)) return false;
+  return samples.length > 0 && samples.every((text) => vague.cell.test(text));
+}
+
 /** What the headings say, with the user's choices over them. */
 export function matchColumns<Column extends string>(
   fileColumns: FileColumn[],
@@ -64,6 +69,9 @@ export function matchColumns<Column extends string>(
   const isUnanswered = (column: Column): boolean => choices.positions?.[column] === undefined;
 
   for (const column of columnsOf(layout)) {
+    const vague = fileColumns.findIndex((each) => fitsVaguely(each, layout.columns[column]));
+    if (vague !== -1 && !positions.has(column)) positions.set(column, vague);
+
     const chosen = choices.positions?.[column];
     if (typeof chosen === 'number') positions.set(column, chosen);
     else if (chosen === null || repeated.includes(column)) positions.delete(column);

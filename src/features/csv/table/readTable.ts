@@ -4,9 +4,10 @@ import { type IsoDate, latestUpTo, nearestTo } from '@/lib/dates';
 
 import { reasons } from '../reasons';
 import { cellText } from './cellText';
+import { isMisreadName } from './damageTo';
 import { type DatedRow, findDateStyle } from './dateOrder';
 import { detectEncoding, isRegional } from './encodings';
-import { matchColumns } from './matchColumns';
+import { columnsOf, matchColumns } from './matchColumns';
 import { checkFileSize, openTable } from './openTable';
 import { parseDate } from './parseDate';
 import { type RowCells, rowCells } from './rowCells';
@@ -74,6 +75,15 @@ function withDates<Column extends string>(
   return row;
 }
 
+function namesIn<Column extends string>(
+  rows: RowTexts<Column>[],
+  layout: Layout<Column>,
+): string[] {
+  return columnsOf(layout)
+    .filter((column) => layout.columns[column].holdsNames)
+    .flatMap((column) => rows.map(({ texts }) => texts[column] ?? ''));
+}
+
 /** Throws a UserError for a file that cannot be read at all. A bad row is only skipped. */
 export function readTable<Column extends string, Row>(
   bytes: Uint8Array,
@@ -100,10 +110,14 @@ export function readTable<Column extends string, Row>(
   }
 
   const style = findDateStyle(datedRows, header.headings, layout, choices.dateOrder);
-  const risks = { mayBeMisread: isRegional(encoding), mayLackLetters: !marked };
+  const isMisread = isRegional(encoding) && namesIn(datedRows, layout).some(isMisreadName);
+  const risks = { isMisread, mayLackLetters: !marked };
+  const headings = new Map(
+    [...match.positions].map(([column, at]) => [column, header.headings[at]]),
+  );
   const rows: Row[] = [];
   for (const datedRow of datedRows) {
-    const cells = rowCells(datedRow, layout.columns, style, risks);
+    const cells = rowCells(datedRow, { columns: layout.columns, headings, style, risks });
     const row = readRow(cells);
     if (cells.problems.length === 0) rows.push(row);
     else skipped.push({ line: cells.line, reason: cells.problems[0] });

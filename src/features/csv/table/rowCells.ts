@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { findCountryCode } from '@/lib/countries';
+import { findSearchedCountry } from '@/lib/countries';
 import type { IsoDate } from '@/lib/dates';
 
 import { reasons } from '../reasons';
@@ -15,6 +15,8 @@ export interface RowCells<Column extends string> {
   line: number;
   problems: string[];
   has(column: Column): boolean;
+  /** As the file has it. */
+  heading(column: Column): string;
   isBlank(column: Column): boolean;
   hasShortYear(column: Column): boolean;
   text(column: Column): string;
@@ -27,19 +29,28 @@ export interface RowCells<Column extends string> {
   check(schema: z.ZodType, fields: object): void;
 }
 
-const NO_VALUE = /^([-–—]*|n\/a|n\.a\.|none|null|never|no expiry|indefinite|permanent)$/i;
+/** What holds for every row of a file. */
+interface FileFacts<Column extends string> {
+  columns: Record<Column, ColumnRule>;
+  headings: Map<Column, string>;
+  style: DateStyle;
+  risks: EncodingRisks;
+}
+
+const NO_VALUE =
+  /^([-–—]*|n\/a|n\.a\.|none|null|never|no expir(y|ation)|does not expire|indefinite|permanent|lifetime)$/i;
 
 // No document carries these names, but lists do.
-const INFORMAL_COUNTRIES: [RegExp, string][] = [
-  [/^(england|scotland|wales|northernireland|britain)$/, 'GBR'],
-  [/^holland$/, 'NLD'],
-  [/^schengen(area|states|zone)?$/, 'EUE'],
+const PLACES: [RegExp, string][] = [
+  [/^northern ireland$/i, 'GBR'],
+  [/^schengen( area| states| zone)?$/i, 'EUE'],
 ];
 
 export function countryNamed(text: string): string | undefined {
   return (
-    findCountryCode(text) ??
-    INFORMAL_COUNTRIES.find(([pattern]) => pattern.test(spellingOf(text)))?.[1]
+    findSearchedCountry(text) ??
+    findSearchedCountry(text.replace(/ (citizen|national)$/i, '')) ??
+    PLACES.find(([pattern]) => pattern.test(text))?.[1]
   );
 }
 
@@ -55,9 +66,7 @@ export function brokenRule(
 
 export function rowCells<Column extends string>(
   { line, texts, dates }: DatedRow<Column>,
-  columns: Record<Column, ColumnRule>,
-  style: DateStyle,
-  risks: EncodingRisks,
+  { columns, headings, style, risks }: FileFacts<Column>,
 ): RowCells<Column> {
   const problems: string[] = [];
   const text = (column: Column): string => texts[column] ?? '';
@@ -113,6 +122,7 @@ export function rowCells<Column extends string>(
     line,
     problems,
     has: (column) => column in texts,
+    heading: (column) => headings.get(column) ?? '',
     isBlank,
     hasShortYear: (column) => dates.get(column)?.hasShortYear ?? false,
     text,

@@ -8,6 +8,10 @@ export interface ColumnRule {
   label: string;
   /** As `spellingOf` gives them. Of "Issuing country" and "Country", the one listed first is read. */
   headings: string[];
+  /** A heading that means this column only where no other does, and every cell fits. */
+  vague?: { heading: RegExp; cell: RegExp };
+  /** Names show whether the file was read in the right encoding. */
+  holdsNames?: boolean;
   /** Makes it a column of dates, and says where a year of two digits falls. */
   century?: 'past' | 'nearest';
   /** Listed for matching only when the file has it. */

@@ -13,14 +13,19 @@ export type DocumentColumn = keyof typeof LABELS;
 // prettier-ignore
 const RULES: Record<DocumentColumn, Omit<ColumnRule, 'label'>> = {
   type: { headings: ['type', 'documenttype', 'doctype', 'typeofdocument', 'idtype', 'kind', 'document', 'doc'] },
-  number: { headings: ['number', 'documentnumber', 'documentno', 'docnumber', 'docno', 'passportnumber', 'passportno'] },
-  name: { headings: [
+  number: {
+    headings: ['number', 'documentnumber', 'documentno', 'docnumber', 'docno', 'passportnumber', 'passportno'],
+    // "No." may count the rows, and "Passport" may say "yes" or when it expires.
+    vague: { heading: /^(no\.?|nr\.?|#|passport|document id)$/i, cell: /^(?=.*\d)[a-z\d]{6,}$/i },
+  },
+  name: { holdsNames: true, headings: [
     'fullname', 'holdername', 'nameonpassport', 'nameondocument', 'travellername', 'travelername',
     'passengername', 'holder', 'name', 'traveller', 'traveler', 'passenger', 'person', 'familymember', 'who',
+    'owner', 'employeename', 'studentname', 'guestname',
   ] },
-  surname: { headings: ['surname', 'surnames', 'lastname', 'familyname', 'last'] },
-  givenNames: { headings: ['givennames', 'givenname', 'firstnames', 'firstname', 'forenames', 'forename', 'first'] },
-  middleName: { headings: ['middlename', 'middlenames', 'middle'] },
+  surname: { holdsNames: true, headings: ['surname', 'surnames', 'lastname', 'familyname', 'last'] },
+  givenNames: { holdsNames: true, headings: ['givennames', 'givenname', 'firstnames', 'firstname', 'forenames', 'forename', 'first'] },
+  middleName: { holdsNames: true, headings: ['middlename', 'middlenames', 'middle'] },
   issuingCountry: { headings: [
     'issuingcountry', 'countryofissue', 'countryofissuance', 'issuecountry', 'country', 'issuingstate',
     'countrycode', 'issuedby',
@@ -31,8 +36,9 @@ const RULES: Record<DocumentColumn, Omit<ColumnRule, 'label'>> = {
   ] },
   issueDate: { century: 'past', headings: [
     'issuedate', 'dateofissue', 'dateissued', 'issueddate', 'issuancedate', 'dateofissuance', 'issuedon', 'issued',
+    'issuingdate', 'issue',
   ] },
-  birthDate: { century: 'past', headings: ['birthdate', 'dateofbirth', 'dob', 'birthday', 'born'] },
+  birthDate: { century: 'past', headings: ['birthdate', 'dateofbirth', 'dob', 'birthday', 'born', 'birth'] },
   nationality: { headings: ['nationality', 'citizenship'] },
   sex: { headings: ['sex', 'gender'] },
   profile: { headings: ['profile', 'profilename'] },
@@ -52,8 +58,8 @@ const RULES: Record<DocumentColumn, Omit<ColumnRule, 'label'>> = {
   inPassportId: { isRare: true, headings: ['inpassportid'] },
 };
 
-// Canadians and Filipinos write dates both ways.
-const MONTH_FIRST_COUNTRIES = ['USA', 'CAN', 'PHL'];
+const WRITE_BOTH_WAYS = ['CAN', 'PHL'];
+const ROWS_SAMPLED = 50;
 
 /** "passport" for "Passport number": the words before a column's heading that name a type. */
 function typesBefore(column: DocumentColumn, spellings: string[]): string[] {
@@ -70,6 +76,8 @@ function findSubject(spellings: string[]): string | undefined {
   const numbered = typesBefore('number', spellings);
   const expiring = typesBefore('expiryDate', spellings);
   const named = [...new Set([...numbered, ...expiring])];
+  const hasNumberHeading = RULES.number.headings.some((heading) => spellings.includes(heading));
+  if (named.length === 0 && !hasNumberHeading && spellings.includes('passport')) return 'passport';
   return named.length === 1 ? named[0] : numbered.find((type) => expiring.includes(type));
 }
 
@@ -77,16 +85,20 @@ function endsOnEveOfAnniversary(issueDate: IsoDate, expiryDate: IsoDate): boolea
   return addDays(expiryDate, 1).slice(4) === issueDate.slice(4);
 }
 
-function homeOf({ texts }: RowTexts<DocumentColumn>): string {
-  const { type = '', nationality, issuingCountry = '' } = texts;
-  return nationality || (findDocumentType(type) === 'passport' ? issuingCountry : '');
+/** A visa's country is not where its holder lives. */
+function homeOf({ texts }: RowTexts<DocumentColumn>): string | undefined {
+  const { type = '', nationality = '', issuingCountry } = texts;
+  return countryNamed((findDocumentType(type) !== 'visa' && issuingCountry) || nationality);
 }
 
 function usualOrder(rows: RowTexts<DocumentColumn>[]): DateOrder | undefined {
-  const countries = [...new Set(rows.map(homeOf))].flatMap((name) => countryNamed(name) ?? []);
-  if (countries.length === 0) return undefined;
-  if (countries.every((code) => !MONTH_FIRST_COUNTRIES.includes(code))) return 'dayFirst';
-  return countries.every((code) => code === 'USA') ? 'monthFirst' : undefined;
+  // In an exported row, it was a spreadsheet that wrote the dates.
+  const typedRows = rows.filter(({ texts }) => !texts.stampfoldId).slice(0, ROWS_SAMPLED);
+  const homes = typedRows.map(homeOf).filter((code) => code && !WRITE_BOTH_WAYS.includes(code));
+  if (homes.length === 0) return undefined;
+  const americans = homes.filter((code) => code === 'USA').length;
+  if (americans === homes.length / 2) return undefined;
+  return americans > homes.length / 2 ? 'monthFirst' : 'dayFirst';
 }
 
 export const DOCUMENT_LAYOUT: Layout<DocumentColumn> = {

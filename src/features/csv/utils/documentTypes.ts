@@ -9,12 +9,12 @@ const UNCLEAR = /passport.*visa|visa.*passport|cancel|revoked|refused/;
 const TYPE_SPELLINGS: [DocumentType, RegExp][] = [
   ['other', /^other(document)?$|insurance|certificate$|healthcard$|vaccin/],
   ['other', /^([eg]hic|globalentry|nexus|sentri|tsaprecheck|oci)(card)?$/],
-  ['id_card', /^(national|state)?(id|identity)$|(^id|nationalid|identity|passport)card$/],
+  ['id_card', /^(national|state|real)?(id|identity)$|(^id|nationalid|identity|passport)card$/],
   ['driver_licence', /(drivers?|driving)licen[cs]e$|^(dl|licen[cs]e)$/],
   ['residence_permit', /residen(ce|cy|t)(permit|card)$|^permanentresiden(ce|cy|t)$/],
   ['residence_permit', /^((us)?greencard|(eu)?bluecard|prcard|(uk)?brp|(work|study)permit)$/],
   ['visa', /visas?$|^(schengen)?visa(type)?[a-z]\d?$|^((us)?esta|(uk|nz|k)?eta|etias|evisitor)$/],
-  ['passport', /passport(s|book)?$/],
+  ['passport', /passport(s|book)?$|^pp?$/],
 ];
 
 export function saysVisaFree(text: string): boolean {

@@ -31,6 +31,8 @@ it.each([
   ['type', 'Canadian passport', 'passport'],
   ['type', 'Passport card', 'id_card'],
   ['type', 'Green card', 'residence_permit'],
+  ['type', 'P', 'passport'],
+  ['nationality', 'BRITISH CITIZEN', 'GBR'],
   ['sex', 'Female', 'F'],
   ['issuingCountry', 'England', 'GBR'],
   ['issuingCountry', 'Canada', 'CAN'],
@@ -39,6 +41,7 @@ it.each([
   ['nationality', 'N/A', ''],
   ['expiryDate', '', null],
   ['expiryDate', 'Never', null],
+  ['expiryDate', 'Lifetime', null],
   ['number', '1E2345678', '1E2345678'],
   ['number', '12.345.678', '12.345.678'],
   ['givenNames', 'JOÃO ÂNGELO', 'JOÃO ÂNGELO'],
@@ -122,6 +125,7 @@ describe('a name in one column', () => {
     ['García López, José María', 'José María', 'García López'],
     ['DUPONT Marie Claire', 'Marie Claire', 'DUPONT'],
     ['SMITH/ANN', 'ANN', 'SMITH'],
+    ['SMITH/ANN MRS', 'ANN', 'SMITH'],
     ['Maya', 'Maya', ''],
   ])('splits "%s" into "%s" and "%s"', (name, givenNames, surname) => {
     expect(readName(name)).toEqual(

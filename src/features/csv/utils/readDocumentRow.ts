@@ -88,7 +88,25 @@ function refuseRewrittenCells(cells: Cells, { number, issueDate, expiryDate }: D
   }
 }
 
-function guessedCenturies(cells: Cells, row: DocumentRow, today: IsoDate): ReviewMarks {
+/** A list of visas often has the passport's expiry too, and the other way round. */
+function refuseOthersExpiry(cells: Cells, { type, expiryDate }: DocumentRow): void {
+  const heading = cells.heading('expiryDate');
+  const isOthers =
+    type === 'passport'
+      ? /^visa/i.test(heading)
+      : (type === 'visa' || type === 'residence_permit') && /^passport/i.test(heading);
+  if (expiryDate && isOthers) cells.refuse('expiryDate', reasons.cell.notItsOwn(heading));
+}
+
+function mayBeAmericanState(cells: Cells, { type }: DocumentRow): boolean {
+  return (
+    (type === 'driver_licence' || type === 'id_card') &&
+    /state/i.test(cells.heading('issuingCountry')) &&
+    /^([a-z]{2}|georgia)$/i.test(cells.text('issuingCountry'))
+  );
+}
+
+function markGuesses(cells: Cells, row: DocumentRow, today: IsoDate): ReviewMarks {
   const { issueDate, expiryDate } = row;
   const marks: ReviewMarks = {};
   if (expiryDate && cells.hasShortYear('expiryDate') && !isLikelyExpiry(expiryDate, today)) {
@@ -97,6 +115,7 @@ function guessedCenturies(cells: Cells, row: DocumentRow, today: IsoDate): Revie
   if (issueDate && cells.hasShortYear('issueDate') && !isInNearestCentury(issueDate, today)) {
     marks.issueDate = 'unsure';
   }
+  if (mayBeAmericanState(cells, row)) marks.issuingCountry = 'unsure';
   return marks;
 }
 
@@ -130,6 +149,7 @@ export function readDocumentRow(cells: Cells, today: IsoDate): DocumentRow {
     reviewMarks: isGuess ? { surname: 'unsure', givenNames: 'unsure' } : {},
   };
   refuseRewrittenCells(cells, row);
-  Object.assign(row.reviewMarks, guessedCenturies(cells, row, today));
+  refuseOthersExpiry(cells, row);
+  Object.assign(row.reviewMarks, markGuesses(cells, row, today));
   return type === 'visa' ? { ...row, ...readVisaFields(cells, row) } : row;
 }

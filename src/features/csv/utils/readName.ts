@@ -8,7 +8,8 @@ interface ReadName extends Named {
   isGuess?: boolean;
 }
 
-const COURTESY_TITLE = /^(mr|mrs|ms|miss|mx|mstr|dr|prof)\.? /i;
+// A ticket puts it last.
+const COURTESY_TITLE = /^(mr|mrs|ms|miss|mx|mstr|dr|prof)\.? | (mr|mrs|ms|miss|mstr)$/i;
 const SUFFIX = /,? (jr|sr|ii|iii|iv)\.?$/i;
 const PARTICLE = /^(van|von|de[lnr]?|della|d[aiou]|d[ao]s|l[ae]|te[nr]|bin|binti|[ae]l|st\.?)$/i;
 
