@@ -1,7 +1,7 @@
 import type { Sql, SqlValue } from './database';
 
-// Well under SQLite's limit of 32,766 parameters a statement.
-const ROWS_PER_STATEMENT = 100;
+// Half SQLite's limit. It journals each page that a statement touches, so large ones are quicker.
+const MOST_PARAMETERS = 16_000;
 
 export function quoted(name: string): string {
   return `"${name.replaceAll('"', '""')}"`;
@@ -20,8 +20,9 @@ export async function insertRows(
   { table, columns, rows, onConflict = '' }: Insert,
 ): Promise<void> {
   const placeholders = `(${columns.map(() => '?').join()})`;
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
+  const rowsPerStatement = Math.floor(MOST_PARAMETERS / columns.length);
+  for (let start = 0; start < rows.length; start += rowsPerStatement) {
+    const batch = rows.slice(start, start + rowsPerStatement);
     await sql.run(
       `INSERT INTO ${quoted(table)} (${columns.map(quoted).join()})
        VALUES ${batch.map(() => placeholders).join()} ${onConflict}`,

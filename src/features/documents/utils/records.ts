@@ -68,10 +68,10 @@ export function newDocument(
 ): TravelDocument {
   const now = clock.now().toISOString();
   return withDerivedFields({
+    needsReview: false,
     ...input,
     ...NOT_VERIFIED,
     id: random.id(),
-    needsReview: false,
     replacedById: null,
     lostOn: null,
     passportEndedOn: null,
