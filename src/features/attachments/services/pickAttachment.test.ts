@@ -103,6 +103,19 @@ describe('a photo', () => {
     expect(photo).toMatchObject({ name: 'IMG_2041.jpg', mime: 'image/jpeg' });
   });
 
+  it('stays wide enough to read when it is a scrolling screenshot', async () => {
+    // A picture of 1080 by 7200 pixels. Each copy holds its own width.
+    services.photos.edit = async (_, { maxSide }) => {
+      const width = Math.round((1080 * maxSide) / 7200);
+      const uri = await services.tempFiles.write('edited.jpg', Buffer.from(String(width)));
+      return { uri, width, height: maxSide };
+    };
+
+    const { path } = await attach('Screenshot.jpg', LETTER, 'image/jpeg');
+
+    expect(Number(Buffer.from(await services.files.read(path)))).toBeGreaterThan(600);
+  });
+
   it('gets a name that no other attachment of the plan has', async () => {
     const other = { ...someAttachments(1)[0], name: 'Photo 1.jpg' };
     services.photos.willPick(LETTER);
