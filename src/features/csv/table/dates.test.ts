@@ -87,7 +87,7 @@ describe('03/04/2031', () => {
   it.each([
     ['one American date', ['05/13/2030']],
     ['one date that was copied', ['05/13/2030', '05/13/2030']],
-    ['dates that disagree', ['23/04/2030', '25/12/2030', '04/23/2030']],
+    ['dates that disagree', ['23/04/2030', '25/12/2030', '04/23/2030', '12/25/2030']],
     [
       'an impossible date, an ISO date and a named month',
       ['31/02/2030', '2030-04-23', '23 Apr 2030'],

@@ -73,6 +73,18 @@ it('marks a licence from the state "CA", which may not be Canada’s', () => {
   expect(rows[0].reviewMarks).toEqual({ issuingCountry: 'unsure' });
 });
 
+it('marks a passport whose "Country" is not its holder’s nationality', () => {
+  const { rows } = read(['Name,Country,Nationality,Passport #', 'Dev Rao,UAE,India,Z1']);
+
+  expect(rows[0].reviewMarks).toEqual({ issuingCountry: 'unsure' });
+});
+
+it('reads a name in the order that its heading gives', () => {
+  const { rows } = read(['"Name (Last, First)",Passport #,Country', 'Hall Ann,A1,UK']);
+
+  expect(rows).toMatchObject([{ surname: 'Hall', givenNames: 'Ann' }]);
+});
+
 it('takes a passport’s country from the nationality where a list has no other', () => {
   const { rows } = read(['Name,Passport #,Nationality', 'Peter Hale,A1,Canadian']);
 

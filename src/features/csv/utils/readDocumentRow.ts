@@ -98,12 +98,17 @@ function refuseOthersExpiry(cells: Cells, { type, expiryDate }: DocumentRow): vo
   if (expiryDate && isOthers) cells.refuse('expiryDate', reasons.cell.notItsOwn(heading));
 }
 
-function mayBeAmericanState(cells: Cells, { type }: DocumentRow): boolean {
-  return (
-    (type === 'driver_licence' || type === 'id_card') &&
-    /state/i.test(cells.heading('issuingCountry')) &&
-    /^([a-z]{2}|georgia)$/i.test(cells.text('issuingCountry'))
-  );
+/** "Country" may be where someone lives, and the state "CA" may be California. */
+function isIssuerInDoubt(
+  cells: Cells,
+  { type, nationality, issuingCountry }: DocumentRow,
+): boolean {
+  const heading = cells.heading('issuingCountry');
+  if (type === 'passport') {
+    return /^country$/i.test(heading) && nationality !== '' && nationality !== issuingCountry;
+  }
+  const mayBeState = /^([a-z]{2}|georgia)$/i.test(cells.text('issuingCountry'));
+  return (type === 'driver_licence' || type === 'id_card') && /state/i.test(heading) && mayBeState;
 }
 
 function markGuesses(cells: Cells, row: DocumentRow, today: IsoDate): ReviewMarks {
@@ -115,7 +120,7 @@ function markGuesses(cells: Cells, row: DocumentRow, today: IsoDate): ReviewMark
   if (issueDate && cells.hasShortYear('issueDate') && !isInNearestCentury(issueDate, today)) {
     marks.issueDate = 'unsure';
   }
-  if (mayBeAmericanState(cells, row)) marks.issuingCountry = 'unsure';
+  if (isIssuerInDoubt(cells, row)) marks.issuingCountry = 'unsure';
   return marks;
 }
 

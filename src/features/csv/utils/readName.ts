@@ -10,6 +10,7 @@ interface ReadName extends Named {
 
 // A ticket puts it last.
 const COURTESY_TITLE = /^(mr|mrs|ms|miss|mx|mstr|dr|prof)\.? | (mr|mrs|ms|miss|mstr)$/i;
+const SURNAME_FIRST = /(last|surname|family).*(first|given)/i;
 const SUFFIX = /,? (jr|sr|ii|iii|iv)\.?$/i;
 const PARTICLE = /^(van|von|de[lnr]?|della|d[aiou]|d[ao]s|l[ae]|te[nr]|bin|binti|[ae]l|st\.?)$/i;
 
@@ -65,7 +66,10 @@ function readWithoutMiddleName(cells: RowCells<DocumentColumn>): ReadName {
   const name = cells.name('name');
   if (surname) return { surname, givenNames: withoutWordsOf(name, surname) || name };
   if (givenNames) return { givenNames, surname: withoutWordsOf(name, givenNames) || name };
-  return splitName(name);
+  const startsWithSurname = SURNAME_FIRST.test(cells.heading('name')) && !/[,/]/.test(name);
+  if (!startsWithSurname) return splitName(name);
+  const [first, ...rest] = name.split(/\s+/);
+  return { surname: first, givenNames: rest.join(' '), isGuess: rest.length > 1 };
 }
 
 export function readName(cells: RowCells<DocumentColumn>): ReadName {
