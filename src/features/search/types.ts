@@ -13,6 +13,8 @@ export interface Searchable {
 /** What a document answers to. Each field is its words, with a space before and after each. */
 export interface DocumentWords {
   names: string;
+  /** Apart from the names, since a family on Free shares a profile that has one person's name. */
+  profile: string;
   relation: string;
   /** Its type or title, as the Wallet shows it. */
   label: string;

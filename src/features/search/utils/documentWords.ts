@@ -30,9 +30,9 @@ function words(...texts: Texts): string {
   return ` ${spellings(text).join(' ')} `;
 }
 
-function nameWords({ document, holder, profile }: Searchable): string {
+function nameWords({ document, holder }: Searchable): string {
   const parts = [document.givenNames, document.surname, holder.givenNames, holder.surname];
-  const names = [...new Set([...parts, profile.name])].join(' ');
+  const names = [...new Set([...parts, holder.name])].join(' ');
   // The plain words let "Muller" find MUELLER.
   return `${words(names)}${plainWords(names).join(' ')} `;
 }
@@ -66,6 +66,7 @@ function listWords(searchable: Searchable, today: IsoDate): DocumentWords {
 
   return {
     names: nameWords(searchable),
+    profile: words(searchable.profile.name),
     relation: relationWords(searchable),
     label: words(documentLabel(document), visaCategory),
     type: typeWords(document),
@@ -81,11 +82,16 @@ function listWords(searchable: Searchable, today: IsoDate): DocumentWords {
   };
 }
 
-const known = new WeakMap<Searchable, DocumentWords>();
+const known = new WeakMap<TravelDocument, { madeFrom: unknown[]; words: DocumentWords }>();
 
-/** Worked out at the first key of a search and kept for the rest. A new day needs new objects. */
+/** Worked out at the first key of a search, and again only for a document that changes. */
 export function documentWords(searchable: Searchable, today: IsoDate): DocumentWords {
-  const found = known.get(searchable) ?? listWords(searchable, today);
-  known.set(searchable, found);
-  return found;
+  const { document, holder, profile, life } = searchable;
+  const madeFrom = [holder, profile, life.ending, life.expiryDate, today];
+  const last = known.get(document);
+  if (last?.madeFrom.every((input, index) => input === madeFrom[index])) return last.words;
+
+  const fresh = { madeFrom, words: listWords(searchable, today) };
+  known.set(document, fresh);
+  return fresh.words;
 }

@@ -7,7 +7,7 @@ function heldBy(name, relation, person, documents) {
   return Object.entries(documents).map(([id, changes]) => {
     const document = aDocument({ id, ...person, issuingCountry: person.nationality, ...changes });
     const life = lifeOf(document, new Map());
-    return { document, holder: aHolder(person), profile: aProfile({ name, relation }), life };
+    return { document, holder: aHolder({ ...person, name }), profile: aProfile({ name, relation }), life };
   });
 }
 
@@ -84,4 +84,12 @@ it.each([
   const found = searchDocuments(FAMILY, query, { today: '2027-01-07' });
 
   expect(found.map(({ document }) => document.id).join(' ')).toBe(ids);
+});
+
+it('tells the owner from a family that shares the profile with her name', () => {
+  const shared = FAMILY.map((item) => ({ ...item, profile: aProfile({ name: 'Priya' }) }));
+
+  const found = searchDocuments(shared, 'Priya’s passport', { today: '2027-01-07' });
+
+  expect(found).toMatchObject([{ document: { id: 'priyaPassport' } }]);
 });

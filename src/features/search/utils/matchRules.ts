@@ -49,7 +49,7 @@ const TYPED: Rule[][] = [
     [digits, 'numbers', 'details'],
   ],
   [
-    [start, 'relation', 'type', 'status', 'issuerOtherNames'],
+    [start, 'profile', 'relation', 'type', 'status', 'issuerOtherNames'],
     [withoutFinalS, 'names', 'relation', 'label'],
   ],
   [[part, 'names', 'numbers']],
@@ -61,7 +61,7 @@ const ASKED: Rule[][] = [
   [[whole, 'names', 'relation', 'label', 'type', 'issuer', 'status', 'expiryYear']],
   [[withoutFinalS, 'names', 'relation', 'label']],
   [[shortForm, 'names', 'label', 'expiryMonth']],
-  [[whole, 'issuerOtherNames']],
+  [[whole, 'profile', 'issuerOtherNames']],
 ];
 
 /** Sets of rules, the strictest first. A looser one is tried only while nothing has been found. */

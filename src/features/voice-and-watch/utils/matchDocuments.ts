@@ -17,7 +17,7 @@ export function matchDocuments(
       ? candidates.filter(({ document }) => document.issuingCountry === code)
       : searchDocuments(candidates, country, { ...asked, fields: ['issuer'] }),
     searchDocuments(candidates, type, { ...asked, fields: ['type', 'label'] }),
-    searchDocuments(candidates, person, { ...asked, fields: ['names', 'relation'] }),
+    searchDocuments(candidates, person, { ...asked, fields: ['names', 'profile', 'relation'] }),
     searchDocuments(candidates, q, asked),
   ].map((matches) => new Set(matches));
   return candidates.filter((held) => parts.every((matches) => matches.has(held)));
