@@ -13,6 +13,9 @@ import { BLANK_FIELDS } from '../utils/records';
 
 const PERSONAL_FIELDS = ['surname', 'givenNames', 'nationality', 'birthDate', 'sex'] as const;
 
+// Anyone past these is offered once their name is typed.
+const MOST_CHOICES = 20;
+
 /** The profile and the person. `storedHolderId` is null for a document that is not saved yet. */
 export function HolderFields({ storedHolderId }: { storedHolderId: string | null }): ReactNode {
   const { control, getValues, setValue, formState } = useFormContext<DocumentFormValues>();
@@ -21,9 +24,9 @@ export function HolderFields({ storedHolderId }: { storedHolderId: string | null
   const { holderId } = useHolderChoice();
   const holders = useHolders();
   const isTyped = storedHolderId === null && getValues('source') === 'manual';
-  const choices = holders.filter(
-    ({ id, profileId }) => profileId === profile.value || id === storedHolderId,
-  );
+  const choices = holders
+    .filter(({ id, profileId }) => profileId === profile.value || id === storedHolderId)
+    .filter(({ id }, index) => index < MOST_CHOICES || id === holderId || id === storedHolderId);
 
   /** Replaces what is blank, or was filled in for the person chosen before. Typed text stays. */
   function fillIn(holder?: Holder): void {

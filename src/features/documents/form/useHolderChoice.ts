@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { type Holder, useHolders } from '@/features/holders';
@@ -23,9 +23,11 @@ export function useHolderChoice(): HolderChoice {
     name: ['holderId', 'profileId', 'givenNames', 'surname', 'birthDate'],
   });
   const holders = useHolders();
-  const documents = useDocuments();
-  const people = useMemo(() => knownPeople(documents), [documents]);
-  if (chosenId !== null || `${givenNames}${surname}`.trim() === '') return { holderId: chosenId };
+  // As the form opened: saving changes the wallet, and the index is slow to build for thousands.
+  const [documents] = useState(useDocuments());
+  const isUnchosen = chosenId === null;
+  const people = useMemo(() => isUnchosen && knownPeople(documents), [isUnchosen, documents]);
+  if (!people || `${givenNames}${surname}`.trim() === '') return { holderId: chosenId };
 
   const person = { givenNames, surname, birthDate };
   const suggestedId = people.suggestHolder(person, profileId);

@@ -7,7 +7,12 @@ function heldBy(name, relation, person, documents) {
   return Object.entries(documents).map(([id, changes]) => {
     const document = aDocument({ id, ...person, issuingCountry: person.nationality, ...changes });
     const life = lifeOf(document, new Map());
-    return { document, holder: aHolder({ ...person, name }), profile: aProfile({ name, relation }), life };
+    return {
+      document,
+      holder: aHolder({ ...person, name }),
+      profile: aProfile({ name, relation }),
+      life,
+    };
   });
 }
 

@@ -12,7 +12,9 @@ const profiles = [
 const me = { profileId: 'me', holderId: 'me', givenNames: 'PRIYA' };
 const ben = { profileId: 'ben', holderId: 'ben', givenNames: 'BENJAMIN' };
 const zoe = { profileId: 'zoe', holderId: 'zoe', givenNames: 'ZOE' };
-const holders = [me, ben, zoe].map(({ holderId, ...person }, index) => aHolder({ id: holderId, name: profiles[index].name, ...person }));
+const holders = [me, ben, zoe].map(({ holderId, ...person }, index) =>
+  aHolder({ id: holderId, name: profiles[index].name, ...person }),
+);
 
 const documents = [
   aDocument({ ...me, id: 'my passport', expiryDate: '2031-11-09' }),
