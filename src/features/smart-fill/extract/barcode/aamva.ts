@@ -1,7 +1,7 @@
 import { findCountryCode } from '@/lib/countries';
 
 import { type Finding, found, toReading } from '../reading';
-import { type Names, readFullName } from '../text/values';
+import { type Names, readFullName } from '../text/names';
 import type { Reading } from '../types';
 
 /** Values by their three-letter id in the AAMVA DL/ID Card Design Standard. */

@@ -1,7 +1,7 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import { type Finding, found, guessed, toReading } from '../reading';
-import { readFullName } from '../text/values';
+import { readFullName } from '../text/names';
 import type { Reading } from '../types';
 import { countryOfRegion, SEXES } from './aamva';
 

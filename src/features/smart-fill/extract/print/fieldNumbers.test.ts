@@ -160,3 +160,14 @@ it('keeps an Ontario licence’s label out of the surname', () => {
 
   expect(fields).toMatchObject({ surname: 'DOE', givenNames: 'JOHN' });
 });
+
+it('reads the field numbers of a licence whose dates stand under them', () => {
+  const { fields } = readTypedCard(`
+    MASSACHUSETTS DRIVER LICENSE
+    4a ISS        4b EXP        3 DOB
+    03/18/2018    01/20/2028    03/18/2001
+    SAMPLE
+    2 SUSAN`);
+
+  expect(fields.givenNames).toBe('SUSAN');
+});

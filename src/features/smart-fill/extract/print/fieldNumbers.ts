@@ -49,7 +49,7 @@ export function findFieldNumbers(text: string, issuer: string = ''): LabelSpan[]
   });
 }
 
-/** Whether a page has both names numbered, or a date that follows a date's number. */
+/** Whether a page has both names numbered, or all three dates, or a date that follows a date's number. */
 export function hasNumberedFields(lines: TextLine[]): boolean {
   const numbered = lines.flatMap((line) =>
     findFieldNumbers(line.text).map(({ kind, end }) => ({
@@ -57,8 +57,11 @@ export function hasNumberedFields(lines: TextLine[]): boolean {
       text: line.text.slice(end) || (lineBeside(line, lines)?.text ?? ''),
     })),
   );
+  const hasAll = (kinds: LabelKind[]): boolean =>
+    kinds.every((wanted) => numbered.some(({ kind }) => kind === wanted));
   return (
     numbered.some(({ kind, text }) => DATED.includes(kind) && findDates(text).length > 0) ||
-    ['surname', 'givenNames'].every((name) => numbered.some(({ kind }) => kind === name))
+    hasAll(['surname', 'givenNames']) ||
+    hasAll(DATED)
   );
 }

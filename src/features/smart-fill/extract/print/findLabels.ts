@@ -61,8 +61,10 @@ export function findLabels(text: string): LabelSpan[] {
     const isTranslation =
       previous && (AND.test(between) || (!isShortName && BETWEEN_TRANSLATIONS.test(between)));
     const shared = isTranslation && sharedKind(previous.kind, kind, between);
+    // "Pass-Nr." and "V-nummer" are the numbers of something else.
+    const endsCompound = kind === 'anyNumber' && text[start - 1] === '-';
     if (shared) Object.assign(previous, { kind: shared, end });
-    else labels.push({ kind, start, end });
+    else labels.push({ kind: endsCompound ? 'other' : kind, start, end });
   }
   return labels;
 }

@@ -33,7 +33,7 @@ export function pairsOf({ pairs }: Form, kind: LabelKind): Pair[] {
 }
 
 /** Each label's nearest value. */
-export function firstPairs(pairs: Pair[]): Pair[] {
+function firstPairs(pairs: Pair[]): Pair[] {
   return pairs.filter((pair) => pairs.find(({ label }) => label === pair.label) === pair);
 }
 
@@ -47,15 +47,21 @@ export function isDoubtful({ value, distance }: Pair): boolean {
   return distance > FARTHEST_SURE || /[\p{L}\d]/u.test(value.doubted);
 }
 
+/** Of several labels of one kind, the topmost with a value near it counts. The other such are rivals. */
+export function choosePair(pairs: Pair[]): { pair?: Pair; rivals: Pair[] } {
+  const [topmost, ...rivals] = firstPairs(pairs)
+    .filter(({ distance }) => distance <= FARTHEST_SURE)
+    .sort((a, b) => a.label.box.top - b.label.box.top);
+  return { pair: topmost ?? pairs.at(0), rivals };
+}
+
 /** The value of a kind of label. It is unsure if two such labels have different ones. */
 export function valueOf<Read>(
   form: Form,
   kind: LabelKind,
   read: (value: Value) => Finding<Read> | undefined,
 ): Finding<Read> | undefined {
-  const pairs = firstPairs(pairsOf(form, kind).filter(({ value }) => read(value)));
-  const near = pairs.filter(({ distance }) => distance <= FARTHEST_SURE);
-  const [pair = pairs.at(0), ...rivals] = near.sort((a, b) => a.label.box.top - b.label.box.top);
+  const { pair, rivals } = choosePair(pairsOf(form, kind).filter(({ value }) => read(value)));
   if (!pair) return undefined;
 
   const finding = read(pair.value);

@@ -2,7 +2,7 @@ import { isCountryCode } from '@/lib/countries';
 import { bareText } from '@/lib/printedLetters';
 
 import { guessed } from '../reading';
-import { looksLikeName, type Names, readFullName, readName } from '../text/values';
+import { looksLikeName, type Names, readFullName, readName } from '../text/names';
 import type { Reading } from '../types';
 import { type Form, looseValues } from './form';
 import { isLeftAligned, rowsBetween } from './layout';
@@ -28,6 +28,16 @@ function isOver({ box: upper }: Value, { box: lower }: Value, rows: number): boo
   return gap > 0.7 && gap < rows && isLeftAligned(upper, lower) && size > 0.75 && size < 1.33;
 }
 
+/** The values that no label claims and that could be names. A title on two lines is none. */
+function looseNames(form: Form): Value[] {
+  const names = looseValues(form).filter(couldBeName);
+  const makeTitle = (upper: Value, lower: Value): boolean =>
+    isOver(upper, lower, NEXT_ROW) && findTitles(`${upper.text} ${lower.text}`).length > 0;
+  return names.filter(
+    (name) => !names.some((other) => makeTitle(name, other) || makeTitle(other, name)),
+  );
+}
+
 function hasDateBelow(name: Value, { values }: Form): boolean {
   return values.some(
     ({ date, box, line }) =>
@@ -46,6 +56,7 @@ function findStack(
 
   const tops = loose.filter(under);
   const first =
+    tops.find(({ text }) => text.endsWith(',')) ??
     tops.find((top) => hasDateBelow(top, form)) ??
     tops.find(({ text, doubted }) => type !== 'driver_licence' && doubted.length < text.length / 6);
   const second = first && under(first);
@@ -66,7 +77,7 @@ const nameIn = (lines: Value[]): Names['surname'] =>
 
 /** "Name" may be all that OCR left of "Given name" or "Surname". The other name is then next to it. */
 export function namesAround(name: Value, form: Form): Names | undefined {
-  const loose = looseValues(form).filter(couldBeName);
+  const loose = looseNames(form);
   const over = surnameOver(name, loose);
   if (over.length > 0) return { surname: nameIn(over), givenNames: nameIn([name]) };
   const under = loose.find((value) => isOver(name, value, FARTHEST_NAME));
@@ -76,7 +87,7 @@ export function namesAround(name: Value, form: Form): Names | undefined {
 /** Cards print the surname over the given names, before the holder's other details. */
 export function guessNames(form: Form, { fields }: Reading): Names {
   if (fields.surname && fields.givenNames) return {};
-  const loose = looseValues(form).filter(couldBeName);
+  const loose = looseNames(form);
 
   const knownName = fields.surname ?? fields.givenNames;
   if (knownName) {

@@ -1,7 +1,7 @@
 import { addYears } from '@/lib/dates';
 
 import { type Finding, guessed, toReading } from '../reading';
-import { readNumber } from '../text/values';
+import { holdsBirthDate, readNumber } from '../text/numbers';
 import type { Reading } from '../types';
 import { type Dates, type DateStyle, resolveDate } from './dates';
 import { type Form, looseValues, pairsOf } from './form';
@@ -34,14 +34,6 @@ function guessDates(form: Form, { fields }: Reading, style: DateStyle): Dates {
   const expiry = fields.expiryDate ?? later.pop();
   const issue = birth && later.find((date) => date <= style.today && date < (expiry ?? ''));
   return { birthDate: guessed(birth), issueDate: guessed(issue), expiryDate: guessed(expiry) };
-}
-
-/** Most personal numbers are built on the date of birth, and no card's number is. */
-export function holdsBirthDate(number: string, birthDate: string | null | undefined): boolean {
-  if (!birthDate) return false;
-  const [year, month, day] = birthDate.slice(2).split('-');
-  const digits = number.replace(/\D/g, '');
-  return digits.includes(year + month + day) || digits.startsWith(day + month + year);
 }
 
 function likenessToNumber(number: string): number {

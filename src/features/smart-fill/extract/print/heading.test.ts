@@ -32,3 +32,10 @@ it('does not take a nationality in the title for the issuer', () => {
 
   expect(fields.issuingCountry).toBeUndefined();
 });
+
+it('guesses the issuer of a permit that names no country from the language of its title', () => {
+  expect(readTypedCard('KARTA POBYTU')).toMatchObject({
+    fields: { type: 'residence_permit', issuingCountry: 'POL' },
+    unsureFields: ['issuingCountry'],
+  });
+});

@@ -1,28 +1,14 @@
-import { asDigits, asLetters } from '@/lib/printedLetters';
-
 import { mergeReadings } from '../merge';
 import { doubtedIf, type Finding, found, guessed, toReading } from '../reading';
 import { type DateStyle, readDates, withoutMislabelled } from './dates';
 import { type Form, pairsOf, valueOf } from './form';
-import { holdsBirthDate } from './guesses';
 import { readNames } from './names';
 import { readVisaTerms } from './visaTerms';
-import { readCountry, readNumber, readSex } from '../text/values';
+import { holdsBirthDate, readBritishNumber, readNumber } from '../text/numbers';
+import { readCountry, readSex } from '../text/sexAndCountry';
 import type { Reading } from '../types';
 import type { LabelKind } from '../vocabulary/labels';
 import { findIssuers } from '../vocabulary/places';
-
-// Five letters of the surname, six digits of the birth date, initials, a digit and two letters.
-// The two digits printed after it count the cards issued, and are no part of it.
-const BRITISH_NUMBER = /^([A-Z][A-Z019]{4})([\dOISB]{6})([A-Z\d]{2})([A-Z\d]{3})(?:\d\d)?$/;
-
-function readBritishNumber(text: string): Finding | undefined {
-  const printed = text.replace(/ /g, '');
-  const [, name, birth, initials, ending] = printed.match(BRITISH_NUMBER) ?? [];
-  if (!name) return undefined;
-  const number = asLetters(name) + asDigits(birth) + asLetters(initials) + ending;
-  return found(number, !printed.startsWith(number) || !/^\d\D\D$/.test(ending));
-}
 
 function numberOf(form: Form, kind: LabelKind): Finding | undefined {
   return valueOf(form, kind, ({ text }) => readBritishNumber(text) ?? readNumber(text));

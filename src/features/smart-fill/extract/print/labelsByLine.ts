@@ -2,7 +2,7 @@ import type { TextLine } from '@/lib/services/textRecognizer';
 
 import { findGarbledLabel, findLabels, type LabelSpan } from './findLabels';
 import { isLeftAligned, lineBeside, rowsBetween } from './layout';
-import { isInCapitals, looksLikeName } from '../text/values';
+import { isInCapitals, looksLikeName } from '../text/names';
 import { isNameKind } from '../vocabulary/labels';
 
 type Spans = Map<TextLine, LabelSpan[]>;

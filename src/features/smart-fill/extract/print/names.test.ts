@@ -75,3 +75,28 @@ it('guesses the surname over the given names when its label is lost', () => {
     unsureFields: ['surname', 'givenNames'],
   });
 });
+
+it('marks a name when a second label of its kind has another, such as a parent’s', () => {
+  expect(readTypedCard('Surname\nNOWAK\nGiven names\nJAN\n\nGiven names\nADAM EWA')).toMatchObject({
+    fields: { givenNames: 'JAN' },
+    unsureFields: ['givenNames'],
+  });
+});
+
+it('does not pass off the name at birth as a surname that OCR missed', () => {
+  const { fields } = readTypedCard('Surname\n\nGiven names\nEWA\nMaiden name\nWOJCIK');
+
+  expect(fields.surname).toBeUndefined();
+});
+
+it('reads on after the comma that ends an unlabelled surname', () => {
+  const { fields } = readTypedCard('DRIVER’S LICENCE\nTESTCARD,\nROBERT JAMES');
+
+  expect(fields).toMatchObject({ surname: 'TESTCARD', givenNames: 'ROBERT JAMES' });
+});
+
+it('does not take a title on two lines for a name', () => {
+  const { fields } = readTypedCard('RESIDENCE\nPERMIT\n\nValid until\n01.02.2030');
+
+  expect(fields.surname).toBeUndefined();
+});

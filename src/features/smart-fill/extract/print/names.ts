@@ -1,11 +1,11 @@
 import { doubtedIf, type Finding } from '../reading';
-import { FARTHEST_SURE, type Form, isDoubtful, pairsOf } from './form';
+import { choosePair, FARTHEST_SURE, type Form, isDoubtful, pairsOf } from './form';
 import { namesAround } from './guessNames';
 import { isLeftAligned, isSameRow, rowsBetween } from './layout';
 import { hasTwoScripts, latinLine } from './otherScripts';
 import type { Pair } from './pairs';
 import { isGarbled, type Value } from './pieces';
-import { isInCapitals, looksLikeName, type Names, readFullName, readName } from '../text/values';
+import { isInCapitals, looksLikeName, type Names, readFullName, readName } from '../text/names';
 import type { Reading } from '../types';
 import type { LabelKind } from '../vocabulary/labels';
 
@@ -19,12 +19,14 @@ interface NameLines {
 // The name at birth or a spouse's, which some cards print under the surname.
 const ANOTHER_NAME = /^(?:(?:geb|née?|ép|épouse|usage|e\/v|w\/v)(?:\.| )|[[(il1]?b ?[\])])/i;
 const MOST_LINES = 3;
+// In line heights.
+const NEXT_ROW = 1.9;
 
 function nextLineOf(value: Value, { label, place }: Pair, form: Form): Value | undefined {
   return form.values.find((next) => {
     const rows = rowsBetween(value.box, next.box);
     const size = next.box.height / value.box.height;
-    const isNextRow = rows > 0.7 && rows < 1.9 && isLeftAligned(value.box, next.box);
+    const isNextRow = rows > 0.7 && rows < NEXT_ROW && isLeftAligned(value.box, next.box);
     const isAnothers =
       form.labels.some(({ line }) => line === next.line) ||
       form.pairs.some(
@@ -45,7 +47,7 @@ function nextLineOf(value: Value, { label, place }: Pair, form: Form): Value | u
 }
 
 function nameLines(form: Form, kind: LabelKind, isInTwoScripts: boolean): NameLines | undefined {
-  const [pair] = pairsOf(form, kind);
+  const { pair, rivals } = choosePair(pairsOf(form, kind));
   if (!pair) return undefined;
 
   const values = [pair.value];
@@ -58,7 +60,9 @@ function nameLines(form: Form, kind: LabelKind, isInTwoScripts: boolean): NameLi
   const readable = garbled === -1 ? values : values.slice(0, garbled);
   const kept = isInTwoScripts ? [latinLine(values)] : readable;
   const isMisread = values.some(({ doubted }) => /[\p{L}\d ]/u.test(doubted));
-  return { pair, texts: kept.map(({ text }) => text), isUnsure: isDoubtful(pair) || isMisread };
+  const isDisputed = rivals.some(({ value }) => values.every(({ text }) => text !== value.text));
+  const isUnsure = isDoubtful(pair) || isMisread || isDisputed;
+  return { pair, texts: kept.map(({ text }) => text), isUnsure };
 }
 
 function joined(...parts: (NameLines | undefined)[]): Finding | undefined {
@@ -81,13 +85,19 @@ function split({ texts, isUnsure }: NameLines, isSurnameFirst: boolean): Names {
   };
 }
 
+/** Where the labels of the surname and the name at birth stand together, the surname comes first. */
+function hasStackedSurnameLabels({ labels }: Form): boolean {
+  const surname = labels.find(({ kind }) => kind === 'surname');
+  const birthName = labels.find(({ kind }) => kind === 'birthName');
+  return Boolean(surname && birthName && rowsBetween(surname.box, birthName.box) < NEXT_ROW);
+}
+
 export function readNames(form: Form, known: Reading): Names {
   const under = (kind: LabelKind): NameLines | undefined =>
     nameLines(form, kind, hasTwoScripts(known) && kind !== 'bothNames');
-  const hasLabel = (kind: LabelKind): boolean => form.labels.some((label) => label.kind === kind);
 
-  // Where the labels of the surname and the name at birth stand together, the surname comes first.
-  const surname = under('surname') ?? (hasLabel('surname') ? under('birthName') : undefined);
+  const surname =
+    under('surname') ?? (hasStackedSurnameLabels(form) ? under('birthName') : undefined);
   const [given, name, both] = [under('givenNames'), under('name'), under('bothNames')];
   const family = surname ?? (given && (name ?? both));
   const first = given ?? (surname && (name ?? both));

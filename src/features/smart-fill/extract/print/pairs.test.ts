@@ -134,3 +134,9 @@ it.each([
 
   expect(extractFields([page], TODAY).unsureFields).toEqual(marked);
 });
+
+it.each(['V-nummer', 'Ersatz-Nr.'])('does not take a "%s" for the permit’s own number', (label) => {
+  const { fields } = readTypedCard(`RESIDENCE PERMIT      Y701001V5\n\n${label} 2712345678`);
+
+  expect(fields.number).toBe('Y701001V5');
+});

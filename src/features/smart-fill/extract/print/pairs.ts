@@ -4,14 +4,9 @@ import type { TextLine } from '@/lib/services/textRecognizer';
 import { isSentence } from './labelsByLine';
 import { centreOf, lineBeside, lineHeightOf, rightOf, rowsBetween } from './layout';
 import { isGarbled, type Label, type Value } from './pieces';
-import {
-  ACCESS_NUMBER,
-  isInCapitals,
-  looksLikeName,
-  readCountry,
-  readNumber,
-  readSex,
-} from '../text/values';
+import { isInCapitals, looksLikeName } from '../text/names';
+import { ACCESS_NUMBER, readNumber } from '../text/numbers';
+import { readCountry, readSex } from '../text/sexAndCountry';
 import { isDateKind, isNameKind, isNumberKind, type LabelKind } from '../vocabulary/labels';
 
 /** A value, and a label that it may belong to. */

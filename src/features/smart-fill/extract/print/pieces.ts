@@ -4,7 +4,7 @@ import type { Box } from '@/lib/services/photos';
 import type { TextLine } from '@/lib/services/textRecognizer';
 
 import type { LabelSpan } from './findLabels';
-import { isInCapitals, PARTICLES } from '../text/values';
+import { isInCapitals, PARTICLES } from '../text/names';
 import type { LabelKind } from '../vocabulary/labels';
 
 /** A stretch of one line. */
@@ -38,7 +38,7 @@ function pieceOf(line: TextLine, start: number, end: number): Piece {
   return { line, start, end, text: line.text.slice(start, end), box };
 }
 
-function valueOf(line: TextLine, from: number, to: number, date?: PrintedDate): Value[] {
+function cutValue(line: TextLine, from: number, to: number, date?: PrintedDate): Value[] {
   const words = /[\p{L}\d](.*[^\s/|])?/u.exec(line.text.slice(from, to).replace(/^º/, ' '));
   if (!words) return [];
   const piece = pieceOf(line, from + words.index, from + words.index + words[0].length);
@@ -56,11 +56,11 @@ function valuesBetween(line: TextLine, from: number, to: number): Value[] {
   const values: Value[] = [];
   let place = from;
   for (const date of findDates(line.text.slice(from, to))) {
-    values.push(...valueOf(line, place, from + date.start));
-    values.push(...valueOf(line, from + date.start, from + date.end, date));
+    values.push(...cutValue(line, place, from + date.start));
+    values.push(...cutValue(line, from + date.start, from + date.end, date));
     place = from + date.end;
   }
-  return [...values, ...valueOf(line, place, to)];
+  return [...values, ...cutValue(line, place, to)];
 }
 
 /** Takes in a plural, and a translation that we don't know, on either side of a slash. */

@@ -34,3 +34,15 @@ it('joins a name that OCR broke at its space', () => {
 
   expect(tidyLines([rest, line('ANNA', 0, 30)])).toMatchObject([{ text: 'ANNA MARIA' }]);
 });
+
+it('doubts the end of a line that runs into an overprint', () => {
+  const overprint = {
+    text: 'SPECIMEN',
+    box: { left: 190, top: 0, width: 400, height: 80 },
+    tilt: -0.35,
+  };
+
+  const lines = tidyLines([line('Number', 0, 20), overprint, line('B072RRE2', 100, 30)]);
+
+  expect(lines.map(({ doubts }) => doubts)).toEqual([[], [7]]);
+});

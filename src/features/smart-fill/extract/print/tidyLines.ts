@@ -3,6 +3,7 @@ import type { TextLine } from '@/lib/services/textRecognizer';
 
 import { joinBrokenLines, joinWrappedCells } from './joinLines';
 import { centreOf, middleOf } from './layout';
+import { doubtCoveredEnds } from './overprints';
 
 // No document holds more. Past these, a photo of a book would only cost time.
 const MOST_LINES = 200;
@@ -38,14 +39,15 @@ const topFirst = (a: TextLine, b: TextLine): number => middleOf(a.box) - middleO
 export function tidyLines(lines: TextLine[]): TextLine[] {
   const usualHeight = median(lines.filter(hasWord).map(({ box }) => box.height)) ?? Infinity;
   const pageTilt = tiltOf(lines);
+  const overprints = lines
+    .filter(hasWord)
+    .filter(({ tilt = 0 }) => Math.abs(tilt - pageTilt) >= STEEPEST_LINE);
 
   const level = lines
     .filter(({ text }) => /[\p{L}\d]/u.test(text) && !text.includes('<<'))
-    .filter((line) =>
-      hasWord(line)
-        ? Math.abs((line.tilt ?? 0) - pageTilt) < STEEPEST_LINE
-        : line.box.height < usualHeight * TALLEST_LETTERS,
-    )
+    .filter((line) => !overprints.includes(line))
+    .filter((line) => hasWord(line) || line.box.height < usualHeight * TALLEST_LETTERS)
+    .map((line) => doubtCoveredEnds(line, overprints))
     .map(({ text, box, doubts }) => ({
       text: text.slice(0, LONGEST_LINE).normalize().trim(),
       box: turnedBack(box, pageTilt),

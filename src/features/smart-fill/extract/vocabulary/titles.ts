@@ -38,6 +38,25 @@ const NATIONAL_ID_CARDS = {
   SVN: 'osebna izkaznica',
   TUR: 'kimlik kartı',
 };
+const NATIONAL_PERMITS = {
+  CZE: 'povolení k pobytu',
+  DNK: 'opholdstilladelse, opholdskort',
+  ESP: 'tarjeta de identidad de extranjero',
+  EST: 'elamisluba',
+  FIN: 'oleskelulupa',
+  HUN: 'tartózkodási engedély',
+  ITA: 'permesso di soggiorno, carta di soggiorno',
+  LTU: 'leidimas gyventi',
+  LVA: 'uzturēšanās atļauja',
+  MLT: "permess ta' residenza",
+  NOR: 'oppholdskort, oppholdstillatelse',
+  POL: 'karta pobytu',
+  PRT: 'título de residência',
+  ROU: 'permis de ședere',
+  SVK: 'povolenie na pobyt',
+  SVN: 'dovoljenje za prebivanje',
+  SWE: 'uppehållstillstånd',
+};
 const NATIONAL_AUTHORISATIONS = {
   KOR: 'k-eta',
   NZL: 'nzeta',
@@ -47,6 +66,7 @@ const NATIONAL_AUTHORISATIONS = {
 export const findNationalTitles = phraseFinder(() => [
   NATIONAL_LICENCES,
   NATIONAL_ID_CARDS,
+  NATIONAL_PERMITS,
   NATIONAL_AUTHORISATIONS,
 ]);
 
@@ -62,12 +82,8 @@ export const TITLES = {
     employment authorization, titre de séjour, carte de séjour, permis de séjour, carte de résident,
     aufenthaltstitel, aufenthaltskarte, aufenthaltserlaubnis, niederlassungserlaubnis,
     ausländerausweis, permiso de residencia, tarjeta de residencia, tarjeta de residente,
-    tarjeta de identidad de extranjero, permesso di soggiorno, carta di soggiorno, verblijfstitel,
-    verblijfsdocument, verblijfsvergunning, título de residência, karta pobytu, povolení k pobytu,
-    povolenie na pobyt, dovoljenje za prebivanje, dozvola boravka, permis de ședere,
-    tartózkodási engedély, uppehållstillstånd, opholdstilladelse, opholdskort, oppholdskort,
-    oppholdstillatelse, oleskelulupa, elamisluba, uzturēšanās atļauja, leidimas gyventi,
-    permess ta' residenza`,
+    verblijfstitel, verblijfsdocument, verblijfsvergunning, dozvola boravka,
+    ${Object.values(NATIONAL_PERMITS)}`,
   id_card: `${Object.values(NATIONAL_ID_CARDS)}, identity card, identification card, id card,
     citizen card, passport card, carte d'identité, carte nationale d'identité,
     personalausweis, identitätskarte, documento nacional de identidad, documento de identidad,

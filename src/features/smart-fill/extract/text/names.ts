@@ -1,34 +1,10 @@
-import { findCountryCode, isCountryCode } from '@/lib/countries';
-import { asDigits, asLetters } from '@/lib/printedLetters';
+import { asLetters } from '@/lib/printedLetters';
 
 import { doubtedIf, type Finding, found, guessed } from '../reading';
-import { phraseFinder } from './phrases';
-import { findNationalities } from '../vocabulary/places';
 
 export interface Names {
   surname?: Finding;
   givenNames?: Finding;
-}
-
-const findSexes = phraseFinder(() => [
-  {
-    F: 'f, k, v, w, female, féminin, femme, weiblich, femenino, mujer',
-    M: 'm, h, male, masculin, homme, männlich, masculino, hombre, varón',
-    X: 'x, divers',
-  },
-]);
-
-export function readSex(text: string): Finding | undefined {
-  // Of two words, as in "MOT/F", the last is the international one. OCR may make an I of the slash.
-  const [word] = text.replace(/^\S{1,4}?(?: ?\/ ?|I)(?=[FMX]\b)/, '').split(/[ /]/);
-  const sex = findSexes(word)[0]?.key;
-  // OCR takes the Cyrillic letter for a woman to be an X.
-  return found(sex, sex === 'X');
-}
-
-export function readCountry(text: string): Finding | undefined {
-  const code = text.match(/\b[A-Z]{3}\b/g)?.find(isCountryCode);
-  return found(findNationalities(text)[0]?.key ?? code) ?? guessed(findCountryCode(text));
 }
 
 const HONORIFIC = /^(?:(?:mr|mrs|miss|ms|mx|dr|prof|rev|sir)(?:\. ?| )|(?:mag|ing)\. ?)+/i;
@@ -91,28 +67,4 @@ export function readFullName(text: string, isSurnameFirst: boolean = false): Nam
   return isSurnameFirst && start
     ? { surname: start, givenNames: end }
     : { surname: end, givenNames: start };
-}
-
-// Capitals and digits in groups, such as "EA 123456" or "D6101-40706-60905".
-const NUMBER =
-  /\b(?:[A-Z]{1,3}[ -])?[A-Za-z/-]*\d[A-Za-z\d/-]*(?:(?: ?- ?|[ .])[A-Z]*\d[A-Z\d/-]*\b| [A-Z]{1,2}$)*/g;
-// A long group is not followed by another: that is the next column, which OCR ran into this one.
-const NEXT_NUMBER = /(?<=\w{8}) \w{5}.*/;
-const SHORTEST_NUMBER = 5;
-// Six digits are more often the key to the card's chip.
-export const ACCESS_NUMBER = /^\d{6}$/;
-
-/** Without its spaces, as an MRZ would give it. */
-export function readNumber(text: string): Finding | undefined {
-  // A series and a number make one: "RX NR 123456".
-  const number = (text.replace(/(?<=^[A-Z]{2}) ?N[Rr]\.? ?(?=\d)/, '').match(NUMBER) ?? [])
-    .map((groups) => groups.replace(NEXT_NUMBER, '').replace(/ /g, ''))
-    .find((candidate) => candidate.length >= SHORTEST_NUMBER && !/[a-z]{3}/.test(candidate));
-  if (!number) return undefined;
-  // No check digit guards a printed number, and OCR takes 0 and 1 for O and I.
-  const likeliest = number.toUpperCase().replace(/O+(?=\d)|(?<=\d)O+/g, asDigits);
-  return found(
-    likeliest,
-    likeliest !== number || /I\d|\dI/.test(number) || ACCESS_NUMBER.test(number),
-  );
 }
