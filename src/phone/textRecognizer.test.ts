@@ -32,7 +32,7 @@ describe('on iOS', () => {
 
   it.each([
     [1, []],
-    [0.3, [2, 8]],
+    [0.5, [2, 8]],
   ])('at a confidence of %d has the doubts %j', async (confidence, doubts) => {
     expect(await read(confidence)).toMatchObject([{ doubts }]);
   });

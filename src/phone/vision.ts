@@ -14,13 +14,13 @@ interface VisionReader {
   readBarcodes(uri: string): Promise<string[]>;
 }
 
-const SURE = 0.5;
+const EVEN_ODDS = 0.5;
 
 const vision = (): VisionReader => requireNativeModule<VisionReader>('VisionReader');
 
 /** Vision doubts whole lines, so each word of such a line gets a doubt. */
 function doubtsIn(text: string, confidence: number): number[] {
-  return confidence < SURE ? [...text.matchAll(/\w\b/g)].map(({ index }) => index) : [];
+  return confidence <= EVEN_ODDS ? [...text.matchAll(/\w\b/g)].map(({ index }) => index) : [];
 }
 
 export async function readTextWithVision(uri: string): Promise<TextLine[]> {
