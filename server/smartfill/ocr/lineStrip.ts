@@ -6,6 +6,9 @@ const HEIGHT = 48;
 // The model misreads a lone letter without some room after it.
 const NARROWEST = 96;
 const WIDEST = 2400;
+// In line heights. Longer lines are mostly labels, which cost the most time and need the least care.
+const LONGEST_STRETCHED = 10;
+const LONG_LINE_STRETCH = 0.9;
 const CHANNELS = 3;
 const MID_GREY = 127.5;
 
@@ -26,7 +29,8 @@ export interface Cut {
 export function lineStrip(image: Image, corners: Point[], { stretch, margin }: Cut): Strip {
   const [origin, topRight, , bottomLeft] = corners;
   const aspect = distanceBetween(origin, topRight) / distanceBetween(origin, bottomLeft);
-  const columns = Math.min(WIDEST, Math.ceil((HEIGHT * aspect * stretch) / (1 + 2 * margin)));
+  const length = aspect * (aspect > LONGEST_STRETCHED ? LONG_LINE_STRETCH : stretch);
+  const columns = Math.min(WIDEST, Math.ceil((HEIGHT * length) / (1 + 2 * margin)));
   const width = Math.max(NARROWEST, columns);
   const values = new Float32Array(CHANNELS * HEIGHT * width);
 

@@ -13,6 +13,8 @@ const THREADS = Math.min(4, Math.ceil(availableParallelism() / 2));
 function openModel(file: string): Promise<Model> {
   return runtime.InferenceSession.create(path.join(MODELS, file), {
     intraOpNumThreads: THREADS,
+    // Each line has another width, so a memory plan made for one is never used again.
+    enableMemPattern: false,
     // Threads that spin while they wait starve each other on a busy host.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_SIDE, readImage } from '@/features/capture/headless';
+import { readImage } from '@/features/capture/headless';
 import {
   findPrint,
   type Look,
@@ -30,19 +30,17 @@ function lookAt(photo: RawImage, ocr: Ocr): Look {
 export async function readSide(photo: RawImage, ocr: Ocr, today: IsoDate): Promise<Page> {
   const look = lookAt(photo, ocr);
   const scaled = await toRawImage(
-    edit(photo).resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true }),
+    edit(photo).resize(PRINT_SIDE, PRINT_SIDE, { fit: 'inside', withoutEnlargement: true }),
   );
+  // A zone or a barcode holds the fields, so one look at the print around it is enough.
   const zone = readImage(packedPixels(scaled.data, scaled), today);
-  if (zone) {
-    const { lines } = await findPrint(look, zone.rotation);
-    return { lines, barcodes: [], zone: zone.reading };
-  }
+  if (zone) return { lines: (await look(zone.rotation)).lines, barcodes: [], zone: zone.reading };
 
   const barcodes = await readPdf417(photo, 0);
-  const { lines } = await findPrint(look, barcodes.length > 0 ? 0 : undefined);
+  if (barcodes.length > 0) return { lines: (await look(0)).lines, barcodes, zone: null };
+
+  const { lines } = await findPrint(look);
   const tilt = (tiltOf(lines) * 180) / Math.PI;
-  if (barcodes.length === 0 && Math.abs(tilt) > HARMLESS_TILT) {
-    barcodes.push(...(await readPdf417(photo, -tilt)));
-  }
-  return { lines, barcodes, zone: null };
+  const isTilted = Math.abs(tilt) > HARMLESS_TILT;
+  return { lines, barcodes: isTilted ? await readPdf417(photo, -tilt) : [], zone: null };
 }

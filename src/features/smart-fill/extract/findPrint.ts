@@ -49,9 +49,9 @@ function isReadWell(view: View): boolean {
   return clearLetters(view) >= Math.max(WHOLE_CARD_LETTERS, clearLetters(undoubted) * CLEAR_SHARE);
 }
 
-async function findUpright(look: Look, rotations: number[]): Promise<View & { rotation: number }> {
+async function findUpright(look: Look): Promise<View & { rotation: number }> {
   const views = [];
-  for (const rotation of rotations) {
+  for (const rotation of ROTATIONS) {
     const view = { ...(await look(rotation)), rotation };
     if (clearLetters(view) >= ENOUGH_CLEAR_LETTERS) return view;
     views.push(view);
@@ -85,11 +85,8 @@ function smallPartWithText(view: View): Box | null {
 }
 
 /** A photo's print, whichever way up it lies and however small, and the turn that sets it upright. */
-export async function findPrint(
-  look: Look,
-  knownRotation?: number,
-): Promise<{ lines: TextLine[]; rotation: number }> {
-  const whole = await findUpright(look, knownRotation === undefined ? ROTATIONS : [knownRotation]);
+export async function findPrint(look: Look): Promise<{ lines: TextLine[]; rotation: number }> {
+  const whole = await findUpright(look);
   const part = isReadWell(whole) ? null : smallPartWithText(whole);
   const closer = part && (await look(whole.rotation, part));
   const { lines } = closer && clearLetters(closer) > clearLetters(whole) / 2 ? closer : whole;
