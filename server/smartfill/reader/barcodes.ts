@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
@@ -17,4 +18,10 @@ export async function readPdf417(photo: RawImage, degrees: number): Promise<stri
   // Plain keeps the control characters that separate a licence's elements.
   const barcodes = await readBarcodes(png, { formats: ['PDF417'], textMode: 'Plain' });
   return barcodes.map(({ text }) => text);
+}
+
+/** WebAssembly is optimised only once it has run, which the first card should not wait for. */
+export async function warmUpBarcodes(): Promise<void> {
+  const [width, height] = [600, 400];
+  await readPdf417({ data: randomBytes(width * height), width, height, channels: 1 }, 0);
 }

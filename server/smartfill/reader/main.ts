@@ -1,4 +1,5 @@
 import type { FromReader, ToReader } from '../sideReader';
+import { warmUpBarcodes } from './barcodes';
 import { openOcr } from './ocr';
 import { readSide } from './readSide';
 
@@ -7,6 +8,7 @@ function send(message: FromReader): void {
 }
 
 async function main(): Promise<void> {
+  await warmUpBarcodes();
   const ocr = await openOcr();
   let job = new AbortController();
 

@@ -1,8 +1,8 @@
 import { findCountryCode, isCountryCode } from '@/lib/countries';
 
 import { type Finding, found, guessed } from '../reading';
-import { findNationalities } from '../vocabulary/places';
 import { phraseFinder } from './phrases';
+import { findNationalities } from '../vocabulary/places';
 
 const findSexes = phraseFinder(() => [
   {
