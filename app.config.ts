@@ -43,8 +43,12 @@ const config: ExpoConfig = {
       backgroundColor: INK,
     },
   },
-  // These are compiled into the app's own target, the only place where Siri finds App Shortcuts.
-  experiments: { inlineModules: { watchedDirectories: ['intents', 'native'] } },
+  experiments: {
+    typedRoutes: true,
+    reactCompiler: true,
+    // These are compiled into the app's own target, the only place where Siri finds App Shortcuts.
+    inlineModules: { watchedDirectories: ['intents', 'native'] },
+  },
   plugins: [
     // Changes are applied from the last plugin to the first, so this one has the last word.
     './plugins/withLeastAccess.ts',

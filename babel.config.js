@@ -1,5 +1,11 @@
+const IN_TESTS = [
+  // Metro adds the compiler by the app's config. With it here, tests run what ships.
+  'babel-plugin-react-compiler',
+  // Jest runs CommonJS, where a lazy import() has to become a require.
+  '@babel/plugin-transform-dynamic-import',
+];
+
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  // Jest runs CommonJS, where a lazy import() has to become a require.
-  plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+  plugins: api.env('test') ? IN_TESTS : [],
 });

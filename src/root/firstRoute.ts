@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 
-let firstRoute: string | null = null;
+let firstRoute: Href | null = null;
 
 /** Names the screen to show once there is a navigator. */
-export function setFirstRoute(route: string): void {
+export function setFirstRoute(route: Href): void {
   firstRoute = route;
 }
 

@@ -1,3 +1,4 @@
+import type { Path } from '@/shared/navigation';
 import type { TravelDocument } from '@/features/documents/headless';
 import type { Holder } from '@/features/holders/headless';
 import type { Plan } from '@/features/plans/headless';
@@ -45,7 +46,7 @@ export interface Deadline {
   date: IsoDate;
   /** The largest comes first. */
   offsetsDays: number[];
-  link: string;
+  link: Path;
 }
 
 export interface Reminder {
@@ -63,7 +64,7 @@ export interface ReminderNotification {
   day: IsoDate;
   title: string;
   body: string;
-  link: string;
+  link: Path;
 }
 
 /** A notification that was handed to the system. */

@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import type { LostKeyError } from '@/lib/openStorage';
@@ -17,12 +18,12 @@ interface LostKeyScreenProps {
 export function LostKeyScreen({ error, onRetry }: LostKeyScreenProps): ReactNode {
   const [lacksRecoveryKey, setLacksRecoveryKey] = useState(false);
 
-  function openAt(firstRoute?: string): void {
+  function openAt(firstRoute?: Href): void {
     if (firstRoute) setFirstRoute(firstRoute);
     onRetry();
   }
 
-  async function beginAgain(firstRoute?: string): Promise<void> {
+  async function beginAgain(firstRoute?: Href): Promise<void> {
     const isConfirmed = await confirm({
       title: strings.setAsideTitle,
       message: error.recover ? strings.setAsideRecoverableMessage : strings.setAsideMessage,

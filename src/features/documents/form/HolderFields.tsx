@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useFormState } from 'react-hook-form';
 
 import { type Holder, holderLabels, useHolders } from '@/features/holders';
 import { ProfileField } from '@/features/profiles';
@@ -18,7 +18,8 @@ const MOST_CHOICES = 20;
 
 /** The profile and the person. `storedHolderId` is null for a document that is not saved yet. */
 export function HolderFields({ storedHolderId }: { storedHolderId: string | null }): ReactNode {
-  const { control, getValues, setValue, formState } = useFormContext<DocumentFormValues>();
+  const { control, getValues, setValue } = useFormContext<DocumentFormValues>();
+  const { isSubmitted } = useFormState({ control });
   const profile = useController({ control, name: 'profileId' }).field;
   const chosen = useController({ control, name: 'holderId' }).field;
   const { holderId } = useHolderChoice();
@@ -33,7 +34,7 @@ export function HolderFields({ storedHolderId }: { storedHolderId: string | null
     const before = holders.find(({ id }) => id === chosen.value);
     for (const field of PERSONAL_FIELDS) {
       if (getValues(field) && getValues(field) !== before?.[field]) continue;
-      setValue(field, (holder ?? BLANK_FIELDS)[field], { shouldValidate: formState.isSubmitted });
+      setValue(field, (holder ?? BLANK_FIELDS)[field], { shouldValidate: isSubmitted });
     }
   }
 

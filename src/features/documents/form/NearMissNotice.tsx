@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import { type Holder, holderName } from '@/features/holders';
 import { useProfile } from '@/features/profiles';
@@ -13,9 +13,9 @@ import type { DocumentFormValues } from './formValues';
 import { useHolderChoice } from './useHolderChoice';
 
 function Question({ holder }: { holder: Holder }): ReactNode {
-  const { getValues, setValue } = useFormContext<DocumentFormValues>();
+  const { control, setValue } = useFormContext<DocumentFormValues>();
   const profile = useProfile(holder.profileId);
-  const { birthDate, profileId } = getValues();
+  const [birthDate, profileId] = useWatch({ control, name: ['birthDate', 'profileId'] });
 
   function difference(): string {
     if (birthDate && holder.birthDate && birthDate !== holder.birthDate) {

@@ -16,7 +16,7 @@ export function usePlanRenewal(): (documentId: string, neededBy?: IsoDate) => vo
   return (documentId, neededBy) => {
     listPlans(database).then((plans) => {
       const open = findOpenRenewal(plans, documentId);
-      if (open) router.navigate({ pathname: `/plan/${open.id}`, params: { neededBy } });
+      if (open) router.navigate({ pathname: '/plan/[id]', params: { id: open.id, neededBy } });
       else router.navigate({ pathname: '/plan/new', params: { documentId, neededBy } });
     }, showError);
   };

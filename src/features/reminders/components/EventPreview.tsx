@@ -22,7 +22,7 @@ function exampleOn(day: IsoDate): Reminder {
     name: calendarStrings.exampleName,
     date: addDays(day, daysBefore),
     offsetsDays: [daysBefore],
-    link: '',
+    link: '/',
   };
   return { deadline, daysBefore, dayNumber: toDayNumber(day) };
 }

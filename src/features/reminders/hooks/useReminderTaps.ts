@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useIsLocked } from '@/features/lock';
@@ -22,7 +22,7 @@ export function useReminderTaps(): void {
       // If the app was open all along, its screens still take this reminder for the next one.
       client.invalidateQueries({ queryKey: [REMINDERS_KEY] });
       markSeen(link);
-      router.push(link);
+      router.push(link as Href);
     });
   }, [notifications, isLocked, client, markSeen]);
 }

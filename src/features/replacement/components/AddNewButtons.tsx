@@ -32,7 +32,7 @@ export function AddNewButtons({ older }: { older: TravelDocument }): ReactNode {
   const scanner = older.type === 'passport' || older.type === 'visa' ? '/scan' : '/smart-fill';
   const mayComeAsPdf = older.type === 'visa' || older.type === 'other';
 
-  function readFrom(pathname: string): void {
+  function readFrom(pathname: '/scan' | '/smart-fill' | '/import-pdf'): void {
     if (!hasRoomWithoutOlder) return openPaywall('documents');
     // Review puts a scan in the current profile.
     if (current.id !== older.profileId) selectProfile(older.profileId);

@@ -1,3 +1,4 @@
+import type { Path } from '@/shared/navigation';
 import { documentTable, listDocuments } from '@/features/documents/headless';
 import { type Holder, listHolders } from '@/features/holders/headless';
 import { readIsPro } from '@/features/subscription/headless';
@@ -27,7 +28,7 @@ export interface LeaveDate {
   leaveBy: IsoDate;
   /** A sentence that says which limit sets the day. */
   reason: string;
-  link: string;
+  link: Path;
 }
 
 async function travellersWith(sql: Sql, documents: TravelLog['documents']): Promise<Traveller[]> {

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useServices } from '@/lib/ServicesContext';
 
 /** By the ids in app.config.ts. Android's shortcuts are links, and need no listener. */
-const ROUTES = new Map([
+const ROUTES = new Map<string, Href>([
   ['scan', '/scan'],
   ['next', '/expiry?q=next&show=document'],
 ]);

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 import { routeForLink } from '../utils/routeForLink';
 
@@ -8,6 +8,6 @@ export function receiveLink({ path, initial }: { path: string; initial: boolean 
   if (initial) return route;
 
   // Left to itself, the router drops a link that arrives before the first unlock.
-  router.navigate(route);
+  router.navigate(route as Href);
   return null;
 }

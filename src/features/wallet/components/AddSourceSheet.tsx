@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Row, Section, Sheet } from '@/shared/components';
@@ -13,10 +13,10 @@ const SOURCES = [
   { ...strings.sources.smartFill, icon: icons.sparkle, route: '/smart-fill' },
   { ...strings.sources.manual, icon: icons.edit, route: '/review' },
   { ...strings.sources.csv, icon: icons.table, route: '/import-csv' },
-];
+] as const;
 
 export function AddSourceSheet({ onClose }: { onClose(): void }): ReactNode {
-  function open(route: string): void {
+  function open(route: Href): void {
     onClose();
     router.push(route);
   }
