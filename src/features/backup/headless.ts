@@ -1,5 +1,5 @@
-export { type BackupStatus, readBackupStatus } from './services/backupStatus';
 export { parseRecoveryKey } from './format/recoveryKey';
+export { type BackupStatus, readBackupStatus } from './services/backupStatus';
 export { hasChangedSinceBackup } from './services/lastBackup';
 export { makeBackup } from './services/makeBackup';
 export { pickBackup, unlockBackup } from './services/openBackup';

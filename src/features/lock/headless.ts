@@ -1,1 +1,1 @@
-export { type AppLock, readAppLock } from './services/lockStorage';
+export { readAppLock } from './services/lockStorage';

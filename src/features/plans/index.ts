@@ -1,7 +1,7 @@
-export * from './components/DocumentPlansSection';
-export * from './hooks/usePlanRenewal';
-export * from './headless';
-export * from './screens/EditPlanScreen';
-export * from './screens/NewPlanScreen';
-export * from './screens/PlanScreen';
-export * from './screens/PlansScreen';
+export { DocumentPlansSection } from './components/DocumentPlansSection';
+export { listPlans } from './headless';
+export { usePlanRenewal } from './hooks/usePlanRenewal';
+export { EditPlanScreen } from './screens/EditPlanScreen';
+export { NewPlanScreen } from './screens/NewPlanScreen';
+export { PlanScreen } from './screens/PlanScreen';
+export { PlansScreen } from './screens/PlansScreen';

@@ -1,4 +1,11 @@
-export * from './schema';
-export * from './services/profileStorage';
-export type * from './types';
-export * from './utils/profileNames';
+export { LONGEST_PROFILE_NAME } from './schema';
+export {
+  addProfile,
+  deleteProfile,
+  ensureFirstProfile,
+  listProfiles,
+  newProfile,
+  profileTable,
+} from './services/profileStorage';
+export type { Profile, ProfileInput } from './types';
+export { findProfileNamed, possessive } from './utils/profileNames';

@@ -1,6 +1,13 @@
-export * from './components/ProfileField';
-export * from './components/ProfileSettingsRows';
-export * from './components/ProfileSwitcher';
-export * from './hooks/useProfiles';
-export * from './headless';
-export * from './screens/ProfilesScreen';
+export { ProfileField } from './components/ProfileField';
+export { ProfileSettingsRows } from './components/ProfileSettingsRows';
+export { ProfileSwitcher } from './components/ProfileSwitcher';
+export { ensureFirstProfile, profileTable } from './headless';
+export {
+  profilesQuery,
+  selectProfile,
+  useCurrentProfile,
+  useProfile,
+  useProfiles,
+  useSelectedProfile,
+} from './hooks/useProfiles';
+export { ProfilesScreen } from './screens/ProfilesScreen';

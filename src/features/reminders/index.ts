@@ -3,7 +3,6 @@ export { CallOutBanner, DismissCallOutsButton } from './components/CallOutBanner
 export { DocumentRemindersSection } from './components/DocumentRemindersSection';
 export { ProblemBanner } from './components/ProblemNotice';
 export { RemindersSettingsRow } from './components/RemindersSettingsRow';
-export { copyReminderOverride } from './headless';
 export { useCallOuts } from './hooks/useCallOuts';
 export {
   type ReminderProblem,

@@ -1,10 +1,10 @@
-import type { Path } from '@/shared/navigation';
 import type { TravelDocument } from '@/features/documents/headless';
 import type { Holder } from '@/features/holders/headless';
 import type { Plan } from '@/features/plans/headless';
 import type { Profile } from '@/features/profiles/headless';
 import type { LeaveDate } from '@/features/visits/headless';
 import type { IsoDate, IsoInstant } from '@/lib/dates';
+import type { Path } from '@/shared/navigation';
 
 export interface ReminderSetting {
   id: string;

@@ -1,7 +1,16 @@
-export * from './components/ProBadge';
-export * from './components/ReadOnlyNotice';
-export * from './components/SubscriptionRow';
-export * from './hooks/useIsPro';
-export * from './headless';
-export * from './screens/PaywallScreen';
-export * from './utils/openPaywall';
+export { ProBadge } from './components/ProBadge';
+export { ReadOnlyNotice } from './components/ReadOnlyNotice';
+export { SubscriptionRow } from './components/SubscriptionRow';
+export {
+  type Cap,
+  FREE_CAPS,
+  hasRoom,
+  isPastCap,
+  limitOf,
+  NeedsProError,
+  type PaywallReason,
+  refreshEntitlement,
+} from './headless';
+export { isProQuery, useIsPro } from './hooks/useIsPro';
+export { PaywallScreen } from './screens/PaywallScreen';
+export { openPaywall } from './utils/openPaywall';

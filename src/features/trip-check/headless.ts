@@ -1,2 +1,1 @@
-export type { Trip } from './types';
 export { checkTrip } from './utils/checkTrip';

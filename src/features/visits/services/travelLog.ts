@@ -1,9 +1,9 @@
-import type { Path } from '@/shared/navigation';
 import { documentTable, listDocuments } from '@/features/documents/headless';
 import { type Holder, listHolders } from '@/features/holders/headless';
 import { readIsPro } from '@/features/subscription/headless';
 import type { Sql } from '@/lib/database';
 import type { IsoDate } from '@/lib/dates';
+import type { Path } from '@/shared/navigation';
 
 import { stayStrings } from '../strings';
 import type { Traveller, TravelLog } from '../types';
