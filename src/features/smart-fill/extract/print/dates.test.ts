@@ -71,3 +71,9 @@ it.each([
 it('leaves out a day that does not exist', () => {
   expect(readTypedCard('Expires 30.02.2031').fields).toEqual({});
 });
+
+it('marks the only date that OCR read of a period', () => {
+  const { unsureFields } = readTypedCard('Validity\n12.03.2020 - 12.03');
+
+  expect(unsureFields).toContain('expiryDate');
+});

@@ -92,13 +92,15 @@ export function readDates(form: Form, style: DateStyle): Dates {
   const labelled = (field: DateField, kind: LabelKind = field): Finding | undefined =>
     valueOf(form, kind, ({ date }) => resolveDate(date, field, style));
   const [from, until] = readPeriod(form, style);
-  const expiryDate = labelled('expiryDate') ?? labelled('expiryDate', 'validity');
+  // A lone date under "Validity" may be the start of a period whose end OCR lost.
+  const expiryDate = labelled('expiryDate') ?? doubtedIf(true, labelled('expiryDate', 'validity'));
 
   return {
     birthDate: labelled('birthDate'),
     issueDate: labelled('issueDate'),
     validFrom: labelled('validFrom') ?? from,
-    expiryDate: !expiryDate || expiryDate.value === from?.value ? until : expiryDate,
+    expiryDate:
+      !expiryDate || [from?.value, until?.value].includes(expiryDate.value) ? until : expiryDate,
   };
 }
 
