@@ -18,8 +18,8 @@ const FAILED_COMPOSITE_COST = 3;
 const UNKNOWN_COUNTRY_COST = 8;
 const FOREIGN_HOLDER_COST = 4;
 const LETTER_IN_PADDING_COST = 8;
-// Enough for every character that one hidden cell could be.
-const MAX_VARIANTS = 37;
+// Enough for all that one hidden cell could be, beside a doubtful one.
+const MAX_VARIANTS = 100;
 const SHORT_CODES = ['D<<', 'SI<'];
 
 /** The likeliest texts that differ from this one only at these positions. */
@@ -32,7 +32,7 @@ function variantsOf(
   let variants = [{ text, cost: 0 }];
   for (const position of positions.filter((one) => choices[one].length > 1)) {
     const all = variants.flatMap((variant, rank) =>
-      // The sixth variant's seventh choice has 41 better texts ahead of it.
+      // The tenth variant's tenth choice has 99 better texts ahead of it.
       choices[position].slice(0, MAX_VARIANTS / (rank + 1)).map((choice) => ({
         text: variant.text.slice(0, position) + choice.text + variant.text.slice(position + 1),
         cost: variant.cost + choice.cost,

@@ -5,13 +5,13 @@ import { CHARACTERS, UNREADABLE } from './pixels/network';
 
 const WHITE = 255;
 // Glare begins this far along the way from the paper's brightness to white.
-const SHARE_OF_WAY_TO_WHITE = 0.85;
+const SHARE_OF_WAY_TO_WHITE = 0.5;
 const LEAST_ABOVE_PAPER = 8;
 /** What each letter may have been before it lost a stroke. */
 const FULLER_LETTERS = { C: 'GO', F: 'EP', J: 'U', L: 'E', P: 'BR' };
 const SHARE_FOR_FULLER = 0.2;
 
-/** The cells with a spot that is nearly white, when the rest of the zone's paper is not. */
+/** The cells with a spot that is far lighter than the rest of the zone's paper. */
 export function cellsInGlare({ cells }: Zone): Cell[] {
   const lights = cells.map(({ lightest }) => lightest);
   const paper = quantile(lights, 0.4);

@@ -66,7 +66,7 @@ function toSex(text: string, zone: string): DocumentFields['sex'] {
   return SEXES.find((sex) => sex === text) ?? null;
 }
 
-function unlikelyFields(fields: DocumentFields, today: IsoDate): DocumentField[] {
+export function unlikelyFields(fields: DocumentFields, today: IsoDate): DocumentField[] {
   const { number, issuingCountry, nationality, birthDate, expiryDate } = fields;
   const isLikely: [DocumentField, boolean][] = [
     ['number', number !== ''],

@@ -126,15 +126,24 @@ describe('a hidden character', () => {
     expect(read(lines).failedFields).toEqual([]);
   });
 
+  it('leaves an impossible date its mark when it keeps the composite check from being made', () => {
+    const lines = zoneLines('TD3', { expiryDate: '2031-13-14' }, '7654321');
+    const wrongComposite = changed(lines, '<82', '<83');
+
+    expect(read(changed(wrongComposite, '7654321', '*654321')).unsureFields).toEqual([
+      'expiryDate',
+    ]);
+  });
+
   it('marks nothing when it is deep in the padding', () => {
     expect(read(changed(PASSPORT, /<<<<<$/, '***<<')).needsReview).toBe(false);
   });
 });
 
-it('marks a name whose F lies in glare, where it may be what is left of an E', () => {
+it.each([255, 240])('marks an F that glare as light as %d may have left of an E', (glare) => {
   const image = drawZone(zoneLines('TD3', { surname: 'FVANS' }));
   // The F is the sixth character, and the spot is where an E has its foot.
-  for (let y = 291; y < 297; y += 1) image.data.fill(255, y * 900 + 185, y * 900 + 194);
+  for (let y = 291; y < 297; y += 1) image.data.fill(glare, y * 900 + 185, y * 900 + 194);
 
   expect(readImage(image, TODAY).reading.unsureFields).toEqual(['surname']);
 });

@@ -8,7 +8,7 @@ import { choicesAt } from './choices';
 import { decideText } from './decideText';
 import { cellsInGlare, doubtedForGlare } from './glare';
 import { hiddenFields } from './hiddenFields';
-import { marksOf, type MrzReading, parseMrz } from './parseMrz';
+import { marksOf, type MrzReading, parseMrz, unlikelyFields } from './parseMrz';
 import type { Zone } from './pixels/fitLayout';
 
 export interface ImageReading {
@@ -76,7 +76,12 @@ export function readZone(zone: Zone, today: IsoDate): ImageReading | null {
   const checks = checksOf(format, text).filter(
     ({ field, positions }) => field || !positions.some((position) => hidden.includes(position)),
   );
-  const marks = marksOf(failedFieldsOf(checks), [...reading.unsureFields, ...doubted]);
+  const marks = marksOf(failedFieldsOf(checks), [
+    ...reading.unsureFields,
+    // They are missing there if that composite check failed them.
+    ...unlikelyFields(reading.fields, today),
+    ...doubted,
+  ]);
   if (!isConvincing({ ...reading, ...marks })) return null;
 
   const asSeen = seen.map(({ readability }, position) =>
