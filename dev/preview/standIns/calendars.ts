@@ -1,3 +1,5 @@
+import debounce from 'lodash.debounce';
+
 import { formatInstant } from '@/lib/dates';
 import { countOf } from '@/lib/text';
 
@@ -23,7 +25,8 @@ function set(changes: Partial<FakeCalendars>): void {
 }
 
 set({
-  onChange: save,
+  // Once for a whole pass, which may write thousands of events.
+  onChange: debounce(save),
   phoneId: crypto.randomUUID(),
   ...JSON.parse(localStorage.getItem(CALENDAR_ACCOUNT_KEY) ?? '{}'),
   ...JSON.parse(localStorage.getItem(PHONE_KEY) ?? '{}'),
