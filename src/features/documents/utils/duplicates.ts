@@ -13,5 +13,8 @@ export function findDuplicate(
   identity: Identity,
 ): TravelDocument | undefined {
   const key = duplicateKey(identity);
-  return key === null ? undefined : documents.find((document) => duplicateKey(document) === key);
+  if (key === null) return undefined;
+  return documents
+    .filter(({ issuingCountry }) => issuingCountry === identity.issuingCountry)
+    .find((document) => duplicateKey(document) === key);
 }

@@ -35,6 +35,13 @@ function latestWarningDay(
   return daysBefore === undefined ? null : addDays(date, -daysBefore);
 }
 
+function isAfterReminderOn(day: IsoDate, moment: IsoInstant, timeZone: string): boolean {
+  // Reading a zone's clock is slow, and no zone is more than a day from UTC.
+  const daysLater = daysBetween(day, moment.slice(0, 10));
+  if (Math.abs(daysLater) > 1) return daysLater > 0;
+  return firstReminderDay(new Date(moment), timeZone) > day;
+}
+
 /** What has fallen due unseen, as a notification may be lost or swiped away. Soonest date first. */
 export function findCallOuts(sources: ReminderSources, marks: SeenMark[], now: Date): CallOut[] {
   const timeZone = deviceTimeZone();
@@ -49,7 +56,7 @@ export function findCallOuts(sources: ReminderSources, marks: SeenMark[], now: D
 
     // A moment in the future was stored by a wrong clock too, and tells nothing.
     const isAfterWarning = (moment: IsoInstant): boolean =>
-      new Date(moment) <= now && firstReminderDay(new Date(moment), timeZone) > warningDay;
+      new Date(moment) <= now && isAfterReminderOn(warningDay, moment, timeZone);
 
     const document = deadline.kind === 'expiry' && documents.get(deadline.subjectId);
     const isLastReminder = daysBetween(warningDay, deadline.date) === deadline.offsetsDays.at(-1);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { findOverlap, formatVisitDates, type Traveller } from '@/features/visits/headless';
 import { countryName } from '@/lib/countries';
-import { Button, Notice, Screen, Text, TextButton } from '@/shared/components';
+import { Button, Notice, Paged, Screen, Text, TextButton } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 
 import { strings } from '../strings';
@@ -22,6 +22,7 @@ interface TripResultProps {
   onChangeTrip(): void;
 }
 
+const PEOPLE_AT_A_TIME = 10;
 const TILTS = [7, -6, 3, -8];
 
 export function TripResult({
@@ -62,14 +63,18 @@ export function TripResult({
           )}
         </Notice>
       )}
-      {checks.map((check, index) => (
-        <TravellerResult
-          key={check.traveller.holder.id}
-          check={check}
-          trip={trip}
-          tilt={TILTS[index % TILTS.length]}
-        />
-      ))}
+      <Paged items={checks} pageSize={PEOPLE_AT_A_TIME}>
+        {(shown) =>
+          shown.map((check, index) => (
+            <TravellerResult
+              key={check.traveller.holder.id}
+              check={check}
+              trip={trip}
+              tilt={TILTS[index % TILTS.length]}
+            />
+          ))
+        }
+      </Paged>
       <Text variant="caption" tone="textQuiet">
         {strings.scope}
       </Text>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipGroup, Field } from '@/shared/components';
+import { Chip, ChipGroup, Field, Paged } from '@/shared/components';
 
 import { strings } from '../strings';
 import type { Traveller } from '../types';
@@ -37,16 +37,20 @@ export function PeopleField({
             onPress={() => onChange(isEveryone ? [] : allIds)}
           />
         )}
-        {holders.map(({ id, name }) => (
-          <Chip
-            key={id}
-            label={name}
-            isSelected={ticked.has(id)}
-            onPress={() =>
-              onChange(ticked.has(id) ? value.filter((other) => other !== id) : [...value, id])
-            }
-          />
-        ))}
+        <Paged items={holders} reachesIndex={allIds.findIndex((id) => ticked.has(id))}>
+          {(shown) =>
+            shown.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                isSelected={ticked.has(id)}
+                onPress={() =>
+                  onChange(ticked.has(id) ? value.filter((other) => other !== id) : [...value, id])
+                }
+              />
+            ))
+          }
+        </Paged>
       </ChipGroup>
     </Field>
   );

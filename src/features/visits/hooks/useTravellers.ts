@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useDocuments } from '@/features/documents';
-import { useHolders } from '@/features/holders';
+import { type TravelDocument, useDocuments } from '@/features/documents';
+import { type Holder, useHolders } from '@/features/holders';
 import { useIsPro } from '@/features/subscription';
 import { type StoredQuery, useStored } from '@/lib/queries';
 
@@ -19,10 +19,7 @@ export const visitsQuery: StoredQuery<Pick<TravelLog, 'visits' | 'rules'>> = {
   }),
 };
 
-/** Undefined until they have loaded. */
-export function useTravellers(): Traveller[] | undefined {
-  const holders = useHolders();
-  const documents = useDocuments();
+function useTravellersOf(holders: Holder[], documents: TravelDocument[]): Traveller[] | undefined {
   const isPro = useIsPro();
   const { data } = useStored(visitsQuery);
   return useMemo(
@@ -31,6 +28,13 @@ export function useTravellers(): Traveller[] | undefined {
   );
 }
 
+/** Undefined until they have loaded. */
+export function useTravellers(): Traveller[] | undefined {
+  return useTravellersOf(useHolders(), useDocuments());
+}
+
 export function useTraveller(holderId: string): Traveller | undefined {
-  return useTravellers()?.find(({ holder }) => holder.id === holderId);
+  const holders = useHolders().filter(({ id }) => id === holderId);
+  const documents = useDocuments().filter((document) => document.holderId === holderId);
+  return useTravellersOf(holders, documents)?.at(0);
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ProfileSwitcher, useCurrentProfile, useProfiles } from '@/features/profiles';
-import { Chip, ChipStrip, TabScreen, TextButton } from '@/shared/components';
+import { Chip, ChipStrip, Paged, TabScreen, TextButton } from '@/shared/components';
 import { icons } from '@/shared/icons';
 import { size } from '@/shared/theme';
 
@@ -35,15 +35,19 @@ function ProfileVisits({ everyone }: { everyone: Traveller[] }): ReactNode {
     <>
       {people.length > 1 && (
         <ChipStrip>
-          {people.map(({ holder: { id, name } }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={name}
-              isSelected={id === shown.holder.id}
-              onPress={() => chooseHolder(id)}
-            />
-          ))}
+          <Paged items={people} reachesIndex={people.indexOf(shown)}>
+            {(listed) =>
+              listed.map(({ holder: { id, name } }) => (
+                <Chip
+                  key={id}
+                  role="radio"
+                  label={name}
+                  isSelected={id === shown.holder.id}
+                  onPress={() => chooseHolder(id)}
+                />
+              ))
+            }
+          </Paged>
         </ChipStrip>
       )}
       <PersonVisits key={shown.holder.id} traveller={shown} />

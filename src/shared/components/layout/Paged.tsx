@@ -6,12 +6,20 @@ import { Button } from '../basics/Button';
 interface PagedProps<Item> {
   items: Item[];
   pageSize?: number;
+  /** The list runs at least to this item, such as the one that is chosen. */
+  reachesIndex?: number;
   children(shown: Item[]): ReactNode;
 }
 
 /** The start of a list that may run to thousands, with a button for more. */
-export function Paged<Item>({ items, pageSize = 20, children }: PagedProps<Item>): ReactNode {
-  const [shownCount, setShownCount] = useState(pageSize);
+export function Paged<Item>({
+  items,
+  pageSize = 20,
+  reachesIndex = 0,
+  children,
+}: PagedProps<Item>): ReactNode {
+  const [askedCount, setAskedCount] = useState(pageSize);
+  const shownCount = Math.max(askedCount, reachesIndex + 1);
   return (
     <>
       {children(items.slice(0, shownCount))}
@@ -19,7 +27,7 @@ export function Paged<Item>({ items, pageSize = 20, children }: PagedProps<Item>
         <Button
           label={strings.showMore}
           variant="outline"
-          onPress={() => setShownCount(shownCount + pageSize)}
+          onPress={() => setAskedCount(shownCount + pageSize)}
         />
       )}
     </>
