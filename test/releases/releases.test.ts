@@ -8,28 +8,30 @@ import { contentsOf, reopen, restore, transferFrom } from '@test/wallets';
 
 const VERSIONS = readdirSync(__dirname).filter((name) => /^\d/.test(name));
 
-/** By released table, where a migration moved its values: a query that gives the released rows. */
+/** By release and table, where a migration moved values: a query that gives the released rows. */
 const MOVED = {
-  preferences:
-    "SELECT * FROM preferences WHERE name IN ('recoveryKey', 'lastBackupAt') ORDER BY rowid",
-  plans: "SELECT *, remindAt || 'T09:00:00.000Z' AS remindAt FROM plans ORDER BY rowid",
-  documents: `
+  '1.0.0': {
+    preferences:
+      "SELECT * FROM preferences WHERE name IN ('recoveryKey', 'lastBackupAt') ORDER BY rowid",
+    plans: "SELECT *, remindAt || 'T09:00:00.000Z' AS remindAt FROM plans ORDER BY rowid",
+    documents: `
     SELECT documents.*, iif(isSchengen, eesFirstDate, NULL) AS eesFirstDate
     FROM documents JOIN holders ON holders.id = holderId ORDER BY documents.rowid`,
+  },
 };
-
-async function releasedContentsOf(services) {
-  const contents = await contentsOf(services);
-  for (const [table, query] of Object.entries(MOVED)) {
-    contents[table] = await services.database.all(query);
-  }
-  return contents;
-}
 
 describe.each(VERSIONS)('what release %s stored', (version) => {
   const read = (...names) => readFileSync(path.join(__dirname, version, ...names));
   const keys = JSON.parse(read('keys.json'));
   const contents = JSON.parse(read('contents.json'));
+
+  async function releasedContentsOf(services) {
+    const contents = await contentsOf(services);
+    for (const [table, query] of Object.entries(MOVED[version] ?? {})) {
+      contents[table] = await services.database.all(query);
+    }
+    return contents;
+  }
 
   async function openKeptWallet() {
     const services = await createTestServices();
@@ -69,4 +71,17 @@ describe.each(VERSIONS)('what release %s stored', (version) => {
 
     expect(await releasedContentsOf(services)).toMatchObject(wallet);
   });
+});
+
+it('unwraps the key that release 1.1.0 wrapped', async () => {
+  const read = (name) => readFileSync(path.join(__dirname, '1.1.0', name));
+  const keys = JSON.parse(read('keys.json'));
+  const newPhone = await createTestServices();
+  await newPhone.secrets.remove('walletKey');
+  await newPhone.disk.load(read('wallet.db'));
+  await newPhone.disk.writeWrappedKey(read('wallet.key'));
+
+  await reopen(newPhone).catch(({ recover }) => recover(parseRecoveryKey(keys.recoveryKey)));
+
+  expect(await newPhone.secrets.get('walletKey')).toBe(keys.walletKey);
 });
