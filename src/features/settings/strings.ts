@@ -33,7 +33,7 @@ export const strings = {
     },
     reminders: {
       title: 'Reminders',
-      subtitle: 'They name a person, a kind of document, a country and a date. Never a number.',
+      subtitle: 'They name a person, a document or a stay, a country and a date. Never a number.',
     },
   },
   leavesLabel: 'Leaves only when you choose',
@@ -57,8 +57,11 @@ export const strings = {
     },
     exports: {
       title: 'Backups and exports',
-      subtitle: 'They go where you send them. A backup is encrypted, and a CSV file is not.',
+      subtitle:
+        'They go where you send them. A backup is encrypted. Anything else you export or share is not.',
     },
   },
+  leavesNote:
+    'Links and cloud smart fill carry a random code for this phone. Your phone’s own backup or transfer may take the wallet along, still encrypted.',
   lockNote: 'The app lock guards the screen. Your phone’s passcode guards the key.',
 };

@@ -14,7 +14,7 @@ export function PrivacyScreen(): ReactNode {
         <Row icon={icons.scan} {...strings.stays.reading} />
         <Row icon={icons.bell} {...strings.stays.reminders} />
       </Section>
-      <Section label={strings.leavesLabel}>
+      <Section label={strings.leavesLabel} note={strings.leavesNote}>
         <Row icon={icons.link} {...strings.leaves.links} />
         <Row icon={icons.sparkle} {...strings.leaves.smartFill} />
         <Row icon={icons.calendar} {...strings.leaves.calendar} />
