@@ -7,6 +7,11 @@ async function openMayasPassport(page: Page) {
   await shown(page, '100 days left').waitFor();
 }
 
+async function openSetting(page: Page, row: RegExp) {
+  await tap(page, 'Settings', 'tab');
+  await tap(page, row);
+}
+
 export async function openSampleFamily(page: Page) {
   await openApp(page);
   await devAction(page, 'Grant notifications');
@@ -52,5 +57,20 @@ export const MAIN_SCREENS: Record<string, (page: Page) => Promise<void>> = {
   },
   plans: (page) => tap(page, 'Plans', 'tab'),
   visits: (page) => tap(page, 'Visits', 'tab'),
+  async place(page) {
+    await tap(page, 'Visits', 'tab');
+    await tap(page, /^Schengen area/);
+  },
+  async 'new visit'(page) {
+    await tap(page, 'Visits', 'tab');
+    await tap(page, 'Add visit');
+  },
   settings: (page) => tap(page, 'Settings', 'tab'),
+  'all reminders': (page) => openSetting(page, /^Reminders/),
+  backup: (page) => openSetting(page, /^Back up/),
+  async 'CSV preview'(page) {
+    await openSetting(page, /^Import CSV/);
+    await pickFile(page, 'Choose a file', 'test/cases/csv/family-spreadsheet.csv');
+    await shown(page, 'To add').waitFor();
+  },
 };
