@@ -11,6 +11,11 @@ export function foldText(text: string): string {
     .toLowerCase();
 }
 
+/** Keeps a line from breaking between "5" and "February". */
+export function keepNumbersWithWords(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** "a", "a and b", "a, b and c". */
 export function listOf(items: string[]): string {
   if (items.length < 2) return items.join('');

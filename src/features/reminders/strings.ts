@@ -1,12 +1,12 @@
 import { countOf, listOf } from '@/lib/text';
 
 const OPEN_SETTINGS = 'Open Settings';
-const NOT_IN_STEP = 'Not in step';
+const NOT_UPDATING = 'Not updating';
 
 export const problemWords = {
   undecided: {
     title: 'Get reminded in time',
-    message: 'Allow notifications to be told before a document expires.',
+    message: 'Allow notifications, and you’ll be told before a document expires.',
     action: 'Turn on reminders',
     status: 'Off',
   },
@@ -36,29 +36,29 @@ export const problemWords = {
     status: 'At risk',
   },
   calendarLeftBehind: {
-    title: 'Your calendar isn’t kept in step',
+    title: 'Your calendar isn’t being updated',
     message:
       'It has your earlier events. Turn it on for this phone, so that it follows your changes.',
     action: 'Set up the calendar',
-    status: NOT_IN_STEP,
+    status: NOT_UPDATING,
   },
   calendarRefused: {
-    title: 'Your calendar isn’t kept in step',
+    title: 'Your calendar isn’t being updated',
     message: 'Stampfold no longer has access to it.',
     action: 'Set up the calendar',
-    status: NOT_IN_STEP,
+    status: NOT_UPDATING,
   },
   calendarMissing: {
     title: 'Your calendar can’t be found',
     message: 'It was hidden, renamed or removed, or no longer syncs.',
     action: 'Set up the calendar',
-    status: NOT_IN_STEP,
+    status: NOT_UPDATING,
   },
   calendarFailed: {
     title: 'Your calendar isn’t up to date',
     message: 'It refused some changes.',
     action: 'Try again',
-    status: NOT_IN_STEP,
+    status: NOT_UPDATING,
   },
 };
 
@@ -156,7 +156,7 @@ export const strings = {
     `${listOf(offsetsDays.map(String))} days before expiry, at 09:00.`,
   chooseTiming: 'Choose your own timing',
   scopes: {
-    global: 'Your default timing.',
+    global: 'How long before any document expires.',
     inherited: 'Using your default.',
     own: 'This document only.',
   },

@@ -31,9 +31,8 @@ function draw({ holder, document, visit }: PlannedTrip): ReactNode {
   return (
     <Row
       icon={icons.stamp}
-      title={countryName(visit.country)}
+      title={`${countryName(visit.country)} · ${holder.name}`}
       subtitle={`${formatVisitDates(visit)}\n${documentTitle(document)}`}
-      value={holder.name}
     />
   );
 }

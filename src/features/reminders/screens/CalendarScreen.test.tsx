@@ -97,7 +97,7 @@ describe('the Wallet', () => {
     await tap('Set up the calendar');
     await tap('Leave it as it is');
 
-    expect(screen.queryByText('Your calendar isn’t kept in step')).toBeNull();
+    expect(screen.queryByText('Your calendar isn’t being updated')).toBeNull();
     expect(newPhone.calendars.events).toHaveLength(4);
   });
 });

@@ -5,6 +5,7 @@ import { RouteDocument, type TravelDocument } from '@/features/documents';
 import { possessives, useHolders } from '@/features/holders';
 import { formatDate } from '@/lib/dates';
 import { useStored } from '@/lib/queries';
+import { keepNumbersWithWords } from '@/lib/text';
 import { EmptyState, Loaded, Screen, Seal, Text } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
@@ -23,7 +24,7 @@ import type { NextReminder } from '../utils/documentTimeline';
 function headline(next: NextReminder): { title: string; message: string } {
   if ('whyNone' in next) return strings.whyNone[next.whyNone];
   return {
-    title: strings.nextOn(formatDate(next.date)),
+    title: strings.nextOn(keepNumbersWithWords(formatDate(next.date))),
     message: strings.nextDetail(next.daysBefore),
   };
 }

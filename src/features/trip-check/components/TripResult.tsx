@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import { findOverlap, formatVisitDates, type Traveller } from '@/features/visits/headless';
 import { countryName } from '@/lib/countries';
-import { Button, Notice, Paged, Screen, Text, TextButton } from '@/shared/components';
+import { Notice, Paged, Screen, Text, TextButton } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
+import { icons } from '@/shared/icons';
 
 import { strings } from '../strings';
 import type { TripInput } from '../types';
@@ -39,22 +40,19 @@ export function TripResult({
     return gravestFirst(going.map((traveller) => checkTrip(traveller, trip, today, visitIds)));
   }, [travellers, trip, today, visitIds]);
   const moved = checks.find(({ saved }) => saved && !hasTripsDates(saved, trip))?.saved;
+  const canBeSaved = checks.some(({ logOn, saved }) => logOn ?? saved);
 
   return (
     <Screen
       title={strings.title}
-      footer={
-        <>
-          <SaveTripButton checks={checks} trip={trip} onSaved={onVisitIds} />
-          <Button label={strings.change} variant="quiet" onPress={onChangeTrip} />
-        </>
-      }
+      footer={canBeSaved && <SaveTripButton checks={checks} trip={trip} onSaved={onVisitIds} />}
     >
       <View>
         <Text role="heading" variant="title">
           {strings.headlines[verdictOf(checks)]}
         </Text>
         <Text tone="textSecondary">{`${countryName(trip.country)} · ${formatVisitDates(trip)}`}</Text>
+        <TextButton icon={icons.edit} label={strings.change} onPress={onChangeTrip} />
       </View>
       {moved && (
         <Notice message={strings.inPlaceOf(formatVisitDates(moved))}>

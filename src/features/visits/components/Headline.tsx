@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { keepNumbersWithWords } from '@/lib/text';
 import { Text } from '@/shared/components';
 import { space, type Tone } from '@/shared/theme';
-
-// On a narrow screen the line must not break between "5" and "February".
-const SPACE_AFTER_NUMBER = /(\d) /g;
 
 interface HeadlineProps {
   figure: string;
@@ -20,7 +18,7 @@ export function Headline({ figure, detail, tone, children }: HeadlineProps): Rea
     <View style={styles.headline}>
       {children}
       <Text role="heading" variant="figure" tone={tone}>
-        {figure.replace(SPACE_AFTER_NUMBER, '$1\u00a0')}
+        {keepNumbersWithWords(figure)}
       </Text>
       <Text variant="label" tone="textSecondary" style={styles.detail}>
         {detail}

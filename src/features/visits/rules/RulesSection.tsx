@@ -100,8 +100,11 @@ export function RulesSection({ traveller, place }: RulesSectionProps): ReactNode
   const addDocument = useAddDocument();
   const permissions = traveller.permissions.filter((held) => held.place === place && !held.ending);
   const newVisa = place === SCHENGEN ? { isSchengen: true } : { issuingCountry: place };
+  const isVisaFree = traveller.visaFreeRules.some((rule) => rule.place === place);
+  const needsLimit =
+    traveller.isPro && place !== SCHENGEN && permissions.length === 0 && !isVisaFree;
   return (
-    <Section label={ruleStrings.section}>
+    <Section label={ruleStrings.section} note={needsLimit ? ruleStrings.howToSetLimit : undefined}>
       {permissions.reverse().map((permission) => (
         <PermissionRow
           key={permission.document.id}

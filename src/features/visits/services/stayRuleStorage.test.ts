@@ -17,7 +17,7 @@ const listRules = () => stayRuleTable.all(services.database);
 it.each([
   ['Enter a whole number from 1 to 3650', { daysPerVisit: 0 }],
   ['Enter a whole number from 1 to 120', { monthsPerVisit: 1.5 }],
-  ['The window must be longer', { maxDays: 90, windowDays: 90 }],
+  ['The period must be longer', { maxDays: 90, windowDays: 90 }],
   ['A stay rule has one limit', { daysPerVisit: 60, monthsPerVisit: 2 }],
 ])('refuses a rule with "%s"', async (message, limit) => {
   await expect(saveStayRule(services, thailand, limit)).rejects.toThrow(message);

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Holder } from '@/features/holders';
-import { Button } from '@/shared/components';
+import { Button, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 
@@ -48,7 +48,13 @@ export function StampYears({ holder, visits, overstays }: StampYearsProps): Reac
 
   function page(year: number): ReactNode {
     const stamps = shown.filter((visit) => pageOf(visit) === year).reverse();
-    if (stamps.length === 0) return null;
+    if (stamps.length === 0) {
+      return (
+        <Text variant="caption" tone="textQuiet">
+          {strings.stampedInOtherYear}
+        </Text>
+      );
+    }
     return (
       <PassportPage>
         <View style={styles.grid}>

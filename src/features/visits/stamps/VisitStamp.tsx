@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countOf } from '@/lib/text';
+import { countOf, keepNumbersWithWords } from '@/lib/text';
 import { Tappable, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 
@@ -41,7 +41,7 @@ export function VisitStamp(props: VisitStampProps): ReactNode {
       </FreshInk>
       <View style={styles.caption}>
         <Text variant="caption" tone="textSecondary" centered>
-          {shortVisitDates(visit)}
+          {keepNumbersWithWords(shortVisitDates(visit))}
         </Text>
         {visit.note !== '' && (
           <Text variant="caption" tone="textQuiet" centered numberOfLines={2}>

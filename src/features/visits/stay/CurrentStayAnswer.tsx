@@ -66,6 +66,6 @@ export function CurrentStayAnswer({ stay }: { stay: CurrentStay }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  place: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  place: { flexGrow: 1, flexShrink: 1 },
 });

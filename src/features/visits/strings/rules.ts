@@ -36,17 +36,18 @@ export const ruleStrings = {
   visaFreeLimit: 'Visa-free limit',
   withoutVisa: (place: string, name: string): string => `${name} · ${place} · without a visa`,
   addVisa: 'Add a visa',
+  howToSetLimit: 'To enter how long a stay may last, add the visa or say that none is needed.',
 
   offerTitle: 'Know when to leave',
   offerMessage:
     'A stay rule counts the days, gives the day to leave by, and warns before a trip goes over.',
   seePro: 'Get stay rules with Pro',
 
-  kind: 'Kind of limit',
+  kind: 'How is the stay limited?',
   kinds: {
     daysPerVisit: 'Days each visit',
     monthsPerVisit: 'Months each visit',
-    maxDays: 'Days in a window',
+    maxDays: 'Days in total, like 90 in 180',
   },
   limitNote:
     'Limits change often, so take the number from the country’s own advice. Entry and exit days both count.',
@@ -69,8 +70,8 @@ export const ruleStrings = {
   removeMessage: (subject: string): string => `${subject}. The visits are kept.`,
 
   badCount: (most: number): string => `Enter a whole number from 1 to ${most}`,
-  oneLimit: 'A stay rule has one limit: days in a window, or days or months each visit.',
-  windowTooShort: 'The window must be longer than the days allowed',
+  oneLimit: 'A stay rule has one limit: days in total, or days or months each visit.',
+  windowTooShort: 'The period must be longer than the days allowed',
   endsBeforeStart: 'This is before the first valid day',
   notAVisaTitle: 'Not a visa',
   notAVisa: 'A stay rule belongs to a visa, or to a person who needs none for a country.',

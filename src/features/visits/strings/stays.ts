@@ -10,7 +10,7 @@ export const stayStrings = {
   remaining: 'Remaining',
   projected: 'Projected',
   daysComeBack: (days: number): string =>
-    `That includes ${countOf(days, 'used day')} dropping out of the window on the way.`,
+    `The remaining days include ${days} that you get back as older visits stop counting.`,
   disclaimer: 'This is an estimate from what you logged. The border authority’s count decides.',
 
   inPlace: (place: string): string => `In ${place}`,
