@@ -19,7 +19,8 @@ export const strings = {
     done: 'Done',
   },
 
-  privacyTitle: 'What stays on this phone',
+  privacyRow: 'What stays on this phone',
+  privacyTitle: 'Privacy',
   privacyIntro: 'Stampfold has no account and no adverts.',
   staysLabel: 'Stays here',
   stays: {
@@ -52,13 +53,14 @@ export const strings = {
         'Off until you turn them on. Your calendar’s provider gets the words of each reminder.',
     },
     voiceAndWatch: {
-      title: 'Voice assistant and watch',
-      subtitle: 'Off until you turn it on. They get the same few details as a reminder.',
+      title: 'Voice and watch',
+      subtitle:
+        'Off until you turn it on. Siri and your watch get the same few details as a reminder.',
     },
     exports: {
       title: 'Backups and exports',
       subtitle:
-        'They go where you send them. A backup is encrypted. Anything else you export or share is not.',
+        'They go where you send them. A backup is encrypted. Other files, images and text are not.',
     },
   },
   leavesNote:

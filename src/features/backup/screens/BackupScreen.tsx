@@ -32,7 +32,7 @@ export function BackupScreen(): ReactNode {
         onPress={() => making.mutate(setProgress)}
       />
       <Text variant="caption" tone="textQuiet" centered>
-        {status && strings.lastBackup(status)}
+        {status && (isKeyKept ? strings.lastBackup(status) : strings.keepKeyFirst)}
       </Text>
     </>
   );

@@ -36,7 +36,7 @@ export function SettingsScreen(): ReactNode {
           <VoiceAndWatchSettingsRow />
           <Row
             icon={icons.info}
-            title={strings.privacyTitle}
+            title={strings.privacyRow}
             onPress={() => router.navigate('/privacy')}
           />
         </Section>

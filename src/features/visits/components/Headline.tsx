@@ -5,6 +5,9 @@ import { keepNumbersWithWords } from '@/lib/text';
 import { Text } from '@/shared/components';
 import { space, type Tone } from '@/shared/theme';
 
+// Any larger, and "30 September" is wider than a small phone.
+const MOST_TEXT_SCALE = 1.2;
+
 interface HeadlineProps {
   figure: string;
   detail: string;
@@ -17,7 +20,7 @@ export function Headline({ figure, detail, tone, children }: HeadlineProps): Rea
   return (
     <View style={styles.headline}>
       {children}
-      <Text role="heading" variant="figure" tone={tone}>
+      <Text role="heading" variant="figure" tone={tone} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
         {keepNumbersWithWords(figure)}
       </Text>
       <Text variant="label" tone="textSecondary" style={styles.detail}>

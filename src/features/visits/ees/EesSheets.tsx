@@ -34,6 +34,7 @@ export function CrossingsSheet({ holder, crossings, onClose }: CrossingsSheetPro
   return (
     <Sheet title={eesStrings.crossings} onClose={onClose}>
       <Button
+        variant="outline"
         label={eesStrings.share}
         icon={icons.share}
         onPress={() => system.shareText(crossingsText(holder, crossings)).catch(showError)}

@@ -30,7 +30,11 @@ export function PersonVisits({ traveller }: { traveller: Traveller }): ReactNode
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        {stay ? <CurrentStayAnswer stay={stay} /> : <BetweenTrips visits={visits} />}
+        {stay ? (
+          <CurrentStayAnswer traveller={traveller} stay={stay} />
+        ) : (
+          <BetweenTrips visits={visits} />
+        )}
         <VisitWarnings warnings={listWarnings(traveller, overstays, today)} />
         {visits.length === 0 && <NoVisits />}
         <PlaceStrip traveller={traveller} />

@@ -2,8 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp, settle, tap, typeInto } from '@test/app';
 import { storeDocument } from '@test/builders';
-import { createTestServices } from '@test/services';
+import { createTestServices, setTier } from '@test/services';
 import { storeVisa, storeVisits } from '@test/visits/builders';
+
+import { saveStayRule } from '../services/stayRuleStorage';
 
 const US_VISA = { issuingCountry: 'USA', isSchengen: false, expiryDate: '2027-02-10' };
 
@@ -39,6 +41,18 @@ it('takes 60 days a visit for Thailand, and gives the day to leave by', async ()
   await tap('Save');
 
   expect(screen.getByText('Leave by 5 February')).toBeOnTheScreen();
+});
+
+it('says that an entered limit is no longer counted, once Pro has ended', async () => {
+  const services = await createTestServices({ pro: true });
+  const passport = await storeDocument(services);
+  await storeVisits(services, passport, [['2026-12-08', null, 'THA']]);
+  await saveStayRule(services, { holderId: passport.holderId, place: 'THA' }, { daysPerVisit: 60 });
+  await setTier(services, { pro: false });
+
+  await launchApp(services, '/visits');
+
+  expect(screen.getByText(/the limit you entered isn’t counted/)).toBeOnTheScreen();
 });
 
 it('gives as remaining the days of the answer, when the visa ends first', async () => {

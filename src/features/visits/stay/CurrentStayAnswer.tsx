@@ -11,18 +11,32 @@ import { Headline } from '../components/Headline';
 import { LeftTodayButton } from '../components/LeftTodayButton';
 import { openVisit } from '../navigation';
 import { stayStrings, strings } from '../strings';
+import type { Traveller } from '../types';
 import { AllowedUntilButton } from './AllowedUntilButton';
 import { useWhoFor } from './useWhoFor';
-import type { CurrentStay } from '../utils/currentStay';
+import { type CurrentStay, currentStay } from '../utils/currentStay';
 import { formatComingDay } from '../utils/labels';
 import { placeInSentence, placeOf, SCHENGEN } from '../utils/places';
 
-function answerFor(stay: CurrentStay, today: IsoDate): { figure: string; detail: string } {
-  const { leaveBy, status, isLengthKnown, visit } = stay;
-  const unknown =
-    placeOf(visit.country) === SCHENGEN ? stayStrings.schengenUncounted : stayStrings.lengthUnknown;
-  const withoutLength = status === 'visitor' ? unknown : stayStrings.noLimit[status];
-  if (!leaveBy) return { figure: stayStrings.dayOfStay(stay.day), detail: withoutLength };
+interface CurrentStayAnswerProps {
+  traveller: Traveller;
+  stay: CurrentStay;
+}
+
+function whyNoLength({ traveller, stay }: CurrentStayAnswerProps, today: IsoDate): string {
+  if (stay.status !== 'visitor') return stayStrings.noLimit[stay.status];
+  if (placeOf(stay.visit.country) === SCHENGEN) return stayStrings.schengenUncounted;
+  const withPro = traveller.isPro ? stay : currentStay({ ...traveller, isPro: true }, today);
+  return withPro?.isLengthKnown ? stayStrings.limitUncounted : stayStrings.lengthUnknown;
+}
+
+function answerFor(
+  props: CurrentStayAnswerProps,
+  today: IsoDate,
+): { figure: string; detail: string } {
+  const { leaveBy, isLengthKnown } = props.stay;
+  const withoutLength = whyNoLength(props, today);
+  if (!leaveBy) return { figure: stayStrings.dayOfStay(props.stay.day), detail: withoutLength };
 
   const daysLeft = daysBetween(today, leaveBy.date);
   const day = formatComingDay(leaveBy.date, today, 'd MMMM');
@@ -39,12 +53,12 @@ function answerFor(stay: CurrentStay, today: IsoDate): { figure: string; detail:
 }
 
 /** Where someone is, and the one day that matters there. */
-export function CurrentStayAnswer({ stay }: { stay: CurrentStay }): ReactNode {
-  const { visit, isOverdue, needsAllowedUntil } = stay;
+export function CurrentStayAnswer(props: CurrentStayAnswerProps): ReactNode {
+  const { visit, isOverdue, needsAllowedUntil } = props.stay;
   const whoLeft = useWhoFor(visit, strings.together.left);
   return (
     <View>
-      <Headline {...answerFor(stay, useToday())} tone={isOverdue ? 'expired' : 'text'}>
+      <Headline {...answerFor(props, useToday())} tone={isOverdue ? 'expired' : 'text'}>
         <View style={styles.line}>
           <Text strong tone={isOverdue ? 'expired' : 'valid'} style={styles.place}>
             {stayStrings.inPlace(placeInSentence(visit.country))}

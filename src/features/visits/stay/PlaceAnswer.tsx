@@ -45,7 +45,7 @@ export function PlaceAnswer({ traveller, place, count }: PlaceAnswerProps): Reac
   const stay = currentStay(traveller, today);
   if (stay && placeOf(stay.visit.country) === place) {
     return withFigures(
-      <CurrentStayAnswer stay={stay} />,
+      <CurrentStayAnswer traveller={traveller} stay={stay} />,
       stay.leaveBy && daysBetween(today, stay.leaveBy.date),
     );
   }

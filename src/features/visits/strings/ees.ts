@@ -13,7 +13,7 @@ export const eesStrings = {
   earlierCrossing: (date: IsoDate): string =>
     `Check this date: the crossing on ${formatDate(date)} should already be on record.`,
   suggestion: (date: IsoDate): string =>
-    `Your first logged crossing since EES began was on ${formatDate(date)}. Were you registered then?`,
+    `The first logged crossing since EES began was on ${formatDate(date)}. Was that the day?`,
   useSuggestion: (date: IsoDate): string => `Use ${formatDate(date)}`,
   seal: { top: 'EES', bottom: 'Registered' },
 

@@ -34,7 +34,7 @@ export const ruleStrings = {
   noLimit: 'No limit entered',
   noVisaNeeded: 'No visa needed',
   visaFreeLimit: 'Visa-free limit',
-  withoutVisa: (place: string, name: string): string => `${name} · ${place} · without a visa`,
+  withoutVisa: (place: string, name: string): string => `${place} without a visa · ${name}`,
   addVisa: 'Add a visa',
   howToSetLimit: 'To enter how long a stay may last, add the visa or say that none is needed.',
 
@@ -55,7 +55,7 @@ export const ruleStrings = {
     daysPerVisit: 'Days allowed',
     monthsPerVisit: 'Months allowed',
     maxDays: 'Days allowed',
-    windowDays: 'In any period of (days)',
+    windowDays: 'In any period of this many days',
   },
   validitySection: 'Validity',
   validityNotes: {

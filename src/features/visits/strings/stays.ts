@@ -26,6 +26,7 @@ export const stayStrings = {
   atTheLatest: (setBy: string): string => `At the latest, set by ${setBy}.`,
   dayOfStay: (day: number): string => `Day ${day}`,
   lengthUnknown: 'How long this stay may last isn’t known.',
+  limitUncounted: 'Without Pro, the limit you entered isn’t counted and sends no reminder.',
   schengenUncounted: 'Schengen allows 90 days in any 180, which Pro counts.',
   noLimit: {
     citizen: 'Citizens have no limit here.',

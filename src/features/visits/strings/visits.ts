@@ -14,7 +14,7 @@ export const strings = {
   leftToday: 'Log exit today',
   exitLogged: 'Exit logged for today',
   showEarlier: 'Show earlier visits',
-  stampedInOtherYear: 'These days are part of a visit that is stamped in another year.',
+  stampedInOtherYear: 'Part of a visit stamped in another year.',
   noVisitsYet: 'No visits yet',
   allVisits: (count: number): string => `See all ${count} visits`,
   daysAndRule: 'Days and stay rule',
