@@ -37,6 +37,7 @@ it.each([
   ['a title', 'insurance', { type: 'other', title: 'Travel insurance' }],
   ['a title with a possessive', "seaman's book", { type: 'other', title: 'Seaman’s book' }],
   ['a visa category without its hyphen', 'h1b', { visaCategory: 'H-1B' }],
+  ['St for Saint', 'St Vincent', { issuingCountry: 'VCT' }],
   ['a number as the row shows it', '•••• 9079', { number: '09HG29079' }],
   ['a name that starts like a filler word', 'the', { givenNames: 'THEO' }],
   ['a country that starts like another', 'niger', { issuingCountry: 'NGA' }],
