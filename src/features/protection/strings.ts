@@ -4,7 +4,7 @@ export const strings = {
   summary: (isComplete: boolean): string =>
     isComplete
       ? 'Your reminders and your wallet will outlast this phone.'
-      : 'These keep your reminders and your wallet for years.',
+      : 'Set these up, and your reminders and wallet will outlast this phone.',
   sealTop: 'Ten years',
   sealBottom: 'Protected',
   inPlace: 'In place',
@@ -37,7 +37,7 @@ export const strings = {
   },
 
   stepTitle: 'Before you put it away',
-  stepMessage: 'Documents outlast phones. These see them through.',
+  stepMessage: 'Be reminded in time, even on your next phone.',
   stepDoneTitle: 'Set for ten years',
   stepDoneMessage: 'Check on these under Protection, in Settings.',
   skip: 'Skip for now',

@@ -46,7 +46,7 @@ export const strings = {
   lost: {
     action: 'Lost or stolen',
     title: (name: string): string => `Was ${name} lost or stolen?`,
-    message: 'It will stay readable, but stop reminding you and leave the trip check.',
+    message: 'Its details are kept. Its reminders stop, and the trip check leaves it out.',
     confirm: 'Mark as lost or stolen',
     since: (date: string): string => `Marked as lost or stolen on ${date}`,
     kept: 'Its details are kept here for the police and the issuer.',

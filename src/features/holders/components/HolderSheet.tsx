@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useProfiles } from '@/features/profiles';
 import { ProBadge, useIsPro } from '@/features/subscription';
 import { useWrite } from '@/lib/queries';
-import { OptionRow, Row, Section, Sheet, Text } from '@/shared/components';
+import { OptionRow, Row, Section, Sheet } from '@/shared/components';
 import { icons } from '@/shared/icons';
 
 import { useHolders } from '../hooks/useHolders';
@@ -31,8 +31,7 @@ export function HolderSheet({ holder, onClose }: { holder: Holder; onClose(): vo
 
   return (
     <Sheet title={holderName(holder)} onClose={onClose}>
-      <Text tone="textSecondary">{strings.moveNote}</Text>
-      <Section label={strings.profile}>
+      <Section label={strings.profile} note={strings.moveNote}>
         {profiles.map(({ id, name }) => (
           <OptionRow
             key={id}

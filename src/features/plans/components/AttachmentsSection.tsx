@@ -29,7 +29,7 @@ export function AttachmentsSection({
       ))}
       {onAdd && (
         <View style={styles.buttons}>
-          {(['file', 'photo'] as const).map((source) => (
+          {(['photo', 'file'] as const).map((source) => (
             <AddAttachmentButton
               key={source}
               source={source}

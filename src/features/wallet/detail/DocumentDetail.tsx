@@ -9,6 +9,7 @@ import {
   DocumentReadOnlyNotice,
   PhotoStrip,
   type TravelDocument,
+  useDocumentLife,
   useIsDocumentReadOnly,
 } from '@/features/documents';
 import { DocumentPlansSection } from '@/features/plans';
@@ -36,6 +37,9 @@ interface DocumentDetailProps {
 export function DocumentDetail({ document, onClose }: DocumentDetailProps): ReactNode {
   const title = useDetailTitle(document);
   const isReadOnly = useIsDocumentReadOnly(document.id);
+  const { isInUse } = useDocumentLife(document);
+  // A lost passport's chip cannot be read, but an earlier read is still there to see.
+  const hasChipRows = document.type === 'passport' && (!document.lostOn || document.nfcVerified);
 
   function edit(): void {
     if (isReadOnly) openPaywall('readOnly');
@@ -58,7 +62,7 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
       )}
       <ReplacementNotices document={document} />
       <TenYearRuleNotice document={document} />
-      <FirstStep />
+      {isInUse && <FirstStep />}
       <DocumentRemindersSection document={document} />
       <DetailFields document={document} />
       {document.images.length > 0 && (
@@ -70,8 +74,8 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
       <DocumentVisitsSection document={document} />
       <DocumentPlansSection document={document} />
       <Section label={strings.actions}>
-        {document.type === 'passport' && <ChipRow document={document} />}
-        {document.type === 'passport' && <VerifiedCardRow document={document} />}
+        {hasChipRows && <ChipRow document={document} />}
+        {hasChipRows && <VerifiedCardRow document={document} />}
         <SendCopyRow files={[...document.images.map(photoFile), ...document.attachments]} />
         <ShareRow document={document} />
         <ReplacedRow document={document} />
