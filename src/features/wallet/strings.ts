@@ -9,6 +9,7 @@ export const strings = {
   noticeCount: (count: number): string => countOf(count, 'notice'),
   noNotices: 'Nothing needs a look.',
   search: 'Search name, number or country',
+  searchPlaceholder: 'Name, number or country',
   type: 'Type',
   showOnly: 'Show only',
   emptyTitle: 'Add your first document',

@@ -119,7 +119,7 @@ export function documentTitle(document: Titled & Pick<DocumentFields, 'issuingCo
 
 /** "•••• 9079" */
 export function maskedNumber(number: string): string {
-  return number === '' ? '' : `•••• ${number.replace(/[\s-]/g, '').slice(-4)}`;
+  return number === '' ? '' : `••••\u00a0${number.replace(/[\s-]/g, '').slice(-4)}`;
 }
 
 /** "•••• 4817 · Expiry 17 Apr 2027" */

@@ -15,8 +15,9 @@ import { useDateFormat } from '../hooks/useDateFormat';
 import { strings } from '../strings';
 import { copiedField } from '../utils/copiedText';
 
-// Room for a date and its copy icon. With large text, two no longer share a line.
+// Fields share a line while each has this much room, so large text or a long name parts them.
 const NARROWEST_FIELD = 130;
+const WIDTH_PER_LETTER = 11;
 
 interface FieldsToCopyProps {
   document: TravelDocument;
@@ -25,10 +26,10 @@ interface FieldsToCopyProps {
 }
 
 export function FieldsToCopy({ document, lines }: FieldsToCopyProps): ReactNode {
-  const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
   const dateFormat = useDateFormat();
 
-  function row(field: DocumentField): ReactNode {
+  function row(field: DocumentField, flexBasis: number): ReactNode {
     const mark = document.reviewMarks[field];
     return (
       <View key={field} style={[styles.field, { flexBasis }]}>
@@ -43,11 +44,15 @@ export function FieldsToCopy({ document, lines }: FieldsToCopyProps): ReactNode 
     );
   }
 
-  return lines.map((fields) => (
-    <View key={fields[0]} style={styles.line}>
-      {fields.filter((field) => document[field]).map(row)}
-    </View>
-  ));
+  return lines.map((fields) => {
+    const mostLetters = Math.max(...fields.map((field) => fieldText(document, field).length));
+    const width = Math.max(NARROWEST_FIELD, mostLetters * WIDTH_PER_LETTER) * fontScale;
+    return (
+      <View key={fields[0]} style={styles.line}>
+        {fields.filter((field) => document[field]).map((field) => row(field, width))}
+      </View>
+    );
+  });
 }
 
 const styles = StyleSheet.create({

@@ -27,21 +27,23 @@ export function PassportDetails({ passport }: { passport: TravelDocument }): Rea
 
   return (
     <View>
-      <View style={styles.heading}>
-        <Text role="heading" variant="heading" style={styles.name}>
-          {holderName(passport)}
-        </Text>
+      <Text role="heading" variant="heading">
+        {holderName(passport)}
+      </Text>
+      <View style={styles.subheading}>
+        <View style={styles.kind}>
+          <Text variant="label" tone="textSecondary">
+            {documentTitle(passport)}
+          </Text>
+          {status !== 'valid' && (
+            <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+          )}
+        </View>
         <TextButton
           label={strings.copyAll}
           spokenLabel={strings.copyAllOf(name, countryName(passport.issuingCountry))}
           onPress={() => copy(strings.detailsOf(name), copiedPassports([passport], dateFormat))}
         />
-      </View>
-      <View style={styles.kind}>
-        <Text variant="label" tone="textSecondary">
-          {documentTitle(passport)}
-        </Text>
-        {status !== 'valid' && <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />}
       </View>
       <FieldsToCopy document={passport} lines={FORM_LINES} />
     </View>
@@ -49,14 +51,14 @@ export function PassportDetails({ passport }: { passport: TravelDocument }): Rea
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  subheading: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginTop: -space.sm },
   kind: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
-    marginTop: -space.xs,
-    marginBottom: space.xs,
+    rowGap: space.xs,
+    paddingVertical: space.sm,
   },
 });

@@ -29,27 +29,27 @@ export function PaywallScreen(): ReactNode {
   return (
     <Screen title="" footer={!isPro && <PurchaseButtons />}>
       <View style={styles.lead}>
-        <View style={styles.words}>
-          <Text role="heading" variant="title">
+        <View style={styles.heading}>
+          <Text role="heading" variant="title" style={styles.title}>
             {strings.title}
           </Text>
-          <Text tone="textSecondary">
-            {isPro ? strings.thanks : (REASONS.get(reason) ?? strings.pitch)}
-          </Text>
-          {!isPro && WAYS_TO_MAKE_ROOM.has(reason) && (
-            <Text variant="caption" tone="textQuiet">
-              {WAYS_TO_MAKE_ROOM.get(reason)}
-            </Text>
-          )}
+          <Seal
+            tone="verified"
+            size={76}
+            top="Stampfold"
+            bottom={strings.pro}
+            icon={icons.star}
+            tilt={7}
+          />
         </View>
-        <Seal
-          tone="verified"
-          size={96}
-          top="Stampfold"
-          bottom={strings.pro}
-          icon={icons.star}
-          tilt={7}
-        />
+        <Text tone="textSecondary">
+          {isPro ? strings.thanks : (REASONS.get(reason) ?? strings.pitch)}
+        </Text>
+        {!isPro && WAYS_TO_MAKE_ROOM.has(reason) && (
+          <Text variant="caption" tone="textQuiet">
+            {WAYS_TO_MAKE_ROOM.get(reason)}
+          </Text>
+        )}
       </View>
       <Section note={strings.promise}>
         {BENEFITS.map((benefit) => (
@@ -61,6 +61,7 @@ export function PaywallScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lead: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, gap: space.xs },
+  lead: { gap: space.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
 });

@@ -13,6 +13,7 @@ import { formatSpan, type IsoDate } from '@/lib/dates';
 import { Badge, Icon, Tappable, Text } from '@/shared/components';
 import { radius, size, space, themedStyles, useColors } from '@/shared/theme';
 
+import { useNeedsFullWidth } from '../hooks/useNeedsFullWidth';
 import { strings } from '../strings';
 import { statusAppearance } from '../utils/statusAppearance';
 
@@ -48,6 +49,8 @@ export const DocumentCard = memo(function DocumentCard({
 }: DocumentCardProps): ReactNode {
   const styles = useStyles();
   const [name, title] = [holderName(document), documentTitle(document)];
+  const [heading, subheading] = leadsWithName ? [name, title] : [title, name];
+  const isStacked = useNeedsFullWidth(heading);
   const { label, tone, figureTone } = statusAppearance(life, today);
   const ring = { borderColor: useColors()[tone] };
   const timeLeft = life.isInUse && life.expiryDate && timeLeftLines(life.expiryDate, today);
@@ -65,17 +68,17 @@ export const DocumentCard = memo(function DocumentCard({
           </View>
         </View>
         <View style={styles.words}>
-          <View style={styles.top}>
-            <View style={styles.names}>
+          <View style={isStacked ? styles.stacked : styles.sideBySide}>
+            <View style={[styles.names, !isStacked && styles.fill]}>
               <Text strong numberOfLines={3}>
-                {leadsWithName ? name : title}
+                {heading}
               </Text>
               <Text variant="caption" tone="textSecondary">
-                {leadsWithName ? title : name}
+                {subheading}
               </Text>
             </View>
             {timeLeft ? (
-              <View style={styles.timeLeft}>
+              <View style={isStacked ? styles.timeBelow : styles.timeBeside}>
                 <Text strong tabular tone={figureTone} style={styles.figure}>
                   {timeLeft[0]}
                 </Text>
@@ -117,9 +120,12 @@ const useStyles = themedStyles((colors) => ({
   },
   innerRing: { padding: 9, borderRadius: radius.round, borderWidth: 1, borderStyle: 'dashed' },
   words: { flex: 1, gap: 6 },
-  top: { flexDirection: 'row', gap: space.sm },
-  names: { flex: 1, gap: 2 },
-  timeLeft: { maxWidth: '50%', gap: 2 },
+  sideBySide: { flexDirection: 'row', gap: space.sm },
+  stacked: { gap: space.xs },
+  names: { gap: 2 },
+  fill: { flex: 1 },
+  timeBeside: { maxWidth: '50%', gap: 2 },
+  timeBelow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   figure: { fontSize: 19, letterSpacing: -0.3, textAlign: 'right' },
   end: { textAlign: 'right' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },

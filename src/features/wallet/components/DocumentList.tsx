@@ -51,7 +51,7 @@ export function DocumentList({ list, notices, selectedId, onOpen }: DocumentList
   const compared = list.shown.length > 1 ? list.shown : list.all;
   const hasSeveralHolders = compared.some(({ holder }) => holder !== compared[0].holder);
   const header = (
-    <View style={styles.gutters}>
+    <View style={styles.notices}>
       {notices.first}
       {notices.stayLine}
     </View>
@@ -61,7 +61,12 @@ export function DocumentList({ list, notices, selectedId, onOpen }: DocumentList
     <>
       <ProfileSwitcher />
       <View style={styles.search}>
-        <SearchField label={strings.search} value={list.text} onChange={list.setText} />
+        <SearchField
+          label={strings.search}
+          placeholder={strings.searchPlaceholder}
+          value={list.text}
+          onChange={list.setText}
+        />
       </View>
       <FilterChips list={list} />
       <FlashList
@@ -97,6 +102,6 @@ export function DocumentList({ list, notices, selectedId, onOpen }: DocumentList
 const styles = StyleSheet.create({
   search: { paddingHorizontal: size.gutter, paddingTop: space.sm, paddingBottom: space.xs },
   list: { paddingTop: space.xs, paddingBottom: space.md },
-  gutters: { paddingHorizontal: size.gutter },
+  notices: { paddingHorizontal: size.gutter, paddingBottom: space.xs },
   empty: { padding: size.gutter },
 });

@@ -17,6 +17,7 @@ import { Badge, Seal, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { space } from '@/shared/theme';
 
+import { useNeedsFullWidth } from '../hooks/useNeedsFullWidth';
 import { strings } from '../strings';
 import { statusAppearance } from '../utils/statusAppearance';
 
@@ -46,13 +47,15 @@ export function DetailHero({ document }: { document: TravelDocument }): ReactNod
   const life = useDocumentLife(document);
   const { label, tone, figureTone } = statusAppearance(life, today);
   const { figure, note } = describeTime(life.expiryDate, today);
+  const name = holderName(document);
+  const hasRoomForSeal = !useNeedsFullWidth(name);
 
   return (
     <View style={styles.hero}>
       <View style={styles.top}>
         <View style={styles.names}>
           <Text role="heading" variant="heading">
-            {holderName(document)}
+            {name}
           </Text>
           <Text variant="label" tone="textSecondary">
             {documentTitle(document)}
@@ -62,14 +65,16 @@ export function DetailHero({ document }: { document: TravelDocument }): ReactNod
             <VerifiedBadge document={document} />
           </View>
         </View>
-        <Seal
-          tone={tone}
-          size={100}
-          top={TYPE_LABELS[document.type]}
-          bottom={label}
-          icon={TYPE_ICONS[document.type]}
-          tilt={7}
-        />
+        {hasRoomForSeal && (
+          <Seal
+            tone={tone}
+            size={100}
+            top={TYPE_LABELS[document.type]}
+            bottom={label}
+            icon={TYPE_ICONS[document.type]}
+            tilt={7}
+          />
+        )}
       </View>
       {life.isInUse && (
         <View>

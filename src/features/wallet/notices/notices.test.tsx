@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { launchApp, tap } from '@test/app';
 import { storeDocument, storeProfile } from '@test/builders';
@@ -46,4 +47,27 @@ it('has another profile’s notice under the bell', async () => {
   await tap('3 notices');
 
   expect(screen.getByText(THEOS_REMINDER)).toBeOnTheScreen();
+});
+
+describe('on a short screen', () => {
+  const phone = useWindowDimensions.getMockImplementation();
+  beforeEach(() =>
+    useWindowDimensions.mockImplementation(() => ({ width: 320, height: 568, fontScale: 1 })),
+  );
+  afterEach(() => useWindowDimensions.mockImplementation(phone));
+
+  it('shows an urgent notice in place of a stay’s line', async () => {
+    await launchWithNotices();
+
+    expect(screen.getByText(THEOS_REMINDER)).toBeOnTheScreen();
+    expect(screen.queryByText(/^In Thailand/)).toBeNull();
+  });
+
+  it('has the stay’s line under the bell', async () => {
+    await launchWithNotices();
+
+    await tap('3 notices');
+
+    expect(screen.getByText(/^In Thailand/)).toBeOnTheScreen();
+  });
 });

@@ -12,9 +12,10 @@ import {
 } from '@/features/reminders';
 import { PendingRevokesBanner, usePendingRevokeCount } from '@/features/sharing';
 import { type Party, StayLine, usePartiesAway } from '@/features/visits';
+import { useIsShortScreen } from '@/shared/hooks';
 
 export interface Notices {
-  /** The stay that ends first. */
+  /** The stay that ends first. A short screen has room for `first` alone. */
   stayLine?: ReactElement;
   /** The selected profile's most urgent. */
   first?: ReactElement;
@@ -36,6 +37,7 @@ export function useNotices({ hasDocuments, onOpen }: NoticeOptions): Notices {
   const problems = useReminderProblems();
   const backupGap = useBackupRequest();
   const isOfferingProfiles = useIsOfferingProfiles();
+  const isShortScreen = useIsShortScreen();
 
   const isSelected = (callOut: CallOut): boolean => !profileId || callOut.profileId === profileId;
   const forParty = (party: Party): ReactElement => (
@@ -46,19 +48,19 @@ export function useNotices({ hasDocuments, onOpen }: NoticeOptions): Notices {
   );
 
   const stayLines = parties.filter(({ stay }) => !stay.isOverdue).map(forParty);
-  const mostUrgentFirst = [
+  const urgent = [
     parties.filter(({ stay }) => stay.isOverdue).map(forParty),
     callOuts.filter(isSelected).map(forCallOut),
     revokeCount > 0 ? <PendingRevokesBanner key="revokes" count={revokeCount} /> : [],
+  ].flat();
+  const lessUrgent = [
     hasDocuments ? problems.map((each) => <ProblemBanner key={each} problem={each} />) : [],
     backupGap ? <BackupRequest key="backup" gap={backupGap} /> : [],
     isOfferingProfiles ? <OwnProfilesOffer key="profiles" /> : [],
   ].flat();
   const otherProfiles = callOuts.filter((callOut) => !isSelected(callOut)).map(forCallOut);
+  const all = [...urgent, ...lessUrgent, ...otherProfiles, ...stayLines];
 
-  return {
-    stayLine: stayLines.at(0),
-    first: mostUrgentFirst.at(0),
-    all: [...mostUrgentFirst, ...otherProfiles, ...stayLines],
-  };
+  if (isShortScreen) return { first: [...urgent, ...stayLines, ...lessUrgent].at(0), all };
+  return { first: [...urgent, ...lessUrgent].at(0), stayLine: stayLines.at(0), all };
 }

@@ -67,7 +67,7 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { justifyContent: 'center', maxWidth: 280 },
+  target: { justifyContent: 'center', maxWidth: 280, paddingVertical: space.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

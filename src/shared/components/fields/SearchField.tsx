@@ -9,12 +9,20 @@ import { IconButton } from '../basics/IconButton';
 
 interface SearchFieldProps {
   label: string;
+  /** Shown in place of a label that large text would cut off. */
+  placeholder?: string;
   value: string;
   onChange(text: string): void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label,
+  placeholder = label,
+  value,
+  onChange,
+  autoFocus,
+}: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -23,7 +31,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.textQuiet}
         value={value}
         onChangeText={onChange}

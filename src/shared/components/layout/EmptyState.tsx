@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { space } from '../../theme';
 import { Text } from '../basics/Text';
 
@@ -15,8 +16,9 @@ interface EmptyStateProps {
 
 /** The middle of a screen that has one thing to say. */
 export function EmptyState({ art, title, message, children }: EmptyStateProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, isShortScreen && styles.compact]}>
       {art}
       <View style={styles.block}>
         <Text role="heading" variant="heading" centered>
@@ -39,5 +41,6 @@ const styles = StyleSheet.create({
     gap: space.lg,
     paddingVertical: space.lg,
   },
+  compact: { gap: space.md, paddingVertical: space.xs },
   block: { width: '100%', maxWidth: 320, gap: space.sm },
 });
