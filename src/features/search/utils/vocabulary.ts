@@ -43,7 +43,6 @@ export const PHRASES: [RegExp, string][] = [
   [/\b(not expired|unexpired|still valid|in date)\b/gi, 'current'],
   [/\b(no|without|never|not|doesn['’]?t|don['’]?t) expir\w*/gi, 'undated'],
   [/\be[- ]visa/gi, 'evisa'],
-  [/\bst\.?(?= (helena|kitts|lucia|vincent))/gi, 'saint'],
 ];
 
 /** What a sentence holds besides the words that name a document. */
