@@ -30,6 +30,18 @@ it('sinks the replaced passport to the end of the Wallet', async () => {
   expect(screen.getAllByTestId('document-card')[1]).toHaveTextContent(/4817.*Replaced/);
 });
 
+it('does not offer to read a lost passport’s chip', async () => {
+  await open(older);
+  expect(screen.getByText('Verify with NFC')).toBeOnTheScreen();
+  await tap('Lost or stolen');
+  await tap('Mark as lost or stolen');
+
+  await tap('Back');
+
+  expect(screen.getByText(/^Marked as lost or stolen/)).toBeOnTheScreen();
+  expect(screen.queryByText('Verify with NFC')).toBeNull();
+});
+
 it('links the new passport to the old one', async () => {
   const app = await open(newer);
   await tap('Replace it');
