@@ -12,7 +12,7 @@ import {
 } from '@/features/documents';
 import { FieldsToCopy } from '@/features/forms';
 import { daysBetween, formatDate, formatSpan, type IsoDate } from '@/lib/dates';
-import { countOf } from '@/lib/text';
+import { countOf, keepNumbersWithWords } from '@/lib/text';
 import { Badge, Seal, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { space } from '@/shared/theme';
@@ -79,7 +79,7 @@ export function DetailHero({ document }: { document: TravelDocument }): ReactNod
       {life.isInUse && (
         <View>
           <Text variant="figure" tone={figureTone}>
-            {figure}
+            {keepNumbersWithWords(figure)}
           </Text>
           <Text variant="label" tone="textSecondary">
             {note}
