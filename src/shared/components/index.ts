@@ -24,6 +24,7 @@ export * from './images/ImageViewer';
 export * from './images/PrivateImage';
 export * from './images/SealedImage';
 export { useViewerFit, Viewer } from './images/Viewer';
+export { BelowTheFold } from './layout/BelowTheFold';
 export * from './layout/EmptyState';
 export * from './layout/FloatingButton';
 export * from './layout/Header';

@@ -17,8 +17,10 @@ export function useInitialInput(values: Partial<DocumentInput>): DocumentInput {
 
   const [initial] = useState(() => {
     const person = { ...blankInput(current.id), ...values };
+    if (!showsAll || `${person.givenNames}${person.surname}` === '') return person;
+
     const suggestedId = knownPeople(documents).suggestHolder(person);
-    const holder = showsAll ? holders.find(({ id }) => id === suggestedId) : undefined;
+    const holder = holders.find(({ id }) => id === suggestedId);
     return { ...blankInput(holder?.profileId ?? current.id), ...values };
   });
   return initial;

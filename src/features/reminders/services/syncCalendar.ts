@@ -6,6 +6,7 @@ import {
   deviceTimeZone,
   firstReminderDay,
   fromDayNumber,
+  toDayNumber,
   utcOffsetMs,
 } from '@/lib/dates';
 import type { Services } from '@/lib/services';
@@ -100,12 +101,14 @@ async function syncOne(
   const isUpToDate = (reminder: Reminder): boolean =>
     written.get(eventId(reminder))?.writtenAs === writtenAs(reminder, timeZone);
 
+  const reminders = listCalendarReminders(deadlines);
+  const firstDayNumber = toDayNumber(firstReminderDay(services.clock.now()));
   // After a save, only what it changed is looked up. Any other pass checks every event.
-  const coming = listCalendarReminders(deadlines, firstReminderDay(services.clock.now())).filter(
-    (reminder) => trigger !== 'write' || !isUpToDate(reminder),
-  );
+  const coming = reminders
+    .filter(({ dayNumber }) => dayNumber >= firstDayNumber)
+    .filter((reminder) => trigger !== 'write' || !isUpToDate(reminder));
   // A past event stays for as long as its deadline does.
-  const currentIds = new Set(listCalendarReminders(deadlines).map(eventId));
+  const currentIds = new Set(reminders.map(eventId));
   const retired = entries.filter(({ reminderId }) => !currentIds.has(reminderId));
 
   const { found, unseenIds } = await lookUp(services, calendar, coming, [

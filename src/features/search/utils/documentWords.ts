@@ -33,8 +33,9 @@ function words(...texts: Texts): string {
 function nameWords({ document, holder }: Searchable): string {
   const parts = [document.givenNames, document.surname, holder.givenNames, holder.surname];
   const names = [...new Set([...parts, holder.name])].join(' ');
+  const spelt = words(names);
   // The plain words let "Muller" find MUELLER.
-  return `${words(names)}${plainWords(names).join(' ')} `;
+  return `${spelt}${plainWords(spelt).join(' ')} `;
 }
 
 function relationWords({ holder, profile }: Searchable): string {

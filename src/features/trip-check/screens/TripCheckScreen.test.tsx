@@ -83,3 +83,12 @@ it('leads from a passport that will not last to a plan for renewing it', async (
 
   expect(app.getPathname()).toMatch(/^\/plan\//);
 });
+
+it('saves a visit also for those who are past the first page of results', async () => {
+  for (const letter of 'BCDEFGHIJKL') await storeDocument(services, { givenNames: `${letter}EO` });
+  await checkEightyDaysInSpain();
+
+  await tap('Save as a planned visit');
+
+  expect(await listVisits(services.database)).toHaveLength(12);
+});

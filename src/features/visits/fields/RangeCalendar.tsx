@@ -14,16 +14,15 @@ const MARK_SIZE = 38;
 // A larger figure would not fit in a seventh of the screen.
 const MOST_TEXT_SCALE = 1.3;
 
-function Day({
-  day,
-  onPick,
-}: {
+interface DayProps {
   day: CalendarDayMetadata;
+  isToday: boolean;
   onPick(date: IsoDate): void;
-}): ReactNode {
+}
+
+function Day({ day, isToday, onPick }: DayProps): ReactNode {
   const styles = useStyles();
   const { id, displayLabel, state, isDisabled, isRangeValid, isStartOfRange, isEndOfRange } = day;
-  const isToday = id === useToday();
   const isChosen = state === 'active';
   const isEnd = isStartOfRange || isEndOfRange;
   const tone = day.isDifferentMonth ? 'textQuiet' : 'text';
@@ -78,6 +77,7 @@ export function RangeCalendar({
   onPick,
 }: RangeCalendarProps): ReactNode {
   const styles = useStyles();
+  const today = useToday();
   const { weeksList, weekDaysList } = useCalendar({
     calendarMonthId: month,
     calendarMinDateId: minDate,
@@ -118,7 +118,7 @@ export function RangeCalendar({
       {weeksList.map((week) => (
         <View key={week[0].id} style={styles.row}>
           {week.map((day) => (
-            <Day key={day.id} day={day} onPick={onPick} />
+            <Day key={day.id} day={day} isToday={day.id === today} onPick={onPick} />
           ))}
         </View>
       ))}

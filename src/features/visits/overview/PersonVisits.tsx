@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { FloatingButton, TextButton } from '@/shared/components';
+import { BelowTheFold, FloatingButton, TextButton } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 import { size, space } from '@/shared/theme';
@@ -38,13 +38,15 @@ export function PersonVisits({ traveller }: { traveller: Traveller }): ReactNode
         <VisitWarnings warnings={listWarnings(traveller, overstays, today)} />
         {visits.length === 0 && <NoVisits />}
         <PlaceStrip traveller={traveller} />
-        <StampYears holder={holder} visits={visits} overstays={overstays} />
-        <TextButton
-          icon={icons.table}
-          label={strings.importTrips}
-          tone="textSecondary"
-          onPress={() => router.navigate('/import-trips')}
-        />
+        <BelowTheFold>
+          <StampYears holder={holder} visits={visits} overstays={overstays} />
+          <TextButton
+            icon={icons.table}
+            label={strings.importTrips}
+            tone="textSecondary"
+            onPress={() => router.navigate('/import-trips')}
+          />
+        </BelowTheFold>
       </ScrollView>
       <FloatingButton label={strings.addVisit} onPress={() => openNewVisit(holder.id)} />
     </>

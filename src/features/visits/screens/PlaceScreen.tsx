@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { IconButton, Screen } from '@/shared/components';
+import { BelowTheFold, IconButton, Screen } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { icons } from '@/shared/icons';
 
@@ -54,15 +54,17 @@ function PlaceDetail({ traveller, everyone, place }: PlaceDetailProps): ReactNod
         <SchengenQuestion key={document.id} visa={document} />
       ))}
       {count && count.counted.length > 0 && <ChartSection count={count} />}
-      {count && <Planner traveller={traveller} everyone={everyone} place={place} />}
-      {exemption !== 'citizen' && <RulesSection traveller={traveller} place={place} />}
-      {place === SCHENGEN && <EesSection traveller={traveller} />}
-      {!isPro && !exemption && <StayOffer />}
-      <StampYears
-        holder={holder}
-        visits={traveller.visits.filter(({ country }) => placeOf(country) === place)}
-        overstays={overstays}
-      />
+      <BelowTheFold>
+        {count && <Planner traveller={traveller} everyone={everyone} place={place} />}
+        {exemption !== 'citizen' && <RulesSection traveller={traveller} place={place} />}
+        {place === SCHENGEN && <EesSection traveller={traveller} />}
+        {!isPro && !exemption && <StayOffer />}
+        <StampYears
+          holder={holder}
+          visits={traveller.visits.filter(({ country }) => placeOf(country) === place)}
+          overstays={overstays}
+        />
+      </BelowTheFold>
     </Screen>
   );
 }

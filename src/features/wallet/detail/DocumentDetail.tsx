@@ -20,7 +20,7 @@ import { ShareRow } from '@/features/sharing';
 import { openPaywall } from '@/features/subscription';
 import { VerifiedCardRow } from '@/features/verified-cards';
 import { DocumentVisitsSection, TenYearRuleNotice } from '@/features/visits';
-import { Notice, Screen, Section, TextButton } from '@/shared/components';
+import { BelowTheFold, Notice, Screen, Section, TextButton } from '@/shared/components';
 
 import { strings } from '../strings';
 import { DeleteDocumentRow } from './DeleteDocumentRow';
@@ -65,23 +65,25 @@ export function DocumentDetail({ document, onClose }: DocumentDetailProps): Reac
       {isInUse && <FirstStep />}
       <DocumentRemindersSection document={document} />
       <DetailFields document={document} />
-      {document.images.length > 0 && (
-        <Section label={strings.photos} spaced>
-          <PhotoStrip names={document.images} />
+      <BelowTheFold>
+        {document.images.length > 0 && (
+          <Section label={strings.photos} spaced>
+            <PhotoStrip names={document.images} />
+          </Section>
+        )}
+        <DocumentFilesSection document={document} />
+        <DocumentVisitsSection document={document} />
+        <DocumentPlansSection document={document} />
+        <Section label={strings.actions}>
+          {hasChipRows && <ChipRow document={document} />}
+          {hasChipRows && <VerifiedCardRow document={document} />}
+          <SendCopyRow files={[...document.images.map(photoFile), ...document.attachments]} />
+          <ShareRow document={document} />
+          <ReplacedRow document={document} />
+          <LostRow document={document} />
+          <DeleteDocumentRow document={document} onDeleted={() => onClose?.()} />
         </Section>
-      )}
-      <DocumentFilesSection document={document} />
-      <DocumentVisitsSection document={document} />
-      <DocumentPlansSection document={document} />
-      <Section label={strings.actions}>
-        {hasChipRows && <ChipRow document={document} />}
-        {hasChipRows && <VerifiedCardRow document={document} />}
-        <SendCopyRow files={[...document.images.map(photoFile), ...document.attachments]} />
-        <ShareRow document={document} />
-        <ReplacedRow document={document} />
-        <LostRow document={document} />
-        <DeleteDocumentRow document={document} onDeleted={() => onClose?.()} />
-      </Section>
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
 import { useEffect, useRef } from 'react';
 
-import { type TravelDocument, useDocuments } from '@/features/documents';
+import type { TravelDocument } from '@/features/documents';
 
 /** Calls back when documents come in, by whatever way. */
-export function useOnDocumentsAdded(onAdded: (added: TravelDocument[]) => void): void {
-  const documents = useDocuments();
+export function useOnDocumentsAdded(
+  documents: TravelDocument[],
+  onAdded: (added: TravelDocument[]) => void,
+): void {
   const known = useRef(documents);
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import { useHolders } from '@/features/holders';
 import { selectProfile, useProfiles, useSelectedProfile } from '@/features/profiles';
 import { useToday } from '@/shared/hooks';
 
+import { useDeferredWhileCovered } from './useDeferredWhileCovered';
 import { useOnDocumentsAdded } from './useOnDocumentsAdded';
 import {
   filterEntries,
@@ -36,8 +37,8 @@ export interface WalletList {
 const SEARCH_DELAY_MS = 40;
 
 export function useWalletList(): WalletList {
-  const documents = useDocuments();
-  const holders = useHolders();
+  const documents = useDeferredWhileCovered(useDocuments());
+  const holders = useDeferredWhileCovered(useHolders());
   const profiles = useProfiles();
   const profileId = useSelectedProfile()?.id;
   const today = useToday();
@@ -56,7 +57,7 @@ export function useWalletList(): WalletList {
     setChips({});
   }
 
-  useOnDocumentsAdded((added) => {
+  useOnDocumentsAdded(documents, (added) => {
     const [{ id, profileId: theirProfileId }] = added;
     const isOneProfile = added.every((document) => document.profileId === theirProfileId);
     clearFilters();

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { strings } from '../../strings';
 import { Button } from '../basics/Button';
@@ -20,9 +20,11 @@ export function Paged<Item>({
 }: PagedProps<Item>): ReactNode {
   const [askedCount, setAskedCount] = useState(pageSize);
   const shownCount = Math.max(askedCount, reachesIndex + 1);
+  // A third of a page is drawn first, so that the screen opens sooner.
+  const drawnCount = useDeferredValue(shownCount, Math.ceil(pageSize / 3));
   return (
     <>
-      {children(items.slice(0, shownCount))}
+      {children(items.slice(0, drawnCount))}
       {items.length > shownCount && (
         <Button
           label={strings.showMore}
