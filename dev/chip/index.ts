@@ -1,4 +1,4 @@
-export { CHIP_SCENARIOS, type ChipScenario } from './scenarios';
+export { CHIP_SCENARIOS } from './scenarios';
 export { createSimulatedTransport, type SimulatedTransport } from './simulatedTransport';
 export { testIssuerCertificate, testMasterList } from './issuer/testIssuer';
 export type { ChipBehaviour, Holder, SimulatedPassport } from './types';

@@ -81,5 +81,3 @@ export const CHIP_SCENARIOS = {
   wrongKey: { label: 'Access denied', behaviour: { wrongKey: true } },
   linkLost: { label: 'Connection lost', behaviour: { link: 'dropsForGood' } },
 } satisfies Record<string, { label: string; behaviour: ChipBehaviour }>;
-
-export type ChipScenario = keyof typeof CHIP_SCENARIOS;

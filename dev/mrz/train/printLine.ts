@@ -4,7 +4,7 @@ import type { Random } from '../random';
 import { type Font, GLYPH_SIDE } from './fonts';
 
 /** A line is printed with this many pixels to a character's width, and to a digit's height. */
-export const PITCH = 24;
+const PITCH = 24;
 export const CELLS = 48;
 export const WIDTH = PITCH * CELLS;
 export const HEIGHT = PITCH * 2;

@@ -46,7 +46,7 @@ export const strings = {
 
   requestTitle: 'Back up your wallet',
   requestMessages: {
-    never: 'It’s on this phone only, and would be lost with it.',
+    never: 'It would be lost with this phone.',
     old: 'It has changed since the last backup, over a month ago.',
     failing: 'Automatic backups have stopped.',
   },

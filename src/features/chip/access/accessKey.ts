@@ -21,7 +21,7 @@ export class AccessDeniedError extends Error {
   }
 }
 
-export const NUMBER_FIELD_LENGTH = 9;
+const NUMBER_FIELD_LENGTH = 9;
 
 /** A number's letters and digits alone. */
 export function compactNumber(number: string): string {

@@ -3,7 +3,7 @@ import type { DocumentFields, TravelDocument } from '../types';
 type Identity = Pick<DocumentFields, 'type' | 'number' | 'issuingCountry'>;
 
 /** The same for two records of one document. Without a number there is no telling, so null. */
-export function duplicateKey({ type, number, issuingCountry }: Identity): string | null {
+function duplicateKey({ type, number, issuingCountry }: Identity): string | null {
   const plainNumber = number.replace(/[\s-]/g, '').toUpperCase();
   return plainNumber === '' ? null : `${type} ${issuingCountry} ${plainNumber}`;
 }
