@@ -2,7 +2,7 @@ import type { IsoDate } from '@/lib/dates';
 import { distanceBetween } from '@/lib/textLines';
 
 import { combineZones, showOneDocument } from './combineZones';
-import { cellsInGlare } from '../mrz/glare';
+import { cellsInGlare } from '../mrz/partlyHidden';
 import type { Zone } from '../mrz/pixels/fitLayout';
 import { UNREADABLE } from '../mrz/pixels/network';
 import { type ImageReading, readZone } from '../mrz/readZone';

@@ -1,5 +1,5 @@
 import type { DocumentField } from '@/features/documents/headless';
-import { LAYOUTS, numberPositions, type Part } from '@/lib/mrzFormats';
+import { LAYOUTS, numberPositions, positionsOf } from '@/lib/mrzFormats';
 
 import type { MrzReading } from './parseMrz';
 import { mayStartEnding } from './parseSchengenVisa';
@@ -18,8 +18,8 @@ export function hiddenFields(
   const { parts } = LAYOUTS[format];
   const text = mrzRaw.replace(/\n/g, '');
   const inNumber = numberPositions(format, text).slice(0, -1);
-  const hidesSeveralOf = (...some: Part[]): boolean =>
-    hidden.filter((position) => some.includes(parts[position])).length > 1;
+  const inCountries = positionsOf(format, 'issuer', 'nationality');
+  const hiddenCountryLetters = hidden.filter((position) => inCountries.includes(position)).length;
 
   return hidden.flatMap((position): DocumentField[] => {
     if (inNumber.includes(position)) return ['number'];
@@ -35,15 +35,15 @@ export function hiddenFields(
         return before.includes('<<<') ? [] : [part === 'name' ? 'surname' : part];
       case 'birth':
       case 'expiry':
-        // A date's check digit gives back any one digit.
-        return hidesSeveralOf(part) ? [`${part}Date`] : [];
+        // A check digit that gives back one digit can no longer vouch for its half-hidden neighbour.
+        return [`${part}Date`];
       case 'number':
         // On a card, a filler in place of the check digit would make the number run on.
         return format === 'TD1' || format === 'TD2' ? ['number'] : [];
       case 'issuer':
       case 'nationality':
         // If another country fits in place of one hidden letter, it is a rival.
-        if (!hidesSeveralOf('issuer', 'nationality')) return [];
+        if (hiddenCountryLetters === 1) return [];
         return [part === 'issuer' ? 'issuingCountry' : part];
       case 'sex':
         return [part];

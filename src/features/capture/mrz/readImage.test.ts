@@ -85,10 +85,10 @@ describe('a hidden character', () => {
     expect(read(changed(PASSPORT, from, to)).unsureFields.sort()).toEqual(fields);
   });
 
-  it('is given back by the check digit when it is a date’s only one', () => {
+  it('is given back by the check digit, and marked, when it is a date’s only one', () => {
     expect(read(changed(PASSPORT, '880801', '8*0801'))).toMatchObject({
       fields: HOLDER,
-      needsReview: false,
+      unsureFields: ['birthDate'],
     });
   });
 
@@ -198,4 +198,17 @@ it('finds no zone in an image of one pixel', () => {
   const image = packedPixels(Uint8Array.of(0), { width: 1, height: 1, channels: 1 });
 
   expect(readImage(image, TODAY)).toBeNull();
+});
+
+it('marks the dates of 36 columns whose start is in doubt, as they may be the end of 44', () => {
+  const lines = zoneLines('TD2').map((line) => line.replace(/^(..).../, '$1***'));
+
+  expect(read(lines).unsureFields).toEqual(expect.arrayContaining(['birthDate', 'expiryDate']));
+});
+
+it('marks an F that a fingertip on the line below may have left of an E', () => {
+  const [names, numbers] = zoneLines('TD3', { surname: 'FVANS' });
+  const covered = `${numbers.slice(0, 5)}*${numbers.slice(6)}`;
+
+  expect(read([names, covered]).unsureFields).toContain('surname');
 });

@@ -1,12 +1,12 @@
 import type { DocumentField } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
-import { LAYOUTS } from '@/lib/mrzFormats';
+import { LAYOUTS, type MrzFormat } from '@/lib/mrzFormats';
 import type { Point } from '@/lib/textLines';
 
 import { checksOf, failedFieldsOf } from './checks';
 import { choicesAt } from './choices';
 import { decideText } from './decideText';
-import { cellsInGlare, doubtedForGlare } from './glare';
+import { cellsAboveCover, cellsInGlare, doubtedForLostStroke } from './partlyHidden';
 import { hiddenFields } from './hiddenFields';
 import { marksOf, type MrzReading, parseMrz, unlikelyFields } from './parseMrz';
 import type { Zone } from './pixels/fitLayout';
@@ -32,6 +32,7 @@ const TELLING_FIELDS: DocumentField[] = [
   'nationality',
 ];
 const READ_FIELDS: DocumentField[] = [...TELLING_FIELDS, 'type', 'surname', 'givenNames', 'sex'];
+const OPENING_FIELDS: DocumentField[] = ['type', 'issuingCountry', 'number', 'nationality'];
 const VISA_FIELDS: DocumentField[] = ['visaCategory', 'entries', 'daysAllowed', 'validFrom'];
 
 function differences({ fields }: MrzReading, other: MrzReading | null): DocumentField[] {
@@ -40,10 +41,15 @@ function differences({ fields }: MrzReading, other: MrzReading | null): Document
 }
 
 /** Evenly spaced print, such as a table's column, can fit a layout without being a zone. */
-function isConvincing({ fields, failedFields, unsureFields }: MrzReading): boolean {
-  const marked = [...failedFields, ...unsureFields];
+function isConvincing({ fields }: MrzReading, marked: DocumentField[]): boolean {
   const hasSoundField = TELLING_FIELDS.some((field) => fields[field] && !marked.includes(field));
   return hasSoundField && (fields.birthDate ?? fields.expiryDate) !== null;
+}
+
+/** 44 columns that have lost their first eight fit a layout of 36, with each field in another's place. */
+function mayBeShifted(format: MrzFormat, marked: DocumentField[]): boolean {
+  const doubts = OPENING_FIELDS.filter((field) => marked.includes(field));
+  return LAYOUTS[format].columns === LAYOUTS.TD2.columns && doubts.length > 1;
 }
 
 function rotationOf([start, end]: Point[]): number {
@@ -56,9 +62,9 @@ export function readZone(zone: Zone, today: IsoDate): ImageReading | null {
   const { format, outline } = zone;
   const linesOf = (text: string): string[] =>
     text.match(new RegExp(`.{${LAYOUTS[format].columns}}`, 'g')) ?? [];
-  const inGlare = cellsInGlare(zone);
+  const partlyHidden = [...cellsInGlare(zone), ...cellsAboveCover(zone)];
   const seen = zone.cells.map((cell, position) =>
-    choicesAt(format, position, inGlare.includes(cell) ? doubtedForGlare(cell) : cell),
+    choicesAt(format, position, partlyHidden.includes(cell) ? doubtedForLostStroke(cell) : cell),
   );
   const { text, rivals } = decideText(
     format,
@@ -76,13 +82,16 @@ export function readZone(zone: Zone, today: IsoDate): ImageReading | null {
   const checks = checksOf(format, text).filter(
     ({ field, positions }) => field || !positions.some((position) => hidden.includes(position)),
   );
-  const marks = marksOf(failedFieldsOf(checks), [
+  const failed = failedFieldsOf(checks);
+  const unsure = [
     ...reading.unsureFields,
     // They are missing there if that composite check failed them.
     ...unlikelyFields(reading.fields, today),
     ...doubted,
-  ]);
-  if (!isConvincing({ ...reading, ...marks })) return null;
+  ];
+  const marked = [...failed, ...unsure];
+  if (!isConvincing(reading, marked)) return null;
+  const marks = marksOf(failed, mayBeShifted(format, marked) ? [...unsure, ...READ_FIELDS] : unsure);
 
   const asSeen = seen.map(({ readability }, position) =>
     readability < GUESSABLE ? '?' : text[position],

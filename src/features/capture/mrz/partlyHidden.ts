@@ -1,3 +1,5 @@
+import { LAYOUTS } from '@/lib/mrzFormats';
+
 import type { Cell } from './pixels/classify';
 import type { Zone } from './pixels/fitLayout';
 import { quantile } from './pixels/geometry';
@@ -10,6 +12,7 @@ const LEAST_ABOVE_PAPER = 8;
 /** What each letter may have been before it lost a stroke. */
 const FULLER_LETTERS = { C: 'GO', F: 'EP', J: 'U', L: 'E', P: 'BR' };
 const SHARE_FOR_FULLER = 0.2;
+const COVERED = 0.5;
 
 /** The cells with a spot that is far lighter than the rest of the zone's paper. */
 export function cellsInGlare({ cells }: Zone): Cell[] {
@@ -19,8 +22,16 @@ export function cellsInGlare({ cells }: Zone): Cell[] {
   return cells.filter(({ lightest }) => lightest >= limit);
 }
 
-/** Glare can wipe out one stroke and leave a perfect F of an E, so the E stays a rival. */
-export function doubtedForGlare(cell: Cell): Cell {
+/** The cells above a covered one, whose foot the same fingertip may reach. */
+export function cellsAboveCover({ format, cells }: Zone): Cell[] {
+  const { columns } = LAYOUTS[format];
+  return cells
+    .slice(0, -columns)
+    .filter((_, position) => cells[position + columns].probabilities[UNREADABLE] > COVERED);
+}
+
+/** One hidden stroke leaves a perfect F of an E, so the E stays a rival. */
+export function doubtedForLostStroke(cell: Cell): Cell {
   // Also, the least sign of damage counts for more.
   const hidden = Math.sqrt(cell.probabilities[UNREADABLE]);
   const probabilities = cell.probabilities.map((share) => share / (1 + hidden));
