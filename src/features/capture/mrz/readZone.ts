@@ -6,9 +6,9 @@ import type { Point } from '@/lib/textLines';
 import { checksOf, failedFieldsOf } from './checks';
 import { choicesAt } from './choices';
 import { decideText } from './decideText';
-import { cellsAboveCover, cellsInGlare, doubtedForLostStroke } from './partlyHidden';
 import { hiddenFields } from './hiddenFields';
 import { marksOf, type MrzReading, parseMrz, unlikelyFields } from './parseMrz';
+import { cellsAboveCover, cellsInGlare, doubtedForLostStroke } from './partlyHidden';
 import type { Zone } from './pixels/fitLayout';
 
 export interface ImageReading {
@@ -91,7 +91,10 @@ export function readZone(zone: Zone, today: IsoDate): ImageReading | null {
   ];
   const marked = [...failed, ...unsure];
   if (!isConvincing(reading, marked)) return null;
-  const marks = marksOf(failed, mayBeShifted(format, marked) ? [...unsure, ...READ_FIELDS] : unsure);
+  const marks = marksOf(
+    failed,
+    mayBeShifted(format, marked) ? [...unsure, ...READ_FIELDS] : unsure,
+  );
 
   const asSeen = seen.map(({ readability }, position) =>
     readability < GUESSABLE ? '?' : text[position],
