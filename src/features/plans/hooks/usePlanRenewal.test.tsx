@@ -11,9 +11,9 @@ import { usePlanRenewal } from './usePlanRenewal';
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 
 it.each([
-  ['open', '/plan/existing'],
-  ['done', '/plan/new'],
-] as const)('takes a document whose plan is %s to %s', async (status, pathname) => {
+  ['open', '/plan/[id]', { id: 'existing' }],
+  ['done', '/plan/new', {}],
+] as const)('takes a document whose plan is %s to %s', async (status, pathname, plan) => {
   const services = await createTestServices();
   const passport = await storeDocument(services);
   await storeFullPlan(services, { id: 'existing', documentId: passport.id, status });
@@ -23,6 +23,6 @@ it.each([
 
   result.current(passport.id, '2027-03-01');
 
-  const params = expect.objectContaining({ neededBy: '2027-03-01' });
+  const params = expect.objectContaining({ ...plan, neededBy: '2027-03-01' });
   await waitFor(() => expect(router.navigate).toHaveBeenLastCalledWith({ pathname, params }));
 });
