@@ -29,10 +29,10 @@ test('the link of a document deleted offline is pending until the phone reconnec
   await tap(page, 'Back');
   await tap(page, 'Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
-  await expect(shown(page, 'An emergency link still works')).toBeVisible();
+  await expect(shown(page, 'An emergency link may still work')).toBeVisible();
 
   await context.setOffline(false);
 
-  await expect(shown(page, 'An emergency link still works')).toBeHidden();
+  await expect(shown(page, 'An emergency link may still work')).toBeHidden();
   expect((await fetch(link)).status).toBe(410);
 });

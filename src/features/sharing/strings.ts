@@ -34,8 +34,8 @@ export const strings = {
   },
   pendingRevokes: (count: number): string =>
     count === 1
-      ? 'An emergency link still works. Stay online with Stampfold open, and it will keep trying to revoke it.'
-      : `${count} emergency links still work. Stay online with Stampfold open, and it will keep trying to revoke them.`,
+      ? 'An emergency link may still work. Stay online with Stampfold open, and it will keep trying to revoke it.'
+      : `${count} emergency links may still work. Stay online with Stampfold open, and it will keep trying to revoke them.`,
   editWarning: (count: number): string =>
     count === 1
       ? 'The live emergency link keeps the old details. To share new ones, revoke it and make another.'

@@ -90,7 +90,15 @@ describe('a link whose document is deleted offline', () => {
   it('shows on the Wallet as pending', async () => {
     await tap('Delete');
 
-    expect(screen.getByText(/^An emergency link still works/)).toBeOnTheScreen();
+    expect(screen.getByText(/^An emergency link may still work/)).toBeOnTheScreen();
+  });
+
+  it('stays pending when the phone’s clock passes its end', async () => {
+    await tap('Delete');
+
+    await leaveAppFor(services, 8 * 24 * 3600_000);
+
+    expect(screen.getByText('Revoke pending')).toBeOnTheScreen();
   });
 
   it('is revoked on reconnecting', async () => {

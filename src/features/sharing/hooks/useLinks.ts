@@ -11,18 +11,12 @@ const TICK_MS = 15_000;
 
 const pendingRevokeCountQuery: StoredQuery<number> = {
   key: ['pendingRevokeCount'],
-  async load({ database, clock }) {
-    const pending = await listPendingRevokes(database);
-    return pending.filter((link) => hasTimeLeft(link, clock.now())).length;
-  },
+  load: async ({ database }) => (await listPendingRevokes(database)).length,
 };
 
-/** How many links in the whole wallet should be revoked, and still work. */
+/** The revokes that the server has yet to confirm, whatever the phone's clock says of their links. */
 export function usePendingRevokeCount(): number {
-  const { data: count = 0 } = useStored(pendingRevokeCountQuery, {
-    refetchInterval: ({ state }) => Boolean(state.data) && TICK_MS,
-  });
-  return count;
+  return useStored(pendingRevokeCountQuery).data ?? 0;
 }
 
 export function useLinks(documentId: string): UseQueryResult<ListedLink[]> {
