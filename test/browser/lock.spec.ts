@@ -26,6 +26,8 @@ test.beforeEach(async ({ page }) => {
   await tap(page, 'Turn on app lock');
   await choosePin(page, '2468');
   await tap(page, 'Not now');
+  // The browser's step back from the PIN screen would otherwise overtake the next page load.
+  await expect(page).toHaveURL('/app-lock');
 });
 
 test('a half-filled form is still there after 90 seconds away and the PIN', async ({ page }) => {
