@@ -12,6 +12,8 @@ export interface Decision {
 }
 
 const RIVAL_COST = 3.5;
+// No check digit would catch a name's misread letter.
+const NAME_RIVAL_COST = 5;
 // A check digit decides between near ties. It never outweighs a character that is plain to see.
 const FAILED_CHECK_COST = 4.5;
 const FAILED_COMPOSITE_COST = 3;
@@ -67,15 +69,16 @@ export function decideText(format: MrzFormat, choices: Costed[][]): Decision {
   const runnersUp: { part: Part; text: string }[] = [];
 
   for (const part of new Set(parts)) {
+    const rivalCost = part === 'name' ? NAME_RIVAL_COST : RIVAL_COST;
     // A costlier variant could neither beat this text nor come close to it.
-    const maxCost = oddity(format, part, text) + RIVAL_COST;
+    const maxCost = oddity(format, part, text) + rivalCost;
     const variants = variantsOf(text, positionsOf(format, part), choices, maxCost);
     if (variants.length === 1) continue;
     const [best, ...others] = cheapestFirst(
       variants.map((one) => ({ ...one, cost: one.cost + oddity(format, part, one.text) })),
     );
     text = best.text;
-    const close = others.filter(({ cost }) => cost < best.cost + RIVAL_COST);
+    const close = others.filter(({ cost }) => cost < best.cost + rivalCost);
     runnersUp.push(...close.map((one) => ({ part, text: one.text })));
   }
 
