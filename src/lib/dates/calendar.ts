@@ -22,6 +22,10 @@ export function isIsoDate(text: string): boolean {
   return !Number.isNaN(day) && fromDayNumber(day) === text;
 }
 
+export function yearOf(date: IsoDate): number {
+  return Number(date.slice(0, 4));
+}
+
 export function daysBetween(from: IsoDate, to: IsoDate): number {
   return toDayNumber(to) - toDayNumber(from);
 }

@@ -1,4 +1,4 @@
-import { type IsoDate, isIsoDate } from './calendar';
+import { type IsoDate, isIsoDate, yearOf } from './calendar';
 
 /** A date whose year has two digits, as `YY-MM-DD`. */
 export type ShortDate = string;
@@ -6,10 +6,6 @@ export type ShortDate = string;
 const HALF_A_CENTURY = 50;
 const EXPIRY_YEARS_BACK = 10;
 const EXPIRY_YEARS_AHEAD = 20;
-
-function yearOf(date: IsoDate): number {
-  return Number(date.slice(0, 4));
-}
 
 /** The latest such day up to `limit`, as for a birth or an issue date. Null if there is no such day. */
 export function latestUpTo(short: ShortDate, limit: IsoDate): IsoDate | null {

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Holder } from '@/features/holders';
+import { yearOf } from '@/lib/dates';
 import { Button, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { space } from '@/shared/theme';
@@ -12,7 +13,7 @@ import type { Visit } from '../types';
 import { PAGE_PADDING, PassportPage } from './PassportPage';
 import { VisitStamp } from './VisitStamp';
 import { YearHeading } from './YearHeading';
-import { yearOf, yearsTravelled } from '../utils/daysByCountry';
+import { yearsTravelled } from '../utils/daysByCountry';
 import type { Overstay } from '../utils/overstays';
 import { visitState } from '../utils/visitDates';
 

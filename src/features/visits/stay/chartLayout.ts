@@ -1,6 +1,5 @@
-import { addMonths, formatDate, fromDayNumber, toDayNumber } from '@/lib/dates';
+import { addMonths, formatDate, fromDayNumber, toDayNumber, yearOf } from '@/lib/dates';
 
-import { yearOf } from '../utils/daysByCountry';
 import type { DaySpan } from '../utils/daySpans';
 import type { ChartPoint, StayChart } from '../utils/stayChart';
 

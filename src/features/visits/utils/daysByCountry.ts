@@ -1,4 +1,4 @@
-import { type IsoDate, toDayNumber } from '@/lib/dates';
+import { type IsoDate, toDayNumber, yearOf } from '@/lib/dates';
 
 import type { Journey } from '../types';
 import { clipSpans, daysIn, daysPresent } from './daySpans';
@@ -9,10 +9,6 @@ export interface CountryDays {
   /** Up to today. A day of travel counts in both countries. */
   days: number;
   plannedDays: number;
-}
-
-export function yearOf(date: IsoDate): number {
-  return Number(date.slice(0, 4));
 }
 
 /** Every year with a day of a visit in it, latest first. */
