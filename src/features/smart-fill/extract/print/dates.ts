@@ -94,13 +94,14 @@ export function readDates(form: Form, style: DateStyle): Dates {
   const [from, until] = readPeriod(form, style);
   // A lone date under "Validity" may be the start of a period whose end OCR lost.
   const expiryDate = labelled('expiryDate') ?? doubtedIf(true, labelled('expiryDate', 'validity'));
+  const isEndOfPeriod = !expiryDate || [from?.value, until?.value].includes(expiryDate.value);
+  const isDisputed = until !== undefined && !until.isUnsure;
 
   return {
     birthDate: labelled('birthDate'),
     issueDate: labelled('issueDate'),
     validFrom: labelled('validFrom') ?? from,
-    expiryDate:
-      !expiryDate || [from?.value, until?.value].includes(expiryDate.value) ? until : expiryDate,
+    expiryDate: isEndOfPeriod ? until : doubtedIf(isDisputed, expiryDate),
   };
 }
 

@@ -33,7 +33,7 @@ export function pairsOf({ pairs }: Form, kind: LabelKind): Pair[] {
 }
 
 /** Each label's nearest value. */
-function firstPairs(pairs: Pair[]): Pair[] {
+export function firstPairs(pairs: Pair[]): Pair[] {
   return pairs.filter((pair) => pairs.find(({ label }) => label === pair.label) === pair);
 }
 

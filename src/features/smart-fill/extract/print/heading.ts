@@ -6,7 +6,7 @@ import { type Finding, found, guessed, toReading } from '../reading';
 import { findLabels } from './findLabels';
 import type { PhraseMatch } from '../text/phrases';
 import type { Reading } from '../types';
-import { isSameRow } from './layout';
+import { inReadingOrder } from './layout';
 import { isNameKind, type LabelKind } from '../vocabulary/labels';
 import { findIssuers } from '../vocabulary/places';
 import { findNationalTitles, findTitles, type TitleKind } from '../vocabulary/titles';
@@ -62,11 +62,10 @@ function headingOf(lines: TextLine[]): TextLine[] {
 /** A phrase may go on beside a line or under it, so the lines are read both ways. */
 function textOf(allLines: TextLine[]): string {
   const lines = allLines.filter(({ text }) => text.length <= LONGEST_HEADING);
-  const byRow = [...lines].sort((a, b) => (isSameRow(a.box, b.box) ? a.box.left - b.box.left : 0));
   const byColumn = [...lines].sort((a, b) =>
     Math.abs(a.box.left - b.box.left) < a.box.height ? 0 : a.box.left - b.box.left,
   );
-  return [...byRow, ...byColumn].map(({ text }) => text).join(' ');
+  return [...inReadingOrder(lines), ...byColumn].map(({ text }) => text).join(' ');
 }
 
 /** The key with the most print to its name. */

@@ -1,8 +1,9 @@
 import { mergeReadings } from '../merge';
 import { doubtedIf, type Finding, found, guessed, toReading } from '../reading';
-import { type DateStyle, readDates, withoutMislabelled } from './dates';
+import { type Dates, type DateStyle, readDates, withoutMislabelled } from './dates';
 import { type Form, pairsOf, valueOf } from './form';
 import { readNames } from './names';
+import { readOwnDates } from './ownDates';
 import { readVisaTerms } from './visaTerms';
 import { holdsBirthDate, readBritishNumber, readNumber } from '../text/numbers';
 import { readCountry, readSex } from '../text/sexAndCountry';
@@ -29,6 +30,11 @@ function readOwnNumber(form: Form, isVisa: boolean, birthDate?: string): Finding
   );
 }
 
+function datesOf(form: Form, { fields: { type } }: Reading, style: DateStyle): Dates {
+  if (type === 'id_card') return withoutMislabelled(readDates(form, style), form, style);
+  return type === 'driver_licence' ? readDates(form, style) : readOwnDates(form, style);
+}
+
 /** Review has no way to mark an extra detail, so a doubtful one is left out. */
 function detailOf(form: Form, kind: LabelKind): string | undefined {
   const detail = valueOf(form, kind, ({ text }) => found(text));
@@ -46,9 +52,7 @@ function placeAfterBirthDate(form: Form): string | undefined {
 /** The values that labels or field numbers point to. */
 export function readLabelled(form: Form, known: Reading, style: DateStyle): Reading {
   const isVisa = known.fields.type === 'visa';
-  const dates = readDates(form, style);
-  const { birthDate, issueDate, validFrom, expiryDate } =
-    known.fields.type === 'id_card' ? withoutMislabelled(dates, form, style) : dates;
+  const { birthDate, issueDate, validFrom, expiryDate } = datesOf(form, known, style);
   const number = readOwnNumber(form, isVisa, birthDate?.value);
   const countryOf = (kind: LabelKind): Finding | undefined =>
     valueOf(form, kind, ({ text }) => readCountry(text));

@@ -1,0 +1,57 @@
+import { readTypedCard } from '@test/cases/smartfill/typedCard';
+
+it.each([
+  [
+    'in a sentence',
+    'ETA\nYour ETA is valid from 8 May 2026 to 8 May 2028.\nIt is linked to your passport, which expires on 19 March 2032.',
+  ],
+  [
+    'in a section before its own',
+    'e-Visa\nPassport details\nExpiry date: 19 March 2032\nVisa details\nExpiry date: 8 May 2028',
+  ],
+  [
+    'after the passport’s number',
+    'e-Visa\nPassport no: 533380006\nExpiry date: 19 March 2032\nValid from: 8 May 2026\nValid until: 8 May 2028',
+  ],
+  ['in a permit’s remarks', 'AUFENTHALTSTITEL\nGültig bis 08.05.2028\nPASS GÜLTIG BIS 19.03.2032'],
+])('is sure of a document’s expiry when the passport’s stands %s', (_where, layout) => {
+  const { fields, unsureFields } = readTypedCard(layout);
+
+  expect(fields.expiryDate).toBe('2028-05-08');
+  expect(unsureFields).not.toContain('expiryDate');
+});
+
+it('marks the only dates of a visa when they may be the passport’s', () => {
+  const { unsureFields } = readTypedCard(
+    'e-Visa\nPassport no: 533380006\nDate of issue: 19 March 2022\nDate of expiry: 19 March 2032',
+  );
+
+  expect(unsureFields).toEqual(['issueDate', 'expiryDate']);
+});
+
+it('guesses the earlier of two expiry dates that both follow the passport’s number', () => {
+  const reading = readTypedCard(
+    'e-Visa\nPassport no: 533380006\nExpiry date: 19 March 2032\nValid until: 8 May 2028',
+  );
+
+  expect(reading).toMatchObject({
+    fields: { expiryDate: '2028-05-08' },
+    unsureFields: ['expiryDate'],
+  });
+});
+
+it('marks a visa that seems to outlast the passport', () => {
+  const { unsureFields } = readTypedCard(
+    'e-Visa\nExpiry date: 19 March 2032\nPassport no: 533380006\nValid until: 8 May 2028',
+  );
+
+  expect(unsureFields).toEqual(['expiryDate']);
+});
+
+it('marks an expiry date that is not the end of the period of validity', () => {
+  const { unsureFields } = readTypedCard(
+    'e-Visa\nValidity: 8 May 2026 - 8 May 2028\nExpiry date: 19 March 2032',
+  );
+
+  expect(unsureFields).toEqual(['expiryDate']);
+});

@@ -1,0 +1,53 @@
+import { doubtedIf, guessed } from '../reading';
+import { phraseFinder } from '../text/phrases';
+import type { LabelKind } from '../vocabulary/labels';
+import { findTitles } from '../vocabulary/titles';
+import { type Dates, type DateStyle, readDates, resolveDate } from './dates';
+import { firstPairs, type Form, pairsOf } from './form';
+import { inReadingOrder } from './layout';
+import type { Label, Value } from './pieces';
+
+const findPassport = phraseFinder(() => [
+  {
+    passport: `passport, travel document, travel doc, passeport, pass, passnummer, reisepass,
+      pasaporte, passaporto, passaporte, paspoort`,
+  },
+]);
+// No passport has these.
+const OWN_KINDS: LabelKind[] = ['letterNumber', 'validFrom', 'entries', 'daysAllowed'];
+
+const namesPassport = ({ text }: Label | Value): boolean => findPassport(text).length > 0;
+
+function namesOwnDocument(piece: Label | Value): boolean {
+  return ('kind' in piece && OWN_KINDS.includes(piece.kind)) || findTitles(piece.text).length > 0;
+}
+
+/** A label is likely about the document that was last named before it. */
+function withoutPassportPairs(form: Form): Form {
+  const aboutPassport = new Set<Label | Value>();
+  let isAboutPassport = false;
+  for (const piece of inReadingOrder([...form.labels, ...form.values])) {
+    isAboutPassport = namesPassport(piece) || (isAboutPassport && !namesOwnDocument(piece));
+    if (isAboutPassport) aboutPassport.add(piece);
+  }
+  return { ...form, pairs: form.pairs.filter(({ label }) => !aboutPassport.has(label)) };
+}
+
+/** The dates of a visa, permit or letter, which may give the passport's too under the same labels. */
+export function readOwnDates(form: Form, style: DateStyle): Dates {
+  const any = readDates(form, style);
+  const own = readDates(withoutPassportPairs(form), style);
+  // Few outlast the passport, and of two guesses the earlier does not let the document lapse.
+  const [earliest] = firstPairs(pairsOf(form, 'expiryDate'))
+    .map(({ value }) => resolveDate(value.date, 'expiryDate', style))
+    .concat(any.expiryDate)
+    .flatMap((date) => date?.value ?? [])
+    .sort();
+  return {
+    ...any,
+    issueDate: own.issueDate ?? doubtedIf(true, any.issueDate),
+    expiryDate: own.expiryDate
+      ? doubtedIf(earliest < own.expiryDate.value, own.expiryDate)
+      : guessed(earliest),
+  };
+}
