@@ -11,6 +11,7 @@ import { findIssuers } from '../vocabulary/places';
 
 // Few cards are valid for longer, so dates further apart are the holder's birth and another.
 const LONGEST_USUAL_YEARS = 15;
+const EUROPEAN_HEALTH_CARD_NUMBER = /^80\d{18}$/;
 
 /** The earliest date is likely the birth, and the latest the expiry. */
 function guessDates(form: Form, { fields }: Reading, style: DateStyle): Dates {
@@ -37,16 +38,20 @@ function guessDates(form: Form, { fields }: Reading, style: DateStyle): Dates {
 }
 
 function likenessToNumber(number: string): number {
+  if (EUROPEAN_HEALTH_CARD_NUMBER.test(number)) return 4;
   // Six digits are most often the chip's access number.
   if (!/^(?=(?:.*\d){3})[A-Z\d-]{7,20}$/.test(number)) return 0;
   return 1 + Number(number.length <= 9) + Number(/[A-Z]/.test(number));
 }
 
 function guessNumber(form: Form, birthDate: string | undefined): Finding | undefined {
+  const namesPassportNumber = form.labels.some(({ kind }) => kind === 'passportNumber');
+  if (namesPassportNumber && pairsOf(form, 'passportNumber').length === 0) return undefined;
+
   const [number] = looseValues(form)
     .filter(({ date }) => !date)
     // A number among words is more likely a postcode.
-    .filter(({ text }) => !/\p{L}{3}[ ,]+\p{L}{2}/u.test(text))
+    .filter(({ text }) => !/\p{L}{3}[ ,.]+\p{L}{2}/u.test(text))
     .flatMap(({ text }) => readNumber(text)?.value ?? [])
     .filter((value) => likenessToNumber(value) > 0 && !holdsBirthDate(value, birthDate))
     .sort((a, b) => likenessToNumber(b) - likenessToNumber(a));

@@ -39,3 +39,18 @@ it('guesses the issuer of a permit that names no country from the language of it
     unsureFields: ['issuingCountry'],
   });
 });
+
+it.each(['PERMIS DE CONDUIRE', 'CARTE D’IDENTITÉ', 'PERMISO DE CONDUCIR'])(
+  'does not take "%s", which many countries print, for one country’s title misread',
+  (title) => {
+    expect(readTypedCard(title).fields.issuingCountry).toBeUndefined();
+  },
+);
+
+it('does not take a doubtful letter in an emblem for a country’s sign', () => {
+  const box = { left: 0, top: 0, width: 40, height: 40 };
+
+  const { fields } = readHeading([[{ text: 'A', box, doubts: [0] }]]);
+
+  expect(fields.issuingCountry).toBeUndefined();
+});

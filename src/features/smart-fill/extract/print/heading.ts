@@ -85,9 +85,10 @@ function titleIn(text: string): TitleKind | undefined {
 }
 
 function countryOfSign(heading: TextLine[]): string | undefined {
-  const signs = heading.flatMap(
-    ({ text }) => text.match(/^[A-Z]{1,2}(?= )|^(?!CAN)[A-Z]{1,3}$/) ?? [],
-  );
+  const signs = heading
+    // OCR sees a lone letter in many an emblem.
+    .filter(({ text, doubts }) => text.length > 1 || !doubts?.length)
+    .flatMap(({ text }) => text.match(/^[A-Z]{1,2}(?= )|^(?!CAN)[A-Z]{1,3}$/) ?? []);
   return signs.flatMap(
     (sign) => (CODE.test(sign) ? findCountryCode(sign) : VEHICLE_SIGNS[sign]) ?? [],
   )[0];

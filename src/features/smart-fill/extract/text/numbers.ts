@@ -1,12 +1,14 @@
 import { asDigits, asLetters } from '@/lib/printedLetters';
 
-import { type Finding, found } from '../reading';
+import { doubtedIf, type Finding, found } from '../reading';
 
 // Capitals and digits in groups, such as "EA 123456" or "D6101-40706-60905".
 const NUMBER =
   /\b(?:[A-Z]{1,3}[ -])?[A-Za-z/-]*\d[A-Za-z\d/-]*(?:(?: ?- ?|[ .])[A-Z]*\d[A-Z\d/-]*\b| [A-Z]{1,2}$)*/g;
-// A long group is not followed by another: that is the next column, which OCR ran into this one.
-const NEXT_NUMBER = /(?<=\w{8}) \w{5}.*/;
+// What follows a long group is mostly the next column, which OCR ran into this one.
+const NEXT_COLUMN = /(?<=[\w-]{8}\w) \w.*|(?<=\w{8}) \w{5}.*/;
+// Where a number starts or ends is unclear at a space after a long group, or after capitals.
+const UNCLEAR_BREAK = /[\w-]{6}\w \w|[A-Z]{4} [A-Z]*\d/;
 const SHORTEST_NUMBER = 5;
 // Six digits are more often the key to the card's chip.
 export const ACCESS_NUMBER = /^\d{6}$/;
@@ -14,16 +16,17 @@ export const ACCESS_NUMBER = /^\d{6}$/;
 /** Without its spaces, as an MRZ would give it. */
 export function readNumber(text: string): Finding | undefined {
   // A series and a number make one: "RX NR 123456".
-  const number = (text.replace(/(?<=^[A-Z]{2}) ?N[Rr]\.? ?(?=\d)/, '').match(NUMBER) ?? [])
-    .map((groups) => groups.replace(NEXT_NUMBER, '').replace(/ /g, ''))
-    .find((candidate) => candidate.length >= SHORTEST_NUMBER && !/[a-z]{3}/.test(candidate));
-  if (!number) return undefined;
+  const candidates = text.replace(/(?<=^[A-Z]{2}) ?N[Rr]\.? ?(?=\d)/, '').match(NUMBER) ?? [];
+  return doubtedIf(UNCLEAR_BREAK.test(text), candidates.map(numberFrom).find(Boolean));
+}
+
+function numberFrom(groups: string): Finding | undefined {
+  const number = groups.replace(NEXT_COLUMN, '').replace(/ /g, '');
+  if (number.length < SHORTEST_NUMBER || /[a-z]{3}/.test(number)) return undefined;
   // No check digit guards a printed number, and OCR takes 0 and 1 for O and I.
   const likeliest = number.toUpperCase().replace(/O+(?=\d)|(?<=\d)O+/g, asDigits);
-  return found(
-    likeliest,
-    likeliest !== number || /I\d|\dI/.test(number) || ACCESS_NUMBER.test(number),
-  );
+  const hasLookalikes = likeliest !== number || /I\d|\dI/.test(number);
+  return found(likeliest, hasLookalikes || ACCESS_NUMBER.test(number));
 }
 
 // Five letters of the surname, six digits of the birth date, initials, a digit and two letters.

@@ -31,10 +31,11 @@ const LETTERS_PER_SLIP = 5;
 const LETTERS_PER_RUN = 4;
 const MOST_SHIFT = 3;
 const SLIP_COST = 2.5;
-// OCR mixes up "rn" and "m", so they count as one letter.
-const LETTER = /rn|[a-z\d]/g;
+const LETTER = /rn|[a-z\d#]/g;
+// OCR mixes up "rn" and "m", and "Card #" is "Card n°".
+const COUNTS_AS: Record<string, string | undefined> = { rn: 'm', '#': 'n' };
 // Words that OCR ran together: "4dLIC", "9CLASS", "EXP08". Fewer letters are part of a number.
-const JOINT = /\p{Ll}(?=\p{Lu})|\d(?=\p{L}{3})|(?<=\p{L}{2})\p{L}(?=\d)|(?<=SE)X(?=[FM]\b)/gu;
+const JOINT = /\p{Ll}(?=\p{Lu})|\d(?=\p{L}{3})|(?<=\p{L}{2})\p{L}(?=[\d#])|#|(?<=SE)X(?=[FM]\b)/gu;
 
 function lettersOf(text: string): Letters {
   const joints = [...text.matchAll(JOINT)].map(({ index }) => index + 1);
@@ -44,7 +45,7 @@ function lettersOf(text: string): Letters {
     start !== spans[place - 1]?.end || joints.includes(start) ? place : [],
   );
   return {
-    letters: found.map(([letter]) => (letter === 'rn' ? 'm' : letter)).join(''),
+    letters: found.map(([letter]) => COUNTS_AS[letter] ?? letter).join(''),
     spans,
     breaks: new Set([...starts, spans.length]),
   };

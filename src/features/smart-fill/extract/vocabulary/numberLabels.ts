@@ -9,16 +9,18 @@ export const NUMBER_LABELS = {
     numer dokumentu, seria i numer dokumentu, numer dowodu osobistego, číslo dokladu,
     številka dokumenta, številka izkaznice, broj osobne iskaznice, broj dokumenta, broj lične karte,
     nr document, numărul documentului, seria, okmányazonosító, dokumendi number, dokumenta nr,
-    dokumento nr, numru tad-dokument, seri no`,
+    dokumento nr, numru tad-dokument, seri no, nuip, clave de elector, customer identifier`,
   /** The number of most cards. An Australian licence has it beside its own. */
   cardNumber: `card number, card no, card n°, serial number, serial no, reg no, n° de carte, n° carte,
     numéro de carte, numéro de la carte, n° carte d'identité, kartennummer, karten nr,
     número de tarjeta, kaartnr, kaartnummer, kortnr, kortnummer, kortinnumero, kortelės nr,
-    serijski broj, serijska številka, nr letërnjoftim, núm soporte, idesp, uscis`,
+    serijski broj, serijska številka, nr letërnjoftim, núm soporte, idesp, uscis,
+    identification number of the card, numéro d'identification de la carte, kennnummer der karte`,
   /** On a letter, which also gives the number of a passport. */
-  letterNumber: `visa number, visa no, evisa number, evisa no, visa grant number, eta number, eta no,
-    eta reference number, eta reference, authorisation number, authorization number, entry permit no,
-    numéro de visa, número de visado, visumnummer, policy number, policy no, certificate number,
+  letterNumber: `visa number, visa no, evisa number, evisa no, visa grant number, visa grant no,
+    eta number, eta no, eta reference number, eta reference, authorisation number,
+    authorization number, entry permit no, numéro de visa, número de visado, visumnummer,
+    policy number, policy no, certificate number,
     certificate no, member number, member no, member id, membership number, membership no,
     versicherungsnummer, versicherungsschein nr, policennummer, n° de police, numéro de police,
     numéro de contrat, n° de contrat, número de póliza, numero di polizza, polisnummer`,
@@ -34,6 +36,9 @@ export const NUMBER_LABELS = {
     rijksregisternr, persoonsnummer, bsn, pesel, rodné číslo, emšo, oib, jmb, jmbg, cnp, idnp,
     personnr, personnummer, fødselsnummer, cpr, henkilötunnus, isikukood, personas kods,
     asmens kodas, kennitala, kimlik no, nr personal`,
+  /** Not read, but no other label may take their number. */
+  otherNumber: `identification number of the institution, numéro d'identification de l'institution,
+    kennnummer des trägers`,
   passportNumber: `passport no, passport number, travel document no, travel document number,
     travel doc no, numéro de passeport, passnummer, reisepassnummer, número de pasaporte`,
 };

@@ -1,4 +1,4 @@
-import { phraseFinder } from '../text/phrases';
+import { phraseFinder, type PhraseMatch } from '../text/phrases';
 
 // Titles that only one country prints.
 const NATIONAL_LICENCES = {
@@ -30,6 +30,7 @@ const NATIONAL_ID_CARDS = {
   HUN: 'személyazonosító igazolvány',
   LTU: 'asmens tapatybės kortelė',
   LVA: 'personas apliecība',
+  MEX: 'credencial para votar',
   MLT: 'karta tal-identità',
   POL: 'dowód osobisty',
   PRT: 'cartão de cidadão',
@@ -57,18 +58,31 @@ const NATIONAL_PERMITS = {
   SVN: 'dovoljenje za prebivanje',
   SWE: 'uppehållstillstånd',
 };
+const NATIONAL_HEALTH_CARDS = {
+  CZE: 'průkaz zdravotního pojištění',
+  DNK: 'sygesikringskort',
+  ESP: 'tarjeta sanitaria',
+  EST: 'ravikindlustuskaart',
+  FIN: 'sairaanhoitokortti',
+  FRA: 'carte vitale',
+  HRV: 'kartica zdravstvenog osiguranja',
+  HUN: 'egészségbiztosítási kártya',
+  ITA: 'tessera sanitaria, tessera europea di assicurazione malattia',
+  LTU: 'sveikatos draudimo kortelė',
+  LVA: 'veselības apdrošināšanas karte',
+  NOR: 'helsetrygdkort',
+  POL: 'karta ubezpieczenia zdrowotnego',
+  PRT: 'cartão europeu de seguro de doença',
+  ROU: 'card european de asigurări sociale de sănătate',
+  SVK: 'preukaz zdravotného poistenia',
+  SVN: 'kartica zdravstvenega zavarovanja',
+  SWE: 'sjukförsäkringskort',
+};
 const NATIONAL_AUTHORISATIONS = {
   KOR: 'k-eta',
   NZL: 'nzeta',
   USA: 'esta, electronic system for travel authorization',
 };
-
-export const findNationalTitles = phraseFinder(() => [
-  NATIONAL_LICENCES,
-  NATIONAL_ID_CARDS,
-  NATIONAL_PERMITS,
-  NATIONAL_AUTHORISATIONS,
-]);
 
 export const TITLES = {
   driver_licence: `${Object.values(NATIONAL_LICENCES)}, driving licence, driving license,
@@ -79,7 +93,8 @@ export const TITLES = {
     carteira nacional de habilitação`,
   residence_permit: `residence permit, residence card, residence document, resident card,
     resident permit, resident identity card, permanent resident, work permit, study permit,
-    employment authorization, titre de séjour, carte de séjour, permis de séjour, carte de résident,
+    employment authorization, alien certificate, alien registration card,
+    titre de séjour, carte de séjour, permis de séjour, carte de résident,
     aufenthaltstitel, aufenthaltskarte, aufenthaltserlaubnis, niederlassungserlaubnis,
     ausländerausweis, permiso de residencia, tarjeta de residencia, tarjeta de residente,
     verblijfstitel, verblijfsdocument, verblijfsvergunning, dozvola boravka,
@@ -98,8 +113,8 @@ export const TITLES = {
   travelInsurance: `travel insurance, travel medical insurance, travel health insurance,
     travel protection, assurance voyage, reiseversicherung, reisekrankenversicherung,
     seguro de viaje, seguro de viagem, assicurazione viaggio, reisverzekering`,
-  healthInsurance: `health insurance, health card, carte vitale, assurance maladie, gesundheitskarte,
-    krankenversicherungskarte, tarjeta sanitaria, tessera sanitaria`,
+  healthInsurance: `${Object.values(NATIONAL_HEALTH_CARDS)}, health insurance, health card,
+    assurance maladie, gesundheitskarte, krankenversicherungskarte, ziekteverzekeringskaart`,
   insurance: `insurance, attestation d'assurance, versicherungsschein, certificado de seguro,
     policy schedule`,
   other: 'membership card, student card',
@@ -108,3 +123,17 @@ export const TITLES = {
 export type TitleKind = keyof typeof TITLES;
 
 export const findTitles = phraseFinder<TitleKind>(() => [TITLES]);
+
+// With all the titles, or the French "permis de conduire" would pass for Romania's, misread.
+const findTitlesByCountry = phraseFinder<string>(() => [
+  TITLES,
+  NATIONAL_LICENCES,
+  NATIONAL_ID_CARDS,
+  NATIONAL_PERMITS,
+  NATIONAL_HEALTH_CARDS,
+  NATIONAL_AUTHORISATIONS,
+]);
+
+export function findNationalTitles(text: string): PhraseMatch<string>[] {
+  return findTitlesByCountry(text).filter(({ key }) => !(key in TITLES));
+}
