@@ -38,7 +38,7 @@ const FORMS = [
   ['ymd', `(${FULL_YEAR})${SEPARATOR}(${SHORT})${SEPARATOR}(${SHORT})`],
   // Strict about separators, or the field number in "3. 04.05.88" would be the day.
   ['d-my', `(?<!\\d\\d )(${SHORT})([./ -])(${SHORT})\\2(${DIGIT}{2})(?!\\2\\d\\d)`],
-  ['dmy', `(\\d\\d)[.,/] ?(\\d\\d)[.,/] ?(\\d\\d)(?![.,/]\\d)`],
+  ['dmy', `(\\d\\d) ?[.,/] ?(\\d\\d) ?[.,/] ?(\\d\\d)(?![.,/]\\d)`],
   [
     'dny',
     `([oil]?\\d|\\d${DIGIT})${ORDINAL}${SPACER}(?:de )?(${NAME})${SPACER}(?:del? )?(${FULL_YEAR}|\\d\\d)`,

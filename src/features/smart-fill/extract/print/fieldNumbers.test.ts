@@ -171,3 +171,23 @@ it('reads the field numbers of a licence whose dates stand under them', () => {
 
   expect(fields.givenNames).toBe('SUSAN');
 });
+
+it('keeps given names that wrap together when the surname’s number is lost', () => {
+  const { fields } = readTypedCard(`
+    DRIVING LICENCE
+        ADEYEMI
+    2.  TOBIAS AYODELE
+        CHRISTOPHER
+    3.  25.03.2007`);
+
+  expect(fields).toMatchObject({ surname: 'ADEYEMI', givenNames: 'TOBIAS AYODELE CHRISTOPHER' });
+});
+
+it('reads the numbered fields of a US state’s ID card', () => {
+  const reading = readTypedCard('OHIO IDENTIFICATION CARD\n4d TL482917\n1 DOE\n2 JANE');
+
+  expect(reading).toMatchObject({
+    fields: { type: 'id_card', number: 'TL482917', surname: 'DOE', givenNames: 'JANE' },
+    unsureFields: [],
+  });
+});

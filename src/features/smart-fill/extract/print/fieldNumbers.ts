@@ -21,7 +21,7 @@ const FIELDS: [LabelKind, string][] = [
   ['expiryDate', `\\b4 ?[bB](?:${STOP}|\\b)|\\b(?:[Aad]b|4[6h])(?:${STOP})?(?= ?#)`],
   ['authority', `\\b4 ?[cC¢]{1,2}(?:${STOP}| |$)|\\b(?:[Ad]c|4e)${STOP}`],
   ['personalNumber', `\\b4 ?[dD](?:${STOP}|\\b)`],
-  ['cardNumber', `${digit(5)}|^[Ss§]${STOP}`],
+  ['cardNumber', `${digit(5)}|^[Ss§](?:${STOP}|(?= \\w{9}))`],
   ['other', digit(7)],
   ['address', digit(8)],
   ['licenceClass', digit(9)],
@@ -32,7 +32,7 @@ const FIELD_NUMBER = new RegExp(FIELDS.map(([, pattern]) => `(${pattern})`).join
 const DATED: LabelKind[] = ['birthDate', 'issueDate', 'expiryDate'];
 
 // There the licence's number is 4d, and 5 tells one printing of it from another.
-const NORTH_AMERICA = ['USA', 'CAN'];
+export const NORTH_AMERICA = ['USA', 'CAN'];
 const IN_NORTH_AMERICA: Partial<Record<LabelKind, LabelKind>> = {
   personalNumber: 'number',
   cardNumber: 'other',

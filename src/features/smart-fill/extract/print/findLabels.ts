@@ -43,6 +43,9 @@ function sharedKind(first: LabelKind, second: LabelKind, between: string): Label
 // Punctuation, what OCR makes of a slash, or a translation that we don't know.
 const BETWEEN_TRANSLATIONS = /^[^\p{L}\d]*[\p{L}1]{0,2}[^\p{L}\d]*$|^\D*\/\D*$/u;
 
+// As in "[a] Name [b] Geburtsname".
+const NEXT_FOOTNOTE = /[[(]b|b[\])]/;
+
 /** The labels in a line, from left to right. "Surname / Nom" is one label. */
 export function findLabels(text: string): LabelSpan[] {
   const singular = text.replace(/[[(][sn][\])]/gi, '   ');
@@ -60,7 +63,8 @@ export function findLabels(text: string): LabelSpan[] {
     const isShortName = previous && isNameKind(previous.kind) && /^\W+\p{Lu}\p{L} $/u.test(between);
     const isTranslation =
       previous && (AND.test(between) || (!isShortName && BETWEEN_TRANSLATIONS.test(between)));
-    const shared = isTranslation && sharedKind(previous.kind, kind, between);
+    const shared =
+      isTranslation && !NEXT_FOOTNOTE.test(between) && sharedKind(previous.kind, kind, between);
     // "Pass-Nr." and "V-nummer" are the numbers of something else.
     const endsCompound = kind === 'anyNumber' && text[start - 1] === '-';
     if (shared) Object.assign(previous, { kind: shared, end });

@@ -49,7 +49,7 @@ function hasDateBelow(name: Value, { values }: Form): boolean {
 function findStack(
   loose: Value[],
   form: Form,
-  { type, issuingCountry = '' }: Reading['fields'],
+  { issuingCountry = '' }: Reading['fields'],
 ): Value[] {
   const under = (upper: Value): Value | undefined =>
     loose.find((lower) => isOver(upper, lower, FARTHEST_NAME));
@@ -58,7 +58,7 @@ function findStack(
   const first =
     tops.find(({ text }) => text.endsWith(',')) ??
     tops.find((top) => hasDateBelow(top, form)) ??
-    tops.find(({ text, doubted }) => type !== 'driver_licence' && doubted.length < text.length / 6);
+    tops.find(({ text, doubted }) => doubted.length < text.length / 6);
   const second = first && under(first);
   if (!second) return [];
   const hasTwoSurnames =
@@ -91,7 +91,11 @@ export function guessNames(form: Form, { fields }: Reading): Names {
 
   const knownName = fields.surname ?? fields.givenNames;
   if (knownName) {
-    const known = form.values.find(({ text }) => bareText(text).endsWith(bareText(knownName)));
+    // The line of it that is next to the other name: a surname's last, or the given names' first.
+    const known = form.values.find(({ text }) => {
+      const [name, line] = [knownName, readName(text)?.value ?? ''].map(bareText);
+      return line.length > 1 && (fields.surname ? name.endsWith(line) : name.startsWith(line));
+    });
     if (!known) return {};
     const below = loose.filter((value) => isOver(known, value, FARTHEST_NAME)).slice(0, 1);
     return fields.surname

@@ -100,3 +100,35 @@ it('does not take a title on two lines for a name', () => {
 
   expect(fields.surname).toBeUndefined();
 });
+
+it('reads a surname whose label shares its line with that of the name at birth', () => {
+  const { fields } = readTypedCard(
+    '[a] Name/Surname/Nom [b] Geburtsname/Name at birth\n[a] BRANDT\n[b] GABLER\nVornamen\nERIKA',
+  );
+
+  expect(fields.surname).toBe('BRANDT');
+});
+
+it.each([
+  ['a degree', 'Nováková, PhDr.', 'Nováková'],
+  ['a partner’s name', 'de Vries e/v Molenaar', 'de Vries'],
+])('leaves %s out of a name', (_what, printed, surname) => {
+  expect(readTypedCard(`Surname\n${printed}`).fields.surname).toBe(surname);
+});
+
+it('keeps the second surname when OCR missed the given names', () => {
+  const { fields } = readTypedCard('Primer apellido\nSERRANO\nSegundo apellido\nVIDAL');
+
+  expect(fields.surname).toBe('SERRANO VIDAL');
+});
+
+it('does not read on into the heading of a letter’s next section', () => {
+  expect(readTypedCard('Family name\nWRIGHT\nPASSPORT DETAILS').fields.surname).toBe('WRIGHT');
+});
+
+it('guesses the names on a licence that has no labels for them', () => {
+  expect(readTypedCard('DRIVER LICENCE\nCITIZEN\nJENNY')).toMatchObject({
+    fields: { surname: 'CITIZEN', givenNames: 'JENNY' },
+    unsureFields: ['surname', 'givenNames'],
+  });
+});

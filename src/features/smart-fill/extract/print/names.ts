@@ -17,7 +17,8 @@ interface NameLines {
 }
 
 // The name at birth or a spouse's, which some cards print under the surname.
-const ANOTHER_NAME = /^(?:(?:geb|née?|ép|épouse|usage|e\/v|w\/v)(?:\.| )|[[(il1]?b ?[\])])/i;
+const ANOTHER_NAME =
+  /^(?:(?:geb|née?|ép|épouse|usage|[ewp][/l]v)(?:\.| )|[[(il1]?b(?: ?[\])]|j? ))/i;
 const MOST_LINES = 3;
 // In line heights.
 const NEXT_ROW = 1.9;
@@ -108,7 +109,9 @@ export function readNames(form: Form, known: Reading): Names {
     };
   }
 
-  const whole = both ?? under('fullName') ?? name;
+  const fullName = under('fullName');
+  const whole =
+    both ?? [fullName, name].find((lines) => lines && !lines.isUnsure) ?? fullName ?? name;
   if (whole) {
     // A card starts a new line for the given names. A letter only wraps.
     const texts = known.fields.type === 'visa' && !both ? [whole.texts.join(' ')] : whole.texts;
@@ -119,7 +122,10 @@ export function readNames(form: Form, known: Reading): Names {
   }
 
   // OCR has missed the other label, so this one may have both names under it.
-  const only = surname ?? given;
+  const only = surname ?? (given?.pair.place === 'under' && given);
   if (only && only.texts.length > 1) return split({ ...only, isUnsure: true }, true);
-  return { surname: joined(surname), givenNames: doubtedIf(true, joined(given)) };
+  return {
+    surname: surname && joined(surname, under('secondSurname')),
+    givenNames: doubtedIf(true, joined(given)),
+  };
 }

@@ -140,3 +140,12 @@ it.each(['V-nummer', 'Ersatz-Nr.'])('does not take a "%s" for the permit’s own
 
   expect(fields.number).toBe('Y701001V5');
 });
+
+it('guesses the date over a label that has none of its own', () => {
+  const reading = readTypedCard(
+    'e-Visa\nBERLAKU HINGGA 19/04/2027\nValid until\n\n\n\n\n08/07/2033',
+  );
+
+  expect(reading.fields.expiryDate).toBe('2027-04-19');
+  expect(reading.unsureFields).toContain('expiryDate');
+});

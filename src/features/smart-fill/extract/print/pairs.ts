@@ -13,7 +13,7 @@ import { isDateKind, isNameKind, isNumberKind, type LabelKind } from '../vocabul
 export interface Pair {
   label: Label;
   value: Value;
-  place: 'after' | 'beside' | 'under';
+  place: 'after' | 'beside' | 'under' | 'over';
   /** Roughly the line heights between them. */
   distance: number;
   /** A colon, a field's number or a change of type shows that the value follows its label. */
@@ -88,6 +88,17 @@ function pairsUnder(label: Label, values: Value[]): Pair[] {
   });
 }
 
+/** A caption stands under its date, and so does the translation of a label that we don't know. */
+function datesOver(label: Label, values: Value[]): Pair[] {
+  if (!isDateKind(label.kind)) return [];
+  return values
+    .filter(({ date, box }) => date && rightOf(box) > label.box.left)
+    .filter(({ box }) => Math.round(rowsBetween(box, label.box)) === 1)
+    .sort((a, b) => a.box.left - b.box.left)
+    .slice(0, 1)
+    .map((value) => ({ label, value, place: 'over', distance: FARTHEST }));
+}
+
 /** A page keeps to one way: its values are under their labels, or they follow them. */
 function weighLayout(pairs: Pair[]): Pair[] {
   const nearest = pairs.filter(
@@ -118,10 +129,13 @@ export function pairUp(labels: Label[], values: Value[], lines: TextLine[]): Pai
     ])
     .filter(({ label, value, distance }) => distance < FARTHEST && canBeValueOf(label.kind, value));
 
-  return nearestFirst(weighLayout(nearestFirst(possible))).filter((pair, _index, all) => {
+  const pairs = nearestFirst(weighLayout(nearestFirst(possible))).filter((pair, _index, all) => {
     const rivals = all.filter(({ value }) => value === pair.value);
     const nearest = rivals.find(({ place }) => place === 'after') ?? rivals[0];
     const isShared = [pair, nearest].every(({ label }) => SHARING_KINDS.includes(label.kind));
     return pair === nearest || isShared;
   });
+  const leftOver = values.filter((value) => pairs.every((pair) => pair.value !== value));
+  const unanswered = labels.filter((label) => pairs.every((pair) => pair.label !== label));
+  return [...pairs, ...unanswered.flatMap((label) => datesOver(label, leftOver))];
 }

@@ -5,7 +5,7 @@ import { mergeReadings } from '../merge';
 import { guessed, toReading } from '../reading';
 import type { Reading } from '../types';
 import { dateStyleOf } from './dates';
-import { findFieldNumbers, hasNumberedFields } from './fieldNumbers';
+import { findFieldNumbers, hasNumberedFields, NORTH_AMERICA } from './fieldNumbers';
 import { readForm } from './form';
 import { guessUnlabelled } from './guesses';
 import { readLabelled } from './labelled';
@@ -13,8 +13,11 @@ import { doubtLookalikes, hasTwoScripts, withoutOtherScript } from './otherScrip
 
 /** What the print of each page says, given what is known from the heading, zone and barcode. */
 export function readPrint(pages: TextLine[][], known: Reading, today: IsoDate): Reading[] {
-  const { type = 'driver_licence', issuingCountry } = known.fields;
-  const numbered = type === 'driver_licence' ? pages.find(hasNumberedFields) : undefined;
+  const { type = 'driver_licence', issuingCountry = '' } = known.fields;
+  // A state or province lays out its ID cards like its licences.
+  const isLikeLicence =
+    type === 'driver_licence' || (type === 'id_card' && NORTH_AMERICA.includes(issuingCountry));
+  const numbered = isLikeLicence ? pages.find(hasNumberedFields) : undefined;
   // A licence's other side has a key to the numbers, and a table of dates for each class.
   const licenceFront = numbered ?? (known.fields.type === 'driver_licence' ? pages[0] : undefined);
 

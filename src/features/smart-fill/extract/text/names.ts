@@ -9,13 +9,16 @@ export interface Names {
 
 const HONORIFIC = /^(?:(?:mr|mrs|miss|ms|mx|dr|prof|rev|sir)(?:\. ?| )|(?:mag|ing)\. ?)+/i;
 // Such as "[a]", whose brackets OCR misreads.
-const FOOTNOTE = /^[Iil1]?[ab\d](?: ?[\])]|[lJ]? (?=\p{Lu}{2})) ?/u;
+const FOOTNOTE = /^[Iil1]?[ab\d](?: ?[\])]|[lJj]? (?=\p{Lu}{2})) ?/u;
+// A degree, or the partner's name that a Dutch card adds.
+const ADDITION = /[ ,]+(?:\p{Lu}\p{L}{0,2}Dr|Ph\.? ?D|Mgr|Bc|[BM]Sc)\.?$| [ewp]\/v .*/u;
 const NAME_WORD = /^\p{L}[\p{L}'’.-]*$/u;
 export const PARTICLES =
   /^(?:d[aeiou]s?|de[lnr]|dell[ao]|v[ao]n|te[nr]?|l[ae]|los|[ae]l|bin|zu|[yei])$/i;
 
 function nameWords(text: string): string[] {
-  const words = text.replace(FOOTNOTE, '').replace(HONORIFIC, '').replace(/ ?- ?/g, '-');
+  const name = text.replace(FOOTNOTE, '').replace(HONORIFIC, '').replace(ADDITION, '');
+  const words = name.replace(/ ?- ?/g, '-');
   return words.replace(/^[^\p{L}\d]+|[^\p{L}\d.]+$/gu, '').match(/[^\s,]+/g) ?? [];
 }
 
@@ -28,7 +31,11 @@ export function looksLikeName(text: string): boolean {
   const words = nameWords(text).filter((word) => word.length > 1);
   const isNameWord = (word: string): boolean =>
     NAME_WORD.test(asLetters(word)) && (/\p{Lu}/u.test(word) || PARTICLES.test(word));
-  return words.length > 0 && words.every(isNameWord) && !/\d.*\d|[/:].*\p{Ll}|:$/u.test(text);
+  return (
+    words.length > 0 &&
+    words.every(isNameWord) &&
+    !/\d.*\d|[/:].*\p{Ll}|:$/u.test(text.replace(ADDITION, ''))
+  );
 }
 
 /** Unsure when a word had to be repaired or left out, or its case suggests a misread. */

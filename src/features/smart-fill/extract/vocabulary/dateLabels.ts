@@ -31,7 +31,7 @@ export const DATE_LABELS = {
     datum poteka, vrijedi do, važi do, data expirării, valabil până la, érvényességi idő,
     giltigt till, giltigt t.o.m, sista giltighetsdag, gyldig til, utløpsdato, udløbsdato, voimassa,
     kehtiv kuni, derīga līdz, galioja iki, tiswa sa, dáta éaga, gildir til, son geçerlilik,
-    data e skadimit`,
+    data e skadimit, expira`,
   /** The expiry date, or both dates as a range. */
   validity: `valid, validity, period of validity, validity period, period of insurance,
     period of cover, policy period, coverage period, coverage dates, validité, date de validité,

@@ -9,8 +9,8 @@ export const NAME_LABELS = {
     first and middle names, first given name, prénom, prénoms, vorname, vornamen, nombre, nombres,
     nome, nomes, nome próprio, voornaam, voornamen, imię, imiona, jméno, meno, ime, prenume, utónév,
     förnamn, fornavn, fornavne, etunimet, eesnimi, eesnimed, vārds, vardas, ismijiet, túsainm,
-    eiginnafn, adı, emri`,
-  middleName: 'middle name, middle names',
+    eiginnafn, adı, emri, prenombres`,
+  middleName: 'middle name, middle names, gitnang apelyido',
   /** The surname on a card that has given names too, and otherwise the whole name. */
   name: 'name, names, namen, nom, noms, naam, namn, navn, nimi, név, isem',
   /** The whole name, with the surname last. */
