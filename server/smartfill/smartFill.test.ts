@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -69,6 +69,15 @@ it('reads a card that is small in its photo', async () => {
   const { fields } = await smartFill({ front: await sharp(front).extend(table).toBuffer() });
 
   expect(fields).toMatchObject({ surname: 'OKAFOR', expiryDate: '2029-09-30' });
+});
+
+it('reads the long sentences of a letter in small type', async () => {
+  const email = readFileSync('test/cases/smartfill/eta-email-front.jpg');
+
+  const { fields, unsureFields } = await smartFill({ front: email });
+
+  expect(fields.expiryDate).toBe('2028-11-11');
+  expect(unsureFields).not.toContain('expiryDate');
 });
 
 it('leaves nothing of a card in the temporary folder or the log', async () => {

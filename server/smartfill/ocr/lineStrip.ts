@@ -6,9 +6,10 @@ const HEIGHT = 48;
 // The model misreads a lone letter without some room after it.
 const NARROWEST = 96;
 const WIDEST = 2400;
-// In line heights. Longer lines are mostly labels, which cost the most time and need the least care.
-const LONGEST_STRETCHED = 10;
-const LONG_LINE_STRETCH = 0.9;
+// In line heights. Such lines are mostly a card's labels, which cost the most time and need the
+// least care. Longer ones are sentences, whose close letters are lost if they are squeezed.
+const LABEL_LENGTHS = { shortest: 10, longest: 18 };
+const LABEL_STRETCH = 0.9;
 const CHANNELS = 3;
 const MID_GREY = 127.5;
 
@@ -29,7 +30,8 @@ export interface Cut {
 export function lineStrip(image: Image, corners: Point[], { stretch, margin }: Cut): Strip {
   const [origin, topRight, , bottomLeft] = corners;
   const aspect = distanceBetween(origin, topRight) / distanceBetween(origin, bottomLeft);
-  const length = aspect * (aspect > LONGEST_STRETCHED ? LONG_LINE_STRETCH : stretch);
+  const isLikeLabel = aspect > LABEL_LENGTHS.shortest && aspect < LABEL_LENGTHS.longest;
+  const length = aspect * (isLikeLabel ? LABEL_STRETCH : stretch);
   const columns = Math.min(WIDEST, Math.ceil((HEIGHT * length) / (1 + 2 * margin)));
   const width = Math.max(NARROWEST, columns);
   const values = new Float32Array(CHANNELS * HEIGHT * width);

@@ -135,6 +135,14 @@ async function cards() {
       ],
       back: [text(48, 120, 30, 'Fecha de caducidad: 03/04/2030')],
     },
+    'eta-email': {
+      paper: '#ffffff',
+      front: [
+        value(48, 68, 'Your ETA has been approved'),
+        text(48, 150, 15, 'We have approved your application, and your electronic travel authorisation is valid until 11 November 2028 for all your visits.'),
+        text(48, 174, 15, 'It is linked electronically to the passport that you used when you applied, which expires on 19 March 2032. Take it with you.'),
+      ],
+    },
   };
 }
 
