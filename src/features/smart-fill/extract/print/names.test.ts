@@ -1,4 +1,6 @@
-import { readTypedCard } from '@test/cases/smartfill/typedCard';
+import { readTypedCard, TODAY, typedSide } from '@test/cases/smartfill/typedCard';
+
+import { extractFields } from '../extractFields';
 
 it.each([
   ['Italian', 'COGNOME', 'NOME'],
@@ -131,4 +133,18 @@ it('guesses the names on a licence that has no labels for them', () => {
     fields: { surname: 'CITIZEN', givenNames: 'JENNY' },
     unsureFields: ['surname', 'givenNames'],
   });
+});
+
+it('marks a name at birth that is all OCR read under the surname’s label', () => {
+  expect(readTypedCard('Surname\n[b] GABLER').unsureFields).toEqual(['surname']);
+});
+
+it.each([
+  ['Anna Maria', []],
+  ['ANNA MARIA', ['surname']],
+])('with a faint space in "%s", marks %j', (name, marked) => {
+  const page = typedSide(`Surname\n${name}`);
+  page.lines[1].doubts = [4];
+
+  expect(extractFields([page], TODAY).unsureFields).toEqual(marked);
 });

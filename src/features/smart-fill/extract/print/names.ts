@@ -17,11 +17,15 @@ interface NameLines {
 }
 
 // The name at birth or a spouse's, which some cards print under the surname.
-const ANOTHER_NAME =
-  /^(?:(?:geb|née?|ép|épouse|usage|[ewp][/l]v)(?:\.| )|[[(il1]?b(?: ?[\])]|j? ))/i;
+const ANOTHER_NAME = /^(?:(?:geb|née?|ép|épouse|usage|[ewp][/l]v)(?:\.| )|[[(il1]?b ?[\])])/i;
+// "[b]" without its brackets. A capital would be an initial.
+const BARE_FOOTNOTE = /^bj? /;
 const MOST_LINES = 3;
 // In line heights.
 const NEXT_ROW = 1.9;
+
+const isAnotherName = ({ text }: Value): boolean =>
+  ANOTHER_NAME.test(text) || BARE_FOOTNOTE.test(text);
 
 function nextLineOf(value: Value, { label, place }: Pair, form: Form): Value | undefined {
   return form.values.find((next) => {
@@ -54,7 +58,7 @@ function nameLines(form: Form, kind: LabelKind, isInTwoScripts: boolean): NameLi
   const values = [pair.value];
   while (values.length < MOST_LINES && kind !== 'birthName') {
     const next = nextLineOf(values[values.length - 1], pair, form);
-    if (!next || ANOTHER_NAME.test(next.text)) break;
+    if (!next || isAnotherName(next)) break;
     values.push(next);
   }
   const garbled = values.findIndex(isGarbled);
@@ -62,7 +66,7 @@ function nameLines(form: Form, kind: LabelKind, isInTwoScripts: boolean): NameLi
   const kept = isInTwoScripts ? [latinLine(values)] : readable;
   const isMisread = values.some(({ doubted }) => /[\p{L}\d ]/u.test(doubted));
   const isDisputed = rivals.some(({ value }) => values.every(({ text }) => text !== value.text));
-  const isUnsure = isDoubtful(pair) || isMisread || isDisputed;
+  const isUnsure = isDoubtful(pair) || isMisread || isDisputed || isAnotherName(pair.value);
   return { pair, texts: kept.map(({ text }) => text), isUnsure };
 }
 

@@ -55,3 +55,11 @@ it('marks an expiry date that is not the end of the period of validity', () => {
 
   expect(unsureFields).toEqual(['expiryDate']);
 });
+
+it('marks a date from a sentence that does not name the document', () => {
+  const { unsureFields } = readTypedCard(
+    'Travel insurance\nYou may cancel for a full refund until 16 May 2027.',
+  );
+
+  expect(unsureFields).toEqual(['expiryDate']);
+});

@@ -42,7 +42,10 @@ function cutValue(line: TextLine, from: number, to: number, date?: PrintedDate):
   const words = /[\p{L}\d](.*[^\s/|])?/u.exec(line.text.slice(from, to).replace(/^º/, ' '));
   if (!words) return [];
   const piece = pieceOf(line, from + words.index, from + words.index + words[0].length);
-  const doubts = line.doubts?.filter((place) => place >= piece.start && place < piece.end) ?? [];
+  const doubts = (line.doubts ?? [])
+    .filter((place) => place >= piece.start && place < piece.end)
+    // The capital in "Anna Maria" confirms the space.
+    .filter((place) => !/\p{Ll} \p{Lu}/u.test(line.text.slice(place - 1, place + 2)));
   // A doubtful space inside a word, as in "Hel vetia", is none.
   const text = piece.text.replace(
     /(?<=\p{Lu}\p{Ll}*) (\p{Ll}+)/gu,
