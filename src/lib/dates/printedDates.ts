@@ -12,6 +12,8 @@ export interface PrintedDate {
   mayBeMonthFirst: boolean;
   /** OCR gave a letter or a space where a digit belongs. */
   isRepaired: boolean;
+  /** The day or month has one digit. */
+  isUnpadded: boolean;
 }
 
 const DIGIT = '[0-9oilzsb]';
@@ -23,9 +25,9 @@ const SPACER = '[ .,/-]{0,3}';
 // A bilingual card prints "MAR / MARS". OCR reads the O of OCT, NOV and AOUT as a zero.
 const MONTH_WORD = '(?:0[ck]t|n0v|a0ut?|[a-z]{3,10})';
 const NAME = `${MONTH_WORD}(?:(?:\\.? ?/ ?| )${MONTH_WORD})?`;
-// A date may have run into the word or the long number before it.
+// A date may have run into the word, the long number or the field's number before it.
 const AFTER_WORD = '(?<=[a-z])(?=\\d\\d[./]\\d\\d[./])';
-const AFTER_NUMBER = '(?<=\\w{5})(?=\\d\\d[ .]\\d\\d[ .](?:19|20)\\d\\d)';
+const AFTER_NUMBER = '(?<=\\w{5}|^\\d)(?=\\d\\d[ .]\\d\\d[ .](?:19|20)\\d\\d)';
 const START = `(?:\\b|${AFTER_WORD}|${AFTER_NUMBER})`;
 const ORDINAL = '(?:st|nd|rd|th|er)?';
 
@@ -37,7 +39,10 @@ const FORMS = [
   ['dmy', `(\\d ?\\d)${STOP}(\\d ?\\d)${STOP}([12] ?[09] ?\\d ?\\d)`],
   ['ymd', `(${FULL_YEAR})${SEPARATOR}(${SHORT})${SEPARATOR}(${SHORT})`],
   // Strict about separators, or the field number in "3. 04.05.88" would be the day.
-  ['d-my', `(?<!\\d\\d )(${SHORT})([./ -])(${SHORT})\\2(${DIGIT}{2})(?!\\2\\d\\d)`],
+  [
+    'd-my',
+    `(?<!\\d\\d )(${SHORT})(?<stop>[./ -])(${SHORT})\\k<stop>(${DIGIT}{2})(?!\\k<stop>\\d\\d)`,
+  ],
   ['dmy', `(\\d\\d) ?[.,/] ?(\\d\\d) ?[.,/] ?(\\d\\d)(?![.,/]\\d)`],
   [
     'dny',
@@ -45,7 +50,11 @@ const FORMS = [
   ],
   ['ndy', `(${MONTH_WORD})${SPACER}(\\d\\d?)${ORDINAL}[ ,/-]{1,2}(${FULL_YEAR})`],
   ['ynd', `(${FULL_YEAR})${SPACER}(${NAME})${SPACER}(\\d\\d?)`],
-].map(([parts, pattern]) => ({ parts, pattern: new RegExp(`${START}${pattern}\\b`, 'g') }));
+].map(([parts, pattern]) => ({
+  parts,
+  // Looking ahead, so that "30 days 12", which is no date, does not use up the start of "12 May 2027".
+  pattern: new RegExp(`${START}(?=(${pattern})\\b)`, 'g'),
+}));
 
 /** 0 for words that name no month. Of two languages, one may be unknown to us. */
 function monthOf(name: string): number {
@@ -56,19 +65,21 @@ function monthOf(name: string): number {
 }
 
 function toPrintedDate(match: RegExpExecArray, parts: string): PrintedDate {
+  const [, printed, ...groups] = match;
   const [day, month, name, year] = [...'dmny'].map((part) =>
-    parts.includes(part) ? match[parts.indexOf(part) + 1] : '',
+    parts.includes(part) ? groups[parts.indexOf(part)] : '',
   );
   const digitsOf = (part: string): string => asDigits(part).replace(/ /g, '');
   return {
     start: match.index,
-    end: match.index + match[0].length,
+    end: match.index + printed.length,
     day: Number(digitsOf(day)),
     month: name ? monthOf(name) : Number(digitsOf(month)),
     year: digitsOf(year),
     // Countries that put the month first write slashes or dashes, not dots or spaces.
-    mayBeMonthFirst: parts.startsWith('d') && !name && /[/-]/.test(match[0]),
+    mayBeMonthFirst: parts.startsWith('d') && !name && /[/-]/.test(printed),
     isRepaired: /\D/.test(day + month + year),
+    isUnpadded: day.length === 1 || month.length === 1,
   };
 }
 

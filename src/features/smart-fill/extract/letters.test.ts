@@ -119,3 +119,26 @@ it('marks an expiry date on which two pages differ', () => {
 
   expect(unsureFields).toEqual(['expiryDate']);
 });
+
+it.each(['11 December\n2028.', '\n11 December 2028.'])(
+  'reads a date at which a sentence wraps, as in %j',
+  (date) => {
+    const { fields } = read(
+      `ETA\nYou can travel as often as you like, and your ETA expires on ${date}`,
+    );
+
+    expect(fields.expiryDate).toBe('2028-12-11');
+  },
+);
+
+it('guesses the bare number in a visa’s section, not the one in the passport’s', () => {
+  const { fields } = read(
+    'e-Visa\nPassport details\nNumber: A18840327\nVisa details\nNumber: ETV8830217',
+  );
+
+  expect(fields.number).toBe('ETV8830217');
+});
+
+it('marks a document number on an insurance letter, as it may be the holder’s', () => {
+  expect(read('Seguro de viaje\nDNI: 50881273K').unsureFields).toEqual(['number']);
+});

@@ -78,3 +78,22 @@ it('marks the only date that OCR read of a period', () => {
 
   expect(unsureFields).toContain('expiryDate');
 });
+
+it('marks a lone digit on a card that pads its dates, as OCR has lost the one before it', () => {
+  expect(readTypedCard('DRIVER LICENCE\nExpires 3.09.2031').unsureFields).toEqual(['expiryDate']);
+});
+
+it('finds a date that follows a time', () => {
+  const { fields } = readTypedCard('Valid until: 23:59 hrs 24-May-2027');
+
+  expect(fields.expiryDate).toBe('2027-05-24');
+});
+
+it('keeps a young driver’s expiry date, marked, when a later date is printed', () => {
+  const reading = readTypedCard('DRIVER LICENSE\nEXP 06/17/2029\nTurns 21 on 06/17/2031');
+
+  expect(reading).toMatchObject({
+    fields: { expiryDate: '2029-06-17' },
+    unsureFields: ['expiryDate'],
+  });
+});

@@ -14,6 +14,8 @@ export interface DateStyle {
   today: IsoDate;
   isMonthFirst: boolean;
   isOrderCertain: boolean;
+  /** The card prints 03 for 3, so a lone digit has lost the one beside it. */
+  isPadded: boolean;
 }
 
 const MONTH_FIRST_COUNTRIES = ['USA', 'PHL'];
@@ -30,35 +32,37 @@ function joinDate(year: string, month: number, day: number): string {
  * barcode holds too. Failing that, a state's own cards follow its custom. A letter may not.
  */
 export function dateStyleOf(forms: Form[], known: Reading, today: IsoDate): DateStyle {
-  const dates = forms
-    .flatMap(({ values }) => values.flatMap(({ date }) => date ?? []))
+  const values = forms.flatMap((form) => form.values);
+  const dates = values
+    .flatMap(({ date }) => date ?? [])
     .filter(({ mayBeMonthFirst, day, month }) => mayBeMonthFirst && day !== month);
   const fits = (year: string, month: number, day: number): boolean =>
     day > MONTHS_IN_YEAR ||
     Object.values(known.fields).some((value) => String(value).endsWith(joinDate(year, month, day)));
 
+  const { type = '', issuingCountry = '' } = known.fields;
+  const isCard = CARD_TYPES.includes(type);
+  const isPadded = isCard && values.some(({ date, text }) => date && /\b0\d/.test(text));
   const showsDayFirst = dates.some(({ year, month, day }) => fits(year, month, day));
   const showsMonthFirst = dates.some(({ year, month, day }) => fits(year, day, month));
   if (showsDayFirst !== showsMonthFirst) {
-    return { today, isMonthFirst: showsMonthFirst, isOrderCertain: true };
+    return { today, isMonthFirst: showsMonthFirst, isOrderCertain: true, isPadded };
   }
 
-  const { type = '', issuingCountry = '' } = known.fields;
   const followsCustom =
-    CARD_TYPES.includes(type) &&
-    isSureOf(known, 'issuingCountry') &&
-    !EITHER_ORDER_COUNTRIES.includes(issuingCountry);
+    isCard && isSureOf(known, 'issuingCountry') && !EITHER_ORDER_COUNTRIES.includes(issuingCountry);
   return {
     today,
     isMonthFirst: MONTH_FIRST_COUNTRIES.includes(issuingCountry),
     isOrderCertain: followsCustom && !showsDayFirst,
+    isPadded,
   };
 }
 
 export function resolveDate(
   date: PrintedDate | undefined,
   field: DateField,
-  { today, isMonthFirst, isOrderCertain }: DateStyle,
+  { today, isMonthFirst, isOrderCertain, isPadded }: DateStyle,
 ): Finding | undefined {
   if (!date) return undefined;
   const { day, month, year } = date;
@@ -70,7 +74,8 @@ export function resolveDate(
     .filter(isIsoDate);
 
   const isAmbiguous = dates.length > 1 && !isOrderCertain;
-  return found(dates.at(isMonthFirst ? -1 : 0), isAmbiguous || date.isRepaired);
+  const isMisread = date.isRepaired || (isPadded && date.isUnpadded);
+  return found(dates.at(isMonthFirst ? -1 : 0), isAmbiguous || isMisread);
 }
 
 /** Two dates side by side under one label. */
@@ -105,7 +110,7 @@ export function readDates(form: Form, style: DateStyle): Dates {
   };
 }
 
-/** An ID card has no date before the birth or after the expiry. If it seems to, a label was misread. */
+/** If a card seems to have a date before the birth or after the expiry, a label was misread. */
 export function withoutMislabelled(dates: Dates, form: Form, style: DateStyle): Dates {
   const printed = form.values
     .filter(({ date, doubted }) => date?.year.length === 4 && !/\d/.test(doubted))

@@ -191,3 +191,15 @@ it('reads the numbered fields of a US state’s ID card', () => {
     unsureFields: [],
   });
 });
+
+it('parts a birth date from the field’s number that ran into it', () => {
+  const { fields } = readTypedCard('RIJBEWIJS\n317.02.1981\n4b 01.11.2034');
+
+  expect(fields.birthDate).toBe('1981-02-17');
+});
+
+it('takes no number from a licence’s one-line zone', () => {
+  const { fields } = readTypedCard('RIJBEWIJS\nD1NLD1509496211 15M2Z6KC47X2W71');
+
+  expect(fields.number).toBeUndefined();
+});

@@ -47,12 +47,18 @@ export function isDoubtful({ value, distance }: Pair): boolean {
   return distance > FARTHEST_SURE || /[\p{L}\d]/u.test(value.doubted);
 }
 
-/** Of several labels of one kind, the topmost with a value near it counts. The other such are rivals. */
+/**
+ * Of several labels of one kind, the topmost with a value near it counts. The other such are rivals,
+ * and so is a second value when one is beside the label and one under it.
+ */
 export function choosePair(pairs: Pair[]): { pair?: Pair; rivals: Pair[] } {
-  const [topmost, ...rivals] = firstPairs(pairs)
-    .filter(({ distance }) => distance <= FARTHEST_SURE)
-    .sort((a, b) => a.label.box.top - b.label.box.top);
-  return { pair: topmost ?? pairs.at(0), rivals };
+  const near = pairs.filter(({ distance }) => distance <= FARTHEST_SURE);
+  const [topmost, ...others] = firstPairs(near).sort((a, b) => a.label.box.top - b.label.box.top);
+  const elsewhere = near.filter(
+    ({ label, place }) =>
+      label === topmost.label && place !== topmost.place && !topmost.isAnnounced,
+  );
+  return { pair: topmost ?? pairs.at(0), rivals: [...others, ...elsewhere] };
 }
 
 /** The value of a kind of label. It is unsure if two such labels have different ones. */

@@ -7,19 +7,24 @@ import type { Reading } from '../types';
 import { type Form, looseValues } from './form';
 import { isLeftAligned, rowsBetween } from './layout';
 import { isGarbled, type Value } from './pieces';
+import { findNotices } from '../vocabulary/notices';
 import { findIssuers } from '../vocabulary/places';
 import { findTitles } from '../vocabulary/titles';
 
 // In line heights: with room for a label between two lines, and without.
 const FARTHEST_NAME = 5;
 const NEXT_ROW = 1.5;
+const STREET = /^\d.* (?:st|street|rd|road|ave|avenue|dr|drive|lane)\b|^(?:apt|flat|unit)\W+\d/i;
 const TWO_SURNAME_COUNTRIES = 'BOL CHL COL CRI ECU ESP MEX PER'.split(' ');
 
 function couldBeName(value: Value): boolean {
   const { text, line } = value;
   const isWholeLine = text.length > Math.max(2, line.text.length / 2);
-  if (!isWholeLine || !looksLikeName(text) || isGarbled(value)) return false;
-  return !isCountryCode(text) && findTitles(text).length === 0 && findIssuers(text).length === 0;
+  if (!isWholeLine || !looksLikeName(text) || isGarbled(value) || STREET.test(text)) return false;
+  return (
+    !isCountryCode(text) &&
+    [findTitles, findIssuers, findNotices].every((find) => find(text).length === 0)
+  );
 }
 
 function isOver({ box: upper }: Value, { box: lower }: Value, rows: number): boolean {
@@ -38,14 +43,16 @@ function looseNames(form: Form): Value[] {
   );
 }
 
-function hasDateBelow(name: Value, { values }: Form): boolean {
+function hasDetailsBelow(name: Value, { values }: Form): boolean {
   return values.some(
-    ({ date, box, line }) =>
-      date && box.top > name.box.top && isLeftAligned(line.box, name.line.box),
+    ({ date, text, box, line }) =>
+      (date || STREET.test(text)) &&
+      box.top > name.box.top &&
+      isLeftAligned(line.box, name.line.box),
   );
 }
 
-/** The surname's lines, then the given names: the first such stack, best one with a date below. */
+/** The surname's lines, then the given names: the first such stack, best one with details below. */
 function findStack(
   loose: Value[],
   form: Form,
@@ -57,7 +64,7 @@ function findStack(
   const tops = loose.filter(under);
   const first =
     tops.find(({ text }) => text.endsWith(',')) ??
-    tops.find((top) => hasDateBelow(top, form)) ??
+    tops.find((top) => hasDetailsBelow(top, form)) ??
     tops.find(({ text, doubted }) => doubted.length < text.length / 6);
   const second = first && under(first);
   if (!second) return [];
@@ -109,7 +116,7 @@ export function guessNames(form: Form, { fields }: Reading): Names {
 
   const fullName =
     loose.find(({ text }) => /,|\p{Lu}{2} \p{Lu}\p{Ll}/u.test(text)) ??
-    loose.find((value) => value.text.includes(' ') && hasDateBelow(value, form));
+    loose.find((value) => value.text.includes(' ') && hasDetailsBelow(value, form));
   const { surname, givenNames } = readFullName(fullName?.text ?? '');
   return { surname: guessed(surname?.value), givenNames: guessed(givenNames?.value) };
 }

@@ -45,11 +45,9 @@ function likenessToNumber(number: string): number {
 }
 
 function guessNumber(form: Form, birthDate: string | undefined): Finding | undefined {
-  const namesPassportNumber = form.labels.some(({ kind }) => kind === 'passportNumber');
-  if (namesPassportNumber && pairsOf(form, 'passportNumber').length === 0) return undefined;
-
+  const passportNumber = pairsOf(form, 'passportNumber').at(0)?.value;
   const [number] = looseValues(form)
-    .filter(({ date }) => !date)
+    .filter((value) => !value.date && !isGarbled(value) && value !== passportNumber)
     // A number among words is more likely a postcode.
     .filter(({ text }) => !/\p{L}{3}[ ,.]+\p{L}{2}/u.test(text))
     .flatMap(({ text }) => readNumber(text)?.value ?? [])

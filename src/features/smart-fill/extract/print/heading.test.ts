@@ -18,6 +18,7 @@ it.each([
   ['PRAWO JAZDY', 'POL'],
   ['A   FÜHRERSCHEIN', 'AUT'],
   ['GEORGIA DRIVING LICENCE', 'GEO'],
+  ['USA\nGEORGIA DRIVER’S LICENSE', 'USA'],
 ])('guesses the issuer of "%s"', (heading, issuingCountry) => {
   expect(readTypedCard(heading)).toMatchObject({
     fields: { issuingCountry },

@@ -96,8 +96,8 @@ function countryOfSign(heading: TextLine[]): string | undefined {
 
 function readIssuer([front = [], back = []]: TextLine[][]): Finding | undefined {
   const named = findIssuers(textOf(front));
-  const issuer = likeliest(named);
   // Georgia is a US state too.
+  const issuer = likeliest(named.filter(({ key }) => key !== 'GEO')) ?? likeliest(named);
   if (issuer) return found(issuer, issuer === 'GEO' || named.some(({ key }) => key !== issuer));
   return guessed(
     likeliest(findNationalTitles(textOf(front))) ??

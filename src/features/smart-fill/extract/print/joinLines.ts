@@ -1,7 +1,8 @@
-import { findDates, maskDates } from '@/lib/dates';
+import { findDates, maskDates, type PrintedDate } from '@/lib/dates';
 import type { TextLine } from '@/lib/services/textRecognizer';
 
 import { isOneLabel } from './findLabels';
+import { isSentence } from './labelsByLine';
 import { isLeftAligned, lineHeightOf, rightOf, rowsBetween } from './layout';
 
 // In line heights.
@@ -44,6 +45,12 @@ export function joinBrokenLines(lines: TextLine[]): TextLine[] {
   return joined;
 }
 
+function breaksAtDate(sentence: TextLine, next: TextLine): boolean {
+  const reachesNext = ({ start, end }: PrintedDate): boolean =>
+    start <= sentence.text.length + 1 && end > sentence.text.length;
+  return isSentence(sentence) && findDates(joinTexts(sentence, next).text).some(reachesNext);
+}
+
 /** Two or three lines, from `top` down, that make one label or one date between them. */
 function cellFrom(top: TextLine, lines: TextLine[]): TextLine[] {
   const cell = [top];
@@ -57,6 +64,7 @@ function cellFrom(top: TextLine, lines: TextLine[]): TextLine[] {
     cell.push(next);
     const { text } = cell.reduce(joinTexts);
     if (isOneLabel(text) || /^#+$/.test(maskDates(text))) return cell;
+    if (cell.length === 2 && breaksAtDate(top, next)) return cell;
   }
   return [top];
 }

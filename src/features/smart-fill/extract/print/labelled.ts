@@ -3,7 +3,7 @@ import { doubtedIf, type Finding, found, guessed, toReading } from '../reading';
 import { type Dates, type DateStyle, readDates, withoutMislabelled } from './dates';
 import { type Form, pairsOf, valueOf } from './form';
 import { readNames } from './names';
-import { readOwnDates } from './ownDates';
+import { ownPairs, readOwnDates } from './ownDates';
 import { readVisaTerms } from './visaTerms';
 import { holdsBirthDate, readBritishNumber, readNumber } from '../text/numbers';
 import { readCountry, readSex } from '../text/sexAndCountry';
@@ -15,15 +15,19 @@ function numberOf(form: Form, kind: LabelKind): Finding | undefined {
   return valueOf(form, kind, ({ text }) => readBritishNumber(text) ?? readNumber(text));
 }
 
-function readOwnNumber(form: Form, isVisa: boolean, birthDate?: string): Finding | undefined {
+function readOwnNumber(
+  form: Form,
+  { fields: { type } }: Reading,
+  birthDate?: string,
+): Finding | undefined {
+  const vague = numberOf({ ...form, pairs: ownPairs(form) }, 'anyNumber')?.value;
   const reference = doubtedIf(true, numberOf(form, 'reference'));
-  // A visa's "document number" is that of the passport.
-  if (isVisa) return numberOf(form, 'letterNumber') ?? reference;
+  // A visa's "document number" is that of the passport, and an insurer's may be.
+  if (type === 'visa') return numberOf(form, 'letterNumber') ?? reference ?? guessed(vague);
 
-  const vague = numberOf(form, 'anyNumber')?.value;
   return (
     numberOf(form, 'letterNumber') ??
-    numberOf(form, 'number') ??
+    doubtedIf(type === 'other', numberOf(form, 'number')) ??
     numberOf(form, 'cardNumber') ??
     reference ??
     guessed(vague && !holdsBirthDate(vague, birthDate) ? vague : null)
@@ -31,8 +35,13 @@ function readOwnNumber(form: Form, isVisa: boolean, birthDate?: string): Finding
 }
 
 function datesOf(form: Form, { fields: { type } }: Reading, style: DateStyle): Dates {
-  if (type === 'id_card') return withoutMislabelled(readDates(form, style), form, style);
-  return type === 'driver_licence' ? readDates(form, style) : readOwnDates(form, style);
+  if (type !== 'id_card' && type !== 'driver_licence') return readOwnDates(form, style);
+
+  const labelled = readDates(form, style);
+  const dates = withoutMislabelled(labelled, form, style);
+  // A young driver's licence may name a birthday after its expiry.
+  const kept = type === 'driver_licence' ? guessed(labelled.expiryDate?.value) : undefined;
+  return { ...dates, expiryDate: dates.expiryDate ?? kept };
 }
 
 /** Review has no way to mark an extra detail, so a doubtful one is left out. */
@@ -53,7 +62,7 @@ function placeAfterBirthDate(form: Form): string | undefined {
 export function readLabelled(form: Form, known: Reading, style: DateStyle): Reading {
   const isVisa = known.fields.type === 'visa';
   const { birthDate, issueDate, validFrom, expiryDate } = datesOf(form, known, style);
-  const number = readOwnNumber(form, isVisa, birthDate?.value);
+  const number = readOwnNumber(form, known, birthDate?.value);
   const countryOf = (kind: LabelKind): Finding | undefined =>
     valueOf(form, kind, ({ text }) => readCountry(text));
   const authority = detailOf(form, 'authority');

@@ -30,8 +30,9 @@ function isNameAfterLabel(line: TextLine, lines: TextLine[], spans: Spans): bool
     const rows = rowsBetween(label.box, line.box);
     const isUnder = rows > 0.5 && rows < 2 && isLeftAligned(label.box, line.box);
     const standsOut =
-      (isInCapitals(line.text) && !isInCapitals(label.text)) ||
-      line.box.height > label.box.height * LARGER_TYPE;
+      isInCapitals(line.text) === isInCapitals(label.text)
+        ? line.box.height > label.box.height * LARGER_TYPE
+        : isInCapitals(line.text);
     return standsOut && (isUnder || lineBeside(label, lines) === line);
   });
 }
@@ -43,7 +44,7 @@ function wordLabels(line: TextLine): LabelSpan[] {
   if (isSentence(line))
     return spans.filter(({ kind }) => !isNameKind(kind) && kind !== 'anyNumber');
 
-  const label = line.text.replace(/(?<=(?:\p{Ll}|^[LF]N)[ :]+)\p{Lu}+$/u, '');
+  const label = line.text.replace(/(?<=\p{Ll}[ :]+|^[LF]N[ :]*)\p{Lu}+$/u, '');
   const before = spans.filter(({ end }) => end <= label.length);
   return endsInNameLabel({ ...line, text: label }, before) ? before : spans;
 }

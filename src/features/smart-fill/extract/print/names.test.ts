@@ -148,3 +148,21 @@ it.each([
 
   expect(extractFields([page], TODAY).unsureFields).toEqual(marked);
 });
+
+it('marks a name whose second line stands apart, like a label that we do not know', () => {
+  const page = typedSide('Nome\nBianca\nCognome\nRossi\nProfessione');
+  page.lines[2].box.top += 8;
+  page.lines[4].box.top += 6;
+
+  expect(extractFields([page], TODAY).unsureFields).toEqual(['surname']);
+});
+
+it('reads a particle that starts with an apostrophe', () => {
+  expect(readTypedCard('Surname\nvan ’t Hoff').fields.surname).toBe('van ’t Hoff');
+});
+
+it('takes the name over an address, and neither the street nor a notice', () => {
+  const { fields } = readTypedCard('DRIVER LICENCE\nSAMUEL REID\n1 FIRST ST\n\nORGAN\nDONOR');
+
+  expect(fields).toMatchObject({ surname: 'REID', givenNames: 'SAMUEL' });
+});

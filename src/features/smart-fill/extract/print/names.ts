@@ -1,7 +1,7 @@
 import { doubtedIf, type Finding } from '../reading';
 import { choosePair, FARTHEST_SURE, type Form, isDoubtful, pairsOf } from './form';
 import { namesAround } from './guessNames';
-import { isLeftAligned, isSameRow, rowsBetween } from './layout';
+import { isLeftAligned, isSameRow, middleOf, rowsBetween } from './layout';
 import { hasTwoScripts, latinLine } from './otherScripts';
 import type { Pair } from './pairs';
 import { isGarbled, type Value } from './pieces';
@@ -23,6 +23,7 @@ const BARE_FOOTNOTE = /^bj? /;
 const MOST_LINES = 3;
 // In line heights.
 const NEXT_ROW = 1.9;
+const WIDER_STEP = 1.5;
 
 const isAnotherName = ({ text }: Value): boolean =>
   ANOTHER_NAME.test(text) || BARE_FOOTNOTE.test(text);
@@ -51,6 +52,13 @@ function nextLineOf(value: Value, { label, place }: Pair, form: Form): Value | u
   });
 }
 
+/** A name's lines are about as close as its label is. One further down may be the next label. */
+function hasGap({ label, place }: Pair, values: Value[]): boolean {
+  const middles = [label, ...values].map(({ box }) => middleOf(box));
+  const [first, ...steps] = middles.slice(1).map((middle, index) => middle - middles[index]);
+  return place === 'under' && steps.some((step) => step > first * WIDER_STEP);
+}
+
 function nameLines(form: Form, kind: LabelKind, isInTwoScripts: boolean): NameLines | undefined {
   const { pair, rivals } = choosePair(pairsOf(form, kind));
   if (!pair) return undefined;
@@ -66,7 +74,8 @@ function nameLines(form: Form, kind: LabelKind, isInTwoScripts: boolean): NameLi
   const kept = isInTwoScripts ? [latinLine(values)] : readable;
   const isMisread = values.some(({ doubted }) => /[\p{L}\d ]/u.test(doubted));
   const isDisputed = rivals.some(({ value }) => values.every(({ text }) => text !== value.text));
-  const isUnsure = isDoubtful(pair) || isMisread || isDisputed || isAnotherName(pair.value);
+  const mayBeAnothers = isAnotherName(pair.value) || hasGap(pair, values);
+  const isUnsure = isDoubtful(pair) || isMisread || isDisputed || mayBeAnothers;
   return { pair, texts: kept.map(({ text }) => text), isUnsure };
 }
 

@@ -1,13 +1,13 @@
 import { doubtedIf, guessed } from '../reading';
-import { phraseFinder } from '../text/phrases';
-import type { LabelKind } from '../vocabulary/labels';
-import { findTitles } from '../vocabulary/titles';
 import { type Dates, type DateStyle, readDates, resolveDate } from './dates';
 import { firstPairs, type Form, pairsOf } from './form';
 import { isSentence } from './labelsByLine';
 import { inReadingOrder } from './layout';
 import type { Pair } from './pairs';
 import type { Label, Value } from './pieces';
+import { phraseFinder } from '../text/phrases';
+import type { LabelKind } from '../vocabulary/labels';
+import { findTitles } from '../vocabulary/titles';
 
 const findPassport = phraseFinder(() => [
   {
@@ -36,7 +36,7 @@ function piecesAboutPassport(form: Form): Set<Label | Value> {
   return aboutPassport;
 }
 
-function ownPairs(form: Form): Pair[] {
+export function ownPairs(form: Form): Pair[] {
   const aboutPassport = piecesAboutPassport(form);
   // Such as "You may cancel for a refund until 16 May 2027".
   const isAside = ({ line }: Label): boolean => isSentence(line) && !namesTitle(line.text);

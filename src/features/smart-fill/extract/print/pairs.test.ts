@@ -24,6 +24,8 @@ it.each([
   ['in one field, with a comma', 'Name: DOE, JANE ANN'],
   ['on two lines under one label', 'Name/Nom\nDOE\nJANE ANN'],
   ['after Californian labels', 'LN DOE\nFN JANE ANN'],
+  ['run into Californian labels', 'LNDOE\nFNJANE ANN'],
+  ['after a colon, over an unknown label', 'Surname       : DOE\nClan\nOther names   : JANE ANN'],
 ])('reads a name %s', (_where, layout) => {
   expect(readTypedCard(layout).fields).toMatchObject(JANE);
 });
@@ -148,4 +150,10 @@ it('guesses the date over a label that has none of its own', () => {
 
   expect(reading.fields.expiryDate).toBe('2027-04-19');
   expect(reading.unsureFields).toContain('expiryDate');
+});
+
+it('marks a value when its label has one beside it and another under it', () => {
+  const { unsureFields } = readTypedCard('Card number    AB1234567\nXY7654321');
+
+  expect(unsureFields).toEqual(['number']);
 });

@@ -58,7 +58,7 @@ function pairsBeside(label: Label, labels: Label[], values: Value[], lines: Text
   const nextLabel = labels.find((other) => other.line === line);
   // A table may put its values half a page away, so the gap counts for little.
   const gap = (line.box.left - rightOf(label.box)) / lineHeightOf(label.box, line.box);
-  const isAnnounced = /^\d|:$/.test(label.line.text);
+  const isAnnounced = /^\d|:$/.test(label.line.text) || line.text.startsWith(':');
   const distance =
     (isAnnounced ? -0.5 : Math.min(0.8, gap / 8)) + Math.abs(rowsBetween(label.box, line.box));
   return values
@@ -88,15 +88,20 @@ function pairsUnder(label: Label, values: Value[]): Pair[] {
   });
 }
 
-/** A caption stands under its date, and so does the translation of a label that we don't know. */
-function datesOver(label: Label, values: Value[]): Pair[] {
-  if (!isDateKind(label.kind)) return [];
-  return values
-    .filter(({ date, box }) => date && rightOf(box) > label.box.left)
-    .filter(({ box }) => Math.round(rowsBetween(box, label.box)) === 1)
-    .sort((a, b) => a.box.left - b.box.left)
-    .slice(0, 1)
-    .map((value) => ({ label, value, place: 'over', distance: FARTHEST }));
+/** A caption stands under its value, and so does the translation of a label that we don't know. */
+function pairsOver(label: Label, values: Value[]): Pair[] {
+  return (
+    values
+      .filter((value) => canBeValueOf(label.kind, value))
+      // Words straight above a label are more often a heading.
+      .filter(({ date, box }) =>
+        date ? rightOf(box) > label.box.left : box.left > rightOf(label.box),
+      )
+      .filter(({ box }) => Math.round(rowsBetween(box, label.box)) === 1)
+      .sort((a, b) => a.box.left - b.box.left)
+      .slice(0, 1)
+      .map((value) => ({ label, value, place: 'over', distance: FARTHEST }))
+  );
 }
 
 /** A page keeps to one way: its values are under their labels, or they follow them. */
@@ -137,5 +142,5 @@ export function pairUp(labels: Label[], values: Value[], lines: TextLine[]): Pai
   });
   const leftOver = values.filter((value) => pairs.every((pair) => pair.value !== value));
   const unanswered = labels.filter((label) => pairs.every((pair) => pair.label !== label));
-  return [...pairs, ...unanswered.flatMap((label) => datesOver(label, leftOver))];
+  return [...pairs, ...unanswered.flatMap((label) => pairsOver(label, leftOver))];
 }

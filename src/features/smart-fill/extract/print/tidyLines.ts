@@ -8,6 +8,8 @@ import { doubtCoveredEnds } from './overprints';
 // No document holds more. Past these, a photo of a book would only cost time.
 const MOST_LINES = 200;
 const LONGEST_LINE = 200;
+// A licence's zone is one line, which may have no fillers.
+const ZONE_LINE = /<<|^D1[A-Z]{3}[\w ]{25}/;
 // In line heights.
 const TALLEST_LETTERS = 2.5;
 // In radians. Steeper text is a stamp or an overprint.
@@ -44,7 +46,7 @@ export function tidyLines(lines: TextLine[]): TextLine[] {
     .filter(({ tilt = 0 }) => Math.abs(tilt - pageTilt) >= STEEPEST_LINE);
 
   const level = lines
-    .filter(({ text }) => /[\p{L}\d]/u.test(text) && !text.includes('<<'))
+    .filter(({ text }) => /[\p{L}\d]/u.test(text) && !ZONE_LINE.test(text))
     .filter((line) => !overprints.includes(line))
     .filter((line) => hasWord(line) || line.box.height < usualHeight * TALLEST_LETTERS)
     .map((line) => doubtCoveredEnds(line, overprints))

@@ -11,10 +11,10 @@ const HONORIFIC = /^(?:(?:mr|mrs|miss|ms|mx|dr|prof|rev|sir)(?:\. ?| )|(?:mag|in
 // Such as "[a]", whose brackets OCR misreads.
 const FOOTNOTE = /^[Iil1]?[ab\d](?: ?[\])]|[lJj]? (?=\p{Lu}{2})) ?/u;
 // A degree, or the partner's name that a Dutch card adds.
-const ADDITION = /[ ,]+(?:\p{Lu}\p{L}{0,2}Dr|Ph\.? ?D|Mgr|Bc|[BM]Sc)\.?$| [ewp]\/v .*/u;
-const NAME_WORD = /^\p{L}[\p{L}'’.-]*$/u;
+const ADDITION = /[ ,]+(?:\p{Lu}\p{L}{0,2}Dr|Ph\.? ?D|Mgr|Bc|[BM]Sc)\.?$| [ewp]\/[vy] .*/u;
+const NAME_WORD = /^['’]?\p{L}[\p{L}'’.-]*$/u;
 export const PARTICLES =
-  /^(?:d[aeiou]s?|de[lnr]|dell[ao]|v[ao]n|te[nr]?|l[ae]|los|[ae]l|bin|zu|[yei])$/i;
+  /^(?:d[aeiou]s?|de[lnr]|dell[ao]|v[ao]n|te[nr]?|l[ae]|los|[ae]l|bin|zu|[yei]|['’]t)$/i;
 
 function nameWords(text: string): string[] {
   const name = text.replace(FOOTNOTE, '').replace(HONORIFIC, '').replace(ADDITION, '');
@@ -32,7 +32,7 @@ export function looksLikeName(text: string): boolean {
   const isNameWord = (word: string): boolean =>
     NAME_WORD.test(asLetters(word)) && (/\p{Lu}/u.test(word) || PARTICLES.test(word));
   return (
-    words.length > 0 &&
+    words.some((word) => /\p{Lu}/u.test(word)) &&
     words.every(isNameWord) &&
     !/\d.*\d|[/:].*\p{Ll}|:$/u.test(text.replace(ADDITION, ''))
   );

@@ -34,8 +34,9 @@ const SLIP_COST = 2.5;
 const LETTER = /rn|[a-z\d#]/g;
 // OCR mixes up "rn" and "m", and "Card #" is "Card n°".
 const COUNTS_AS: Record<string, string | undefined> = { rn: 'm', '#': 'n' };
-// Words that OCR ran together: "4dLIC", "9CLASS", "EXP08". Fewer letters are part of a number.
-const JOINT = /\p{Ll}(?=\p{Lu})|\d(?=\p{L}{3})|(?<=\p{L}{2})\p{L}(?=[\d#])|#|(?<=SE)X(?=[FM]\b)/gu;
+// Words that OCR ran together: "4dLIC", "9CLASS", "EXP08", "LNDOE". Fewer letters are part of a number.
+const JOINT =
+  /\p{Ll}(?=\p{Lu})|\d(?=\p{L}{3})|(?<=\p{L}{2})\p{L}(?=[\d#])|#|(?<=SE)X(?=[FM]\b)|(?<=^[LF])N/gu;
 
 function lettersOf(text: string): Letters {
   const joints = [...text.matchAll(JOINT)].map(({ index }) => index + 1);
@@ -139,7 +140,8 @@ function scoreOf(candidate: Candidate, text: Letters, lettersPerSlip: number): n
 
   const slips = distance(phrase, text.letters.slice(from, to));
   const runOnEnds = [from, to].filter((place) => !text.breaks.has(place)).length;
-  if (slips > slipsAllowed || (phrase.length < LONG_PHRASE && slips + runOnEnds > 1)) return null;
+  const flawsAllowed = phrase.length < LONG_PHRASE ? 1 : Math.max(2, slipsAllowed);
+  if (slips > slipsAllowed || slips + runOnEnds > flawsAllowed) return null;
   return phrase.length - SLIP_COST * slips - runOnEnds / 2;
 }
 

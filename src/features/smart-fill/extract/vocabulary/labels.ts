@@ -28,7 +28,7 @@ export const LABELS = {
     délivrée par, behörde, ausstellende behörde, autoridad, expedido por, autorità, instantie,
     organ wydający, vydal, izdala, emisă de, myndighet`,
   address: `address, adresse, domicile, anschrift, domicilio, dirección, indirizzo, morada, adres,
-    domiciliu, prebivalište, trvalý pobyt, indirizz`,
+    domiciliu, prebivalište, trvalý pobyt, indirizz, residenza`,
   licenceClass: 'class, licence class, categories',
   permitType: `type of permit, permit type, catégorie du titre, cat du titre, type de titre,
     art des titels, tipo de permiso, tipo di permesso, tipo de título, soort vergunning,
@@ -41,7 +41,8 @@ export const LABELS = {
     durée du séjour, durée de séjour, duración de la estancia, aufenthaltsdauer`,
   /** Not read, but no other label may take their value. */
   other: `signature, holder's signature, signature of holder, signature of bearer, height, hgt, weight,
-    wgt, eyes, hair, category, dd, card access number, restrictions, endorsements, remarks,
+    wgt, eyes, hair, category, dd, card access number, restrictions, rstr, endorsements, conditions,
+    remarks,
     place of issue, father's name, mother's name, parents' given names, patronymic, municipality,
     blood group, phone number, telephone number, alternate name, personal details,
     personal information, applicant details, applicant information, passport details,

@@ -23,7 +23,8 @@ export const NUMBER_LABELS = {
     policy number, policy no, certificate number,
     certificate no, member number, member no, member id, membership number, membership no,
     versicherungsnummer, versicherungsschein nr, policennummer, n° de police, numéro de police,
-    numéro de contrat, n° de contrat, número de póliza, numero di polizza, polisnummer`,
+    numéro de contrat, n° de contrat, contrat n°, número de póliza, n° de póliza, póliza n°,
+    numero di polizza, polizza n, polisnummer, versichertennummer`,
   reference: `application number, application no, application id, reference number, reference no,
     ref no, confirmation number`,
   /** It may be the holder's number, or the document's. */

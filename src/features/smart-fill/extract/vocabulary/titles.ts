@@ -60,6 +60,7 @@ const NATIONAL_PERMITS = {
 };
 const NATIONAL_HEALTH_CARDS = {
   CZE: 'průkaz zdravotního pojištění',
+  DEU: 'gesundheitskarte',
   DNK: 'sygesikringskort',
   ESP: 'tarjeta sanitaria',
   EST: 'ravikindlustuskaart',
@@ -114,7 +115,7 @@ export const TITLES = {
     travel protection, assurance voyage, reiseversicherung, reisekrankenversicherung,
     seguro de viaje, seguro de viagem, assicurazione viaggio, reisverzekering`,
   healthInsurance: `${Object.values(NATIONAL_HEALTH_CARDS)}, health insurance, health card,
-    assurance maladie, gesundheitskarte, krankenversicherungskarte, ziekteverzekeringskaart`,
+    assurance maladie, krankenversicherungskarte, ziekteverzekeringskaart`,
   insurance: `insurance, attestation d'assurance, versicherungsschein, certificado de seguro,
     policy schedule`,
   other: 'membership card, student card',

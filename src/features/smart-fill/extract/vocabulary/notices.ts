@@ -1,0 +1,9 @@
+import { phraseFinder } from '../text/phrases';
+
+/** Words of an authority's name or a printed notice, whose lines are no holder's name. */
+export const findNotices = phraseFinder(() => [
+  {
+    notice: `government, ministry, department, federal, identification, organ, donor, veteran,
+      ministère, ministerio, ministero, instituto, registro, tribunal`,
+  },
+]);
