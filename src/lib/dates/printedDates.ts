@@ -10,7 +10,7 @@ export interface PrintedDate {
   /** Two digits or four. */
   year: string;
   mayBeMonthFirst: boolean;
-  /** OCR gave a letter or a space where a digit belongs. */
+  /** OCR gave a letter or a space where a digit belongs, or a digit too many. */
   isRepaired: boolean;
   /** The day or month has one digit. */
   isUnpadded: boolean;
@@ -25,10 +25,11 @@ const SPACER = '[ .,/-]{0,3}';
 // A bilingual card prints "MAR / MARS". OCR reads the O of OCT, NOV and AOUT as a zero.
 const MONTH_WORD = '(?:0[ck]t|n0v|a0ut?|[a-z]{3,10})';
 const NAME = `${MONTH_WORD}(?:(?:\\.? ?/ ?| )${MONTH_WORD})?`;
-// A date may have run into the word, the long number or the field's number before it.
+// A date may have run into the word, the long number or a licence's field number before it.
 const AFTER_WORD = '(?<=[a-z])(?=\\d\\d[./]\\d\\d[./])';
-const AFTER_NUMBER = '(?<=\\w{5}|^\\d)(?=\\d\\d[ .]\\d\\d[ .](?:19|20)\\d\\d)';
-const START = `(?:\\b|${AFTER_WORD}|${AFTER_NUMBER})`;
+const AFTER_NUMBER = '(?<=\\w{5})(?=\\d\\d[ .]\\d\\d[ .](?:19|20)\\d\\d)';
+const AFTER_FIELD_3 = '(?<=^3)(?=\\d\\d\\.\\d\\d\\.\\d{4})';
+const START = `(?:\\b|${AFTER_WORD}|${AFTER_NUMBER}|${AFTER_FIELD_3})`;
 const ORDINAL = '(?:st|nd|rd|th|er)?';
 
 /** Each pattern, with the part that each of its groups holds. */
@@ -39,10 +40,7 @@ const FORMS = [
   ['dmy', `(\\d ?\\d)${STOP}(\\d ?\\d)${STOP}([12] ?[09] ?\\d ?\\d)`],
   ['ymd', `(${FULL_YEAR})${SEPARATOR}(${SHORT})${SEPARATOR}(${SHORT})`],
   // Strict about separators, or the field number in "3. 04.05.88" would be the day.
-  [
-    'd-my',
-    `(?<!\\d\\d )(${SHORT})(?<stop>[./ -])(${SHORT})\\k<stop>(${DIGIT}{2})(?!\\k<stop>\\d\\d)`,
-  ],
+  ['d-my', `(?<!\\d\\d )(${SHORT})([./ -])(${SHORT})\\3(${DIGIT}{2})(?!\\3\\d\\d)`],
   ['dmy', `(\\d\\d) ?[.,/] ?(\\d\\d) ?[.,/] ?(\\d\\d)(?![.,/]\\d)`],
   [
     'dny',
@@ -78,7 +76,7 @@ function toPrintedDate(match: RegExpExecArray, parts: string): PrintedDate {
     year: digitsOf(year),
     // Countries that put the month first write slashes or dashes, not dots or spaces.
     mayBeMonthFirst: parts.startsWith('d') && !name && /[/-]/.test(printed),
-    isRepaired: /\D/.test(day + month + year),
+    isRepaired: /\D/.test(day + month + year) || /\d/.test(match.input.charAt(match.index - 1)),
     isUnpadded: day.length === 1 || month.length === 1,
   };
 }

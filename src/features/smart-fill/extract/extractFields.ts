@@ -2,7 +2,7 @@ import type { DocumentField } from '@/features/documents/headless';
 import type { IsoDate } from '@/lib/dates';
 
 import { readLicenceBarcode } from './barcode/readLicenceBarcode';
-import { disputedFields, mergeReadings } from './merge';
+import { mergeReadings } from './merge';
 import { findMismatch } from './mismatch';
 import { readHeading } from './print/heading';
 import { readPrint } from './print/readPrint';
@@ -38,6 +38,13 @@ function datesOutOfOrder({ fields }: Reading, today: IsoDate): DocumentField[] {
     .map(({ field }) => field);
 }
 
+/** Of the pages' expiry dates, the next to come does not let the document lapse. */
+function withNextExpiry(reading: Reading, pages: Reading[], today: IsoDate): Reading {
+  const dates = pages.flatMap(({ fields }) => fields.expiryDate ?? []).sort();
+  const expiryDate = dates.find((date) => date > today) ?? reading.fields.expiryDate;
+  return { ...reading, fields: { ...reading.fields, expiryDate } };
+}
+
 /** A document's fields, from its sides or pages in order. docs/smart-fill.md has the rules. */
 export function extractFields(pages: Page[], today: IsoDate): Reading {
   const lines = pages.map((page) => tidyLines(page.lines));
@@ -54,8 +61,10 @@ export function extractFields(pages: Page[], today: IsoDate): Reading {
   );
   const reading = mergeReadings([{ ...known, mismatchedFields }, ...printed]);
   // A letter may give the passport's dates on another page, under the same labels.
-  const disputed = disputedFields(printed, reading).filter(
-    (field) => DATE_FIELDS.includes(field) && !isSureOf(known, field),
+  const disputed = DATE_FIELDS.filter((field) => !isSureOf(known, field)).filter((field) =>
+    printed.some(({ fields }) => fields[field] && fields[field] !== reading.fields[field]),
   );
-  return withDoubts(reading, [...disputed, ...datesOutOfOrder(reading, today)]);
+  const isExpiryOpen = disputed.includes('expiryDate') && !known.fields.expiryDate;
+  const settled = isExpiryOpen ? withNextExpiry(reading, printed, today) : reading;
+  return withDoubts(settled, [...disputed, ...datesOutOfOrder(settled, today)]);
 }

@@ -56,8 +56,11 @@ describe('an ESTA, which lists the passport too', () => {
     expect(read(ESTA).fields).toMatchObject({ number: '2K7R4M9X1B3C5D8E', issuingCountry: 'USA' });
   });
 
-  it('has its own expiry date', () => {
-    expect(read(ESTA).fields.expiryDate).toBe('2028-11-05');
+  it('has the first of the two expiry dates, marked', () => {
+    const { fields, unsureFields } = read(ESTA);
+
+    expect(fields.expiryDate).toBe('2028-11-05');
+    expect(unsureFields).toContain('expiryDate');
   });
 });
 
@@ -120,7 +123,7 @@ it('marks an expiry date on which two pages differ', () => {
   expect(unsureFields).toEqual(['expiryDate']);
 });
 
-it.each(['11 December\n2028.', '\n11 December 2028.'])(
+it.each(['11 December\n2028.', '11\nDecember 2028.'])(
   'reads a date at which a sentence wraps, as in %j',
   (date) => {
     const { fields } = read(
@@ -141,4 +144,24 @@ it('guesses the bare number in a visa’s section, not the one in the passport�
 
 it('marks a document number on an insurance letter, as it may be the holder’s', () => {
   expect(read('Seguro de viaje\nDNI: 50881273K').unsureFields).toEqual(['number']);
+});
+
+it('guesses the sooner of two pages’ expiry dates, though only the later is clear', () => {
+  const reading = read(
+    'e-Visa\nPassport no: 533380006\nValid until: 8 May 2028',
+    'Date of expiry: 19 March 2032',
+  );
+
+  expect(reading).toMatchObject({
+    fields: { expiryDate: '2028-05-08' },
+    unsureFields: ['expiryDate'],
+  });
+});
+
+it('is not sure of a date under a sentence that has ended', () => {
+  const { unsureFields } = read(
+    'ETA\nYou can travel as often as you like until your ETA expires.\n8 May 2026',
+  );
+
+  expect(unsureFields).toEqual(['expiryDate']);
 });

@@ -49,7 +49,7 @@ export function mergeReadings(readings: Reading[]): Reading {
 }
 
 /** The fields for which some reading is sure of another value than the merged one. */
-export function disputedFields(readings: Reading[], merged: Reading): DocumentField[] {
+function disputedFields(readings: Reading[], merged: Reading): DocumentField[] {
   return FIELDS.filter((field) =>
     readings.some((reading) => isSureOf(reading, field) && !agree(field, reading, merged)),
   );

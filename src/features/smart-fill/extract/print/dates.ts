@@ -100,13 +100,13 @@ export function readDates(form: Form, style: DateStyle): Dates {
   // A lone date under "Validity" may be the start of a period whose end OCR lost.
   const expiryDate = labelled('expiryDate') ?? doubtedIf(true, labelled('expiryDate', 'validity'));
   const isEndOfPeriod = !expiryDate || [from?.value, until?.value].includes(expiryDate.value);
-  const isDisputed = until !== undefined && !until.isUnsure;
+  const periodEndsElsewhere = until !== undefined && !until.isUnsure;
 
   return {
     birthDate: labelled('birthDate'),
     issueDate: labelled('issueDate'),
     validFrom: labelled('validFrom') ?? from,
-    expiryDate: isEndOfPeriod ? until : doubtedIf(isDisputed, expiryDate),
+    expiryDate: isEndOfPeriod ? until : doubtedIf(periodEndsElsewhere, expiryDate),
   };
 }
 

@@ -192,10 +192,11 @@ it('reads the numbered fields of a US state’s ID card', () => {
   });
 });
 
-it('parts a birth date from the field’s number that ran into it', () => {
-  const { fields } = readTypedCard('RIJBEWIJS\n317.02.1981\n4b 01.11.2034');
+it('parts a birth date from the field’s number that ran into it, and marks it', () => {
+  const { fields, unsureFields } = readTypedCard('RIJBEWIJS\n317.02.1981\n4b 01.11.2034');
 
   expect(fields.birthDate).toBe('1981-02-17');
+  expect(unsureFields).toContain('birthDate');
 });
 
 it('takes no number from a licence’s one-line zone', () => {

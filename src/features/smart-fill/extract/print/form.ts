@@ -54,11 +54,12 @@ export function isDoubtful({ value, distance }: Pair): boolean {
 export function choosePair(pairs: Pair[]): { pair?: Pair; rivals: Pair[] } {
   const near = pairs.filter(({ distance }) => distance <= FARTHEST_SURE);
   const [topmost, ...others] = firstPairs(near).sort((a, b) => a.label.box.top - b.label.box.top);
+  if (!topmost) return { pair: pairs.at(0), rivals: [] };
+
   const elsewhere = near.filter(
-    ({ label, place }) =>
-      label === topmost.label && place !== topmost.place && !topmost.isAnnounced,
+    ({ label, place }) => label === topmost.label && place !== topmost.place,
   );
-  return { pair: topmost ?? pairs.at(0), rivals: [...others, ...elsewhere] };
+  return { pair: topmost, rivals: topmost.isAnnounced ? others : [...others, ...elsewhere] };
 }
 
 /** The value of a kind of label. It is unsure if two such labels have different ones. */

@@ -6,7 +6,7 @@ import { type Finding, found, guessed, toReading } from '../reading';
 import { findLabels } from './findLabels';
 import type { PhraseMatch } from '../text/phrases';
 import type { Reading } from '../types';
-import { inReadingOrder } from './layout';
+import { rowsOf } from './layout';
 import { isNameKind, type LabelKind } from '../vocabulary/labels';
 import { findIssuers } from '../vocabulary/places';
 import { findNationalTitles, findTitles, type TitleKind } from '../vocabulary/titles';
@@ -65,7 +65,7 @@ function textOf(allLines: TextLine[]): string {
   const byColumn = [...lines].sort((a, b) =>
     Math.abs(a.box.left - b.box.left) < a.box.height ? 0 : a.box.left - b.box.left,
   );
-  return [...inReadingOrder(lines), ...byColumn].map(({ text }) => text).join(' ');
+  return [...rowsOf(lines).flat(), ...byColumn].map(({ text }) => text).join(' ');
 }
 
 /** The key with the most print to its name. */

@@ -48,7 +48,8 @@ export function joinBrokenLines(lines: TextLine[]): TextLine[] {
 function breaksAtDate(sentence: TextLine, next: TextLine): boolean {
   const reachesNext = ({ start, end }: PrintedDate): boolean =>
     start <= sentence.text.length + 1 && end > sentence.text.length;
-  return isSentence(sentence) && findDates(joinTexts(sentence, next).text).some(reachesNext);
+  const goesOn = isSentence(sentence) && !/\p{L}\.$/u.test(sentence.text);
+  return goesOn && findDates(joinTexts(sentence, next).text).some(reachesNext);
 }
 
 /** Two or three lines, from `top` down, that make one label or one date between them. */

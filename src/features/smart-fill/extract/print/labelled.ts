@@ -3,7 +3,7 @@ import { doubtedIf, type Finding, found, guessed, toReading } from '../reading';
 import { type Dates, type DateStyle, readDates, withoutMislabelled } from './dates';
 import { type Form, pairsOf, valueOf } from './form';
 import { readNames } from './names';
-import { ownPairs, readOwnDates } from './ownDates';
+import { ownPart, readOwnDates } from './ownDates';
 import { readVisaTerms } from './visaTerms';
 import { holdsBirthDate, readBritishNumber, readNumber } from '../text/numbers';
 import { readCountry, readSex } from '../text/sexAndCountry';
@@ -20,7 +20,7 @@ function readOwnNumber(
   { fields: { type } }: Reading,
   birthDate?: string,
 ): Finding | undefined {
-  const vague = numberOf({ ...form, pairs: ownPairs(form) }, 'anyNumber')?.value;
+  const vague = numberOf(ownPart(form), 'anyNumber')?.value;
   const reference = doubtedIf(true, numberOf(form, 'reference'));
   // A visa's "document number" is that of the passport, and an insurer's may be.
   if (type === 'visa') return numberOf(form, 'letterNumber') ?? reference ?? guessed(vague);

@@ -22,15 +22,15 @@ export function isLeftAligned(a: Box, b: Box): boolean {
   return Math.abs(a.left - b.left) < 1.5 * lineHeightOf(a, b);
 }
 
-/** Row by row, and from left to right. */
-export function inReadingOrder<Item extends { box: Box }>(items: Item[]): Item[] {
+/** From the top down, and each from left to right. */
+export function rowsOf<Item extends { box: Box }>(items: Item[]): Item[][] {
   const rows: Item[][] = [];
   for (const item of [...items].sort((a, b) => middleOf(a.box) - middleOf(b.box))) {
     const row = rows.at(-1);
     if (row && isSameRow(row[0].box, item.box)) row.push(item);
     else rows.push([item]);
   }
-  return rows.flatMap((row) => row.sort((a, b) => a.box.left - b.box.left));
+  return rows.map((row) => row.sort((a, b) => a.box.left - b.box.left));
 }
 
 /** The next line to the right, on the same row. */

@@ -32,6 +32,7 @@ it('does not take a name’s S for the plural of its label', () => {
 
 it.each([
   'Name\nBRANDT\nGEB. GABLER\nVornamen\nERIKA',
+  'Name\nBRANDT\n[b GABLER\nVornamen\nERIKA',
   '[a] Name/Surname\n[b] Geburtsname/Name at birth\n[a] BRANDT\n[b] GABLER\nVornamen\nERIKA',
 ])('keeps the name at birth out of the surname in %j', (layout) => {
   expect(readTypedCard(layout).fields.surname).toBe('BRANDT');
@@ -125,7 +126,9 @@ it('keeps the second surname when OCR missed the given names', () => {
 });
 
 it('does not read on into the heading of a letter’s next section', () => {
-  expect(readTypedCard('Family name\nWRIGHT\nPASSPORT DETAILS').fields.surname).toBe('WRIGHT');
+  expect(
+    readTypedCard('Given name\nANN\nFamily name\nWRIGHT\nPASSPORT DETAILS').fields.surname,
+  ).toBe('WRIGHT');
 });
 
 it('guesses the names on a licence that has no labels for them', () => {
@@ -165,4 +168,8 @@ it('takes the name over an address, and neither the street nor a notice', () => 
   const { fields } = readTypedCard('DRIVER LICENCE\nSAMUEL REID\n1 FIRST ST\n\nORGAN\nDONOR');
 
   expect(fields).toMatchObject({ surname: 'REID', givenNames: 'SAMUEL' });
+});
+
+it('does not take FNU, which stands for an unknown name, for a label', () => {
+  expect(readTypedCard('Given names\nFNU RAHUL').fields.givenNames).toBe('FNU RAHUL');
 });

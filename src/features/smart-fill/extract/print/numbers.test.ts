@@ -8,9 +8,12 @@ it.each([
   expect(readTypedCard(line)).toMatchObject({ fields: { number }, unsureFields: ['number'] });
 });
 
-it('keeps a long number whole across spaced dashes', () => {
-  expect(readTypedCard('Licence No. D6101-40706 - 60905').fields.number).toBe('D6101-40706-60905');
-});
+it.each(['D6101-40706 - 60905', '1234-567-890 AB', 'TN-09-2011 0012345'])(
+  'keeps all of %s',
+  (printed) => {
+    expect(readTypedCard(`Card No. ${printed}`).fields.number).toBe(printed.replaceAll(' ', ''));
+  },
+);
 
 it('marks a number that may start with the capitals before it', () => {
   expect(readTypedCard('Document No. GMVL MR80070501').unsureFields).toEqual(['number']);
@@ -26,14 +29,22 @@ it.each(['Card# SRC2190055512', 'Policy #: SRC2190055512', 'License #SRC21900555
   },
 );
 
-it.each([
-  [
-    'its label',
-    'EUROPEAN HEALTH INSURANCE CARD\n7 Identification number of the institution\n0019 - HSE\n8 Identification number of the card',
-  ],
-  ['its form', 'EUROPEISKT SJUKFÖRSÄKRINGSKORT\nSE2462460'],
-])('knows a European health card’s own number by %s', (_how, layout) => {
-  expect(readTypedCard(`${layout}\n80752100007291840365`).fields).toMatchObject({
+it('tells a health card’s number from its institution’s by their labels', () => {
+  const reading = readTypedCard(`
+    7 Identification number of the institution
+    101575519
+    8 Identification number of the card
+    4200043672`);
+
+  expect(reading).toMatchObject({ fields: { number: '4200043672' }, unsureFields: [] });
+});
+
+it('knows a European health card’s number by its form', () => {
+  const { fields } = readTypedCard(
+    'EUROPEISKT SJUKFÖRSÄKRINGSKORT\nSE2462460\n80752100007291840365',
+  );
+
+  expect(fields).toMatchObject({
     title: 'Health insurance',
     number: '80752100007291840365',
   });

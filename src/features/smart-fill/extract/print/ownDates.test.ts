@@ -5,6 +5,15 @@ it.each([
     'in a sentence',
     'ETA\nYour ETA is valid from 8 May 2026 to 8 May 2028.\nIt is linked to your passport, which expires on 19 March 2032.',
   ],
+  ['in a permit’s remarks', 'AUFENTHALTSTITEL\nGültig bis 08.05.2028\nPASS GÜLTIG BIS 19.03.2032'],
+])('is sure of a document’s expiry when the passport’s stands %s', (_where, layout) => {
+  const { fields, unsureFields } = readTypedCard(layout);
+
+  expect(fields.expiryDate).toBe('2028-05-08');
+  expect(unsureFields).not.toContain('expiryDate');
+});
+
+it.each([
   [
     'in a section before its own',
     'e-Visa\nPassport details\nExpiry date: 19 March 2032\nVisa details\nExpiry date: 8 May 2028',
@@ -13,12 +22,33 @@ it.each([
     'after the passport’s number',
     'e-Visa\nPassport no: 533380006\nExpiry date: 19 March 2032\nValid from: 8 May 2026\nValid until: 8 May 2028',
   ],
-  ['in a permit’s remarks', 'AUFENTHALTSTITEL\nGültig bis 08.05.2028\nPASS GÜLTIG BIS 19.03.2032'],
-])('is sure of a document’s expiry when the passport’s stands %s', (_where, layout) => {
+])('guesses a document’s own expiry when the passport’s stands %s', (_where, layout) => {
   const { fields, unsureFields } = readTypedCard(layout);
 
   expect(fields.expiryDate).toBe('2028-05-08');
-  expect(unsureFields).not.toContain('expiryDate');
+  expect(unsureFields).toContain('expiryDate');
+});
+
+it.each([
+  'Policy no: TR1234567',
+  'Valid from: 8 May 2026',
+  'Entries: Multiple',
+  'Length of stay: 30 days',
+])('is sure of the only expiry date once "%s" has ended the passport’s details', (row) => {
+  const { unsureFields } = readTypedCard(
+    `e-Visa\nPassport no: 533380006\n${row}\nExpiry date: 8 May 2028`,
+  );
+
+  expect(unsureFields).toEqual([]);
+});
+
+it('marks an expiry date under a row that names both documents', () => {
+  const { unsureFields } = readTypedCard(`
+    e-Visa
+    Passport no: 533380006        Visa no: EV1234567
+    Expiry date: 19 March 2032    Entries: Multiple`);
+
+  expect(unsureFields).toEqual(['expiryDate']);
 });
 
 it('marks the only dates of a visa when they may be the passport’s', () => {
@@ -42,7 +72,7 @@ it('guesses the earlier of two expiry dates that both follow the passport’s nu
 
 it('marks a visa that seems to outlast the passport', () => {
   const { unsureFields } = readTypedCard(
-    'e-Visa\nExpiry date: 19 March 2032\nPassport no: 533380006\nValid until: 8 May 2028',
+    'e-Visa\nExpiry date: 19 March 2032\nIt is linked to your passport and is valid until 8 May 2028.',
   );
 
   expect(unsureFields).toEqual(['expiryDate']);
@@ -50,7 +80,7 @@ it('marks a visa that seems to outlast the passport', () => {
 
 it('marks an expiry date that is not the end of the period of validity', () => {
   const { unsureFields } = readTypedCard(
-    'e-Visa\nValidity: 8 May 2026 - 8 May 2028\nExpiry date: 19 March 2032',
+    'e-Visa\nPassport no: 533380006\nValidity: 8 May 2026 - 8 May 2028\nEntries: Multiple\nExpiry date: 19 March 2032',
   );
 
   expect(unsureFields).toEqual(['expiryDate']);

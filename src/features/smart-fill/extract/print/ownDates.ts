@@ -1,9 +1,8 @@
 import { doubtedIf, guessed } from '../reading';
-import { type Dates, type DateStyle, readDates, resolveDate } from './dates';
-import { firstPairs, type Form, pairsOf } from './form';
+import { type Dates, type DateStyle, readDates } from './dates';
+import type { Form } from './form';
 import { isSentence } from './labelsByLine';
-import { inReadingOrder } from './layout';
-import type { Pair } from './pairs';
+import { rowsOf } from './layout';
 import type { Label, Value } from './pieces';
 import { phraseFinder } from '../text/phrases';
 import type { LabelKind } from '../vocabulary/labels';
@@ -15,49 +14,67 @@ const findPassport = phraseFinder(() => [
       pasaporte, passaporto, passaporte, paspoort`,
   },
 ]);
-// No passport has these.
-const OWN_KINDS: LabelKind[] = ['letterNumber', 'validFrom', 'entries', 'daysAllowed'];
+const KINDS_NO_PASSPORT_HAS: LabelKind[] = ['letterNumber', 'validFrom', 'entries', 'daysAllowed'];
 
-const namesPassport = (text: string): boolean => findPassport(text).length > 0;
-const namesTitle = (text: string): boolean => findTitles(text).length > 0;
+const namesPassport = ({ text }: { text: string }): boolean => findPassport(text).length > 0;
+const namesTitle = ({ text }: { text: string }): boolean => findTitles(text).length > 0;
 
-function namesOwnDocument(piece: Label | Value): boolean {
-  return ('kind' in piece && OWN_KINDS.includes(piece.kind)) || namesTitle(piece.text);
+function endsPassportDetails(piece: Label | Value): boolean {
+  return ('kind' in piece && KINDS_NO_PASSPORT_HAS.includes(piece.kind)) || namesTitle(piece);
 }
 
-/** A label is likely about the document that was last named before it. */
-function piecesAboutPassport(form: Form): Set<Label | Value> {
-  const aboutPassport = new Set<Label | Value>();
+/** From each row that names the passport, up to words that are about another document. */
+function passportDetails(form: Form): (Label | Value)[] {
+  const details: (Label | Value)[] = [];
   let isAboutPassport = false;
-  for (const piece of inReadingOrder([...form.labels, ...form.values])) {
-    isAboutPassport = namesPassport(piece.text) || (isAboutPassport && !namesOwnDocument(piece));
-    if (isAboutPassport) aboutPassport.add(piece);
+  for (const row of rowsOf([...form.labels, ...form.values])) {
+    const isNamed = row.some(namesPassport);
+    for (const piece of row) {
+      isAboutPassport = isNamed || (isAboutPassport && !endsPassportDetails(piece));
+      if (isAboutPassport) details.push(piece);
+    }
   }
-  return aboutPassport;
+  return details;
 }
 
-export function ownPairs(form: Form): Pair[] {
-  const aboutPassport = piecesAboutPassport(form);
-  // Such as "You may cancel for a refund until 16 May 2027".
-  const isAside = ({ line }: Label): boolean => isSentence(line) && !namesTitle(line.text);
-  return form.pairs.filter(({ label }) => !aboutPassport.has(label) && !isAside(label));
+function withLabels(form: Form, isKept: (label: Label) => boolean): Form {
+  return { ...form, pairs: form.pairs.filter(({ label }) => isKept(label)) };
 }
 
-/** The dates of a visa, permit or letter, which may give the passport's too under the same labels. */
+/** Without the passport's details, and asides such as "You may cancel until 16 May 2027". */
+export function ownPart(form: Form): Form {
+  const others = passportDetails(form);
+  const isAside = ({ line }: Label): boolean => isSentence(line) && !namesTitle(line);
+  return withLabels(form, (label) => !others.includes(label) && !isAside(label));
+}
+
+/**
+ * The dates of a visa, permit or letter, which may give the passport's too under the same labels.
+ * Their place only says which is likelier, so a second expiry date leaves a mark.
+ */
 export function readOwnDates(form: Form, style: DateStyle): Dates {
   const any = readDates(form, style);
-  const own = readDates({ ...form, pairs: ownPairs(form) }, style);
-  // Few outlast the passport, and of two guesses the earlier does not let the document lapse.
-  const [earliest] = firstPairs(pairsOf(form, 'expiryDate'))
-    .map(({ value }) => resolveDate(value.date, 'expiryDate', style))
-    .concat(any.expiryDate)
-    .flatMap((date) => date?.value ?? [])
-    .sort();
+  const own = readDates(ownPart(form), style);
+  const expiries = form.labels.flatMap((label) => {
+    const { expiryDate } = readDates(
+      withLabels(form, (other) => other === label),
+      style,
+    );
+    return expiryDate ? { label, date: expiryDate.value } : [];
+  });
+
+  // Few outlast the passport, and the earliest guess does not let the document lapse.
+  const expiryDate = own.expiryDate ?? guessed(expiries.map(({ date }) => date).sort()[0]);
+  const chosen = expiryDate?.value ?? '';
+  const isDisputed = expiries.some(
+    ({ label, date }) => date < chosen || (date > chosen && !namesPassport(label.line)),
+  );
   return {
     ...any,
-    issueDate: own.issueDate ?? doubtedIf(true, any.issueDate),
-    expiryDate: own.expiryDate
-      ? doubtedIf(earliest < own.expiryDate.value, own.expiryDate)
-      : guessed(earliest),
+    issueDate: doubtedIf(
+      own.issueDate?.value !== any.issueDate?.value,
+      own.issueDate ?? any.issueDate,
+    ),
+    expiryDate: doubtedIf(isDisputed, expiryDate),
   };
 }

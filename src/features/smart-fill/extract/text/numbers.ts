@@ -5,8 +5,9 @@ import { doubtedIf, type Finding, found } from '../reading';
 // Capitals and digits in groups, such as "EA 123456" or "D6101-40706-60905".
 const NUMBER =
   /\b(?:[A-Z]{1,3}[ -])?[A-Za-z/-]*\d[A-Za-z\d/-]*(?:(?: ?- ?|[ .])[A-Z]*\d[A-Z\d/-]*\b| [A-Z]{1,2}$)*/g;
-// What follows a long group is mostly the next column, which OCR ran into this one.
-const NEXT_COLUMN = /(?<=[\w-]{8}\w) \w.*|(?<=\w{8}) \w{5}.*/;
+// OCR runs the next column into a long number: a short code such as "4a", or a second long number.
+const NEXT_CODE = /(?<=[\w-]{8}\w) \w?\d\w?\b.*/;
+const NEXT_NUMBER = /(?<=\w{8}) \w{5}.*/;
 // Where a number starts or ends is unclear at a space after a long group, or after capitals.
 const UNCLEAR_BREAK = /[\w-]{6}\w \w|[A-Z]{4} [A-Z]*\d/;
 const SHORTEST_NUMBER = 5;
@@ -21,7 +22,7 @@ export function readNumber(text: string): Finding | undefined {
 }
 
 function numberFrom(groups: string): Finding | undefined {
-  const number = groups.replace(NEXT_COLUMN, '').replace(/ /g, '');
+  const number = groups.replace(NEXT_CODE, '').replace(NEXT_NUMBER, '').replace(/ /g, '');
   if (number.length < SHORTEST_NUMBER || /[a-z]{3}/.test(number)) return undefined;
   // No check digit guards a printed number, and OCR takes 0 and 1 for O and I.
   const likeliest = number.toUpperCase().replace(/O+(?=\d)|(?<=\d)O+/g, asDigits);

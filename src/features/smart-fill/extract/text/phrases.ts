@@ -34,9 +34,10 @@ const SLIP_COST = 2.5;
 const LETTER = /rn|[a-z\d#]/g;
 // OCR mixes up "rn" and "m", and "Card #" is "Card n°".
 const COUNTS_AS: Record<string, string | undefined> = { rn: 'm', '#': 'n' };
-// Words that OCR ran together: "4dLIC", "9CLASS", "EXP08", "LNDOE". Fewer letters are part of a number.
+// Words that OCR ran together: "4dLIC", "9CLASS", "EXP08", "LNDOE". Fewer letters are part of a number,
+// and "FNU" stands for an unknown name.
 const JOINT =
-  /\p{Ll}(?=\p{Lu})|\d(?=\p{L}{3})|(?<=\p{L}{2})\p{L}(?=[\d#])|#|(?<=SE)X(?=[FM]\b)|(?<=^[LF])N/gu;
+  /\p{Ll}(?=\p{Lu})|\d(?=\p{L}{3})|(?<=\p{L}{2})\p{L}(?=[\d#])|#|(?<=SE)X(?=[FM]\b)|(?<=^[LF])N(?!U\b)/gu;
 
 function lettersOf(text: string): Letters {
   const joints = [...text.matchAll(JOINT)].map(({ index }) => index + 1);

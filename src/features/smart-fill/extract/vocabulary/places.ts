@@ -22,7 +22,7 @@ const OWN_NAMES = {
   EST: 'eesti, eesti vabariik',
   FIN: 'suomi',
   FRA: 'république française, french republic',
-  GBR: 'great britain, northern ireland, dvla, dva, home office',
+  GBR: 'great britain, northern ireland, dvla, home office',
   GRC: 'hellenic republic, hellas',
   HRV: 'hrvatska, republika hrvatska',
   HUN: 'magyarország',
