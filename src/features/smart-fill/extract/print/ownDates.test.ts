@@ -93,3 +93,12 @@ it('marks a date from a sentence that does not name the document', () => {
 
   expect(unsureFields).toEqual(['expiryDate']);
 });
+
+it('guesses the end of a range without a label, rather than the passport’s expiry', () => {
+  const reading = readTypedCard(
+    'Assurance voyage\nPasseport valable jusqu’au 17/09/2029\nSéjour du 2 mai 2027 au 9 mai 2027',
+  );
+
+  expect(reading.fields.expiryDate).toBe('2027-05-09');
+  expect(reading.unsureFields).toContain('expiryDate');
+});

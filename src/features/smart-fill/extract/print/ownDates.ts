@@ -1,5 +1,7 @@
+import type { TextLine } from '@/lib/services/textRecognizer';
+
 import { doubtedIf, guessed } from '../reading';
-import { type Dates, type DateStyle, readDates } from './dates';
+import { type Dates, type DateStyle, readDates, resolveDate } from './dates';
 import type { Form } from './form';
 import { isSentence } from './labelsByLine';
 import { rowsOf } from './layout';
@@ -14,6 +16,7 @@ const findPassport = phraseFinder(() => [
       pasaporte, passaporto, passaporte, paspoort`,
   },
 ]);
+const TO = /^(?:to|au|al?|at[eé]|hasta|bis(?: zum)?|tot|t\/m)$/i;
 const KINDS_NO_PASSPORT_HAS: LabelKind[] = ['letterNumber', 'validFrom', 'entries', 'daysAllowed'];
 
 const namesPassport = ({ text }: { text: string }): boolean => findPassport(text).length > 0;
@@ -48,6 +51,26 @@ export function ownPart(form: Form): Form {
   return withLabels(form, (label) => !others.includes(label) && !isAside(label));
 }
 
+/** The last date of "du 2 mai 2027 au 9 mai 2027". */
+function endsRange({ line }: Value, index: number, values: Value[]): boolean {
+  const start = values[index - 2];
+  return start?.line === line && start.date !== undefined && TO.test(values[index - 1].text);
+}
+
+/** What each label would give if it stood alone, and the end of each range. */
+function possibleExpiries(form: Form, style: DateStyle): { line: TextLine; date: string }[] {
+  const labelled = form.labels.map((label) => {
+    const alone = withLabels(form, (other) => other === label);
+    return { line: label.line, expiry: readDates(alone, style).expiryDate };
+  });
+  const ends = form.values
+    .filter(endsRange)
+    .map(({ line, date }) => ({ line, expiry: resolveDate(date, 'expiryDate', style) }));
+  return [...labelled, ...ends].flatMap(({ line, expiry }) =>
+    expiry ? { line, date: expiry.value } : [],
+  );
+}
+
 /**
  * The dates of a visa, permit or letter, which may give the passport's too under the same labels.
  * Their place only says which is likelier, so a second expiry date leaves a mark.
@@ -55,19 +78,13 @@ export function ownPart(form: Form): Form {
 export function readOwnDates(form: Form, style: DateStyle): Dates {
   const any = readDates(form, style);
   const own = readDates(ownPart(form), style);
-  const expiries = form.labels.flatMap((label) => {
-    const { expiryDate } = readDates(
-      withLabels(form, (other) => other === label),
-      style,
-    );
-    return expiryDate ? { label, date: expiryDate.value } : [];
-  });
+  const expiries = possibleExpiries(form, style);
 
   // Few outlast the passport, and the earliest guess does not let the document lapse.
   const expiryDate = own.expiryDate ?? guessed(expiries.map(({ date }) => date).sort()[0]);
   const chosen = expiryDate?.value ?? '';
   const isDisputed = expiries.some(
-    ({ label, date }) => date < chosen || (date > chosen && !namesPassport(label.line)),
+    ({ line, date }) => date < chosen || (date > chosen && !namesPassport(line)),
   );
   return {
     ...any,
