@@ -26,10 +26,15 @@ export interface Cut {
   margin: number;
 }
 
+/** In line heights. The time to read a line grows with it. */
+export function lengthOf([topLeft, topRight, , bottomLeft]: Point[]): number {
+  return distanceBetween(topLeft, topRight) / distanceBetween(topLeft, bottomLeft);
+}
+
 /** Cuts a line out of an RGB image, level and at the height that the recognition model takes. */
 export function lineStrip(image: Image, corners: Point[], { stretch, margin }: Cut): Strip {
   const [origin, topRight, , bottomLeft] = corners;
-  const aspect = distanceBetween(origin, topRight) / distanceBetween(origin, bottomLeft);
+  const aspect = lengthOf(corners);
   const isLikeLabel = aspect > LABEL_LENGTHS.shortest && aspect < LABEL_LENGTHS.longest;
   const length = aspect * (isLikeLabel ? LABEL_STRETCH : stretch);
   const columns = Math.min(WIDEST, Math.ceil((HEIGHT * length) / (1 + 2 * margin)));

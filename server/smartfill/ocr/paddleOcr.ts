@@ -6,12 +6,13 @@ import {
 } from 'paddleocr';
 
 import type { TextLine } from '@/lib/services/textRecognizer';
-import { type Point, uprightLine } from '@/lib/textLines';
+import type { Point } from '@/lib/textLines';
 
 import { createDecoder, type DecodedLine } from './decodeLine';
-import { betterOf, deservesSecondLook, doubtsIn } from './doubts';
+import { betterOf, deservesSecondLook } from './doubts';
 import { createLineFinder } from './findOutlines';
 import { type Cut, lineStrip } from './lineStrip';
+import { readShortestFirst } from './readShortestFirst';
 
 export const MODEL_FILES = {
   detection: 'ch_PP-OCRv4_det_infer.onnx',
@@ -58,13 +59,9 @@ export function createPaddleOcr(runtime: OrtModule, models: Models): Ocr {
   return async (pixels, signal) => {
     signal?.throwIfAborted();
     const image = normalizeInputToRgb(pixels);
-    const lines: TextLine[] = [];
-    for (const corners of await findOutlines(image)) {
+    return readShortestFirst(await findOutlines(image), (corners) => {
       signal?.throwIfAborted();
-      const decoded = await readLine(image, corners);
-      const line = uprightLine(decoded.text, corners);
-      if (line?.text) lines.push({ ...line, doubts: doubtsIn(decoded) });
-    }
-    return lines;
+      return readLine(image, corners);
+    });
   };
 }
