@@ -7,7 +7,7 @@ import { lengthOf } from './lineStrip';
 
 // In line heights. A card, or a letter without its terms, has up to about 350 in all.
 const MOST_LENGTH = 500;
-const LONG_LINE = 12;
+const LONG_LINE = 9;
 const MOST_GARBLED_IN_A_ROW = 4;
 
 /**
