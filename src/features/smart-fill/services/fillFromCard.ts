@@ -6,14 +6,13 @@ import {
   extractFields,
   isLicenceBarcode,
   mergeReadings,
+  NORTH_AMERICA,
   type Reading,
 } from '../extract';
 import { strings } from '../strings';
 import { allowedCloudUrl, readInCloud } from './cloudFill';
 import { isEmpty, valuesFrom } from './draftValues';
 import type { SealedSide } from './readSide';
-
-const BARCODE_COUNTRIES = ['USA', 'CAN'];
 
 interface Circumstances {
   hasBarcode: boolean;
@@ -30,7 +29,7 @@ function noticeAbout(
   if (hasCloudFailed) return strings.fellBack;
 
   const { type, issuingCountry = '' } = reading.fields;
-  const carriesBarcode = type === 'driver_licence' && BARCODE_COUNTRIES.includes(issuingCountry);
+  const carriesBarcode = type === 'driver_licence' && NORTH_AMERICA.includes(issuingCountry);
   return carriesBarcode && !hasBarcode ? strings.barcodeMissed : undefined;
 }
 

@@ -15,22 +15,27 @@ function numberOf(form: Form, kind: LabelKind): Finding | undefined {
   return valueOf(form, kind, ({ text }) => readBritishNumber(text) ?? readNumber(text));
 }
 
+/** The value of a bare "No." outside the passport's details, unless it is a personal number. */
+function guessBareNumber(form: Form, birthDate?: string): Finding | undefined {
+  const number = numberOf(ownPart(form), 'anyNumber')?.value;
+  return guessed(number && !holdsBirthDate(number, birthDate) ? number : null);
+}
+
 function readOwnNumber(
   form: Form,
   { fields: { type } }: Reading,
   birthDate?: string,
 ): Finding | undefined {
-  const vague = numberOf(ownPart(form), 'anyNumber')?.value;
   const reference = doubtedIf(true, numberOf(form, 'reference'));
   // A visa's "document number" is that of the passport, and an insurer's may be.
-  if (type === 'visa') return numberOf(form, 'letterNumber') ?? reference ?? guessed(vague);
+  if (type === 'visa') return numberOf(form, 'letterNumber') ?? reference ?? guessBareNumber(form);
 
   return (
     numberOf(form, 'letterNumber') ??
     doubtedIf(type === 'other', numberOf(form, 'number')) ??
     numberOf(form, 'cardNumber') ??
     reference ??
-    guessed(vague && !holdsBirthDate(vague, birthDate) ? vague : null)
+    guessBareNumber(form, birthDate)
   );
 }
 
